@@ -1,0 +1,38 @@
+import { weekdayOf } from '../calendar/days';
+import { type Kit, type Profile } from '../model/profile';
+import { EQUIPMENT_IDS } from '../model/vocabulary';
+import { type Trainee } from './trainee';
+
+export const FULL_GYM: Kit = {
+  id: 'gym',
+  name: 'Gym',
+  equipment: [...EQUIPMENT_IDS],
+  weightsKg: {},
+};
+
+/** The athlete's kits, the usual one first. Without any stored, Home holds the profile's equipment. */
+export function kitsOf({ kits = [], equipment = [] }: Trainee): [Kit, ...Kit[]] {
+  const [usual, ...others] = kits;
+  return usual
+    ? [usual, ...others]
+    : [{ id: 'home', name: 'Home', equipment, weightsKg: {} }, FULL_GYM];
+}
+
+/** A kit by id; one that was since removed gives way to the usual kit. */
+export function kitById(trainee: Trainee, kitId: string | undefined): Kit {
+  const kits = kitsOf(trainee);
+  return kits.find((kit) => kit.id === kitId) ?? kits[0];
+}
+
+/** The kit at hand on a day: a trip's, else that weekday's, else the usual one. */
+export function kitOn(trainee: Trainee, day: string): Kit {
+  const weekday = weekdayOf(day);
+  const assigned =
+    trainee.trips?.find((trip) => trip.from <= day && day <= trip.to) ??
+    trainee.weekdayKits?.find((entry) => entry.weekday === weekday);
+  return kitById(trainee, assigned?.kitId);
+}
+
+export function withKits(profile: Profile, kits: [Kit, ...Kit[]]): Profile {
+  return { ...profile, kits, equipment: kits[0].equipment };
+}

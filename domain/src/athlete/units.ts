@@ -1,0 +1,48 @@
+import { type Units } from '../model/vocabulary';
+import { clockText } from '../text/time';
+
+export type WeightUnit = 'kg' | 'lb';
+export type DistanceUnit = 'km' | 'mi';
+
+const KG_PER_LB = 0.45359237;
+const METRES_PER = { km: 1000, mi: 1609.344 } as const;
+
+export const weightUnitOf = (units: Units): WeightUnit =>
+  units === 'imperial' || units === 'km_lb' ? 'lb' : 'kg';
+export const distanceUnitOf = (units: Units): DistanceUnit =>
+  units === 'imperial' || units === 'mi_kg' ? 'mi' : 'km';
+
+export function unitsOf(distance: DistanceUnit, weight: WeightUnit): Units {
+  if (distance === 'km') return weight === 'kg' ? 'metric' : 'km_lb';
+  return weight === 'kg' ? 'mi_kg' : 'imperial';
+}
+
+/** Unrounded, so that a load entered in pounds reads the same after any number of unit changes. */
+export const toKg = (value: number, unit: WeightUnit): number =>
+  unit === 'lb' ? value * KG_PER_LB : value;
+
+/** The figure to show, to one decimal place. */
+export const fromKg = (kg: number, unit: WeightUnit): number =>
+  Math.round((unit === 'lb' ? kg / KG_PER_LB : kg) * 10) / 10;
+
+export function loadText(kg: number, units: Units): string {
+  const unit = weightUnitOf(units);
+  return `${fromKg(kg, unit)} ${unit}`;
+}
+
+/** "5:00/km" or "8:03/mi". */
+export function paceText(secPerKm: number, units: Units): string {
+  const unit = distanceUnitOf(units);
+  return `${clockText((secPerKm * METRES_PER[unit]) / 1000)}/${unit}`;
+}
+
+/** A total covered, in the athlete's unit. */
+export function totalDistanceText(metres: number, units: Units): string {
+  const unit = distanceUnitOf(units);
+  return `${Math.round((metres / METRES_PER[unit]) * 10) / 10} ${unit}`;
+}
+
+/** A prescribed distance. It stays metric in any units, because the race is. */
+export function targetDistanceText(metres: number): string {
+  return metres >= 1000 && metres % 100 === 0 ? `${metres / 1000} km` : `${metres} m`;
+}

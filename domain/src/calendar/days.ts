@@ -1,0 +1,39 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+
+// Days are `YYYY-MM-DD` strings, so they sort and compare as text and never shift with the time zone.
+
+/** Local noon, which no clock change moves to another day. */
+export function dateOfDay(day: string): Date {
+  return new Date(
+    Number(day.slice(0, 4)),
+    Number(day.slice(5, 7)) - 1,
+    Number(day.slice(8, 10)),
+    12,
+  );
+}
+
+/** The day that an instant falls on, where this device is. */
+export function dayOfDate(date: Date): string {
+  const pad = (part: number): string => String(part).padStart(2, '0');
+  return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+}
+
+export function shiftDay(day: string, days: number): string {
+  return dayOfDate(addDays(dateOfDay(day), days));
+}
+
+/** Positive when `to` is later. */
+export function daysBetween(from: string, to: string): number {
+  return differenceInCalendarDays(dateOfDay(to), dateOfDay(from));
+}
+
+/** 1 is Monday. */
+export function weekdayOf(day: string): number {
+  return getISODay(dateOfDay(day));
+}
+
+export function mondayOf(day: string): string {
+  return shiftDay(day, 1 - weekdayOf(day));
+}

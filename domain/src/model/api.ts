@@ -1,0 +1,121 @@
+import { z } from 'zod';
+import { idSchema } from './fields';
+import { templateSummarySchema, programTemplateSchema } from './program';
+import { athleteSchema, raceEventSchema, raceResultSchema, startlistEntrySchema } from './race';
+import { type Change } from './records';
+import { supportMessageSchema } from './support';
+
+export const errorAnswerSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an email address, like name@example.com.'));
+
+/** `GET /auth/options` */
+export const authOptionsSchema = z.object({
+  /** `terminal` when no mail is set up, and the server prints the code. */
+  codeDelivery: z.enum(['mail', 'terminal']),
+  providers: z.array(z.object({ id: z.string(), name: z.string() })),
+});
+export type AuthOptions = z.infer<typeof authOptionsSchema>;
+
+/** `POST /auth/code/request`, answered with `codeDelivery` alone. */
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+/** `POST /auth/code/verify` */
+export const codeVerifySchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .max(40)
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6-digit code.'),
+});
+
+/**
+ * `GET /auth/social/:provider/start`, opened in a browser. After the provider, the API redirects to
+ * `returnTo` with `?ticket=` or `?error=`. `challenge` is base64url(SHA-256(verifier)).
+ */
+export const socialStartSchema = z.object({
+  challenge: z.string().min(43).max(128),
+  returnTo: z.string().max(300),
+});
+
+/** `POST /auth/social/verify` */
+export const socialVerifySchema = z.object({
+  ticket: z.string().max(200),
+  verifier: z.string().min(43).max(128),
+});
+
+export const signInAnswerSchema = z.object({
+  token: z.string(),
+  userId: z.string(),
+  email: z.string(),
+});
+export type SignInAnswer = z.infer<typeof signInAnswerSchema>;
+
+/** The answer to `POST /sync`, in the order of the request's changes. */
+export const pushAnswerSchema = z.object({
+  results: z.array(
+    z.object({
+      id: z.string(),
+      status: z.enum(['stored', 'superseded', 'rejected']),
+      reason: z.string().optional(),
+    }),
+  ),
+});
+export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+
+/** The answer to `GET /sync?since=`. */
+export interface PullAnswer {
+  changes: Change[];
+  cursor: string;
+  hasMore: boolean;
+  /** The server does not know the cursor, as after a restore. It starts over, and the device uploads what it lacks. */
+  reset?: boolean;
+}
+
+/** `POST /support` */
+export const supportRequestSchema = supportMessageSchema
+  .pick({ subject: true, body: true })
+  .extend({ id: idSchema });
+
+/** `GET /templates` */
+export const templateListSchema = z.object({ templates: z.array(templateSummarySchema) });
+/** `GET /templates/:id` */
+export const templateDetailSchema = z.object({ template: programTemplateSchema });
+/** `GET /events`: upcoming events, soonest first. */
+export const eventListSchema = z.object({ events: z.array(raceEventSchema) });
+/** `GET /events/:id` */
+export const eventDetailSchema = z.object({ event: raceEventSchema });
+
+export const startlistSortSchema = z.enum(['pb', 'name', 'wave']);
+export type StartlistSort = z.infer<typeof startlistSortSchema>;
+
+/** `GET /events/:id/startlist?sort=&offset=` */
+export const startlistPageSchema = z.object({
+  entries: z.array(startlistEntrySchema),
+  total: z.int(),
+  nextOffset: z.int().nullable(),
+});
+export type StartlistPage = z.infer<typeof startlistPageSchema>;
+
+/** `GET /athletes/:id` */
+export const athleteDetailSchema = z.object({
+  athlete: athleteSchema,
+  results: z.array(raceResultSchema),
+});
+export type AthleteDetail = z.infer<typeof athleteDetailSchema>;
+
+/** `GET /search?q=` */
+export const searchAnswerSchema = z.object({
+  events: z.array(raceEventSchema),
+  athletes: z.array(athleteSchema),
+  results: z.array(raceResultSchema),
+});
+export type SearchAnswer = z.infer<typeof searchAnswerSchema>;

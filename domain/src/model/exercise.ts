@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import {
+  EQUIPMENT_IDS,
+  EXERCISE_CATEGORIES,
+  JOINTS,
+  LEVELS,
+  PATTERNS,
+  RACE_PARTS,
+  STATION_IDS,
+} from './vocabulary';
+
+export const exerciseSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: z.enum(EXERCISE_CATEGORIES),
+  equipment: z.enum(EQUIPMENT_IDS).optional(),
+  pattern: z.enum(PATTERNS),
+  /** Set when this exercise is that race station. */
+  station: z.enum(STATION_IDS).optional(),
+  /** The parts of the race that it helps. */
+  serves: z.array(z.enum(RACE_PARTS)),
+  /** Makes no noise and fits on a mat. */
+  quiet: z.boolean(),
+  minLevel: z.enum(LEVELS),
+  /** The joints that it loads, for athletes who spare one. */
+  stresses: z.array(z.enum(JOINTS)),
+  /** What `dose` counts: the Item field that carries its target. */
+  measure: z.enum(['reps', 'distanceM', 'durationSec']),
+  /** One set for an intermediate athlete. Reps count both sides together. */
+  dose: z.number().positive(),
+  /** Seconds for one rep or metre at an intermediate's working speed; 1 for timed work. */
+  secPerUnit: z.number().positive(),
+  /** Done on each side in turn, so its reps are even. */
+  perSide: z.boolean().optional(),
+  /** The intermediate base for one implement. Absent for unloaded work. */
+  baseKg: z.object({ women: z.number(), men: z.number() }).optional(),
+  /** How the load is held: `pair` needs two implements of one weight. */
+  grip: z.enum(['one_hand', 'two_hands', 'pair']).optional(),
+  instructions: z.string(),
+  cues: z.tuple([z.string(), z.string()]),
+  /** How to scale it, in words. */
+  easier: z.string(),
+  harder: z.string(),
+});
+export type Exercise = z.infer<typeof exerciseSchema>;

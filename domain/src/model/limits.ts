@@ -1,0 +1,17 @@
+export const ROUNDS = { min: 1, max: 50 } as const;
+export const TIME_CAP_SEC = { min: 60, max: 120 * 60 } as const;
+export const LOAD_KG = { min: 0, max: 300 } as const;
+export const RPE = { min: 1, max: 10 } as const;
+export const EMOM_MAX_WORK_SEC = 60;
+export const DURATION_MIN = { min: 10, max: 90, step: 5 } as const;
+
+// The limits below are set well above real use. They bound what one record can cost to store.
+export const MAX_BLOCKS = 30;
+export const MAX_ITEMS_PER_BLOCK = 30;
+export const MAX_REPS = 1000;
+export const MAX_DISTANCE_M = 100_000;
+export const MAX_ITEM_SEC = 6 * 60 * 60;
+export const MAX_SPLITS = 3000;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_LINE_LENGTH = 400;
+export const MAX_TEXT_LENGTH = 5000;

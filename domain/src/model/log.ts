@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  ownerSchema,
+  rpeSchema,
+  syncedFields,
+  textSchema,
+  titleSchema,
+} from './fields';
+import { MAX_BLOCKS, MAX_SPLITS } from './limits';
+import {
+  BLOCK_ROLES,
+  EXERCISE_CATEGORIES,
+  FORMATS,
+  PACE_ZONES,
+  RACE_PARTS,
+  SESSION_KINDS,
+  SHARE_STATUSES,
+} from './vocabulary';
+
+/** One item as it was done. It keeps its own copy of the work, so that editing the workout changes no history. */
+const splitSchema = z.object({
+  blockOrder: z.int().min(0),
+  /** From 1. */
+  round: z.int().min(0),
+  itemIndex: z.int().min(0),
+  /** This item's own time. */
+  elapsedSec: z.number().min(0),
+  distanceM: z.int().min(0).optional(),
+  exerciseId: idSchema.optional(),
+  category: z.enum(EXERCISE_CATEGORIES).optional(),
+  /** Absent for main work. */
+  role: z.enum(BLOCK_ROLES).optional(),
+  reps: z.int().min(0).optional(),
+  loadKg: z.number().min(0).optional(),
+  standsInFor: z.enum(RACE_PARTS).optional(),
+  paceZone: z.enum(PACE_ZONES).optional(),
+  /** The clock ended it rather than a Lap, so its time says nothing of the athlete's speed. */
+  byClock: z.boolean().optional(),
+});
+export type Split = z.infer<typeof splitSchema>;
+
+const blockScoreSchema = z.object({
+  blockOrder: z.int().min(0),
+  format: z.enum(FORMATS),
+  /** Whole rounds and extra reps: an AMRAP's score, or the work done at a For Time's cap. */
+  rounds: z.int().min(0).optional(),
+  reps: z.int().min(0).optional(),
+  /** A finished For Time's score. */
+  timeSec: z.number().min(0).optional(),
+});
+export type BlockScore = z.infer<typeof blockScoreSchema>;
+
+export const workoutLogSchema = z.object({
+  ...syncedFields,
+  userId: ownerSchema,
+  workoutId: idSchema,
+  title: titleSchema.default('Workout'),
+  /** The day it began where the athlete was. */
+  localDate: dateSchema.optional(),
+  sessionId: idSchema.optional(),
+  enrollmentId: idSchema.optional(),
+  family: idSchema.optional(),
+  kind: z.enum(SESSION_KINDS).optional(),
+  raceShare: z.number().min(0).max(1).optional(),
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  activeSec: z.int().min(0),
+  totalDistanceM: z.int().min(0),
+  rpe: rpeSchema.optional(),
+  notes: textSchema.optional(),
+  sharedHealth: z.boolean(),
+  sharedActivity: z.boolean(),
+  shareStatus: z.enum(SHARE_STATUSES),
+  shareStatusByTarget: z
+    .partialRecord(z.enum(['health', 'activity']), z.enum(SHARE_STATUSES))
+    .optional(),
+  scores: z.array(blockScoreSchema).max(MAX_BLOCKS).default([]),
+  splits: z.array(splitSchema).max(MAX_SPLITS),
+});
+export type WorkoutLog = z.infer<typeof workoutLogSchema>;

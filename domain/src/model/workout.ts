@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { idSchema, lineSchema, ownerSchema, rpeSchema, syncedFields, titleSchema } from './fields';
+import {
+  LOAD_KG,
+  MAX_BLOCKS,
+  MAX_DISTANCE_M,
+  MAX_ITEM_SEC,
+  MAX_ITEMS_PER_BLOCK,
+  MAX_REPS,
+  ROUNDS,
+  TIME_CAP_SEC,
+} from './limits';
+import { BLOCK_ROLES, FOCUSES, FORMATS, LEVELS, PACE_ZONES, RACE_PARTS } from './vocabulary';
+
+export const itemSchema = z.object({
+  exerciseId: idSchema,
+  /** Both sides together. */
+  reps: z.int().min(1).max(MAX_REPS).optional(),
+  distanceM: z.int().min(1).max(MAX_DISTANCE_M).optional(),
+  durationSec: z.int().min(1).max(MAX_ITEM_SEC).optional(),
+  /** One implement, unrounded; a sled's includes the sled. */
+  loadKg: z.number().min(LOAD_KG.min).max(LOAD_KG.max).optional(),
+  /** `loadKg` as a share of the division's race load, for race stations. */
+  raceLoadShare: z.number().positive().optional(),
+  standsInFor: z.enum(RACE_PARTS).optional(),
+  paceZone: z.enum(PACE_ZONES).optional(),
+  paceSecPerKm: z.number().positive().optional(),
+  rpe: rpeSchema.optional(),
+  /** The time to aim for on self-paced work, as in a simulation. */
+  targetSec: z.int().positive().optional(),
+  /** A short instruction, such as a tempo. */
+  note: lineSchema.optional(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+export const blockSchema = z.object({
+  /** From 0. */
+  order: z.int().min(0),
+  role: z.enum(BLOCK_ROLES).default('main'),
+  title: titleSchema.optional(),
+  note: lineSchema.optional(),
+  format: z.enum(FORMATS),
+  rounds: z.int().min(ROUNDS.min).max(ROUNDS.max).optional(),
+  timeCapSec: z.int().min(TIME_CAP_SEC.min).max(TIME_CAP_SEC.max).optional(),
+  workSec: z.int().min(1).max(MAX_ITEM_SEC).optional(),
+  restSec: z.int().min(0).max(MAX_ITEM_SEC).optional(),
+  items: z.array(itemSchema).min(1).max(MAX_ITEMS_PER_BLOCK),
+});
+export type Block = z.infer<typeof blockSchema>;
+
+/** What the engine, the generator and the editor make: a workout before it is anyone's record. */
+export const workoutBodySchema = z.object({
+  title: titleSchema,
+  purpose: lineSchema.optional(),
+  /** Things to know before starting, such as what gave way to the kit or the time. */
+  notices: z.array(lineSchema).max(20).optional(),
+  focus: z.enum(FOCUSES),
+  level: z.enum(LEVELS),
+  estDurationMin: z.int().min(0),
+  blocks: z.array(blockSchema).min(1).max(MAX_BLOCKS),
+});
+export type WorkoutBody = z.infer<typeof workoutBodySchema>;
+
+export const workoutSchema = workoutBodySchema.extend({
+  ...syncedFields,
+  ownerId: ownerSchema,
+  source: z.enum(['plan', 'generated', 'custom']),
+});
+export type Workout = z.infer<typeof workoutSchema>;

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { idSchema, lineSchema, titleSchema } from './fields';
+import { MAX_BLOCKS, MAX_ITEMS_PER_BLOCK, ROUNDS } from './limits';
+import { FOCUSES, SESSION_KINDS } from './vocabulary';
+import { blockSchema, itemSchema } from './workout';
+
+/** An item's intent. It names the ideal exercise and knows no athlete or kit. */
+const itemSpecSchema = itemSchema
+  .pick({
+    exerciseId: true,
+    reps: true,
+    distanceM: true,
+    durationSec: true,
+    raceLoadShare: true,
+    paceZone: true,
+    rpe: true,
+    note: true,
+  })
+  .extend({
+    /** For loaded work that is no race station: a share of the exercise's base load. */
+    baseLoadShare: z.number().positive().max(2).optional(),
+  });
+export type ItemSpec = z.infer<typeof itemSpecSchema>;
+
+const blockSpecSchema = blockSchema
+  .pick({
+    title: true,
+    note: true,
+    format: true,
+    rounds: true,
+    timeCapSec: true,
+    workSec: true,
+    restSec: true,
+  })
+  .extend({
+    /** The fewest rounds that keep the block's purpose when time is short. */
+    minRounds: z.int().min(ROUNDS.min).max(ROUNDS.max).optional(),
+    /** Dropped first when time is short. */
+    optional: z.boolean().optional(),
+    items: z.array(itemSpecSchema).min(1).max(MAX_ITEMS_PER_BLOCK),
+  });
+export type BlockSpec = z.infer<typeof blockSpecSchema>;
+
+/** A session's intent. It holds the main blocks; fitting adds the warm-up and cool-down. */
+export const workoutSpecSchema = z.object({
+  /** Sessions of one family are steps of one progression, and are compared with each other. */
+  family: idSchema,
+  title: titleSchema,
+  purpose: lineSchema,
+  kind: z.enum(SESSION_KINDS),
+  focus: z.enum(FOCUSES),
+  hard: z.boolean(),
+  /** For a simulation, how much of the race it covers. */
+  raceShare: z.number().positive().max(1).optional(),
+  /** A long run. Like benchmarks and simulations, it may pass the athlete's usual length. */
+  long: z.boolean().optional(),
+  blocks: z.array(blockSpecSchema).min(1).max(MAX_BLOCKS),
+});
+export type WorkoutSpec = z.infer<typeof workoutSpecSchema>;

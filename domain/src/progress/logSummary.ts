@@ -1,0 +1,66 @@
+import { type WorkoutLog } from '../model/log';
+import { type ExerciseCategory } from '../model/vocabulary';
+
+/** A log without its splits: what lists and totals need, small enough to hold years of in memory. */
+export type LogSummary = Pick<
+  WorkoutLog,
+  | 'id'
+  | 'workoutId'
+  | 'title'
+  | 'sessionId'
+  | 'enrollmentId'
+  | 'family'
+  | 'kind'
+  | 'raceShare'
+  | 'startedAt'
+  | 'activeSec'
+  | 'totalDistanceM'
+  | 'rpe'
+  | 'shareStatus'
+  | 'scores'
+> & {
+  localDate: string;
+  secByCategory: Partial<Record<ExerciseCategory, number>>;
+};
+
+export function summariseLog(log: WorkoutLog): LogSummary {
+  const secByCategory: LogSummary['secByCategory'] = {};
+  for (const { category = 'other', elapsedSec } of log.splits) {
+    secByCategory[category] = (secByCategory[category] ?? 0) + Math.round(elapsedSec);
+  }
+  const {
+    id,
+    workoutId,
+    title,
+    sessionId,
+    enrollmentId,
+    family,
+    kind,
+    raceShare,
+    startedAt,
+    activeSec,
+    totalDistanceM,
+    rpe,
+    shareStatus,
+    scores,
+  } = log;
+  const localDate = log.localDate ?? startedAt.slice(0, 10);
+  return {
+    id,
+    workoutId,
+    title,
+    sessionId,
+    enrollmentId,
+    family,
+    kind,
+    raceShare,
+    startedAt,
+    activeSec,
+    totalDistanceM,
+    rpe,
+    shareStatus,
+    scores,
+    localDate,
+    secByCategory,
+  };
+}
