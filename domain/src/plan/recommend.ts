@@ -1,0 +1,75 @@
+import { daysBetween } from '../calendar/days';
+import { type TemplateSummary } from '../model/program';
+import { type Level, type RaceCategory } from '../model/vocabulary';
+import { countOf } from '../text/words';
+import { lastWeekOf } from './weeks';
+
+/** With no race to aim at: long enough for all four phases, and short enough to commit to. */
+const USUAL_WEEKS = 12;
+/** How far back the athlete's training counts as a habit. */
+const HABIT_DAYS = 28;
+
+export interface Wish {
+  raceCategory: RaceCategory;
+  level: Level;
+  today: string;
+  raceDate?: string;
+  /** The day of each logged workout. */
+  trainedDays: readonly string[];
+}
+
+export interface Recommendation {
+  template: TemplateSummary;
+  reasons: string[];
+}
+
+function weeklyHabit({ trainedDays, today }: Wish): number {
+  const recent = trainedDays.filter((day) => day <= today && daysBetween(day, today) < HABIT_DAYS);
+  return Math.round(new Set(recent).size / (HABIT_DAYS / 7));
+}
+
+function lengthReason(weeks: number, weeksLeft: number | undefined): string {
+  if (weeksLeft === undefined) return `${weeks} weeks is time enough to build, sharpen and taper.`;
+  const away = `Your race is ${countOf(weeksLeft, 'week')} away`;
+  if (weeks === weeksLeft) return `${away}, so this one fits whole.`;
+  if (weeks < weeksLeft) return `${away}. Start this one later, or put base weeks in front.`;
+  return `${away}, so you join this one at week ${weeks - weeksLeft + 1} and ease in.`;
+}
+
+function daysReason(days: number, habit: number): string {
+  if (habit === 0) return `${days} days a week is the easiest to keep up at your level.`;
+  const lately = `You have trained about ${countOf(habit, 'day')} a week lately`;
+  return days <= habit
+    ? `${lately}, so ${days} will fit.`
+    : `${lately}, so ${days} is the smallest step up.`;
+}
+
+/**
+ * The program nearest in length to the time left. Of two as near, the shorter, which loses no weeks.
+ * It asks for more days a week only of an athlete who already trains them.
+ */
+export function recommendProgram(
+  templates: readonly TemplateSummary[],
+  wish: Wish,
+): Recommendation | undefined {
+  const { raceDate, today } = wish;
+  const weeksLeft = raceDate ? lastWeekOf({ startDate: today, raceDate }) : undefined;
+  const habit = weeklyHabit(wish);
+  const weeksOff = ({ weeks }: TemplateSummary): number =>
+    Math.abs(weeks - (weeksLeft ?? USUAL_WEEKS));
+  const daysOff = ({ sessionsPerWeek }: TemplateSummary): number =>
+    Math.abs(sessionsPerWeek - habit);
+
+  const [template] = templates
+    .filter(({ raceCategory, level }) => raceCategory === wish.raceCategory && level === wish.level)
+    .sort((a, b) => weeksOff(a) - weeksOff(b) || a.weeks - b.weeks || daysOff(a) - daysOff(b));
+  return (
+    template && {
+      template,
+      reasons: [
+        lengthReason(template.weeks, weeksLeft),
+        daysReason(template.sessionsPerWeek, habit),
+      ],
+    }
+  );
+}

@@ -1,0 +1,65 @@
+import { shortDay } from '../calendar/dayLabels';
+import { type Plan } from '../model/plan';
+import { minutesText } from '../text/time';
+import { countOf, listOf } from '../text/words';
+import { plannedMinOf, summariseWeek, titleOf, type WeekSummary } from './weekSummary';
+
+/** A smaller difference in minutes is not felt. */
+const LEVEL_WITHIN = 0.03;
+
+const hasTimeOff = ({ sessions, asked }: WeekSummary): boolean =>
+  sessions.filter(({ kind }) => kind !== 'race').length > asked.length;
+
+function volumeChange(now: WeekSummary, before: WeekSummary): string | undefined {
+  if (hasTimeOff(now))
+    return now.asked.length === 0
+      ? 'Time off all week.'
+      : `Time off leaves ${countOf(now.asked.length, 'session')}.`;
+  if (hasTimeOff(before)) return 'Back after time off.';
+  if (before.plannedMin === 0) return undefined;
+  const moreMin = now.plannedMin - before.plannedMin;
+  if (Math.abs(moreMin) <= before.plannedMin * LEVEL_WITHIN)
+    return 'About the same time as the week before.';
+  return `${minutesText(Math.abs(moreMin))} ${moreMin > 0 ? 'more' : 'less'} than the week before.`;
+}
+
+function longRunMin(plan: Plan, { asked }: WeekSummary): number {
+  return Math.max(0, ...asked.map((each) => (each.spec?.long ? plannedMinOf(plan, each) : 0)));
+}
+
+function longRunChange(plan: Plan, now: WeekSummary, before: WeekSummary): string | undefined {
+  const [nowMin, beforeMin] = [longRunMin(plan, now), longRunMin(plan, before)];
+  return beforeMin > 0 && nowMin > beforeMin
+    ? `The long session grows from ${beforeMin} to ${nowMin} min.`
+    : undefined;
+}
+
+const isTest = ({ kind }: { kind: string }): boolean =>
+  kind === 'benchmark' || kind === 'simulation';
+
+function firstTimes(plan: Plan, now: WeekSummary): string | undefined {
+  const met = new Set(
+    plan.sessions.filter(({ week }) => week < now.week).map(({ spec }) => spec?.family),
+  );
+  const titles = now.asked
+    .filter((session) => session.spec && !met.has(session.spec.family) && !isTest(session))
+    .map((session) => titleOf(plan, session));
+  return titles.length > 0 ? `New: ${listOf([...new Set(titles)])}.` : undefined;
+}
+
+/** What sets a week apart from the one before it, in short sentences. */
+export function weekChanges(plan: Plan, week: number): string[] {
+  const now = summariseWeek(plan, week);
+  const tests = now.asked
+    .filter(isTest)
+    .map((session) => `${titleOf(plan, session)} on ${shortDay(session.scheduledDate)}.`);
+  if (week === 1) return tests;
+  const before = summariseWeek(plan, week - 1);
+  return [
+    now.phase === before.phase ? undefined : `The ${now.phase} phase begins.`,
+    volumeChange(now, before),
+    longRunChange(plan, now, before),
+    firstTimes(plan, now),
+    ...tests,
+  ].filter((line) => line !== undefined);
+}
