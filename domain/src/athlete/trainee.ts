@@ -9,6 +9,7 @@ export type Trainee = Pick<Profile, 'level' | 'sex' | 'units' | 'fiveKmSec'> &
       | 'timeFactors'
       | 'goalSec'
       | 'lastRaceSplitsSec'
+      | 'lastRaceDivision'
       | 'kits'
       | 'weekdayKits'
       | 'trips'

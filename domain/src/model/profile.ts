@@ -9,7 +9,15 @@ import {
   weekdaySchema,
 } from './fields';
 import { LOAD_KG } from './limits';
-import { EQUIPMENT_IDS, JOINTS, LEVELS, RACE_CATEGORIES, SEXES, UNITS } from './vocabulary';
+import {
+  EQUIPMENT_IDS,
+  JOINTS,
+  LEVELS,
+  RACE_CATEGORIES,
+  SEXES,
+  TEAM_SEXES,
+  UNITS,
+} from './vocabulary';
 
 const equipmentSchema = z.array(z.enum(EQUIPMENT_IDS)).max(EQUIPMENT_IDS.length);
 
@@ -53,8 +61,20 @@ export const profileSchema = z.object({
   timeFactors: z.record(idSchema, z.number().positive()).default({}),
   /** A finish time to train for. */
   goalSec: z.int().positive().optional(),
-  /** The 16 segments of the last race, in race order: run 1, SkiErg, run 2 and so on. */
+  /** The 16 segments of the last race, in race order and without the roxzone: run 1, SkiErg and so on. */
   lastRaceSplitsSec: z.array(z.int().positive()).length(16).optional(),
+  lastRaceDivision: z
+    .object({ raceCategory: z.enum(RACE_CATEGORIES), sex: z.enum(TEAM_SEXES) })
+    .optional(),
+  /** The 5 km time that a logged run points to, until the athlete accepts or declines its paces. */
+  paceOffer: z
+    .object({
+      logId: idSchema,
+      fiveKmSec: z.int().positive(),
+      distanceM: z.int().positive(),
+      elapsedSec: z.int().positive(),
+    })
+    .optional(),
   targetRace: z
     .object({
       date: dateSchema,

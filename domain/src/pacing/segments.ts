@@ -1,0 +1,61 @@
+import { type Segment } from '../model/pacePlan';
+import { type RaceCategory, type RacePart, STATION_IDS, type TeamSex } from '../model/vocabulary';
+import { RACE_PART_LABELS } from '../text/labels';
+import { fieldSplits, type RaceSplits, sumOf } from './fieldSplits';
+import { checkFinishSec } from './finishTime';
+
+/** The 16 segments in race order: a run comes before each station. */
+export const RACE_ORDER: readonly RacePart[] = STATION_IDS.flatMap((id) => ['run', id] as const);
+
+/** "Run 1", "SkiErg", "Run 2" and so on. */
+export function segmentLabel(index: number): string {
+  const part = RACE_ORDER[index] ?? 'run';
+  return part === 'run' ? `Run ${index / 2 + 1}` : RACE_PART_LABELS[part];
+}
+
+/** Whole seconds in these proportions that sum exactly to the total, by largest remainder. */
+function apportion(weights: readonly number[], totalSec: number): number[] {
+  const scale = totalSec / sumOf(weights);
+  const exact = weights.map((weight) => weight * scale);
+  const spareSec = totalSec - sumOf(exact.map(Math.floor));
+  const roundedUp = exact
+    .map((sec, index) => ({ index, remainder: sec % 1 }))
+    .sort((a, b) => b.remainder - a.remainder)
+    .slice(0, spareSec)
+    .map(({ index }) => index);
+  return exact.map((sec, index) => Math.floor(sec) + (roundedUp.includes(index) ? 1 : 0));
+}
+
+/** A race of this shape, scaled to the total, with the roxzone spread evenly over the stations. */
+export function segmentsShaped({ splitsSec, roxzoneSec }: RaceSplits, totalSec: number): Segment[] {
+  const transitions = STATION_IDS.map(() => roxzoneSec / STATION_IDS.length);
+  const wholeSec = apportion([...splitsSec, ...transitions], Math.round(totalSec));
+  return RACE_ORDER.map((part, index) => {
+    const transitionSec = part === 'run' ? 0 : (wholeSec[RACE_ORDER.length + (index - 1) / 2] ?? 0);
+    return {
+      kind: part === 'run' ? 'run' : 'station',
+      label: segmentLabel(index),
+      targetSec: (wholeSec[index] ?? 0) + transitionSec,
+      transitionSec,
+    };
+  });
+}
+
+/** The 16 segments of a target time, in whole seconds that sum to it. Refuses a time no race takes. */
+export function raceSegments(
+  raceCategory: RaceCategory,
+  sex: TeamSex,
+  targetSec: number,
+): Segment[] {
+  checkFinishSec(targetSec);
+  return segmentsShaped(fieldSplits(raceCategory, sex, targetSec), targetSec);
+}
+
+export function totalSecOf(segments: readonly Segment[]): number {
+  return sumOf(segments.map((segment) => segment.targetSec));
+}
+
+/** The race clock at the end of each segment. */
+export function cumulativeSec(segments: readonly Segment[]): number[] {
+  return segments.map((_, index) => totalSecOf(segments.slice(0, index + 1)));
+}
