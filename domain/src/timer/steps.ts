@@ -1,0 +1,68 @@
+import type { Block } from '../model/workout';
+import { capMs, type PlannedSet, setAt } from './sets';
+
+// Every time in this file is active time: milliseconds since the start, pauses left out.
+
+/** A stretch of work or rest. A workout is a chain of them, and `undefined` is its end. */
+export interface Step {
+  block: Block;
+  blockIndex: number;
+  blockFromMs: number;
+  set: PlannedSet;
+  setIndex: number;
+  fromMs: number;
+  /** Present in the rest that follows `set`. */
+  restUntilMs?: number;
+}
+
+export const isRest = (step: Step): boolean => step.restUntilMs !== undefined;
+
+export function firstStep(
+  blocks: readonly Block[],
+  blockIndex: number,
+  atMs: number,
+): Step | undefined {
+  const block = blocks[blockIndex];
+  if (!block) return undefined;
+  const set = setAt(block, 0);
+  if (!set) return firstStep(blocks, blockIndex + 1, atMs);
+  return { block, blockIndex, blockFromMs: atMs, set, setIndex: 0, fromMs: atMs };
+}
+
+export function capEndMs(step: Step): number | undefined {
+  const cap = capMs(step.block);
+  return cap === undefined ? undefined : step.blockFromMs + cap;
+}
+
+/** When the step's own time runs out. Undefined for self-paced work. */
+export function ownEndMs({ restUntilMs, set, fromMs }: Step): number | undefined {
+  return restUntilMs ?? (set.workMs === undefined ? undefined : fromMs + set.workMs);
+}
+
+/** When the clock moves on by itself: Infinity for self-paced work with no cap. */
+export function deadlineMs(step: Step): number {
+  return Math.min(ownEndMs(step) ?? Infinity, capEndMs(step) ?? Infinity);
+}
+
+export function nextBlock(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
+  return firstStep(blocks, step.blockIndex + 1, atMs);
+}
+
+/** The following work, passing over any rest. */
+export function nextSet(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
+  const setIndex = step.setIndex + 1;
+  const set = setAt(step.block, setIndex);
+  if (!set || atMs >= (capEndMs(step) ?? Infinity)) return nextBlock(blocks, step, atMs);
+  return { ...step, set, setIndex, fromMs: atMs, restUntilMs: undefined };
+}
+
+/** What follows a step that was seen through, by Lap or by the clock. */
+export function nextStep(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
+  if (isRest(step) || atMs >= (capEndMs(step) ?? Infinity)) return nextSet(blocks, step, atMs);
+  const { slotMs, restMs } = step.set;
+  const restUntilMs = (slotMs === undefined ? atMs : step.fromMs + slotMs) + restMs;
+  return restUntilMs > atMs ? { ...step, fromMs: atMs, restUntilMs } : nextSet(blocks, step, atMs);
+}
+
+/** Lap ends work, and ends a rest early unless the block's clock rules. */
+export const takesLap = (step: Step): boolean => !isRest(step) || step.set.slotMs === undefined;
