@@ -66,23 +66,21 @@ export const pushAnswerSchema = z.object({
       id: z.string(),
       status: z.enum(['stored', 'superseded', 'rejected']),
       reason: z.string().optional(),
-      /** The stamp that the server stored in place of one too far ahead of its clock. */
-      updatedAt: z.string().optional(),
+      /** After `clock_ahead` the device sets its stamps by `serverTime` and sends the record again. */
+      code: z.enum(['invalid', 'clock_ahead']).optional(),
     }),
   ),
-  /** Names the server's history once these changes were in it. A later pull hands it back. */
-  receipt: z.string(),
   serverTime: z.string(),
 });
 export type PushAnswer = z.infer<typeof pushAnswerSchema>;
 
-/** The answer to `GET /sync?since=&receipts=`. */
+/** The answer to `GET /sync?since=`. */
 export interface PullAnswer {
   changes: Change[];
   cursor: string;
   hasMore: boolean;
   serverTime: string;
-  /** The server does not know the cursor or a receipt, as after a restore. It starts over, and the device uploads what it lacks. */
+  /** The server does not know the cursor, as after a restore. It starts over, and the device uploads what it lacks. */
   reset?: boolean;
 }
 

@@ -19,6 +19,4 @@ export const MAX_TEXT_LENGTH = 5000;
 /** One `POST /sync` holds at most this many changes and bytes; a first upload goes in batches. */
 export const MAX_SYNC_CHANGES = 500;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
-/** One pull checks at most this many receipts. */
-export const MAX_SYNC_RECEIPTS = 50;
 export const MAX_SEARCH_LENGTH = 100;
