@@ -64,3 +64,7 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     secByCategory,
   };
 }
+
+export function hasSplits(log: LogSummary): boolean {
+  return Object.keys(log.secByCategory).length > 0;
+}
