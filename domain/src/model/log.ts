@@ -37,7 +37,7 @@ const splitSchema = z.object({
   loadKg: z.number().min(0).optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
-  /** The clock ended it rather than a Lap, so its time says nothing of the athlete's speed. */
+  /** Not timed by a Lap over a known amount of work, so it says nothing of the athlete's speed. */
   byClock: z.boolean().optional(),
 });
 export type Split = z.infer<typeof splitSchema>;
@@ -58,6 +58,8 @@ export const workoutLogSchema = z.object({
   userId: ownerSchema,
   workoutId: idSchema,
   title: titleSchema.default('Workout'),
+  /** Played from a draft that was never saved, so no workout has `workoutId` and none was deleted. */
+  oneOff: z.boolean().optional(),
   /** The day it began where the athlete was. */
   localDate: dateSchema.optional(),
   sessionId: idSchema.optional(),
