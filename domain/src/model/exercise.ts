@@ -15,6 +15,15 @@ export const exerciseSchema = z.object({
   category: z.enum(EXERCISE_CATEGORIES),
   equipment: z.enum(EQUIPMENT_IDS).optional(),
   pattern: z.enum(PATTERNS),
+  /** Its family, such as `burpee` or `swing`. Versions of one movement share a rep cap and never share a block. */
+  movement: z.string(),
+  /**
+   * The jobs it can do in a generated workout. A `lift` is worth straight sets, a `circuit` move
+   * stays safe when tired, an `engine` can be held for many minutes, and `easy` work allows talking.
+   */
+  uses: z.array(
+    z.enum(['warmup', 'power', 'lift', 'accessory', 'circuit', 'engine', 'easy', 'cooldown']),
+  ),
   /** Set when this exercise is that race station. */
   station: z.enum(STATION_IDS).optional(),
   /** The parts of the race that it helps. */

@@ -1,0 +1,65 @@
+import type { Exercise } from '../model/exercise';
+import { BALL_AND_BAG } from './library/ballAndBag';
+import { BAND } from './library/band';
+import { BARBELL } from './library/barbell';
+import { BODYWEIGHT_CARDIO } from './library/bodyweightCardio';
+import { BODYWEIGHT_LEGS } from './library/bodyweightLegs';
+import { BODYWEIGHT_UPPER } from './library/bodyweightUpper';
+import { CORE } from './library/core';
+import { DUMBBELL } from './library/dumbbell';
+import { GYM_KIT } from './library/gymKit';
+import { KETTLEBELL_LEGS } from './library/kettlebellLegs';
+import { KETTLEBELL_UPPER } from './library/kettlebellUpper';
+import { MOBILITY } from './library/mobility';
+import { RACE_STATIONS } from './library/raceStations';
+import { RUNNING } from './library/running';
+import { STRETCHES } from './library/stretches';
+
+export const EXERCISES: readonly Exercise[] = [
+  ...RACE_STATIONS,
+  ...RUNNING,
+  ...GYM_KIT,
+  ...KETTLEBELL_LEGS,
+  ...KETTLEBELL_UPPER,
+  ...DUMBBELL,
+  ...BARBELL,
+  ...BALL_AND_BAG,
+  ...BAND,
+  ...BODYWEIGHT_CARDIO,
+  ...BODYWEIGHT_LEGS,
+  ...BODYWEIGHT_UPPER,
+  ...CORE,
+  ...MOBILITY,
+  ...STRETCHES,
+];
+
+const BY_ID = new Map(EXERCISES.map((exercise) => [exercise.id, exercise]));
+
+export function findExercise(id: string): Exercise | undefined {
+  return BY_ID.get(id);
+}
+
+/** An id from a newer release gives a neutral exercise, so that a synced workout still opens and plays. */
+export function exerciseOf(id: string): Exercise {
+  return (
+    findExercise(id) ?? {
+      id,
+      name: 'Unknown exercise',
+      category: 'other',
+      pattern: 'core',
+      movement: 'brace',
+      uses: [],
+      serves: [],
+      quiet: true,
+      minLevel: 'beginner',
+      stresses: [],
+      measure: 'reps',
+      dose: 10,
+      secPerUnit: 3,
+      instructions: 'This exercise comes from a newer version of the app. Update to see it.',
+      cues: ['Move with control', 'Keep breathing'],
+      easier: 'Do fewer reps',
+      harder: 'Do more reps',
+    }
+  );
+}
