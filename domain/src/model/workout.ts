@@ -23,8 +23,15 @@ export const itemSchema = z.object({
   /** `loadKg` as a share of the division's race load, for race stations. */
   raceLoadShare: z.number().positive().optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
+  /** The exercise that was planned, when kit, level or the athlete put this one in its place. */
+  replaces: idSchema.optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
+  /** Running only. */
   paceSecPerKm: z.number().positive().optional(),
+  /** The pace is only a guide: it comes from level, or the athlete is new to running. */
+  effortLeads: z.boolean().optional(),
+  /** The pace that a SkiErg or rower shows. */
+  splitSecPer500M: z.number().positive().optional(),
   rpe: rpeSchema.optional(),
   /** The time to aim for on self-paced work, as in a simulation. */
   targetSec: z.int().positive().optional(),
