@@ -3,12 +3,14 @@ import { BALL_AND_BAG } from './library/ballAndBag';
 import { BAND } from './library/band';
 import { BARBELL } from './library/barbell';
 import { BODYWEIGHT_CARDIO } from './library/bodyweightCardio';
+import { BODYWEIGHT_HIPS } from './library/bodyweightHips';
 import { BODYWEIGHT_LEGS } from './library/bodyweightLegs';
 import { BODYWEIGHT_UPPER } from './library/bodyweightUpper';
 import { CORE } from './library/core';
 import { DUMBBELL } from './library/dumbbell';
 import { GYM_KIT } from './library/gymKit';
-import { KETTLEBELL_LEGS } from './library/kettlebellLegs';
+import { KETTLEBELL_HINGES } from './library/kettlebellHinges';
+import { KETTLEBELL_SQUATS } from './library/kettlebellSquats';
 import { KETTLEBELL_UPPER } from './library/kettlebellUpper';
 import { MOBILITY } from './library/mobility';
 import { RACE_STATIONS } from './library/raceStations';
@@ -19,7 +21,8 @@ export const EXERCISES: readonly Exercise[] = [
   ...RACE_STATIONS,
   ...RUNNING,
   ...GYM_KIT,
-  ...KETTLEBELL_LEGS,
+  ...KETTLEBELL_HINGES,
+  ...KETTLEBELL_SQUATS,
   ...KETTLEBELL_UPPER,
   ...DUMBBELL,
   ...BARBELL,
@@ -27,6 +30,7 @@ export const EXERCISES: readonly Exercise[] = [
   ...BAND,
   ...BODYWEIGHT_CARDIO,
   ...BODYWEIGHT_LEGS,
+  ...BODYWEIGHT_HIPS,
   ...BODYWEIGHT_UPPER,
   ...CORE,
   ...MOBILITY,

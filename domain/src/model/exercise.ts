@@ -31,6 +31,8 @@ export const exerciseSchema = z.object({
   /** Makes no noise and fits on a mat. */
   quiet: z.boolean(),
   minLevel: z.enum(LEVELS),
+  /** An easy version, chosen for hard work past beginner level only when nothing better fits. */
+  gentle: z.boolean().optional(),
   /** The joints that it loads, for athletes who spare one. */
   stresses: z.array(z.enum(JOINTS)),
   /** What `dose` counts: the Item field that carries its target. */

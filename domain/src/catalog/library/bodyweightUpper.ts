@@ -25,6 +25,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     serves: ['burpee_broad_jump'],
     stresses: ['shoulders'],
     ...reps(12, 2.2),
+    gentle: true,
     instructions: 'With your knees down, lower your chest to the floor and press up.',
     cues: ['Hips move with your chest', 'Hands under shoulders'],
     easier: 'Press against a wall',
@@ -101,6 +102,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     serves: ['sled_pull', 'ski'],
     stresses: ['shoulders', 'back'],
     ...reps(12, 3),
+    gentle: true,
     instructions:
       'Lie face down with your arms ahead. Lift your chest a little and pull your elbows to your ribs.',
     cues: ['Pull as if against a rope', 'Look at the floor'],
@@ -116,6 +118,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     serves: ['wall_ball', 'ski'],
     stresses: ['shoulders'],
     ...reps(12, 2.7),
+    gentle: true,
     instructions:
       'Lie face down with your arms in a Y and your thumbs up. Lift them from the shoulder blades.',
     cues: ['Forehead stays down', 'Long neck'],
@@ -131,6 +134,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     serves: ['ski', 'sled_pull'],
     stresses: ['shoulders'],
     ...reps(10, 4),
+    gentle: true,
     instructions:
       'Lie face down and sweep your arms from your hips to overhead, keeping them off the floor.',
     cues: ['Straight arms', 'Move slowly'],
@@ -146,6 +150,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     serves: ['sled_pull', 'row'],
     stresses: [],
     ...reps(10, 3),
+    gentle: true,
     instructions:
       'Lie on your back with your elbows by your ribs. Drive them into the floor to lift your upper back.',
     cues: ['Squeeze the shoulder blades', 'Chin tucked'],

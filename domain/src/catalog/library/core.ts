@@ -72,6 +72,7 @@ export const CORE = entries('bodyweight', undefined, [
     stresses: [],
     ...reps(12, 3),
     perSide: true,
+    gentle: true,
     instructions:
       'On hands and knees, reach one arm and the opposite leg out long. Change sides each rep.',
     cues: ['Back level', "Reach, don't lift"],
@@ -163,6 +164,7 @@ export const CORE = entries('bodyweight', undefined, [
     stresses: [],
     ...reps(20, 1.8),
     perSide: true,
+    gentle: true,
     instructions: 'Lie with your knees above your hips and lower one heel to the floor at a time.',
     cues: ['Lower back stays down', 'Knees stay bent'],
     easier: 'Tap closer to your hips',
@@ -178,6 +180,7 @@ export const CORE = entries('bodyweight', undefined, [
     stresses: [],
     ...reps(16, 2),
     perSide: true,
+    gentle: true,
     instructions: 'Hold a glute bridge and lift one knee at a time.',
     cues: ['Hips high and level', 'Slow steps'],
     easier: 'Lift only the heel',

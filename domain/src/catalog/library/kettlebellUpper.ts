@@ -230,6 +230,7 @@ export const KETTLEBELL_UPPER = entries('kettlebell', 'kettlebell', [
     ...reps(20, 1.5),
     ...twoHands(12, 16),
     perSide: true,
+    gentle: true,
     instructions: 'Pass the bell from hand to hand round your waist. Change direction halfway.',
     cues: ['Hips face forward', 'Stand tall'],
     easier: 'Go slowly with a lighter bell',

@@ -138,6 +138,7 @@ export const RUNNING = [
       serves: ['run', 'sled_push'],
       stresses: [],
       ...seconds(120),
+      gentle: true,
       quiet: false,
       instructions: 'Set the incline to about 10% and walk briskly.',
       cues: ['Hands off the rails', 'Push the belt away behind you'],
