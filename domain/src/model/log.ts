@@ -39,6 +39,8 @@ const splitSchema = z.object({
   paceZone: z.enum(PACE_ZONES).optional(),
   /** Not timed by a Lap over a known amount of work, so it says nothing of the athlete's speed. */
   byClock: z.boolean().optional(),
+  /** A run set by time, whose `distanceM` was worked out from the athlete's pace. */
+  distanceIsEstimate: z.boolean().optional(),
 });
 export type Split = z.infer<typeof splitSchema>;
 
