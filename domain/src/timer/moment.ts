@@ -55,7 +55,12 @@ export function momentOf(timer: Timer, blocks: readonly Block[]): Moment {
 
 export function isSameStep(a: Step | undefined, b: Step | undefined): boolean {
   if (!a || !b) return a === b;
-  return a.blockIndex === b.blockIndex && a.setIndex === b.setIndex && isRest(a) === isRest(b);
+  return (
+    a.blockIndex === b.blockIndex &&
+    a.setIndex === b.setIndex &&
+    isRest(a) === isRest(b) &&
+    a.isChangeover === b.isChangeover
+  );
 }
 
 export function isSamePosition(a: Position, b: Position): boolean {

@@ -30,10 +30,19 @@ export const itemKey = ({
   itemIndex,
 }: Pick<Split, 'blockOrder' | 'itemIndex'>): string => `${blockOrder}.${itemIndex}`;
 
-/** Every step up to the end, the one that End interrupted included. */
-export function stepsPlayed(timer: Timer, blocks: readonly Block[]): PastStep[] {
+/** Each block with its steps up to the end, the one that End interrupted included. */
+export function blocksPlayed(
+  timer: Timer,
+  blocks: readonly Block[],
+): { block: Block; past: PastStep[] }[] {
   const { past, current } = replayOf(timer, blocks);
-  return current ? [...past, { step: current, toMs: elapsedMs(timer), endedBy: 'cut' }] : past;
+  const all: PastStep[] = current
+    ? [...past, { step: current, toMs: elapsedMs(timer), endedBy: 'cut' }]
+    : past;
+  return blocks.map((block, blockIndex) => ({
+    block,
+    past: all.filter(({ step }) => step.blockIndex === blockIndex && !step.isChangeover),
+  }));
 }
 
 const totalSec = (splits: readonly Split[]): number =>
@@ -89,9 +98,7 @@ export function outcomeOf(
   trainee: Trainee,
   corrections: Corrections = {},
 ): Outcome {
-  const played = stepsPlayed(timer, blocks);
-  const perBlock = blocks.map((block, blockIndex) => {
-    const past = played.filter(({ step }) => step.blockIndex === blockIndex);
+  const perBlock = blocksPlayed(timer, blocks).map(({ block, past }) => {
     const confirmed = corrections.scores?.[block.order];
     const recorded = effortsOf(past);
     return {

@@ -1,5 +1,6 @@
 import type { Block } from '../model/workout';
-import { capMs, type PlannedSet, setAt } from './sets';
+import { BLOCK_CHANGE_SEC } from '../workout/estimate';
+import { capMs, MS_PER_SEC, type PlannedSet, setAt } from './sets';
 
 // Every time in this file is active time: milliseconds since the start, pauses left out.
 
@@ -11,8 +12,10 @@ export interface Step {
   set: PlannedSet;
   setIndex: number;
   fromMs: number;
-  /** Present in the rest that follows `set`. */
+  /** Present in a rest. It follows `set`, unless it is a changeover. */
   restUntilMs?: number;
+  /** The rest before a block's first set, so that fetching kit costs neither a minute's work nor a score. */
+  isChangeover?: boolean;
 }
 
 export const isRest = (step: Step): boolean => step.restUntilMs !== undefined;
@@ -31,7 +34,7 @@ export function firstStep(
 
 export function capEndMs(step: Step): number | undefined {
   const cap = capMs(step.block);
-  return cap === undefined ? undefined : step.blockFromMs + cap;
+  return cap === undefined || step.isChangeover ? undefined : step.blockFromMs + cap;
 }
 
 /** When the step's own time runs out. Undefined for self-paced work. */
@@ -45,11 +48,14 @@ export function deadlineMs(step: Step): number {
 }
 
 export function nextBlock(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
-  return firstStep(blocks, step.blockIndex + 1, atMs);
+  const restUntilMs = atMs + BLOCK_CHANGE_SEC * MS_PER_SEC;
+  const first = firstStep(blocks, step.blockIndex + 1, restUntilMs);
+  return first && { ...first, fromMs: atMs, restUntilMs, isChangeover: true };
 }
 
 /** The following work, passing over any rest. */
 export function nextSet(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
+  if (step.isChangeover) return firstStep(blocks, step.blockIndex, atMs);
   const setIndex = step.setIndex + 1;
   const set = setAt(step.block, setIndex);
   if (!set || atMs >= (capEndMs(step) ?? Infinity)) return nextBlock(blocks, step, atMs);
@@ -65,4 +71,5 @@ export function nextStep(blocks: readonly Block[], step: Step, atMs: number): St
 }
 
 /** Lap ends work, and ends a rest early unless the block's clock rules. */
-export const takesLap = (step: Step): boolean => !isRest(step) || step.set.slotMs === undefined;
+export const takesLap = (step: Step): boolean =>
+  !isRest(step) || step.isChangeover === true || step.set.slotMs === undefined;

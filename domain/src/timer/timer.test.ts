@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { BLOCK_CHANGE_SEC } from '../workout/estimate';
 import { comingChanges, cueBetween } from './cues';
 import { momentOf } from './moment';
 import { outcomeOf } from './outcome';
@@ -144,7 +145,26 @@ describe('AMRAP', () => {
 
   it('can be left for the next block', () => {
     const blocks = blocksOf(amrap[0]!, { format: 'straight', items: [PLANK] });
-    expect(where(blocks, [50, 'skip_block'], [60, 'look'])).toBe('plank round 1 20');
+    expect(where(blocks, [50, 'skip_block'], [55, 'lap'], [65, 'look'])).toBe('plank round 1 20');
+  });
+});
+
+describe('between blocks', () => {
+  const blocks = blocksOf(
+    { format: 'straight', items: [PLANK] },
+    { format: 'for_time', items: [KM_RUN] },
+  );
+
+  it('gives time to get ready, which is in no split or score', () => {
+    expect(where(blocks, [30, 'look'])).toBe(`rest round 1 ${BLOCK_CHANGE_SEC}`);
+    expect(outcome(blocks, [330 + BLOCK_CHANGE_SEC, 'lap'])).toMatchObject({
+      splits: [{ elapsedSec: 30 }, { elapsedSec: 300 }],
+      scores: [{ timeSec: 300 }],
+    });
+  });
+
+  it('starts the block at once on Lap', () => {
+    expect(outcome(blocks, [34, 'lap'], [334, 'lap']).scores).toMatchObject([{ timeSec: 300 }]);
   });
 });
 
@@ -225,7 +245,7 @@ describe('a workout left open', () => {
       ...block,
       order,
     }));
-    expect(outcome(blocks, [35, 'lap'], later).activeSec).toBe(1200);
+    expect(outcome(blocks, [35, 'lap'], later).activeSec).toBe(1200 + BLOCK_CHANGE_SEC);
   });
 
   it('ends where it was paused', () => {
