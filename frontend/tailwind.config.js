@@ -1,1 +1,37 @@
-module.exports = { content: [] };
+const { COLORS, FONTS } = require('./constants/theme.ts');
+
+const WEB_FALLBACKS = ['Helvetica Neue', 'Arial', 'sans-serif'];
+const GRID_STEPS = [
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 18, 20, 24, 28, 32, 36, 40, 48,
+  56, 64,
+];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...COLORS, transparent: 'transparent', black: '#000000' },
+    // Spacing is in px and reading text in rem, so that larger text does not also widen the margins.
+    spacing: {
+      px: '1px',
+      ...Object.fromEntries(GRID_STEPS.map((step) => [step, `${step * 4}px`])),
+    },
+    borderRadius: { none: '0px', sm: '2px', DEFAULT: '4px', md: '6px', full: '9999px' },
+    fontFamily: { sans: [FONTS.regular, ...WEB_FALLBACKS], strong: [FONTS.bold, ...WEB_FALLBACKS] },
+    fontSize: {
+      tab: ['11px', { lineHeight: '14px', letterSpacing: '0.4px' }],
+      label: ['0.75rem', { lineHeight: '1rem', letterSpacing: '1.8px' }],
+      action: ['0.875rem', { lineHeight: '1.125rem', letterSpacing: '1.4px' }],
+      small: ['0.875rem', { lineHeight: '1.25rem' }],
+      body: ['1rem', { lineHeight: '1.4375rem' }],
+      heading: ['1.1875rem', { lineHeight: '1.5rem', letterSpacing: '-0.3px' }],
+      figure: ['26px', { lineHeight: '32px', letterSpacing: '-0.8px' }],
+      title: ['32px', { lineHeight: '36px', letterSpacing: '-1.2px' }],
+      display: ['42px', { lineHeight: '44px', letterSpacing: '-1.8px' }],
+      hero: ['64px', { lineHeight: '68px', letterSpacing: '-2.5px' }],
+    },
+    extend: { maxWidth: { screen: '560px' } },
+  },
+};

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { type Profile, profileSchema } from '@hyrox/domain/model/profile';
+import { type Change } from '@hyrox/domain/model/records';
+import { EQUIPMENT_IDS } from '@hyrox/domain/model/vocabulary';
+import { planChanges } from '@hyrox/domain/plan/changes';
+import { expect, type Page } from '@playwright/test';
+import { type AppServer } from './appServer';
+
+/** Earlier than any clock that a test sets, so that what the app saves wins. */
+const SEEDED_AT = '2024-01-01T00:00:00.000Z';
+const BATCH = 50;
+
+export type Account = Awaited<ReturnType<typeof createAccount>>;
+
+export const freshEmail = () => `${randomUUID()}@example.test`;
+
+/** Signs in through the screens, as an athlete would. */
+export async function signInOnScreen(page: Page, server: AppServer, email: string) {
+  await page.getByRole('textbox', { name: /email/i }).fill(email);
+  await page.getByRole('button', { name: /send.*code/i }).click();
+  await page.getByRole('textbox', { name: /code/i }).fill(await server.codeFor(email));
+  await page.getByRole('button', { name: /^sign in$/i }).click();
+}
+
+/** An onboarded athlete on the server: intermediate, women's loads, a full gym, an hour a session. */
+export async function createAccount(server: AppServer, profileFields: Partial<Profile> = {}) {
+  const email = freshEmail();
+  let token = '';
+
+  async function call(path: string, body?: unknown) {
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    const response = await fetch(
+      server.url + path,
+      body ? { method: 'POST', headers, body: JSON.stringify(body) } : { headers },
+    );
+    if (!response.ok) throw new Error(`${path}: ${await response.text()}`);
+    return response.json();
+  }
+
+  async function push(changes: Change[]) {
+    for (let from = 0; from < changes.length; from += BATCH) {
+      const { results } = await call('/sync', { changes: changes.slice(from, from + BATCH) });
+      expect(results.filter((result) => result.status !== 'stored')).toEqual([]);
+    }
+  }
+
+  /** The live records of one type that the server holds. */
+  async function stored(type: Change['type']) {
+    const records = new Map();
+    for (let page = { cursor: '', hasMore: true, changes: [] }; page.hasMore;) {
+      page = await call(`/sync?since=${encodeURIComponent(page.cursor)}`);
+      for (const change of page.changes)
+        if (change.type === type) records.set(change.record.id, change.record);
+    }
+    return [...records.values()].filter((record) => !record.deleted);
+  }
+
+  await call('/auth/code/request', { email });
+  const session = await call('/auth/code/verify', { email, code: await server.codeFor(email) });
+  token = session.token;
+  const profile = profileSchema.parse({
+    id: session.userId,
+    displayName: 'Sam',
+    level: 'intermediate',
+    equipment: EQUIPMENT_IDS,
+    defaultDurationMin: 60,
+    units: 'metric',
+    shareHealthDefault: false,
+    shareActivityDefault: false,
+    createdAt: SEEDED_AT,
+    updatedAt: SEEDED_AT,
+    ...profileFields,
+  });
+  await push([{ type: 'profile', record: profile }]);
+
+  return {
+    email,
+    profile,
+    origin: { userId: session.userId, now: SEEDED_AT, newId: randomUUID },
+    call,
+    push,
+    pushPlan: (plan) => push(planChanges(undefined, plan)),
+    stored,
+    /** Signs in on a page, and waits until it shows `path`. */
+    async open(page: Page, path = '/') {
+      await page.goto(server.url);
+      await signInOnScreen(page, server, email);
+      await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible({ timeout: 60_000 });
+      if (path !== '/') await page.goto(server.url + path);
+    },
+  };
+}

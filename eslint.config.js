@@ -1,0 +1,38 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['{domain,backend,frontend}/**/*.{ts,tsx}'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
+  expo,
+  {
+    // The compiler checks imports, and these rules would parse every package again to do so.
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    files: ['**/*.config.js', 'frontend/plugins/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+);

@@ -1,0 +1,11 @@
+import { type ReactElement } from 'react';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+
+export default function ProgressTab(): ReactElement {
+  return (
+    <Screen>
+      <Header label="Hyrox Training" title="Progress" />
+    </Screen>
+  );
+}

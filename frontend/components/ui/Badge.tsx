@@ -1,0 +1,27 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+
+const VARIANTS = {
+  solid: { surface: 'bg-accent', tone: 'page' },
+  accent: { surface: 'bg-accent-dim', tone: 'accent' },
+  warning: { surface: 'bg-warning-dim', tone: 'warning' },
+  muted: { surface: 'bg-raised', tone: 'muted' },
+} as const;
+
+export function Badge({
+  label,
+  variant = 'accent',
+}: {
+  label: string;
+  variant?: keyof typeof VARIANTS;
+}): ReactElement {
+  const { surface, tone } = VARIANTS[variant];
+  return (
+    <View className={`max-w-full self-start rounded-sm px-2 py-1 ${surface}`}>
+      <Text variant="tag" tone={tone} className="tracking-[0.6px]">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from './Chip';
+import { type ChoiceProps, type Option } from './options';
+
+/** Wrapping chips of which one is selected. */
+export function ChipChoice<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          exclusive
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface SetProps<T> {
+  label: string;
+  options: readonly Option<T>[];
+  values: readonly T[];
+  onChange: (values: T[]) => void;
+}
+
+/** Wrapping chips of which any number are selected. */
+export function ChipSet<T extends string | number>({
+  label,
+  options,
+  values,
+  onChange,
+}: SetProps<T>): ReactElement {
+  const toggle = (value: T): void =>
+    onChange(
+      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
+    );
+  return (
+    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          selected={values.includes(option.value)}
+          onPress={() => toggle(option.value)}
+        />
+      ))}
+    </View>
+  );
+}

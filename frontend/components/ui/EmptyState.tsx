@@ -1,0 +1,32 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What to do next. */
+  message: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** Also for a screen that failed to load, or whose subject is gone. */
+export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+  return (
+    <Card>
+      <View className="items-center gap-2 py-6">
+        <Icon name={icon} size={44} color="outline" />
+        <Text variant="heading" level={2} className="text-center">
+          {title}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}

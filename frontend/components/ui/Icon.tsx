@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { type ReactElement } from 'react';
+import { type ColorName, COLORS } from '@/constants/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'muted' }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
+}

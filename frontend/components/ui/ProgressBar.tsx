@@ -1,0 +1,27 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { type ColorName, COLORS } from '@/constants/theme';
+
+interface Props {
+  label: string;
+  /** From 0 to 1. */
+  share: number;
+  color?: ColorName;
+}
+
+export function ProgressBar({ label, share, color = 'accent' }: Props): ReactElement {
+  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1 overflow-hidden rounded-sm bg-line"
+    >
+      <View className="h-1" style={{ width: `${percent}%`, backgroundColor: COLORS[color] }} />
+    </View>
+  );
+}

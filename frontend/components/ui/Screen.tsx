@@ -1,0 +1,23 @@
+import { type ReactElement, type ReactNode, type Ref } from 'react';
+import { ScrollView } from 'react-native';
+import { contentPadding, Frame, type FrameProps } from './Frame';
+
+interface Props extends FrameProps {
+  /** A Header, then cards; they are spaced 12 px apart. */
+  children: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({ children, scrollRef, ...frame }: Props): ReactElement {
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentPadding(frame.floating), { gap: 12, flexGrow: 1 }]}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  BottomSheetTextInput,
+} from '@gorhom/bottom-sheet';
+import { cssInterop } from 'nativewind';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { BackHandler, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS } from '@/constants/theme';
+import { Dock } from './Dock';
+import { InputKind } from './inputKind';
+import { SheetHeading, type SheetProps } from './SheetHeading';
+
+cssInterop(BottomSheetTextInput, { className: 'style' });
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.7} />;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheetModal>(null);
+  // Unmounting dismisses the sheet too, which must not close whichever sheet came next.
+  const mounted = useRef(false);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    mounted.current = true;
+    sheet.current?.present();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet.current?.dismiss();
+      return true;
+    });
+    return () => {
+      mounted.current = false;
+      back.remove();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + 16}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: COLORS.page, borderRadius: 6 }}
+      handleIndicatorStyle={{ backgroundColor: COLORS.outline }}
+      onDismiss={() => mounted.current && onClose()}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <InputKind value={BottomSheetTextInput}>
+          <View aria-modal>
+            <SheetHeading title={title} onClose={onClose} />
+            <View className="gap-3 px-4 pb-4">{children}</View>
+            {dock ? <Dock>{dock}</Dock> : null}
+          </View>
+        </InputKind>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,27 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Scrolls when it is taller than the sheet. */
+  children: ReactNode;
+  /** Buttons under the content. */
+  dock?: ReactNode;
+}
+
+export function SheetHeading({
+  title,
+  onClose,
+}: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
+  return (
+    <View className="flex-row items-center justify-between py-2 pl-4 pr-2">
+      <Text variant="heading" level={2} className="shrink">
+        {title}
+      </Text>
+      <IconButton label="Close" icon="close" onPress={onClose} />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dismissToast, useFeedback } from '@/utils/feedback';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const BRIEF_MS = 3500;
+/** Long enough to read an error, or to reach for Undo. */
+const LONG_MS = 7000;
+/** Clear of the tab bar and of a dock's button. */
+const LIFT = 96;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useFeedback((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      dismissToast,
+      toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  const failed = toast.tone === 'error';
+  return (
+    <View
+      className="absolute inset-x-4 z-[10000] items-center"
+      pointerEvents="box-none"
+      style={{ bottom: bottom + LIFT }}
+    >
+      <View
+        role={failed ? 'alert' : 'status'}
+        pointerEvents={action ? 'auto' : 'none'}
+        className="min-h-14 w-full max-w-[528px] flex-row items-center gap-3 rounded-md border border-outline bg-raised py-1 pl-4 pr-2"
+      >
+        <Icon
+          name={failed ? 'alert-circle' : 'checkmark-circle'}
+          color={failed ? 'warning' : 'accent'}
+        />
+        <Text variant="small" tone="ink" className="flex-1 py-2">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="quiet"
+            size="small"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { type StartlistSort } from '@hyrox/domain/model/api';
+
+export const serverKeys = {
+  authOptions: () => ['authOptions'] as const,
+  templates: () => ['templates'] as const,
+  template: (id: string) => ['template', id] as const,
+  events: () => ['events'] as const,
+  event: (id: string) => ['event', id] as const,
+  startlist: (eventId: string, sort: StartlistSort) => ['startlist', eventId, sort] as const,
+  athlete: (id: string) => ['athlete', id] as const,
+  search: (text: string) => ['search', text] as const,
+};

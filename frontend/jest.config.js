@@ -1,0 +1,32 @@
+/** Packages that ship only modules or untranspiled source. */
+const NEEDS_BABEL = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'nativewind',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneMocks.tsx'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: `${__dirname}/babel.config.js`,
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${NEEDS_BABEL.join('|')})`],
+  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js', '^@/(.*)$': '<rootDir>/$1' },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

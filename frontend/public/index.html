@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: dark;
+        background: #0e0e0e;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #f5f5f5;
+        outline-offset: -2px;
+      }
+      /* Tabs stay mounted behind the open one; this takes them out of the keyboard's order too. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+// Class names are compiled by Metro, which jest does not run.

@@ -1,0 +1,5 @@
+import { ensureWebBuild } from './buildWeb.js';
+import { ensurePackages } from './install.js';
+
+await ensurePackages();
+await ensureWebBuild();
