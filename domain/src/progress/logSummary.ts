@@ -7,6 +7,7 @@ export type LogSummary = Pick<
   | 'id'
   | 'workoutId'
   | 'title'
+  | 'oneOff'
   | 'sessionId'
   | 'enrollmentId'
   | 'family'
@@ -23,6 +24,10 @@ export type LogSummary = Pick<
   secByCategory: Partial<Record<ExerciseCategory, number>>;
 };
 
+export function logDay(log: WorkoutLog): string {
+  return log.localDate ?? log.startedAt.slice(0, 10);
+}
+
 export function summariseLog(log: WorkoutLog): LogSummary {
   const secByCategory: LogSummary['secByCategory'] = {};
   for (const { category = 'other', elapsedSec } of log.splits) {
@@ -32,6 +37,7 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     id,
     workoutId,
     title,
+    oneOff,
     sessionId,
     enrollmentId,
     family,
@@ -44,11 +50,11 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     shareStatus,
     scores,
   } = log;
-  const localDate = log.localDate ?? startedAt.slice(0, 10);
   return {
     id,
     workoutId,
     title,
+    oneOff,
     sessionId,
     enrollmentId,
     family,
@@ -60,7 +66,7 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     rpe,
     shareStatus,
     scores,
-    localDate,
+    localDate: logDay(log),
     secByCategory,
   };
 }

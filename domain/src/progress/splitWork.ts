@@ -1,0 +1,36 @@
+import { findExercise } from '../catalog/exercises';
+import { type Split, type WorkoutLog } from '../model/log';
+import { type Units } from '../model/vocabulary';
+import { type Workout } from '../model/workout';
+import { doseText, implementText } from '../workout/describe';
+
+export const isMainWork = ({ role = 'main' }: Split): boolean => role === 'main';
+
+/** A Lap ended it after a known amount of main work, so its time shows the athlete's speed. */
+export function isTimedWork(split: Split): boolean {
+  return isMainWork(split) && !split.byClock && split.elapsedSec > 0;
+}
+
+/** A split may be stored with only its position. It then takes its work from the workout as it stands. */
+export function withWorkFilledIn(log: WorkoutLog, workout: Workout | undefined): WorkoutLog {
+  const filledIn = (split: Split): Split => {
+    const block = workout?.blocks.find(({ order }) => order === split.blockOrder);
+    const item = block?.items[split.itemIndex];
+    if (split.exerciseId || !item) return split;
+    const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone } = item;
+    const work = { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone };
+    return { ...work, role: block.role, ...split };
+  };
+  return { ...log, splits: log.splits.map(filledIn) };
+}
+
+export function splitName({ exerciseId = '', itemIndex }: Split): string {
+  return findExercise(exerciseId)?.name ?? `Exercise ${itemIndex + 1}`;
+}
+
+/** "1 km" or "25 m · 102 kg". Empty for timed work without a load. */
+export function splitWorkText(split: Split, units: Units): string {
+  const { exerciseId = '', reps, distanceM, loadKg } = split;
+  const load = loadKg ? implementText(exerciseId, loadKg, units) : '';
+  return [doseText({ exerciseId, reps, distanceM }), load].filter(Boolean).join(' · ');
+}
