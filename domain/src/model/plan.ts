@@ -46,6 +46,8 @@ export const planEnrollmentSchema = z.object({
   completedAt: instantSchema.optional(),
   /** When the athlete started it. Of two active plans, the later stays. */
   createdAt: instantSchema.optional(),
+  /** Set when sync ended this plan because another device started that one later. */
+  lostToId: idSchema.optional(),
   title: lineSchema.default('Race plan'),
   division: divisionSchema.default({ raceCategory: 'open', sex: 'women' }),
   trainingDays: z.array(weekdaySchema).max(7).default([]),

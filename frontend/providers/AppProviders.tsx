@@ -1,0 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode } from 'react';
+import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { queryClient } from '@/services/storage/queryCache';
+
+export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  useAccountLifecycle();
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

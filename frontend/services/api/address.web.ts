@@ -1,0 +1,4 @@
+/** The API serves the web build. */
+export function apiAddress(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,34 @@
+import {
+  type AthleteDetail,
+  type SearchAnswer,
+  type StartlistPage,
+  type StartlistSort,
+} from '@hyrox/domain/model/api';
+import { type RaceEvent } from '@hyrox/domain/model/race';
+import { call } from './client';
+
+/** Upcoming events, soonest first. */
+export async function fetchEvents(): Promise<RaceEvent[]> {
+  return (await call<{ events: RaceEvent[] }>({ url: '/events' })).events;
+}
+
+export async function fetchEvent(id: string): Promise<RaceEvent> {
+  return (await call<{ event: RaceEvent }>({ url: `/events/${encodeURIComponent(id)}` })).event;
+}
+
+export function fetchStartlist(
+  eventId: string,
+  sort: StartlistSort,
+  offset = 0,
+): Promise<StartlistPage> {
+  const url = `/events/${encodeURIComponent(eventId)}/startlist`;
+  return call({ url, params: { sort, offset } });
+}
+
+export function fetchAthlete(id: string): Promise<AthleteDetail> {
+  return call({ url: `/athletes/${encodeURIComponent(id)}` });
+}
+
+export function searchRaces(q: string): Promise<SearchAnswer> {
+  return call({ url: '/search', params: { q } });
+}

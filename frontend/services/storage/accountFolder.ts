@@ -1,0 +1,66 @@
+import { type Entry, type KeyValueStore } from './keyValueStore';
+
+/** The device would not read or write. The message is worded for the athlete. */
+export class StorageError extends Error {}
+
+/** One account's share of the device's storage, holding JSON. No key reaches outside it. */
+export class AccountFolder implements KeyValueStore<unknown> {
+  private readonly device: KeyValueStore;
+  private readonly root: string;
+  private closed = false;
+
+  constructor(device: KeyValueStore, userId: string) {
+    this.device = device;
+    this.root = `account/${encodeURIComponent(userId)}/`;
+  }
+
+  async keys(prefix: string): Promise<string[]> {
+    const keys = await this.device.keys(this.root + prefix);
+    return keys.map((key) => key.slice(this.root.length));
+  }
+
+  async read<T = unknown>(keys: string[]): Promise<(T | undefined)[]> {
+    const texts = await this.device.read(keys.map((key) => this.root + key));
+    return texts.map((text) => parse(text) as T | undefined);
+  }
+
+  async update(keys: string[], decide: (values: unknown[]) => Entry<unknown>[]): Promise<void> {
+    if (this.closed) throw new StorageError('Not saved: you are signed out. Sign in again.');
+    try {
+      await this.device.update(
+        keys.map((key) => this.root + key),
+        (texts) =>
+          decide(texts.map(parse)).map(([key, value]) => [this.root + key, JSON.stringify(value)]),
+      );
+    } catch (cause) {
+      throw new StorageError(
+        'Not saved: this device’s storage is full or unavailable. Free some space and try again.',
+        { cause },
+      );
+    }
+  }
+
+  write(entries: Entry<unknown>[]): Promise<void> {
+    return this.update([], () => entries);
+  }
+
+  /** Refuses further writes, so that work still in flight cannot bring back what was erased. */
+  close(): void {
+    this.closed = true;
+  }
+
+  async erase(prefix = ''): Promise<void> {
+    const keys = await this.device.keys(this.root + prefix);
+    await this.device.update([], () => keys.map((key) => [key, undefined]));
+  }
+}
+
+/** One damaged entry reads as absent, so that it cannot lock the athlete out of the rest. */
+function parse(text: string | undefined): unknown {
+  if (text === undefined) return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

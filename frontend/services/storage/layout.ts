@@ -1,0 +1,37 @@
+import { type Change } from '@hyrox/domain/model/records';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type StampClock } from '@hyrox/domain/sync/stamps';
+
+// The keys of an account's folder and what each holds. docs/sync.md describes the format.
+
+export const STORE_VERSION = 1;
+
+export const META_KEY = 'meta';
+export const START_KEY = 'start';
+export const SYNCED = 'synced/';
+export const OUTBOX = 'outbox/';
+export const MONTHS = 'months/';
+export const SLOTS = 'slots/';
+
+export interface Meta extends StampClock {
+  version: number;
+  cursor: string;
+  /** By the device's clock. Absent until the first full download. */
+  lastSyncAt?: string;
+}
+
+export const NEW_META: Meta = { version: STORE_VERSION, cursor: '', offsetMs: 0, lastStampMs: 0 };
+
+/** A saved record is its own outbox entry, so no crash can leave one without the other. */
+export interface OutboxEntry {
+  change: Change;
+  /** Why the server refused it. It is then set aside: kept and shown, but not sent again. */
+  refusal?: string;
+}
+
+/** The summaries of one month's synced logs, by id. A deleted log has a stamp and no summary. */
+export type Month = Record<string, { updatedAt: string; summary?: LogSummary }>;
+
+export const refOf = ({ type, record }: Change): string => `${type}/${record.id}`;
+export const monthKeyOf = (log: { startedAt: string }): string =>
+  MONTHS + log.startedAt.slice(0, 7);

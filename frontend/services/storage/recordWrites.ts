@@ -1,0 +1,160 @@
+import { type Change } from '@hyrox/domain/model/records';
+import { summariseLog } from '@hyrox/domain/progress/logSummary';
+import { isBefore, nextStampMs } from '@hyrox/domain/sync/stamps';
+import { type AccountFolder } from './accountFolder';
+import { type Entry } from './keyValueStore';
+import {
+  type Meta,
+  META_KEY,
+  type Month,
+  monthKeyOf,
+  NEW_META,
+  OUTBOX,
+  type OutboxEntry,
+  refOf,
+  SYNCED,
+} from './layout';
+
+/** What is on disk, and the writes that one update makes to it. Reads see the update's own writes. */
+export class Draft {
+  private readonly stored: Map<string, unknown>;
+  private readonly written = new Map<string, unknown>();
+  /** The outbox entries written, with undefined for those removed. */
+  readonly outboxChanges = new Map<string, OutboxEntry | undefined>();
+  /** The records that screens should now show. */
+  readonly shown: Change[] = [];
+
+  constructor(stored: Map<string, unknown>) {
+    this.stored = stored;
+  }
+
+  get meta(): Meta {
+    return this.get<Meta>(META_KEY) ?? NEW_META;
+  }
+
+  setMeta(fields: Partial<Meta>): void {
+    this.written.set(META_KEY, { ...this.meta, ...fields });
+  }
+
+  synced(change: Change): Change | undefined {
+    return this.get(SYNCED + refOf(change));
+  }
+
+  waiting(change: Change): OutboxEntry | undefined {
+    return this.get(OUTBOX + refOf(change));
+  }
+
+  setWaiting(change: Change, entry: OutboxEntry | undefined): void {
+    this.written.set(OUTBOX + refOf(change), entry);
+    this.outboxChanges.set(refOf(change), entry);
+  }
+
+  setSynced(change: Change): void {
+    this.written.set(SYNCED + refOf(change), change);
+    if (change.type !== 'workoutLog') return;
+    const log = change.record;
+    const month = this.get<Month>(monthKeyOf(log)) ?? {};
+    month[log.id] = {
+      updatedAt: log.updatedAt,
+      summary: log.deleted ? undefined : summariseLog(log),
+    };
+    this.written.set(monthKeyOf(log), month);
+  }
+
+  /** The cursor goes last, so that on a store without transactions it never runs ahead of its records. */
+  entries(): Entry<unknown>[] {
+    return [...this.written].sort(([a], [b]) => Number(a === META_KEY) - Number(b === META_KEY));
+  }
+
+  private get<T>(key: string): T | undefined {
+    return (this.written.has(key) ? this.written : this.stored).get(key) as T | undefined;
+  }
+}
+
+/** Runs `edit` over the stored versions of `changes` as one update, also against other browser tabs. */
+export async function commit(
+  folder: AccountFolder,
+  keys: string[],
+  edit: (draft: Draft) => void,
+): Promise<Draft> {
+  const wanted = [...new Set([META_KEY, ...keys])];
+  const stored = new Map<string, unknown>();
+  const draft = new Draft(stored);
+  await folder.update(wanted, (values) => {
+    wanted.forEach((key, index) => stored.set(key, values[index]));
+    edit(draft);
+    return draft.entries();
+  });
+  return draft;
+}
+
+export const versionKeys = (changes: Change[]): string[] =>
+  changes.flatMap((change) => [SYNCED + refOf(change), OUTBOX + refOf(change)]);
+
+export const monthKeys = (changes: Change[]): string[] =>
+  changes.flatMap((change) => (change.type === 'workoutLog' ? monthKeyOf(change.record) : []));
+
+const stampOf = (change: Change): string => change.record.updatedAt;
+
+function queueStamped(draft: Draft, changes: Change[], replaced: Change[], nowMs: number): void {
+  const lastStampMs = nextStampMs(draft.meta, nowMs, replaced.map(stampOf));
+  const updatedAt = new Date(lastStampMs).toISOString();
+  for (const { type, record } of changes) {
+    const change = { type, record: { ...record, updatedAt } } as Change;
+    draft.setWaiting(change, { change });
+    draft.shown.push(change);
+  }
+  draft.setMeta({ lastStampMs });
+}
+
+export function writeSaves(draft: Draft, changes: Change[], nowMs: number): void {
+  const replaced = changes.flatMap(
+    (each) => draft.waiting(each)?.change ?? draft.synced(each) ?? [],
+  );
+  queueStamped(draft, changes, replaced, nowMs);
+}
+
+/**
+ * A record leaves the outbox only here, when the server shows it back or shows a later one. So an
+ * edit made during an upload stays queued, and so does an upload that a server restore undid.
+ */
+export function writePulled(draft: Draft, changes: Change[]): void {
+  for (const change of changes) {
+    const synced = draft.synced(change);
+    if (synced && isBefore(stampOf(change), stampOf(synced))) continue;
+    draft.setSynced(change);
+    const waiting = draft.waiting(change);
+    if (waiting && isBefore(stampOf(change), stampOf(waiting.change))) continue;
+    if (waiting) draft.setWaiting(change, undefined);
+    draft.shown.push(change);
+  }
+}
+
+/** Stamps the server refused as lying in the future were never seen by anyone, so they can be redone. */
+export function writeRestamped(draft: Draft, refused: Change[], nowMs: number): void {
+  const stillAhead = refused.flatMap((sent) => {
+    const change = draft.waiting(sent)?.change;
+    return change && !isBefore(stampOf(change), stampOf(sent)) ? [change] : [];
+  });
+  draft.setMeta({ lastStampMs: 0 });
+  const replaced = stillAhead.flatMap((each) => draft.synced(each) ?? []);
+  queueStamped(draft, stillAhead, replaced, nowMs);
+}
+
+/** An edit made since the refused version was sent gets its own try. */
+export function writeRefusals(draft: Draft, refused: OutboxEntry[]): void {
+  for (const { change, refusal } of refused) {
+    const waiting = draft.waiting(change);
+    if (waiting && stampOf(waiting.change) === stampOf(change)) {
+      draft.setWaiting(change, { change: waiting.change, refusal });
+    }
+  }
+}
+
+/** Queues synced records again with their own stamps, so that they beat nothing newer. */
+export function writeRequeued(draft: Draft, changes: Change[]): void {
+  for (const each of changes) {
+    const change = draft.synced(each);
+    if (change && !draft.waiting(change)) draft.setWaiting(change, { change });
+  }
+}

@@ -1,0 +1,128 @@
+import { type SignInAnswer } from '@hyrox/domain/model/api';
+import { type Origin } from '@hyrox/domain/model/origin';
+import { create } from 'zustand';
+import { deleteMe, revokeToken } from '@/services/api/authApi';
+import { META_KEY, MONTHS, OUTBOX, START_KEY, SYNCED } from '@/services/storage/layout';
+import { tellOtherTabs } from '@/services/storage/otherTabs';
+import { QUERY_CACHE_KEY } from '@/services/storage/queryCache';
+import { type StoreView } from '@/services/storage/recordStore';
+import { readSignIn, writeSignIn } from '@/services/storage/signInStore';
+import {
+  closeAccount,
+  findOpenAccount,
+  type OpenAccount,
+  openAccount,
+  switchToAccount,
+} from '@/services/sync/openAccount';
+import { newId } from '@/utils/origin';
+import { useRecords } from './records';
+import { useSync } from './sync';
+
+interface Account {
+  /** `first_sync` lasts until this device has downloaded the account once. */
+  status: 'loading' | 'signed_out' | 'first_sync' | 'ready';
+  userId?: string;
+  /** After a 401 it stays, to fill in the sign-in form. */
+  email?: string;
+  /** Why the athlete is signed out, when they did not ask to be. */
+  notice?: string;
+}
+
+export const useAccount = create<Account>(() => ({ status: 'loading' }));
+
+export function currentOrigin(): Origin {
+  return { userId: openAccount().signIn.userId, now: new Date().toISOString(), newId };
+}
+
+function showView({ records, ...sync }: StoreView): void {
+  useRecords.setState(records, true);
+  useSync.setState(sync);
+  const { userId, email } = openAccount().signIn;
+  const status = sync.lastSyncAt ? 'ready' : 'first_sync';
+  if (useAccount.getState().status !== status) useAccount.setState({ status, userId, email }, true);
+}
+
+function leave(account: Omit<Account, 'userId'>): void {
+  closeAccount();
+  useAccount.setState(account, true);
+  useRecords.setState(useRecords.getInitialState(), true);
+  useSync.setState(useSync.getInitialState(), true);
+}
+
+async function forgetSignIn(): Promise<void> {
+  await writeSignIn(undefined);
+  tellOtherTabs('account');
+}
+
+/** The token goes last: if the app is killed before that, the next 401 finishes the job. */
+async function wipe({ folder }: OpenAccount): Promise<void> {
+  leave({ status: 'signed_out', notice: 'Your account and its data have been deleted.' });
+  await folder.erase();
+  await forgetSignIn();
+}
+
+async function onTokenRefused(code: string): Promise<void> {
+  const account = openAccount();
+  if (code === 'account_deleted') return wipe(account);
+  leave({
+    status: 'signed_out',
+    email: account.signIn.email,
+    notice: 'You were signed out. Sign in again: everything on this device has been kept.',
+  });
+  await forgetSignIn();
+}
+
+async function enter(signIn: SignInAnswer): Promise<void> {
+  const { records } = switchToAccount(signIn, {
+    onView: showView,
+    onActivity: (activity) => useSync.setState(activity),
+    onTokenRefused: (code) => void onTokenRefused(code),
+  });
+  try {
+    await records.open();
+  } catch (error) {
+    const notice = `Your data on this device could not be opened. ${(error as Error).message}`;
+    leave({ status: 'signed_out', email: signIn.email, notice });
+  }
+}
+
+/** Opens the account whose token is on the device, without asking the network. */
+export async function resumeAccount(): Promise<void> {
+  const signIn = await readSignIn().catch(() => undefined);
+  if (signIn && signIn.token === findOpenAccount()?.signIn.token) return;
+  if (!signIn) return leave({ status: 'signed_out' });
+  leave({ status: 'loading' });
+  await enter(signIn);
+}
+
+/** Closes the account and keeps its token, as quitting the app does. */
+export function suspendAccount(): void {
+  leave({ status: 'loading' });
+}
+
+export async function completeSignIn(signIn: SignInAnswer): Promise<void> {
+  await writeSignIn(signIn);
+  await enter(signIn);
+  tellOtherTabs('account');
+}
+
+/** Clears what the server also has. Unsynced work stays on the device, for this account alone. */
+export async function signOut(): Promise<void> {
+  const { signIn, folder } = openAccount();
+  await forgetSignIn();
+  leave({ status: 'signed_out' });
+  // Offline, the token cannot be revoked, but this device no longer holds it.
+  revokeToken(signIn.token).catch(() => undefined);
+  if ((await folder.keys(OUTBOX)).length > 0) return;
+  // The cursor goes first, so that an interrupted clearing is downloaded again in full.
+  for (const prefix of [META_KEY, START_KEY, SYNCED, MONTHS, QUERY_CACHE_KEY]) {
+    await folder.erase(prefix);
+  }
+}
+
+/** Needs a connection, and rejects with an `ApiError` without one. */
+export async function deleteAccount(): Promise<void> {
+  const account = openAccount();
+  await deleteMe(account.signIn.token);
+  await wipe(account);
+}
