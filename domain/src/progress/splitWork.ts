@@ -1,8 +1,9 @@
+import { paceText, targetDistanceText } from '../athlete/units';
 import { findExercise } from '../catalog/exercises';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type Units } from '../model/vocabulary';
 import { type Workout } from '../model/workout';
-import { doseText, implementText } from '../workout/describe';
+import { doseText, implementText, standInText } from '../workout/describe';
 
 export const isMainWork = ({ role = 'main' }: Split): boolean => role === 'main';
 
@@ -33,4 +34,21 @@ export function splitWorkText(split: Split, units: Units): string {
   const { exerciseId = '', reps, distanceM, loadKg } = split;
   const load = loadKg ? implementText(exerciseId, loadKg, units) : '';
   return [doseText({ exerciseId, reps, distanceM }), load].filter(Boolean).join(' · ');
+}
+
+/** The line under a split's name: "Round 2 · 1 km · 5:10/km". */
+export function splitDetail(split: Split, units: Units, showRound: boolean): string {
+  const { exerciseId = '', distanceM, elapsedSec, standsInFor } = split;
+  const isRun = findExercise(exerciseId)?.category === 'run';
+  const pace = isRun && distanceM && !split.byClock && (1000 * elapsedSec) / distanceM;
+  return [
+    showRound && `Round ${split.round}`,
+    split.distanceIsEstimate && distanceM
+      ? `about ${targetDistanceText(Math.round(distanceM / 100) * 100)}`
+      : splitWorkText(split, units),
+    pace && paceText(pace, units),
+    standInText({ exerciseId, standsInFor }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
