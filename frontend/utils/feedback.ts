@@ -69,3 +69,7 @@ export async function attempt(action: () => unknown): Promise<boolean> {
     return false;
   }
 }
+
+export function toastWithUndo(message: string, undo: () => unknown): void {
+  toast(message, { action: { label: 'Undo', onPress: () => void attempt(undo) } });
+}
