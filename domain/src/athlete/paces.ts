@@ -20,6 +20,7 @@ const FIVE_KM_SEC_BY_LEVEL: Record<Sex, Record<Level, number>> = {
 /** Seconds a kilometre. `easy` is the middle of its range. */
 export interface PaceZones extends Record<PaceZone, number> {
   vdot: number;
+  fiveKm: number;
   easyFastest: number;
   easySlowest: number;
 }
@@ -44,6 +45,7 @@ export function paceZones(fiveKmSec: number): PaceZones {
   const easySlowest = secPerKmAtCost(ZONE_SHARE.easySlowest * vdot);
   return {
     vdot,
+    fiveKm: Math.round(fiveKmSec / 5),
     easyFastest,
     easySlowest,
     easy: Math.round((easyFastest + easySlowest) / 2),
@@ -53,9 +55,14 @@ export function paceZones(fiveKmSec: number): PaceZones {
   };
 }
 
+// Fitting a plan asks for one athlete's zones thousands of times.
+let latest: { fiveKmSec: number; zones: PaceZones } | undefined;
+
 /** From the athlete's 5 km time, or from their level without one. */
-export function zonesOf({ fiveKmSec, sex, level }: Trainee): PaceZones {
-  return paceZones(fiveKmSec ?? FIVE_KM_SEC_BY_LEVEL[sex][level]);
+export function zonesOf(trainee: Trainee): PaceZones {
+  const fiveKmSec = trainee.fiveKmSec ?? FIVE_KM_SEC_BY_LEVEL[trainee.sex][trainee.level];
+  if (latest?.fiveKmSec !== fiveKmSec) latest = { fiveKmSec, zones: paceZones(fiveKmSec) };
+  return latest.zones;
 }
 
 export function needsRunWalk(trainee: Trainee): boolean {

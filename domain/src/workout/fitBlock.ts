@@ -1,0 +1,106 @@
+import { exerciseOf } from '../catalog/exercises';
+import { MAX_ITEMS_PER_BLOCK, ROUNDS, TIME_CAP_SEC } from '../model/limits';
+import { type Tweaks } from '../model/plan';
+import { type Block, type Item } from '../model/workout';
+import { type BlockSpec } from '../model/workoutSpec';
+import { EMOM_WORK_SEC, hasDose, withinEmomMinute } from './doses';
+import { blockSec, itemSec } from './estimate';
+import { idealItem, prescribe, type Setting } from './prescribe';
+import { inPlaceOf, replacementsFor, standInExercises } from './replace';
+
+export interface BlockSetting extends Setting {
+  /** The effort of items that name none. */
+  rpe: number;
+  swaps?: Tweaks['swaps'];
+}
+
+const MAX_STAND_IN_PARTS = 3;
+const MOBILITY_RPE = 2;
+
+/** One floor exercise cannot be kept up for longer than this, so a circuit takes the item's place. */
+const CIRCUIT_FROM_SEC = 6 * 60;
+const CIRCUIT_TURN_SEC = 60;
+
+/** A cap is there for a bad day, not to cut a normal one short. */
+const CAP_OVER_ESTIMATE = 1.15;
+
+function plannedItems({ format, workSec, items }: BlockSpec, setting: BlockSetting): Item[] {
+  return items.map((spec) => {
+    const item = idealItem(spec, setting);
+    const exercise = exerciseOf(item.exerciseId);
+    if (!item.paceZone) item.rpe ??= exercise.pattern === 'mobility' ? MOBILITY_RPE : setting.rpe;
+    if (hasDose(item)) return item;
+    if (workSec || format === 'emom') return { ...item, durationSec: workSec ?? EMOM_WORK_SEC };
+    return { ...item, [exercise.measure]: exercise.dose };
+  });
+}
+
+function fitItems(spec: BlockSpec, planned: Item[], setting: Setting): Item[] {
+  const prescribed = planned.map((item) => prescribe(item, setting));
+  if (prescribed.every((item) => item !== undefined)) return prescribed;
+
+  // In these formats each item has its own minute or rest, so more items would be another workout.
+  const clocked = spec.format === 'emom' || spec.format === 'interval';
+  const missing = prescribed.filter((item) => !item).length;
+  const spare = Math.floor((MAX_ITEMS_PER_BLOCK - planned.length) / missing);
+  const room = clocked ? 1 : Math.min(MAX_STAND_IN_PARTS, 1 + spare);
+  const taken = new Set(prescribed.flatMap((item) => item?.exerciseId ?? []));
+  return planned.flatMap((item, index) => {
+    const asPlanned = prescribed[index];
+    if (asPlanned) return asPlanned;
+    const items = replacementsFor(item, { format: spec.format, room, taken }, setting);
+    for (const { exerciseId } of items) taken.add(exerciseId);
+    return items;
+  });
+}
+
+/** A long run or row with no machine to take its place becomes a circuit of the same length. */
+function circuitFor(block: Block, planned: Item[], setting: Setting): Block | undefined {
+  const [only] = planned;
+  if (!only || planned.length > 1 || (block.rounds ?? 1) > 1 || block.format === 'emom')
+    return undefined;
+  const sec = blockSec({ ...block, items: planned }, setting.trainee);
+  if (sec < CIRCUIT_FROM_SEC || prescribe(only, setting)) return undefined;
+  const exercises = standInExercises(only, setting);
+  if (exercises.length < 2) return undefined;
+  const turn = { ...only, durationSec: CIRCUIT_TURN_SEC };
+  const items = exercises.flatMap(
+    (exercise) => inPlaceOf(turn, exercise, CIRCUIT_TURN_SEC, 'interval', setting) ?? [],
+  );
+  const rounds = Math.min(ROUNDS.max, Math.round(sec / CIRCUIT_TURN_SEC / items.length));
+  const note = 'Move straight from one exercise to the next, at one steady effort.';
+  return { order: 0, role: 'main', title: block.title, note, format: 'interval', rounds, items };
+}
+
+function swapped(item: Item, block: Block, setting: BlockSetting): Item {
+  const swap = setting.swaps?.find(({ fromExerciseId }) => fromExerciseId === item.exerciseId);
+  if (!swap) return item;
+  const sec = itemSec(item, setting.trainee);
+  return inPlaceOf(item, exerciseOf(swap.toExerciseId), sec, block.format, setting) ?? item;
+}
+
+function withRoomyCap(block: Block, { trainee }: Setting): Block {
+  const { timeCapSec, ...uncapped } = block;
+  if (!timeCapSec) return block;
+  const neededSec = Math.ceil((blockSec(block, trainee) * CAP_OVER_ESTIMATE) / 60) * 60;
+  if (neededSec > TIME_CAP_SEC.max) return uncapped;
+  return { ...block, timeCapSec: Math.max(timeCapSec, neededSec) };
+}
+
+/** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
+export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
+  const { minRounds: _minRounds, optional: _optional, ...structure } = spec;
+  const planned = plannedItems(spec, setting);
+  const shell: Block = { ...structure, order: 0, role: 'main', items: [] };
+  const block = circuitFor(shell, planned, setting) ?? {
+    ...shell,
+    items: fitItems(spec, planned, setting),
+  };
+  if (setting.swaps) block.items = block.items.map((item) => swapped(item, block, setting));
+  if (block.format === 'for_time') return withRoomyCap(block, setting);
+  if (block.format === 'emom') {
+    block.items = block.items.map((item) => withinEmomMinute(item, setting.trainee));
+    if (block.workSec) block.workSec = Math.min(block.workSec, EMOM_WORK_SEC);
+  }
+  return block;
+}
