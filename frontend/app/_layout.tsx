@@ -1,23 +1,31 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
+import { Gated, GateRedirect } from '@/components/shell/Gated';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { Surfaces } from '@/components/ui/Surfaces';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { COLORS } from '@/constants/theme';
 import { useTypefaces } from '@/hooks/useTypefaces';
+import { AppProviders } from '@/providers/AppProviders';
 import '../global.css';
 
-export default function RootLayout(): ReactElement | null {
-  if (!useTypefaces()) return null;
+export default function RootLayout(): ReactElement {
+  const canDrawText = useTypefaces();
   return (
-    <Surfaces>
+    <AppProviders>
       <StatusBar style="light" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: COLORS.page } }}
-      />
+      {canDrawText && (
+        <Surfaces>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: COLORS.page } }}
+            screenLayout={({ route, children }) => <Gated routeName={route.name}>{children}</Gated>}
+          />
+          <GateRedirect />
+        </Surfaces>
+      )}
       <ToastHost />
       <DialogHost />
-    </Surfaces>
+    </AppProviders>
   );
 }

@@ -1,0 +1,43 @@
+import { FIXED_WEIGHT_KIT } from '@hyrox/domain/athlete/ownedWeights';
+import type { Kit } from '@hyrox/domain/model/profile';
+import { EQUIPMENT_IDS, type Units } from '@hyrox/domain/model/vocabulary';
+import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
+import { type ReactElement } from 'react';
+import { ChipSet } from '@/components/ui/ChipGroup';
+import { optionsOf } from '@/components/ui/options';
+import { Text } from '@/components/ui/Text';
+import { OwnedWeights } from './OwnedWeights';
+
+interface Props {
+  kit: Kit;
+  units: Units;
+  onChange: (kit: Kit) => void;
+}
+
+/** A kit's equipment, and the weights of whatever comes in fixed ones. */
+export function KitContents({ kit, units, onChange }: Props): ReactElement {
+  return (
+    <>
+      <ChipSet
+        label="Equipment"
+        options={optionsOf(EQUIPMENT_IDS, EQUIPMENT_LABELS)}
+        values={kit.equipment}
+        onChange={(equipment) => onChange({ ...kit, equipment })}
+      />
+      {kit.equipment.length === 0 && (
+        <Text variant="small">With nothing selected, you train with your own bodyweight.</Text>
+      )}
+      {FIXED_WEIGHT_KIT.filter((equipment) => kit.equipment.includes(equipment)).map(
+        (equipment) => (
+          <OwnedWeights
+            key={equipment}
+            kit={kit}
+            equipment={equipment}
+            units={units}
+            onChange={onChange}
+          />
+        ),
+      )}
+    </>
+  );
+}
