@@ -7,7 +7,8 @@ import { type Block, type Item } from '../model/workout';
 const KIT_CHANGE_SEC = 15;
 /** Getting set for another self-paced exercise with the same kit. */
 const EXERCISE_CHANGE_SEC = 5;
-export const BLOCK_CHANGE_SEC = 15;
+/** Fetching the next block’s kit. The player counts it down. */
+export const BLOCK_CHANGE_SEC = 30;
 
 // An edited item can count reps or metres of an exercise that is not measured that way.
 const FALLBACK_SEC_PER_REP = 3;

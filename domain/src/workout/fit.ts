@@ -11,7 +11,6 @@ import { BLOCK_CHANGE_SEC, estimateMin, estimateSec } from './estimate';
 import { fitBlock } from './fitBlock';
 import { canRunWith } from './notices';
 import { type Setting } from './prescribe';
-import { raceBlocks } from './raceBlocks';
 import { shorten, type Trimmable } from './shorten';
 import { isEasy } from './targets';
 
@@ -120,8 +119,7 @@ export function fitWorkout(spec: WorkoutSpec, options: FitOptions): WorkoutBody 
   const rpe = DEFAULT_RPE[intensityOf(spec)];
   const setting = { trainee, kit, division, rpe, swaps: tweaks.swaps };
 
-  const intent = isRace ? raceBlocks(division) : spec.blocks;
-  const parts = (tweaks.easier ? easedBlocks(intent, rpe) : intent).map((block) => ({
+  const parts = (tweaks.easier ? easedBlocks(spec.blocks, rpe) : spec.blocks).map((block) => ({
     block: fitBlock(block, setting),
     minRounds: block.minRounds,
     optional: block.optional,

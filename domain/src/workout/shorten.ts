@@ -2,7 +2,6 @@ import { type Trainee } from '../athlete/trainee';
 import { type Block } from '../model/workout';
 import { scaleDose } from './doses';
 import { BLOCK_CHANGE_SEC, blockSec } from './estimate';
-import { isEasy } from './targets';
 
 export interface Trimmable {
   block: Block;
@@ -25,6 +24,7 @@ type Floor = (part: Part) => { count?: number; doseShare?: number };
 /** Without a `minRounds`, this share of a block still does its job. */
 const KEPT_SHARE = 0.6;
 const SHORT_AMRAP_MIN = 5;
+const LEAST_AMRAP_MIN = 3;
 /** Cutting a little at a time spreads the loss over the blocks. */
 const MAX_DOSE_STEP = 0.1;
 const MIN_DOSE_STEP = 0.01;
@@ -48,8 +48,9 @@ const twoRounds: Floor = ({ block }) => ({
 });
 // A lift's time is mostly its rest, so fewer reps would lose the work and save little.
 const halfDoses: Floor = ({ block }) => (block.format === 'straight' ? {} : { doseShare: 0.5 });
-const oneRound: Floor = () => ({ count: 1 });
-const anything: Floor = () => ({ doseShare: 0.05 });
+const oneRound: Floor = ({ block }) => ({ count: block.format === 'amrap' ? LEAST_AMRAP_MIN : 1 });
+const tokenDoses: Floor = () => ({ doseShare: 0.2 });
+const anything: Floor = () => ({ count: 1, doseShare: 0.02 });
 
 function resized(part: Trimmable, count: number, doseShare: number, trainee: Trainee): Part {
   const trimmed = { ...part.block };
@@ -148,10 +149,10 @@ export function shorten(blocks: readonly Trimmable[], maxSec: number, trainee: T
   trimmer.drop((part) => part.optional === true);
   trimmer.cutTo(keepingPurpose);
   trimmer.cutTo(twoRounds);
-  trimmer.drop((part) => part.block.items.every(isEasy));
   trimmer.cutTo(halfDoses);
-  trimmer.drop(() => true);
   trimmer.cutTo(oneRound);
+  trimmer.cutTo(tokenDoses);
+  trimmer.drop(() => true);
   trimmer.cutTo(anything);
   trimmer.dropLastItems();
   trimmer.regrow();
