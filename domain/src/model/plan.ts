@@ -67,6 +67,11 @@ export const planEnrollmentSchema = z.object({
     .default([]),
   /** The weeks whose review the athlete has answered. */
   reviewedWeeks: z.array(z.int()).max(60).default([]),
+  /** The changes the athlete accepted, which a rebuild makes again. */
+  adjustedWeeks: z
+    .array(z.object({ week: z.int().min(1), change: z.enum(['easier', 'harder', 'repeat']) }))
+    .max(60)
+    .optional(),
   /** The template as it stood at enrolment, kept while the plan is active so that it can be rebuilt offline. */
   template: programTemplateSchema.optional(),
 });
@@ -104,6 +109,10 @@ export const planSessionSchema = z.object({
   spec: workoutSpecSchema.optional(),
   /** The most minutes the plan allows this session, for taper, growth or a return from time off. */
   budgetMin: z.int().positive().optional(),
+  /** Set on the first sessions after time off: the share of its planned minutes that this one keeps. */
+  returnShare: z.number().positive().max(1).optional(),
+  /** The athlete chose this date, so a rebuild leaves the session there. */
+  moved: z.boolean().optional(),
   tweaks: tweaksSchema.optional(),
   /** The fitted workout, set while `workoutId` names the athlete's own edit or choice. Nothing refits such a session. */
   plannedWorkoutId: idSchema.optional(),
