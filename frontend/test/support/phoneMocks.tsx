@@ -15,3 +15,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: require('react-native').View,
 }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});

@@ -1,0 +1,47 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CodeStep } from '@/components/account/CodeStep';
+import { EmailStep } from '@/components/account/EmailStep';
+import { FirstSync } from '@/components/account/FirstSync';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAccountActions } from '@/hooks/useAccountActions';
+import { useGate } from '@/hooks/useGate';
+import { useSignIn } from '@/hooks/useSignIn';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+function SignInCard(): ReactElement {
+  const form = useSignIn();
+  const { notice, problem, sent } = form;
+  return (
+    <Card className="gap-4">
+      {notice && !sent && <Notice message={notice} />}
+      {problem && !problem.field && <Notice warning message={problem.message} />}
+      {sent ? <CodeStep form={form} /> : <EmailStep form={form} />}
+    </Card>
+  );
+}
+
+export default function SignInScreen(): ReactElement {
+  const signedOut = useGate() === 'signed_out';
+  const sync = useSyncStatus();
+  const { signOut } = useAccountActions();
+  return (
+    <Screen>
+      <View className="grow justify-center gap-3">
+        <Header
+          label="8 runs · 8 stations"
+          title="Train for race day"
+          subtitle="Race programs week by week, and workouts for the kit you have."
+        />
+        {signedOut ? <SignInCard /> : <FirstSync sync={sync} onSignOut={signOut} />}
+      </View>
+      <Text variant="small" className="text-center">
+        This app is not affiliated with or endorsed by HYROX.
+      </Text>
+    </Screen>
+  );
+}

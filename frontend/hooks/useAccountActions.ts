@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { isUnreachable } from '@/services/api/apiError';
+import { deleteAccount, signOut, useAccount } from '@/store/account';
+import { useSync } from '@/store/sync';
+import { ask, askToDestroy, attempt, messageOf } from '@/utils/feedback';
+
+export interface AccountActions {
+  email: string | undefined;
+  deleting: boolean;
+  deleteProblem: string | undefined;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+async function confirmSignOut(): Promise<void> {
+  const agreed =
+    useSync.getState().outbox.length === 0 ||
+    (await ask({
+      title: 'Sign out before syncing?',
+      message:
+        'Some of your training has not reached the server. It stays on this device, hidden from other accounts, and uploads when you sign in here again.',
+      choices: [{ label: 'Sign out anyway', value: true }],
+    }));
+  if (agreed) await attempt(signOut);
+}
+
+export function useAccountActions(): AccountActions {
+  const email = useAccount((account) => account.email);
+  const [deleting, setDeleting] = useState(false);
+  const [deleteProblem, setDeleteProblem] = useState<string>();
+
+  async function confirmDelete(): Promise<void> {
+    const message =
+      'Your plans, workouts and logs are erased from the server and from every device. This cannot be undone.';
+    if (!(await askToDestroy('Delete your account?', message, 'Delete everything'))) return;
+    setDeleting(true);
+    setDeleteProblem(undefined);
+    await deleteAccount().catch((error: unknown) =>
+      setDeleteProblem(
+        isUnreachable(error)
+          ? 'Deleting your account needs a connection. Try again when you are online.'
+          : messageOf(error),
+      ),
+    );
+    setDeleting(false);
+  }
+
+  return { email, deleting, deleteProblem, signOut: confirmSignOut, deleteAccount: confirmDelete };
+}

@@ -1,0 +1,112 @@
+import { type AuthOptions, codeRequestSchema, codeVerifySchema } from '@hyrox/domain/model/api';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { serverKeys } from '@/constants/queryKeys';
+import { ApiError, isUnreachable } from '@/services/api/apiError';
+import { fetchAuthOptions, requestCode, verifyCode } from '@/services/api/authApi';
+import { type ProviderReply } from '@/services/api/providerBrowser';
+import { finishSocialSignIn, startSocialSignIn } from '@/services/api/socialSignIn';
+import { completeSignIn, useAccount } from '@/store/account';
+import { messageOf, toast } from '@/utils/feedback';
+
+type Step = 'send' | 'verify' | 'social';
+
+interface Problem {
+  message: string;
+  /** The field that it belongs beside. */
+  field?: 'email' | 'code';
+  /** The step to run again, when the server was not reached. */
+  retry?: Step;
+}
+
+export interface SignInForm {
+  email: string;
+  setEmail(email: string): void;
+  code: string;
+  setCode(code: string): void;
+  /** Set once a code is on its way. */
+  sent: { email: string; codeDelivery: AuthOptions['codeDelivery'] } | undefined;
+  options: AuthOptions | undefined;
+  notice: string | undefined;
+  busy: Step | undefined;
+  problem: Problem | undefined;
+  sendCode(): Promise<void>;
+  verify(): Promise<void>;
+  changeEmail(): void;
+  continueWith(providerId: string): Promise<void>;
+}
+
+function problemOf(error: unknown, step: Step): Problem {
+  const message = messageOf(error);
+  if (error instanceof ApiError && error.code === 'invalid_code') return { message, field: 'code' };
+  return { message, retry: isUnreachable(error) && step !== 'social' ? step : undefined };
+}
+
+async function finishSocial(reply: ProviderReply | undefined): Promise<void> {
+  const signIn = reply && (await finishSocialSignIn(reply));
+  if (signIn) await completeSignIn(signIn);
+}
+
+export function useSignIn(): SignInForm {
+  const [email, setEmail] = useState(() => useAccount.getState().email ?? '');
+  const [code, setCode] = useState('');
+  const [sent, setSent] = useState<SignInForm['sent']>();
+  const [busy, setBusy] = useState<Step>();
+  const [problem, setProblem] = useState<Problem>();
+  const notice = useAccount((account) => account.notice);
+  const options = useQuery({ queryKey: serverKeys.authOptions(), queryFn: fetchAuthOptions }).data;
+
+  const run = useCallback(async (step: Step, work: () => Promise<void>): Promise<void> => {
+    setBusy(step);
+    setProblem(undefined);
+    await work().catch((error: unknown) => setProblem(problemOf(error, step)));
+    setBusy(undefined);
+  }, []);
+
+  const { ticket, error } = useLocalSearchParams<ProviderReply>();
+  useEffect(() => {
+    if (ticket || error) void run('social', () => finishSocial({ ticket, error }));
+  }, [ticket, error, run]);
+
+  async function sendCode(): Promise<void> {
+    if (busy) return;
+    const typed = codeRequestSchema.safeParse({ email });
+    if (typed.error) return setProblem({ field: 'email', message: typed.error.issues[0]!.message });
+    await run('send', async () => {
+      const { codeDelivery } = await requestCode(typed.data.email);
+      if (sent) toast('A new code is on its way.');
+      setCode('');
+      setSent({ email: typed.data.email, codeDelivery });
+    });
+  }
+
+  async function verify(): Promise<void> {
+    if (busy) return;
+    const typed = codeVerifySchema.safeParse({ email, code });
+    if (typed.error) return setProblem({ field: 'code', message: typed.error.issues[0]!.message });
+    await run('verify', async () =>
+      completeSignIn(await verifyCode(typed.data.email, typed.data.code)),
+    );
+  }
+
+  return {
+    email,
+    setEmail,
+    code,
+    setCode,
+    sent,
+    options,
+    notice,
+    busy,
+    problem,
+    sendCode,
+    verify,
+    changeEmail: () => {
+      setSent(undefined);
+      setProblem(undefined);
+    },
+    continueWith: (providerId) =>
+      run('social', async () => finishSocial(await startSocialSignIn(providerId))),
+  };
+}

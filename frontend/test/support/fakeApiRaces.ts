@@ -1,0 +1,93 @@
+import { shiftDay } from '@hyrox/domain/calendar/days';
+import type { Athlete, RaceEvent, RaceResult } from '@hyrox/domain/model/race';
+import { searchForm } from '@hyrox/domain/text/words';
+
+/** A few invented races, dated from `today`: two to come, and one run with results. */
+export function sampleRaces(today: string) {
+  const categories = ['open', 'pro', 'doubles', 'relay'];
+  const event = (id, name, city, days): RaceEvent => ({
+    id,
+    name,
+    city,
+    date: shiftDay(today, days),
+    categories,
+    sample: true,
+  });
+  const athlete = (id, name, country, pbSec): Athlete => ({
+    id,
+    name,
+    country,
+    pbSec,
+    sample: true,
+  });
+  const events = [
+    event('berlin', 'Berlin Indoor Race', 'Berlin', 84),
+    event('malaga', 'Málaga Race Weekend', 'Málaga', 140),
+    event('hamburg', 'Hamburg Harbour Race', 'Hamburg', -60),
+  ];
+  const athletes = [
+    athlete('zoe', 'Zoë Berling', 'DE', 4980),
+    athlete('ben', 'Ben Novak', 'CZ', null),
+    athlete('ana', 'Ana Martín', 'ES', 5400),
+    athlete('liam', "Liam O'Neill", 'IE', 4260),
+  ];
+  const entries = athletes.map(({ id }, index) => ({
+    eventId: 'berlin',
+    athleteId: id,
+    category: 'open',
+    wave: ['09:00', '08:00', '10:00', '09:30'][index],
+  }));
+  const results = athletes
+    .filter(({ pbSec }) => pbSec !== null)
+    .sort((a, b) => a.pbSec - b.pbSec)
+    .map(({ id, name, pbSec }, index): RaceResult => ({
+      eventId: 'hamburg',
+      eventName: events[2].name,
+      eventDate: events[2].date,
+      athleteId: id,
+      athleteName: name,
+      category: 'open',
+      totalSec: pbSec,
+      rank: index + 1,
+      splits: Array(16).fill(Math.floor((pbSec - 400) / 16)),
+      sample: true,
+    }));
+  return { events, athletes, entries, results };
+}
+
+export type Races = ReturnType<typeof sampleRaces>;
+
+const ORDERS = {
+  pb: (a, b) => (a.pbSec ?? Number.MAX_SAFE_INTEGER) - (b.pbSec ?? Number.MAX_SAFE_INTEGER),
+  name: () => 0,
+  wave: (a, b) => a.wave.localeCompare(b.wave),
+};
+
+const PAGE_SIZE = 100;
+
+export function startlistPage(races: Races, eventId: string, sort: string, offset: number) {
+  const all = races.entries
+    .filter((entry) => entry.eventId === eventId)
+    .map((entry) => {
+      const { name, country, pbSec } = races.athletes.find(({ id }) => id === entry.athleteId);
+      return { ...entry, name, country, pbSec };
+    })
+    .sort((a, b) => ORDERS[sort](a, b) || searchForm(a.name).localeCompare(searchForm(b.name)));
+  const end = offset + PAGE_SIZE;
+  return {
+    entries: all.slice(offset, end),
+    total: all.length,
+    nextOffset: end < all.length ? end : null,
+  };
+}
+
+export function search(races: Races, text: string) {
+  const words = searchForm(text).split(/\s+/).filter(Boolean);
+  const matches = (name: string) =>
+    words.length > 0 && words.every((word) => searchForm(name).includes(word));
+  return {
+    events: races.events.filter(({ name, city }) => matches(`${name} ${city}`)),
+    athletes: races.athletes.filter(({ name }) => matches(name)),
+    results: races.results.filter(({ athleteName }) => matches(athleteName)),
+  };
+}

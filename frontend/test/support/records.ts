@@ -1,0 +1,71 @@
+import { workoutLogSchema } from '@hyrox/domain/model/log';
+import { profileSchema } from '@hyrox/domain/model/profile';
+import type { Change } from '@hyrox/domain/model/records';
+import { EQUIPMENT_IDS } from '@hyrox/domain/model/vocabulary';
+import { workoutSchema } from '@hyrox/domain/model/workout';
+
+/** Earlier than any clock that a test sets, so that what the app saves wins. */
+export const SEEDED_AT = '2024-01-01T00:00:00.000Z';
+
+/** Intermediate, women's loads, a full gym, an hour a session. */
+export const aProfile = (fields = {}) =>
+  profileSchema.parse({
+    id: 'profile',
+    displayName: 'Sam',
+    level: 'intermediate',
+    equipment: EQUIPMENT_IDS,
+    defaultDurationMin: 60,
+    units: 'metric',
+    shareHealthDefault: false,
+    shareActivityDefault: false,
+    createdAt: SEEDED_AT,
+    updatedAt: SEEDED_AT,
+    ...fields,
+  });
+
+/** Three rounds of a 1 km run, for time. */
+export const aWorkout = (fields = {}) =>
+  workoutSchema.parse({
+    id: 'workout',
+    title: 'Three kilometres',
+    source: 'custom',
+    focus: 'endurance',
+    level: 'intermediate',
+    estDurationMin: 16,
+    blocks: [
+      { order: 0, format: 'for_time', rounds: 3, items: [{ exerciseId: 'run', distanceM: 1000 }] },
+    ],
+    updatedAt: SEEDED_AT,
+    ...fields,
+  });
+
+export const runSplits = (count: number) =>
+  Array.from({ length: count }, (_, index) => ({
+    blockOrder: 0,
+    round: index + 1,
+    itemIndex: 0,
+    elapsedSec: 300,
+    distanceM: 1000,
+    exerciseId: 'run',
+    category: 'run',
+    paceZone: 'threshold',
+  }));
+
+export const aLog = (fields = {}) =>
+  workoutLogSchema.parse({
+    id: 'log',
+    workoutId: 'workout',
+    title: 'Three kilometres',
+    startedAt: '2027-01-04T09:00:00.000Z',
+    endedAt: '2027-01-04T09:15:00.000Z',
+    activeSec: 900,
+    totalDistanceM: 3000,
+    sharedHealth: false,
+    sharedActivity: false,
+    shareStatus: 'none',
+    splits: runSplits(3),
+    updatedAt: SEEDED_AT,
+    ...fields,
+  });
+
+export const logChange = (fields = {}): Change => ({ type: 'workoutLog', record: aLog(fields) });
