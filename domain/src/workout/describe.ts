@@ -110,3 +110,10 @@ export function blockHeading(block: Block): string {
 export function blockName({ title, role, format }: Block): string {
   return title || (role === 'main' ? FORMAT_LABELS[format] : ROLE_NAMES[role]);
 }
+
+/** What a format asks, for an athlete who has not met its name. */
+export function formatHint({ format, items }: Block): string | undefined {
+  if (format === 'amrap') return 'As many rounds as you can, at a pace you can keep.';
+  if (format !== 'emom') return undefined;
+  return `${items.length > 1 ? 'One exercise each minute, in turn' : 'Start on each minute'}. Rest for what is left of it.`;
+}

@@ -103,3 +103,8 @@ export function runMetres(blocks: readonly Block[], trainee: Trainee): number {
   }
   return Math.round(metres);
 }
+
+/** A block's length as it is shown. */
+export function blockMin(block: Block, trainee: Trainee): number {
+  return Math.max(1, Math.round(blockSec(block, trainee) / 60));
+}

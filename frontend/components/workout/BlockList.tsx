@@ -1,0 +1,74 @@
+import { type Trainee } from '@hyrox/domain/athlete/trainee';
+import { type Division } from '@hyrox/domain/model/plan';
+import { type Block, type Item } from '@hyrox/domain/model/workout';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { BlockCard } from './BlockCard';
+import { ExerciseSheet } from './ExerciseSheet';
+import { ItemRow } from './ItemRow';
+
+export interface ItemPlace {
+  item: Item;
+  blockIndex: number;
+  itemIndex: number;
+}
+
+interface Props {
+  blocks: readonly Block[];
+  trainee: Trainee;
+  /** Sets the race standard that the exercise sheet shows; Open without it. */
+  division?: Division;
+  /** A control for a main block's heading. */
+  blockAction?: (block: Block, blockIndex: number) => ReactNode;
+  /** Puts a swap button on each exercise of the main work. */
+  onSwap?: (place: ItemPlace) => unknown;
+  /** More for the sheet of a main exercise. */
+  sheetExtra?: (place: ItemPlace, close: () => void) => ReactNode;
+}
+
+/** A workout, block by block. Tapping an exercise shows how to do it. */
+export function BlockList({
+  blocks,
+  trainee,
+  division,
+  blockAction,
+  onSwap,
+  sheetExtra,
+}: Props): ReactElement {
+  const [open, setOpen] = useState<ItemPlace>();
+  const close = (): void => setOpen(undefined);
+  const mainBlocks = blocks.filter((block) => block.role === 'main');
+  return (
+    <View className="gap-2">
+      {blocks.map((block, blockIndex) => (
+        <BlockCard
+          key={blockIndex}
+          block={block}
+          trainee={trainee}
+          number={mainBlocks.indexOf(block) + 1}
+          action={blockAction?.(block, blockIndex)}
+        >
+          {block.items.map((item, itemIndex) => {
+            const place = { item, blockIndex, itemIndex };
+            const plain = block.role !== 'main';
+            return (
+              <ItemRow
+                key={itemIndex}
+                item={item}
+                units={trainee.units}
+                plain={plain}
+                onOpen={() => setOpen(place)}
+                onSwap={onSwap && !plain ? () => onSwap(place) : undefined}
+              />
+            );
+          })}
+        </BlockCard>
+      ))}
+      {open && (
+        <ExerciseSheet item={open.item} trainee={trainee} division={division} onClose={close}>
+          {blocks[open.blockIndex]?.role === 'main' && sheetExtra?.(open, close)}
+        </ExerciseSheet>
+      )}
+    </View>
+  );
+}
