@@ -254,7 +254,7 @@ export const BODYWEIGHT_CARDIO = entries('bodyweight', undefined, [
     name: 'Bear crawl',
     pattern: 'core',
     movement: 'crawl',
-    uses: ['circuit', 'accessory'],
+    uses: ['circuit', 'accessory', 'easy'],
     serves: ['sled_push', 'burpee_broad_jump'],
     stresses: ['shoulders'],
     ...seconds(30),

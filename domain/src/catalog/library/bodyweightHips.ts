@@ -116,7 +116,7 @@ export const BODYWEIGHT_HIPS = entries('bodyweight', undefined, [
     name: 'Side-lying leg raise',
     pattern: 'core',
     movement: 'hip',
-    uses: ['accessory'],
+    uses: ['accessory', 'easy'],
     serves: ['run', 'sandbag_lunge'],
     stresses: [],
     ...reps(20, 2),

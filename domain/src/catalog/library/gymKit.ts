@@ -271,7 +271,7 @@ export const GYM_KIT = [
       name: 'Incline push-up',
       pattern: 'push',
       movement: 'push_up',
-      uses: ['lift', 'circuit'],
+      uses: ['lift', 'circuit', 'easy'],
       serves: ['burpee_broad_jump'],
       stresses: ['shoulders'],
       ...reps(12, 2.2),

@@ -39,7 +39,7 @@ export const KETTLEBELL_HINGES = entries('kettlebell', 'kettlebell', [
     name: 'Kettlebell deadlift',
     pattern: 'hinge',
     movement: 'deadlift',
-    uses: ['lift', 'circuit'],
+    uses: ['lift', 'circuit', 'easy'],
     serves: ['sled_pull', 'farmers_carry'],
     stresses: ['back'],
     ...reps(12, 2.5),

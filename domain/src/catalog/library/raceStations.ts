@@ -102,7 +102,7 @@ export const RACE_STATIONS = [
       name: 'Farmers carry',
       pattern: 'carry',
       movement: 'carry',
-      uses: ['accessory', 'circuit'],
+      uses: ['accessory', 'circuit', 'easy'],
       station: 'farmers_carry',
       serves: ['farmers_carry'],
       stresses: [],

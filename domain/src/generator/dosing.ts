@@ -1,0 +1,131 @@
+import { isPacedRun, secPerUnit } from '../athlete/speeds';
+import { type Trainee } from '../athlete/trainee';
+import type { Exercise } from '../model/exercise';
+import type { Item } from '../model/workout';
+import { EMOM_WORK_SEC } from '../workout/doses';
+import { itemSec } from '../workout/estimate';
+import { withPace } from '../workout/targets';
+import { type Candidate } from './pool';
+import { type Effort, type Recipe } from './recipes/recipe';
+import { rpeOf } from './recipes/recipes';
+import { LEVEL_SCALE } from './request';
+
+export interface Dosing {
+  recipe: Recipe;
+  effort: Effort;
+  trainee: Trainee;
+  pieceSec?: number;
+  /** Set when the block's clock times every item. */
+  workSec?: number;
+}
+
+/** Numbers that are easy to hold in the head when tired. */
+const ROUND = {
+  reps: [3, 4, 5, 6, 8, 9, 10, 12, 15, 18, 20, 25, 30, 35, 40, 50, 60, 75],
+  sidedReps: [2, 4, 6, 8, 10, 12, 14, 16, 20, 24, 30, 40, 50, 60],
+  lane: [10, 15, 20, 25, 30, 40, 50, 60, 80, 100, 120, 150, 200, 240],
+  run: [100, 200, 300, 400, 500, 600, 800, 1000, 1200, 1500, 2000],
+  erg: [100, 150, 200, 250, 300, 400, 500, 600, 750, 1000, 1250, 1500, 2000],
+  seconds: [15, 20, 30, 40, 45, 60, 75, 90, 120, 150, 180, 240, 300, 360],
+  sidedSeconds: [20, 30, 40, 50, 60, 80, 100],
+};
+
+/** An intermediate's set in an EMOM takes at most this, which leaves an advanced set some rest too. */
+const EMOM_BASE_SEC = 40;
+/** A set that is over sooner than this wastes its minute. */
+const EMOM_MIN_SEC = 12;
+/** A run shorter than this is all setting off and stopping. */
+const MIN_RUN_M = 200;
+const DEFAULT_PIECE_SEC = 60;
+/** Below this share of its usual load, a lift needs a slower tempo to be strength work. */
+const LIGHT_LOAD_FIT = 0.75;
+const TEMPO_NOTE = 'Light for you: lower slowly and drive up fast.';
+
+function nearest(amount: number, options: readonly number[]): number {
+  return options.reduce((best, option) =>
+    Math.abs(option - amount) < Math.abs(best - amount) ? option : best,
+  );
+}
+
+function roundNumbersFor({ measure, perSide }: Exercise): number[] {
+  if (measure === 'distanceM') return ROUND.lane;
+  if (measure === 'reps') return perSide ? ROUND.sidedReps : ROUND.reps;
+  return perSide ? ROUND.sidedSeconds : ROUND.seconds;
+}
+
+/** Runs and machines go by distance, as in the race, except when easy or against a clock. */
+function withPiece(
+  item: Item,
+  exercise: Exercise,
+  share: number,
+  { recipe, effort, trainee, pieceSec = DEFAULT_PIECE_SEC }: Dosing,
+): Item {
+  const sec = pieceSec * share;
+  if (exercise.measure !== 'distanceM' || effort === 'easy' || recipe.format === 'emom')
+    return { ...item, durationSec: nearest(sec, ROUND.seconds) };
+  const metres = sec / secPerUnit(exercise, trainee, item);
+  return {
+    ...item,
+    distanceM: isPacedRun(exercise)
+      ? Math.max(MIN_RUN_M, nearest(metres, ROUND.run))
+      : nearest(metres, ROUND.erg),
+  };
+}
+
+/** `share` is of the usual dose, for a ladder's steps. The level scales it once, and only then is it rounded. */
+export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
+  const { exercise, group, loadFit } = candidate;
+  const { recipe, effort, trainee, workSec } = dosing;
+  const isLift = recipe.kind === 'lift' && exercise.uses.includes('lift');
+  const load = isLift ? candidate.heavyLoad : candidate.load;
+  const item: Item = {
+    exerciseId: exercise.id,
+    ...(load && { loadKg: load.loadKg }),
+    rpe: rpeOf(recipe, effort),
+  };
+  if (isLift && effort !== 'easy' && loadFit < LIGHT_LOAD_FIT && exercise.measure === 'reps')
+    item.note = TEMPO_NOTE;
+
+  if (group === 'engine' || group === 'walk') {
+    const paced = withPace(
+      { ...item, paceZone: effort === 'easy' ? 'easy' : (recipe.zone ?? 'race') },
+      trainee,
+    );
+    return workSec ? paced : withPiece(paced, exercise, share, dosing);
+  }
+  if (workSec) return item;
+  const baseDose =
+    recipe.format === 'emom'
+      ? Math.min(exercise.dose, EMOM_BASE_SEC / exercise.secPerUnit)
+      : exercise.dose;
+  // Marching or skipping gently is no harder for a beginner, so easy timed work keeps its length.
+  const scale =
+    effort === 'easy' && exercise.measure === 'durationSec' && exercise.pattern === 'cardio'
+      ? 1
+      : LEVEL_SCALE[trainee.level];
+  const amount = baseDose * scale * share * (load?.repsFactor ?? 1);
+  return { ...item, [exercise.measure]: nearest(amount, roundNumbersFor(exercise)) };
+}
+
+export function fitsMinute(item: Item, trainee: Trainee): boolean {
+  const sec = itemSec(item, trainee);
+  return EMOM_MIN_SEC <= sec && sec <= EMOM_WORK_SEC;
+}
+
+const doseOf = ({ reps, distanceM, durationSec }: Item): number | undefined =>
+  reps ?? distanceM ?? durationSec;
+
+/** Undefined when the doses do not work in this format, such as a set that overruns its minute. */
+export function itemsFor(cast: readonly Candidate[], dosing: Dosing): Item[] | undefined {
+  const { recipe, trainee } = dosing;
+  const items = (recipe.ladder ?? [1]).flatMap((share) =>
+    cast.map((candidate) => itemFor(candidate, dosing, share)),
+  );
+  if (recipe.format === 'emom' && !items.every((item) => fitsMinute(item, trainee)))
+    return undefined;
+  // Rounding can give two steps of a ladder the same dose.
+  const hasFlatStep = items
+    .slice(cast.length)
+    .some((item, index) => doseOf(item) === doseOf(items[index] ?? item));
+  return hasFlatStep ? undefined : items;
+}

@@ -1,0 +1,105 @@
+import { canDo, chooseLoad, type LoadChoice } from '../athlete/loads';
+import { isPacedRun } from '../athlete/speeds';
+import { EXERCISES } from '../catalog/exercises';
+import type { Exercise } from '../model/exercise';
+import { LEVELS } from '../model/vocabulary';
+import { type GeneratorRequest, LEVEL_SCALE } from './request';
+
+/** What an exercise tires, which is coarser than its pattern: squats, lunges and the sled push are all legs. */
+export type Group =
+  | 'engine'
+  | 'walk'
+  | 'burst'
+  | 'legs'
+  | 'hinge'
+  | 'push'
+  | 'pull'
+  | 'core'
+  | 'carry'
+  | 'small'
+  | 'mobility';
+
+/** An exercise that this athlete can do today, with its loads. */
+export interface Candidate {
+  exercise: Exercise;
+  group: Group;
+  load?: LoadChoice;
+  /** The load for strength sets. */
+  heavyLoad?: LoadChoice;
+  /** Under 1 when the weight at hand is lighter than the exercise calls for. */
+  loadFit: number;
+}
+
+/** A circuit's load is one that stays safe when tired, so the same lift goes heavier in rested sets. */
+const HEAVY_SHARE = 1.2;
+const HEAVY_REPS_SHARE = 0.8;
+const EASED_LOAD_SHARE = 0.8;
+
+/** These leave the legs sore for a day or two. */
+const POUNDING_MOVEMENTS = ['jump', 'sled', 'burpee', 'hamstring', 'wall_sit'];
+
+export function groupOf({ id, pattern, movement, uses }: Exercise): Group {
+  if (uses.includes('engine')) return 'engine';
+  if (movement === 'walk') return 'walk';
+  if (movement === 'calf' || movement === 'hip') return 'small';
+  if (pattern === 'squat' || pattern === 'lunge' || id === 'sled_push') return 'legs';
+  return pattern === 'cardio' ? 'burst' : pattern;
+}
+
+function isHardOnLegs(exercise: Exercise): boolean {
+  const group = groupOf(exercise);
+  return (
+    POUNDING_MOVEMENTS.includes(exercise.movement) ||
+    (group === 'legs' && (exercise.baseKg !== undefined || exercise.uses.includes('lift'))) ||
+    (group === 'hinge' && exercise.equipment === 'barbell')
+  );
+}
+
+/** The limits that hold in every block, the warm-up and cool-down too. */
+export function isAllowed(exercise: Exercise, request: GeneratorRequest): boolean {
+  const { kit, trainee, quiet, sparedJoints, excludedExerciseIds, ease } = request;
+  return (
+    canDo(exercise, kit) &&
+    LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
+    (exercise.quiet || !quiet) &&
+    !sparedJoints?.some((joint) => exercise.stresses.includes(joint)) &&
+    !excludedExerciseIds?.includes(exercise.id) &&
+    !(ease && isHardOnLegs(exercise))
+  );
+}
+
+function heavyLoadOf(
+  exercise: Exercise,
+  targetKg: number,
+  load: LoadChoice,
+  request: GeneratorRequest,
+): LoadChoice {
+  const { uses } = exercise;
+  if (request.ease || !uses.includes('lift') || !uses.includes('circuit')) return load;
+  const heavier = chooseLoad(exercise, targetKg * HEAVY_SHARE, request);
+  return heavier && heavier.loadKg > load.loadKg
+    ? { loadKg: heavier.loadKg, repsFactor: Math.min(heavier.repsFactor, HEAVY_REPS_SHARE) }
+    : load;
+}
+
+/** Undefined when every weight at hand is too heavy for it. */
+function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate | undefined {
+  const group = groupOf(exercise);
+  if (!exercise.baseKg) return { exercise, group, loadFit: 1 };
+  const { sex, level } = request.trainee;
+  const targetKg =
+    exercise.baseKg[sex] * LEVEL_SCALE[level] * (request.ease ? EASED_LOAD_SHARE : 1);
+  const load = chooseLoad(exercise, targetKg, request);
+  if (!load) return undefined;
+  const heavyLoad = heavyLoadOf(exercise, targetKg, load, request);
+  return { exercise, group, load, heavyLoad, loadFit: Math.min(1, load.loadKg / targetKg) };
+}
+
+export function poolFor(request: GeneratorRequest): Candidate[] {
+  const allowed = EXERCISES.filter((exercise) => isAllowed(exercise, request));
+  // One way of running is enough: nobody moves between the road and the treadmill mid-workout.
+  const runsOn = allowed.find(isPacedRun)?.equipment;
+  return allowed
+    .filter(({ category, equipment }) => category !== 'run' || !runsOn || equipment === runsOn)
+    .flatMap((exercise) => candidateOf(exercise, request) ?? []);
+}

@@ -1,0 +1,34 @@
+import { type Trainee } from '../athlete/trainee';
+import { DURATION_MIN } from '../model/limits';
+import { Refusal } from '../model/origin';
+import type { Kit } from '../model/profile';
+import { type Joint, type Level, type RacePart, type TrainingFocus } from '../model/vocabulary';
+
+/** Why the plan wants a lighter workout today. */
+export type Ease = 'tired_legs' | 'key_session' | 'race_week';
+
+export interface GeneratorRequest {
+  trainee: Trainee;
+  kit: Kit;
+  durationMin: number;
+  focus: TrainingFocus;
+  /** The same request with the same seed gives the same workout. */
+  seed: number;
+  /** Only what makes no noise and fits on a mat. */
+  quiet?: boolean;
+  sparedJoints?: readonly Joint[];
+  excludedExerciseIds?: readonly string[];
+  /** The parts of the race to work on. */
+  stations?: readonly RacePart[];
+  ease?: Ease;
+}
+
+/** Reps and load, against the intermediate base. */
+export const LEVEL_SCALE: Record<Level, number> = { beginner: 0.6, intermediate: 1, advanced: 1.2 };
+
+export function checkRequest({ durationMin, seed }: GeneratorRequest): void {
+  const { min, max } = DURATION_MIN;
+  if (!(durationMin >= min && durationMin <= max))
+    throw new Refusal(`Choose a length from ${min} to ${max} minutes.`);
+  if (!Number.isInteger(seed)) throw new Refusal('The seed must be a whole number.');
+}

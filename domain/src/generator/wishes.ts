@@ -1,0 +1,119 @@
+import { isPacedRun } from '../athlete/speeds';
+import type { Exercise } from '../model/exercise';
+import { type RacePart } from '../model/vocabulary';
+import { RACE_PART_LABELS } from '../text/labels';
+import { listOf } from '../text/words';
+import { type Candidate } from './pool';
+import { type GeneratorRequest } from './request';
+
+/** Multipliers of an exercise's chance: the station itself, work aimed at it, and work that also helps it. */
+const WISH_ODDS = { itself: 300, aimed: 40, helps: 10 };
+
+/** Below this a strength workout has no room for a conditioning block. */
+const STRENGTH_FINISHER_FROM_MIN = 25;
+/** From this length an endurance workout runs if it can, since half the race is running. */
+const ALWAYS_RUN_FROM_MIN = 25;
+
+const isItself = (exercise: Exercise, part: RacePart): boolean =>
+  part === 'run' ? isPacedRun(exercise) : exercise.station === part;
+
+export function wishWeight(
+  exercise: Exercise,
+  wishes: readonly RacePart[],
+  cast: readonly Candidate[],
+): number {
+  let odds = 1;
+  for (const part of wishes) {
+    if (!exercise.serves.includes(part) || cast.some((other) => isItself(other.exercise, part)))
+      continue;
+    if (isItself(exercise, part)) return WISH_ODDS.itself;
+    if (cast.some((other) => other.exercise.serves.includes(part))) continue;
+    odds = Math.max(odds, exercise.serves[0] === part ? WISH_ODDS.aimed : WISH_ODDS.helps);
+  }
+  return odds;
+}
+
+function suitsFocus({ uses }: Exercise, { focus, durationMin }: GeneratorRequest): boolean {
+  if (focus !== 'strength') return uses.includes('circuit');
+  const liftable = uses.some((use) => use === 'lift' || use === 'power' || use === 'accessory');
+  return liftable || (uses.includes('circuit') && durationMin >= STRENGTH_FINISHER_FROM_MIN);
+}
+
+/** The parts asked for that `exercises` do not train. A stand-in counts only where the station itself cannot be done. */
+export function openWishes(
+  exercises: readonly Exercise[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): RacePart[] {
+  return (request.stations ?? []).filter((part) => {
+    const canDoItself = pool.some(
+      ({ exercise }) =>
+        isItself(exercise, part) &&
+        (request.focus !== 'strength' || exercise.uses.includes('lift')),
+    );
+    return !exercises.some((exercise) =>
+      canDoItself ? isItself(exercise, part) : exercise.serves.includes(part),
+    );
+  });
+}
+
+function leavesKitIdle(
+  exercises: readonly Exercise[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): boolean {
+  if (!exercises.some(({ equipment }) => equipment))
+    return pool.some(({ exercise }) => exercise.equipment && suitsFocus(exercise, request));
+  if (request.focus !== 'endurance') return false;
+  const engines = pool.filter(({ group }) => group === 'engine').map(({ exercise }) => exercise);
+  const wanted =
+    request.durationMin >= ALWAYS_RUN_FROM_MIN && engines.some(isPacedRun)
+      ? engines.filter(isPacedRun)
+      : engines;
+  return wanted.length > 0 && !exercises.some((exercise) => wanted.includes(exercise));
+}
+
+/** 0 for a workout that grants every wish. Using the kit outranks the stations asked for. */
+export function shortfall(
+  exercises: readonly Exercise[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): number {
+  const wishCount = request.stations?.length ?? 0;
+  return (
+    openWishes(exercises, request, pool).length +
+    (leavesKitIdle(exercises, request, pool) ? wishCount + 1 : 0)
+  );
+}
+
+function whyKitIsIdle(request: GeneratorRequest, pool: readonly Candidate[]): string {
+  return pool.some(({ exercise }) => exercise.equipment && exercise.uses.includes('circuit'))
+    ? `Your kit does not suit a short ${request.focus} workout`
+    : 'Your kit is too heavy, or is ruled out by your other choices';
+}
+
+/** What gave way, in the athlete's words. */
+export function wishNotices(
+  exercises: readonly Exercise[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): string[] {
+  const notices: string[] = [];
+  if (request.kit.equipment.length > 0 && !exercises.some(({ equipment }) => equipment))
+    notices.push(`${whyKitIsIdle(request, pool)}, so this is bodyweight only.`);
+  const missing: string[] = [];
+  for (const part of request.stations ?? []) {
+    if (exercises.some((exercise) => isItself(exercise, part))) continue;
+    const helpers = new Set(
+      exercises.filter(({ serves }) => serves.includes(part)).map(({ name }) => name),
+    );
+    if (helpers.size === 0) missing.push(RACE_PART_LABELS[part]);
+    else
+      notices.push(
+        `${RACE_PART_LABELS[part]} itself does not fit today. It is trained by: ${listOf([...helpers].slice(0, 2))}.`,
+      );
+  }
+  if (missing.length > 0)
+    notices.push(`Left out, as it does not fit this time, kit and limits: ${listOf(missing)}.`);
+  return notices;
+}

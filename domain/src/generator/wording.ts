@@ -1,0 +1,85 @@
+import { type RacePart, RACE_PARTS, type TrainingFocus } from '../model/vocabulary';
+import type { Block } from '../model/workout';
+import { RACE_PART_LABELS } from '../text/labels';
+import { capitalised, listOf } from '../text/words';
+import { type Effort } from './recipes/recipe';
+import { effortOf } from './recipes/recipes';
+import { type Ease, type GeneratorRequest } from './request';
+import { exercisesIn } from './tally';
+
+/** What a title calls an exercise, by its id or else its movement. */
+// prettier-ignore
+const TITLE_WORDS: Record<string, string> = {
+  run: 'run', ski: 'ski', rowing: 'row', bike: 'bike', rope: 'rope', sled: 'sled',
+  wall_ball: 'wall ball', burpee: 'burpee', carry: 'carry', jump: 'jump', thruster: 'thruster',
+  squat: 'squat', lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge',
+  clean: 'clean', kb_snatch: 'snatch', db_snatch: 'snatch', press: 'press', floor_press: 'press',
+  push_up: 'push-up', pull_up: 'pull-up', row: 'pull', prone: 'pull', plank: 'plank',
+  box_step_up: 'step-up', box_step_over: 'step-up', sit_up: 'core', crawl: 'crawl',
+};
+
+const FEELS: Record<TrainingFocus, Record<Effort, string>> = {
+  endurance: {
+    hard: 'Breathing hard but in control, with even efforts from first to last.',
+    steady: 'A rhythm that you could hold for longer than you are asked to.',
+    easy: 'Easy throughout: you should finish fresher than you began.',
+  },
+  stamina: {
+    hard: 'Keep moving while tired, with short breaks that you choose.',
+    steady: 'Smooth and unbroken, with something always in reserve.',
+    easy: 'Easy throughout: you should finish fresher than you began.',
+  },
+  strength: {
+    hard: 'Strong, clean reps with real rest. Stop each set two reps short of failure.',
+    steady: 'Controlled reps with real rest. Stop each set three reps short of failure.',
+    easy: 'Light and crisp, to keep the pattern without getting sore.',
+  },
+};
+
+const EASE_NOTICES: Record<Ease, string> = {
+  tired_legs: 'Eased to let your legs recover: no heavy leg work, jumps or hard efforts.',
+  key_session: 'Eased to keep you fresh for a key session: lighter loads and no hard efforts.',
+  race_week: 'Eased for race week: light loads and easy efforts only.',
+};
+
+const MAX_PARTS_NAMED = 3;
+
+export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): string {
+  const words = main
+    .flatMap(exercisesIn)
+    .flatMap(({ id, movement }) => TITLE_WORDS[id] ?? TITLE_WORDS[movement] ?? []);
+  const lead = listOf([...new Set(words)].slice(0, 2)) || 'floor';
+  return capitalised(`${lead} ${focus}`);
+}
+
+/** The parts of the race that the main work helps most. */
+function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePart[] {
+  const exercises = main.flatMap(exercisesIn);
+  const scoreOf = (part: RacePart): number =>
+    exercises.reduce((score, { serves, station, uses }) => {
+      if (!serves.includes(part)) return score;
+      const isItself = station === part || (uses.includes('engine') && serves[0] === part);
+      return score + (asked.includes(part) ? 20 : 0) + (isItself ? 6 : serves[0] === part ? 2 : 1);
+    }, 0);
+  return RACE_PARTS.map((part) => ({ part, score: scoreOf(part) }))
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score || a.part.localeCompare(b.part))
+    .slice(0, MAX_PARTS_NAMED)
+    .map(({ part }) => part);
+}
+
+/** The intended feel, and the parts of the race that it helps. */
+export function purposeFor(
+  main: readonly Block[],
+  { focus, stations = [] }: GeneratorRequest,
+): string {
+  const efforts = main.map(effortOf);
+  const peak = (['hard', 'steady'] as const).find((effort) => efforts.includes(effort)) ?? 'easy';
+  const parts = partsHelped(main, stations).map((part) =>
+    part === 'ski' ? RACE_PART_LABELS.ski : RACE_PART_LABELS[part].toLowerCase(),
+  );
+  return `${FEELS[focus][peak]} Helps your ${listOf(parts)}.`;
+}
+
+export const easeNotices = ({ ease }: GeneratorRequest): string[] =>
+  ease ? [EASE_NOTICES[ease]] : [];
