@@ -8,7 +8,7 @@ import {
   titleSchema,
   weekdaySchema,
 } from './fields';
-import { LOAD_KG } from './limits';
+import { LOAD_KG, MAX_KITS } from './limits';
 import {
   EQUIPMENT_IDS,
   JOINTS,
@@ -43,8 +43,11 @@ export const profileSchema = z.object({
   sex: z.enum(SEXES).default('women'),
   /** The usual kit's equipment. */
   equipment: equipmentSchema,
-  /** The first is the usual kit. */
-  kits: z.array(kitSchema).max(20).default([]),
+  /** The first is the usual kit. One more than the athlete can add leaves room for the travel kit. */
+  kits: z
+    .array(kitSchema)
+    .max(MAX_KITS + 1)
+    .default([]),
   weekdayKits: z
     .array(z.object({ weekday: weekdaySchema, kitId: idSchema }))
     .max(7)

@@ -1,0 +1,29 @@
+import { withFiveKmSec } from '../learning/paceOffer';
+import type { Profile } from '../model/profile';
+import { clockText } from '../text/time';
+
+/** From near the world record to a slow walk. */
+const FIVE_KM_SEC = { min: 13 * 60, max: 75 * 60 };
+
+export type ProfileForm = Pick<
+  Profile,
+  'displayName' | 'level' | 'sex' | 'defaultDurationMin' | 'fiveKmSec'
+>;
+
+export function fiveKmProblem(sec: number | undefined): string | undefined {
+  if (sec === undefined || (sec >= FIVE_KM_SEC.min && sec <= FIVE_KM_SEC.max)) return undefined;
+  return `Enter a 5 km time between ${clockText(FIVE_KM_SEC.min)} and ${clockText(FIVE_KM_SEC.max)}.`;
+}
+
+export function withProfileForm(profile: Profile, form: ProfileForm): Profile {
+  const paced =
+    form.fiveKmSec === profile.fiveKmSec ? profile : withFiveKmSec(profile, form.fiveKmSec);
+  // Learned speeds are multiples of the usual time for a level and load set, so they do not carry over.
+  const sameStandard = form.level === profile.level && form.sex === profile.sex;
+  return {
+    ...paced,
+    ...form,
+    displayName: form.displayName.trim(),
+    timeFactors: sameStandard ? paced.timeFactors : {},
+  };
+}

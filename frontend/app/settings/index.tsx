@@ -1,0 +1,106 @@
+import { kitsOf } from '@hyrox/domain/athlete/kits';
+import {
+  type DistanceUnit,
+  distanceUnitOf,
+  unitsOf,
+  type WeightUnit,
+  weightUnitOf,
+} from '@hyrox/domain/athlete/units';
+import { capitalised } from '@hyrox/domain/text/words';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { ListCard } from '@/components/ui/ListCard';
+import { optionsOf } from '@/components/ui/options';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { useSettings } from '@/hooks/useSettings';
+
+const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 'Miles' });
+const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Pounds' });
+
+export default function Settings(): ReactElement {
+  const { profile, email, change } = useSettings();
+  const { displayName, level, sex, defaultDurationMin, units } = profile;
+  return (
+    <Screen>
+      <Header back label={displayName || 'You'} title="Settings" />
+      <ListCard
+        icon="person"
+        title="Profile"
+        detail={`${capitalised(level)} · ${sex}’s loads · ${defaultDurationMin} min`}
+        onPress={() => router.push('/settings/profile')}
+      />
+      <ListCard
+        icon="barbell"
+        title="Kits"
+        detail={kitsOf(profile)
+          .map(({ name }) => name)
+          .join(' · ')}
+        onPress={() => router.push('/settings/kits')}
+      />
+      <Section title="Units">
+        <Segments
+          label="Distance unit"
+          options={DISTANCES}
+          value={distanceUnitOf(units)}
+          onChange={(distance) =>
+            change((stored) => ({ units: unitsOf(distance, weightUnitOf(stored.units)) }))
+          }
+        />
+        <Segments
+          label="Weight unit"
+          options={WEIGHTS}
+          value={weightUnitOf(units)}
+          onChange={(weight) =>
+            change((stored) => ({ units: unitsOf(distanceUnitOf(stored.units), weight) }))
+          }
+        />
+      </Section>
+      <Section
+        title="Sharing"
+        hint="What a finished workout starts with. Both are stand-ins: nothing leaves this device."
+      >
+        <Card dense>
+          <Toggle
+            label="Share to health store"
+            value={profile.shareHealthDefault}
+            onChange={(shareHealthDefault) => change(() => ({ shareHealthDefault }))}
+          />
+          <Toggle
+            label="Share to activity service"
+            value={profile.shareActivityDefault}
+            onChange={(shareActivityDefault) => change(() => ({ shareActivityDefault }))}
+          />
+        </Card>
+        <ListCard
+          icon="link"
+          title="Connected services"
+          detail="Health store, activity service and watch"
+          onPress={() => router.push('/settings/services')}
+        />
+      </Section>
+      <Section title="Help and account">
+        <ListCard
+          icon="mail"
+          title="Contact"
+          detail="Write to support"
+          onPress={() => router.push('/settings/contact')}
+        />
+        <ListCard
+          icon="cloud-done"
+          title="Account and sync"
+          detail={email}
+          onPress={() => router.push('/settings/account')}
+        />
+      </Section>
+      <Text variant="small" className="px-2 pt-2 text-center">
+        Not affiliated with HYROX. General training guidance, not medical advice.
+      </Text>
+    </Screen>
+  );
+}

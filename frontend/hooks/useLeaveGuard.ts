@@ -1,0 +1,32 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { ask } from '@/utils/feedback';
+import { goBack } from '@/utils/navigation';
+
+/** Asks before a screen with unsaved changes is left. Returns the way out that does not ask, for after a save. */
+export function useLeaveGuard(dirty: boolean): () => void {
+  const navigation = useNavigation();
+  const released = useRef(false);
+
+  useEffect(() => {
+    // The iOS swipe back cannot be held up by a question.
+    navigation.setOptions({ gestureEnabled: !dirty });
+    if (!dirty) return undefined;
+    return navigation.addListener('beforeRemove', async (event) => {
+      if (released.current) return;
+      event.preventDefault();
+      const discard = await ask({
+        title: 'Discard your changes?',
+        message: 'They have not been saved.',
+        choices: [{ label: 'Discard', value: true, variant: 'danger' }],
+        cancel: 'Keep editing',
+      });
+      if (discard) navigation.dispatch(event.data.action);
+    });
+  }, [dirty, navigation]);
+
+  return () => {
+    released.current = true;
+    goBack();
+  };
+}
