@@ -4,6 +4,8 @@ import type { WorkoutBody } from '../model/workout';
 import { dayOfDate } from '../calendar/days';
 import type { Origin } from '../model/origin';
 import type { FinishForm } from './finishForm';
+import type { Outcome } from './outcome';
+import { shareFields, type ShareTargetId } from './shareStatus';
 import { startTimer, type Timer } from './timer';
 
 /** The workout in progress, from Start until it is saved or discarded. */
@@ -67,3 +69,26 @@ function comparedAs(session: PlanSession): Pick<WorkoutLog, 'family' | 'raceShar
 
 export const awaitsKeepOrDiscard = (live: LiveWorkout): boolean =>
   live.timer.end?.by === 'abandoned' && !live.kept;
+
+export function logOf(
+  { logFields, form = {} }: LiveWorkout,
+  outcome: Outcome,
+  sharing: Record<ShareTargetId, boolean>,
+  origin: Origin,
+): WorkoutLog {
+  return {
+    ...logFields,
+    ...outcome,
+    userId: origin.userId,
+    updatedAt: origin.now,
+    deleted: false,
+    rpe: form.rpe,
+    notes: form.notes?.trim() || undefined,
+    sharedHealth: sharing.health,
+    sharedActivity: sharing.activity,
+    ...shareFields({
+      health: sharing.health ? 'pending' : 'none',
+      activity: sharing.activity ? 'pending' : 'none',
+    }),
+  };
+}

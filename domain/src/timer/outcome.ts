@@ -20,7 +20,7 @@ export interface Corrections {
   /** The distance really covered in runs that were set by time. */
   timedRunM?: number;
   /** By `itemKey`. */
-  loadsKg?: Record<string, number>;
+  loadsKg?: Record<string, number | undefined>;
   /** By block order. */
   scores?: Record<number, RoundsAndReps>;
 }

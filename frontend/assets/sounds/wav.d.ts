@@ -1,4 +1,0 @@
-declare module '*.wav' {
-  const asset: number;
-  export default asset;
-}

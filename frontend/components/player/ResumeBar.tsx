@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useLiveWorkout, useResumeWorkout } from '@/hooks/useLiveWorkout';
+import { LiveClock } from './LiveClock';
+
+const STATUS_WORDS = { running: 'In progress', paused: 'Paused', ended: 'Not saved yet' } as const;
+
+/** The way back to the live workout. It shows nothing when there is none. */
+export function ResumeBar(): ReactElement | null {
+  const live = useLiveWorkout();
+  const resume = useResumeWorkout();
+  if (!live) return null;
+  return (
+    <Card
+      dense
+      stripe
+      surface="raised"
+      label={`Back to workout: ${live.title}, ${STATUS_WORDS[live.status]}`}
+      onPress={resume}
+      className="mx-4 mt-2 flex-row items-center"
+    >
+      <View className="flex-1">
+        <Text variant="tag" tone="accent" numberOfLines={1}>
+          {STATUS_WORDS[live.status]}
+        </Text>
+        <Text variant="smallStrong" numberOfLines={1}>
+          {live.title}
+        </Text>
+      </View>
+      <LiveClock name="totalSec" label="Total time" />
+      <Icon name="chevron-up" color="accent" />
+    </Card>
+  );
+}
