@@ -38,7 +38,10 @@ async function askToKeep({ logFields, timer }: LiveWorkout): Promise<void> {
     cancel: false,
   });
   if (usePlayer.getState().live?.logFields.id !== logFields.id) return;
-  if (!keep) return setLiveWorkout(undefined);
+  if (!keep) {
+    router.dismissTo('/');
+    return setLiveWorkout(undefined);
+  }
   changeLiveWorkout(() => ({ kept: true }));
   router.navigate('/finish');
 }

@@ -12,13 +12,12 @@ import { loadLogs, saveRecords } from './records';
 const QUEUE_SLOT = 'shareQueue';
 
 interface Sharing {
-  /** Both are empty until they have been read. */
-  allowed: Partial<Record<ShareTargetId, boolean>>;
+  /** Empty until they have been read. */
   standIns: Partial<Record<ShareTargetId, StandIn>>;
   waitingCount: number;
 }
 
-export const useSharing = create<Sharing>(() => ({ allowed: {}, standIns: {}, waitingCount: 0 }));
+export const useSharing = create<Sharing>(() => ({ standIns: {}, waitingCount: 0 }));
 
 useAccount.subscribe((account, before) => {
   if (account.userId !== before.userId) useSharing.setState(useSharing.getInitialState(), true);
@@ -29,11 +28,8 @@ const readQueue = async (): Promise<string[]> => (await readSlot<string[]>(QUEUE
 
 async function refresh(): Promise<void> {
   const { userId } = useAccount.getState();
-  const sharing: Sharing = { allowed: {}, standIns: {}, waitingCount: (await readQueue()).length };
-  for (const id of SHARE_TARGET_IDS) {
-    sharing.allowed[id] = await shareTargets[id].isAllowed();
-    sharing.standIns[id] = await readStandIn(id);
-  }
+  const sharing: Sharing = { standIns: {}, waitingCount: (await readQueue()).length };
+  for (const id of SHARE_TARGET_IDS) sharing.standIns[id] = await readStandIn(id);
   if (useAccount.getState().userId === userId) useSharing.setState(sharing);
 }
 
