@@ -22,7 +22,6 @@ import { changeLiveWorkout, pressTimer, setLiveWorkout, usePlayer } from '@/stor
 import { saveRecords } from '@/store/records';
 import { queueShare, sendQueuedShares } from '@/store/sharing';
 import { askToDestroy, messageOf, toast } from '@/utils/feedback';
-import { useLearning } from './useLearning';
 import { useProfile } from './useProfile';
 import { useSessionActions } from './useSessionActions';
 import { type ShareChoice, useShareChoices } from './useShareChoices';
@@ -75,10 +74,11 @@ export function useFinish(live: LiveWorkout): Finish {
   const { timer, blocks, form = {} } = live;
   const profile = useProfile();
   const { markDone } = useSessionActions();
-  const learnFrom = useLearning();
   const sharing = useShareChoices(profile, form);
   const undoable = usePlayer(({ moment }) => moment?.position.undoable);
-  const [{ saving, failure }, setSave] = useState<{ saving: boolean; failure?: string }>({ saving: false });
+  const [{ saving, failure }, setSave] = useState<{ saving: boolean; failure?: string }>({
+    saving: false,
+  });
   // State reaches the button a frame late, which a double tap can beat.
   const isSaving = useRef(false);
 
@@ -97,16 +97,18 @@ export function useFinish(live: LiveWorkout): Finish {
 
   async function save(): Promise<void> {
     if (isSaving.current || usePlayer.getState().live?.logFields.id !== live.logFields.id) return;
-    if (hasProblem(problems)) return setSave({ saving: false, failure: 'Correct the marked figure, then save.' });
+    if (hasProblem(problems))
+      return setSave({ saving: false, failure: 'Correct the marked figure, then save.' });
     isSaving.current = true;
     setSave({ saving: true });
     try {
       const chosen = { health: sharing.health.on, activity: sharing.activity.on };
       const log = logOf(live, outcome, chosen, currentOrigin());
       if (!(await store(log))) router.dismissTo('/');
-      toast('Workout saved.', { action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) } });
+      toast('Workout saved.', {
+        action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) },
+      });
       await setLiveWorkout(undefined);
-      void learnFrom(log);
       void sendQueuedShares();
     } catch (error) {
       isSaving.current = false;

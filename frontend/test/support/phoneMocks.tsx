@@ -23,3 +23,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-av', () => require('./phoneSignals').expoAv);
+jest.mock('expo-haptics', () => require('./phoneSignals').expoHaptics);
+jest.mock('expo-keep-awake', () => require('./phoneSignals').expoKeepAwake);
+jest.mock('expo-notifications', () => require('./phoneSignals').expoNotifications);
