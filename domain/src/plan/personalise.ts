@@ -1,4 +1,4 @@
-import { kitById, kitOn } from '../athlete/kits';
+import { kitOn, kitsOf } from '../athlete/kits';
 import { type Trainee } from '../athlete/trainee';
 import { type Origin, Refusal } from '../model/origin';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
@@ -24,13 +24,20 @@ export function usualCeilingMin({ defaultDurationMin = Infinity }: Trainee): num
   return Math.floor(defaultDurationMin * OVER_USUAL_LENGTH + 1e-9);
 }
 
+/** Places that any athlete may find themselves, whatever kits they keep. */
+export const BARE_KITS: readonly Kit[] = [
+  { id: 'outdoors', name: 'Outdoors', equipment: ['running_space'], weightsKg: {} },
+  { id: 'no-kit', name: 'No kit', equipment: [], weightsKg: {} },
+];
+
 /** The kit a session is fitted to: the athlete's choice for it, else its day's. */
 export function sessionKit(
   session: Pick<PlanSession, 'scheduledDate' | 'tweaks'>,
   trainee: Trainee,
 ): Kit {
-  const chosen = session.tweaks?.kitId;
-  return chosen ? kitById(trainee, chosen) : kitOn(trainee, session.scheduledDate);
+  const chosenId = session.tweaks?.kitId;
+  const chosen = chosenId && [...kitsOf(trainee), ...BARE_KITS].find(({ id }) => id === chosenId);
+  return chosen || kitOn(trainee, session.scheduledDate);
 }
 
 /** A session's workout for this athlete: its day's kit, their usual length, the plan's budget and their tweaks. */

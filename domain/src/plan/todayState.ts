@@ -1,0 +1,106 @@
+import { daysBetween, shiftDay } from '../calendar/days';
+import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
+import {
+  hasNothingOpen,
+  isDone,
+  isMissed,
+  isOpen,
+  type SessionState,
+  sessionState,
+} from './sessionStatus';
+import { timeOffOn } from './weekSummary';
+import { weekOn, weekSpan } from './weeks';
+
+/** What leads the Today screen. */
+export type DayState =
+  | { kind: 'not_started' | 'rest' | 'over' }
+  | { kind: 'training' | 'done' | 'skipped' | 'missed' | 'race_day'; session: PlanSession }
+  | { kind: 'time_off'; timeOff: PlanEnrollment['timeOff'][number] };
+
+export interface StripDay {
+  date: string;
+  state: SessionState | 'rest' | 'time_off';
+  session?: PlanSession;
+}
+
+export interface TodayState {
+  day: DayState;
+  week: number;
+  /** Negative once the race has passed. */
+  daysToRace: number;
+  raceWeek: boolean;
+  strip: StripDay[];
+  /** The next session to do after today's. */
+  next?: PlanSession;
+  /** Sessions left open on earlier days, the latest first. */
+  missed: PlanSession[];
+}
+
+const RACE_WEEK_DAYS = 7;
+
+/** After this long a missed session is best let go: catching up would only stack the load. */
+const CATCH_UP_DAYS = 3;
+
+/** Fresh legs are worth more than any session this close to the race. */
+const NO_CATCH_UP_WITHIN_DAYS = 3;
+
+function dayState(plan: Plan, today: string, missed: readonly PlanSession[]): DayState {
+  const { enrollment } = plan;
+  if (today > enrollment.raceDate || hasNothingOpen(plan)) return { kind: 'over' };
+  const todays = plan.sessions.filter((session) => session.scheduledDate === today);
+  const open = todays.find(isOpen);
+  if (open) return { kind: open.kind === 'race' ? 'race_day' : 'training', session: open };
+  const done = todays.find(isDone);
+  if (done) return { kind: 'done', session: done };
+  if (today < enrollment.startDate) return { kind: 'not_started' };
+  const timeOff = timeOffOn(enrollment, today);
+  if (timeOff) return { kind: 'time_off', timeOff };
+  if (todays[0]) return { kind: 'skipped', session: todays[0] };
+  const [latest] = missed;
+  const worthDoing =
+    latest &&
+    daysBetween(latest.scheduledDate, today) <= CATCH_UP_DAYS &&
+    daysBetween(today, enrollment.raceDate) > NO_CATCH_UP_WITHIN_DAYS;
+  return worthDoing ? { kind: 'missed', session: latest } : { kind: 'rest' };
+}
+
+/** The plan's week: seven days, or eight when the race closes it. */
+function stripOf(plan: Plan, week: number, today: string): StripDay[] {
+  const { from, to } = weekSpan(plan.enrollment, week);
+  return Array.from({ length: Math.max(7, daysBetween(from, to) + 1) }, (_, offset) => {
+    const date = shiftDay(from, offset);
+    const sessions = plan.sessions.filter((session) => session.scheduledDate === date);
+    const session = sessions.find(isOpen) ?? sessions.find(isDone) ?? sessions[0];
+    if (timeOffOn(plan.enrollment, date) && (!session || session.status === 'skipped'))
+      return { date, state: 'time_off', session };
+    return { date, state: session ? sessionState(session, today) : 'rest', session };
+  });
+}
+
+export function todayState(plan: Plan, today: string): TodayState {
+  const week = weekOn(plan.enrollment, today);
+  const daysToRace = daysBetween(today, plan.enrollment.raceDate);
+  const missed = plan.sessions.filter((session) => isMissed(session, today)).reverse();
+  const day = dayState(plan, today, missed);
+  const shown = 'session' in day ? day.session : undefined;
+  return {
+    day,
+    week,
+    daysToRace,
+    raceWeek: daysToRace > 0 && daysToRace <= RACE_WEEK_DAYS,
+    strip: stripOf(plan, week, today),
+    next: plan.sessions.find(
+      (session) => isOpen(session) && session.scheduledDate >= today && session !== shown,
+    ),
+    missed,
+  };
+}
+
+/** What matters most with this many days to go, in race week. */
+export function raceWeekAdvice(daysToRace: number): string {
+  if (daysToRace === 1)
+    return 'Race tomorrow. Pack your kit and ID, check your wave time, eat as you normally do, and stay off your feet.';
+  if (daysToRace <= 3)
+    return 'Sleep well and eat plenty of carbohydrate. Nothing new from here: no new shoes, food or sessions.';
+  return 'The training is done. This week keeps you sharp while you get fresh, so do not add to it.';
+}

@@ -1,0 +1,112 @@
+import { kitOn, kitsOf } from '../athlete/kits';
+import { type Trainee } from '../athlete/trainee';
+import { exerciseOf } from '../catalog/exercises';
+import { ownDivision } from '../catalog/raceStandards';
+import { type Exercise } from '../model/exercise';
+import { Refusal } from '../model/origin';
+import { type Plan, type PlanSession, type Tweaks } from '../model/plan';
+import { type Kit } from '../model/profile';
+import { type Item } from '../model/workout';
+import { swapOptions } from '../workout/swapOptions';
+import {
+  BARE_KITS,
+  isHandEdited,
+  refitSessions,
+  sessionBody,
+  sessionKit,
+  withSession,
+} from './personalise';
+import { isOpen, sessionOf } from './sessionStatus';
+
+export function canTweak(session: PlanSession): boolean {
+  return isOpen(session) && !!session.spec && session.kind !== 'race' && !isHandEdited(session);
+}
+
+/** The session with these changes laid over its others, and fitted again. An undefined one is undone. */
+export function tweakSession(
+  plan: Plan,
+  sessionId: string,
+  change: Tweaks,
+  trainee: Trainee,
+): Plan {
+  const session = sessionOf(plan, sessionId);
+  if (!canTweak(session)) throw new Refusal('This session can no longer be changed here.');
+  const set = Object.entries({ ...session.tweaks, ...change }).filter(
+    ([, value]) => value !== undefined,
+  );
+  const tweaked = { ...session, tweaks: set.length > 0 ? Object.fromEntries(set) : undefined };
+  return refitSessions(withSession(plan, tweaked), [tweaked], trainee);
+}
+
+const contentsOf = ({ equipment, weightsKg }: Kit): string =>
+  JSON.stringify([[...equipment].sort(), weightsKg]);
+
+/** Where else the session could be done: the athlete's other kits, then the places that need none. */
+export function otherPlaces(session: PlanSession, trainee: Trainee): Kit[] {
+  const own = kitsOf(trainee);
+  const planned = kitOn(trainee, session.scheduledDate);
+  const bare = BARE_KITS.filter((kit) =>
+    own.every((other) => contentsOf(other) !== contentsOf(kit)),
+  );
+  return [...own.filter((kit) => kit.id !== planned.id), ...bare];
+}
+
+const TIME_LIMITS_MIN = [10, 15, 20, 30, 45, 60, 75, 90];
+const LIMITS_OFFERED = 4;
+/** A limit that saves less than this is not worth a tap. */
+const MIN_SAVED_MIN = 3;
+
+/** Shorter lengths to offer for a session, shortest first. */
+export function timeLimits(plan: Plan, session: PlanSession, trainee: Trainee): number[] {
+  const { maxMin, ...others } = session.tweaks ?? {};
+  const fullMin = maxMin
+    ? sessionBody({ ...session, tweaks: others }, plan.enrollment, trainee).estDurationMin
+    : (plan.workouts[session.workoutId]?.estDurationMin ?? 0);
+  const shorter = TIME_LIMITS_MIN.filter((min) => min <= fullMin - MIN_SAVED_MIN).slice(
+    -LIMITS_OFFERED,
+  );
+  return maxMin && !shorter.includes(maxMin) ? [...shorter, maxMin].sort((a, b) => a - b) : shorter;
+}
+
+export interface SwapChoices {
+  /** What the session held before any swap. */
+  planned: Exercise;
+  options: Exercise[];
+}
+
+export function swapChoices(
+  plan: Plan,
+  session: PlanSession,
+  item: Item,
+  trainee: Trainee,
+): SwapChoices {
+  const earlier = session.tweaks?.swaps?.find(
+    ({ toExerciseId }) => toExerciseId === item.exerciseId,
+  );
+  const planned = exerciseOf(item.replaces && earlier ? earlier.fromExerciseId : item.exerciseId);
+  const main =
+    plan.workouts[session.workoutId]?.blocks.filter((block) => block.role === 'main') ?? [];
+  const inUse = new Set(main.flatMap((block) => block.items.map(({ exerciseId }) => exerciseId)));
+  for (const { fromExerciseId } of session.tweaks?.swaps ?? []) inUse.add(fromExerciseId);
+  inUse.delete(item.exerciseId);
+  const division = ownDivision(plan.enrollment.division, trainee.sex);
+  const setting = { trainee, kit: sessionKit(session, trainee), division };
+  return { planned, options: swapOptions(item, planned, inUse, setting) };
+}
+
+/** What one more tap on an item's swap button gives: each option in turn, then the planned exercise again. */
+export function nextSwap({ planned, options }: SwapChoices, item: Item): Exercise {
+  const next = options[options.findIndex(({ id }) => id === item.exerciseId) + 1] ?? planned;
+  if (next.id === item.exerciseId)
+    throw new Refusal(`Nothing else in this kit can replace ${planned.name}.`);
+  return next;
+}
+
+/** The tweak that puts `to` where `planned` was; with the two the same, it undoes that swap. */
+export function swapTweak(session: PlanSession, planned: Exercise, to: Exercise): Tweaks {
+  const swaps = (session.tweaks?.swaps ?? []).filter(
+    ({ fromExerciseId }) => fromExerciseId !== planned.id,
+  );
+  if (to.id !== planned.id) swaps.push({ fromExerciseId: planned.id, toExerciseId: to.id });
+  return { swaps: swaps.length > 0 ? swaps : undefined };
+}
