@@ -6,8 +6,7 @@ import { type Division } from '../model/plan';
 import { type RacePart, STATION_IDS } from '../model/vocabulary';
 import { fieldSplits, sumOf } from '../pacing/fieldSplits';
 import { RACE_ORDER } from '../pacing/segments';
-import { logDay } from '../progress/logSummary';
-import { isMainWork } from '../progress/splitWork';
+import { isMainWork, logDay } from '../progress/logSummary';
 import { FATIGUE_EXPONENT, racePartOf, SAME_LOAD, type Sample, samplesOf } from './evidence';
 
 /** Below this share of the race load, a station's time says too little of the real thing. */

@@ -3,8 +3,7 @@ import { type Split, type WorkoutLog } from '../model/log';
 import { type Division } from '../model/plan';
 import { type RacePart, type Sex, STATION_IDS } from '../model/vocabulary';
 import { sumOf } from '../pacing/fieldSplits';
-import { logDay } from '../progress/logSummary';
-import { isMainWork } from '../progress/splitWork';
+import { isMainWork, logDay } from '../progress/logSummary';
 import { racePartOf, SAME_LOAD } from './evidence';
 
 /** Older rehearsals have faded, and a plan repeats each station well within this. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { RACE_CATEGORIES, TEAM_SEXES } from '../model/vocabulary';
-import { FINISH_SEC, parseFinishSec } from './finishTime';
+import { FINISH_SEC, readFinishSec } from './finishTime';
 import { cumulativeSec, raceSegments } from './segments';
 
 const work = (segment: { targetSec: number; transitionSec: number }) =>
@@ -63,11 +63,11 @@ describe('a typed finish time', () => {
   it.each(['1:30:00', '1:30', '90', '90:00', ' 1.30.00 ', '1,30'])(
     'reads %j as 90 minutes',
     (text) => {
-      expect(parseFinishSec(text)).toBe(5400);
+      expect(readFinishSec(text)).toBe(5400);
     },
   );
 
   it.each(['', 'fast', '12:00', '1:75', '9:00:00'])('refuses %j', (text) => {
-    expect(() => parseFinishSec(text)).toThrow('like 1:30:00');
+    expect(readFinishSec(text)).toBeUndefined();
   });
 });

@@ -1,4 +1,4 @@
-import { type WorkoutLog } from '../model/log';
+import { type Split, type WorkoutLog } from '../model/log';
 import { type ExerciseCategory } from '../model/vocabulary';
 
 /** A log without its splits: what lists and totals need, small enough to hold years of in memory. */
@@ -22,7 +22,16 @@ export type LogSummary = Pick<
 > & {
   localDate: string;
   secByCategory: Partial<Record<ExerciseCategory, number>>;
+  /** It has splits that can be charted. */
+  lapped?: boolean;
 };
+
+export const isMainWork = ({ role = 'main' }: Split): boolean => role === 'main';
+
+/** A Lap ended it after a known amount of main work, so its time shows the athlete's speed. */
+export function isTimedWork(split: Split): boolean {
+  return isMainWork(split) && !split.byClock && split.elapsedSec > 0;
+}
 
 export function logDay(log: WorkoutLog): string {
   return log.localDate ?? log.startedAt.slice(0, 10);
@@ -68,6 +77,7 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     scores,
     localDate: logDay(log),
     secByCategory,
+    lapped: log.splits.some(isTimedWork) || undefined,
   };
 }
 

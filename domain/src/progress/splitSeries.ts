@@ -1,7 +1,8 @@
 import { type Split, type WorkoutLog } from '../model/log';
+import { dayAndMonth } from '../calendar/dayLabels';
 import { sumOf } from '../pacing/fieldSplits';
-import { hasSplits, logDay, type LogSummary } from './logSummary';
-import { isTimedWork } from './splitWork';
+import { clockText } from '../text/time';
+import { isTimedWork, logDay, type LogSummary } from './logSummary';
 
 const REPEATS_CHARTED = 5;
 
@@ -27,28 +28,24 @@ export interface SplitSeries {
 /** A plan's sessions are separate workouts, so their family is what makes them repeats. */
 const repeatKey = (log: LogSummary): string => log.family ?? log.workoutId;
 
-/** The latest log of each workout that has splits, newest first. */
+/** The latest log of each workout that has lapped work, newest first. */
 export function latestOfEachWorkout(logs: readonly LogSummary[], count: number): LogSummary[] {
   const latest = new Map<string, LogSummary>();
   for (const log of logs) {
     if (latest.size === count) break;
-    if (!latest.has(repeatKey(log)) && hasSplits(log)) latest.set(repeatKey(log), log);
+    if (!latest.has(repeatKey(log)) && log.lapped) latest.set(repeatKey(log), log);
   }
   return [...latest.values()];
 }
 
 /** A log and the earlier repeats of its workout, newest first. `logs` is newest first. */
-export function repeatIds(logs: readonly LogSummary[], logId: string): string[] {
+export function repeatsOf(logs: readonly LogSummary[], logId: string): LogSummary[] {
   const start = logs.findIndex(({ id }) => id === logId);
   const anchor = logs[start];
   if (!anchor) return [];
   const isRepeat = (log: LogSummary): boolean =>
     log.workoutId === anchor.workoutId || repeatKey(log) === repeatKey(anchor);
-  return logs
-    .slice(start)
-    .filter(isRepeat)
-    .slice(0, REPEATS_READ)
-    .map(({ id }) => id);
+  return logs.slice(start).filter(isRepeat).slice(0, REPEATS_READ);
 }
 
 /** The work and not its place, so that reordering a workout keeps a series. */
@@ -78,4 +75,18 @@ export function splitSeries(newestFirst: readonly WorkoutLog[]): SplitSeries[] {
       .slice(0, REPEATS_CHARTED)
       .reverse(),
   }));
+}
+
+/** "Average 5:10, 0:08 faster than on 2 Jan." */
+export function trendText({ repeats }: SplitSeries): string {
+  const [latest, before] = [repeats.at(-1), repeats.at(-2)];
+  if (!latest) return '';
+  const time = `${latest.splitsSec.length > 1 ? 'Average ' : ''}${clockText(latest.meanSec)}`;
+  if (!before) return `${time}. Repeat this workout to compare.`;
+  const gainSec = Math.round(before.meanSec) - Math.round(latest.meanSec);
+  const change =
+    gainSec === 0
+      ? 'the same as'
+      : `${clockText(Math.abs(gainSec))} ${gainSec > 0 ? 'faster' : 'slower'} than`;
+  return `${time}, ${change} on ${dayAndMonth(before.day)}.`;
 }

@@ -5,13 +5,6 @@ import { type Units } from '../model/vocabulary';
 import { type Workout } from '../model/workout';
 import { doseText, implementText, standInText } from '../workout/describe';
 
-export const isMainWork = ({ role = 'main' }: Split): boolean => role === 'main';
-
-/** A Lap ended it after a known amount of main work, so its time shows the athlete's speed. */
-export function isTimedWork(split: Split): boolean {
-  return isMainWork(split) && !split.byClock && split.elapsedSec > 0;
-}
-
 /** A split may be stored with only its position. It then takes its work from the workout as it stands. */
 export function withWorkFilledIn(log: WorkoutLog, workout: Workout | undefined): WorkoutLog {
   const filledIn = (split: Split): Split => {

@@ -55,7 +55,7 @@ export const totalMetres = (splits: readonly Split[]): number =>
  * Splits may not outlast a shortened workout. The excess is nearly always one forgotten Lap, so the
  * longest split gives it up if it can; otherwise all shrink alike. Neither then tells of speed.
  */
-function fittedInto(activeSec: number, splits: Split[]): Split[] {
+export function fittedInto(activeSec: number, splits: Split[]): Split[] {
   const recordedSec = totalSec(splits);
   const excessSec = recordedSec - activeSec;
   if (excessSec <= 0) return splits;

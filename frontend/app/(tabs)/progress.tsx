@@ -1,11 +1,84 @@
-import { type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useDeferredValue } from 'react';
+import { LogRow } from '@/components/progress/LogRow';
+import { NoLogs } from '@/components/progress/NoLogs';
+import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
+import { PeriodTotals } from '@/components/progress/PeriodTotals';
+import { ReadinessCard } from '@/components/progress/ReadinessCard';
+import { SplitsSection } from '@/components/progress/SplitsSection';
+import { StreakCard } from '@/components/progress/StreakCard';
+import { VolumeCard } from '@/components/progress/VolumeCard';
+import { WeeklyCard } from '@/components/progress/WeeklyCard';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useLogTitle } from '@/hooks/useLogTitle';
+import { usePaceOffer } from '@/hooks/usePaceOffer';
+import { type Progress, useProgress } from '@/hooks/useProgress';
+import { useReadiness } from '@/hooks/useReadiness';
+import { useSplitComparison } from '@/hooks/useSplitComparison';
+
+const RECENT_LOGS = 3;
+
+const openHistory = (): void => router.push('/history');
+
+function BelowTheFold({ progress }: { progress: Progress }): ReactElement {
+  const { logs, units, weeks, volume, chartable } = progress;
+  const titleOf = useLogTitle();
+  const readiness = useReadiness();
+  const comparison = useSplitComparison(chartable);
+  return (
+    <>
+      <VolumeCard volume={volume} />
+      <Section title="Week by week">
+        <WeeklyCard weeks={weeks} />
+      </Section>
+      {chartable.length > 0 && (
+        <SplitsSection {...comparison} chartable={chartable} titleOf={titleOf} units={units} />
+      )}
+      <ReadinessCard readiness={readiness} />
+      <Section title="Recent">
+        {logs.slice(0, RECENT_LOGS).map((log) => (
+          <LogRow key={log.id} log={log} title={titleOf(log)} units={units} />
+        ))}
+        <Button variant="secondary" label="All workouts" onPress={openHistory} />
+      </Section>
+    </>
+  );
+}
 
 export default function ProgressTab(): ReactElement {
+  const progress = useProgress();
+  const { logs, loaded, streak, days, today, periodWeeks, setPeriodWeeks, totals, units } =
+    progress;
+  // What is off screen waits until the top has been drawn.
+  const topDrawn = useDeferredValue(true, false);
+  const offer = usePaceOffer();
+  const hasLogs = logs.length > 0;
   return (
     <Screen>
-      <Header label="Hyrox Training" title="Progress" />
+      <Header
+        label="Your training"
+        title="Progress"
+        actions={hasLogs && <IconButton label="History" icon="list" onPress={openHistory} />}
+      />
+      {hasLogs ? (
+        <>
+          <PaceOfferCard {...offer} />
+          <StreakCard streak={streak} days={days} today={today} />
+          <PeriodTotals
+            weeks={periodWeeks}
+            onChange={setPeriodWeeks}
+            totals={totals}
+            units={units}
+          />
+          {topDrawn && <BelowTheFold progress={progress} />}
+        </>
+      ) : (
+        <NoLogs loaded={loaded} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { type Split } from '@hyrox/domain/model/log';
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { isMainWork, splitDetail, splitName } from '@hyrox/domain/progress/splitWork';
+import { isMainWork } from '@hyrox/domain/progress/logSummary';
+import { splitDetail, splitName } from '@hyrox/domain/progress/splitWork';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';

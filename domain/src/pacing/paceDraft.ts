@@ -1,0 +1,84 @@
+import { type PacePlan, type Segment } from '../model/pacePlan';
+import { type RaceCategory, type TeamSex } from '../model/vocabulary';
+import { clockText } from '../text/time';
+import { FINISH_PROBLEM, FINISH_SEC, readFinishSec } from './finishTime';
+import { raceSegments, totalSecOf } from './segments';
+import { readSegmentSec, withSegmentSec } from './segmentTimes';
+
+export interface RaceField {
+  raceCategory: RaceCategory;
+  sex: TeamSex;
+}
+
+/** A pace plan being worked on. Text that cannot be read yet is kept, and moves no segment. */
+export interface PaceDraft extends RaceField {
+  segments: Segment[];
+  /** What was typed as the target, until a segment is changed. */
+  targetText?: string;
+  /** What was typed for a segment, by its index. */
+  segmentTexts: Record<number, string>;
+}
+
+/** Only teams can be mixed. */
+export const sexesIn = (raceCategory: RaceCategory): readonly TeamSex[] =>
+  raceCategory === 'doubles' || raceCategory === 'relay'
+    ? ['women', 'men', 'mixed']
+    : ['women', 'men'];
+
+export function draftFor({ raceCategory, sex }: RaceField, targetSec: number): PaceDraft {
+  const possibleSec = Math.min(FINISH_SEC.max, Math.max(FINISH_SEC.min, targetSec));
+  return {
+    raceCategory,
+    sex,
+    segments: raceSegments(raceCategory, sex, possibleSec),
+    segmentTexts: {},
+  };
+}
+
+export function withTargetText(draft: PaceDraft, targetText: string): PaceDraft {
+  const targetSec = readFinishSec(targetText);
+  return { ...(targetSec ? draftFor(draft, targetSec) : draft), targetText };
+}
+
+export function withSegmentText(draft: PaceDraft, index: number, text: string): PaceDraft {
+  const { sec } = readSegmentSec(index, text, draft.segments[index]?.transitionSec);
+  return {
+    ...draft,
+    segments: sec ? withSegmentSec(draft.segments, index, sec) : draft.segments,
+    targetText: undefined,
+    segmentTexts: { ...draft.segmentTexts, [index]: text },
+  };
+}
+
+export function targetTextOf({ targetText, segments }: PaceDraft): string {
+  return targetText ?? clockText(totalSecOf(segments));
+}
+
+export function targetProblem({ targetText }: PaceDraft): string | undefined {
+  return targetText === undefined || readFinishSec(targetText) ? undefined : FINISH_PROBLEM;
+}
+
+export function segmentProblem(draft: PaceDraft, index: number): string | undefined {
+  const text = draft.segmentTexts[index];
+  if (text === undefined) return undefined;
+  return readSegmentSec(index, text, draft.segments[index]?.transitionSec).problem;
+}
+
+/** Why the draft cannot be saved, naming the field. */
+export function draftProblem(draft: PaceDraft): string | undefined {
+  const index = draft.segments.findIndex((_, at) => segmentProblem(draft, at));
+  const wrong = draft.segments[index];
+  return targetProblem(draft) ?? (wrong && `${wrong.label}: ${segmentProblem(draft, index)}`);
+}
+
+/** A listed event, a plan's own race, both, or neither. */
+export type RaceLink = Pick<PacePlan, 'raceEventId' | 'enrollmentId' | 'raceName'>;
+
+/** The pace plan saved for a race. Of two, as from two devices, the later holds. */
+export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePlan | undefined {
+  const isFor = ({ raceEventId, enrollmentId }: PacePlan): boolean =>
+    race.raceEventId || raceEventId
+      ? raceEventId === race.raceEventId
+      : enrollmentId === race.enrollmentId;
+  return plans.filter(isFor).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
+}

@@ -1,0 +1,64 @@
+import { type WorkoutLog } from '../model/log';
+import { Refusal } from '../model/origin';
+import { type PlanSession } from '../model/plan';
+import { type Profile } from '../model/profile';
+import { type Change } from '../model/records';
+import { fittedInto } from '../timer/outcome';
+
+const MAX_ACTIVE_SEC = 24 * 60 * 60;
+const MAX_TOTAL_METRES = 300_000;
+
+/** As a form holds them: a number is undefined when empty, and NaN when unreadable. */
+export interface LogEdit {
+  activeSec: number | undefined;
+  totalDistanceM: number | undefined;
+  rpe: number | undefined;
+  notes: string;
+}
+
+export type LogEditProblems = Partial<Record<keyof LogEdit, string>>;
+
+export function logEditProblems({ activeSec = NaN, totalDistanceM = 0 }: LogEdit): LogEditProblems {
+  return {
+    ...(!(activeSec >= 1 && activeSec <= MAX_ACTIVE_SEC) && {
+      activeSec: 'Enter a time of up to 24 hours, like 45:00.',
+    }),
+    ...(!(totalDistanceM >= 0 && totalDistanceM <= MAX_TOTAL_METRES) && {
+      totalDistanceM: 'Enter whole metres, up to 300,000.',
+    }),
+  };
+}
+
+/** A shorter time also shortens the splits, so that volume never exceeds the time trained. */
+export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
+  const [problem] = Object.values(logEditProblems(edit));
+  if (problem) throw new Refusal(problem);
+  const { activeSec = log.activeSec, totalDistanceM = 0, rpe } = edit;
+  const edited = { ...log, totalDistanceM, rpe, notes: edit.notes.trim() || undefined };
+  if (activeSec === log.activeSec) return edited;
+  const retimed = (timeSec: number): number =>
+    Math.round(timeSec) === log.activeSec ? activeSec : Math.min(timeSec, activeSec);
+  return {
+    ...edited,
+    activeSec,
+    endedAt: new Date(Date.parse(log.startedAt) + activeSec * 1000).toISOString(),
+    splits: fittedInto(activeSec, log.splits),
+    scores: log.scores.map((one) => ({ ...one, timeSec: one.timeSec && retimed(one.timeSec) })),
+  };
+}
+
+/** The log's tombstone, and whatever pointed to it. Its plan session stays done. */
+export function logDeletion(
+  log: WorkoutLog,
+  sessions: readonly PlanSession[],
+  profile: Profile | undefined,
+): Change[] {
+  const changes: Change[] = [
+    { type: 'workoutLog', record: { ...log, deleted: true, splits: [], notes: undefined } },
+  ];
+  for (const session of sessions.filter(({ logId }) => logId === log.id))
+    changes.push({ type: 'planSession', record: { ...session, logId: undefined } });
+  if (profile?.paceOffer?.logId === log.id)
+    changes.push({ type: 'profile', record: { ...profile, paceOffer: undefined } });
+  return changes;
+}

@@ -1,0 +1,44 @@
+import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
+import { countOf } from '@hyrox/domain/text/words';
+import { type ReactElement } from 'react';
+import { LogRow } from '@/components/progress/LogRow';
+import { NoLogs } from '@/components/progress/NoLogs';
+import { Header } from '@/components/ui/Header';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { Text } from '@/components/ui/Text';
+import { useHistoryList } from '@/hooks/useHistoryList';
+import { useLogActions } from '@/hooks/useLogActions';
+
+/** "Mar 2027" */
+const monthOf = (day: string): string => `${dayAndMonth(day).slice(-3)} ${day.slice(0, 4)}`;
+
+export default function History(): ReactElement {
+  const { logs, loaded, units, titleOf } = useHistoryList();
+  const { remove } = useLogActions();
+  return (
+    <ListScreen
+      top={<Header back label={countOf(logs.length, 'workout')} title="History" />}
+      data={logs}
+      extraData={titleOf}
+      keyExtractor={({ id }) => id}
+      ListEmptyComponent={<NoLogs loaded={loaded} />}
+      renderItem={({ item: log, index }) => (
+        <>
+          {log.localDate.slice(0, 7) !== logs[index - 1]?.localDate.slice(0, 7) && (
+            <Text variant="label" level={2} className="py-2">
+              {monthOf(log.localDate)}
+            </Text>
+          )}
+          <SwipeRow
+            actions={[
+              { label: 'Delete', icon: 'trash', destructive: true, onPress: () => remove(log.id) },
+            ]}
+          >
+            <LogRow log={log} title={titleOf(log)} units={units} />
+          </SwipeRow>
+        </>
+      )}
+    />
+  );
+}

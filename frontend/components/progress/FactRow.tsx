@@ -1,0 +1,17 @@
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+
+/** A name at the left and its value at the right. They wrap onto two lines where they must. */
+export function FactRow({ name, value }: { name: string; value: string }): ReactElement {
+  return (
+    <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+      <Text variant="small" className="shrink">
+        {name}
+      </Text>
+      <Text variant="smallStrong" className="shrink">
+        {value}
+      </Text>
+    </View>
+  );
+}

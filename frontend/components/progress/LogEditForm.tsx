@@ -1,0 +1,42 @@
+import { MAX_TEXT_LENGTH } from '@hyrox/domain/model/limits';
+import { type ReactElement } from 'react';
+import { EffortPicker } from '@/components/finish/EffortPicker';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Header } from '@/components/ui/Header';
+import { NumberField } from '@/components/ui/NumberField';
+import { Screen } from '@/components/ui/Screen';
+import { useLogEdit } from '@/hooks/useLogEdit';
+import { type WorkoutLog } from '@hyrox/domain/model/log';
+
+export function LogEditForm({ log, title }: { log: WorkoutLog; title: string }): ReactElement {
+  const { edit, change, problems, save } = useLogEdit(log);
+  return (
+    <Screen dock={<Button label="Save changes" onPress={save} />}>
+      <Header back label="Edit log" title={title} />
+      <NumberField
+        kind="clock"
+        label="Active time"
+        hint="Minutes, or minutes and seconds like 45:30."
+        value={edit.activeSec}
+        error={problems.activeSec}
+        onChange={(activeSec) => change({ activeSec })}
+      />
+      <NumberField
+        kind="whole"
+        label="Distance (m)"
+        value={edit.totalDistanceM}
+        error={problems.totalDistanceM}
+        onChange={(totalDistanceM) => change({ totalDistanceM })}
+      />
+      <EffortPicker rpe={edit.rpe} onChange={(rpe) => change({ rpe })} />
+      <Field
+        multiline
+        label="Notes"
+        maxLength={MAX_TEXT_LENGTH}
+        value={edit.notes}
+        onChangeText={(notes) => change({ notes })}
+      />
+    </Screen>
+  );
+}

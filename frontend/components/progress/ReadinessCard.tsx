@@ -1,0 +1,67 @@
+import { percentText, rangeText } from '@hyrox/domain/learning/readinessText';
+import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { type Readiness } from '@/hooks/useReadiness';
+
+const TITLE = 'Race readiness';
+
+const open = (): void => router.push('/readiness');
+
+export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement | null {
+  const { parts, estimate } = readiness;
+  if (!parts) return null;
+  if (!parts.some(({ best }) => best))
+    return (
+      <ListCard
+        icon="speedometer"
+        title={TITLE}
+        detail="What the race asks, and your goal time"
+        onPress={open}
+      />
+    );
+  const full = parts.filter(({ share }) => share === 1).length;
+  const summary = `${full} of ${parts.length} rehearsed at full race distance and load`;
+  const range = estimate && `Finish estimate ${rangeText(estimate)}`;
+  return (
+    <Card onPress={open} label={[TITLE, summary, range].filter(Boolean).join(', ')}>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {TITLE}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="outline" />
+      </View>
+      {range ? (
+        <Text variant="heading" tone="accent">
+          {range}
+        </Text>
+      ) : null}
+      <View aria-hidden className="gap-1.5">
+        {parts.map(({ part, share }) => (
+          <View key={part} className="flex-row items-center gap-3">
+            <Text variant="smallStrong" className="w-[46%]">
+              {RACE_PART_LABELS[part]}
+            </Text>
+            <View className="flex-1">
+              <ProgressBar
+                label={RACE_PART_LABELS[part]}
+                share={share}
+                color={share === 1 ? 'accent' : 'data'}
+              />
+            </View>
+            <Text variant="small" className="min-w-10 text-right">
+              {percentText(share)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="small">{summary}.</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { type Units } from '@hyrox/domain/model/vocabulary';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { useRecords } from '@/store/records';
+import { useLogTitle } from './useLogTitle';
+import { useProfile } from './useProfile';
+
+interface HistoryList {
+  /** Newest first. */
+  logs: LogSummary[];
+  loaded: boolean;
+  units: Units;
+  titleOf: (log: LogSummary) => string;
+}
+
+export function useHistoryList(): HistoryList {
+  return {
+    logs: useRecords((records) => records.logs),
+    loaded: useRecords((records) => records.historyLoaded),
+    units: useProfile().units,
+    titleOf: useLogTitle(),
+  };
+}

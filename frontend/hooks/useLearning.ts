@@ -1,0 +1,22 @@
+import { paceOfferFrom } from '@hyrox/domain/learning/paceOffer';
+import { tunedTimeFactors } from '@hyrox/domain/learning/timeFactors';
+import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { editProfile } from '@/store/profile';
+import { useRecords } from '@/store/records';
+import { attempt } from '@/utils/feedback';
+
+async function learnFrom(log: WorkoutLog): Promise<void> {
+  const division = useRecords.getState().planEnrollment[log.enrollmentId ?? '']?.division;
+  await attempt(() =>
+    editProfile((profile) => ({
+      ...profile,
+      timeFactors: tunedTimeFactors(profile, log, division),
+      paceOffer: paceOfferFrom(log, profile) ?? profile.paceOffer,
+    })),
+  );
+}
+
+/** Call it once for a new log, after its save. It shows its own failure and never rejects. */
+export function useLearning(): (log: WorkoutLog) => Promise<void> {
+  return learnFrom;
+}

@@ -1,0 +1,43 @@
+import { type WorkoutLog } from '@hyrox/domain/model/log';
+import {
+  type LogEdit,
+  logEditProblems,
+  type LogEditProblems,
+} from '@hyrox/domain/progress/logEdit';
+import { useState } from 'react';
+import { attempt, toast } from '@/utils/feedback';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useLogActions } from './useLogActions';
+
+interface LogEditing {
+  edit: LogEdit;
+  change: (fields: Partial<LogEdit>) => void;
+  /** Empty until a save has been tried. */
+  problems: LogEditProblems;
+  save: () => Promise<void>;
+}
+
+export function useLogEdit(log: WorkoutLog): LogEditing {
+  const [changed, setChanged] = useState<Partial<LogEdit>>({});
+  const [tried, setTried] = useState(false);
+  const actions = useLogActions();
+  const leave = useLeaveGuard(Object.keys(changed).length > 0);
+  const { activeSec, totalDistanceM, rpe, notes = '' } = log;
+  const edit = { activeSec, totalDistanceM, rpe, notes, ...changed };
+  const problems = logEditProblems(edit);
+
+  async function save(): Promise<void> {
+    setTried(true);
+    if (Object.keys(problems).length > 0) return;
+    if (!(await attempt(() => actions.save(log.id, edit)))) return;
+    toast('Log saved');
+    leave();
+  }
+
+  return {
+    edit,
+    change: (fields) => setChanged({ ...changed, ...fields }),
+    problems: tried ? problems : {},
+    save,
+  };
+}
