@@ -1,6 +1,5 @@
-import type { Exercise } from '../model/exercise';
 import type { Block, WorkoutBody } from '../model/workout';
-import { coolDown, warmUp } from '../workout/bookends';
+import { type BookendSetting, coolDown, warmUp } from '../workout/bookends';
 import { BLOCK_CHANGE_SEC, estimateMin, estimateSec } from '../workout/estimate';
 import { bookendSec } from './outline';
 import { type Candidate, isAllowed } from './pool';
@@ -32,14 +31,31 @@ function warmUpSecFor(main: readonly Block[], { durationMin, trainee }: Generato
   return Math.round(sec / WARM_UP_STEP_SEC) * WARM_UP_STEP_SEC;
 }
 
+export function bookendSetting(request: GeneratorRequest): BookendSetting {
+  const { trainee, kit } = request;
+  return { trainee, kit, allows: (exercise) => isAllowed(exercise, request) };
+}
+
+export function describeMain(
+  main: readonly Block[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): { title: string; purpose: string; notices: string[] } {
+  return {
+    title: titleFor(main, request),
+    purpose: purposeFor(main, request),
+    notices: [...easeNotices(request), ...wishNotices(main.flatMap(exercisesIn), request, pool)],
+  };
+}
+
 /** Puts a warm-up and a cool-down round the main blocks, and describes the whole. */
 export function assemble(
   main: readonly Block[],
   request: GeneratorRequest,
   pool: readonly Candidate[],
 ): WorkoutBody {
-  const { trainee, kit, focus, durationMin } = request;
-  const setting = { trainee, kit, allows: (exercise: Exercise) => isAllowed(exercise, request) };
+  const { trainee, focus, durationMin } = request;
+  const setting = bookendSetting(request);
   const blocks = [
     warmUp(main, setting, warmUpSecFor(main, request)),
     ...main,
@@ -47,14 +63,8 @@ export function assemble(
   ]
     .filter(({ items }) => items.length > 0)
     .map((block, order) => ({ ...block, order }));
-  const notices = [
-    ...easeNotices(request),
-    ...wishNotices(main.flatMap(exercisesIn), request, pool),
-  ];
   return {
-    title: titleFor(main, request),
-    purpose: purposeFor(main, request),
-    ...(notices.length > 0 && { notices }),
+    ...describeMain(main, request, pool),
     focus,
     level: trainee.level,
     estDurationMin: estimateMin(blocks, trainee),

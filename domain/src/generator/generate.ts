@@ -2,13 +2,13 @@ import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
 import type { Block, WorkoutBody } from '../model/workout';
 import { blockSec, estimateSec } from '../workout/estimate';
-import { assemble, mainSecOf } from './assemble';
+import { assemble, mainBlocksOf, mainSecOf } from './assemble';
 import { type Brief, composeMain, keepsFocus, type Layout } from './compose';
 import { outlinesFor } from './outline';
 import { poolFor } from './pool';
 import { type Random, seededRandom, shuffled } from './random';
 import { effortOf, recipeOf } from './recipes/recipes';
-import { checkRequest, type GeneratorRequest } from './request';
+import { checkRequest, type GeneratorRequest, nearestDurationMin } from './request';
 import { exercisesIn } from './tally';
 import { shortfall } from './wishes';
 
@@ -57,7 +57,7 @@ export function generateWorkout(request: GeneratorRequest): WorkoutBody {
   const pool = poolFor(request);
   const attempt = (durationMin: number): WorkoutBody | undefined =>
     bestOf(
-      shuffled(outlinesFor(request.focus, Math.round(durationMin / 5) * 5), random),
+      shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random),
       { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) },
       random,
       (main) => keepsFocus(main, request),
@@ -87,7 +87,7 @@ export function regenerateAround(
   request: GeneratorRequest,
 ): WorkoutBody {
   const { trainee } = request;
-  const main = workout.blocks.filter(({ role }) => role === 'main');
+  const main = mainBlocksOf(workout);
   const layout = main.map((block) => {
     const recipe = lockedOrders.includes(block.order) ? undefined : recipeOf(block);
     return recipe

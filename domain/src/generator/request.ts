@@ -32,3 +32,17 @@ export function checkRequest({ durationMin, seed }: GeneratorRequest): void {
     throw new Refusal(`Choose a length from ${min} to ${max} minutes.`);
   if (!Number.isInteger(seed)) throw new Refusal('The seed must be a whole number.');
 }
+
+/** The slider's stop that is nearest to a length. */
+export function nearestDurationMin(minutes: number): number {
+  const { min, max, step } = DURATION_MIN;
+  return Math.min(max, Math.max(min, Math.round(minutes / step) * step));
+}
+
+/** The athlete at a chosen level. Learned speeds are relative to their own level, so they hold only there. */
+export function traineeAt(
+  { level: ownLevel, sex, units, fiveKmSec, timeFactors }: Trainee,
+  level: Level,
+): Trainee {
+  return { level, sex, units, fiveKmSec, timeFactors: level === ownLevel ? timeFactors : {} };
+}

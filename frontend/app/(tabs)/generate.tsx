@@ -1,11 +1,17 @@
 import { type ReactElement } from 'react';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { DraftView } from '@/components/generator/DraftView';
+import { GeneratorFormView } from '@/components/generator/GeneratorFormView';
+import { useGenerate } from '@/hooks/useGenerate';
 
 export default function GenerateTab(): ReactElement {
+  const generator = useGenerate();
+  const { draft, showsDraft, setShowsDraft, form } = generator;
+  if (!showsDraft || !draft) return <GeneratorFormView {...generator} />;
   return (
-    <Screen>
-      <Header label="Hyrox Training" title="Generate" />
-    </Screen>
+    <DraftView
+      draft={draft}
+      setExcluded={(excludedExerciseIds) => form.setLimits({ excludedExerciseIds })}
+      onBack={() => setShowsDraft(false)}
+    />
   );
 }

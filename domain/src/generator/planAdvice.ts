@@ -1,0 +1,101 @@
+import { daysBetween, shiftDay } from '../calendar/days';
+import { exerciseOf } from '../catalog/exercises';
+import type { Plan, PlanSession } from '../model/plan';
+import { type SessionKind } from '../model/vocabulary';
+import type { Workout } from '../model/workout';
+import { isDone, isOpen } from '../plan/sessionStatus';
+import { type LogSummary } from '../progress/logSummary';
+import { countOf } from '../text/words';
+import { isEasy } from '../workout/targets';
+import { groupOf } from './pool';
+import { type Ease } from './request';
+
+export interface Advice {
+  ease: Ease;
+  /** Why, in the athlete's words. */
+  reason: string;
+}
+
+export interface Training {
+  plan?: Plan;
+  /** The profile's target race, for an athlete without a plan. */
+  raceDate?: string;
+  logs: readonly LogSummary[];
+  workouts: Record<string, Workout>;
+}
+
+const RACE_WEEK_DAYS = 7;
+const RACING_KINDS: readonly (SessionKind | undefined)[] = ['simulation', 'race'];
+
+function raceAdvice(raceDate: string | undefined, today: string): Advice | undefined {
+  const days = raceDate === undefined ? -1 : daysBetween(today, raceDate);
+  if (days < 0 || days >= RACE_WEEK_DAYS) return undefined;
+  const when = ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
+  return {
+    ease: 'race_week',
+    reason: `Your race is ${when}. Nothing done now makes you fitter, so keep it short and easy.`,
+  };
+}
+
+/** Sled work, or strength sets for the legs. */
+function isLegDay(workout: Workout | undefined): boolean {
+  return (workout?.blocks ?? []).some(
+    ({ role, format, items }) =>
+      role === 'main' &&
+      items.some((item) => {
+        const exercise = exerciseOf(item.exerciseId);
+        const isLegLift = format === 'straight' && groupOf(exercise) === 'legs';
+        return !isEasy(item) && (isLegLift || exercise.equipment === 'sled');
+      }),
+  );
+}
+
+function legsAdvice({ plan, logs, workouts }: Training, today: string): Advice | undefined {
+  const yesterday = shiftDay(today, -1);
+  // A logged session counts on the day that it was done, which may not be the day it was planned for.
+  const tickedOff = (plan?.sessions ?? []).filter((session) => isDone(session) && !session.logId);
+  const heavy = [
+    ...logs,
+    ...tickedOff.map((session) => ({ ...session, localDate: session.scheduledDate })),
+  ].find(
+    ({ localDate, kind, workoutId }) =>
+      (localDate === today || localDate === yesterday) &&
+      (RACING_KINDS.includes(kind) || isLegDay(workouts[workoutId])),
+  );
+  if (!heavy) return undefined;
+  const when = heavy.localDate === today ? 'today' : 'yesterday';
+  return { ease: 'tired_legs', reason: `Your legs worked hard ${when}, so this one spares them.` };
+}
+
+const isKey = ({ hard, kind }: PlanSession): boolean =>
+  hard || kind === 'simulation' || kind === 'benchmark';
+
+function keySessionAdvice(plan: Plan | undefined, today: string): Advice | undefined {
+  const tomorrow = shiftDay(today, 1);
+  const key = plan?.sessions.find(
+    (session) => session.scheduledDate === tomorrow && isOpen(session) && isKey(session),
+  );
+  if (!key) return undefined;
+  const title = plan?.workouts[key.workoutId]?.title;
+  return {
+    ease: 'key_session',
+    reason: `Tomorrow is a key session${title ? `, ${title}` : ''}, so this one keeps you fresh for it.`,
+  };
+}
+
+/** Whether today's workout should ease off, and why. The strongest reason wins. */
+export function adviceFor(training: Training, today: string): Advice | undefined {
+  const { plan, raceDate } = training;
+  return (
+    raceAdvice(plan?.enrollment.raceDate ?? raceDate, today) ??
+    legsAdvice(training, today) ??
+    keySessionAdvice(plan, today)
+  );
+}
+
+/** The session that a generated workout could stand in for. */
+export function replaceableSession(plan: Plan | undefined, today: string): PlanSession | undefined {
+  return plan?.sessions.find(
+    (session) => session.scheduledDate === today && isOpen(session) && session.kind !== 'race',
+  );
+}

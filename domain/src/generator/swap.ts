@@ -1,0 +1,202 @@
+import { exerciseOf } from '../catalog/exercises';
+import type { Exercise } from '../model/exercise';
+import type { Block, Item, WorkoutBody } from '../model/workout';
+import { warmUp } from '../workout/bookends';
+import { blockSec, estimateMin, estimateSec, itemSec } from '../workout/estimate';
+import { bookendSetting, describeMain, mainBlocksOf } from './assemble';
+import { fitsMinute, itemFor } from './dosing';
+import { fitsBeside, fitsRecipe } from './pairing';
+import { type Candidate, groupOf, poolFor } from './pool';
+import { type Recipe } from './recipes/recipe';
+import { effortOf, recipeOf } from './recipes/recipes';
+import { type GeneratorRequest } from './request';
+import { withLength } from './sizing';
+import { exercisesIn } from './tally';
+import { capUsed, volumeOf } from './volume';
+
+export interface Place {
+  blockIndex: number;
+  itemIndex: number;
+}
+
+/** A fitting exercise with its dose, and the block as it would then be. */
+export interface Swap {
+  item: Item;
+  block: Block;
+}
+
+const MAX_OPTIONS = 8;
+/** With fewer than this of the same kind, other kinds are offered too. */
+const ENOUGH_OPTIONS = 4;
+/** No floor exercise can take the place of a longer run or machine piece. */
+const LONGEST_FLOOR_PIECE_SEC = 75;
+const TIME_TOLERANCE = 0.1;
+
+function doesSameJob({ uses }: Exercise, old: Exercise, block: Block, { kind }: Recipe): boolean {
+  if (kind === 'lift' || kind === 'power' || kind === 'support') {
+    const job =
+      kind === 'lift' && old.uses.includes('lift')
+        ? 'lift'
+        : (['power', 'accessory'] as const).find((use) => old.uses.includes(use));
+    return uses.includes(job ?? 'lift');
+  }
+  return uses.includes(effortOf(block) === 'easy' ? 'easy' : 'circuit');
+}
+
+function likeness({ exercise, group, loadFit }: Candidate, old: Exercise): number {
+  const sharedParts = exercise.serves.filter((part) => old.serves.includes(part)).length;
+  return (
+    (group === groupOf(old) ? 10 : 0) +
+    (exercise.pattern === old.pattern ? 2 : 0) +
+    (exercise.equipment === old.equipment ? 2 : 0) +
+    (exercise.equipment ? loadFit : 0) +
+    (exercise.gentle === old.gentle ? 1 : 0) +
+    sharedParts
+  );
+}
+
+/** A ladder holds an exercise several times, and each step is swapped at its own size. */
+function blockWith(
+  candidate: Candidate,
+  old: Exercise,
+  block: Block,
+  recipe: Recipe,
+  { trainee }: GeneratorRequest,
+): Block | undefined {
+  let step = 0;
+  const items = block.items.map((item) => {
+    if (item.exerciseId !== old.id) return item;
+    const share = recipe.ladder?.[step++] ?? 1;
+    const pieceSec = itemSec(item, trainee) / share;
+    return itemFor(
+      candidate,
+      { recipe, effort: effortOf(block), trainee, pieceSec, workSec: block.workSec },
+      share,
+    );
+  });
+  const isNew = (item: Item): boolean => item.exerciseId === candidate.exercise.id;
+  if (
+    block.format === 'emom' &&
+    !block.workSec &&
+    !items.filter(isNew).every((item) => fitsMinute(item, trainee))
+  )
+    return undefined;
+  if (block.format === 'amrap' || block.format === 'emom' || block.workSec)
+    return { ...block, items };
+  const { rounds = 1 } = block;
+  const range = [Math.min(rounds, recipe.rounds[0]), Math.max(rounds, recipe.rounds[1])] as const;
+  return withLength({ ...block, items }, blockSec(block, trainee), range, trainee);
+}
+
+function fittingCandidates(
+  workout: WorkoutBody,
+  block: Block,
+  item: Item,
+  recipe: Recipe,
+  request: GeneratorRequest,
+): Candidate[] {
+  const old = exerciseOf(item.exerciseId);
+  const pool = poolFor(request);
+  const others = exercisesIn(block).filter(({ id }) => id !== old.id);
+  const cast = pool.filter(({ exercise }) => others.includes(exercise));
+  const at = block.items.indexOf(item);
+  const neighbours = [block.items.at(at - 1), block.items[(at + 1) % block.items.length]].flatMap(
+    (other) => (other && other.exerciseId !== old.id ? exerciseOf(other.exerciseId) : []),
+  );
+  const inUse = mainBlocksOf(workout).flatMap(exercisesIn);
+  const needsEngine =
+    groupOf(old) === 'engine' &&
+    (others.length === 0 ||
+      (block.workSec ?? itemSec(item, request.trainee)) > LONGEST_FLOOR_PIECE_SEC);
+  return pool
+    .filter((candidate) => {
+      const { exercise, group } = candidate;
+      const isEngine = group === 'engine' || group === 'walk';
+      return (
+        exercise !== old &&
+        (isEngine || (!needsEngine && !inUse.includes(exercise))) &&
+        doesSameJob(exercise, old, block, recipe) &&
+        fitsRecipe(exercise, recipe) &&
+        fitsBeside(candidate, cast, neighbours, recipe)
+      );
+    })
+    .map((candidate) => ({ candidate, score: likeness(candidate, old) }))
+    .sort(
+      (a, b) => b.score - a.score || a.candidate.exercise.id.localeCompare(b.candidate.exercise.id),
+    )
+    .map(({ candidate }) => candidate);
+}
+
+/** The exercises that could take this one's place with the workout still on kit, on time and within its caps; most alike first. */
+export function swapOptions(
+  workout: WorkoutBody,
+  { blockIndex, itemIndex }: Place,
+  request: GeneratorRequest,
+): Swap[] {
+  const { trainee, durationMin } = request;
+  const block = workout.blocks[blockIndex];
+  const item = block?.items[itemIndex];
+  const recipe = block && recipeOf(block);
+  if (!block || !item || !recipe) return [];
+  const old = exerciseOf(item.exerciseId);
+  const nowSec = estimateSec(workout.blocks, trainee);
+  const isNear = (sec: number, goalSec: number): boolean =>
+    Math.abs(sec / goalSec - 1) <= TIME_TOLERANCE;
+  const goalSec = isNear(nowSec, durationMin * 60) ? durationMin * 60 : nowSec;
+  const elsewhere = volumeOf(
+    mainBlocksOf(workout).filter((other) => other !== block),
+    trainee,
+  );
+  const nowVolume = volumeOf([block], trainee, elsewhere);
+
+  const swaps: Swap[] = [];
+  for (const candidate of fittingCandidates(workout, block, item, recipe, request)) {
+    if (swaps.length >= (candidate.group === groupOf(old) ? MAX_OPTIONS : ENOUGH_OPTIONS)) break;
+    const next = blockWith(candidate, old, block, recipe, request);
+    const nextItem = next?.items[itemIndex];
+    if (!next || !nextItem) continue;
+    const volume = volumeOf([next], trainee, elsewhere);
+    const withinCaps = exercisesIn(next).every(
+      (exercise) => capUsed(exercise, volume) <= Math.max(1, capUsed(exercise, nowVolume)),
+    );
+    const sec = nowSec - blockSec(block, trainee) + blockSec(next, trainee);
+    if (withinCaps && isNear(sec, goalSec)) swaps.push({ item: nextItem, block: next });
+  }
+  return swaps;
+}
+
+/** The workout with a swap made. A title or purpose that the athlete wrote is kept. */
+export function withSwap(
+  workout: WorkoutBody,
+  { blockIndex, itemIndex }: Place,
+  swap: Swap,
+  request: GeneratorRequest,
+): WorkoutBody {
+  const { trainee } = request;
+  const oldId = workout.blocks[blockIndex]?.items[itemIndex]?.exerciseId;
+  const swapped = {
+    ...workout,
+    blocks: workout.blocks.map((block, index) => (index === blockIndex ? swap.block : block)),
+  };
+  const main = mainBlocksOf(swapped);
+  // The warm-up rehearses the main work, so it must not rehearse what has gone.
+  const blocks = swapped.blocks.map((block) =>
+    block.role === 'warmup' && block.items.some(({ exerciseId }) => exerciseId === oldId)
+      ? warmUp(main, bookendSetting(request), blockSec(block, trainee))
+      : block,
+  );
+  const pool = poolFor(request);
+  const before = describeMain(mainBlocksOf(workout), request, pool);
+  const after = describeMain(main, request, pool);
+  return {
+    ...workout,
+    title: workout.title === before.title ? after.title : workout.title,
+    purpose: workout.purpose === before.purpose ? after.purpose : workout.purpose,
+    notices: [
+      ...(workout.notices ?? []).filter((notice) => !before.notices.includes(notice)),
+      ...after.notices,
+    ],
+    estDurationMin: estimateMin(blocks, trainee),
+    blocks,
+  };
+}

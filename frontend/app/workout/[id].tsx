@@ -1,0 +1,97 @@
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { resultText, summaryLine } from '@hyrox/domain/workout/myWorkouts';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement } from 'react';
+import { WorkoutOverview } from '@/components/generator/WorkoutOverview';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { Loading } from '@/components/ui/Loading';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { BlockList } from '@/components/workout/BlockList';
+import { useWorkoutDetail } from '@/hooks/useMyWorkouts';
+import { goBack } from '@/utils/navigation';
+
+const RESULTS_SHOWN = 3;
+
+export default function WorkoutScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { workout, loaded, profile, results, start, duplicate, remove } = useWorkoutDetail(id);
+  if (!workout)
+    return (
+      <Screen>
+        <Header back label="My Workouts" title="Workout" />
+        {loaded ? (
+          <EmptyState
+            icon="trash-outline"
+            title="This workout is gone"
+            message="It was deleted. Its past results are still in your history."
+          />
+        ) : (
+          <Loading label="Loading the workout" />
+        )}
+      </Screen>
+    );
+
+  const duplicateButton = (
+    <IconButton
+      label="Duplicate"
+      icon="copy-outline"
+      color="ink"
+      onPress={() => duplicate(workout)}
+    />
+  );
+  // A plan's workout is changed through its session, so that the plan stays whole.
+  const actions =
+    workout.source === 'plan' ? (
+      duplicateButton
+    ) : (
+      <>
+        <IconButton
+          label="Delete"
+          icon="trash-outline"
+          color="warning"
+          onPress={async () => (await remove(workout)) && goBack()}
+        />
+        {duplicateButton}
+        <Button
+          label="Edit"
+          variant="quiet"
+          size="small"
+          onPress={() => router.push(`/edit?workoutId=${id}`)}
+        />
+      </>
+    );
+  return (
+    <Screen
+      dock={
+        <Button
+          label={results.length > 0 ? 'Repeat' : 'Start'}
+          icon="play"
+          onPress={() => start(workout)}
+        />
+      }
+    >
+      <Header back label={summaryLine(workout)} title={workout.title} actions={actions} />
+      <WorkoutOverview workout={workout} trainee={profile} />
+      <BlockList blocks={workout.blocks} trainee={profile} />
+      {results.length > 0 && (
+        <Section title="Latest results">
+          {results.slice(0, RESULTS_SHOWN).map((log) => (
+            <ListCard
+              key={log.id}
+              title={resultText(log)}
+              detail={[shortDay(log.localDate), log.rpe && `effort ${log.rpe}/10`]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => router.push(`/log/${log.id}`)}
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

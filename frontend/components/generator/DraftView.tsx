@@ -1,0 +1,102 @@
+import type { Block } from '@hyrox/domain/model/workout';
+import { blockName } from '@hyrox/domain/workout/describe';
+import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
+import type { DraftActions } from '@/hooks/useDraftActions';
+import { SwapSheet } from './SwapSheet';
+import { WorkoutOverview } from './WorkoutOverview';
+
+interface Props {
+  draft: DraftActions;
+  setExcluded: (exerciseIds: string[]) => unknown;
+  onBack: () => void;
+}
+
+export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
+  const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
+  const [swapping, setSwapping] = useState<ItemPlace>();
+  const mainCount = workout.blocks.filter(({ role }) => role === 'main').length;
+
+  const lockButton = (block: Block): ReactElement | undefined => {
+    if (mainCount < 2) return undefined;
+    const locked = lockedOrders.includes(block.order);
+    return (
+      <IconButton
+        label={`${locked ? 'Unlock' : 'Lock'} ${blockName(block)}`}
+        icon={locked ? 'lock-closed' : 'lock-open-outline'}
+        color={locked ? 'accent' : 'muted'}
+        className="-mx-2"
+        onPress={() => draft.toggleLock(block.order)}
+      />
+    );
+  };
+  const actions = (
+    <>
+      {goBackOne && (
+        <IconButton
+          label="Previous draft"
+          icon="arrow-undo-outline"
+          color="ink"
+          onPress={goBackOne}
+        />
+      )}
+      <Button label="Edit" variant="quiet" size="small" onPress={draft.edit} />
+      <Button
+        label={isSaved ? 'Saved' : 'Save'}
+        variant="quiet"
+        size="small"
+        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        disabled={isSaved}
+        busy={draft.isSaving}
+        onPress={draft.save}
+      />
+    </>
+  );
+  const dock = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label={lockedOrders.length > 0 ? 'Regenerate the rest' : 'Regenerate'}
+        variant="secondary"
+        icon="refresh"
+        className="max-w-full grow"
+        disabled={lockedOrders.length >= mainCount}
+        onPress={draft.regenerate}
+      />
+      <Button label="Start" icon="play" className="grow" onPress={draft.start} />
+    </View>
+  );
+  return (
+    <Screen dock={dock}>
+      <Header back={onBack} label={summaryLine(workout)} title={workout.title} actions={actions} />
+      <WorkoutOverview workout={workout} trainee={request.trainee} />
+      <BlockList
+        blocks={workout.blocks}
+        trainee={request.trainee}
+        blockAction={lockButton}
+        onSwap={setSwapping}
+      />
+      {replaceToday && (
+        <Button
+          label="Use as today’s session"
+          variant="secondary"
+          icon="calendar-outline"
+          onPress={replaceToday}
+        />
+      )}
+      {swapping && (
+        <SwapSheet
+          draft={draft}
+          place={swapping}
+          setExcluded={setExcluded}
+          onClose={() => setSwapping(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { DURATION_MIN } from '@hyrox/domain/model/limits';
+import { LEVELS, TRAINING_FOCUSES, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Header } from '@/components/ui/Header';
+import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
+import { optionsOf } from '@/components/ui/options';
+import { Screen } from '@/components/ui/Screen';
+import { Select } from '@/components/ui/Select';
+import { Slider } from '@/components/ui/Slider';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import type { Generate } from '@/hooks/useGenerate';
+import { FineTuning } from './FineTuning';
+import { KitChoice } from './KitChoice';
+
+const FOCUS_HINTS: Record<TrainingFocus, string> = {
+  endurance: 'Intervals that build the engine for 8 km of running.',
+  stamina: 'AMRAPs and EMOMs, to keep moving when you are tired.',
+  strength: 'Heavier sets with real rest, for the sleds and lunges.',
+};
+
+export function GeneratorFormView({
+  form,
+  draft,
+  setShowsDraft,
+  refusal,
+  generate,
+}: Generate): ReactElement {
+  const { choices, choose, advice } = form;
+  const dock = (
+    <>
+      {refusal ? <Notice warning message={refusal} /> : null}
+      <Button label="Generate" icon="flash" onPress={generate} />
+    </>
+  );
+  return (
+    <Screen dock={dock}>
+      <Header
+        label="Home or gym"
+        title="Generate"
+        actions={
+          <Button
+            label="My Workouts"
+            variant="quiet"
+            size="small"
+            icon="bookmark-outline"
+            onPress={() => router.push('/workouts')}
+          />
+        }
+      />
+      {advice && (
+        <Card dense stripe>
+          <Toggle
+            label="Ease off today"
+            hint={advice.reason}
+            value={choices.followsAdvice}
+            onChange={(followsAdvice) => choose({ followsAdvice })}
+          />
+        </Card>
+      )}
+      <Card dense className="py-4">
+        <View className="flex-row flex-wrap items-baseline justify-between">
+          <Text variant="label">Duration</Text>
+          <Text variant="figure" tone="accent">{`${choices.durationMin} min`}</Text>
+        </View>
+        <View className="-my-2">
+          <Slider
+            label="Duration"
+            valueText={`${choices.durationMin} minutes`}
+            value={choices.durationMin}
+            {...DURATION_MIN}
+            onChange={(durationMin) => choose({ durationMin })}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <Select
+            label="Level"
+            className="min-w-[9rem] flex-1"
+            options={optionsOf(LEVELS)}
+            value={choices.level}
+            onChange={(level) => choose({ level })}
+          />
+          <Select
+            label="Focus"
+            className="min-w-[9rem] flex-1"
+            options={optionsOf(TRAINING_FOCUSES)}
+            value={choices.focus}
+            onChange={(focus) => choose({ focus })}
+          />
+        </View>
+        <Text variant="small">{FOCUS_HINTS[choices.focus]}</Text>
+      </Card>
+      <KitChoice {...form} />
+      <FineTuning {...form} />
+      {draft && (
+        <ListCard
+          icon="document-text-outline"
+          title="Back to your draft"
+          detail={`${draft.workout.title} · ${draft.workout.estDurationMin} min`}
+          onPress={() => setShowsDraft(true)}
+        />
+      )}
+    </Screen>
+  );
+}

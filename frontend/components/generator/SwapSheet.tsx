@@ -1,0 +1,54 @@
+import { exerciseOf } from '@hyrox/domain/catalog/exercises';
+import { type Swap, swapOptions } from '@hyrox/domain/generator/swap';
+import { itemTarget } from '@hyrox/domain/workout/describe';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { ListCard } from '@/components/ui/ListCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { type ItemPlace } from '@/components/workout/BlockList';
+import type { DraftActions } from '@/hooks/useDraftActions';
+
+interface Props {
+  draft: DraftActions;
+  place: ItemPlace;
+  setExcluded: (exerciseIds: string[]) => unknown;
+  onClose: () => void;
+}
+
+export function SwapSheet({ draft, place, setExcluded, onClose }: Props): ReactElement {
+  const { workout, request } = draft;
+  const [options] = useState(() => swapOptions(workout, place, request));
+  const { id, name } = exerciseOf(place.item.exerciseId);
+  const excluded = request.excludedExerciseIds ?? [];
+  const others = excluded.filter((other) => other !== id);
+  const choose = (swap: Swap): void => {
+    draft.swap(place, swap);
+    onClose();
+  };
+  return (
+    <Sheet title={`Swap ${name}`} onClose={onClose}>
+      <Toggle
+        label="Never give me this"
+        value={excluded.includes(id)}
+        onChange={(never) => setExcluded(never ? [...others, id] : others)}
+      />
+      {options.length === 0 && (
+        <Text tone="muted">
+          Nothing else fits here with your kit and limits. Regenerate, or change it in the editor.
+        </Text>
+      )}
+      <View className="gap-2">
+        {options.map((swap) => (
+          <ListCard
+            key={swap.item.exerciseId}
+            title={exerciseOf(swap.item.exerciseId).name}
+            detail={itemTarget(swap.item, request.trainee.units)}
+            onPress={() => choose(swap)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

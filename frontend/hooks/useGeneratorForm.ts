@@ -1,0 +1,92 @@
+import { kitOn, kitsOf } from '@hyrox/domain/athlete/kits';
+import { type Advice, adviceFor } from '@hyrox/domain/generator/planAdvice';
+import {
+  type GeneratorRequest,
+  nearestDurationMin,
+  traineeAt,
+} from '@hyrox/domain/generator/request';
+import type { Kit, Profile } from '@hyrox/domain/model/profile';
+import { type Level, type RacePart, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
+import { useMemo, useState } from 'react';
+import { saveRecords, useRecords } from '@/store/records';
+import { attempt } from '@/utils/feedback';
+import { useActivePlan } from './useActivePlan';
+import { useCalendarDay } from './useCalendarDay';
+import { useProfile } from './useProfile';
+
+export interface Choices {
+  kit: Kit;
+  durationMin: number;
+  level: Level;
+  focus: TrainingFocus;
+  quiet: boolean;
+  stations: RacePart[];
+  /** False when the athlete has overruled the plan's advice. */
+  followsAdvice: boolean;
+}
+
+/** Limits that outlast one workout, and so live in the profile. */
+export type Limits = Pick<Profile, 'sparedJoints' | 'excludedExerciseIds'>;
+
+export interface GeneratorForm {
+  profile: Profile;
+  kits: Kit[];
+  choices: Choices;
+  advice?: Advice;
+  choose: (changed: Partial<Choices>) => void;
+  setLimits: (changed: Partial<Limits>) => Promise<boolean>;
+  /** The request that the form stands for, still to be given a seed. */
+  request: Omit<GeneratorRequest, 'seed'>;
+}
+
+async function saveLimits(changed: Partial<Limits>): Promise<void> {
+  const { profile } = useRecords.getState();
+  if (profile) await saveRecords([{ type: 'profile', record: { ...profile, ...changed } }]);
+}
+
+/** A field follows the profile until the athlete changes it. */
+export function useGeneratorForm(): GeneratorForm {
+  const profile = useProfile();
+  const today = useCalendarDay();
+  const plan = useActivePlan();
+  const logs = useRecords((records) => records.logs);
+  const workouts = useRecords((records) => records.workout);
+  const [changed, setChanged] = useState<Partial<Choices>>({});
+  const raceDate = profile.targetRace?.date;
+  const advice = useMemo(
+    () => adviceFor({ plan, raceDate, logs, workouts }, today),
+    [plan, raceDate, logs, workouts, today],
+  );
+
+  const choices: Choices = {
+    kit: kitOn(profile, today),
+    durationMin: nearestDurationMin(profile.defaultDurationMin),
+    level: profile.level,
+    focus: 'stamina',
+    quiet: false,
+    stations: [],
+    followsAdvice: true,
+    ...changed,
+  };
+  const { kit, durationMin, level, focus, quiet, stations, followsAdvice } = choices;
+  const { sparedJoints, excludedExerciseIds } = profile;
+  return {
+    profile,
+    kits: kitsOf(profile),
+    choices,
+    advice,
+    choose: (next) => setChanged((before) => ({ ...before, ...next })),
+    setLimits: (limits) => attempt(() => saveLimits(limits)),
+    request: {
+      trainee: traineeAt(profile, level),
+      kit,
+      durationMin,
+      focus,
+      quiet,
+      stations,
+      sparedJoints,
+      excludedExerciseIds,
+      ease: followsAdvice ? advice?.ease : undefined,
+    },
+  };
+}
