@@ -1,5 +1,7 @@
+import { shortDay } from '../calendar/dayLabels';
 import { daysBetween, shiftDay } from '../calendar/days';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
+import { capitalised, countOf } from '../text/words';
 import {
   hasNothingOpen,
   isDone,
@@ -32,7 +34,7 @@ export interface TodayState {
   strip: StripDay[];
   /** The next session to do after today's. */
   next?: PlanSession;
-  /** Sessions left open on earlier days, the latest first. */
+  /** Other sessions left open in the last week, the latest first. Older ones are in the plan's grid. */
   missed: PlanSession[];
 }
 
@@ -82,6 +84,7 @@ export function todayState(plan: Plan, today: string): TodayState {
   const daysToRace = daysBetween(today, plan.enrollment.raceDate);
   const missed = plan.sessions.filter((session) => isMissed(session, today)).reverse();
   const day = dayState(plan, today, missed);
+  const weekAgo = shiftDay(today, -7);
   const shown = 'session' in day ? day.session : undefined;
   return {
     day,
@@ -92,7 +95,7 @@ export function todayState(plan: Plan, today: string): TodayState {
     next: plan.sessions.find(
       (session) => isOpen(session) && session.scheduledDate >= today && session !== shown,
     ),
-    missed,
+    missed: missed.filter((session) => session !== shown && session.scheduledDate >= weekAgo),
   };
 }
 
@@ -103,4 +106,18 @@ export function raceWeekAdvice(daysToRace: number): string {
   if (daysToRace <= 3)
     return 'Sleep well and eat plenty of carbohydrate. Nothing new from here: no new shoes, food or sessions.';
   return 'The training is done. This week keeps you sharp while you get fresh, so do not add to it.';
+}
+
+export const sessionLabel = ({ week, day }: PlanSession): string => `Week ${week} · Day ${day}`;
+
+/** "Tue 9 Mar · Build phase · 33 days to race". */
+export function sessionTiming(
+  session: PlanSession,
+  { raceDate }: PlanEnrollment,
+  today: string,
+): string {
+  const { scheduledDate, phase, kind } = session;
+  const date = `${isMissed(session, today) ? 'Missed on ' : ''}${shortDay(scheduledDate)}`;
+  if (kind === 'race') return date;
+  return `${date} · ${capitalised(phase)} phase · ${countOf(daysBetween(scheduledDate, raceDate), 'day')} to race`;
 }

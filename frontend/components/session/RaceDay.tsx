@@ -1,0 +1,75 @@
+import { STATION_IDS } from '@hyrox/domain/model/vocabulary';
+import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
+import { raceLoadText, raceWorkText } from '@hyrox/domain/workout/guidance';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { BlockList } from '@/components/workout/BlockList';
+import { type SessionView } from '@/hooks/useSession';
+
+export function EnterResultButton({ sessionId }: { sessionId: string }): ReactElement {
+  return (
+    <Button
+      label="Enter your result"
+      icon="trophy"
+      onPress={() => router.push({ pathname: '/race-result', params: { sessionId } })}
+    />
+  );
+}
+
+function Loads({ plan, profile }: SessionView): ReactElement {
+  const { division } = plan.enrollment;
+  const stations = STATION_IDS.filter((id) => division.relayLegs?.includes(id) ?? true);
+  return (
+    <View className="rounded-md bg-card px-4 py-2">
+      {stations.map((station) => (
+        <View key={station} accessible className="flex-row flex-wrap justify-between gap-x-3 py-2">
+          <Text className="shrink">{`${raceWorkText(station)}  ${RACE_PART_LABELS[station]}`}</Text>
+          <Text variant="strong" tone="accent" className="shrink">
+            {raceLoadText(station, division, profile)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** What to have in hand at the venue: the warm-up, the pace plan and the division's loads. */
+export function RaceBrief({
+  view,
+  pacePlan,
+}: {
+  view: SessionView;
+  pacePlan?: ReactNode;
+}): ReactElement {
+  const warmUp = view.workout.blocks.filter((block) => block.role === 'warmup');
+  return (
+    <>
+      {warmUp.length > 0 && (
+        <Section
+          title="Before the start"
+          hint="Finish the warm-up about 15 minutes before your wave."
+        >
+          <BlockList
+            blocks={warmUp}
+            trainee={view.profile}
+            division={view.plan.enrollment.division}
+          />
+          <Button
+            label="Start the warm-up"
+            icon="play"
+            variant="secondary"
+            onPress={view.startWarmUp}
+          />
+        </Section>
+      )}
+      {pacePlan}
+      <Section title="Your loads">
+        <Loads {...view} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { shiftDay } from '@hyrox/domain/calendar/days';
+import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
+import { resultText } from '@hyrox/domain/plan/lastTime';
+import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { ListCard } from '@/components/ui/ListCard';
+import { Section } from '@/components/ui/Section';
+
+interface Props {
+  title: string;
+  plan: Plan;
+  sessions: readonly PlanSession[];
+  today: string;
+}
+
+/** Other days' sessions, each opening its own screen. */
+export function SessionLinks({ title, plan, sessions, today }: Props): ReactElement | null {
+  if (sessions.length === 0) return null;
+  return (
+    <Section title={title}>
+      {sessions.map((session) => {
+        const { id, scheduledDate, kind } = session;
+        const day = scheduledDate === shiftDay(today, 1) ? 'Tomorrow' : shortDay(scheduledDate);
+        return (
+          <ListCard
+            key={id}
+            title={titleOf(plan, session)}
+            detail={kind === 'race' ? day : `${day} · ${plannedMinOf(plan, session)} min`}
+            onPress={() => router.push(`/session/${id}`)}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+export function LoggedToday({ logs }: { logs: readonly LogSummary[] }): ReactElement | null {
+  if (logs.length === 0) return null;
+  return (
+    <Section title="Logged today">
+      {logs.map((log) => (
+        <ListCard
+          key={log.id}
+          icon="checkmark-circle"
+          title={log.title}
+          detail={resultText(log)}
+          onPress={() => router.push(`/log/${log.id}`)}
+        />
+      ))}
+    </Section>
+  );
+}

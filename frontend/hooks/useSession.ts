@@ -1,0 +1,84 @@
+import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
+import { type Profile } from '@hyrox/domain/model/profile';
+import { type Workout } from '@hyrox/domain/model/workout';
+import { lastTime, type LastTime } from '@hyrox/domain/plan/lastTime';
+import { isHandEdited, withPlannedWorkout } from '@hyrox/domain/plan/personalise';
+import { isOpen } from '@hyrox/domain/plan/sessionStatus';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { estimateMin } from '@hyrox/domain/workout/estimate';
+import { router } from 'expo-router';
+import { editPlan, planIn } from '@/store/plan';
+import { useRecords } from '@/store/records';
+import { attempt, toastWithUndo } from '@/utils/feedback';
+import { useCalendarDay } from './useCalendarDay';
+import { useProfile } from './useProfile';
+import { useSessionActions } from './useSessionActions';
+import { type SessionTweaks, useSessionTweaks } from './useSessionTweaks';
+import { useStartWorkout } from './useStartWorkout';
+
+/** One session of a plan, with all that can be done to it. */
+export interface SessionView {
+  plan: Plan;
+  session: PlanSession;
+  workout: Workout;
+  profile: Profile;
+  today: string;
+  /** The plan is active and the session is still to do. */
+  open: boolean;
+  log?: LogSummary;
+  last?: LastTime;
+  tweaks?: SessionTweaks;
+  start: () => unknown;
+  startWarmUp: () => unknown;
+  edit: () => void;
+  skip: () => unknown;
+  markDone: () => unknown;
+  reopen: () => unknown;
+  /** Set for a hand-edited session. */
+  restorePlanned?: () => unknown;
+}
+
+/** Undefined when there is no such session, or its workout has not arrived from another device yet. */
+export function useSession(sessionId: string | undefined): SessionView | undefined {
+  const profile = useProfile();
+  const today = useCalendarDay();
+  const session = useRecords((records) => (sessionId ? records.planSession[sessionId] : undefined));
+  const plan = useRecords((records) => session && planIn(records, session.enrollmentId));
+  const logs = useRecords((records) => records.logs);
+  const tweaks = useSessionTweaks(plan, session, profile);
+  const actions = useSessionActions();
+  const startWorkout = useStartWorkout();
+  const workout = session && plan?.workouts[session.workoutId];
+  if (!plan || !session || !workout) return undefined;
+
+  const open = plan.enrollment.status === 'active' && isOpen(session);
+  const restorePlanned = (): unknown =>
+    attempt(async () => {
+      const { undo } = await editPlan((latest) => withPlannedWorkout(latest, session.id, profile));
+      toastWithUndo('Back to the plan’s version.', undo);
+    });
+  const startWarmUp = (): unknown => {
+    const blocks = workout.blocks.filter((block) => block.role === 'warmup');
+    const { focus, level } = workout;
+    const estDurationMin = estimateMin(blocks, profile);
+    return startWorkout({ title: 'Race warm-up', focus, level, estDurationMin, blocks });
+  };
+  return {
+    plan,
+    session,
+    workout,
+    profile,
+    today,
+    open,
+    log: session.logId ? logs.find(({ id }) => id === session.logId) : undefined,
+    last: open ? lastTime(plan, session, logs, profile.units) : undefined,
+    tweaks,
+    start: () => startWorkout(workout, session),
+    startWarmUp,
+    edit: () => router.push({ pathname: '/edit', params: { sessionId: session.id } }),
+    skip: () => actions.skip(session.id),
+    markDone: () => actions.markDone(session.id),
+    reopen: () => actions.reopen(session.id),
+    restorePlanned: open && isHandEdited(session) ? restorePlanned : undefined,
+  };
+}

@@ -1,0 +1,91 @@
+import { type Exercise } from '@hyrox/domain/model/exercise';
+import { type Plan, type PlanSession, type Tweaks } from '@hyrox/domain/model/plan';
+import { type Kit, type Profile } from '@hyrox/domain/model/profile';
+import { type Item } from '@hyrox/domain/model/workout';
+import { sessionOf } from '@hyrox/domain/plan/sessionStatus';
+import {
+  canTweak,
+  nextSwap,
+  otherPlaces,
+  swapChoices,
+  type SwapChoices,
+  swapTweak,
+  timeLimits,
+  tweakSession,
+} from '@hyrox/domain/plan/tweaks';
+import { useMemo } from 'react';
+import { editPlan } from '@/store/plan';
+import { attempt, toastWithUndo } from '@/utils/feedback';
+
+/** The one-tap changes. Each `toggle` undoes its change when it is already in force. */
+export interface SessionTweaks {
+  current: Tweaks;
+  places: Kit[];
+  limitsMin: number[];
+  togglePlace: (kit: Kit) => Promise<unknown>;
+  toggleLimit: (min: number) => Promise<unknown>;
+  toggleEasier: () => Promise<unknown>;
+  swapChoicesFor: (item: Item) => SwapChoices;
+  /** Without `to`, the next of the item's options. */
+  swap: (item: Item, to?: Exercise) => Promise<unknown>;
+}
+
+function tweaksFor(plan: Plan, session: PlanSession, profile: Profile): SessionTweaks {
+  const current = session.tweaks ?? {};
+  const apply = async (message: string, change: (now: PlanSession) => Tweaks): Promise<void> => {
+    const { undo } = await editPlan((latest) =>
+      tweakSession(latest, session.id, change(sessionOf(latest, session.id)), profile),
+    );
+    toastWithUndo(message, undo);
+  };
+  const toggle = <K extends keyof Tweaks>(
+    key: K,
+    value: Tweaks[K],
+    on: string,
+    off: string,
+  ): Promise<unknown> =>
+    attempt(() =>
+      current[key] === value
+        ? apply(off, () => ({ [key]: undefined }))
+        : apply(on, () => ({ [key]: value })),
+    );
+  const swapChoicesFor = (item: Item): SwapChoices => swapChoices(plan, session, item, profile);
+  return {
+    current,
+    places: otherPlaces(session, profile),
+    limitsMin: timeLimits(plan, session, profile),
+    togglePlace: ({ id, name }) =>
+      toggle('kitId', id, `Fitted to ${name}.`, 'Back to the planned kit.'),
+    toggleLimit: (min) => toggle('maxMin', min, `Cut to ${min} min.`, 'Back to the full length.'),
+    toggleEasier: () =>
+      toggle(
+        'easier',
+        true,
+        'Lighter, gentler and a little shorter.',
+        'Back to the planned effort.',
+      ),
+    swapChoicesFor,
+    swap: (item, chosen) =>
+      attempt(() => {
+        const choices = swapChoicesFor(item);
+        const to = chosen ?? nextSwap(choices, item);
+        const message = `${to.id === choices.planned.id ? 'Back to' : 'Swapped for'} ${to.name}.`;
+        return apply(message, (now) => swapTweak(now, choices.planned, to));
+      }),
+  };
+}
+
+/** Undefined for a session that cannot be adapted: closed, hand-edited, or the race. */
+export function useSessionTweaks(
+  plan: Plan | undefined,
+  session: PlanSession | undefined,
+  profile: Profile,
+): SessionTweaks | undefined {
+  return useMemo(
+    () =>
+      plan?.enrollment.status === 'active' && session && canTweak(session)
+        ? tweaksFor(plan, session, profile)
+        : undefined,
+    [plan, session, profile],
+  );
+}

@@ -1,0 +1,42 @@
+import { type Plan } from '@hyrox/domain/model/plan';
+import { todayState, type TodayState } from '@hyrox/domain/plan/todayState';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { useMemo } from 'react';
+import { useRecords } from '@/store/records';
+import { useActivePlan } from './useActivePlan';
+import { useCalendarDay } from './useCalendarDay';
+import { type LiveSummary, useLiveWorkout, useResumeWorkout } from './useLiveWorkout';
+import { type SessionView, useSession } from './useSession';
+import { useSessionActions } from './useSessionActions';
+
+export interface Today {
+  today: string;
+  /** Both absent without an active plan. */
+  plan?: Plan;
+  state?: TodayState;
+  /** The session that the day is about. */
+  view?: SessionView;
+  live?: LiveSummary;
+  /** What was logged today besides that session. */
+  otherLogs: LogSummary[];
+  resume: () => void;
+  finishPlan: () => unknown;
+}
+
+export function useToday(): Today {
+  const today = useCalendarDay();
+  const plan = useActivePlan();
+  const logs = useRecords((records) => records.logs);
+  const state = useMemo(() => plan && todayState(plan, today), [plan, today]);
+  const view = useSession(state && 'session' in state.day ? state.day.session.id : undefined);
+  return {
+    today,
+    plan,
+    state,
+    view,
+    live: useLiveWorkout(),
+    otherLogs: logs.filter((log) => log.localDate === today && log !== view?.log),
+    resume: useResumeWorkout(),
+    finishPlan: useSessionActions().finishPlan,
+  };
+}
