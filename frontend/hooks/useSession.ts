@@ -1,3 +1,5 @@
+import { raceTargets } from '@hyrox/domain/learning/raceTargets';
+import { type Segment } from '@hyrox/domain/model/pacePlan';
 import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Workout } from '@hyrox/domain/model/workout';
@@ -11,6 +13,7 @@ import { editPlan, planIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
 import { attempt, toastWithUndo } from '@/utils/feedback';
 import { useCalendarDay } from './useCalendarDay';
+import { usePacePlanFor } from './usePacePlans';
 import { useProfile } from './useProfile';
 import { useSessionActions } from './useSessionActions';
 import { type SessionTweaks, useSessionTweaks } from './useSessionTweaks';
@@ -28,6 +31,8 @@ export interface SessionView {
   log?: LogSummary;
   last?: LastTime;
   tweaks?: SessionTweaks;
+  /** For the race: the saved pace plan's segments, else those of the athlete's goal. */
+  raceSplits?: Segment[];
   start: () => unknown;
   startWarmUp: () => unknown;
   edit: () => void;
@@ -46,6 +51,7 @@ export function useSession(sessionId: string | undefined): SessionView | undefin
   const plan = useRecords((records) => session && planIn(records, session.enrollmentId));
   const logs = useRecords((records) => records.logs);
   const tweaks = useSessionTweaks(plan, session, profile);
+  const pacePlan = usePacePlanFor(plan?.enrollment);
   const actions = useSessionActions();
   const startWorkout = useStartWorkout();
   const workout = session && plan?.workouts[session.workoutId];
@@ -73,6 +79,10 @@ export function useSession(sessionId: string | undefined): SessionView | undefin
     log: session.logId ? logs.find(({ id }) => id === session.logId) : undefined,
     last: open ? lastTime(plan, session, logs, profile.units) : undefined,
     tweaks,
+    raceSplits:
+      session.kind === 'race'
+        ? (pacePlan?.segments ?? raceTargets(profile, plan.enrollment.division))
+        : undefined,
     start: () => startWorkout(workout, session),
     startWarmUp,
     edit: () => router.push({ pathname: '/edit', params: { sessionId: session.id } }),

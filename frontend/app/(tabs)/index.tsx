@@ -43,7 +43,7 @@ export default function TodayTab(): ReactElement {
       )}
       {state?.raceWeek && <Notice icon="flag" message={raceWeekAdvice(state.daysToRace)} />}
       {view && kind === 'training' && !underWay && <SessionWork {...view} />}
-      {view && kind === 'race_day' && <RaceBrief view={view} />}
+      {view && kind === 'race_day' && <RaceBrief {...view} />}
       <LoggedToday logs={otherLogs} />
       {plan && state && (
         <>

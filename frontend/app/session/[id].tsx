@@ -61,7 +61,7 @@ export default function SessionScreen(): ReactElement {
           <Button label="Mark done" {...small} onPress={view.markDone} />
         </View>
       )}
-      {isRace ? <RaceBrief view={view} /> : <SessionWork {...view} />}
+      {isRace ? <RaceBrief {...view} /> : <SessionWork {...view} />}
     </Screen>
   );
 }

@@ -2,13 +2,14 @@ import { STATION_IDS } from '@hyrox/domain/model/vocabulary';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { raceLoadText, raceWorkText } from '@hyrox/domain/workout/guidance';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { BlockList } from '@/components/workout/BlockList';
 import { type SessionView } from '@/hooks/useSession';
+import { PacePlanCard } from './PacePlanCard';
 
 export function EnterResultButton({ sessionId }: { sessionId: string }): ReactElement {
   return (
@@ -38,13 +39,7 @@ function Loads({ plan, profile }: SessionView): ReactElement {
 }
 
 /** What to have in hand at the venue: the warm-up, the pace plan and the division's loads. */
-export function RaceBrief({
-  view,
-  pacePlan,
-}: {
-  view: SessionView;
-  pacePlan?: ReactNode;
-}): ReactElement {
+export function RaceBrief(view: SessionView): ReactElement {
   const warmUp = view.workout.blocks.filter((block) => block.role === 'warmup');
   return (
     <>
@@ -66,9 +61,11 @@ export function RaceBrief({
           />
         </Section>
       )}
-      {pacePlan}
       <Section title="Your loads">
         <Loads {...view} />
+      </Section>
+      <Section title="Pace plan">
+        <PacePlanCard enrollmentId={view.plan.enrollment.id} segments={view.raceSplits} />
       </Section>
     </>
   );
