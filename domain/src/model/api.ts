@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { idSchema } from './fields';
 import { templateSummarySchema, programTemplateSchema } from './program';
 import { athleteSchema, raceEventSchema, raceResultSchema, startlistEntrySchema } from './race';
-import { type Change } from './records';
+import { type Change, recordSchemas } from './records';
 import { supportMessageSchema } from './support';
+import { RECORD_TYPES } from './vocabulary';
 
 export const errorAnswerSchema = z.object({
   error: z.object({ code: z.string(), message: z.string() }),
@@ -39,10 +40,11 @@ export const codeVerifySchema = z.object({
 
 /**
  * `GET /auth/social/:provider/start`, opened in a browser. After the provider, the API redirects to
- * `returnTo` with `?ticket=` or `?error=`. `challenge` is base64url(SHA-256(verifier)).
+ * `returnTo` with `?ticket=`, or with `?error=` and one of `cancelled`, `email_unverified` and
+ * `provider_failed`. `challenge` is base64url(SHA-256(verifier)).
  */
 export const socialStartSchema = z.object({
-  challenge: z.string().min(43).max(128),
+  challenge: z.base64url().length(43),
   returnTo: z.string().max(300),
 });
 
@@ -73,16 +75,22 @@ export const pushAnswerSchema = z.object({
   serverTime: z.string(),
 });
 export type PushAnswer = z.infer<typeof pushAnswerSchema>;
+export type PushResult = PushAnswer['results'][number];
+
+const changeSchema = z.union(
+  RECORD_TYPES.map((type) => z.object({ type: z.literal(type), record: recordSchemas[type] })),
+) as z.ZodType as z.ZodType<Change, Change>;
 
 /** The answer to `GET /sync?since=`. */
-export interface PullAnswer {
-  changes: Change[];
-  cursor: string;
-  hasMore: boolean;
-  serverTime: string;
+export const pullAnswerSchema = z.object({
+  changes: z.array(changeSchema),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  serverTime: z.string(),
   /** The server does not know the cursor, as after a restore. It starts over, and the device uploads what it lacks. */
-  reset?: boolean;
-}
+  reset: z.boolean().optional(),
+});
+export type PullAnswer = z.infer<typeof pullAnswerSchema>;
 
 /** `POST /support` */
 export const supportRequestSchema = supportMessageSchema

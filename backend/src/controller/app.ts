@@ -1,0 +1,93 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { type Settings } from '../config/settings';
+import { type Context } from '../service/context';
+import { type Api } from './api';
+import { apiRoutes } from './apiRoutes';
+import { sendError } from './errors';
+import { loggerOptions } from './logging';
+import { webRoutes } from './webController';
+
+/** Every route but `POST /sync`. The longest support message takes under half of it. */
+const MAX_BODY_BYTES = 64 * 1024;
+/** Room for a full batch over a poor mobile connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export function createApp(settings: Settings, print: (line: string) => void): Api {
+  return Fastify({
+    logger: loggerOptions(settings.production, print),
+    trustProxy: settings.trustedProxies ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    // A request already on its way when shutdown starts is answered in full.
+    return503OnClosing: false,
+  }).withTypeProvider();
+}
+
+/** Many clients name JSON as the type of every request, also of one with no body. */
+function allowEmptyJson(app: Api): void {
+  const parse = app.getDefaultJsonParser('remove', 'remove');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parse(request, body, done)),
+  );
+}
+
+async function addSecurityHeaders(app: Api, { production }: Settings): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'data:', 'blob:'],
+        'font-src': ["'self'", 'data:'],
+        // react-native-web writes its styles into the page.
+        'style-src': ["'self'", "'unsafe-inline'"],
+        // A phone on the same network loads the app over plain HTTP.
+        'upgrade-insecure-requests': null,
+      },
+    },
+    strictTransportSecurity: production && { includeSubDomains: false },
+    // The social sign-in window reports back to the page that opened it.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+  // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+}
+
+export async function addRoutes(app: Api, context: Context): Promise<void> {
+  app.setErrorHandler(sendError);
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are checked against their schemas by the compiler and the tests, not on each request.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  allowEmptyJson(app);
+  await addSecurityHeaders(app, context.settings);
+  await app.register(formBody);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'hyrox-training API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register((api) => apiRoutes(api.withTypeProvider(), context));
+  await webRoutes(app, context.settings.webDir);
+}

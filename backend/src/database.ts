@@ -1,0 +1,22 @@
+import { dayOfDate } from '@hyrox/domain/calendar/days';
+import { sampleRaces } from '../content/samples/sampleRaces';
+import { type Settings } from './config/settings';
+import { connect } from './repository/connection/connect';
+import { type Connection } from './repository/connection/connection';
+import { migrate } from './repository/connection/migrate';
+import { seedPrograms, seedSamples } from './service/seedService';
+
+/** Connects, and brings the tables and the built-in content up to this release. */
+export async function openDatabase(settings: Settings): Promise<Connection> {
+  const connection = await connect(settings);
+  const { db } = connection;
+  try {
+    await migrate(db);
+    await seedPrograms(db, []);
+    if (!settings.production) await seedSamples(db, () => sampleRaces(dayOfDate(new Date())));
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

@@ -1,0 +1,9 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+// Expiry goes by the database's clock, which every copy of the server shares.
+
+export const NOW = sql`now()`;
+
+export function secondsFromNow(seconds: number): SQL {
+  return sql`now() + make_interval(secs => ${seconds})`;
+}

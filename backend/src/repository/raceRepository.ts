@@ -1,0 +1,123 @@
+import { type StartlistSort } from '@hyrox/domain/model/api';
+import {
+  type Athlete,
+  type RaceEvent,
+  type RaceResult,
+  type StartlistEntry,
+} from '@hyrox/domain/model/race';
+import { desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
+import { type PgColumn } from 'drizzle-orm/pg-core';
+import { type Db } from './connection/connection';
+import { athletes, raceEvents, raceResults, startlistEntries } from './tables';
+
+export const eventColumns = {
+  id: raceEvents.id,
+  name: raceEvents.name,
+  city: raceEvents.city,
+  date: raceEvents.date,
+  categories: raceEvents.categories,
+  sample: raceEvents.sample,
+};
+
+export const athleteColumns = {
+  id: athletes.id,
+  name: athletes.name,
+  country: athletes.country,
+  pbSec: athletes.pbSec,
+  sample: athletes.sample,
+};
+
+/** A race stays upcoming until its day has ended in the last time zone. */
+export const FIRST_UPCOMING_DAY = sql`(now() at time zone 'utc' - interval '12 hours')::date`;
+
+export function listUpcomingEvents(db: Db, limit: number): Promise<RaceEvent[]> {
+  return db
+    .select(eventColumns)
+    .from(raceEvents)
+    .where(gte(raceEvents.date, FIRST_UPCOMING_DAY))
+    .orderBy(raceEvents.date, raceEvents.name)
+    .limit(limit);
+}
+
+export async function findEvent(db: Db, id: string): Promise<RaceEvent | undefined> {
+  const [event] = await db.select(eventColumns).from(raceEvents).where(eq(raceEvents.id, id));
+  return event;
+}
+
+export async function findAthlete(db: Db, id: string): Promise<Athlete | undefined> {
+  const [athlete] = await db.select(athleteColumns).from(athletes).where(eq(athletes.id, id));
+  return athlete;
+}
+
+/** Ascending order puts a missing personal best last. */
+const STARTLIST_ORDER: Record<StartlistSort, PgColumn[]> = {
+  pb: [athletes.pbSec, athletes.searchName],
+  name: [athletes.searchName],
+  wave: [startlistEntries.waveOrder, athletes.searchName],
+};
+
+export function countStartlist(db: Db, eventId: string): Promise<number> {
+  return db.$count(startlistEntries, eq(startlistEntries.eventId, eventId));
+}
+
+export function readStartlist(
+  db: Db,
+  page: { eventId: string; sort: StartlistSort; offset: number; limit: number },
+): Promise<StartlistEntry[]> {
+  const { eventId, athleteId, category, wave } = startlistEntries;
+  const { name, country, pbSec } = athletes;
+  return db
+    .select({ eventId, athleteId, category, wave, name, country, pbSec })
+    .from(startlistEntries)
+    .innerJoin(athletes, eq(athletes.id, athleteId))
+    .where(eq(eventId, page.eventId))
+    .orderBy(...STARTLIST_ORDER[page.sort], athleteId, category)
+    .offset(page.offset)
+    .limit(page.limit);
+}
+
+function listResults(
+  db: Db,
+  condition: SQL,
+  order: (SQL | PgColumn)[],
+  limit: number,
+): Promise<RaceResult[]> {
+  const { eventId, athleteId, category, totalSec, rank, splits } = raceResults;
+  return db
+    .select({
+      eventId,
+      eventName: raceEvents.name,
+      eventDate: raceEvents.date,
+      athleteId,
+      athleteName: athletes.name,
+      category,
+      totalSec,
+      rank,
+      splits,
+      sample: sql<boolean>`${raceEvents.sample} or ${athletes.sample}`,
+    })
+    .from(raceResults)
+    .innerJoin(raceEvents, eq(raceEvents.id, eventId))
+    .innerJoin(athletes, eq(athletes.id, athleteId))
+    .where(condition)
+    .orderBy(...order, category)
+    .limit(limit);
+}
+
+/** In the order of `athleteIds`, and newest first for each. */
+export function listAthleteResults(
+  db: Db,
+  athleteIds: string[],
+  limit: number,
+): Promise<RaceResult[]> {
+  const place = sql`array_position(${sql.param(athleteIds)}::text[], ${raceResults.athleteId})`;
+  const order = [place, desc(raceEvents.date)];
+  return listResults(db, inArray(raceResults.athleteId, athleteIds), order, limit);
+}
+
+/** The first three of each category, newest event first. */
+export function listPodiums(db: Db, eventIds: string[], limit: number): Promise<RaceResult[]> {
+  const podium = sql`${inArray(raceResults.eventId, eventIds)} and ${raceResults.rank} <= 3`;
+  const order = [desc(raceEvents.date), raceResults.eventId, raceResults.rank];
+  return listResults(db, podium, order, limit);
+}

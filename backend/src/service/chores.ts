@@ -1,0 +1,44 @@
+import { deleteExpired } from '../repository/signInRepository';
+import { type Context } from './context';
+import { mailNextMessage } from './supportService';
+
+const INTERVAL_MS = 60_000;
+
+export interface Chores {
+  wake: () => void;
+  /** Resolves when the chore in hand is done. */
+  stop: () => Promise<void>;
+}
+
+/** Mails support messages and clears expired rows. Any number of servers can do this at once. */
+export function startChores(context: Context): Chores {
+  let stopped = false;
+  let waiting = false;
+  let running = Promise.resolve();
+
+  async function round(): Promise<void> {
+    waiting = false;
+    let more = true;
+    while (more && !stopped) more = await mailNextMessage(context);
+    if (!stopped) await deleteExpired(context.db);
+  }
+
+  function wake(): void {
+    if (waiting) return;
+    waiting = true;
+    running = running
+      .then(round)
+      .catch((error: unknown) => context.log.error({ err: error }, 'A background chore failed.'));
+  }
+
+  const timer = setInterval(wake, INTERVAL_MS).unref();
+  wake();
+  return {
+    wake,
+    stop: () => {
+      stopped = true;
+      clearInterval(timer);
+      return running;
+    },
+  };
+}
