@@ -2,7 +2,15 @@ import { type SignInAnswer } from '@hyrox/domain/model/api';
 import { type Origin } from '@hyrox/domain/model/origin';
 import { create } from 'zustand';
 import { deleteMe, revokeToken } from '@/services/api/authApi';
-import { META_KEY, MONTHS, OUTBOX, START_KEY, SYNCED } from '@/services/storage/layout';
+import { AccountFolder } from '@/services/storage/accountFolder';
+import { deviceStore } from '@/services/storage/deviceStore';
+import {
+  copyFolder,
+  findEarlierFolder,
+  forgetAccount,
+  rememberAccount,
+} from '@/services/storage/earlierAccount';
+import { META_KEY, MONTHS, START_KEY, SYNCED } from '@/services/storage/layout';
 import { tellOtherTabs } from '@/services/storage/otherTabs';
 import { QUERY_CACHE_KEY } from '@/services/storage/queryCache';
 import { type StoreView } from '@/services/storage/recordStore';
@@ -14,6 +22,7 @@ import {
   openAccount,
   switchToAccount,
 } from '@/services/sync/openAccount';
+import { ask, dismissFeedback } from '@/utils/feedback';
 import { newId } from '@/utils/origin';
 import { useRecords } from './records';
 import { useSync } from './sync';
@@ -44,6 +53,7 @@ function showView({ records, ...sync }: StoreView): void {
 
 function leave(account: Omit<Account, 'userId'>): void {
   closeAccount();
+  dismissFeedback();
   useAccount.setState(account, true);
   useRecords.setState(useRecords.getInitialState(), true);
   useSync.setState(useSync.getInitialState(), true);
@@ -55,9 +65,10 @@ async function forgetSignIn(): Promise<void> {
 }
 
 /** The token goes last: if the app is killed before that, the next 401 finishes the job. */
-async function wipe({ folder }: OpenAccount): Promise<void> {
+async function wipe({ folder, signIn }: OpenAccount): Promise<void> {
   leave({ status: 'signed_out', notice: 'Your account and its data have been deleted.' });
   await folder.erase();
+  await forgetAccount(deviceStore, signIn.email);
   await forgetSignIn();
 }
 
@@ -100,7 +111,27 @@ export function suspendAccount(): void {
   leave({ status: 'loading' });
 }
 
+/** The earlier account may have been lost in a restore or deleted on purpose; only the athlete knows. */
+async function settleEarlierAccount(signIn: SignInAnswer): Promise<void> {
+  const earlier = await findEarlierFolder(deviceStore, signIn);
+  if (!earlier) return;
+  const choice = await ask({
+    title: 'Keep the training on this device?',
+    message: `It belongs to an earlier account of ${signIn.email}, which the server no longer has. This may be the only copy.`,
+    choices: [
+      { label: 'Keep it', value: 'keep' },
+      { label: 'Erase it', value: 'erase', variant: 'danger' },
+    ],
+    cancel: false,
+  });
+  if (!choice) throw new Error('Signing in was interrupted. Get a new code and try again.');
+  if (choice === 'keep') await copyFolder(earlier, new AccountFolder(deviceStore, signIn.userId));
+  await earlier.erase();
+}
+
 export async function completeSignIn(signIn: SignInAnswer): Promise<void> {
+  await settleEarlierAccount(signIn);
+  await rememberAccount(deviceStore, signIn);
   await writeSignIn(signIn);
   await enter(signIn);
   tellOtherTabs('account');
@@ -113,7 +144,6 @@ export async function signOut(): Promise<void> {
   leave({ status: 'signed_out' });
   // Offline, the token cannot be revoked, but this device no longer holds it.
   revokeToken(signIn.token).catch(() => undefined);
-  if ((await folder.keys(OUTBOX)).length > 0) return;
   // The cursor goes first, so that an interrupted clearing is downloaded again in full.
   for (const prefix of [META_KEY, START_KEY, SYNCED, MONTHS, QUERY_CACHE_KEY]) {
     await folder.erase(prefix);

@@ -73,3 +73,9 @@ export async function attempt(action: () => unknown): Promise<boolean> {
 export function toastWithUndo(message: string, undo: () => unknown): void {
   toast(message, { action: { label: 'Undo', onPress: () => void attempt(undo) } });
 }
+
+/** At sign-out: a question or an Undo must not be left for the next account to answer. */
+export function dismissFeedback(): void {
+  dismissToast();
+  for (const question of useFeedback.getState().questions) question.answer(undefined);
+}

@@ -3,6 +3,9 @@ import { type Entry, type KeyValueStore } from './keyValueStore';
 /** The device would not read or write. The message is worded for the athlete. */
 export class StorageError extends Error {}
 
+/** How many entries are held in memory at once when all are looked through. */
+const SCAN_SIZE = 200;
+
 /** One account's share of the device's storage, holding JSON. No key reaches outside it. */
 export class AccountFolder implements KeyValueStore<unknown> {
   private readonly device: KeyValueStore;
@@ -22,6 +25,17 @@ export class AccountFolder implements KeyValueStore<unknown> {
   async read<T = unknown>(keys: string[]): Promise<(T | undefined)[]> {
     const texts = await this.device.read(keys.map((key) => this.root + key));
     return texts.map((text) => parse(text) as T | undefined);
+  }
+
+  async scan<T>(prefix: string, visit: (entries: [string, T][]) => Promise<void>): Promise<void> {
+    const keys = await this.keys(prefix);
+    for (let from = 0; from < keys.length; from += SCAN_SIZE) {
+      const some = keys.slice(from, from + SCAN_SIZE);
+      const values = await this.read<T>(some);
+      await visit(
+        some.flatMap((key, at) => (values[at] ? [[key, values[at]] as [string, T]] : [])),
+      );
+    }
   }
 
   async update(keys: string[], decide: (values: unknown[]) => Entry<unknown>[]): Promise<void> {

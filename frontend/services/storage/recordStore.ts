@@ -24,6 +24,7 @@ import {
   versionKeys,
   writePulled,
   writeRefusals,
+  writeRepairs,
   writeRequeued,
   writeRestamped,
   writeSaves,
@@ -42,8 +43,11 @@ export interface StoreHost {
   announce(): void;
 }
 
-/** How many whole records are held in memory at once when all are looked through. */
-const SCAN_SIZE = 200;
+/** Gives the saves that mend `records`. `readStored` also finds deleted records. */
+export type Repair = (
+  records: Records,
+  readStored: (refs: string[]) => Promise<Change[]>,
+) => Change[] | Promise<Change[]>;
 
 /** One account's records on this device: on disk, mirrored in memory, with the outbox. */
 export class RecordStore {
@@ -99,46 +103,40 @@ export class RecordStore {
   }
 
   save(changes: Change[]): Promise<void> {
-    return this.saveDerived(() => changes).then(() => undefined);
-  }
-
-  /** Saves what `derive` makes of the records, with no other save in between. Resolves to how many. */
-  saveDerived(derive: (records: Records) => Change[]): Promise<number> {
-    return this.inTurn(async () => {
-      const changes = derive(this.index.snapshot());
-      if (changes.length === 0) return 0;
-      await this.write(versionKeys(changes), (draft) =>
-        writeSaves(draft, changes, this.host.nowMs()),
-      );
-      await this.publish();
-      return changes.length;
-    });
+    return this.edit(changes, (draft) => writeSaves(draft, changes, this.host.nowMs()));
   }
 
   /** In the order asked, leaving out logs that are deleted or unknown. */
-  loadLogs(ids: readonly string[]): Promise<WorkoutLog[]> {
-    return this.inTurn(async () => {
-      const refs = ids.map((id) => `workoutLog/${id}`);
-      const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
-      return refs.flatMap((ref, index) => {
-        const change = this.outbox.get(ref)?.change ?? synced[index];
-        return change?.type === 'workoutLog' && !change.record.deleted ? [change.record] : [];
-      });
-    });
+  async loadLogs(ids: readonly string[]): Promise<WorkoutLog[]> {
+    const stored = await this.inTurn(() => this.readStored(ids.map((id) => `workoutLog/${id}`)));
+    return stored.flatMap(({ type, record }) =>
+      type === 'workoutLog' && !record.deleted ? [record] : [],
+    );
   }
 
-  /** Screens see nothing of it until `showPulled`, since a page can end in the middle of a plan. */
-  applyPulled(changes: Change[], meta: Partial<Meta>): Promise<void> {
+  /**
+   * Screens are not told until `repair`, since a page can end in the middle of a plan. `progress` is
+   * kept only if the cursor is still `since`: another browser tab may have moved it, or signed out.
+   */
+  applyPulled(changes: Change[], since: string, progress: Partial<Meta>): Promise<void> {
     return this.inTurn(() =>
       this.write([...versionKeys(changes), ...monthKeys(changes)], (draft) => {
         writePulled(draft, changes);
-        draft.setMeta(meta);
+        if (draft.meta.cursor === since) draft.setMeta(progress);
       }),
     );
   }
 
-  showPulled(): Promise<void> {
-    return this.inTurn(() => this.publish());
+  /** Runs each repair on the result of the last, with no save in between, then shows the records. */
+  repair(repairs: Repair[]): Promise<void> {
+    return this.inTurn(async () => {
+      for (const repair of repairs) {
+        const changes = await repair(this.index.snapshot(), (refs) => this.readStored(refs));
+        if (changes.length === 0) continue;
+        await this.write(versionKeys(changes), (draft) => writeRepairs(draft, changes));
+      }
+      await this.publish();
+    });
   }
 
   restamp(refused: Change[]): Promise<void> {
@@ -153,16 +151,13 @@ export class RecordStore {
 
   /** Queues every synced record that the server, by `serverStamps`, lacks or holds an older version of. */
   async requeueMissing(serverStamps: ReadonlyMap<string, string>): Promise<void> {
-    const keys = await this.folder.keys(SYNCED);
-    for (let from = 0; from < keys.length; from += SCAN_SIZE) {
-      const held = await this.folder.read<Change>(keys.slice(from, from + SCAN_SIZE));
-      const missing = held.flatMap((change) => {
-        if (!change) return [];
+    await this.folder.scan<Change>(SYNCED, (entries) => {
+      const missing = entries.flatMap(([, change]) => {
         const theirs = serverStamps.get(refOf(change));
         return theirs === undefined || isBefore(theirs, change.record.updatedAt) ? [change] : [];
       });
-      await this.edit(missing, (draft) => writeRequeued(draft, missing));
-    }
+      return this.edit(missing, (draft) => writeRequeued(draft, missing));
+    });
   }
 
   private async edit(changes: Change[], edit: (draft: Draft) => void): Promise<void> {
@@ -182,6 +177,11 @@ export class RecordStore {
       else this.outbox.delete(ref);
     }
     this.unannounced ||= keys.length > 0;
+  }
+
+  private async readStored(refs: string[]): Promise<Change[]> {
+    const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
+    return refs.flatMap((ref, at) => this.outbox.get(ref)?.change ?? synced[at] ?? []);
   }
 
   private async readEverything(index = this.index): Promise<void> {

@@ -44,6 +44,10 @@ export class Draft {
     return this.get(OUTBOX + refOf(change));
   }
 
+  latest(change: Change): Change | undefined {
+    return this.waiting(change)?.change ?? this.synced(change);
+  }
+
   setWaiting(change: Change, entry: OutboxEntry | undefined): void {
     this.written.set(OUTBOX + refOf(change), entry);
     this.outboxChanges.set(refOf(change), entry);
@@ -71,7 +75,7 @@ export class Draft {
   }
 }
 
-/** Runs `edit` over the stored versions of `changes` as one update, also against other browser tabs. */
+/** Runs `edit` over what `keys` hold as one update, also against other browser tabs. */
 export async function commit(
   folder: AccountFolder,
   keys: string[],
@@ -96,22 +100,35 @@ export const monthKeys = (changes: Change[]): string[] =>
 
 const stampOf = (change: Change): string => change.record.updatedAt;
 
+function queue(draft: Draft, { type, record }: Change, stampMs: number): void {
+  const updatedAt = new Date(stampMs).toISOString();
+  const change = { type, record: { ...record, updatedAt } } as Change;
+  draft.setWaiting(change, { change });
+  draft.shown.push(change);
+}
+
 function queueStamped(draft: Draft, changes: Change[], replaced: Change[], nowMs: number): void {
   const lastStampMs = nextStampMs(draft.meta, nowMs, replaced.map(stampOf));
-  const updatedAt = new Date(lastStampMs).toISOString();
-  for (const { type, record } of changes) {
-    const change = { type, record: { ...record, updatedAt } } as Change;
-    draft.setWaiting(change, { change });
-    draft.shown.push(change);
-  }
+  for (const change of changes) queue(draft, change, lastStampMs);
   draft.setMeta({ lastStampMs });
 }
 
 export function writeSaves(draft: Draft, changes: Change[], nowMs: number): void {
-  const replaced = changes.flatMap(
-    (each) => draft.waiting(each)?.change ?? draft.synced(each) ?? [],
-  );
+  const replaced = changes.flatMap((each) => draft.latest(each) ?? []);
   queueStamped(draft, changes, replaced, nowMs);
+}
+
+/**
+ * A repair is stamped 1 ms after the version it mends, so it never beats an edit by the athlete.
+ * It is dropped if another browser tab has replaced that version.
+ */
+export function writeRepairs(draft: Draft, changes: Change[]): void {
+  for (const change of changes) {
+    const latest = draft.latest(change);
+    if (latest && stampOf(latest) === stampOf(change)) {
+      queue(draft, change, Date.parse(stampOf(change)) + 1);
+    }
+  }
 }
 
 /**

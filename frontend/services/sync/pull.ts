@@ -10,7 +10,8 @@ export async function pullChanges(
 ): Promise<void> {
   /** Set once the server says that it was restored: the stamp of every record that it still has. */
   let restored: Map<string, string> | undefined;
-  let { cursor } = store;
+  let saved = store.cursor;
+  let cursor = saved;
   for (let hasMore = true; hasMore;) {
     const page = await api.pull(cursor);
     const offsetMs = Date.parse(page.serverTime) - nowMs();
@@ -18,9 +19,10 @@ export async function pullChanges(
     if (page.reset) restored = new Map();
     for (const change of page.changes) restored?.set(refOf(change), change.record.updatedAt);
     // After a restore the old cursor stays on disk to the end, so an interrupted recovery starts again.
-    await store.applyPulled(page.changes, restored ? { offsetMs } : { offsetMs, cursor });
+    const next = restored ? saved : cursor;
+    await store.applyPulled(page.changes, saved, { offsetMs, cursor: next });
+    saved = next;
   }
   if (restored) await store.requeueMissing(restored);
-  await store.applyPulled([], { cursor, lastSyncAt: new Date(nowMs()).toISOString() });
-  await store.showPulled();
+  await store.applyPulled([], saved, { cursor, lastSyncAt: new Date(nowMs()).toISOString() });
 }

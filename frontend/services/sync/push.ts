@@ -19,6 +19,12 @@ const UPLOAD_ORDER: RecordType[] = [
   'supportMessage',
 ];
 
+/** Deletes go last and in reverse, so a device that pulls in between never finds a plan with holes. */
+function uploadRank({ type, record }: Change): number {
+  const place = UPLOAD_ORDER.indexOf(type);
+  return record.deleted ? 2 * UPLOAD_ORDER.length - place : place;
+}
+
 function inBatches(changes: Change[]): Change[][] {
   const batches: Change[][] = [];
   let chars = 0;
@@ -71,7 +77,7 @@ export async function pushOutbox(store: RecordStore, api: SyncApi): Promise<Chan
   const changes = store.waiting
     .filter(({ refusal }) => refusal === undefined)
     .map(({ change }) => change)
-    .sort((a, b) => UPLOAD_ORDER.indexOf(a.type) - UPLOAD_ORDER.indexOf(b.type));
+    .sort((a, b) => uploadRank(a) - uploadRank(b));
   const ahead: Change[] = [];
   for (const batch of inBatches(changes)) ahead.push(...(await pushBatch(store, api, batch)));
   return ahead;

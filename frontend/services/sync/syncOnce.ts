@@ -1,8 +1,8 @@
-import { repairsFor } from '@hyrox/domain/sync/repairs';
 import { type SyncApi } from '../api/syncApi';
 import { type RecordStore } from '../storage/recordStore';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
+import { repairAndShow } from './repair';
 
 /** A restore, a wrong clock and a repair each take one more round. What is left waits for the next sync. */
 const MAX_ROUNDS = 4;
@@ -18,7 +18,7 @@ export async function syncOnce(
     const ahead = await pushOutbox(store, api);
     await pullChanges(store, api, nowMs);
     await store.restamp(ahead);
-    await store.saveDerived((records) => repairsFor(records, new Date(nowMs()).toISOString()));
+    await repairAndShow(store, new Date(nowMs()));
     if (store.waiting.every(({ refusal }) => refusal !== undefined)) return;
   }
 }

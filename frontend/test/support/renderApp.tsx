@@ -8,11 +8,11 @@ import { configureApi } from '@/services/api/client';
 import { syncApiFor } from '@/services/api/syncApi';
 import { AccountFolder } from '@/services/storage/accountFolder';
 import { deviceStore } from '@/services/storage/deviceStore';
+import { rememberAccount } from '@/services/storage/earlierAccount';
 import { queryClient } from '@/services/storage/queryCache';
 import { RecordStore } from '@/services/storage/recordStore';
 import { writeSignIn } from '@/services/storage/signInStore';
 import { syncOnce } from '@/services/sync/syncOnce';
-import { useFeedback } from '@/utils/feedback';
 import { FakeApi } from './fakeApi';
 import { aProfile } from './records';
 
@@ -37,7 +37,6 @@ export async function passTime(ms = 500) {
 }
 
 async function launch(url: string) {
-  useFeedback.setState(useFeedback.getInitialState(), true);
   const now = Date.now();
   renderRouter(path.join(__dirname, '../../app'), { initialUrl: url });
   // renderRouter installs a new fake clock.
@@ -67,6 +66,7 @@ export async function renderApp(options: Options = {}) {
   const signIn = signedIn ? api.signIn(EMAIL) : undefined;
   await writeSignIn(signIn);
   if (signIn) {
+    await rememberAccount(deviceStore, signIn);
     const host = { nowMs: Date.now, show() {}, announce() {} };
     const store = new RecordStore(new AccountFolder(deviceStore, signIn.userId), host);
     await syncOnce(store, syncApiFor(signIn.token), Date.now);
