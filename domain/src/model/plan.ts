@@ -111,8 +111,8 @@ export const planSessionSchema = z.object({
   budgetMin: z.int().positive().optional(),
   /** Set on the first sessions after time off: the share of its planned minutes that this one keeps. */
   returnShare: z.number().positive().max(1).optional(),
-  /** The athlete chose this date, so a rebuild leaves the session there. */
-  moved: z.boolean().optional(),
+  /** Where the scheduler put it. A session on any other date was moved, and a rebuild leaves it there. */
+  plannedDate: dateSchema.optional(),
   tweaks: tweaksSchema.optional(),
   /** The fitted workout, set while `workoutId` names the athlete's own edit or choice. Nothing refits such a session. */
   plannedWorkoutId: idSchema.optional(),

@@ -1,0 +1,134 @@
+import type { ProgramTemplate, TemplateSession } from '@hyrox/domain/model/program';
+import {
+  type Level,
+  LEVELS,
+  RACE_CATEGORIES,
+  type RaceCategory,
+} from '@hyrox/domain/model/vocabulary';
+import type { WorkoutSpec } from '@hyrox/domain/model/workoutSpec';
+import { withItems } from '@hyrox/domain/program/rescale';
+import { isLoadedStation } from '@hyrox/domain/program/stationWork';
+import { CATEGORIES } from './categories';
+import type { Family, Setting } from './family';
+import { ADVANCED } from './weeks/advanced';
+import { BEGINNER } from './weeks/beginner';
+import { INTERMEDIATE } from './weeks/intermediate';
+import { OUTLINES, type ProgramWeeks, type WeekOutline } from './weeks/outlines';
+import type { Week, WeekTable } from './weeks/table';
+
+const TABLES: Record<Level, WeekTable> = {
+  beginner: BEGINNER,
+  intermediate: INTERMEDIATE,
+  advanced: ADVANCED,
+};
+const LENGTHS: readonly ProgramWeeks[] = [8, 12, 16];
+
+/** Base weeks come before a program's first, so their stations are lighter still. */
+const BASE_LOAD = 0.55;
+
+interface Variant {
+  raceCategory: RaceCategory;
+  level: Level;
+  weeks: ProgramWeeks;
+  withExtraDay: boolean;
+}
+
+type Outline = Omit<WeekOutline, 'aim'>;
+
+function atLoad(spec: WorkoutSpec, load: number): WorkoutSpec {
+  return withItems(spec, (item) =>
+    isLoadedStation(item.exerciseId)
+      ? { ...item, raceLoadShare: Math.round(100 * load * (item.raceLoadShare ?? 1)) / 100 }
+      : item,
+  );
+}
+
+function familiesOf(week: Week, { raceCategory, level, withExtraDay }: Variant): Family[] {
+  const { swaps } = CATEGORIES[raceCategory];
+  return week
+    .filter((_, column) => withExtraDay || column !== TABLES[level].extraDay)
+    .map((usual) => swaps.find(([from]) => from === usual)?.[1] ?? usual);
+}
+
+function specsOf(
+  family: Family,
+  appearance: number,
+  load: number,
+  { raceCategory, level }: Variant,
+): Pick<TemplateSession, 'workoutSpec' | 'aloneSpec' | 'legBlock'> {
+  const by: Setting['by'] = (beginner, intermediate, advanced) =>
+    ({ beginner, intermediate, advanced })[level];
+  const ownLoad = load * by(CATEGORIES[raceCategory].beginnerLoad ?? 1, 1, 1);
+  const write = (alone: boolean): WorkoutSpec =>
+    atLoad(family.specAt(appearance, { by, alone }), ownLoad);
+  const workoutSpec = write(false);
+  const aloneSpec = raceCategory === 'doubles' ? write(true) : undefined;
+  return {
+    workoutSpec,
+    ...(aloneSpec && JSON.stringify(aloneSpec) !== JSON.stringify(workoutSpec) && { aloneSpec }),
+    ...(family.legBlock !== undefined && { legBlock: family.legBlock }),
+  };
+}
+
+function sessionsOf(
+  rows: readonly Week[],
+  outlines: readonly Outline[],
+  variant: Variant,
+): TemplateSession[] {
+  const appearances = new Map<Family, number>();
+  return outlines.flatMap(({ phase, load, lighter }, row) =>
+    familiesOf(rows[row] ?? [], variant).map((family, column) => {
+      const appearance = appearances.get(family) ?? 0;
+      appearances.set(family, appearance + 1);
+      return {
+        week: row + 1,
+        day: column + 1,
+        phase,
+        ...(lighter && { lighter }),
+        ...specsOf(family, appearance, load, variant),
+      };
+    }),
+  );
+}
+
+function programOf(variant: Variant): ProgramTemplate {
+  const { raceCategory, level, weeks } = variant;
+  const { base, opening, build, race } = TABLES[level];
+  const rows = { 8: race, 12: [...opening, ...race], 16: [...opening, ...build, ...race] }[weeks];
+  const baseOutlines = base.map((_, row): Outline => ({
+    phase: 'base',
+    load: BASE_LOAD,
+    lighter: row % 4 === 3 || undefined,
+  }));
+  const sessions = sessionsOf(rows, OUTLINES[weeks], variant);
+  const sessionsPerWeek = sessions.length / weeks;
+  const { name, summary } = CATEGORIES[raceCategory];
+  return {
+    id: `${raceCategory}-${level}-${weeks}w-${sessionsPerWeek}d`,
+    title: `${name} ${level}, ${weeks} weeks, ${sessionsPerWeek} days`,
+    summary,
+    raceCategory,
+    level,
+    weeks,
+    sessionsPerWeek,
+    sessions,
+    weekAims: OUTLINES[weeks].map(({ aim }) => aim),
+    baseSessions: sessionsOf(base, baseOutlines, variant),
+  };
+}
+
+let programs: ProgramTemplate[] | undefined;
+
+/** Every category at every level, in three lengths and at two frequencies. */
+export function builtInPrograms(): ProgramTemplate[] {
+  programs ??= RACE_CATEGORIES.flatMap((raceCategory) =>
+    LEVELS.flatMap((level) =>
+      LENGTHS.flatMap((weeks) =>
+        [false, true].map((withExtraDay) =>
+          programOf({ raceCategory, level, weeks, withExtraDay }),
+        ),
+      ),
+    ),
+  );
+  return programs;
+}

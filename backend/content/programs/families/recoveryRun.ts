@@ -1,0 +1,18 @@
+import { family } from '../family';
+import { easyRunning, type Three } from '../notation';
+
+export const recoveryRun = family<Three>({
+  id: 'recovery-run',
+  title: 'Recovery run',
+  purpose: 'Loosens your legs after hard work. Slower is better today.',
+  kind: 'recovery',
+  focus: 'endurance',
+  hard: false,
+  steps: [
+    [25, 35, 45],
+    [20, 25, 30],
+  ],
+  blocks: (minutes, { by }) => [
+    easyRunning(by(...minutes), 'If your legs are still sore, walk it instead.'),
+  ],
+});

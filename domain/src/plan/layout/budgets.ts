@@ -1,0 +1,103 @@
+import {
+  FULL_PLAN_WEEKS,
+  isEasyKind,
+  isTest,
+  LIGHTER_WEEK,
+  LONG_RUN_MEMORY_DAYS,
+  longRunLimitMin,
+  MAX_GROWTH,
+  PRE_TAPER,
+  TAPER,
+} from '../../program/coachingLimits';
+import { lastWeekOf } from '../weeks';
+import { type Context, type Draft, minutesOf } from './draft';
+
+/** Inside the rules' limits, so that a new pace or a swapped exercise does not tip a week over them. */
+const AIM = { lighterWeek: 0.8, preTaper: 0.82, taper: 0.55 };
+
+const counted = (drafts: readonly Draft[]): Draft[] => drafts.filter(({ counts }) => counts);
+
+/**
+ * Takes the same share from each open session. Easy ones go last, because they shorten to the
+ * minute and so can keep what a dropped round left over.
+ */
+function trimTo(drafts: readonly Draft[], maxMin: number): void {
+  const trimmable = drafts
+    .filter(({ openSpec }) => openSpec && !isTest(openSpec))
+    .sort((a, b) => Number(isEasyKind(a.session)) - Number(isEasyKind(b.session)));
+  let wantedMin = minutesOf(trimmable);
+  let allowedMin = Math.floor(maxMin) - (minutesOf(drafts) - wantedMin);
+  for (const draft of trimmable) {
+    if (wantedMin <= allowedMin) return;
+    const plannedMin = draft.minutes;
+    draft.limitTo(Math.round((plannedMin * allowedMin) / wantedMin));
+    wantedMin -= plannedMin;
+    allowedMin -= draft.minutes;
+  }
+}
+
+/** After a month without an endurance session, the plan's first one is the measure again. */
+function limitLongRuns(week: readonly Draft[], endurance: readonly Draft[]): void {
+  for (const draft of week.filter(({ openSpec }) => openSpec?.kind === 'endurance')) {
+    const recent = counted(endurance).filter(
+      ({ daysOut }) => daysOut > draft.daysOut && daysOut <= draft.daysOut + LONG_RUN_MEMORY_DAYS,
+    );
+    const measures = recent.length > 0 ? recent : endurance.slice(0, 1);
+    draft.limitTo(longRunLimitMin(Math.max(...measures.map(({ minutes }) => minutes))));
+  }
+}
+
+/** The first week counts as planned even if it was skipped, since anyone may start from there. */
+function biggestMin(weeks: readonly Draft[][]): number {
+  return Math.max(0, ...weeks.map((week, index) => minutesOf(index === 0 ? week : counted(week))));
+}
+
+function lighten(week: readonly Draft[], before: readonly Draft[]): void {
+  trimTo(week, minutesOf(before) * AIM.lighterWeek);
+  // Short sessions cannot make up for a simulation in the week before, so that week gives instead.
+  trimTo(before, minutesOf(week) / LIGHTER_WEEK.least);
+}
+
+function taper(weeks: readonly Draft[][]): void {
+  const peakMin = biggestMin(
+    weeks.map((week) => week.filter(({ daysOut }) => daysOut > PRE_TAPER.days)),
+  );
+  const lastDays = counted(weeks.flat()).filter(({ daysOut }) => daysOut <= PRE_TAPER.days);
+  if (weeks.length >= FULL_PLAN_WEEKS)
+    trimTo(
+      lastDays.filter(({ daysOut }) => daysOut > TAPER.days),
+      peakMin * AIM.preTaper,
+    );
+  trimTo(
+    lastDays.filter(({ daysOut }) => daysOut <= TAPER.days),
+    peakMin * AIM.taper,
+  );
+}
+
+/**
+ * Holds open sessions to the rules on minutes: growth, the long run and the taper. `lighterWeeks`
+ * are also held to a share of the week before.
+ */
+export function holdToBudgets(
+  drafts: readonly Draft[],
+  { enrollment }: Context,
+  lighterWeeks: readonly number[] = [],
+): void {
+  const training = drafts.filter(({ session }) => session.kind !== 'race');
+  const endurance = training.filter(({ session }) => session.kind === 'endurance');
+  const weeks = Array.from({ length: lastWeekOf(enrollment) }, (_, index) =>
+    training.filter(({ session }) => session.week === index + 1),
+  );
+  for (const [index, week] of weeks.entries()) {
+    limitLongRuns(week, endurance);
+    const before = weeks[index - 1];
+    if (!before) continue;
+    const ordinary = counted(week).filter(({ session }) => !isTest(session));
+    const mostMin = biggestMin(weeks.slice(0, index)) * MAX_GROWTH;
+    if (mostMin > 0) trimTo(ordinary, mostMin);
+    if (lighterWeeks.includes(index + 1)) lighten(week, before);
+    limitLongRuns(week, endurance);
+  }
+  taper(weeks);
+  limitLongRuns(training, endurance);
+}

@@ -1,0 +1,152 @@
+import type { WorkoutSpec } from '../../model/workoutSpec';
+import {
+  BIGGEST_SIMULATION_DAYS,
+  EASY_DAYS_AFTER_SIMULATION,
+  HALF,
+  HALF_SIMULATION_DAYS,
+  isEasyKind,
+  isTest,
+  isWithin,
+  tiresLegs,
+} from '../../program/coachingLimits';
+import { kitFitScore } from '../../workout/standIns';
+import { mayRunLong } from '../personalise';
+import { isWeekend, type TrainingDay } from './trainingDays';
+
+/** What a placement gives up, from the worst to the slightest. Kit costs are for a kit that has none of it. */
+const COST = {
+  simulationOutOfWindow: 5000,
+  simulationKit: 1000,
+  sledKit: 400,
+  hardAfterHard: 100,
+  workAfterSimulation: 60,
+  testLeftOut: 50,
+  otherKit: 24,
+  hardOffRhythm: 6,
+  longOnWeekday: 5,
+  strengthBeforeTest: 4,
+  countdownOrder: 4,
+  weekOrder: 1,
+};
+
+/** A session that already has its day. */
+export interface Placed {
+  daysOut: number;
+  spec: Pick<WorkoutSpec, 'kind' | 'hard' | 'long' | 'raceShare'>;
+}
+
+export interface Week {
+  /** Each with its place in the week's order. */
+  sessions: { spec: WorkoutSpec; rank: number }[];
+  /** In date order, each with the place in that order that suits it. */
+  days: (TrainingDay & { rank: number })[];
+  countsDown: boolean;
+  neighbours: readonly Placed[];
+  hardWeekdays: readonly number[];
+}
+
+/** Weekdays that are never next to each other, so that hard sessions keep one rhythm across weeks. */
+export function hardWeekdaysOf(trainingDays: readonly number[], keyWeekday: number): number[] {
+  const chosen: number[] = [];
+  for (let ahead = 0; ahead < 7; ahead++) {
+    const weekday = ((keyWeekday - 1 + ahead) % 7) + 1;
+    const touches = chosen.some((other) => [1, 6].includes(Math.abs(other - weekday)));
+    if (trainingDays.includes(weekday) && !touches) chosen.push(weekday);
+  }
+  return chosen;
+}
+
+export const isBigSimulation = ({ kind, raceShare = 0 }: Placed['spec']): boolean =>
+  kind === 'simulation' && raceShare > HALF;
+
+export const isRestful = (spec: Placed['spec']): boolean =>
+  isEasyKind(spec) && !spec.long && !spec.hard;
+
+function kitCost(spec: WorkoutSpec, day: TrainingDay): number {
+  const weight =
+    spec.kind === 'simulation'
+      ? COST.simulationKit
+      : spec.kind === 'sled'
+        ? COST.sledKit
+        : COST.otherKit;
+  return weight * (1 - kitFitScore(spec, day.kit));
+}
+
+function missesWindow(spec: WorkoutSpec, day: TrainingDay, days: readonly TrainingDay[]): boolean {
+  if (spec.kind !== 'simulation' || (spec.raceShare ?? 0) < HALF) return false;
+  const window = isBigSimulation(spec) ? BIGGEST_SIMULATION_DAYS : HALF_SIMULATION_DAYS;
+  return !isWithin(day.daysOut, window) && days.some(({ daysOut }) => isWithin(daysOut, window));
+}
+
+/** What each day costs a session, over the best that it could have had. */
+function dayCosts({ spec, rank }: Week['sessions'][number], week: Week): number[] {
+  const { days, countsDown, hardWeekdays, sessions } = week;
+  const kitCosts = days.map((day) => kitCost(spec, day));
+  const leastKitCost = Math.min(...kitCosts);
+  return days.map(
+    (day, index) =>
+      (kitCosts[index] ?? 0) -
+      leastKitCost +
+      Math.abs(rank - day.rank) * (countsDown ? COST.countdownOrder : COST.weekOrder) +
+      (missesWindow(spec, day, days) ? COST.simulationOutOfWindow : 0) +
+      (spec.hard && !hardWeekdays.includes(day.weekday) ? COST.hardOffRhythm : 0) +
+      (!countsDown && mayRunLong(spec) && spec.kind !== 'benchmark' && !isWeekend(day)
+        ? COST.longOnWeekday
+        : 0) +
+      (sessions.length > days.length && !isTest(spec) ? COST.testLeftOut : 0),
+  );
+}
+
+function pairCost(a: Placed, b: Placed): number {
+  const [first, second] = a.daysOut > b.daysOut ? [a, b] : [b, a];
+  const gap = first.daysOut - second.daysOut;
+  if (gap > EASY_DAYS_AFTER_SIMULATION) return 0;
+  return (
+    (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
+    (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
+    (gap === 1 && tiresLegs(first.spec) && (isTest(second.spec) || tiresLegs(second.spec))
+      ? COST.strengthBeforeTest
+      : 0)
+  );
+}
+
+/** The cheapest session for each day, found by trying every order. A spare day gets none. */
+export function placeWeek(week: Week): (WorkoutSpec | undefined)[] {
+  const { sessions, days, neighbours } = week;
+  const options = sessions.map((session) => ({
+    spec: session.spec,
+    costs: dayCosts(session, week),
+    taken: false,
+  }));
+  const chosen: (WorkoutSpec | undefined)[] = [];
+  const placed = [...neighbours];
+  let best = { cost: Infinity, chosen };
+
+  const fill = (index: number, cost: number, spareDays: number): void => {
+    const day = days[index];
+    if (cost >= best.cost) return;
+    if (!day) {
+      best = { cost, chosen: [...chosen] };
+      return;
+    }
+    for (const option of options) {
+      if (option.taken) continue;
+      const here = { daysOut: day.daysOut, spec: option.spec };
+      const added = placed.reduce(
+        (sum, other) => sum + pairCost(other, here),
+        option.costs[index] ?? 0,
+      );
+      option.taken = true;
+      chosen[index] = option.spec;
+      placed.push(here);
+      fill(index + 1, cost + added, spareDays);
+      placed.pop();
+      option.taken = false;
+    }
+    chosen[index] = undefined;
+    if (spareDays > 0) fill(index + 1, cost, spareDays - 1);
+  };
+
+  fill(0, 0, days.length - sessions.length);
+  return best.chosen;
+}

@@ -1,0 +1,93 @@
+import { canDo } from '../../athlete/loads';
+import { exerciseOf } from '../../catalog/exercises';
+import { MAX_BLOCKS } from '../../model/limits';
+import { STATION_IDS, type StationId } from '../../model/vocabulary';
+import type { ItemSpec, WorkoutSpec } from '../../model/workoutSpec';
+import { isEasyKind, isTest, STATION_GAP_DAYS, TAPER } from '../../program/coachingLimits';
+import { stationWork } from '../../program/stationWork';
+import { sessionKit } from '../personalise';
+import type { Context, Draft } from './draft';
+
+const PRACTICE = { title: 'Station practice', share: 0.2, rpe: 6, rounds: 2, restSec: 60 } as const;
+const LIGHTEST_LOAD = 0.5;
+
+/** Optional blocks do not count, because a short session drops them. */
+function keptItems(spec: WorkoutSpec | undefined): ItemSpec[] {
+  return spec?.blocks.flatMap((block) => (block.optional ? [] : block.items)) ?? [];
+}
+
+function canHost({ openSpec }: Draft): boolean {
+  return (
+    !!openSpec && !isTest(openSpec) && !isEasyKind(openSpec) && openSpec.blocks.length < MAX_BLOCKS
+  );
+}
+
+/** The station's own kit matters most. Then a late day, so that it is not soon due again, and not a day of fast running. */
+function bestHost(
+  window: readonly Draft[],
+  station: StationId,
+  lastSeen: number,
+  { trainee }: Context,
+): Draft | undefined {
+  const merit = ({ session, daysOut }: Draft): number =>
+    (lastSeen - daysOut > 7 ? 8 : 0) +
+    (canDo(exerciseOf(station), sessionKit(session, trainee)) ? 4 : 0) +
+    (session.kind === 'run_intervals' ? 0 : 2) +
+    (session.hard ? 0 : 1);
+  return window.filter(canHost).sort((a, b) => merit(b) - merit(a) || a.daysOut - b.daysOut)[0];
+}
+
+/** The heaviest share of race load that the athlete has trained with by this session, race load at most. */
+function loadBy(host: Draft, drafts: readonly Draft[]): number {
+  const shares = drafts
+    .filter(({ daysOut }) => daysOut >= host.daysOut && daysOut <= host.daysOut + STATION_GAP_DAYS)
+    .flatMap(({ session }) => keptItems(session.spec).flatMap((item) => item.raceLoadShare ?? []));
+  return shares.length > 0 ? Math.min(1, ...shares.slice(-STATION_IDS.length)) : LIGHTEST_LOAD;
+}
+
+function addPractice(host: Draft, stations: readonly StationId[], load: number): void {
+  const spec = host.openSpec;
+  if (!spec) return;
+  const { title, share, rpe, rounds, restSec } = PRACTICE;
+  const items = stations.map((station) => ({ ...stationWork(station, share, load), rpe }));
+  const note = 'Smooth and to the race standard, so that no station goes rusty.';
+  const practice = {
+    title,
+    note,
+    format: 'straight',
+    rounds: items.length > 2 ? 1 : rounds,
+    minRounds: 1,
+    restSec,
+    items,
+  } as const;
+  const afterLastKept = spec.blocks.map((block) => !block.optional).lastIndexOf(true) + 1;
+  host.rewrite({
+    ...spec,
+    blocks: [...spec.blocks.slice(0, afterLastKept), practice, ...spec.blocks.slice(afterLastKept)],
+  });
+}
+
+/** From the build phase to race week, adds a little practice wherever a station would go a fortnight untouched. */
+export function coverStations(drafts: readonly Draft[], context: Context): void {
+  const training = drafts.filter(({ counts }) => counts);
+  const buildStart = training.find(({ session }) => session.phase !== 'base');
+  if (!buildStart) return;
+  const trained = new Map(
+    training.map((draft) => [draft, keptItems(draft.session.spec).map((item) => item.exerciseId)]),
+  );
+  const owed = new Map<Draft, StationId[]>();
+  for (const station of STATION_IDS) {
+    let lastSeen = buildStart.daysOut + 7;
+    while (lastSeen - STATION_GAP_DAYS > TAPER.days) {
+      const from = lastSeen;
+      const window = training.filter(
+        ({ daysOut }) => daysOut < from && daysOut >= from - STATION_GAP_DAYS,
+      );
+      const written = window.filter((draft) => trained.get(draft)?.includes(station)).at(-1);
+      const host = written ? undefined : bestHost(window, station, from, context);
+      if (host) owed.set(host, [...(owed.get(host) ?? []), station]);
+      lastSeen = (written ?? host)?.daysOut ?? from - 7;
+    }
+  }
+  for (const [host, stations] of owed) addPractice(host, stations, loadBy(host, training));
+}

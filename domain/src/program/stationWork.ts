@@ -1,0 +1,20 @@
+import { STATION_STANDARDS } from '../catalog/raceStandards';
+import { type StationId } from '../model/vocabulary';
+import { type ItemSpec } from '../model/workoutSpec';
+
+export const isStation = (exerciseId: string): exerciseId is StationId =>
+  Object.hasOwn(STATION_STANDARDS, exerciseId);
+
+export const isLoadedStation = (exerciseId: string): boolean =>
+  isStation(exerciseId) && STATION_STANDARDS[exerciseId].loadKg !== undefined;
+
+/** A share of a station's race work, rounded to a figure that is easy to count. */
+export function stationWork(station: StationId, share: number, raceLoadShare?: number): ItemSpec {
+  const { measure, amount } = STATION_STANDARDS[station];
+  const step = amount >= 1000 ? 50 : 5;
+  return {
+    exerciseId: station,
+    [measure]: Math.max(step, Math.round((amount * share) / step) * step),
+    ...(raceLoadShare && isLoadedStation(station) && { raceLoadShare }),
+  };
+}
