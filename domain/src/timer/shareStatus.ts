@@ -4,6 +4,11 @@ import type { ShareStatus } from '../model/vocabulary';
 export const SHARE_TARGET_IDS = ['health', 'activity'] as const;
 export type ShareTargetId = (typeof SHARE_TARGET_IDS)[number];
 
+export const SHARE_TARGET_NAMES: Record<ShareTargetId, string> = {
+  health: 'health store',
+  activity: 'activity service',
+};
+
 type ShareFields = Pick<WorkoutLog, 'shareStatus' | 'shareStatusByTarget'>;
 
 /** A log's status is the first of these that any target has. */

@@ -1,0 +1,29 @@
+import { countOf } from '@hyrox/domain/text/words';
+import { SHARE_TARGET_IDS } from '@hyrox/domain/timer/shareStatus';
+import type { ReactElement } from 'react';
+import { StandInCard } from '@/components/services/StandInCard';
+import { WatchCard } from '@/components/services/WatchCard';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useConnectedServices } from '@/hooks/useConnectedServices';
+
+export default function ConnectedServicesRoute(): ReactElement {
+  const services = useConnectedServices();
+  return (
+    <Screen>
+      <Header back label="Settings" title="Connected services" />
+      <Notice message="These are stand-ins, connected to no real service. They only record what they are sent, and nothing leaves this phone." />
+      {services.waitingCount > 0 && (
+        <Notice warning message={`${countOf(services.waitingCount, 'workout')} could not be shared yet. The app keeps trying.`}>
+          <Button label="Try now" variant="quiet" size="small" onPress={services.retry} />
+        </Notice>
+      )}
+      {SHARE_TARGET_IDS.map((id) => (
+        <StandInCard key={id} id={id} services={services} />
+      ))}
+      <WatchCard {...services} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { exerciseOf } from '@hyrox/domain/catalog/exercises';
+import type { Block } from '@hyrox/domain/model/workout';
+import { blockHeading, blockName } from '@hyrox/domain/workout/describe';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Editor } from '@/hooks/useEditor';
+import { BlockItems } from './BlockItems';
+import { BlockSettings } from './BlockSettings';
+import { Problem } from './Problem';
+import { ReorderButtons } from './ReorderButtons';
+
+interface Props {
+  editor: Editor;
+  block: Block;
+  index: number;
+  handle: ReactNode;
+}
+
+/** Closed, it is short enough to drag past its neighbours. */
+export function BlockCard({ editor, block, index, handle }: Props): ReactElement {
+  const isOpen = editor.isOpen(block);
+  const problems = editor.problems.filter(({ blockIndex }) => blockIndex === index);
+  const names = block.items.map(({ exerciseId }) => exerciseOf(exerciseId).name).join(', ');
+  return (
+    <Card dense stripe={isOpen}>
+      <View className="-mx-3 -mb-3 -mt-2 flex-row items-center">
+        {handle}
+        <Text variant="label" tone="accent" className="flex-1">{`Block ${index + 1}`}</Text>
+        <ReorderButtons
+          name={`block ${index + 1}`}
+          index={index}
+          count={editor.blocks.length}
+          onMove={(to) => editor.moveBlock(index, to)}
+          onRemove={() => editor.removeBlock(block)}
+        />
+      </View>
+      <Pressable
+        role="button"
+        aria-label={`Block ${index + 1}: ${blockName(block)}`}
+        aria-expanded={isOpen}
+        onPress={() => editor.toggleOpen(block)}
+        className="min-h-11 flex-row items-center gap-3 active:opacity-70"
+      >
+        <View className="flex-1 gap-0.5">
+          <Text variant="heading">{blockName(block)}</Text>
+          {!isOpen && problems.length === 0 && (
+            <Text variant="small" numberOfLines={2}>
+              {[blockHeading(block), names].filter(Boolean).join(' · ')}
+            </Text>
+          )}
+        </View>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+      </Pressable>
+      {isOpen ? (
+        <>
+          <BlockSettings block={block} problems={problems} onChange={editor.changeBlock} />
+          <BlockItems block={block} trainee={editor.trainee} problems={problems} onChange={editor.changeBlock} />
+        </>
+      ) : (
+        <Problem message={problems[0]?.message} />
+      )}
+    </Card>
+  );
+}

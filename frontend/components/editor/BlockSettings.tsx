@@ -1,0 +1,64 @@
+import { type Format, FORMATS } from '@hyrox/domain/model/vocabulary';
+import type { Block } from '@hyrox/domain/model/workout';
+import { FORMAT_LABELS } from '@hyrox/domain/text/labels';
+import { FORMAT_FIELDS, withFormat } from '@hyrox/domain/workout/edits';
+import type { BlockField, WorkoutProblem } from '@hyrox/domain/workout/validate';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChipChoice } from '@/components/ui/ChipGroup';
+import { NumberField } from '@/components/ui/NumberField';
+import { optionsOf } from '@/components/ui/options';
+import { Text } from '@/components/ui/Text';
+import { messageFor } from './Problem';
+
+const MEANINGS: Record<Format, string> = {
+  amrap: 'As many rounds as you can before the time cap.',
+  emom: 'One exercise each minute, in turn. Rest for what is left of the minute.',
+  for_time: 'All the rounds as fast as you can. Rest comes between rounds.',
+  interval: 'Each exercise lasts the work time, or its own target. Rest follows each.',
+  straight: 'Sets at your own pace. Rest comes between rounds.',
+};
+
+/** `unit` is how many stored units one typed unit is. */
+const FIELDS = {
+  rounds: { label: 'Rounds', kind: 'whole', unit: 1, placeholder: '1' },
+  timeCapSec: { label: 'Time cap (min)', kind: 'decimal', unit: 60, placeholder: 'None' },
+  workSec: { label: 'Work (s)', kind: 'whole', unit: 1, placeholder: 'By target' },
+  restSec: { label: 'Rest (s)', kind: 'whole', unit: 1, placeholder: 'None' },
+} as const satisfies Record<BlockField, unknown>;
+
+interface Props {
+  block: Block;
+  problems: readonly WorkoutProblem[];
+  onChange: (block: Block) => void;
+}
+
+export function BlockSettings({ block, problems, onChange }: Props): ReactElement {
+  return (
+    <>
+      <ChipChoice
+        label="Format"
+        options={optionsOf(FORMATS, FORMAT_LABELS)}
+        value={block.format}
+        onChange={(format) => onChange(withFormat(block, format))}
+      />
+      <Text variant="small">{MEANINGS[block.format]}</Text>
+      <View className="flex-row flex-wrap gap-2">
+        {FORMAT_FIELDS[block.format].map((field) => {
+          const { unit, ...shown } = FIELDS[field];
+          const stored = block[field];
+          return (
+            <NumberField
+              key={field}
+              {...shown}
+              className="min-w-[7.5rem] max-w-full flex-1"
+              value={stored === undefined ? undefined : Math.round((stored / unit) * 100) / 100}
+              error={messageFor(problems, field)}
+              onChange={(typed) => onChange({ ...block, [field]: typed === undefined ? undefined : Math.round(typed * unit) })}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
