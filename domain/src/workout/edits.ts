@@ -1,7 +1,13 @@
+import { kitsOf } from '../athlete/kits';
+import { availableWeightsKg, nearestKg } from '../athlete/loads';
 import type { Trainee } from '../athlete/trainee';
+import type { Exercise } from '../model/exercise';
+import { EMOM_MAX_WORK_SEC } from '../model/limits';
 import type { Format } from '../model/vocabulary';
 import type { Block, Item, WorkoutBody } from '../model/workout';
-import { estimateMin } from './estimate';
+import { withinEmomMinute } from './doses';
+import { estimateMin, itemSec } from './estimate';
+import { liftKg } from './prescribe';
 import type { BlockField } from './validate';
 
 /** The settings that mean something in each format. */
@@ -22,8 +28,8 @@ const STARTING_VALUES: Record<Format, Partial<Record<BlockField, number>>> = {
   straight: { rounds: 3, restSec: 60 },
 };
 
-export function newBlock(): Block {
-  return { order: 0, role: 'main', format: 'for_time', ...STARTING_VALUES.for_time, items: [] };
+export function newBlock(order: number): Block {
+  return { order, role: 'main', format: 'for_time', ...STARTING_VALUES.for_time, items: [] };
 }
 
 /** Keeps the settings that the two formats share. The title and note described the old one. */
@@ -34,6 +40,23 @@ export function withFormat(block: Block, format: Format): Block {
   for (const field of FORMAT_FIELDS[format])
     next[field] = block[field] ?? STARTING_VALUES[format][field];
   return next;
+}
+
+/** A usual set, with the nearest weight that the athlete has. */
+export function newItem(exercise: Exercise, block: Block, trainee: Trainee): Item {
+  const { id, equipment, measure, dose } = exercise;
+  const targetKg = liftKg(exercise, trainee);
+  const weightsKg = equipment ? availableWeightsKg(equipment, kitsOf(trainee)[0], trainee.units) : [];
+  const loaded: Item = { exerciseId: id, loadKg: targetKg && nearestKg(targetKg, weightsKg) };
+  if (block.format === 'interval' && block.workSec) return loaded;
+  const item = { ...loaded, [measure]: dose };
+  return block.format === 'emom' ? withinEmomMinute(item, trainee) : item;
+}
+
+/** Only an estimate says so, which is why it is advice and does not block saving. */
+export function overrunsMinute(item: Item, block: Block, trainee: Trainee): boolean {
+  const isCounted = item.durationSec === undefined && (item.reps ?? item.distanceM) !== undefined;
+  return block.format === 'emom' && isCounted && itemSec(item, trainee) > EMOM_MAX_WORK_SEC;
 }
 
 /** An item as edited, without what the engine had worked out for the values that changed. */
