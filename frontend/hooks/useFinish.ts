@@ -22,6 +22,7 @@ import { changeLiveWorkout, pressTimer, setLiveWorkout, usePlayer } from '@/stor
 import { saveRecords } from '@/store/records';
 import { queueShare, sendQueuedShares } from '@/store/sharing';
 import { askToDestroy, messageOf, toast } from '@/utils/feedback';
+import { useLearning } from './useLearning';
 import { useProfile } from './useProfile';
 import { useSessionActions } from './useSessionActions';
 import { type ShareChoice, useShareChoices } from './useShareChoices';
@@ -74,6 +75,7 @@ export function useFinish(live: LiveWorkout): Finish {
   const { timer, blocks, form = {} } = live;
   const profile = useProfile();
   const { markDone } = useSessionActions();
+  const learnFrom = useLearning();
   const sharing = useShareChoices(profile, form);
   const undoable = usePlayer(({ moment }) => moment?.position.undoable);
   const [{ saving, failure }, setSave] = useState<{ saving: boolean; failure?: string }>({
@@ -109,6 +111,7 @@ export function useFinish(live: LiveWorkout): Finish {
         action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) },
       });
       await setLiveWorkout(undefined);
+      void learnFrom(log);
       void sendQueuedShares();
     } catch (error) {
       isSaving.current = false;

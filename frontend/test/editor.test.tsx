@@ -1,0 +1,89 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { press } from './support/athlete';
+import { aWorkout } from './support/records';
+import { passTime, renderApp } from './support/renderApp';
+import { tap, type } from './support/training';
+
+const SWINGS = { exerciseId: 'kb_swing', reps: 15, loadKg: 24 };
+
+function openEditor(blocks: object[], profile = {}) {
+  const record = aWorkout({ blocks: blocks.map((block, order) => ({ order, format: 'straight', rounds: 3, ...block })) });
+  return renderApp({ path: '/edit?workoutId=workout', profile, records: [{ type: 'workout', record }] });
+}
+
+async function save() {
+  await press('Save');
+  await passTime(2000);
+}
+
+it('acceptance 3: an EMOM block with 70 s of work is not saved, and 60 s is', async () => {
+  const app = await renderApp({ path: '/edit' });
+  fireEvent.press(screen.getByRole('radio', { name: 'EMOM' }));
+  await tap('Add exercise');
+  await type('Search exercises', 'kb swings');
+  await tap('Kettlebell swing, Kettlebell');
+  await tap('Done');
+  await type('Work (s)', '70');
+  await save();
+
+  expect(screen.getByText('EMOM work must be 60 s or less per minute.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work (s)')).toHaveDisplayValue('70');
+  expect(app.stored('workout')).toEqual([]);
+
+  await type('Work (s)', '60');
+  expect(screen.getByText('3 min')).toBeOnTheScreen();
+  await save();
+  expect(app.stored('workout')).toMatchObject([{ source: 'custom', estDurationMin: 3, blocks: [{ format: 'emom', workSec: 60 }] }]);
+});
+
+it('reads a load and a distance as people type them', async () => {
+  const app = await openEditor([{ items: [{ exerciseId: 'farmers_carry', distanceM: 200, loadKg: 24 }] }]);
+  await tap(/^Edit Farmers carry/);
+  await type('Load (kg)', ' 22,5 ');
+  await type('Distance (m)', '1.000');
+  await tap('Done');
+  await save();
+  expect(app.stored('workout')[0].blocks[0].items).toEqual([{ exerciseId: 'farmers_carry', distanceM: 1000, loadKg: 22.5 }]);
+});
+
+it('refuses 662 lb in pounds, takes 661, and leaves an untouched load exact', async () => {
+  const app = await openEditor([{ items: [{ exerciseId: 'deadlift', reps: 1, loadKg: 100 }, SWINGS] }], { units: 'km_lb' });
+  await tap(/^Edit Deadlift/);
+  await type('Load (lb)', '662');
+  expect(screen.getByText('Load must be from 0 to 661 lb.')).toBeOnTheScreen();
+  await type('Load (lb)', '661');
+  await tap('Done');
+  await tap(/^Edit Kettlebell swing/);
+  await type('Reps', '20');
+  await tap('Done');
+  await save();
+  expect(app.stored('workout')[0].blocks[0].items).toMatchObject([{ loadKg: expect.closeTo(299.825, 2) }, { reps: 20, loadKg: 24 }]);
+});
+
+it('adds, moves and removes blocks, and will not save an empty one', async () => {
+  const app = await openEditor([{ title: 'First', items: [SWINGS] }, { title: 'Second', items: [SWINGS] }]);
+  await tap('Move block 2 up');
+  await tap('Add block');
+  await save();
+  expect(screen.getByText('Add at least one exercise.')).toBeOnTheScreen();
+  expect(screen.getByText('Not saved. Check block 3.')).toBeOnTheScreen();
+
+  await tap('Remove block 3');
+  await save();
+  expect(app.stored('workout')[0].blocks).toMatchObject([{ order: 0, title: 'Second' }, { order: 1, title: 'First' }]);
+});
+
+it('asks before leaving with changes, and keeps them on request', async () => {
+  const app = await openEditor([{ items: [SWINGS] }]);
+  await app.relaunch('/workout/workout');
+  await press(/^Edit/);
+  await type('Rounds', '5');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('5');
+
+  await press('Back');
+  await press('Discard');
+  expect(screen).toHavePathname('/workout/workout');
+  expect(app.stored('workout')[0].blocks[0].rounds).toBe(3);
+});
