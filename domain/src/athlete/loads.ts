@@ -118,10 +118,13 @@ export function chooseStationLoad(
   lifter: Lifter,
 ): LoadChoice | undefined {
   const targetKg = raceKg * share;
-  if (exercise.equipment === 'sled' && !lifter.kit.weightsKg.sled?.length && share === 1)
-    return { loadKg: raceKg, repsFactor: 1 };
+  const isSled = exercise.equipment === 'sled';
+  const anyPlates =
+    !lifter.kit.weightsKg.sled?.length && weightUnitOf(lifter.trainee.units) === 'kg';
+  if (isSled && anyPlates && share === 1) return { loadKg: raceKg, repsFactor: 1 };
   if (share >= 1) {
-    const enoughKg = weightsFor(exercise, lifter).filter((kg) => kg >= raceKg * SAME_WEIGHT);
+    const leastKg = isSled && !lifter.kit.weightsKg.sled?.length ? raceKg : raceKg * SAME_WEIGHT;
+    const enoughKg = weightsFor(exercise, lifter).filter((kg) => kg >= leastKg);
     const maxKg = Math.min(targetKg * MAX_OVERSHOOT, raceKg * Math.max(share, MAX_OVER_RACE_LOAD));
     const loadKg = nearestKg(targetKg, enoughKg, maxKg);
     if (loadKg !== undefined) return { loadKg, repsFactor: 1 };

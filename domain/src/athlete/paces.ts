@@ -75,4 +75,4 @@ export function effortLeads(trainee: Trainee): boolean {
 }
 
 /** How each zone feels, out of 10. */
-export const ZONE_RPE: Record<PaceZone, number> = { easy: 4, race: 7, threshold: 7, interval: 8 };
+export const ZONE_RPE: Record<PaceZone, number> = { easy: 4, race: 6, threshold: 7, interval: 8 };

@@ -49,7 +49,9 @@ const STRETCHES: Record<Demand, readonly string[]> = {
 const FLOOR_PULSE_RAISERS = ['step_jack', 'march_on_spot'];
 const DRILL_SEC = 30;
 const STRETCH_SEC = 60;
-const MAX_DRILLS = 6;
+const MAX_DRILLS = 10;
+/** With a run or a machine to warm up on, the drills need no longer than this. */
+const MAX_DRILLS_SEC = 180;
 const MAX_STRETCHES = 4;
 
 /** Marching on the spot is a warm-up for this long, and a chore after it. */
@@ -57,7 +59,7 @@ const MAX_FLOOR_PULSE_SEC = 120;
 /** Shorter than this, the time is better spent on drills than on setting off. */
 const MIN_ENGINE_PULSE_SEC = 90;
 /** A warm-up this long has room to rehearse the first hard effort. */
-const PRIMER_FROM_SEC = 5 * 60;
+const PRIMER_FROM_SEC = 4 * 60;
 const PRIMER_LOAD_SHARE = 0.55;
 const RPE = { pulse: 4, drill: 3, primer: 5, strides: 7, cooling: 2 };
 
@@ -135,10 +137,13 @@ export function warmUp(main: readonly Block[], setting: BookendSetting, sec: num
   const { trainee } = setting;
   const primer = sec >= PRIMER_FROM_SEC ? primerOf(main, setting) : undefined;
   const leftSec = sec - (primer?.durationSec ?? 0);
-  const drillCount = Math.min(MAX_DRILLS, Math.max(1, Math.floor(leftSec / 2 / DRILL_SEC)));
+  const engine = leftSec / 2 >= MIN_ENGINE_PULSE_SEC ? engineOf(main, setting) : undefined;
+  const drillsSec = engine
+    ? Math.min(leftSec / 2, MAX_DRILLS_SEC)
+    : Math.max(leftSec / 2, leftSec - MAX_FLOOR_PULSE_SEC);
+  const drillCount = Math.min(MAX_DRILLS, Math.max(1, Math.floor(drillsSec / DRILL_SEC)));
   const drills = pick(DRILLS, main, drillCount, setting);
   const spareSec = leftSec - drills.length * DRILL_SEC;
-  const engine = spareSec >= MIN_ENGINE_PULSE_SEC ? engineOf(main, setting) : undefined;
   const raiser = engine ?? FLOOR_PULSE_RAISERS.find((id) => isUsable(id, setting));
   const pulseSec = eachSec(engine ? spareSec : Math.min(spareSec, MAX_FLOOR_PULSE_SEC), 1);
   const drillSec = eachSec(leftSec - (raiser ? pulseSec : 0), drills.length);

@@ -14,7 +14,7 @@ type Steps = readonly (readonly [below: number, step: number])[];
 // prettier-ignore
 const STEPS = {
   reps:      [[12, 1], [20, 2], [100, 5], [Infinity, 10]],
-  sidedReps: [[40, 2], [Infinity, 10]],
+  sidedReps: [[24, 2], [40, 4], [Infinity, 10]],
   lane:      [[10, 2], [60, 5], [Infinity, 10]],
   track:     [[200, 10], [400, 25], [1500, 50], [Infinity, 100]],
   seconds:   [[60, 5], [180, 15], [600, 30], [Infinity, 60]],

@@ -1,3 +1,4 @@
+import { isPacedRun } from '../athlete/speeds';
 import { exerciseOf } from '../catalog/exercises';
 import { MAX_ITEMS_PER_BLOCK, ROUNDS, TIME_CAP_SEC } from '../model/limits';
 import { type Tweaks } from '../model/plan';
@@ -5,8 +6,10 @@ import { type Block, type Item } from '../model/workout';
 import { type BlockSpec } from '../model/workoutSpec';
 import { EMOM_WORK_SEC, hasDose, withinEmomMinute } from './doses';
 import { blockSec, itemSec } from './estimate';
+import { inPlaceOf } from './inPlaceOf';
 import { idealItem, prescribe, type Setting } from './prescribe';
-import { inPlaceOf, replacementsFor, standInExercises } from './replace';
+import { replacementsFor, standInExercises } from './replace';
+import { isEasy } from './targets';
 
 export interface BlockSetting extends Setting {
   /** The effort of items that name none. */
@@ -23,6 +26,9 @@ const CIRCUIT_TURN_SEC = 60;
 
 /** A cap is there for a bad day, not to cut a normal one short. */
 const CAP_OVER_ESTIMATE = 1.15;
+
+/** The minutes of rest that a heavy barbell or sled earns are wasted after lighter work. */
+const REPLACED_SET_REST_SEC = 90;
 
 function plannedItems({ format, workSec, items }: BlockSpec, setting: BlockSetting): Item[] {
   return items.map((spec) => {
@@ -54,6 +60,8 @@ function fitItems(spec: BlockSpec, planned: Item[], setting: Setting): Item[] {
   });
 }
 
+const cardioTitle = (item: Item): string => (isEasy(item) ? 'Easy cardio' : 'Cardio');
+
 /** A long run or row with no machine to take its place becomes a circuit of the same length. */
 function circuitFor(block: Block, planned: Item[], setting: Setting): Block | undefined {
   const [only] = planned;
@@ -69,7 +77,15 @@ function circuitFor(block: Block, planned: Item[], setting: Setting): Block | un
   );
   const rounds = Math.min(ROUNDS.max, Math.round(sec / CIRCUIT_TURN_SEC / items.length));
   const note = 'Move straight from one exercise to the next, at one steady effort.';
-  return { order: 0, role: 'main', title: block.title, note, format: 'interval', rounds, items };
+  return {
+    order: 0,
+    role: 'main',
+    title: cardioTitle(only),
+    note,
+    format: 'interval',
+    rounds,
+    items,
+  };
 }
 
 function swapped(item: Item, block: Block, setting: BlockSetting): Item {
@@ -87,15 +103,27 @@ function withRoomyCap(block: Block, { trainee }: Setting): Block {
   return { ...block, timeCapSec: Math.max(timeCapSec, neededSec) };
 }
 
+/** A block's title, note and rest were written for its planned exercises. */
+function suitedToReplacements(block: Block): Block {
+  const gone = (item: Item): boolean => !!item.replaces && !isPacedRun(exerciseOf(item.exerciseId));
+  if (!block.items.every(gone)) return block;
+  const { note: _note, ...suited } = block;
+  const [first] = block.items;
+  if (first && block.items.every((item) => item.standsInFor === 'run'))
+    suited.title = cardioTitle(block.items.find((item) => !isEasy(item)) ?? first);
+  if (block.format === 'straight' && block.restSec)
+    suited.restSec = Math.min(block.restSec, REPLACED_SET_REST_SEC);
+  return suited;
+}
+
 /** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
 export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
   const { minRounds: _minRounds, optional: _optional, ...structure } = spec;
   const planned = plannedItems(spec, setting);
   const shell: Block = { ...structure, order: 0, role: 'main', items: [] };
-  const block = circuitFor(shell, planned, setting) ?? {
-    ...shell,
-    items: fitItems(spec, planned, setting),
-  };
+  const block =
+    circuitFor(shell, planned, setting) ??
+    suitedToReplacements({ ...shell, items: fitItems(spec, planned, setting) });
   if (setting.swaps) block.items = block.items.map((item) => swapped(item, block, setting));
   if (block.format === 'for_time') return withRoomyCap(block, setting);
   if (block.format === 'emom') {

@@ -21,7 +21,7 @@ export interface Setting {
 /** A program's lifts by level. Stations are shares of the race load, which is the same for every level. */
 const LIFT_FACTOR: Record<Level, number> = { beginner: 0.75, intermediate: 1, advanced: 1.15 };
 
-/** A weight under this share of the target needs a slower tempo to do the same job. */
+/** A weight under this share of the target needs a full set and a slower tempo to do the same job. */
 const LIGHT_SHARE = 0.7;
 const LIGHT_NOTE = 'Your weight is light for this, so take 3 s to lower it.';
 
@@ -62,6 +62,6 @@ export function prescribe(ideal: Item, setting: Setting): Item | undefined {
   const item = withPace({ ...ideal, loadKg }, setting.trainee);
   if (raceKg) item.raceLoadShare = Math.round((loadKg / raceKg) * 100) / 100;
   else if (loadKg < ideal.loadKg * LIGHT_SHARE && exercise.uses[0] === 'lift' && item.reps)
-    item.note ??= LIGHT_NOTE;
+    return { ...item, reps: Math.max(item.reps, exercise.dose), note: item.note ?? LIGHT_NOTE };
   return repsFactor < 1 && !item.durationSec ? scaleDose(item, repsFactor) : item;
 }

@@ -3,7 +3,7 @@ import { type Exercise } from '../model/exercise';
 import { type Item } from '../model/workout';
 import { itemSec } from './estimate';
 import { type Setting } from './prescribe';
-import { inPlaceOf } from './replace';
+import { inPlaceOf } from './inPlaceOf';
 import { similarExercises } from './similar';
 import { standInsFor } from './standIns';
 import { isEasy } from './targets';
@@ -25,7 +25,7 @@ export function swapOptions(
 ): Exercise[] {
   const sec = itemSec(item, setting.trainee);
   const isLongCardio = planned.uses.includes('engine') && sec > MAX_FLOOR_CARDIO_SEC;
-  const standIns = standInsFor(planned, isEasy(item)).map(([lead = '']) => exerciseOf(lead));
+  const standIns = standInsFor(planned, isEasy(item), sec).map(([lead = '']) => exerciseOf(lead));
   // A sled push is filed with the presses, which would be no swap for it.
   const similar = planned.station && planned.category === 'sled' ? [] : similarExercises(planned);
   const suits = (exercise: Exercise): boolean =>
