@@ -21,7 +21,7 @@ module.exports = {
     borderRadius: { none: '0px', sm: '2px', DEFAULT: '4px', md: '6px', full: '9999px' },
     fontFamily: { sans: [FONTS.regular, ...WEB_FALLBACKS], strong: [FONTS.bold, ...WEB_FALLBACKS] },
     fontSize: {
-      tab: ['11px', { lineHeight: '14px', letterSpacing: '0.4px' }],
+      tab: ['11px', { lineHeight: '14px' }],
       label: ['0.75rem', { lineHeight: '1rem', letterSpacing: '1.8px' }],
       action: ['0.875rem', { lineHeight: '1.125rem', letterSpacing: '1.4px' }],
       small: ['0.875rem', { lineHeight: '1.25rem' }],

@@ -1,17 +1,56 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { announce, EXPO_ENV, ROOT, run } from './run.js';
 import { whenChanged } from './whenChanged.js';
 
+const DIST = join(ROOT, 'frontend/dist');
+
+/** The first segments of the API's routes, which the service worker must leave to the server. */
+const API_PATHS =
+  /^\/(auth|sync|templates|events|athletes|search|support|me|health|openapi\.json)([/?]|$)/;
+
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: DIST,
+    globPatterns: ['**/*.{html,js,css,ttf,wav,ico}'],
+    // The fonts are exported under assets/node_modules, which Workbox skips by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [API_PATHS],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    swDest: join(DIST, 'sw.js'),
+  });
+}
+
+function precompress() {
+  for (const name of readdirSync(DIST, { recursive: true })) {
+    if (!/\.(js|css|ttf)$/.test(name)) continue;
+    const file = join(DIST, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes));
+    // Quality 11 is a tenth smaller and takes twenty times as long.
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }),
+    );
+  }
+}
+
 export function ensureWebBuild() {
-  return whenChanged(
-    { inputs: ['frontend', 'domain/src', 'package-lock.json', 'scripts'], output: 'frontend/dist' },
-    () => {
-      announce('Building the web app (a minute or two the first time)');
-      run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist'], {
-        cwd: join(ROOT, 'frontend'),
-        env: EXPO_ENV,
-        stdio: ['ignore', 2, 2],
-      });
-    },
-  );
+  const inputs = ['frontend', 'domain/src', 'package-lock.json', 'scripts'];
+  return whenChanged({ inputs, output: 'frontend/dist' }, async () => {
+    announce('Building the web app (a minute or two the first time)');
+    run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist'], {
+      cwd: join(ROOT, 'frontend'),
+      env: EXPO_ENV,
+      stdio: ['ignore', 2, 2],
+    });
+    await writeServiceWorker();
+    precompress();
+  });
 }

@@ -1,11 +1,8 @@
+import './build.js';
 import { join } from 'node:path';
 import { ensureChromium } from './browser.js';
-import { ensureWebBuild } from './buildWeb.js';
-import { ensurePackages } from './install.js';
 import { announce, ROOT, run } from './run.js';
 
-await ensurePackages();
-await ensureWebBuild();
 ensureChromium();
 announce('Browser tests');
 run(process.execPath, [

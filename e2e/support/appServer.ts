@@ -5,14 +5,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { expect } from '@playwright/test';
+import { COMMAND } from '../../scripts/buildCommand.js';
 import { ROOT } from '../../scripts/run.js';
 
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'backend/src/cli/main.ts'];
+const BUILT = [process.execPath, COMMAND];
 
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
 
 /** The real server in its own process, on a free port and an empty database. */
-export async function startAppServer(env = {}, [command, ...args] = FROM_SOURCE, cwd = ROOT) {
+export async function startAppServer(env = {}, [command, ...args] = BUILT, cwd = ROOT) {
   const dataDir = await mkdtemp(join(tmpdir(), 'hyrox-e2e-'));
   const lines: string[] = [];
   let child: ChildProcess;

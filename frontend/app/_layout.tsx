@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
-import { Gated, GateRedirect } from '@/components/shell/Gated';
+import { Backstage, Gated } from '@/components/shell/Gated';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { Surfaces } from '@/components/ui/Surfaces';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -21,7 +21,7 @@ export default function RootLayout(): ReactElement {
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: COLORS.page } }}
             screenLayout={({ route, children }) => <Gated routeName={route.name}>{children}</Gated>}
           />
-          <GateRedirect />
+          <Backstage />
         </Surfaces>
       )}
       <ToastHost />

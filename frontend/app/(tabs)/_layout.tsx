@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ResumeBar } from '@/components/player/ResumeBar';
 import { TabBar, TABS } from '@/components/shell/TabBar';
 import { InTabs } from '@/components/ui/Frame';
 import { COLORS } from '@/constants/theme';
@@ -12,6 +13,7 @@ export default function TabsLayout(): ReactElement {
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: COLORS.page } }}
         tabBar={({ state, navigation }) => (
           <View role="navigation" className="w-full max-w-screen self-center bg-page">
+            <ResumeBar />
             <TabBar
               current={state.routes[state.index]?.name}
               onOpen={(name) => navigation.navigate(name)}

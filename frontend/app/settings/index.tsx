@@ -28,7 +28,7 @@ export default function Settings(): ReactElement {
   const { displayName, level, sex, defaultDurationMin, units } = profile;
   return (
     <Screen>
-      <Header back label={displayName || 'You'} title="Settings" />
+      <Header back label={displayName || 'Your app'} title="Settings" />
       <ListCard
         icon="person"
         title="Profile"

@@ -1,4 +1,5 @@
 import { type ReactNode } from 'react';
+import { useBackgroundDuties } from '@/hooks/useBackgroundDuties';
 import { useGate } from '@/hooks/useGate';
 import { gateAllows, useGateRedirect } from '@/hooks/useGateRedirect';
 
@@ -13,8 +14,9 @@ export function Gated({
   return gateAllows(useGate(), routeName) ? children : null;
 }
 
-/** Its own component, so that only it renders again at each navigation. */
-export function GateRedirect(): null {
+/** What runs behind every screen. It is its own component, so that only it renders again when these change. */
+export function Backstage(): null {
   useGateRedirect(useGate());
+  useBackgroundDuties();
   return null;
 }

@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { COLORS } from '../frontend/constants/theme';
+import { EXPO_ENV, ROOT } from '../scripts/run.js';
+
+const FRONTEND = join(ROOT, 'frontend');
+const expo = [join(ROOT, 'node_modules/expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+const config = JSON.parse(
+  execFileSync(process.execPath, expo, {
+    cwd: FRONTEND,
+    env: { ...process.env, ...EXPO_ENV },
+    encoding: 'utf8',
+  }),
+);
+const { ios, android } = config._internal.modResults;
+const manifest = android.manifest.manifest;
+const notifications = config.plugins.find(([name]) => name === 'expo-notifications')[1];
+
+test('both platforms have an identifier and open the app’s links', () => {
+  expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
+    'app.hyroxtraining.mobile',
+    'app.hyroxtraining.mobile',
+  ]);
+  expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('hyroxtraining');
+  expect(JSON.stringify(manifest.application[0].activity)).toContain(
+    '"android:scheme":"hyroxtraining"',
+  );
+});
+
+test('Android asks only for what the timer and sync need', () => {
+  const asked = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].split('.').at(-1));
+  expect(asked.sort()).toEqual([
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ]);
+});
+
+test('iOS asks only for the local network, and allows no plain HTTP beyond it', () => {
+  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSLocalNetworkUsageDescription',
+  ]);
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+});
+
+test('Android’s storage limit is raised', () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '256',
+  });
+});
+
+test('every icon and notification sound exists, in the theme’s colours', () => {
+  const files = [
+    config.icon,
+    config.android.adaptiveIcon.foregroundImage,
+    notifications.icon,
+    ...notifications.sounds,
+  ];
+  expect(files.filter((file) => !existsSync(join(FRONTEND, file)))).toEqual([]);
+  expect([config.backgroundColor, notifications.color, notifications.defaultChannel]).toEqual([
+    COLORS.page,
+    COLORS.accent,
+    'reminders',
+  ]);
+});
