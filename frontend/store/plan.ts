@@ -2,6 +2,7 @@ import { Refusal } from '@hyrox/domain/model/origin';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
 import { type Change } from '@hyrox/domain/model/records';
 import { planChanges } from '@hyrox/domain/plan/changes';
+import { abandonPlan } from '@hyrox/domain/plan/sessionStatus';
 import { type Records } from '@/services/storage/recordIndex';
 import { createTurns } from '@/utils/inTurn';
 import { saveRecords, useRecords } from './records';
@@ -65,5 +66,14 @@ export function editPlan(edit: (plan: Plan) => Plan, alongWith?: Change[]): Prom
     const plan = edit(before);
     await savePlan(plan, alongWith);
     return { plan, undo: () => saveRecords(planChanges(plan, before)) };
+  });
+}
+
+/** Starts a plan and abandons the active one in the same write, so that there are never two. */
+export function replacePlan(next: Plan, today: string, alongWith: Change[]): Promise<void> {
+  return inTurn(() => {
+    const current = activePlan();
+    const abandoned = current ? planChanges(current, abandonPlan(current, today)) : [];
+    return savePlan(next, [...alongWith, ...abandoned]);
   });
 }

@@ -37,3 +37,8 @@ export function weekdayOf(day: string): number {
 export function mondayOf(day: string): string {
   return shiftDay(day, 1 - weekdayOf(day));
 }
+
+/** For text from outside, such as a link. */
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && dayOfDate(dateOfDay(text)) === text;
+}

@@ -1,7 +1,9 @@
 import { daysBetween } from '../calendar/days';
 import { type TemplateSummary } from '../model/program';
-import { type Level, type RaceCategory } from '../model/vocabulary';
+import { type RaceEvent } from '../model/race';
+import { RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
 import { countOf } from '../text/words';
+import { MIN_PLAN_DAYS } from './planLength';
 import { lastWeekOf } from './weeks';
 
 /** With no race to aim at: long enough for all four phases, and short enough to commit to. */
@@ -9,9 +11,7 @@ const USUAL_WEEKS = 12;
 /** How far back the athlete's training counts as a habit. */
 const HABIT_DAYS = 28;
 
-export interface Wish {
-  raceCategory: RaceCategory;
-  level: Level;
+interface Wish {
   today: string;
   raceDate?: string;
   /** The day of each logged workout. */
@@ -21,6 +21,18 @@ export interface Wish {
 export interface Recommendation {
   template: TemplateSummary;
   reasons: string[];
+}
+
+/** Editors type an event's categories freely, as in "Pro Women". If none is known, all are offered. */
+export function categoriesOf(event: RaceEvent | undefined): RaceCategory[] {
+  const named = RACE_CATEGORIES.filter((category) =>
+    event?.categories.some((name) => name.toLowerCase().includes(category)),
+  );
+  return named.length > 0 ? named : [...RACE_CATEGORIES];
+}
+
+export function isTooClose(startDate: string, raceDate: string): boolean {
+  return daysBetween(startDate, raceDate) < MIN_PLAN_DAYS;
 }
 
 function weeklyHabit({ trainedDays, today }: Wish): number {
@@ -53,6 +65,7 @@ export function recommendProgram(
   wish: Wish,
 ): Recommendation | undefined {
   const { raceDate, today } = wish;
+  if (raceDate && isTooClose(today, raceDate)) return undefined;
   const weeksLeft = raceDate ? lastWeekOf({ startDate: today, raceDate }) : undefined;
   const habit = weeklyHabit(wish);
   const weeksOff = ({ weeks }: TemplateSummary): number =>
@@ -60,9 +73,9 @@ export function recommendProgram(
   const daysOff = ({ sessionsPerWeek }: TemplateSummary): number =>
     Math.abs(sessionsPerWeek - habit);
 
-  const [template] = templates
-    .filter(({ raceCategory, level }) => raceCategory === wish.raceCategory && level === wish.level)
-    .sort((a, b) => weeksOff(a) - weeksOff(b) || a.weeks - b.weeks || daysOff(a) - daysOff(b));
+  const [template] = [...templates].sort(
+    (a, b) => weeksOff(a) - weeksOff(b) || a.weeks - b.weeks || daysOff(a) - daysOff(b),
+  );
   return (
     template && {
       template,

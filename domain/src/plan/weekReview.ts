@@ -100,3 +100,15 @@ export function withReviewAnswered(plan: Plan, week: number): Plan {
   const reviewedWeeks = [...new Set([...enrollment.reviewedWeeks, week])];
   return { ...plan, enrollment: { ...enrollment, reviewedWeeks } };
 }
+
+/** What an accepted offer does to its week, in figures. Undefined when the rules leave it no room. */
+export function offerEffect(
+  { change, week }: WeekOffer,
+  before: Plan,
+  after: Plan,
+): string | undefined {
+  const [was, willBe] = [before, after].map((plan) => summariseWeek(plan, week).plannedMin);
+  if (change === 'repeat')
+    return `Week ${week} would take the sessions of week ${week - 1}. Race day and the taper stay put.`;
+  return was === willBe ? undefined : `Week ${week} would go from ${was} to ${willBe} minutes.`;
+}

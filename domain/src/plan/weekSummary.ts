@@ -84,6 +84,8 @@ export function summariseWeeks(plan: Plan, logs?: LogsById): WeekSummary[] {
 
 export interface PhaseSpan {
   phase: Phase;
+  from: string;
+  to: string;
   weeks: WeekSummary[];
 }
 
@@ -91,8 +93,9 @@ export function byPhase(weeks: readonly WeekSummary[]): PhaseSpan[] {
   const spans: PhaseSpan[] = [];
   for (const week of weeks) {
     const last = spans.at(-1);
-    if (last?.phase === week.phase) last.weeks.push(week);
-    else spans.push({ phase: week.phase, weeks: [week] });
+    const { phase, from, to } = week;
+    if (last?.phase === phase) Object.assign(last, { to, weeks: [...last.weeks, week] });
+    else spans.push({ phase, from, to, weeks: [week] });
   }
   return spans;
 }

@@ -68,11 +68,16 @@ function testOf(log: WorkoutLog, splits: Split[]): BenchmarkMove {
   };
 }
 
-/** Each main block that the athlete raced against the clock. Easy running between tests is no test. */
+/** A For Time is one test; efforts with rest between them are one each. Easy running is none. */
 function testsIn(log: WorkoutLog): BenchmarkMove[] {
   const main = log.splits.filter(({ role = 'main' }) => role === 'main');
+  const isOneGo = ([first]: Split[]): boolean =>
+    log.scores.some(
+      ({ blockOrder, format }) => blockOrder === first?.blockOrder && format === 'for_time',
+    );
   return [...new Set(main.map(({ blockOrder }) => blockOrder))]
     .map((order) => main.filter(({ blockOrder }) => blockOrder === order))
+    .flatMap((splits) => (isOneGo(splits) ? [splits] : splits.map((split) => [split])))
     .filter((splits) => !splits.some(({ byClock, paceZone }) => byClock || paceZone === 'easy'))
     .map((splits) => testOf(log, splits));
 }

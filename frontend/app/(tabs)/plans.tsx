@@ -1,11 +1,87 @@
+import { LEVELS } from '@hyrox/domain/model/vocabulary';
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { ActivePlanCard } from '@/components/plan/ActivePlanCard';
+import { raceText } from '@/components/plan/planText';
+import { CatalogueState } from '@/components/programs/CatalogueState';
+import { programShape } from '@/components/programs/programText';
+import { RacePicker } from '@/components/programs/RacePicker';
+import { RecommendationCard } from '@/components/programs/RecommendationCard';
+import { TooCloseNotice } from '@/components/programs/TooCloseNotice';
 import { Header } from '@/components/ui/Header';
+import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
+import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Segments } from '@/components/ui/Segments';
+import { type PlansTab, usePlansTab } from '@/hooks/usePlansTab';
 
-export default function PlansTab(): ReactElement {
+function Programs({ catalogue, recommendation, others, openProgram }: PlansTab): ReactElement {
+  if (!catalogue.data) return <CatalogueState {...catalogue} />;
+  return (
+    <>
+      {recommendation && (
+        <RecommendationCard
+          {...recommendation}
+          onPress={() => openProgram(recommendation.template.id)}
+        />
+      )}
+      {others.map((template) => (
+        <ListCard
+          key={template.id}
+          number={template.weeks}
+          title={template.title}
+          detail={programShape(template)}
+          onPress={() => openProgram(template.id)}
+        />
+      ))}
+      {!recommendation && others.length === 0 && (
+        <Notice message="No program is published for this category and level. Try another." />
+      )}
+    </>
+  );
+}
+
+export default function PlansScreen(): ReactElement {
+  const tab = usePlansTab();
+  const { plan, today, finished, filter } = tab;
   return (
     <Screen>
-      <Header label="Hyrox Training" title="Plans" />
+      <Header label="Race programs" title="Plans" />
+      {plan && <ActivePlanCard plan={plan} today={today} />}
+      <Section title={plan ? 'Find another program' : 'Find your program'}>
+        <RacePicker race={tab.race} today={today} onChange={filter} />
+        <Segments
+          label="Race category"
+          options={optionsOf(tab.categories)}
+          value={tab.category}
+          onChange={(category) => filter({ category })}
+        />
+        <Segments
+          label="Level"
+          options={optionsOf(LEVELS)}
+          value={tab.level}
+          onChange={(level) => filter({ level })}
+        />
+        {tab.raceTooClose && (
+          <TooCloseNotice message="That race is under 4 weeks away, too close for a plan. Choose a later one, or train for it a workout at a time." />
+        )}
+        <Programs {...tab} />
+      </Section>
+      {finished.length > 0 && (
+        <Section title="Finished plans">
+          {finished.map((enrollment) => (
+            <ListCard
+              key={enrollment.id}
+              icon="trophy-outline"
+              title={enrollment.title}
+              detail={raceText(enrollment)}
+              onPress={() => router.push(`/wrap-up?enrollmentId=${enrollment.id}`)}
+            />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { describe, expect, test } from 'vitest';
+import { shiftDay } from '../calendar/days';
+import { categoriesOf, recommendProgram } from './recommend';
+
+const TODAY = '2027-03-01';
+const TEMPLATES = [16, 12, 8].flatMap((weeks) =>
+  [4, 3].map((sessionsPerWeek) => ({
+    id: `${weeks}w-${sessionsPerWeek}d`,
+    weeks,
+    sessionsPerWeek,
+  })),
+);
+const inDays = (days, trainedDays = []) =>
+  recommendProgram(TEMPLATES, {
+    today: TODAY,
+    raceDate: days && shiftDay(TODAY, days),
+    trainedDays,
+  });
+
+describe('the recommendation', () => {
+  test.each([
+    [undefined, '12w-3d', 'time enough'],
+    [28, '8w-3d', 'join this one at week 5'],
+    [56, '8w-3d', 'fits whole'],
+    [70, '8w-3d', 'base weeks in front'],
+    [75, '12w-3d', '11 weeks away, so you join this one at week 2'],
+    [200, '16w-3d', '29 weeks away'],
+  ])('for a race in %s days is %s', (days, id, reason) => {
+    const { template, reasons } = inDays(days);
+    expect(template.id).toBe(id);
+    expect(reasons[0]).toContain(reason);
+  });
+
+  test('there is none for a race in 27 days', () => {
+    expect(inDays(27)).toBeUndefined();
+  });
+
+  test('asks for four days only of an athlete who has lately trained on four a week', () => {
+    const daysBack = (count) => Array.from({ length: count }, (_, back) => shiftDay(TODAY, -back));
+    expect(inDays(84, daysBack(16)).template.id).toBe('12w-4d');
+    expect(inDays(84, [...daysBack(8), ...daysBack(8)]).template.id).toBe('12w-3d');
+    expect(inDays(84, daysBack(60).slice(28)).template.id).toBe('12w-3d');
+  });
+});
+
+test('an event limits the categories, however its editor typed them', () => {
+  expect(categoriesOf({ categories: ['Mixed Doubles', 'OPEN'] })).toEqual(['open', 'doubles']);
+  expect(categoriesOf({ categories: ['Elite 15'] })).toEqual(['open', 'pro', 'doubles', 'relay']);
+});

@@ -1,0 +1,152 @@
+import { kitsOf } from '@hyrox/domain/athlete/kits';
+import { type ProgramTemplate } from '@hyrox/domain/model/program';
+import { countOf } from '@hyrox/domain/text/words';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { WeekdayKits } from '@/components/kits/WeekdayKits';
+import { PlanPreview, planSize } from '@/components/plan/PlanPreview';
+import { TrainingDays } from '@/components/plan/TrainingDays';
+import { CatalogueState } from '@/components/programs/CatalogueState';
+import { programShape } from '@/components/programs/programText';
+import { TeamQuestions } from '@/components/programs/TeamQuestions';
+import { TooCloseNotice } from '@/components/programs/TooCloseNotice';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DateField } from '@/components/ui/DateField';
+import { Header } from '@/components/ui/Header';
+import { Labelled } from '@/components/ui/Labelled';
+import { Notice } from '@/components/ui/Notice';
+import { NumberField } from '@/components/ui/NumberField';
+import { Screen } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
+import { useProgram } from '@/hooks/usePrograms';
+import { type PlanStart, useStartPlan } from '@/hooks/useStartPlan';
+
+const WHEN_EARLY = [
+  { value: 'base_weeks', label: 'Add base weeks' },
+  { value: 'start_later', label: 'Start later' },
+] as const;
+
+function Dates({
+  form,
+  set,
+  errors,
+  today,
+  raceName,
+  spareWeeks,
+  tooClose,
+  preview,
+}: PlanStart): ReactElement {
+  const refusal = preview?.refusal;
+  return (
+    <>
+      <DateField
+        label="Race date"
+        value={form.raceDate}
+        min={today}
+        hint={raceName}
+        error={errors.raceDate}
+        onChange={(raceDate) => set({ raceDate })}
+      />
+      <DateField
+        label="Start date"
+        value={form.startDate}
+        min={today}
+        error={errors.startDate}
+        onChange={(startDate) => set({ startDate })}
+      />
+      {refusal && tooClose ? <TooCloseNotice message={refusal} /> : null}
+      {refusal && !tooClose ? <Notice warning message={refusal} /> : null}
+      {spareWeeks > 0 && (
+        <Labelled
+          label={`${countOf(spareWeeks, 'week')} to spare`}
+          hint={
+            form.whenEarly === 'base_weeks'
+              ? 'Easy base weeks go in front of the program.'
+              : 'The program starts so that it ends on race day.'
+          }
+        >
+          <Segments
+            label="Weeks to spare"
+            options={WHEN_EARLY}
+            value={form.whenEarly}
+            onChange={(whenEarly) => set({ whenEarly })}
+          />
+        </Labelled>
+      )}
+    </>
+  );
+}
+
+function StartForm({ template }: { template: ProgramTemplate }): ReactElement {
+  const state = useStartPlan(template);
+  const { form, set, errors, trainee, preview, today } = state;
+  return (
+    <Screen
+      dock={
+        <>
+          {preview?.value && (
+            <Text variant="small" tone="ink" className="text-center">
+              {planSize(preview.value)}
+            </Text>
+          )}
+          <Button
+            label="Start this plan"
+            busy={state.busy}
+            disabled={state.tooClose}
+            onPress={state.start}
+          />
+        </>
+      }
+    >
+      <Header back label={template.title} title="Start plan" subtitle={programShape(template)} />
+      <View className="gap-5">
+        <Dates {...state} />
+        <TrainingDays
+          days={form.trainingDays}
+          needed={template.sessionsPerWeek}
+          onChange={(trainingDays) => set({ trainingDays })}
+        />
+        <TeamQuestions category={template.raceCategory} {...{ form, set, errors }} />
+        {kitsOf(trainee).length > 1 && form.trainingDays.length > 0 && (
+          <Labelled
+            label="Where you train"
+            hint="Sled and machine work goes on the days that have them."
+          >
+            <Card dense>
+              <WeekdayKits
+                profile={trainee}
+                weekdays={form.trainingDays}
+                onChange={(weekdayKits) => set({ weekdayKits })}
+              />
+            </Card>
+          </Labelled>
+        )}
+        <NumberField
+          kind="clock"
+          label="5 km time"
+          placeholder="25:30"
+          hint="Optional. Your run paces come from it; without it, you run by effort."
+          value={form.fiveKmSec}
+          error={errors.fiveKmSec}
+          onChange={(fiveKmSec) => set({ fiveKmSec })}
+        />
+      </View>
+      {preview?.value && <PlanPreview plan={preview.value} today={today} />}
+    </Screen>
+  );
+}
+
+export default function StartPlanScreen(): ReactElement {
+  const { templateId = '' } = useLocalSearchParams<{ templateId?: string }>();
+  const program = useProgram(templateId);
+  if (program.data) return <StartForm template={program.data} />;
+  return (
+    <Screen>
+      <Header back label="Plans" title="Start plan" />
+      <CatalogueState {...program} />
+    </Screen>
+  );
+}

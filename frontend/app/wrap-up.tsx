@@ -1,0 +1,121 @@
+import { totalDistanceText } from '@hyrox/domain/athlete/units';
+import { type Plan } from '@hyrox/domain/model/plan';
+import { hasNothingOpen, isDone } from '@hyrox/domain/plan/sessionStatus';
+import { clockText, minutesText } from '@hyrox/domain/text/time';
+import { countOf } from '@hyrox/domain/text/words';
+import { Redirect, router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BenchmarkMoves } from '@/components/plan/BenchmarkMoves';
+import { NoPlan } from '@/components/plan/NoPlan';
+import { raceText } from '@/components/plan/planText';
+import { WeeksChart } from '@/components/plan/WeeksChart';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FigureTiles } from '@/components/ui/Figures';
+import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAbandonPlan } from '@/hooks/useAbandonPlan';
+import { useShownPlan } from '@/hooks/useShownPlan';
+import { useWrapUp } from '@/hooks/useWrapUp';
+
+function Finished({ plan }: { plan: Plan }): ReactElement {
+  const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);
+  const { enrollment } = plan;
+  return (
+    <Screen dock={<Button label="Start next plan" onPress={startNext} />}>
+      <Header back label={enrollment.title} title="Plan complete" subtitle={raceText(enrollment)} />
+      <Card>
+        <View className="flex-row items-center justify-between">
+          <View accessible className="shrink">
+            <Text variant="hero" tone="accent">
+              {totals.percent}%
+            </Text>
+            <Text variant="label">Completion</Text>
+          </View>
+          <Icon name="trophy" size={52} color="accent" />
+        </View>
+        <ProgressBar label="Completion" share={totals.percent / 100} />
+      </Card>
+      <FigureTiles
+        figures={[
+          {
+            icon: 'barbell',
+            value: `${totals.doneCount} of ${totals.sessionCount}`,
+            caption: 'Sessions',
+          },
+          {
+            icon: 'footsteps',
+            tone: 'data',
+            value: totalDistanceText(totals.distanceM, units),
+            caption: 'Distance',
+          },
+          {
+            icon: 'time',
+            tone: 'warning',
+            value: minutesText(totals.activeSec / 60),
+            caption: 'Time',
+          },
+          totals.raceSec
+            ? { icon: 'flag', tone: 'ink', value: clockText(totals.raceSec), caption: 'Race time' }
+            : { icon: 'calendar', tone: 'ink', value: String(weeks.length), caption: 'Weeks' },
+        ]}
+      />
+      {totals.unloggedCount > 0 && (
+        <Text variant="small" className="px-2">
+          Includes the planned time and running of {countOf(totals.unloggedCount, 'session')} marked
+          done without the timer.
+        </Text>
+      )}
+      {benchmarks && <BenchmarkMoves moves={benchmarks} />}
+      <Card>
+        <WeeksChart done weeks={weeks} />
+      </Card>
+      <ListCard
+        icon="grid-outline"
+        title="See every week"
+        onPress={() => router.push(`/plan?enrollmentId=${enrollment.id}`)}
+      />
+    </Screen>
+  );
+}
+
+function AllSkipped({ plan: { enrollment } }: { plan: Plan }): ReactElement {
+  const abandon = useAbandonPlan();
+  const params = { templateId: enrollment.templateId };
+  return (
+    <Screen>
+      <Header
+        back
+        label={enrollment.title}
+        title="Nothing left to do"
+        subtitle={raceText(enrollment)}
+      />
+      <EmptyState
+        icon="refresh"
+        title="Every session was skipped"
+        message="It happens. Start this program again with new dates, or let it go and choose another."
+      >
+        <Button
+          label="Restart plan"
+          onPress={() => router.replace({ pathname: '/start-plan', params })}
+        />
+        <Button label="Abandon plan" variant="danger" onPress={abandon} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export default function WrapUpScreen(): ReactElement {
+  const { plan, loading } = useShownPlan();
+  if (!plan || plan.enrollment.status === 'abandoned')
+    return <NoPlan title="Wrap-up" loading={loading} />;
+  // As after Undo, which puts the plan back under way.
+  if (!hasNothingOpen(plan)) return <Redirect href="/plan" />;
+  return plan.sessions.some(isDone) ? <Finished plan={plan} /> : <AllSkipped plan={plan} />;
+}

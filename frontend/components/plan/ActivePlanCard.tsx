@@ -1,0 +1,47 @@
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { type Plan } from '@hyrox/domain/model/plan';
+import { lastWeekOf, weekOn } from '@hyrox/domain/plan/weeks';
+import { completionOf } from '@hyrox/domain/plan/wrapUp';
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { raceText } from './planText';
+
+export function ActivePlanCard({ plan, today }: { plan: Plan; today: string }): ReactElement {
+  const { enrollment } = plan;
+  const { doneCount, sessionCount, percent } = completionOf(plan);
+  const place =
+    today < enrollment.startDate
+      ? `Starts ${shortDay(enrollment.startDate)}`
+      : `Week ${weekOn(enrollment, today)} of ${lastWeekOf(enrollment)}`;
+  const done = `${doneCount} of ${sessionCount} sessions done`;
+  return (
+    <Card
+      stripe
+      surface="raised"
+      label={`Your plan: ${enrollment.title}. ${place}, ${done}`}
+      onPress={() => router.push('/plan')}
+    >
+      <View className="flex-row items-center gap-3">
+        <Text variant="strong" className="flex-1">
+          {enrollment.title}
+        </Text>
+        <Badge label="Active" variant="solid" />
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="title">{place}</Text>
+          <Text variant="small">{raceText(enrollment)}</Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="outline" />
+      </View>
+      <ProgressBar label="Sessions done" share={percent / 100} />
+      <Text variant="small">{done}</Text>
+    </Card>
+  );
+}

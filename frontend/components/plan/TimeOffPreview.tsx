@@ -1,0 +1,53 @@
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
+import { isOpen } from '@hyrox/domain/plan/sessionStatus';
+import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { countOf } from '@hyrox/domain/text/words';
+import { type ReactElement } from 'react';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Points } from './Points';
+
+const SESSIONS_BACK = 3;
+
+interface Props {
+  before: Plan;
+  after: Plan;
+  from: string;
+  to: string;
+}
+
+export function TimeOffPreview({ before, after, from, to }: Props): ReactElement {
+  const isTraining = (session: PlanSession): boolean => isOpen(session) && session.kind !== 'race';
+  const skipped = before.sessions.filter(
+    (each) => isTraining(each) && from <= each.scheduledDate && each.scheduledDate <= to,
+  );
+  const back = after.sessions
+    .filter((each) => isTraining(each) && each.scheduledDate > to)
+    .slice(0, SESSIONS_BACK);
+  const eased = back.some(({ returnShare }) => returnShare !== undefined);
+  const line = (plan: Plan, session: PlanSession): string =>
+    `${shortDay(session.scheduledDate)}: ${titleOf(plan, session)}`;
+
+  return (
+    <Section title="What changes">
+      <Card>
+        <Text variant="strong">
+          {skipped.length > 0
+            ? `Skips ${countOf(skipped.length, 'session')}`
+            : 'No session falls on these days'}
+        </Text>
+        <Points lines={skipped.map((session) => line(before, session))} />
+        {back.length > 0 && (
+          <Text variant="strong">{eased ? 'Then you ease back in' : 'Then you carry on'}</Text>
+        )}
+        <Points
+          icon="arrow-forward"
+          lines={back.map((each) => `${line(after, each)}, ${plannedMinOf(after, each)} min`)}
+        />
+        <Text variant="small">Nothing is piled up for later. Race day and the taper stay put.</Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { dayAndMonth, fullDay } from '@hyrox/domain/calendar/dayLabels';
+import { type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { type Phase } from '@hyrox/domain/model/vocabulary';
+import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { capitalised } from '@hyrox/domain/text/words';
+import { type ColorName } from '@/constants/theme';
+
+export const PHASE_LOOKS: Record<Phase, { color: ColorName; purpose: string }> = {
+  base: { color: 'data', purpose: 'Easy running, sound technique and general strength.' },
+  build: { color: 'accent', purpose: 'Longer intervals and heavier stations.' },
+  specific: { color: 'warning', purpose: 'Race loads, race pace and simulations.' },
+  taper: { color: 'ink', purpose: 'Less work at the same speed, so you arrive fresh.' },
+};
+
+export function raceText({ raceName = 'Race', raceDate }: PlanEnrollment): string {
+  return `${raceName} · ${fullDay(raceDate)}`;
+}
+
+export function spanText({ from, to }: { from: string; to: string }): string {
+  return from === to ? dayAndMonth(from) : `${dayAndMonth(from)} – ${dayAndMonth(to)}`;
+}
+
+/** "Build", "Build, lighter" or "Race week". */
+export function weekKind({ sessions, phase, lighter }: WeekSummary): string {
+  if (sessions.some(({ kind }) => kind === 'race')) return 'Race week';
+  return capitalised(lighter && phase !== 'taper' ? `${phase}, lighter` : phase);
+}

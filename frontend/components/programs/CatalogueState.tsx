@@ -1,0 +1,23 @@
+import { type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loading } from '@/components/ui/Loading';
+import { type Fetched } from '@/hooks/usePrograms';
+
+/** Stands in for programs that have not been fetched. */
+export function CatalogueState({ problem, retry }: Omit<Fetched<unknown>, 'data'>): ReactElement {
+  if (!problem) return <Loading label="Loading programs" />;
+  return (
+    <EmptyState
+      icon={problem.offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={problem.offline ? 'Programs need a connection' : 'This could not be loaded'}
+      message={
+        problem.offline
+          ? 'Connect to choose one. Once started, a plan works offline.'
+          : problem.message
+      }
+    >
+      <Button label="Try again" variant="secondary" onPress={retry} />
+    </EmptyState>
+  );
+}

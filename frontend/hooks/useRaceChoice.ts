@@ -1,0 +1,45 @@
+import { isDay } from '@hyrox/domain/calendar/days';
+import { type RaceEvent } from '@hyrox/domain/model/race';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { serverKeys } from '@/constants/queryKeys';
+import { fetchEvents } from '@/services/api/racesApi';
+import { useActivePlan } from './useActivePlan';
+import { useCalendarDay } from './useCalendarDay';
+import { useProfile } from './useProfile';
+
+/** As `raceDate`, says that the athlete has no race, so that none is filled in for them. */
+export const NO_RACE = 'none';
+
+/** How the chosen race travels from Plans to a program and on to Start plan. */
+export type RaceParams = { eventId?: string; raceDate?: string };
+
+export interface RaceChoice {
+  date: string | undefined;
+  event: RaceEvent | undefined;
+  events: RaceEvent[] | undefined;
+  params: RaceParams;
+}
+
+/** The race in the route's parameters, else the one that the athlete is already aiming at. */
+export function useRaceChoice(): RaceChoice {
+  const asked = useLocalSearchParams<RaceParams>();
+  const { targetRace } = useProfile();
+  const enrollment = useActivePlan()?.enrollment;
+  const today = useCalendarDay();
+  const { data: events } = useQuery({ queryKey: serverKeys.events(), queryFn: fetchEvents });
+
+  const aimedAt = [
+    { eventId: enrollment?.raceEventId, raceDate: enrollment?.raceDate },
+    { eventId: targetRace?.eventId, raceDate: targetRace?.date },
+  ].find(({ raceDate = today }) => raceDate > today);
+  const { eventId, raceDate } = asked.eventId || asked.raceDate ? asked : (aimedAt ?? {});
+  const event = events?.find(({ id }) => id === eventId);
+  const date = event?.date ?? (raceDate && isDay(raceDate) ? raceDate : undefined);
+  return {
+    date,
+    event,
+    events,
+    params: { ...(eventId && { eventId }), raceDate: date ?? NO_RACE },
+  };
+}
