@@ -6,7 +6,7 @@ const SOURCE = ['{domain,backend,frontend}/**/*.{ts,tsx}'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/', '**/*.scratch.*']),
   expo,
   {
     // The compiler checks imports, and these rules would parse every package again to do so.

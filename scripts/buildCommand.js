@@ -25,7 +25,7 @@ export function ensureCommand() {
       external: ['@electric-sql/pglite', 'pg-native'],
       // The CommonJS packages in the bundle call `require` for Node's own modules.
       banner: {
-        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
       },
     });
   });
