@@ -5,7 +5,14 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 import { useAccount } from '@/store/account';
-import { changeLiveWorkout, loadLiveWorkout, setLiveWorkout, storeLiveWorkout, tickTimer, usePlayer } from '@/store/player';
+import {
+  changeLiveWorkout,
+  loadLiveWorkout,
+  setLiveWorkout,
+  storeLiveWorkout,
+  tickTimer,
+  usePlayer,
+} from '@/store/player';
 import { sendQueuedShares, useSharing } from '@/store/sharing';
 import { runTimerOutputs, updateDevices } from '@/store/timerOutputs';
 import { ask, attempt } from '@/utils/feedback';
@@ -39,7 +46,8 @@ async function askToKeep({ logFields, timer }: LiveWorkout): Promise<void> {
   });
   if (usePlayer.getState().live?.logFields.id !== logFields.id) return;
   if (!keep) {
-    router.dismissTo('/');
+    if (router.canDismiss()) router.dismissTo('/');
+    else router.replace('/');
     return setLiveWorkout(undefined);
   }
   changeLiveWorkout(() => ({ kept: true }));

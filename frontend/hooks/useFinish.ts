@@ -98,7 +98,9 @@ export function useFinish(live: LiveWorkout): Finish {
   }
 
   async function save(): Promise<void> {
-    if (isSaving.current || usePlayer.getState().live?.logFields.id !== live.logFields.id) return;
+    if (isSaving.current) return;
+    // Another browser tab has saved or discarded it.
+    if (usePlayer.getState().live?.logFields.id !== live.logFields.id) return router.dismissTo('/');
     if (hasProblem(problems))
       return setSave({ saving: false, failure: 'Correct the marked figure, then save.' });
     isSaving.current = true;

@@ -1,0 +1,43 @@
+import { workoutSchema } from '@hyrox/domain/model/workout';
+import { expect, type Page } from '@playwright/test';
+import { type Account } from './account';
+
+export const THREE_RUNS = {
+  format: 'for_time',
+  rounds: 3,
+  items: [{ exerciseId: 'run', distanceM: 1000 }],
+};
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+/** Saves a workout with the id `workout` on the server. */
+export function pushWorkout(account: Account, ...blocks: object[]) {
+  const record = workoutSchema.parse({
+    id: 'workout',
+    title: 'Test piece',
+    source: 'custom',
+    focus: 'mixed',
+    level: 'intermediate',
+    estDurationMin: 16,
+    blocks: blocks.map((block, order) => ({ order, ...block })),
+    updatedAt: account.origin.now,
+  });
+  return account.push([{ type: 'workout', record }]);
+}
+
+/**
+ * Starts a workout with the page's date held still. The returned function jumps the date on with
+ * no timer firing in between, which is all that an app sees of a locked phone.
+ */
+export async function startWorkout(page: Page, account: Account, ...blocks: object[]) {
+  // In the past, since the server refuses records stamped ahead of its own clock.
+  let nowMs = Date.now() - 48 * 3_600_000;
+  await pushWorkout(account, ...blocks);
+  await page.clock.setFixedTime(nowMs);
+  await account.open(page, '/workout/workout');
+  await button(page, 'Start').click();
+  await expect(button(page, 'Lap')).toBeVisible();
+  return (sec: number) => page.clock.setFixedTime((nowMs += sec * 1000));
+}
