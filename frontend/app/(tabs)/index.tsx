@@ -2,6 +2,8 @@ import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { raceWeekAdvice, sessionLabel } from '@hyrox/domain/plan/todayState';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
+import { ReadinessCard } from '@/components/progress/ReadinessCard';
 import { RaceBrief } from '@/components/session/RaceDay';
 import { SessionWork } from '@/components/session/SessionWork';
 import { LoggedToday, SessionLinks } from '@/components/today/AroundToday';
@@ -13,10 +15,14 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { usePaceOffer } from '@/hooks/usePaceOffer';
+import { useReadiness } from '@/hooks/useReadiness';
 import { useToday } from '@/hooks/useToday';
 
 export default function TodayTab(): ReactElement {
   const { today, plan, state, view, live, otherLogs, resume, finishPlan } = useToday();
+  const paceOffer = usePaceOffer();
+  const readiness = useReadiness();
   const kind = state?.day.kind;
   const isTodays = view?.session.scheduledDate === today;
   const underWay = view !== undefined && live?.sessionId === view.session.id;
@@ -42,6 +48,7 @@ export default function TodayTab(): ReactElement {
         <DayCard plan={plan} state={state} view={view} today={today} onFinish={finishPlan} />
       )}
       {state?.raceWeek && <Notice icon="flag" message={raceWeekAdvice(state.daysToRace)} />}
+      <PaceOfferCard {...paceOffer} />
       {view && kind === 'training' && !underWay && <SessionWork {...view} />}
       {view && kind === 'race_day' && <RaceBrief {...view} />}
       <LoggedToday logs={otherLogs} />
@@ -54,6 +61,7 @@ export default function TodayTab(): ReactElement {
             today={today}
           />
           <SessionLinks title="Missed" plan={plan} sessions={state.missed} today={today} />
+          {kind !== 'race_day' && <ReadinessCard readiness={readiness} />}
         </>
       )}
     </Screen>
