@@ -8,5 +8,6 @@ export const serverKeys = {
   event: (id: string) => ['event', id] as const,
   startlist: (eventId: string, sort: StartlistSort) => ['startlist', eventId, sort] as const,
   athlete: (id: string) => ['athlete', id] as const,
+  searches: () => ['search'] as const,
   search: (text: string) => ['search', text] as const,
 };

@@ -6,14 +6,13 @@ import { useRecords } from '@/store/records';
 import { attempt } from '@/utils/feedback';
 
 async function learnFrom(log: WorkoutLog): Promise<void> {
-  const division = useRecords.getState().planEnrollment[log.enrollmentId ?? '']?.division;
-  await attempt(() =>
-    editProfile((profile) => ({
-      ...profile,
-      timeFactors: tunedTimeFactors(profile, log, division),
-      paceOffer: paceOfferFrom(log, profile) ?? profile.paceOffer,
-    })),
-  );
+  const { profile, planEnrollment } = useRecords.getState();
+  const division = planEnrollment[log.enrollmentId ?? '']?.division;
+  if (!profile) return;
+  const timeFactors = tunedTimeFactors(profile, log, division);
+  const paceOffer = paceOfferFrom(log, profile) ?? profile.paceOffer;
+  if (timeFactors === profile.timeFactors && paceOffer === profile.paceOffer) return;
+  await attempt(() => editProfile((own) => ({ ...own, timeFactors, paceOffer })));
 }
 
 /** Call it once for a new log, after its save. It shows its own failure and never rejects. */

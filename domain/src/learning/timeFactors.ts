@@ -50,6 +50,7 @@ export function tunedTimeFactors(
 ): Record<string, number> {
   const splits = log.kind === 'benchmark' ? log.splits.map(asAllOut) : log.splits;
   const samples = samplesOf(splits, trainee).filter((one) => showsOwnSpeed(one, log, division));
+  if (samples.length === 0) return trainee.timeFactors ?? {};
   const factors = { ...trainee.timeFactors };
   for (const exercise of new Set(samples.map((sample) => sample.exercise))) {
     const seen = median(samples.filter((one) => one.exercise === exercise).map((one) => one.ratio));

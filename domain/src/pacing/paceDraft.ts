@@ -1,8 +1,11 @@
+import { type Trainee } from '../athlete/trainee';
+import { raceTargets } from '../learning/raceTargets';
 import { type PacePlan, type Segment } from '../model/pacePlan';
-import { type RaceCategory, type TeamSex } from '../model/vocabulary';
+import { type Division } from '../model/plan';
+import { type RaceCategory, type Sex, type TeamSex } from '../model/vocabulary';
 import { clockText } from '../text/time';
 import { FINISH_PROBLEM, FINISH_SEC, readFinishSec } from './finishTime';
-import { raceSegments, totalSecOf } from './segments';
+import { RACE_ORDER, raceSegments, totalSecOf } from './segments';
 import { readSegmentSec, withSegmentSec } from './segmentTimes';
 
 export interface RaceField {
@@ -25,6 +28,10 @@ export const sexesIn = (raceCategory: RaceCategory): readonly TeamSex[] =>
     ? ['women', 'men', 'mixed']
     : ['women', 'men'];
 
+export function possibleField({ raceCategory, sex }: RaceField, ownSex: Sex): RaceField {
+  return { raceCategory, sex: sexesIn(raceCategory).includes(sex) ? sex : ownSex };
+}
+
 export function draftFor({ raceCategory, sex }: RaceField, targetSec: number): PaceDraft {
   const possibleSec = Math.min(FINISH_SEC.max, Math.max(FINISH_SEC.min, targetSec));
   return {
@@ -33,6 +40,22 @@ export function draftFor({ raceCategory, sex }: RaceField, targetSec: number): P
     segments: raceSegments(raceCategory, sex, possibleSec),
     segmentTexts: {},
   };
+}
+
+/** Near the middle of the Open field. */
+const OPENING_TARGET_SEC = 90 * 60;
+
+/** What the tool opens on: the saved plan, else the athlete's own targets, else a middling race. */
+export function openingDraft(
+  saved: PacePlan | undefined,
+  trainee: Trainee,
+  division: Division,
+): PaceDraft {
+  const { raceCategory = division.raceCategory, sex = division.sex } = saved ?? {};
+  const segments = saved?.segments ?? raceTargets(trainee, division);
+  return segments?.length === RACE_ORDER.length
+    ? { raceCategory, sex, segments, segmentTexts: {} }
+    : draftFor({ raceCategory, sex }, saved?.targetSec ?? OPENING_TARGET_SEC);
 }
 
 export function withTargetText(draft: PaceDraft, targetText: string): PaceDraft {
@@ -54,7 +77,7 @@ export function targetTextOf({ targetText, segments }: PaceDraft): string {
   return targetText ?? clockText(totalSecOf(segments));
 }
 
-export function targetProblem({ targetText }: PaceDraft): string | undefined {
+function targetProblem({ targetText }: PaceDraft): string | undefined {
   return targetText === undefined || readFinishSec(targetText) ? undefined : FINISH_PROBLEM;
 }
 

@@ -1,0 +1,31 @@
+import { type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import { type RaceField, sexesIn } from '@hyrox/domain/pacing/paceDraft';
+import { type ReactElement } from 'react';
+import { optionsOf } from '@/components/ui/options';
+import { Segments } from '@/components/ui/Segments';
+
+interface Props {
+  categories: readonly RaceCategory[];
+  field: RaceField;
+  onChange: (field: RaceField) => void;
+}
+
+export function RaceFieldChoice({ categories, field, onChange }: Props): ReactElement {
+  const { raceCategory, sex } = field;
+  return (
+    <>
+      <Segments
+        label="Category"
+        options={optionsOf(categories)}
+        value={raceCategory}
+        onChange={(picked) => picked !== raceCategory && onChange({ raceCategory: picked, sex })}
+      />
+      <Segments
+        label="Field"
+        options={optionsOf(sexesIn(raceCategory))}
+        value={sex}
+        onChange={(picked) => picked !== sex && onChange({ raceCategory, sex: picked })}
+      />
+    </>
+  );
+}

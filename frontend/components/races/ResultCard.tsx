@@ -1,0 +1,30 @@
+import { fullDay } from '@hyrox/domain/calendar/dayLabels';
+import { type RaceResult } from '@hyrox/domain/model/race';
+import { sumOf } from '@hyrox/domain/pacing/fieldSplits';
+import { RACE_ORDER, segmentLabel } from '@hyrox/domain/pacing/segments';
+import { clockText } from '@hyrox/domain/text/time';
+import { type ReactElement } from 'react';
+import { FactRow } from '@/components/progress/FactRow';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Text } from '@/components/ui/Text';
+import { placingText } from './RaceRows';
+
+export function ResultCard({ result, open }: { result: RaceResult; open: boolean }): ReactElement {
+  const { eventName, eventDate, totalSec, splits } = result;
+  const whole = splits.length === RACE_ORDER.length;
+  const roxzoneSec = totalSec - sumOf(splits);
+  return (
+    <Disclosure title={eventName} summary={placingText(result)} initiallyOpen={open}>
+      <FactRow name="Date" value={fullDay(eventDate)} />
+      {splits.map((sec, index) => (
+        <FactRow
+          key={index}
+          name={whole ? segmentLabel(index) : `Split ${index + 1}`}
+          value={clockText(sec)}
+        />
+      ))}
+      {whole && roxzoneSec > 0 && <FactRow name="Roxzone" value={clockText(roxzoneSec)} />}
+      {splits.length === 0 && <Text variant="small">No splits were published.</Text>}
+    </Disclosure>
+  );
+}

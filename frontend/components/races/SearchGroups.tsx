@@ -1,0 +1,48 @@
+import { type ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { type Found } from '@/hooks/useRaceSearch';
+import { AthleteRow, EventRow, ResultRow } from './RaceRows';
+import { ResultGroup } from './ResultGroup';
+
+/** Few enough that all three groups are within a short scroll. */
+const FIRST = 4;
+
+export function SearchGroups({ found }: { found: Found }): ReactElement {
+  const { text, events, athletes, results } = found;
+  if (events.length + athletes.length + results.length === 0)
+    return (
+      <EmptyState
+        icon="search"
+        title={`Nothing found for “${text}”`}
+        message="Try an athlete’s name, an event or a city."
+      />
+    );
+  return (
+    <>
+      <ResultGroup
+        title="Events"
+        first={FIRST}
+        none="No events match."
+        rows={events.map((event) => (
+          <EventRow key={event.id} event={event} />
+        ))}
+      />
+      <ResultGroup
+        title="Athletes"
+        first={FIRST}
+        none="No athletes match."
+        rows={athletes.map((athlete) => (
+          <AthleteRow key={athlete.id} athlete={athlete} />
+        ))}
+      />
+      <ResultGroup
+        title="Results"
+        first={FIRST}
+        none="No results match."
+        rows={results.map((result, index) => (
+          <ResultRow key={index} result={result} />
+        ))}
+      />
+    </>
+  );
+}

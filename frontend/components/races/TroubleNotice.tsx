@@ -1,0 +1,17 @@
+import { type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { type RaceTrouble } from '@/hooks/useRaceData';
+
+export function TroubleNotice({
+  trouble,
+}: {
+  trouble: RaceTrouble | undefined;
+}): ReactElement | null {
+  if (!trouble) return null;
+  return (
+    <Notice warning icon={trouble.offline ? 'cloud-offline' : undefined} message={trouble.message}>
+      <Button variant="secondary" size="small" label="Try again" onPress={trouble.retry} />
+    </Notice>
+  );
+}
