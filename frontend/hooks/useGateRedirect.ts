@@ -1,5 +1,6 @@
 import { router, SplashScreen, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { setWantedLink, wantedLink } from '@/services/storage/wantedLink';
 import { type Gate } from './useGate';
 
 const ENTRANCES: Partial<Record<Gate, { route: string; href: string }>> = {
@@ -24,7 +25,6 @@ void SplashScreen.preventAutoHideAsync();
 export function useGateRedirect(gate: Gate): void {
   const [routeName = ''] = useSegments();
   const href = useUnstableGlobalHref();
-  const wanted = useRef('/');
   // The screen that one athlete signed out from is no link for the next to follow.
   const inApp = useRef(false);
 
@@ -33,11 +33,11 @@ export function useGateRedirect(gate: Gate): void {
     if (gateAllows(gate, routeName)) {
       SplashScreen.hide();
       inApp.current = gate === 'ready';
-      if (inApp.current) wanted.current = '/';
+      if (inApp.current) setWantedLink('/');
       return;
     }
-    if (!isEntrance(routeName) && !inApp.current) wanted.current = href;
+    if (!isEntrance(routeName) && !inApp.current) setWantedLink(href);
     if (router.canDismiss()) router.dismissAll();
-    router.replace(ENTRANCES[gate]?.href ?? wanted.current);
+    router.replace(ENTRANCES[gate]?.href ?? wantedLink());
   }, [gate, routeName, href]);
 }

@@ -59,7 +59,7 @@ function latestStartedFirst(a: PlanEnrollment, b: PlanEnrollment): number {
   return startedMs(b) - startedMs(a) || (a.id < b.id ? 1 : -1);
 }
 
-function planOf(records: MergedRecords, enrollment: PlanEnrollment): Plan {
+export function planOf(records: MergedRecords, enrollment: PlanEnrollment): Plan {
   const sessions = Object.values(records.planSession).filter(
     ({ enrollmentId }) => enrollmentId === enrollment.id,
   );

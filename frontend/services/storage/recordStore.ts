@@ -20,10 +20,12 @@ import { RecordIndex, type Records, startKeysOf, TABLE_TYPES } from './recordInd
 import {
   commit,
   type Draft,
+  laterOf,
   monthKeys,
   versionKeys,
   writePulled,
   writeRefusals,
+  writeRenewed,
   writeRepairs,
   writeRequeued,
   writeRestamped,
@@ -74,6 +76,11 @@ export class RecordStore {
     return [...this.outbox.values()];
   }
 
+  /** The outbox without what is set aside. */
+  get toUpload(): Change[] {
+    return this.waiting.filter(({ refusal }) => refusal === undefined).map(({ change }) => change);
+  }
+
   /** Reads only what Today needs. `loadHistory` reads the rest. */
   open(): Promise<void> {
     return this.inTurn(async () => {
@@ -122,6 +129,7 @@ export class RecordStore {
     return this.inTurn(() =>
       this.write([...versionKeys(changes), ...monthKeys(changes)], (draft) => {
         writePulled(draft, changes);
+        // Last, as a phone's writes are not atomic and the cursor must never run ahead of its records.
         if (draft.meta.cursor === since) draft.setMeta(progress);
       }),
     );
@@ -141,6 +149,12 @@ export class RecordStore {
 
   restamp(refused: Change[]): Promise<void> {
     return this.edit(refused, (draft) => writeRestamped(draft, refused, this.host.nowMs()));
+  }
+
+  /** For records that were uploaded before a full download, and should have left the outbox by now. */
+  renewOverdue(sent: Change[]): Promise<void> {
+    const overdue = sent.filter((change) => this.outbox.has(refOf(change)));
+    return this.edit(overdue, (draft) => writeRenewed(draft, overdue));
   }
 
   /** An entry without a `refusal` goes back in the queue. */
@@ -181,7 +195,7 @@ export class RecordStore {
 
   private async readStored(refs: string[]): Promise<Change[]> {
     const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
-    return refs.flatMap((ref, at) => this.outbox.get(ref)?.change ?? synced[at] ?? []);
+    return refs.flatMap((ref, at) => laterOf(this.outbox.get(ref)?.change, synced[at]) ?? []);
   }
 
   private async readEverything(index = this.index): Promise<void> {

@@ -15,6 +15,17 @@ import {
   SYNCED,
 } from './layout';
 
+const stampOf = (change: Change): string => change.record.updatedAt;
+
+/** The waiting version is the later, unless the app was killed just before taking it off the outbox. */
+export function laterOf(
+  waiting: Change | undefined,
+  synced: Change | undefined,
+): Change | undefined {
+  if (!waiting || !synced) return waiting ?? synced;
+  return isBefore(stampOf(synced), stampOf(waiting)) ? waiting : synced;
+}
+
 /** What is on disk, and the writes that one update makes to it. Reads see the update's own writes. */
 export class Draft {
   private readonly stored: Map<string, unknown>;
@@ -45,7 +56,7 @@ export class Draft {
   }
 
   latest(change: Change): Change | undefined {
-    return this.waiting(change)?.change ?? this.synced(change);
+    return laterOf(this.waiting(change)?.change, this.synced(change));
   }
 
   setWaiting(change: Change, entry: OutboxEntry | undefined): void {
@@ -65,9 +76,8 @@ export class Draft {
     this.written.set(monthKeyOf(log), month);
   }
 
-  /** The cursor goes last, so that on a store without transactions it never runs ahead of its records. */
   entries(): Entry<unknown>[] {
-    return [...this.written].sort(([a], [b]) => Number(a === META_KEY) - Number(b === META_KEY));
+    return [...this.written];
   }
 
   private get<T>(key: string): T | undefined {
@@ -97,8 +107,6 @@ export const versionKeys = (changes: Change[]): string[] =>
 
 export const monthKeys = (changes: Change[]): string[] =>
   changes.flatMap((change) => (change.type === 'workoutLog' ? monthKeyOf(change.record) : []));
-
-const stampOf = (change: Change): string => change.record.updatedAt;
 
 function queue(draft: Draft, { type, record }: Change, stampMs: number): void {
   const updatedAt = new Date(stampMs).toISOString();
@@ -156,6 +164,19 @@ export function writeRestamped(draft: Draft, refused: Change[], nowMs: number): 
   draft.setMeta({ lastStampMs: 0 });
   const replaced = stillAhead.flatMap((each) => draft.synced(each) ?? []);
   queueStamped(draft, stillAhead, replaced, nowMs);
+}
+
+/**
+ * A kill between storing the cursor and emptying the outbox leaves an entry that no pull will show
+ * again. A new stamp makes the server show it once more.
+ */
+export function writeRenewed(draft: Draft, changes: Change[]): void {
+  for (const change of changes) {
+    const synced = draft.synced(change);
+    if (synced && draft.waiting(change) && draft.latest(change) === synced) {
+      writeRepairs(draft, [synced]);
+    }
+  }
 }
 
 /** An edit made since the refused version was sent gets its own try. */

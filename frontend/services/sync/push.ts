@@ -74,10 +74,7 @@ async function pushBatch(store: RecordStore, api: SyncApi, batch: Change[]): Pro
 
 /** Uploads the outbox, and resolves to the records whose stamps the server found to be in the future. */
 export async function pushOutbox(store: RecordStore, api: SyncApi): Promise<Change[]> {
-  const changes = store.waiting
-    .filter(({ refusal }) => refusal === undefined)
-    .map(({ change }) => change)
-    .sort((a, b) => uploadRank(a) - uploadRank(b));
+  const changes = store.toUpload.sort((a, b) => uploadRank(a) - uploadRank(b));
   const ahead: Change[] = [];
   for (const batch of inBatches(changes)) ahead.push(...(await pushBatch(store, api, batch)));
   return ahead;

@@ -15,10 +15,12 @@ export async function syncOnce(
 ): Promise<void> {
   await store.loadHistory();
   for (let round = 0; round < MAX_ROUNDS; round += 1) {
+    const sent = store.toUpload;
     const ahead = await pushOutbox(store, api);
     await pullChanges(store, api, nowMs);
     await store.restamp(ahead);
+    await store.renewOverdue(sent);
     await repairAndShow(store, new Date(nowMs()));
-    if (store.waiting.every(({ refusal }) => refusal !== undefined)) return;
+    if (store.toUpload.length === 0) return;
   }
 }

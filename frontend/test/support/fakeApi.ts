@@ -1,6 +1,7 @@
 import { dayOfDate } from '@hyrox/domain/calendar/days';
 import type { AuthOptions } from '@hyrox/domain/model/api';
 import type { ProgramTemplate } from '@hyrox/domain/model/program';
+import { builtInPrograms } from '../../../backend/content/programs/catalogue';
 import { FakeAccount } from './fakeApiAccount';
 import { sampleRaces } from './fakeApiRaces';
 import { openRoutes, Refused, signedInRoutes } from './fakeApiRoutes';
@@ -29,7 +30,7 @@ export class FakeApi {
   private ownTemplates: ProgramTemplate[] | undefined;
 
   get templates() {
-    return this.ownTemplates ?? (programs ??= []);
+    return this.ownTemplates ?? (programs ??= builtInPrograms());
   }
 
   set templates(templates: ProgramTemplate[]) {

@@ -63,7 +63,7 @@ const ORDERS = {
   wave: (a, b) => a.wave.localeCompare(b.wave),
 };
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 200;
 
 export function startlistPage(races: Races, eventId: string, sort: string, offset: number) {
   const all = races.entries
@@ -85,9 +85,20 @@ export function search(races: Races, text: string) {
   const words = searchForm(text).split(/\s+/).filter(Boolean);
   const matches = (name: string) =>
     words.length > 0 && words.every((word) => searchForm(name).includes(word));
+  const named = races.events.filter(({ name, city }) => matches(`${name} ${city}`));
+  const athletes = races.athletes.filter(({ name }) => matches(name));
+  const among = (rows, id: string) => rows.some((row) => row.id === id);
+  if (athletes.length === 0) {
+    const podiums = races.results.filter(({ eventId, rank }) => among(named, eventId) && rank <= 3);
+    return { events: named, athletes, results: podiums };
+  }
+  const theirs = [...races.entries, ...races.results].filter((row) =>
+    among(athletes, row.athleteId),
+  );
+  const entered = races.events.filter(({ id }) => theirs.some(({ eventId }) => eventId === id));
   return {
-    events: races.events.filter(({ name, city }) => matches(`${name} ${city}`)),
-    athletes: races.athletes.filter(({ name }) => matches(name)),
-    results: races.results.filter(({ athleteName }) => matches(athleteName)),
+    events: named.length > 0 ? named : entered,
+    athletes,
+    results: races.results.filter(({ athleteId }) => among(athletes, athleteId)),
   };
 }

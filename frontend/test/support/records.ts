@@ -1,4 +1,6 @@
+import { shiftDay } from '@hyrox/domain/calendar/days';
 import { workoutLogSchema } from '@hyrox/domain/model/log';
+import { type Plan, planEnrollmentSchema, planSessionSchema } from '@hyrox/domain/model/plan';
 import { profileSchema } from '@hyrox/domain/model/profile';
 import type { Change } from '@hyrox/domain/model/records';
 import { EQUIPMENT_IDS } from '@hyrox/domain/model/vocabulary';
@@ -69,3 +71,48 @@ export const aLog = (fields = {}) =>
   });
 
 export const logChange = (fields = {}): Change => ({ type: 'workoutLog', record: aLog(fields) });
+
+/** A four-week plan with one session a week, from Monday 4 January 2027. Its sessions are `<id>-1` and on. */
+export function aShortPlan(id: string, fields = {}): Plan {
+  const startDate = '2027-01-04';
+  const enrollment = planEnrollmentSchema.parse({
+    id,
+    title: `Plan ${id}`,
+    templateId: 'template',
+    startDate,
+    raceDate: shiftDay(startDate, 28),
+    status: 'active',
+    createdAt: SEEDED_AT,
+    updatedAt: SEEDED_AT,
+    ...fields,
+  });
+  const sessions = [1, 2, 3, 4].map((week) =>
+    planSessionSchema.parse({
+      id: `${id}-${week}`,
+      enrollmentId: id,
+      week,
+      day: 1,
+      scheduledDate: shiftDay(startDate, (week - 1) * 7),
+      workoutId: `${id}-workout-${week}`,
+      status: 'upcoming',
+      updatedAt: SEEDED_AT,
+    }),
+  );
+  const workouts = sessions.map(({ workoutId }) => [
+    workoutId,
+    aWorkout({ id: workoutId, source: 'plan' }),
+  ]);
+  return { enrollment, sessions, workouts: Object.fromEntries(workouts) };
+}
+
+/** `count` logs of 50 splits, one a day up to 4 January 2027. */
+export const manyLogs = (count: number): Change[] =>
+  Array.from({ length: count }, (_, index) => {
+    const day = shiftDay('2027-01-04', -index);
+    return logChange({
+      id: `log-${index}`,
+      startedAt: `${day}T09:00:00.000Z`,
+      endedAt: `${day}T10:00:00.000Z`,
+      splits: runSplits(50),
+    });
+  });

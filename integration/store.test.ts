@@ -1,0 +1,102 @@
+import { planChanges } from '@hyrox/domain/plan/changes';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { configureApi } from '../frontend/services/api/client';
+import { AccountFolder } from '../frontend/services/storage/accountFolder';
+import { FakeApi } from '../frontend/test/support/fakeApi';
+import {
+  aProfile,
+  aShortPlan,
+  aWorkout,
+  logChange,
+  manyLogs,
+} from '../frontend/test/support/records';
+import { Device, syncedDevice } from './support/device';
+
+let api: FakeApi, phone: Device;
+const keyEnding = (end: string) => [...phone.disk.entries.keys()].find((key) => key.endsWith(end));
+
+beforeEach(async () => {
+  api = new FakeApi();
+  configureApi({ adapter: api.adapter });
+  phone = await syncedDevice(api.signIn('sam@example.test'));
+  await phone.save({ type: 'profile', record: aProfile() });
+});
+
+test('a write that the device refuses is reported, shows nothing, and can be repeated', async () => {
+  phone.disk.writesLeft = 0;
+  await expect(phone.save(logChange())).rejects.toThrow(/Not saved.*storage is full/);
+  expect(phone.logIds).toEqual([]);
+  phone.disk.writesLeft = Infinity;
+  await phone.save(logChange());
+  expect(phone.logIds).toEqual(['log']);
+});
+
+test('another account on the same device reads and uploads none of it', async () => {
+  await phone.save(logChange());
+  const other = await new Device(api.signIn('kim@example.test'), phone.disk).launch();
+  await other.sync();
+  expect(other.records.profile).toBeUndefined();
+  expect(await other.store.loadLogs(['log'])).toEqual([]);
+  expect(api.account('kim@example.test').stored('workoutLog')).toEqual([]);
+});
+
+test('a plan started just before a kill is there at the next start', async () => {
+  await phone.sync();
+  await phone.launch();
+  await phone.save(...planChanges(undefined, aShortPlan('plan')));
+  await phone.launch();
+  expect(phone.records.historyLoaded).toBe(false);
+  expect(phone.activePlanIds).toEqual(['plan']);
+});
+
+test('a damaged entry costs only itself, and a lost start list costs nothing', async () => {
+  await phone.save(logChange(), { type: 'workout', record: aWorkout() });
+  await phone.sync();
+  phone.disk.entries.set(keyEnding('workout/workout'), '{"type":"wor');
+  phone.disk.entries.delete(keyEnding('/start'));
+  await phone.launch();
+  expect(phone.records.profile.displayName).toBe('Sam');
+  expect(phone.logIds).toEqual(['log']);
+});
+
+test('data from a newer version of the app is refused and left as it is', async () => {
+  phone.disk.entries.set(keyEnding('/meta'), JSON.stringify({ version: 2 }));
+  const before = new Map(phone.disk.entries);
+  await expect(phone.launch()).rejects.toThrow('Update the app');
+  expect(phone.disk.entries).toEqual(before);
+});
+
+test('a sync with nothing new leaves what screens hold untouched', async () => {
+  await phone.save(logChange(), ...planChanges(undefined, aShortPlan('plan')));
+  await phone.sync();
+  const before = phone.records;
+  await phone.sync();
+  for (const table of Object.keys(before)) expect(phone.records[table]).toBe(before[table]);
+});
+
+describe('two browser tabs over one store', () => {
+  let otherTab: Device;
+  beforeEach(async () => void (otherTab = await new Device(phone.signIn, phone.disk).launch()));
+
+  test('both keep what they save', async () => {
+    await Promise.all([phone.save(logChange({ id: 'a' })), otherTab.save(logChange({ id: 'b' }))]);
+    await Promise.all([phone.sync(), otherTab.sync()]);
+    await phone.store.reload();
+    expect(phone.logIds).toEqual(['a', 'b']);
+    expect(api.account('sam@example.test').stored('workoutLog')).toHaveLength(2);
+  });
+
+  test('a download that outlives a sign-out in the other tab leaves no gap for the next sign-in', async () => {
+    await phone.save(...manyLogs(3));
+    await phone.sync();
+    phone.network = async (send) => {
+      await new AccountFolder(phone.disk, phone.signIn.userId).erase();
+      return send();
+    };
+    await phone.sync();
+    await otherTab.launch();
+    expect(otherTab.view.lastSyncAt).toBeUndefined();
+    await otherTab.sync();
+    expect(otherTab.logIds).toHaveLength(3);
+  });
+});
