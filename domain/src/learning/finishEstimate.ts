@@ -1,7 +1,7 @@
 import { usualSecPerUnit } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { RACE_RUN_M, raceLoadKg, STATION_STANDARDS } from '../catalog/raceStandards';
-import { type WorkoutLog } from '../model/log';
+import { type Split, type WorkoutLog } from '../model/log';
 import { type Division } from '../model/plan';
 import { type RacePart, STATION_IDS } from '../model/vocabulary';
 import { fieldSplits, sumOf } from '../pacing/fieldSplits';
@@ -88,12 +88,20 @@ function finishSecFor(times: readonly PartTime[], workedSec: number, division: D
   return finishSec;
 }
 
+/** A doubles simulation lists the athlete's half of a station, but its Lap spans the partner's half too. */
+function asTeamWork(split: Split): Split {
+  if (racePartOf(split) === 'run') return split;
+  const { reps, distanceM } = split;
+  return { ...split, reps: reps && 2 * reps, distanceM: distanceM && 2 * distanceM };
+}
+
 function estimateFrom(
   log: WorkoutLog,
   trainee: Trainee,
   division: Division,
 ): FinishEstimate | undefined {
-  const samples = samplesOf(log.splits, trainee);
+  const splits = division.raceCategory === 'doubles' ? log.splits.map(asTeamWork) : log.splits;
+  const samples = samplesOf(splits, trainee);
   const parts = [...new Set(RACE_ORDER)];
   const times = parts.flatMap((part) => partTime(part, samples, trainee, division));
   const timed = times.map(({ part }) => part);

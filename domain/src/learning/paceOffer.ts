@@ -1,4 +1,5 @@
 import { paceZones, zonesOf } from '../athlete/paces';
+import { fiveKmProblem } from '../athlete/profileForm';
 import { isPacedRun } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
@@ -15,9 +16,6 @@ const MIN_TRIAL_M = 1500;
 
 /** Under 2 s/km, no zone would read differently. */
 const MIN_CHANGE_SEC = 10;
-
-/** Close to the world record: anything faster was a Lap pressed early. */
-const FASTEST_FIVE_KM_SEC = 13 * 60;
 
 /** No runner gains or loses more than this share between two trials. */
 const MAX_CHANGE = 0.3;
@@ -40,7 +38,7 @@ export function paceOfferFrom(log: WorkoutLog, trainee: Trainee): PaceOffer | un
       fiveKmSec: Math.round(split.elapsedSec * (FIVE_KM / amount) ** FATIGUE_EXPONENT),
     }))
     .sort((a, b) => a.fiveKmSec - b.fiveKmSec);
-  if (!best || best.fiveKmSec < FASTEST_FIVE_KM_SEC) return undefined;
+  if (!best || fiveKmProblem(best.fiveKmSec)) return undefined;
   if (!isTrial && paceZones(best.fiveKmSec).vdot <= zonesOf(trainee).vdot) return undefined;
   if (trainee.fiveKmSec === undefined) return best;
   const changeSec = Math.abs(trainee.fiveKmSec - best.fiveKmSec);

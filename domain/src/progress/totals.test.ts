@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { kilometre, split, summaryOn } from '../../test/support/logs';
+import { daysOfWeek, weekStreak } from './streak';
+import { logsOfLastWeeks, volumeByCategory, weeklyTotals } from './totals';
+
+const logsOn = (...days) => days.map((day) => summaryOn(day));
+const ZONES = ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'];
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('the streak', () => {
+  const fiveWeeks = logsOn('2027-02-03', '2027-01-25', '2027-01-24', '2027-01-12', '2027-01-09');
+
+  it.each(ZONES)('is 2 for a Sunday and the next Monday, in %s', (zone) => {
+    vi.stubEnv('TZ', zone);
+    expect(weekStreak(logsOn('2027-01-04', '2027-01-03'), '2027-01-04')).toBe(2);
+  });
+
+  it('is still 5 on a Monday morning after five weeks with logs', () => {
+    expect(weekStreak(fiveWeeks, '2027-02-08')).toBe(5);
+  });
+
+  it('holds until the empty week has ended', () => {
+    expect(weekStreak(fiveWeeks, '2027-02-14')).toBe(5);
+    expect(weekStreak(fiveWeeks, '2027-02-15')).toBe(0);
+  });
+
+  it('counts a week once, however many logs it has', () => {
+    expect(weekStreak(logsOn('2027-01-10', '2027-01-05', '2027-01-04'), '2027-01-10')).toBe(1);
+  });
+
+  it('runs across a clock change', () => {
+    vi.stubEnv('TZ', 'America/New_York');
+    expect(weekStreak(logsOn('2027-03-15', '2027-03-14', '2027-03-01'), '2027-03-16')).toBe(3);
+  });
+
+  it('ignores a log dated in a later week, as from a wrong clock', () => {
+    expect(weekStreak(logsOn('2031-05-05', '2027-01-05'), '2027-01-06')).toBe(1);
+  });
+
+  it('agrees with a count of week numbers, for logs in any order', () => {
+    const dayAt = (offset) => new Date(Date.UTC(2026, 10, 2 + offset)).toISOString().slice(0, 10);
+    const offset = fc.integer({ min: 0, max: 90 });
+    fc.assert(
+      fc.property(fc.array(offset, { maxLength: 40, size: 'max' }), offset, (offsets, today) => {
+        const weeks = new Set(offsets.map((one) => Math.floor(one / 7)));
+        const thisWeek = Math.floor(today / 7);
+        const last = weeks.has(thisWeek) ? thisWeek : thisWeek - 1;
+        let expected = 0;
+        while (weeks.has(last - expected)) expected += 1;
+        expect(weekStreak(logsOn(...offsets.map(dayAt)), dayAt(today))).toBe(expected);
+      }),
+      { seed: 2, numRuns: 200 },
+    );
+  });
+});
+
+describe('weekly totals', () => {
+  it.each(ZONES)('put 00:55 on a Kolkata Monday in the new week, viewed in %s', (zone) => {
+    vi.stubEnv('TZ', zone);
+    const logs = [summaryOn('2027-01-11', [], { startedAt: '2027-01-10T19:25:00.000Z' })];
+    expect(weeklyTotals(logs, '2027-01-12', 2).map(({ sessions }) => sessions)).toEqual([0, 1]);
+    expect(daysOfWeek(logs, '2027-01-12')[0]).toEqual({ day: '2027-01-11', trained: true });
+  });
+
+  it('run Monday to Sunday over the new year, and keep empty weeks', () => {
+    const logs = logsOn('2027-01-11', '2027-01-03', '2026-12-28', '2026-12-27');
+    expect(weeklyTotals(logs, '2027-01-17', 3)).toEqual([
+      { monday: '2026-12-28', sessions: 2, activeSec: 3600, distanceM: 6000 },
+      { monday: '2027-01-04', sessions: 0, activeSec: 0, distanceM: 0 },
+      { monday: '2027-01-11', sessions: 1, activeSec: 1800, distanceM: 3000 },
+    ]);
+    expect(logsOfLastWeeks(logs, '2027-01-17', 4)).toHaveLength(4);
+  });
+});
+
+describe('volume by category', () => {
+  it('adds up working time, largest first, with unsplit logs as other work', () => {
+    const sled = split('sled_push', 700, { category: 'sled' });
+    const logs = [
+      summaryOn('2027-01-06', [kilometre(300), sled]),
+      summaryOn('2027-01-05', [kilometre(310)]),
+      summaryOn('2027-01-04', [], { activeSec: 120 }),
+    ];
+    expect(volumeByCategory(logs)).toEqual([
+      { category: 'sled', sec: 700 },
+      { category: 'run', sec: 610 },
+      { category: 'other', sec: 120 },
+    ]);
+  });
+});
