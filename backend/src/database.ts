@@ -1,4 +1,5 @@
 import { dayOfDate } from '@hyrox/domain/calendar/days';
+import { builtInPrograms } from '../content/programs/catalogue';
 import { sampleRaces } from '../content/samples/sampleRaces';
 import { type Settings } from './config/settings';
 import { connect } from './repository/connection/connect';
@@ -12,7 +13,7 @@ export async function openDatabase(settings: Settings): Promise<Connection> {
   const { db } = connection;
   try {
     await migrate(db);
-    await seedPrograms(db, []);
+    await seedPrograms(db, builtInPrograms());
     if (!settings.production) await seedSamples(db, () => sampleRaces(dayOfDate(new Date())));
     return connection;
   } catch (error) {

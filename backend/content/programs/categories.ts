@@ -8,7 +8,7 @@ import { fastKilometres } from './families/fastKilometres';
 import { frontHalf } from './families/frontHalf';
 import { gripCarry } from './families/gripCarry';
 import { heavySleds } from './families/heavySleds';
-import { kbStrength } from './families/kbStrength';
+
 import { legStations } from './families/legStations';
 import { longRepeats } from './families/longRepeats';
 import { longRun } from './families/longRun';
@@ -52,7 +52,7 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
     swaps: [
       [sledPower, heavySleds],
       [deadliftDay, proStrength],
-      [kbStrength, proStrength],
+
       [engineAmrap, gripCarry],
     ],
     // At least the Open load on every station, without a jump that a beginner cannot make safely.
@@ -72,7 +72,6 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
       [frontHalf, runAndTurns],
       [backHalf, runAndTurns],
       [chipper, runAndTurns],
-      [transitions, runAndTurns],
     ],
   },
   relay: {

@@ -16,6 +16,8 @@ async function run([command = 'serve', ...rest]: string[]): Promise<void> {
     console.log(USAGE);
   } else if (command === 'serve' && rest.length === 0) {
     await (await import('./serve')).serve();
+  } else if (command === 'preview' && rest.length === 0) {
+    await (await import('./preview')).runPreview(process.stdin, process.stdout);
   } else if (command === 'sql' && file && rest.length === 1) {
     await (await import('./sql')).runSqlFile(file);
   } else {

@@ -104,6 +104,8 @@ export function reschedulePlan(
   if (raceMoved) checkRaceDate(plan, startDate, raceDate, today);
   const enrollment: PlanEnrollment = {
     ...before,
+    // Another date is another event.
+    ...(raceMoved && { raceEventId: undefined, raceName: undefined }),
     startDate,
     raceDate,
     trainingDays: checkedTrainingDays(trainingDays ?? before.trainingDays, template),
@@ -114,12 +116,11 @@ export function reschedulePlan(
   const kept = [...staying].map((session) => beforeRace(session, enrollment, today));
   const replaced = plan.sessions.filter((session) => !staying.has(session));
   const { workouts } = refitPlan({ ...plan, sessions: kept }, trainee, today);
-  const rebuilt = layOut(
-    template,
-    { enrollment, trainee, today },
-    { kept, replaced, workouts },
-    origin,
-  );
+  const rebuilt = layOut(template, { enrollment, trainee, today }, origin, {
+    kept,
+    replaced,
+    workouts,
+  });
 
   const own = rescued(replaced, plan);
   for (const workout of own) rebuilt.workouts[workout.id] = workout;

@@ -95,12 +95,7 @@ export function schedulePlan(request: PlanRequest, origin: Origin): Plan {
     reviewedWeeks: [],
     template,
   };
-  const plan = layOut(
-    template,
-    { enrollment, trainee, today: startDate },
-    { kept: [], replaced: [], workouts: {} },
-    origin,
-  );
+  const plan = layOut(template, { enrollment, trainee, today: startDate }, origin);
   if (startDate !== request.startDate)
     plan.enrollment.notices.unshift(
       `Your plan starts on ${fullDay(startDate)}, ${countOf(plan.enrollment.weeks.length, 'week')} before your race. Use Generate until then.`,

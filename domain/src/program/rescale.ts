@@ -18,6 +18,13 @@ export function withDoses(spec: WorkoutSpec, factor: number): WorkoutSpec {
   return withItems(spec, (item) => scaleDose(item, factor));
 }
 
+export function withRests(spec: WorkoutSpec, factor: number): WorkoutSpec {
+  const blocks = spec.blocks.map((block) =>
+    block.restSec ? { ...block, restSec: 5 * Math.ceil((block.restSec * factor) / 5) } : block,
+  );
+  return { ...spec, blocks };
+}
+
 /** Heavier or lighter. No station is pushed further past its race load than it was written. */
 export function withLoads(spec: WorkoutSpec, factor: number): WorkoutSpec {
   const scaled = (share: number, most: number): number =>

@@ -29,6 +29,6 @@ export const bodyBasics = family<{ count: number; load: number }>({
       reps('dead_bug', 12),
       seconds('side_plank', 50),
     ]),
-    easyExtra(by(0, 0, 10)),
+    easyExtra(by(10, 10, 15)),
   ],
 });

@@ -12,7 +12,6 @@ export const cutbackRun = family<Three>({
   steps: [
     [35, 45, 60],
     [40, 50, 65],
-    [45, 55, 70],
   ],
   blocks: (minutes, { by }) => [
     easyRunning(by(...minutes), 'Finish wanting more. Soft ground is a good idea.'),

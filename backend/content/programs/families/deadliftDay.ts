@@ -34,6 +34,6 @@ export const deadliftDay = family<{ count: number; load: number; carryM: number 
       metres('row', 250, { paceZone: 'race' }),
       metres('farmers_carry', carryM),
     ]),
-    easyExtra(by(0, 0, 15)),
+    easyExtra(by(10, 15, 25)),
   ],
 });

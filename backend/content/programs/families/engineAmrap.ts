@@ -39,6 +39,6 @@ export const engineAmrap = family<{ ergM: number; burpeeM: number; wallBalls: nu
         reps('wall_ball', wallBalls, { rpe: 6 }),
       ],
     ),
-    easyExtra(by(0, 5, 15)),
+    easyExtra(by(8, 10, 22)),
   ],
 });

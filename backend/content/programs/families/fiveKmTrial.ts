@@ -17,13 +17,7 @@ export const fiveKmTrial = family<{ note: string }>({
     },
   ],
   blocks: ({ note }, { by }) => [
-    forTime('5 km', { rounds: 1, note }, [
-      metres('run', 5000, {
-        paceZone: 'threshold',
-        rpe: 9,
-        note: 'The pace is only a starting point.',
-      }),
-    ]),
+    forTime('5 km', { rounds: 1, note }, [metres('run', 5000, { rpe: 9 })]),
     easyExtra(by(0, 10, 25)),
   ],
 });

@@ -39,6 +39,6 @@ export const heavySleds = family<{ heavyM: number; longM: number; restSec: numbe
       },
       [metres('sled_push', longM, { rpe: 7 }), metres('sled_pull', longM, { rpe: 7 })],
     ),
-    easyExtra(by(0, 8, 20)),
+    easyExtra(by(10, 12, 20)),
   ],
 });

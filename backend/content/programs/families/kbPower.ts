@@ -37,6 +37,6 @@ export const kbPower = family<{ swings: number; count: number; load: number }>({
       seconds('kb_suitcase_march', 60),
       seconds('plank', by(30, 45, 60)),
     ]),
-    easyExtra(by(0, 10, 20)),
+    easyExtra(by(10, 10, 20)),
   ],
 });

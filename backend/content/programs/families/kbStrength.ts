@@ -35,6 +35,6 @@ export const kbStrength = family<{ count: number; load: number; carryM: number }
       metres('farmers_carry', carryM),
       metres('sandbag_lunge', by(10, 20, 20)),
     ]),
-    easyExtra(by(0, 0, 15)),
+    easyExtra(by(10, 15, 25)),
   ],
 });

@@ -36,6 +36,6 @@ export const keepStrength = family<{ count: number }>({
         metres('sandbag_lunge', 10, { rpe: 6 }),
       ],
     ),
-    easyExtra(by(0, 5, 15)),
+    easyExtra(by(5, 5, 10)),
   ],
 });

@@ -29,6 +29,6 @@ export const legStations = family<{ share: number; rounds: Three; restSec: numbe
       },
       [station('farmers_carry', share, { rpe: 7 }), station('wall_ball', share, { rpe: 7 })],
     ),
-    easyExtra(by(10, 15, 25)),
+    easyExtra(by(10, 15, 30)),
   ],
 });

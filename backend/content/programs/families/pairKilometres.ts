@@ -9,9 +9,9 @@ export const pairKilometres = family<{ rounds: Three; restSec: number }>({
   focus: 'endurance',
   hard: true,
   steps: [
-    { rounds: [4, 5, 7], restSec: 120 },
-    { rounds: [4, 6, 8], restSec: 105 },
-    { rounds: [5, 7, 8], restSec: 90 },
+    { rounds: [5, 6, 8], restSec: 120 },
+    { rounds: [5, 7, 8], restSec: 105 },
+    { rounds: [6, 8, 8], restSec: 90 },
   ],
   blocks: ({ rounds, restSec }, { by, alone }) => [
     intervals(
@@ -26,6 +26,6 @@ export const pairKilometres = family<{ rounds: Three; restSec: number }>({
       },
       [run(1000, by('race', 'threshold', 'threshold'))],
     ),
-    easyExtra(by(0, 10, 25)),
+    easyExtra(by(8, 20, 30)),
   ],
 });

@@ -34,6 +34,6 @@ export const proStrength = family<{ count: number; load: number; carryM: number 
       metres('farmers_carry', carryM),
       metres('sandbag_lunge', by(10, 20, 25)),
     ]),
-    easyExtra(by(0, 0, 15)),
+    easyExtra(by(10, 15, 25)),
   ],
 });

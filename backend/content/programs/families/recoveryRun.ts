@@ -8,10 +8,7 @@ export const recoveryRun = family<Three>({
   kind: 'recovery',
   focus: 'endurance',
   hard: false,
-  steps: [
-    [25, 35, 45],
-    [20, 25, 30],
-  ],
+  steps: [[20, 30, 35]],
   blocks: (minutes, { by }) => [
     easyRunning(by(...minutes), 'If your legs are still sore, walk it instead.'),
   ],

@@ -31,6 +31,6 @@ export const singleLeg = family<{ count: number; load: number }>({
       reps('single_leg_bridge', count),
       reps(by('calf_raise', 'single_leg_calf_raise', 'single_leg_calf_raise'), count),
     ]),
-    easyExtra(by(0, 0, 10)),
+    easyExtra(by(10, 10, 15)),
   ],
 });

@@ -39,6 +39,6 @@ export const sledPower = family<{ pushM: number; pullM: number; restSec: number 
       lift('kb_goblet_lunge', 12, 1),
       lift('kb_two_hand_row', 12, 1),
     ]),
-    easyExtra(by(0, 5, 15)),
+    easyExtra(by(10, 12, 20)),
   ],
 });

@@ -38,6 +38,6 @@ export const sledSkills = family<{ distanceM: number; rounds: Three }>({
       reps('calf_raise', 15),
       seconds('side_plank', 60),
     ]),
-    easyExtra(by(0, 0, 10)),
+    easyExtra(by(10, 10, 15)),
   ],
 });

@@ -35,6 +35,6 @@ export const squatDay = family<{ count: number; load: number; wallBalls: number 
       metres('ski', 250, { paceZone: 'race' }),
       reps('wall_ball', wallBalls + by(-2, 0, 4)),
     ]),
-    easyExtra(by(0, 0, 15)),
+    easyExtra(by(10, 15, 25)),
   ],
 });

@@ -33,6 +33,6 @@ export const stationTurns = family<{ workSec: number; restSec: number }>({
         seconds(id, workSec, { rpe: 7 }),
       ),
     ),
-    easyExtra(by(0, 0, 12)),
+    easyExtra(by(8, 10, 25)),
   ],
 });

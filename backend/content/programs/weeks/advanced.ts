@@ -21,6 +21,7 @@ import { kbStrength } from '../families/kbStrength';
 import { keepStrength } from '../families/keepStrength';
 import { longRepeats } from '../families/longRepeats';
 import { longRun } from '../families/longRun';
+import { openers } from '../families/openers';
 import { progressionRun } from '../families/progressionRun';
 import { racePace } from '../families/racePace';
 import { recoveryRun } from '../families/recoveryRun';
@@ -36,6 +37,7 @@ import { sledSkills } from '../families/sledSkills';
 import { squatDay } from '../families/squatDay';
 import { stationSkills } from '../families/stationSkills';
 import { strideRun } from '../families/strideRun';
+import { taperErgs } from '../families/taperErgs';
 import { taperRun } from '../families/taperRun';
 import { tempoRun } from '../families/tempoRun';
 import { transitions } from '../families/transitions';
@@ -70,11 +72,11 @@ export const ADVANCED: WeekTable = {
   race: [
     [fiveKmTrial,    squatDay,     easyErgs,     fitnessTest,   easyRun,       longRun],
     [cruise,         deadliftDay,  easyRun,      simulation,    sledPower,     longRun],
-    [longRepeats,    kbStrength,   wallBalls,    longRun,       easyRun,       simulation],
+    [longRepeats,    kbStrength,   wallBalls,    longRun,       easyErgs,      simulation],
     [strideRun,      kbPower,      recoveryRun,  sledPower,     stationSkills, cutbackRun],
     [racePace,       squatDay,     ergIntervals, engineAmrap,   easyRun,       simulation],
-    [recoveryRun,    tempoRun,     easyRun,      sledRun,       backHalf,      longRun],
+    [recoveryRun,    tempoRun,     easyErgs,     sledRun,       backHalf,      longRun],
     [fiveKmTrial,    keepStrength, recoveryRun,  transitions,   easyErgs,      cutbackRun],
-    [taperRun,       easyErgs,     sharpener,    recoveryRun,   strideRun,     shakeOut],
+    [taperRun,       sharpener,    taperErgs,    recoveryRun,   openers,       shakeOut],
   ],
 };

@@ -15,9 +15,9 @@ import { kbPower } from '../families/kbPower';
 import { kbStrength } from '../families/kbStrength';
 import { keepStrength } from '../families/keepStrength';
 import { longRun } from '../families/longRun';
+import { openers } from '../families/openers';
 import { progressionRun } from '../families/progressionRun';
 import { racePace } from '../families/racePace';
-import { recoveryRun } from '../families/recoveryRun';
 import { runAndWork } from '../families/runAndWork';
 import { shakeOut } from '../families/shakeOut';
 import { sharpener } from '../families/sharpener';
@@ -63,11 +63,11 @@ export const BEGINNER: WeekTable = {
   race: [
     [fiveKmTrial,    kbStrength,    stationTest, longRun],
     [kbPower,        simulation,    easyRun,     longRun],
-    [cruise,         longRun,       wallBalls,   simulation],
+    [cruise,         deadliftDay,   easyRun,     simulation],
     [stationSkills,  sledPower,     strideRun,   cutbackRun],
-    [racePace,       kbStrength,    easyRun,     simulation],
+    [racePace,       kbStrength,    wallBalls,   simulation],
     [engineAmrap,    frontHalf,     easyRun,     longRun],
     [fiveKmTrial,    keepStrength,  transitions, cutbackRun],
-    [taperRun,       sharpener,     recoveryRun, shakeOut],
+    [taperRun,       sharpener,     openers,     shakeOut],
   ],
 };

@@ -19,6 +19,7 @@ import { kbStrength } from '../families/kbStrength';
 import { keepStrength } from '../families/keepStrength';
 import { longRepeats } from '../families/longRepeats';
 import { longRun } from '../families/longRun';
+import { openers } from '../families/openers';
 import { progressionRun } from '../families/progressionRun';
 import { racePace } from '../families/racePace';
 import { recoveryRun } from '../families/recoveryRun';
@@ -35,6 +36,7 @@ import { squatDay } from '../families/squatDay';
 import { stationSkills } from '../families/stationSkills';
 import { stationTest } from '../families/stationTest';
 import { strideRun } from '../families/strideRun';
+import { taperErgs } from '../families/taperErgs';
 import { taperRun } from '../families/taperRun';
 import { tempoRun } from '../families/tempoRun';
 import { transitions } from '../families/transitions';
@@ -69,11 +71,11 @@ export const INTERMEDIATE: WeekTable = {
   race: [
     [fiveKmTrial,    kbStrength,   easyRun,      stationTest,   longRun],
     [cruise,         sledPower,    engineAmrap,  simulation,    longRun],
-    [longRepeats,    squatDay,     easyRun,      longRun,       simulation],
+    [longRepeats,    squatDay,     wallBalls,    easyRun,       simulation],
     [stationSkills,  kbPower,      strideRun,    sledPower,     cutbackRun],
     [racePace,       deadliftDay,  ergIntervals, easyRun,       simulation],
     [easyRun,        sledRun,      gripCarry,    backHalf,      longRun],
     [fiveKmTrial,    keepStrength, recoveryRun,  transitions,   cutbackRun],
-    [taperRun,       sharpener,    recoveryRun,  strideRun,     shakeOut],
+    [taperRun,       sharpener,    taperErgs,    openers,       shakeOut],
   ],
 };

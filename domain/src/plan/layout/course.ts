@@ -8,7 +8,7 @@ import {
   isTest,
   isWithin,
 } from '../../program/coachingLimits';
-import { withDoses, withLoads } from '../../program/rescale';
+import { withDoses, withLoads, withRests } from '../../program/rescale';
 import { kitFitScore } from '../../workout/standIns';
 import { withBenchmarks } from './benchmarks';
 import type { CourseWeek } from './courseWeek';
@@ -24,6 +24,8 @@ export interface Course {
   dropped: CourseWeek[];
   /** The weekday for the biggest sessions: the one with the best kit, at the weekend if it can be. */
   keyWeekday: number;
+  /** The program runs a week ahead of the plan, to keep the biggest simulation 3 to 4 weeks out. */
+  runsEarly: boolean;
 }
 
 const BASE_AIM = 'Build a base: easy distance, sound lifting and a little faster running.';
@@ -60,7 +62,8 @@ function weeksOf(
 }
 
 function resized(week: CourseWeek, share: number): CourseWeek {
-  const resize = (spec: WorkoutSpec): WorkoutSpec => withLoads(withDoses(spec, share), share);
+  const resize = (spec: WorkoutSpec): WorkoutSpec =>
+    withRests(withLoads(withDoses(spec, share), share), 1 / share);
   return share === 1
     ? week
     : { ...week, specs: week.specs.filter((spec) => !isTest(spec)).map(resize) };
@@ -137,5 +140,11 @@ export function courseOf(
         .filter((spec) => !isTest(spec))
         .map((spec) => withDoses(spec, AFTER_SIMULATION_SHARE)),
     });
-  return { weeks, baseWeeks, dropped, keyWeekday: keyDay?.weekday ?? days.at(-1)?.weekday ?? 6 };
+  return {
+    weeks,
+    baseWeeks,
+    dropped,
+    runsEarly,
+    keyWeekday: keyDay?.weekday ?? days.at(-1)?.weekday ?? 6,
+  };
 }

@@ -6,7 +6,7 @@ import type { WorkoutSpec } from '../../model/workoutSpec';
 import { lastWeekOf, weekOn } from '../weeks';
 import { adjust } from './adjustments';
 import { holdToBudgets } from './budgets';
-import { courseOf } from './course';
+import { type Course, courseOf } from './course';
 import { raceSpec } from './division';
 import { type Context, Draft, draftsOf, planOf, specFields } from './draft';
 import { easeBack, easeIn, skipTimeOff } from './easing';
@@ -14,16 +14,18 @@ import { noticesOf } from './notices';
 import { placeSessions } from './place';
 import { safeguard } from './safeguards';
 import { coverStations } from './stationCover';
-import { outlineOf, stretchAt, stretchesOf } from './stretches';
+import { outlineOf, type Stretch, stretchAt, stretchesOf } from './stretches';
 import { trainingDaysOf } from './trainingDays';
 
 /** What a rebuild carries over from the plan before it. */
-export interface Carried {
+interface Carried {
   kept: readonly PlanSession[];
   /** The sessions being replaced, whose one-tap changes pass to a successor of the same day and family. */
   replaced: readonly PlanSession[];
   workouts: Plan['workouts'];
 }
+
+const NOTHING_CARRIED: Carried = { kept: [], replaced: [], workouts: {} };
 
 /** Ids come from the date, so that two devices that rebuild the same plan offline write the same records. */
 function newSession(
@@ -67,48 +69,80 @@ export function settle(drafts: readonly Draft[], context: Context): void {
   holdToBudgets(drafts, context);
 }
 
-/** Lays a program on the athlete's days from `today` to the race, around what is carried over. */
-export function layOut(
+interface Arrangement {
+  course: Course;
+  context: Context;
+  /** Every session in date order, the race last. */
+  drafts: Draft[];
+  fresh: Draft[];
+}
+
+/** A plan has one taper, so when the race moves, history does not keep the old one. */
+function rephase(
+  draft: Draft,
+  stretches: readonly Stretch[],
+  { enrollment, today }: Context,
+): void {
+  const { phase, scheduledDate } = draft.session;
+  const isHistory = scheduledDate < today && phase !== 'taper';
+  const now = stretchAt(stretches, draft.daysOut)?.week.phase ?? phase;
+  draft.session = {
+    ...draft.session,
+    week: weekOn(enrollment, scheduledDate),
+    phase: isHistory ? phase : now,
+  };
+}
+
+function arrange(
   template: ProgramTemplate,
   given: Context,
   carried: Carried,
   origin: Origin,
-): Plan {
-  const weekCount = lastWeekOf(given.enrollment);
+): Arrangement {
+  const { division, raceDate } = given.enrollment;
   const days = trainingDaysOf(given);
-  const course = courseOf(template, given.enrollment.division, days, weekCount);
-  const stretches = stretchesOf(course.weeks, given.enrollment);
-  const enrollment = { ...given.enrollment, weeks: outlineOf(stretches) };
-  const context = { ...given, enrollment };
-  const lighterWeeks = enrollment.weeks.filter(({ lighter }) => lighter).map(({ week }) => week);
+  const course = courseOf(template, division, days, lastWeekOf(given.enrollment));
+  const stretches = stretchesOf(course, days, given.enrollment);
+  const context = { ...given, enrollment: { ...given.enrollment, weeks: outlineOf(stretches) } };
+  const draftOn = (date: string, spec: WorkoutSpec, phase: Phase): Draft =>
+    new Draft(newSession(date, spec, phase, context, origin), context);
 
   const kept = draftsOf(carried.kept, carried.workouts, context);
-  for (const draft of kept) {
-    // A plan has one taper, so when the race moves, history does not keep the old one.
-    const { phase, scheduledDate } = draft.session;
-    const stays = scheduledDate < context.today && phase !== 'taper';
-    const now = stretchAt(stretches, draft.daysOut)?.week.phase ?? phase;
-    draft.session = {
-      ...draft.session,
-      week: weekOn(enrollment, scheduledDate),
-      phase: stays ? phase : now,
-    };
-  }
+  for (const draft of kept) rephase(draft, stretches, context);
   const fresh = placeSessions(stretches, days, course.keyWeekday, kept, context).map(
-    ({ day, spec, phase }) =>
-      new Draft(newSession(day.date, spec, phase, context, origin), context),
+    ({ day, spec, phase }) => draftOn(day.date, spec, phase),
   );
-  const race = new Draft(
-    newSession(enrollment.raceDate, raceSpec(enrollment.division), 'taper', context, origin),
-    context,
+  const drafts = [...kept, ...fresh, draftOn(raceDate, raceSpec(division), 'taper')].sort(
+    (a, b) => b.daysOut - a.daysOut,
   );
-  const drafts = [...kept, ...fresh, race].sort((a, b) => b.daysOut - a.daysOut);
+  return { course, context, drafts, fresh };
+}
+
+/** A program on the athlete's days with nothing trimmed or softened, to show an editor what they wrote. */
+export function layOutAsWritten(template: ProgramTemplate, given: Context, origin: Origin): Plan {
+  const { drafts, context } = arrange(template, given, NOTHING_CARRIED, origin);
+  return planOf(drafts, context.enrollment, {}, origin);
+}
+
+/** Lays a program on the athlete's days from `today` to the race, around what is carried over. */
+export function layOut(
+  template: ProgramTemplate,
+  given: Context,
+  origin: Origin,
+  carried = NOTHING_CARRIED,
+): Plan {
+  const { course, context, drafts, fresh } = arrange(template, given, carried, origin);
+  const { enrollment } = context;
+  const lighterWeeks = enrollment.weeks.filter(({ lighter }) => lighter).map(({ week }) => week);
 
   skipTimeOff(fresh, context);
-  if (weekCount < template.weeks) easeIn(fresh, lighterWeeks);
+  if (enrollment.weeks.length < template.weeks) easeIn(fresh, lighterWeeks);
   safeguard(drafts, context);
-  coverStations(drafts, context);
-  holdToBudgets(drafts, context, lighterWeeks);
+  // Practice adds minutes and a budget can cut a station, so each gets a second look.
+  for (let pass = 0; pass < 2; pass++) {
+    coverStations(drafts, context);
+    holdToBudgets(drafts, context, lighterWeeks);
+  }
   for (const adjustment of enrollment.adjustedWeeks ?? []) adjust(drafts, adjustment, fresh);
   settle(drafts, context);
   const notices = noticesOf(course, template, drafts, context);

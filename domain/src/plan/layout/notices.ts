@@ -5,6 +5,7 @@ import { PEAK_GUIDE_MIN } from '../../program/coachingLimits';
 import { minutesText } from '../../text/time';
 import { countOf, listOf } from '../../text/words';
 import { noRunningNotice } from '../../workout/notices';
+import { mayRunLong } from '../personalise';
 import type { Course } from './course';
 import { type Context, type Draft, minutesOf } from './draft';
 
@@ -50,11 +51,12 @@ function shortTimeNotice(
     ),
   );
   const { least } = PEAK_GUIDE_MIN[level];
-  if (peakMin >= least) return undefined;
-  const cause = trainee.defaultDurationMin
-    ? `With these dates and ${trainee.defaultDurationMin}-minute sessions`
-    : 'With these dates';
-  return `${cause}, your biggest week is ${minutesText(peakMin)}, short of the ${minutesText(least)} that is usual at this level. Set your race goal with that in mind.`;
+  const { defaultDurationMin = Infinity } = trainee;
+  const isHeldBack = training.some(
+    ({ session: { spec }, minutes }) => spec && !mayRunLong(spec) && minutes >= defaultDurationMin,
+  );
+  if (peakMin >= least || !isHeldBack) return undefined;
+  return `With ${defaultDurationMin}-minute sessions, your biggest week is ${minutesText(peakMin)}, short of the ${minutesText(least)} that is usual at this level. Train longer when you can, or set a gentler race goal.`;
 }
 
 /** What the athlete should know before trusting this plan. */

@@ -35,6 +35,19 @@ function stillToPlace(
   return left;
 }
 
+/** The next week's simulation, on the day it will want, so that this week leaves it room. */
+function foreseen(
+  next: Stretch | undefined,
+  days: readonly TrainingDay[],
+  keyWeekday: number,
+): Placed[] {
+  const spec = next?.week.specs.find(({ kind }) => kind === 'simulation');
+  const day =
+    next &&
+    days.find(({ weekday, daysOut }) => weekday === keyWeekday && isWithin(daysOut, next.daysOut));
+  return spec && day ? [{ daysOut: day.daysOut, spec }] : [];
+}
+
 /** Gives each stretch's sessions their days, around the sessions that stay. */
 export function placeSessions(
   stretches: readonly Stretch[],
@@ -55,7 +68,7 @@ export function placeSessions(
     daysOut: daysBetween(plannedDateOf(session), raceDate),
   }));
 
-  return stretches.flatMap(({ week, daysOut, countsDown }) => {
+  return stretches.flatMap(({ week, daysOut, countsDown }, index) => {
     const free = days
       .filter((day) => isWithin(day.daysOut, daysOut))
       .map((day, index) => ({
@@ -70,7 +83,9 @@ export function placeSessions(
       least: daysOut.least - EASY_DAYS_AFTER_SIMULATION,
       most: daysOut.most + EASY_DAYS_AFTER_SIMULATION,
     };
-    const neighbours = placed.filter((each) => isWithin(each.daysOut, nearby));
+    const neighbours = [...placed, ...foreseen(stretches[index + 1], days, keyWeekday)].filter(
+      (each) => isWithin(each.daysOut, nearby),
+    );
     const specs = placeWeek({
       sessions: stillToPlace(week.specs, staying),
       days: free,
@@ -78,8 +93,8 @@ export function placeSessions(
       neighbours,
       hardWeekdays,
     });
-    return free.flatMap((day, index) => {
-      const spec = specs[index];
+    return free.flatMap((day, nth) => {
+      const spec = specs[nth];
       if (spec) placed.push({ daysOut: day.daysOut, spec });
       return spec ? { day, spec, phase: week.phase } : [];
     });

@@ -10,21 +10,23 @@ import {
   tiresLegs,
 } from '../../program/coachingLimits';
 import { kitFitScore } from '../../workout/standIns';
-import { mayRunLong } from '../personalise';
+
 import { isWeekend, type TrainingDay } from './trainingDays';
 
 /** What a placement gives up, from the worst to the slightest. Kit costs are for a kit that has none of it. */
 const COST = {
   simulationOutOfWindow: 5000,
+  simulationsTogether: 2000,
   simulationKit: 1000,
   sledKit: 400,
+  lateBenchmark: 120,
   hardAfterHard: 100,
   workAfterSimulation: 60,
   testLeftOut: 50,
   otherKit: 24,
   hardOffRhythm: 6,
   longOnWeekday: 5,
-  strengthBeforeTest: 4,
+  tiredStart: 4,
   countdownOrder: 4,
   weekOrder: 1,
 };
@@ -62,6 +64,9 @@ export const isBigSimulation = ({ kind, raceShare = 0 }: Placed['spec']): boolea
 export const isRestful = (spec: Placed['spec']): boolean =>
   isEasyKind(spec) && !spec.long && !spec.hard;
 
+const takesLong = ({ long, raceShare = 0 }: WorkoutSpec): boolean =>
+  long === true || raceShare >= HALF;
+
 function kitCost(spec: WorkoutSpec, day: TrainingDay): number {
   const weight =
     spec.kind === 'simulation'
@@ -83,18 +88,22 @@ function dayCosts({ spec, rank }: Week['sessions'][number], week: Week): number[
   const { days, countsDown, hardWeekdays, sessions } = week;
   const kitCosts = days.map((day) => kitCost(spec, day));
   const leastKitCost = Math.min(...kitCosts);
+  const countdownCost = spec.kind === 'benchmark' ? COST.lateBenchmark : COST.countdownOrder;
+  const orderCost = countsDown ? countdownCost : COST.weekOrder;
   return days.map(
     (day, index) =>
       (kitCosts[index] ?? 0) -
       leastKitCost +
-      Math.abs(rank - day.rank) * (countsDown ? COST.countdownOrder : COST.weekOrder) +
+      Math.abs(rank - day.rank) * orderCost +
       (missesWindow(spec, day, days) ? COST.simulationOutOfWindow : 0) +
       (spec.hard && !hardWeekdays.includes(day.weekday) ? COST.hardOffRhythm : 0) +
-      (!countsDown && mayRunLong(spec) && spec.kind !== 'benchmark' && !isWeekend(day)
-        ? COST.longOnWeekday
-        : 0) +
+      (!countsDown && takesLong(spec) && !isWeekend(day) ? COST.longOnWeekday : 0) +
       (sessions.length > days.length && !isTest(spec) ? COST.testLeftOut : 0),
   );
+}
+
+function startsTired(yesterday: Placed['spec'], spec: Placed['spec']): boolean {
+  return yesterday.long ? spec.hard : tiresLegs(yesterday) && (isTest(spec) || tiresLegs(spec));
 }
 
 function pairCost(a: Placed, b: Placed): number {
@@ -102,11 +111,12 @@ function pairCost(a: Placed, b: Placed): number {
   const gap = first.daysOut - second.daysOut;
   if (gap > EASY_DAYS_AFTER_SIMULATION) return 0;
   return (
+    (first.spec.kind === 'simulation' && second.spec.kind === 'simulation'
+      ? COST.simulationsTogether
+      : 0) +
     (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
     (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
-    (gap === 1 && tiresLegs(first.spec) && (isTest(second.spec) || tiresLegs(second.spec))
-      ? COST.strengthBeforeTest
-      : 0)
+    (gap === 1 && startsTired(first.spec, second.spec) ? COST.tiredStart : 0)
   );
 }
 

@@ -2,7 +2,8 @@ import { canDo } from '../../athlete/loads';
 import { exerciseOf } from '../../catalog/exercises';
 import { MAX_BLOCKS } from '../../model/limits';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
-import type { ItemSpec, WorkoutSpec } from '../../model/workoutSpec';
+
+import type { WorkoutSpec } from '../../model/workoutSpec';
 import { isEasyKind, isTest, STATION_GAP_DAYS, TAPER } from '../../program/coachingLimits';
 import { stationWork } from '../../program/stationWork';
 import { sessionKit } from '../personalise';
@@ -11,9 +12,11 @@ import type { Context, Draft } from './draft';
 const PRACTICE = { title: 'Station practice', share: 0.2, rpe: 6, rounds: 2, restSec: 60 } as const;
 const LIGHTEST_LOAD = 0.5;
 
-/** Optional blocks do not count, because a short session drops them. */
-function keptItems(spec: WorkoutSpec | undefined): ItemSpec[] {
-  return spec?.blocks.flatMap((block) => (block.optional ? [] : block.items)) ?? [];
+/** Read from the fitted workout, since a very short session loses some of what was written. */
+function partsTrained({ body }: Draft): string[] {
+  return body.blocks
+    .filter(({ role }) => role === 'main')
+    .flatMap(({ items }) => items.map(({ exerciseId, standsInFor }) => standsInFor ?? exerciseId));
 }
 
 function canHost({ openSpec }: Draft): boolean {
@@ -41,7 +44,8 @@ function bestHost(
 function loadBy(host: Draft, drafts: readonly Draft[]): number {
   const shares = drafts
     .filter(({ daysOut }) => daysOut >= host.daysOut && daysOut <= host.daysOut + STATION_GAP_DAYS)
-    .flatMap(({ session }) => keptItems(session.spec).flatMap((item) => item.raceLoadShare ?? []));
+    .flatMap(({ session }) => session.spec?.blocks ?? [])
+    .flatMap(({ items }) => items.flatMap((item) => item.raceLoadShare ?? []));
   return shares.length > 0 ? Math.min(1, ...shares.slice(-STATION_IDS.length)) : LIGHTEST_LOAD;
 }
 
@@ -72,9 +76,7 @@ export function coverStations(drafts: readonly Draft[], context: Context): void 
   const training = drafts.filter(({ counts }) => counts);
   const buildStart = training.find(({ session }) => session.phase !== 'base');
   if (!buildStart) return;
-  const trained = new Map(
-    training.map((draft) => [draft, keptItems(draft.session.spec).map((item) => item.exerciseId)]),
-  );
+  const trained = new Map(training.map((draft) => [draft, partsTrained(draft)]));
   const owed = new Map<Draft, StationId[]>();
   for (const station of STATION_IDS) {
     let lastSeen = buildStart.daysOut + 7;
