@@ -1,55 +1,27 @@
-import { isPacedRun } from '../athlete/speeds';
 import type { Exercise } from '../model/exercise';
-import { type RacePart } from '../model/vocabulary';
-import { fitsBeside, fitsRecipe } from './pairing';
+import { type EquipmentId } from '../model/vocabulary';
+import { oddsBeside, oddsInRole } from './odds';
+import { fitsBeside, fitsRecipe, loadsSameAs } from './pairing';
 import { type Candidate, type Group, groupOf } from './pool';
 import { pickWeighted, type Random } from './random';
-import { type Effort, type Recipe } from './recipes/recipe';
-import { type GeneratorRequest } from './request';
 import { isRaceLike, type Role, ROLES } from './roles';
-import { type Tally } from './tally';
+import { type Casting } from './slotNeeds';
 import { capUsed } from './volume';
-import { wishWeight } from './wishes';
 
-/** Everything that bears on choosing the exercises of one block. */
-export interface Casting {
-  request: GeneratorRequest;
-  pool: readonly Candidate[];
-  recipe: Recipe;
-  effort: Effort;
-  tally: Tally;
-  /** The parts of the race that were asked for and are still missing. */
-  wishes: readonly RacePart[];
-  /** The exercises just before and after this block. */
-  before?: Exercise;
-  after?: Exercise;
-  /** In the second half of the workout, when the athlete is too tired for skill or heavy work. */
-  late: boolean;
+interface Option {
+  candidate: Candidate;
+  odds: number;
+}
+
+/** Casts line-ups for one recipe in one slot. It works out who can play each role only once. */
+export interface Caster {
+  /** An exercise for each role. A role that nothing fits is left out, while two exercises remain. */
+  cast: (roles: readonly Role[], random: Random) => Candidate[] | undefined;
+  ruleOut: (candidates: readonly Candidate[]) => void;
 }
 
 /** A movement this close to its cap cannot fill another block. */
 const NEARLY_CAPPED = 0.75;
-
-/** Multipliers of an exercise's chance. */
-const ODDS = {
-  kit: 4,
-  firstKit: 5,
-  kitInBlock: 2.5,
-  kitInWorkout: 1.5,
-  loadedLift: 5,
-  barbellFirst: 2.5,
-  raceStation: 2.5,
-  running: 3,
-  outgrown: 0.04,
-  tooRestful: 0.08,
-  sameExercise: 0.01,
-  sameEngine: 0.4,
-  sameMovement: 0.3,
-  sameGroup: 0.6,
-};
-
-/** Good support work, but it lets the heart rate drop in a block that is meant to raise it. */
-const RESTFUL_MOVEMENTS = ['bridge', 'dead_bug', 'extension', 'prone', 'walk'];
 
 const isDemanding = ({ equipment, minLevel, uses }: Exercise): boolean =>
   equipment === 'barbell' ||
@@ -57,129 +29,127 @@ const isDemanding = ({ equipment, minLevel, uses }: Exercise): boolean =>
   minLevel === 'advanced' ||
   (uses.includes('power') && minLevel !== 'beginner');
 
-/** Two pieces of kit for a short workout, and one more for each further quarter of an hour. */
+/** Two pieces of kit, and one more for each quarter of an hour. */
 const maxEquipment = (durationMin: number): number => 2 + Math.floor(durationMin / 15);
 
-function kitOdds(
-  { exercise, loadFit }: Candidate,
+function canPlay(
+  { exercise }: Candidate,
   role: Role,
-  cast: readonly Candidate[],
-  { tally, recipe }: Casting,
-): number {
-  const { equipment, station, baseKg } = exercise;
-  if (!equipment) return station ? ODDS.raceStation : 1;
-  let odds = ODDS.kit * loadFit ** 2;
-  if (cast.some((other) => other.exercise.equipment === equipment)) odds *= ODDS.kitInBlock;
-  else if (tally.equipment.includes(equipment)) odds *= ODDS.kitInWorkout;
-  if (tally.equipment.length === 0 && !cast.some((other) => other.exercise.equipment))
-    odds *= ODDS.firstKit;
-  if (station) odds *= ODDS.raceStation;
-  if (isPacedRun(exercise)) odds *= ODDS.raceStation * (role === 'run' ? ODDS.running : 1);
-  if (baseKg && ROLES[role].use === 'lift') odds *= ODDS.loadedLift;
-  if (equipment === 'barbell' && recipe.kind === 'lift' && cast.length === 0)
-    odds *= ODDS.barbellFirst;
-  return odds;
-}
-
-function freshnessOdds({ exercise, group }: Candidate, { tally }: Casting): number {
-  let odds = 1;
-  for (const used of tally.exercises) {
-    if (used.id === exercise.id) odds *= group === 'engine' ? ODDS.sameEngine : ODDS.sameExercise;
-    else if (used.movement === exercise.movement) odds *= ODDS.sameMovement;
-    else if (used.pattern === exercise.pattern && group !== 'engine') odds *= ODDS.sameGroup;
-  }
-  return odds;
-}
-
-function effortOdds({ exercise }: Candidate, { request, recipe, effort }: Casting): number {
-  if (effort === 'easy' && recipe.kind !== 'lift') return 1;
-  const outgrown =
-    exercise.gentle && request.trainee.level !== 'beginner' && recipe.kind !== 'support';
-  const tooRestful = recipe.format !== 'straight' && RESTFUL_MOVEMENTS.includes(exercise.movement);
-  return (outgrown ? ODDS.outgrown : 1) * (tooRestful ? ODDS.tooRestful : 1);
-}
-
-function canPlay({ exercise }: Candidate, role: Role, casting: Casting): boolean {
-  const { use = casting.effort === 'easy' ? 'easy' : 'circuit', raceLike } = ROLES[role];
+  { effort, recipe, late, tally }: Casting,
+): boolean {
+  const { use = effort === 'easy' ? 'easy' : 'circuit', raceLike } = ROLES[role];
   return (
     exercise.uses.includes(use) &&
     (!raceLike || isRaceLike(exercise)) &&
-    fitsRecipe(exercise, casting.recipe) &&
-    !(casting.late && casting.recipe.kind !== 'lift' && isDemanding(exercise)) &&
-    capUsed(exercise, casting.tally.volume) < NEARLY_CAPPED
+    fitsRecipe(exercise, recipe) &&
+    !(late && recipe.kind !== 'lift' && isDemanding(exercise)) &&
+    capUsed(exercise, tally.volume) < NEARLY_CAPPED
   );
 }
 
-function withinKitLimit(
-  { exercise: { equipment } }: Candidate,
+function tiersFor(role: Role, casting: Casting): Option[][] {
+  return ROLES[role].tiers.map((groups) =>
+    casting.pool
+      .filter((candidate) => groups.includes(candidate.group) && canPlay(candidate, role, casting))
+      .map((candidate) => ({ candidate, odds: oddsInRole(candidate, role, casting) })),
+  );
+}
+
+/** Undefined while there is room for more kit. */
+function onlyEquipment(
   cast: readonly Candidate[],
   { tally, request }: Casting,
-): boolean {
-  if (!equipment || tally.equipment.includes(equipment)) return true;
-  const inUse = new Set([
-    ...tally.equipment,
-    ...cast.flatMap((other) => other.exercise.equipment ?? []),
-    equipment,
-  ]);
-  return inUse.size <= maxEquipment(request.durationMin);
+): EquipmentId[] | undefined {
+  const inUse = [...tally.equipment];
+  for (const {
+    exercise: { equipment },
+  } of cast)
+    if (equipment && !inUse.includes(equipment)) inUse.push(equipment);
+  return inUse.length < maxEquipment(request.durationMin) ? undefined : inUse;
 }
 
 function ofLeastUsedGroup(
-  options: Candidate[],
+  options: Option[],
   cast: readonly Candidate[],
   { tally }: Casting,
-): Candidate[] {
-  const usedGroups = [
-    ...tally.exercises.filter(({ uses }) => uses.includes('lift')).map(groupOf),
-    ...cast.map(({ group }) => group),
-  ];
-  const timesUsed = (group: Group): number => usedGroups.filter((used) => used === group).length;
-  const least = Math.min(...options.map(({ group }) => timesUsed(group)));
-  return options.filter(({ group }) => timesUsed(group) === least);
+): Option[] {
+  const timesUsed: Partial<Record<Group, number>> = {};
+  for (const exercise of [...tally.exercises, ...cast.map((each) => each.exercise)]) {
+    const group = groupOf(exercise);
+    if (exercise.uses.includes('lift')) timesUsed[group] = (timesUsed[group] ?? 0) + 1;
+  }
+  const usesOf = ({ candidate }: Option): number => timesUsed[candidate.group] ?? 0;
+  const least = Math.min(...options.map(usesOf));
+  return options.filter((option) => usesOf(option) === least);
 }
 
-function optionsFor(
-  role: Role,
+function fitting(
+  tiers: readonly Option[][],
   cast: readonly Candidate[],
   isLast: boolean,
   casting: Casting,
-): Candidate[] {
-  const { tiers, balanced } = ROLES[role];
+): Option[] {
   const previous = cast.at(-1)?.exercise ?? casting.before;
   // The last exercise is followed by the first of the next round, and in the end by the next block.
   const neighbours = isLast ? [previous, cast[0]?.exercise, casting.after] : [previous];
-  for (const groups of tiers) {
-    const options = casting.pool.filter(
-      (candidate) =>
-        groups.includes(candidate.group) &&
-        canPlay(candidate, role, casting) &&
-        fitsBeside(candidate, cast, neighbours, casting.recipe) &&
-        withinKitLimit(candidate, cast, casting),
+  const allowedKit = onlyEquipment(cast, casting);
+  const fits = ({ candidate }: Option): boolean => {
+    const { equipment } = candidate.exercise;
+    return (
+      (!equipment || !allowedKit || allowedKit.includes(equipment)) &&
+      fitsBeside(candidate, cast, neighbours, casting.recipe)
     );
-    if (options.length > 0) return balanced ? ofLeastUsedGroup(options, cast, casting) : options;
+  };
+  for (const tier of tiers) {
+    const options = tier.filter(fits);
+    if (options.length > 0) return options;
   }
   return [];
 }
 
-/** Chooses an exercise for each role. A role that nothing fits is left out, while two exercises remain. */
-export function castLineUp(
-  roles: readonly Role[],
-  casting: Casting,
-  random: Random,
-): Candidate[] | undefined {
-  const cast: Candidate[] = [];
-  for (const [index, role] of roles.entries()) {
-    const chosen = pickWeighted(
-      optionsFor(role, cast, index === roles.length - 1, casting),
-      (candidate) =>
-        kitOdds(candidate, role, cast, casting) *
-        freshnessOdds(candidate, casting) *
-        effortOdds(candidate, casting) *
-        wishWeight(candidate.exercise, casting.wishes, cast),
+/** Leaving a role out can bring two exercises of one pattern together across the end of a round. */
+function wrapsSoundly(cast: readonly Candidate[], { after }: Casting): boolean {
+  const [first, last] = [cast[0]?.exercise, cast.at(-1)?.exercise];
+  return !last || !(loadsSameAs(last, after) || (first !== last && loadsSameAs(last, first)));
+}
+
+export function casterFor(casting: Casting): Caster {
+  const tiersByRole = new Map<Role, Option[][]>();
+
+  function choose(
+    role: Role,
+    cast: readonly Candidate[],
+    isLast: boolean,
+    random: Random,
+  ): Candidate | undefined {
+    const tiers = tiersByRole.get(role) ?? tiersFor(role, casting);
+    tiersByRole.set(role, tiers);
+    const options = fitting(tiers, cast, isLast, casting);
+    return pickWeighted(
+      ROLES[role].balanced ? ofLeastUsedGroup(options, cast, casting) : options,
+      ({ candidate, odds }) => odds * oddsBeside(candidate, cast, casting),
       random,
-    );
-    if (chosen) cast.push(chosen);
-    else if (ROLES[role].essential) return undefined;
+    )?.candidate;
   }
-  return cast.length >= Math.min(roles.length, 2) ? cast : undefined;
+
+  return {
+    cast(roles, random) {
+      const cast: Candidate[] = [];
+      for (const [index, role] of roles.entries()) {
+        const chosen = choose(role, cast, index === roles.length - 1, random);
+        if (chosen) cast.push(chosen);
+        else if (ROLES[role].essential) return undefined;
+      }
+      return cast.length >= Math.min(roles.length, 2) && wrapsSoundly(cast, casting)
+        ? cast
+        : undefined;
+    },
+    ruleOut(candidates) {
+      for (const [role, tiers] of tiersByRole)
+        tiersByRole.set(
+          role,
+          tiers.map((tier) => tier.filter(({ candidate }) => !candidates.includes(candidate))),
+        );
+    },
+  };
 }

@@ -1,15 +1,17 @@
+import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import type { Block, Item } from '../model/workout';
-import { blockSec, estimateSec } from '../workout/estimate';
+import { estimateSec } from '../workout/estimate';
 import { withinEffortCaps } from './effort';
 import { fillSlot } from './fillSlot';
 import { FOCUS_FORMATS, type Slot } from './outline';
 import { type Candidate } from './pool';
 import { type Random } from './random';
+import { effortOf } from './recipes/recipes';
 import { type GeneratorRequest } from './request';
-import { tallyOf } from './tally';
-import { openWishes } from './wishes';
+import { secOfBlocks, tallyOf } from './tally';
+import { openWishes, suitsKind } from './wishes';
 
 /** Each main block in order: a slot to fill, or a block that the athlete has locked. */
 export type Layout = readonly (Slot | Block)[];
@@ -23,21 +25,34 @@ export interface Brief {
 
 /** An early block may miss its share by this much, since the later ones make up for it. */
 const EARLY_TOLERANCE = 0.15;
-/** The last block may miss by this share of the whole workout, but half a minute is always allowed. */
+/** The last block may miss by this share of the whole workout, or by what the warm-up can take up. */
 const LAST_TOLERANCE = 0.025;
-const MIN_TOLERANCE_SEC = 30;
-const MIN_FOCUS_SHARE = 0.62;
+const MIN_TOLERANCE_SEC = 50;
+const MIN_FOCUS_SHARE = 0.61;
+const MOSTLY_EASY = { fromMin: 80, share: 0.51 };
 
 const isSlot = (part: Slot | Block): part is Slot => 'share' in part;
 const exerciseAt = (item: Item | undefined): Exercise | undefined =>
   item && exerciseOf(item.exerciseId);
 
-export function keepsFocus(main: readonly Block[], { focus, trainee }: GeneratorRequest): boolean {
-  const secOf = (blocks: readonly Block[]): number =>
-    blocks.reduce((sec, block) => sec + blockSec(block, trainee), 0);
+function shareOf(
+  main: readonly Block[],
+  counts: (block: Block) => boolean,
+  trainee: Trainee,
+): number {
+  return secOfBlocks(main.filter(counts), trainee) / secOfBlocks(main, trainee);
+}
+
+/** Most of the time is in the focus's formats, and most of a long workout is easy. */
+export function isInProportion(
+  main: readonly Block[],
+  { focus, trainee, durationMin }: GeneratorRequest,
+): boolean {
   return (
-    secOf(main.filter(({ format }) => FOCUS_FORMATS[focus].includes(format))) >=
-    MIN_FOCUS_SHARE * secOf(main)
+    shareOf(main, ({ format }) => FOCUS_FORMATS[focus].includes(format), trainee) >=
+      MIN_FOCUS_SHARE &&
+    (durationMin < MOSTLY_EASY.fromMin ||
+      shareOf(main, (block) => effortOf(block) === 'easy', trainee) >= MOSTLY_EASY.share)
   );
 }
 
@@ -80,6 +95,10 @@ function blockFor(
       wishes: openWishes(tally.exercises, request, pool),
       before: previous && !isSlot(previous) ? exerciseAt(previous.items.at(-1)) : undefined,
       after: next && !isSlot(next) ? exerciseAt(next.items[0]) : undefined,
+      isWhole: layout.length === 1,
+      wantsKit:
+        tally.equipment.length === 0 &&
+        pool.some(({ exercise }) => exercise.equipment && suitsKind(exercise, kind, effort)),
       late: index >= layout.length / 2,
     },
     random,

@@ -26,7 +26,7 @@ const ROUND = {
   lane: [10, 15, 20, 25, 30, 40, 50, 60, 80, 100, 120, 150, 200, 240],
   run: [100, 200, 300, 400, 500, 600, 800, 1000, 1200, 1500, 2000],
   erg: [100, 150, 200, 250, 300, 400, 500, 600, 750, 1000, 1250, 1500, 2000],
-  seconds: [15, 20, 30, 40, 45, 60, 75, 90, 120, 150, 180, 240, 300, 360],
+  seconds: [15, 20, 30, 40, 45, 60, 75, 90, 120, 150, 180, 240, 300, 360, 420, 480, 600, 720],
   sidedSeconds: [20, 30, 40, 50, 60, 80, 100],
 };
 
@@ -37,6 +37,8 @@ const EMOM_MIN_SEC = 12;
 /** A run shorter than this is all setting off and stopping. */
 const MIN_RUN_M = 200;
 const DEFAULT_PIECE_SEC = 60;
+/** Speed is gone after this many reps. */
+const MAX_POWER_REPS = 10;
 /** Below this share of its usual load, a lift needs a slower tempo to be strength work. */
 const LIGHT_LOAD_FIT = 0.75;
 const TEMPO_NOTE = 'Light for you: lower slowly and drive up fast.';
@@ -72,6 +74,16 @@ function withPiece(
   };
 }
 
+function baseDose(
+  { dose, secPerUnit: unitSec, measure, uses }: Exercise,
+  { format, kind }: Recipe,
+): number {
+  if (format === 'emom') return Math.min(dose, EMOM_BASE_SEC / unitSec);
+  const isForPower =
+    (kind === 'power' || kind === 'lift') && uses.includes('power') && !uses.includes('lift');
+  return isForPower && measure === 'reps' ? Math.min(dose, MAX_POWER_REPS) : dose;
+}
+
 /** `share` is of the usual dose, for a ladder's steps. The level scales it once, and only then is it rounded. */
 export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
   const { exercise, group, loadFit } = candidate;
@@ -83,7 +95,13 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
     ...(load && { loadKg: load.loadKg }),
     rpe: rpeOf(recipe, effort),
   };
-  if (isLift && effort !== 'easy' && loadFit < LIGHT_LOAD_FIT && exercise.measure === 'reps')
+  if (
+    isLift &&
+    load &&
+    effort !== 'easy' &&
+    loadFit < LIGHT_LOAD_FIT &&
+    exercise.measure === 'reps'
+  )
     item.note = TEMPO_NOTE;
 
   if (group === 'engine' || group === 'walk') {
@@ -91,19 +109,15 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
       { ...item, paceZone: effort === 'easy' ? 'easy' : (recipe.zone ?? 'race') },
       trainee,
     );
-    return workSec ? paced : withPiece(paced, exercise, share, dosing);
+    return workSec ? paced : withPace(withPiece(paced, exercise, share, dosing), trainee);
   }
   if (workSec) return item;
-  const baseDose =
-    recipe.format === 'emom'
-      ? Math.min(exercise.dose, EMOM_BASE_SEC / exercise.secPerUnit)
-      : exercise.dose;
   // Marching or skipping gently is no harder for a beginner, so easy timed work keeps its length.
   const scale =
     effort === 'easy' && exercise.measure === 'durationSec' && exercise.pattern === 'cardio'
       ? 1
       : LEVEL_SCALE[trainee.level];
-  const amount = baseDose * scale * share * (load?.repsFactor ?? 1);
+  const amount = baseDose(exercise, recipe) * scale * share * (load?.repsFactor ?? 1);
   return { ...item, [exercise.measure]: nearest(amount, roundNumbersFor(exercise)) };
 }
 

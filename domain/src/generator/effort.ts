@@ -9,15 +9,17 @@ const HARD_MIN: Record<Level, number> = { beginner: 15, intermediate: 22, advanc
 const WORKED_MIN: Record<Level, number> = { beginner: 36, intermediate: 44, advanced: 50 };
 
 function cappedEffort(
-  slot: Slot,
+  { kind, effort }: Slot,
   sec: number,
-  { secAt }: Tally,
+  { hardSec, workedSec }: Tally,
   { trainee: { level }, ease }: GeneratorRequest,
 ): Effort {
-  if (slot.effort === 'easy' || ease === 'race_week') return 'easy';
-  if (ease && (slot.kind === 'lift' || slot.kind === 'power')) return 'easy';
-  if (secAt.hard + secAt.steady + sec > WORKED_MIN[level] * 60) return 'easy';
-  return ease || secAt.hard + sec > HARD_MIN[level] * 60 ? 'steady' : slot.effort;
+  const isLifting = kind === 'lift' || kind === 'power' || kind === 'support';
+  if (effort === 'easy' || ease === 'race_week' || (ease && isLifting)) return 'easy';
+  if (!isLifting && workedSec + sec > WORKED_MIN[level] * 60) return 'easy';
+  // A beginner is still learning the lifts, and stays well short of failure.
+  if (ease || (isLifting && level === 'beginner')) return 'steady';
+  return hardSec + sec > HARD_MIN[level] * 60 ? 'steady' : effort;
 }
 
 /** The slot as hard as the athlete's level and plan allow. Racing and power work have no easy form, so they give way. */

@@ -1,86 +1,64 @@
 import type { Block } from '../model/workout';
 import { blockSec } from '../workout/estimate';
-import { type Casting, castLineUp } from './casting';
+import { type Caster, casterFor } from './casting';
 import { itemsFor } from './dosing';
-import { loadsSameAs } from './pairing';
 import { type Candidate } from './pool';
 import { pickWeighted, type Random, shuffled } from './random';
-import { type BlockKind, type Recipe } from './recipes/recipe';
-import { RECIPES } from './recipes/recipes';
+import { type Recipe } from './recipes/recipe';
+import { shapesFor, timingsFor } from './shapes';
 import { withLength } from './sizing';
+import { type Casting, type SlotNeeds } from './slotNeeds';
 import { capUsed, volumeOf } from './volume';
 
-export interface SlotNeeds extends Omit<Casting, 'recipe'> {
-  kind: BlockKind;
-  targetSec: number;
-  toleranceSec: number;
-}
-
 const TRIES = 30;
-/** A shape that the workout already has is a last resort. */
-const REPEAT_ODDS = 0.15;
-/** One exercise alone has few variations, so it rarely makes up a whole workout. */
-const LONE_EXERCISE_ODDS = 0.25;
-
-function recipeOdds(recipe: Recipe, { tally, request }: SlotNeeds): number {
-  const isLone = request.durationMin <= 15 && recipe.lineUps[0]?.length === 1;
-  return (
-    (recipe.weight ?? 1) *
-    (tally.titles.includes(recipe.title) ? REPEAT_ODDS : 1) *
-    (isLone ? LONE_EXERCISE_ODDS : 1)
-  );
-}
+/** A block holds out for the athlete's kit for this many tries. */
+const KIT_TRIES = 15;
+/** A shape that has failed is less likely to work than one not yet tried. */
+const FAILED_ODDS = 0.5;
 
 function sizedBlock(
   cast: readonly Candidate[],
   casting: Casting,
-  needs: SlotNeeds,
   random: Random,
 ): Block | undefined {
-  const {
-    recipe,
-    effort,
-    request: { trainee },
-  } = casting;
-  const { title, note, format } = recipe;
-  for (const { trained, pieceSec, ...clock } of shuffled(recipe.timings, random)) {
-    if (trained && trainee.level === 'beginner') continue;
-    const items = itemsFor(cast, { recipe, effort, trainee, pieceSec, workSec: clock.workSec });
-    const block =
-      items &&
-      withLength(
-        { order: 0, role: 'main', title, note, format, ...clock, items },
-        needs.targetSec,
-        recipe.rounds,
-        trainee,
-      );
-    if (block && Math.abs(blockSec(block, trainee) - needs.targetSec) <= needs.toleranceSec)
-      return block;
+  const { recipe, effort, targetSec, toleranceSec } = casting;
+  const { trainee } = casting.request;
+  const { title, note, format, rounds } = recipe;
+  for (const { pieceSec, workSec, restSec } of shuffled(timingsFor(cast, casting), random)) {
+    const items = itemsFor(cast, { recipe, effort, trainee, pieceSec, workSec });
+    if (!items) continue;
+    const unsized: Block = { order: 0, role: 'main', title, note, format, items };
+    if (workSec) unsized.workSec = workSec;
+    if (restSec) unsized.restSec = restSec;
+    const block = withLength(unsized, targetSec, rounds, trainee);
+    if (block && Math.abs(blockSec(block, trainee) - targetSec) <= toleranceSec) return block;
   }
   return undefined;
 }
 
-/** Leaving a role out can bring two exercises of one pattern together across the end of a round. */
-function wrapsSoundly(cast: readonly Candidate[], { after }: Casting): boolean {
-  const [first, last] = [cast[0]?.exercise, cast.at(-1)?.exercise];
-  return !last || !(loadsSameAs(last, after) || (first !== last && loadsSameAs(last, first)));
-}
-
 /** A main block of the asked kind and length that keeps the workout within its caps. */
 export function fillSlot(needs: SlotNeeds, random: Random): Block | undefined {
-  const recipes = RECIPES.filter(
-    ({ kind, efforts }) => kind === needs.kind && efforts.includes(needs.effort),
-  );
+  const shapes = shapesFor(needs);
+  const casters = new Map<Recipe, Caster>();
   for (let tries = 0; tries < TRIES; tries++) {
-    const recipe = pickWeighted(recipes, (option) => recipeOdds(option, needs), random);
-    const roles = recipe?.lineUps[Math.floor(random() * recipe.lineUps.length)];
-    if (!recipe || !roles) return undefined;
-    const casting = { ...needs, recipe };
-    const cast = castLineUp(roles, casting, random);
-    const block = cast && wrapsSoundly(cast, casting) && sizedBlock(cast, casting, needs, random);
+    const shape = pickWeighted(shapes, ({ odds }) => odds, random);
+    if (!shape) return undefined;
+    shape.odds *= FAILED_ODDS;
+    const casting = { ...needs, recipe: shape.recipe };
+    const caster = casters.get(shape.recipe) ?? casterFor(casting);
+    casters.set(shape.recipe, caster);
+
+    const cast = caster.cast(shape.roles, random);
+    if (!cast) continue;
+    if (needs.wantsKit && tries < KIT_TRIES && !cast.some(({ exercise }) => exercise.equipment))
+      continue;
+    const block = sizedBlock(cast, casting, random);
     if (!block) continue;
     const volume = volumeOf([block], needs.request.trainee, needs.tally.volume);
-    if (cast.every(({ exercise }) => capUsed(exercise, volume) <= 1)) return block;
+    const overdone = cast.filter(({ exercise }) => capUsed(exercise, volume) > 1);
+    if (overdone.length === 0) return block;
+    // What broke a cap in this recipe would mostly break it again.
+    caster.ruleOut(overdone);
   }
   return undefined;
 }

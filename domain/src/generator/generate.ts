@@ -3,7 +3,7 @@ import { Refusal } from '../model/origin';
 import type { Block, WorkoutBody } from '../model/workout';
 import { blockSec, estimateSec } from '../workout/estimate';
 import { assemble, mainBlocksOf, mainSecOf } from './assemble';
-import { type Brief, composeMain, keepsFocus, type Layout } from './compose';
+import { type Brief, composeMain, isInProportion, type Layout } from './compose';
 import { outlinesFor } from './outline';
 import { poolFor } from './pool';
 import { type Random, seededRandom, shuffled } from './random';
@@ -16,7 +16,7 @@ const MAX_TRIES = 24;
 /** After this many sound workouts, the one that grants the most wishes is taken. */
 const MAX_SOUND_TRIES = 8;
 /** Tighter than the promised tenth, since real athletes differ from the estimate. */
-const TIME_TOLERANCE = 0.06;
+const TIME_TOLERANCE = 0.055;
 /** A workout that cannot be filled is tried again at this share of its length. */
 const SHORTER_SHARE = 0.7;
 
@@ -60,7 +60,7 @@ export function generateWorkout(request: GeneratorRequest): WorkoutBody {
       shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random),
       { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) },
       random,
-      (main) => keepsFocus(main, request),
+      (main) => isInProportion(main, request),
     );
 
   const asked = attempt(request.durationMin);
@@ -104,7 +104,7 @@ export function regenerateAround(
     [layout],
     brief,
     seededRandom(request.seed),
-    (blocks) => keepsFocus(blocks, request) || !keepsFocus(main, request),
+    (blocks) => isInProportion(blocks, request) || !isInProportion(main, request),
   );
   if (!next)
     throw new Refusal('Nothing else fits round the locked blocks. Unlock one and try again.');

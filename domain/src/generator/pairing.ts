@@ -12,6 +12,9 @@ const CLASHES: readonly (readonly string[])[] = [
   ['thruster', 'squat', 'wall_sit'],
   ['swing', 'deadlift', 'clean', 'high_pull', 'extension'],
   ['ski', 'ski_pull'],
+  ['rowing', 'row', 'high_pull'],
+  ['jog', 'run'],
+  ['feet', 'line_hop', 'rope'],
   ['swing', 'ski_pull'],
   ['carry', 'hang'],
   ['march', 'knee_drive'],
@@ -32,34 +35,42 @@ export function fitsRecipe(exercise: Exercise, { format, timings }: Recipe): boo
   const timed = timings[0]?.workSec !== undefined;
   if (format !== 'emom' && !timed) return true;
   if (isPacedRun(exercise) || exercise.equipment === 'treadmill') return false;
-  return !timed || !['barbell', 'sled', 'pull_up_bar'].includes(exercise.equipment ?? '');
+  return !timed || !['barbell', 'pull_up_bar'].includes(exercise.equipment ?? '');
 }
+
+const CLASHES_WITH = new Map(
+  CLASHES.flat().map((movement) => [
+    movement,
+    CLASHES.filter((family) => family.includes(movement)).flat(),
+  ]),
+);
 
 function clashes({ movement }: Exercise, other: Exercise): boolean {
   return (
-    movement === other.movement ||
-    CLASHES.some((family) => family.includes(movement) && family.includes(other.movement))
+    movement === other.movement || CLASHES_WITH.get(movement)?.includes(other.movement) === true
   );
 }
 
 function sharesKitWell(
-  candidate: Candidate,
+  { exercise, load }: Candidate,
   cast: readonly Candidate[],
   { format }: Recipe,
 ): boolean {
-  const { equipment } = candidate.exercise;
+  const { equipment } = exercise;
   if (!equipment || equipment === 'running_space') return true;
-  const sameKit = cast.filter((other) => other.exercise.equipment === equipment);
-  if (sameKit.length > 0) {
+  const otherKit: string[] = [];
+  for (const other of cast) {
+    const theirs = other.exercise.equipment;
     // Bells can be swapped in a rest, but nobody reloads a bar or sled, or changes bells, mid-round.
-    if (format === 'straight') return equipment !== 'barbell' && equipment !== 'sled';
-    return sameKit.every((other) => other.load?.loadKg === candidate.load?.loadKg);
+    if (theirs === equipment)
+      return format === 'straight'
+        ? equipment !== 'barbell' && equipment !== 'sled'
+        : other.load?.loadKg === load?.loadKg;
+    if (theirs && theirs !== 'running_space' && !otherKit.includes(theirs)) otherKit.push(theirs);
   }
-  const others = new Set(cast.flatMap((other) => other.exercise.equipment ?? []));
-  others.delete('running_space');
-  const secondHandWeight =
-    HAND_WEIGHTS.includes(equipment) && [...others].some((id) => HAND_WEIGHTS.includes(id));
-  return others.size < MAX_BLOCK_EQUIPMENT && !secondHandWeight;
+  const isSecondHandWeight =
+    HAND_WEIGHTS.includes(equipment) && otherKit.some((id) => HAND_WEIGHTS.includes(id));
+  return otherKit.length < MAX_BLOCK_EQUIPMENT && !isSecondHandWeight;
 }
 
 /** Whether an exercise belongs in a block with `cast`, directly next to `neighbours`. */

@@ -26,7 +26,7 @@ export interface Candidate {
   load?: LoadChoice;
   /** The load for strength sets. */
   heavyLoad?: LoadChoice;
-  /** Under 1 when the weight at hand is lighter than the exercise calls for. */
+  /** Under 1 when the weight at hand is lighter than the exercise calls for, or is only a band. */
   loadFit: number;
 }
 
@@ -34,6 +34,7 @@ export interface Candidate {
 const HEAVY_SHARE = 1.2;
 const HEAVY_REPS_SHARE = 0.8;
 const EASED_LOAD_SHARE = 0.8;
+const BAND_LOAD_FIT = 0.5;
 
 /** These leave the legs sore for a day or two. */
 const POUNDING_MOVEMENTS = ['jump', 'sled', 'burpee', 'hamstring', 'wall_sit'];
@@ -85,7 +86,8 @@ function heavyLoadOf(
 /** Undefined when every weight at hand is too heavy for it. */
 function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate | undefined {
   const group = groupOf(exercise);
-  if (!exercise.baseKg) return { exercise, group, loadFit: 1 };
+  if (!exercise.baseKg)
+    return { exercise, group, loadFit: exercise.equipment === 'band' ? BAND_LOAD_FIT : 1 };
   const { sex, level } = request.trainee;
   const targetKg =
     exercise.baseKg[sex] * LEVEL_SCALE[level] * (request.ease ? EASED_LOAD_SHARE : 1);
@@ -95,11 +97,28 @@ function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate |
   return { exercise, group, load, heavyLoad, loadFit: Math.min(1, load.loadKg / targetKg) };
 }
 
+/** A stand-in is pointless beside the real thing. */
+const SUPERSEDED_BY: Record<string, string> = {
+  band_ski_pull: 'ski',
+  fast_hinge: 'ski',
+  band_backward_walk: 'sled_pull',
+  wall_drive: 'sled_push',
+  ball_thruster: 'wall_ball',
+  band_thruster: 'wall_ball',
+  burpee_long_step: 'burpee_broad_jump',
+};
+
 export function poolFor(request: GeneratorRequest): Candidate[] {
   const allowed = EXERCISES.filter((exercise) => isAllowed(exercise, request));
   // One way of running is enough: nobody moves between the road and the treadmill mid-workout.
   const runsOn = allowed.find(isPacedRun)?.equipment;
+  const walks =
+    request.trainee.level === 'beginner' || !allowed.some(({ uses }) => uses.includes('engine'));
   return allowed
     .filter(({ category, equipment }) => category !== 'run' || !runsOn || equipment === runsOn)
+    .filter(({ movement }) => walks || movement !== 'walk')
+    .filter(
+      ({ id }) => !(id in SUPERSEDED_BY && allowed.some((other) => other.id === SUPERSEDED_BY[id])),
+    )
     .flatMap((exercise) => candidateOf(exercise, request) ?? []);
 }

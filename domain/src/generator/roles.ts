@@ -47,7 +47,7 @@ export const ROLES: Record<Role, RoleRule> = {
   lower: { tiers: [['legs', 'hinge']] },
   upper: { tiers: [['push', 'pull']] },
   support: { tiers: [['core', 'carry']] },
-  loosener: { tiers: [['mobility', 'small']] },
+  loosener: { use: 'easy', tiers: [['mobility', 'small']] },
 };
 
 const RACE_LIKE_MOVEMENTS = [

@@ -4,7 +4,7 @@ import type { Exercise } from '../model/exercise';
 import { type EquipmentId } from '../model/vocabulary';
 import type { Block } from '../model/workout';
 import { blockSec } from '../workout/estimate';
-import { type Effort } from './recipes/recipe';
+
 import { effortOf } from './recipes/recipes';
 import { type Volume, volumeOf } from './volume';
 
@@ -15,7 +15,9 @@ export interface Tally {
   equipment: EquipmentId[];
   titles: (string | undefined)[];
   volume: Volume;
-  secAt: Record<Effort, number>;
+  hardSec: number;
+  /** Hard and steady blocks together. Strength sets are mostly rest, and are left out. */
+  workedSec: number;
 }
 
 export function exercisesIn({ items }: Block): Exercise[] {
@@ -26,15 +28,21 @@ export function equipmentOf(exercises: readonly Exercise[]): EquipmentId[] {
   return [...new Set(exercises.flatMap((exercise) => exercise.equipment ?? []))];
 }
 
+/** Without the changes between them. */
+export function secOfBlocks(blocks: readonly Block[], trainee: Trainee): number {
+  return blocks.reduce((sec, block) => sec + blockSec(block, trainee), 0);
+}
+
 export function tallyOf(blocks: readonly Block[], trainee: Trainee): Tally {
   const exercises = blocks.flatMap(exercisesIn);
-  const secAt = { hard: 0, steady: 0, easy: 0 };
-  for (const block of blocks) secAt[effortOf(block)] += blockSec(block, trainee);
+  const secOf = (counts: (block: Block) => boolean): number =>
+    secOfBlocks(blocks.filter(counts), trainee);
   return {
     exercises,
     equipment: equipmentOf(exercises),
     titles: blocks.map((block) => block.title),
     volume: volumeOf(blocks, trainee),
-    secAt,
+    hardSec: secOf((block) => effortOf(block) === 'hard'),
+    workedSec: secOf((block) => effortOf(block) !== 'easy' && block.format !== 'straight'),
   };
 }

@@ -4,6 +4,7 @@ import { type RacePart } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
 import { type Candidate } from './pool';
+import { type BlockKind, type Effort } from './recipes/recipe';
 import { type GeneratorRequest } from './request';
 
 /** Multipliers of an exercise's chance: the station itself, work aimed at it, and work that also helps it. */
@@ -33,10 +34,20 @@ export function wishWeight(
   return odds;
 }
 
-function suitsFocus({ uses }: Exercise, { focus, durationMin }: GeneratorRequest): boolean {
-  if (focus !== 'strength') return uses.includes('circuit');
-  const liftable = uses.some((use) => use === 'lift' || use === 'power' || use === 'accessory');
-  return liftable || (uses.includes('circuit') && durationMin >= STRENGTH_FINISHER_FROM_MIN);
+export function suitsKind({ uses }: Exercise, kind: BlockKind, effort: Effort): boolean {
+  if (kind === 'power') return uses.includes('power');
+  if (kind === 'support') return uses.includes('accessory');
+  if (kind === 'lift')
+    return uses.some((use) => use === 'lift' || use === 'power' || use === 'accessory');
+  return uses.includes(effort === 'easy' ? 'easy' : 'circuit');
+}
+
+function suitsFocus(exercise: Exercise, { focus, durationMin }: GeneratorRequest): boolean {
+  const hasConditioning = focus !== 'strength' || durationMin >= STRENGTH_FINISHER_FROM_MIN;
+  return (
+    (focus === 'strength' && suitsKind(exercise, 'lift', 'hard')) ||
+    (hasConditioning && suitsKind(exercise, 'mixed', 'hard'))
+  );
 }
 
 /** The parts asked for that `exercises` do not train. A stand-in counts only where the station itself cannot be done. */

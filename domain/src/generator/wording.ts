@@ -15,7 +15,8 @@ const TITLE_WORDS: Record<string, string> = {
   squat: 'squat', lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge',
   clean: 'clean', kb_snatch: 'snatch', db_snatch: 'snatch', press: 'press', floor_press: 'press',
   push_up: 'push-up', pull_up: 'pull-up', row: 'pull', prone: 'pull', plank: 'plank',
-  box_step_up: 'step-up', box_step_over: 'step-up', sit_up: 'core', crawl: 'crawl',
+  box_step_up: 'step-up', box_step_over: 'step-up', sit_up: 'core', bear_crawl: 'crawl',
+  squat_reach: 'squat', single_leg_deadlift: 'hinge', band_good_morning: 'hinge', good_morning: 'hinge',
 };
 
 const FEELS: Record<TrainingFocus, Record<Effort, string>> = {
@@ -44,17 +45,20 @@ const EASE_NOTICES: Record<Ease, string> = {
 
 const MAX_PARTS_NAMED = 3;
 
+/** Named after two of its exercises, those with kit first. */
 export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): string {
-  const words = main
-    .flatMap(exercisesIn)
-    .flatMap(({ id, movement }) => TITLE_WORDS[id] ?? TITLE_WORDS[movement] ?? []);
+  const worked = main.filter((block) => effortOf(block) !== 'easy');
+  const exercises = (worked.length > 0 ? worked : main).flatMap(exercisesIn);
+  const words = [...exercises.filter(({ equipment }) => equipment), ...exercises].flatMap(
+    ({ id, movement }) => TITLE_WORDS[id] ?? TITLE_WORDS[movement] ?? [],
+  );
   const lead = listOf([...new Set(words)].slice(0, 2)) || 'floor';
   return capitalised(`${lead} ${focus}`);
 }
 
 /** The parts of the race that the main work helps most. */
 function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePart[] {
-  const exercises = main.flatMap(exercisesIn);
+  const exercises = main.flatMap(exercisesIn).filter(({ pattern }) => pattern !== 'mobility');
   const scoreOf = (part: RacePart): number =>
     exercises.reduce((score, { serves, station, uses }) => {
       if (!serves.includes(part)) return score;
@@ -75,10 +79,8 @@ export function purposeFor(
 ): string {
   const efforts = main.map(effortOf);
   const peak = (['hard', 'steady'] as const).find((effort) => efforts.includes(effort)) ?? 'easy';
-  const parts = partsHelped(main, stations).map((part) =>
-    part === 'ski' ? RACE_PART_LABELS.ski : RACE_PART_LABELS[part].toLowerCase(),
-  );
-  return `${FEELS[focus][peak]} Helps your ${listOf(parts)}.`;
+  const parts = partsHelped(main, stations).map((part) => RACE_PART_LABELS[part]);
+  return `${FEELS[focus][peak]} Helps in the race: ${listOf(parts)}.`;
 }
 
 export const easeNotices = ({ ease }: GeneratorRequest): string[] =>

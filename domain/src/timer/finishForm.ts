@@ -40,25 +40,36 @@ export interface Amrap {
 /** The AMRAPs that were under way, each with the score that its laps add up to. */
 export function amrapsPlayed(timer: Timer, blocks: readonly Block[]): Amrap[] {
   return blocksPlayed(timer, blocks)
-    .filter(({ block, past }) => block.format === 'amrap' && block.role === 'main' && past.length > 0)
+    .filter(
+      ({ block, past }) => block.format === 'amrap' && block.role === 'main' && past.length > 0,
+    )
     .map(({ block, past }) => ({ block, counted: countedScore(block, past) }));
 }
 
 const outside = (value: number | undefined, min: number, max: number): boolean =>
   value !== undefined && !(value >= min && value <= max);
 
-function scoreProblems(block: Block, entered: Partial<RoundsAndReps> = {}): FinishProblems['scores'][number] {
+function scoreProblems(
+  block: Block,
+  entered: Partial<RoundsAndReps> = {},
+): FinishProblems['scores'][number] {
   const maxRounds = Math.floor(MAX_SPLITS / block.items.length) - 1;
   const perRound = repsPerRound(block);
   return {
-    rounds: outside(entered.rounds, 0, maxRounds) ? `Rounds must be from 0 to ${maxRounds}.` : undefined,
+    rounds: outside(entered.rounds, 0, maxRounds)
+      ? `Rounds must be from 0 to ${maxRounds}.`
+      : undefined,
     reps: outside(entered.reps, 0, perRound - 1)
       ? `A whole round is ${countOf(perRound, 'rep')}, so enter fewer.`
       : undefined,
   };
 }
 
-export function finishProblems(form: FinishForm, amraps: readonly Amrap[], units: Units): FinishProblems {
+export function finishProblems(
+  form: FinishForm,
+  amraps: readonly Amrap[],
+  units: Units,
+): FinishProblems {
   return {
     activeSec: outside(form.activeSec, 1, MAX_DURATION_HOURS * 3600)
       ? `The duration must be from 1 s to ${MAX_DURATION_HOURS} h.`
@@ -76,7 +87,11 @@ export function finishProblems(form: FinishForm, amraps: readonly Amrap[], units
 }
 
 /** The form's figures, leaving out those with a problem so that the summary never shows nonsense. */
-export function correctionsOf(form: FinishForm, amraps: readonly Amrap[], problems: FinishProblems): Corrections {
+export function correctionsOf(
+  form: FinishForm,
+  amraps: readonly Amrap[],
+  problems: FinishProblems,
+): Corrections {
   const scores: Corrections['scores'] = {};
   for (const { block, counted } of amraps) {
     const { rounds = counted.rounds, reps = counted.reps } = form.scores?.[block.order] ?? {};
@@ -87,7 +102,9 @@ export function correctionsOf(form: FinishForm, amraps: readonly Amrap[], proble
   return {
     activeSec: problems.activeSec ? undefined : form.activeSec,
     timedRunM: problems.timedRunM ? undefined : form.timedRunM,
-    loadsKg: Object.fromEntries(Object.entries(form.loadsKg ?? {}).filter(([key]) => !problems.loadsKg[key])),
+    loadsKg: Object.fromEntries(
+      Object.entries(form.loadsKg ?? {}).filter(([key]) => !problems.loadsKg[key]),
+    ),
     scores,
   };
 }
@@ -111,7 +128,8 @@ export function correctableOf(
   const loads = new Map<string, Correctable['loads'][number]>();
   for (const { exerciseId = '', loadKg, ...split } of recorded.splits) {
     const key = itemKey(split);
-    if (loadKg !== undefined) loads.set(key, { key, exerciseId, blockOrder: split.blockOrder, loadKg });
+    if (loadKg !== undefined)
+      loads.set(key, { key, exerciseId, blockOrder: split.blockOrder, loadKg });
   }
   return {
     activeSec: recorded.activeSec,

@@ -15,6 +15,7 @@ function fractionOfBlock(step: Step): number {
 export function fractionDone(blocks: readonly Block[], step: Step, trainee: Trainee): number {
   const secs = blocks.map((block) => blockSec(block, trainee));
   const sum = (parts: number[]): number => parts.reduce((total, sec) => total + sec, 0);
-  const doneSec = sum(secs.slice(0, step.blockIndex)) + (secs[step.blockIndex] ?? 0) * fractionOfBlock(step);
+  const doneSec =
+    sum(secs.slice(0, step.blockIndex)) + (secs[step.blockIndex] ?? 0) * fractionOfBlock(step);
   return doneSec / (sum(secs) || 1);
 }

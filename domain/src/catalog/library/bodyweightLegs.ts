@@ -45,6 +45,21 @@ export const BODYWEIGHT_LEGS = entries('bodyweight', undefined, [
     harder: 'Pause at each turn',
   },
   {
+    id: 'sumo_squat',
+    name: 'Paused sumo squat',
+    pattern: 'squat',
+    movement: 'squat',
+    uses: ['lift'],
+    serves: ['wall_ball', 'sled_push'],
+    stresses: ['knees'],
+    ...reps(12, 4),
+    instructions:
+      'From a wide stance with your toes turned out, sit straight down, hold for two seconds and stand.',
+    cues: ['Knees pushed out', 'Chest up'],
+    easier: 'Squat less deep',
+    harder: 'Hold for four seconds',
+  },
+  {
     id: 'skater_squat',
     name: 'Skater squat',
     pattern: 'squat',

@@ -32,6 +32,22 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     harder: 'Lower from your toes',
   },
   {
+    id: 'negative_push_up',
+    name: 'Slow-lower push-up',
+    pattern: 'push',
+    movement: 'push_up',
+    uses: ['lift'],
+    serves: ['burpee_broad_jump'],
+    stresses: ['shoulders'],
+    ...reps(8, 5.5),
+    gentle: true,
+    instructions:
+      'From your toes, take four seconds to lower to the floor. Put your knees down to press back up.',
+    cues: ['Hips and chest land together', 'Elbows back, not out'],
+    easier: 'Lower from your knees',
+    harder: 'Press up from your toes',
+  },
+  {
     id: 'hand_release_push_up',
     name: 'Hand-release push-up',
     pattern: 'push',

@@ -47,6 +47,21 @@ export const CORE = entries('bodyweight', undefined, [
     harder: 'Bring your feet together',
   },
   {
+    id: 'bear_crawl',
+    name: 'Bear crawl',
+    pattern: 'core',
+    movement: 'crawl',
+    uses: ['circuit', 'accessory', 'easy'],
+    serves: ['sled_push', 'burpee_broad_jump'],
+    stresses: ['shoulders'],
+    ...seconds(30),
+    instructions:
+      'On hands and toes with your knees just off the floor, crawl two steps forward and two back.',
+    cues: ['Opposite hand and foot', 'Back level'],
+    easier: 'Hold still',
+    harder: 'Crawl sideways too',
+  },
+  {
     id: 'dead_bug',
     name: 'Dead bug',
     pattern: 'core',

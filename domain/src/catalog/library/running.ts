@@ -85,7 +85,7 @@ export const RUNNING = [
       name: 'Heel flicks',
       pattern: 'cardio',
       movement: 'drill',
-      uses: ['warmup'],
+      uses: ['warmup', 'easy'],
       serves: ['run'],
       stresses: ['knees'],
       ...seconds(30),

@@ -11,7 +11,7 @@ export interface Timing {
   pieceSec?: number;
   workSec?: number;
   restSec?: number;
-  /** Too little rest for a beginner. */
+  /** Too long, or too little rest, for a beginner. */
   trained?: boolean;
 }
 
@@ -31,6 +31,12 @@ export interface Recipe {
   ladder?: readonly number[];
   /** For runs and machines; without it, race pace unless the block is easy. */
   zone?: PaceZone;
+  /** Only for a workout of at most this length, which has no time for more rounds. */
+  maxWorkoutMin?: number;
+  /** Only as the first block, since it needs fresh legs. */
+  opens?: boolean;
+  /** Mostly floor work, so a poor use of endurance time when there is running or a machine. */
+  onFloor?: boolean;
   /** How often it is chosen, against 1. */
   weight?: number;
 }

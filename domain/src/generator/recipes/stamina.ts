@@ -61,7 +61,7 @@ export const STAMINA_RECIPES: readonly Recipe[] = [
       ['longEasy', 'upper', 'support', 'loosener'],
       ['longEasy', 'support', 'loosener'],
     ],
-    timings: pieces([120, 180, 240]),
+    timings: pieces([180, 240, 300]),
     rounds: [2, 6],
   },
   {
@@ -70,6 +70,7 @@ export const STAMINA_RECIPES: readonly Recipe[] = [
     kind: 'mixed',
     format: 'emom',
     efforts: ['easy'],
+    onFloor: true,
     lineUps: [
       ['cardio', 'support', 'loosener'],
       ['cardio', 'lower', 'burst', 'support'],
