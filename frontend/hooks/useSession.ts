@@ -9,11 +9,11 @@ import { isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { estimateMin } from '@hyrox/domain/workout/estimate';
 import { router } from 'expo-router';
-import { editPlan, planIn } from '@/store/plan';
+import { planIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
-import { attempt, toastWithUndo } from '@/utils/feedback';
 import { useCalendarDay } from './useCalendarDay';
 import { usePacePlanFor } from './usePacePlans';
+import { applyEdit } from './usePlanEdit';
 import { useProfile } from './useProfile';
 import { useSessionActions } from './useSessionActions';
 import { type SessionTweaks, useSessionTweaks } from './useSessionTweaks';
@@ -59,10 +59,10 @@ export function useSession(sessionId: string | undefined): SessionView | undefin
 
   const open = plan.enrollment.status === 'active' && isOpen(session);
   const restorePlanned = (): unknown =>
-    attempt(async () => {
-      const { undo } = await editPlan((latest) => withPlannedWorkout(latest, session.id, profile));
-      toastWithUndo('Back to the plan’s version.', undo);
-    });
+    applyEdit(
+      (latest) => withPlannedWorkout(latest, session.id, profile),
+      'Back to the plan’s version.',
+    );
   const startWarmUp = (): unknown => {
     const blocks = workout.blocks.filter((block) => block.role === 'warmup');
     const { focus, level } = workout;

@@ -14,8 +14,8 @@ import {
   tweakSession,
 } from '@hyrox/domain/plan/tweaks';
 import { useMemo } from 'react';
-import { editPlan } from '@/store/plan';
-import { attempt, toastWithUndo } from '@/utils/feedback';
+import { attempt } from '@/utils/feedback';
+import { applyEdit } from './usePlanEdit';
 
 /** The one-tap changes. Each `toggle` undoes its change when it is already in force. */
 export interface SessionTweaks {
@@ -32,23 +32,20 @@ export interface SessionTweaks {
 
 function tweaksFor(plan: Plan, session: PlanSession, profile: Profile): SessionTweaks {
   const current = session.tweaks ?? {};
-  const apply = async (message: string, change: (now: PlanSession) => Tweaks): Promise<void> => {
-    const { undo } = await editPlan((latest) =>
-      tweakSession(latest, session.id, change(sessionOf(latest, session.id)), profile),
+  const apply = (message: string, change: (now: PlanSession) => Tweaks): Promise<boolean> =>
+    applyEdit(
+      (latest) => tweakSession(latest, session.id, change(sessionOf(latest, session.id)), profile),
+      message,
     );
-    toastWithUndo(message, undo);
-  };
   const toggle = <K extends keyof Tweaks>(
     key: K,
     value: Tweaks[K],
     on: string,
     off: string,
-  ): Promise<unknown> =>
-    attempt(() =>
-      current[key] === value
-        ? apply(off, () => ({ [key]: undefined }))
-        : apply(on, () => ({ [key]: value })),
-    );
+  ): Promise<boolean> =>
+    current[key] === value
+      ? apply(off, () => ({ [key]: undefined }))
+      : apply(on, () => ({ [key]: value }));
   const swapChoicesFor = (item: Item): SwapChoices => swapChoices(plan, session, item, profile);
   return {
     current,

@@ -2,16 +2,10 @@ import { shortDay } from '../calendar/dayLabels';
 import { daysBetween, shiftDay } from '../calendar/days';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
 import { capitalised, countOf } from '../text/words';
-import {
-  hasNothingOpen,
-  isDone,
-  isMissed,
-  isOpen,
-  type SessionState,
-  sessionState,
-} from './sessionStatus';
-import { timeOffOn } from './weekSummary';
-import { weekOn, weekSpan } from './weeks';
+import { hasNothingOpen, isDone, isMissed, isOpen } from './sessionStatus';
+import { weekDays } from './weekDays';
+import { summariseWeek, timeOffOn, type WeekSummary } from './weekSummary';
+import { weekOn } from './weeks';
 
 /** What leads the Today screen. */
 export type DayState =
@@ -19,19 +13,14 @@ export type DayState =
   | { kind: 'training' | 'done' | 'skipped' | 'missed' | 'race_day'; session: PlanSession }
   | { kind: 'time_off'; timeOff: PlanEnrollment['timeOff'][number] };
 
-export interface StripDay {
-  date: string;
-  state: SessionState | 'rest' | 'time_off';
-  session?: PlanSession;
-}
-
 export interface TodayState {
   day: DayState;
-  week: number;
+  week: WeekSummary;
   /** Negative once the race has passed. */
   daysToRace: number;
   raceWeek: boolean;
-  strip: StripDay[];
+  /** Seven days, or eight when the race closes the week. */
+  strip: ReturnType<typeof weekDays>;
   /** The next session to do after today's. */
   next?: PlanSession;
   /** Other sessions left open in the last week, the latest first. Older ones are in the plan's grid. */
@@ -66,21 +55,9 @@ function dayState(plan: Plan, today: string, missed: readonly PlanSession[]): Da
   return worthDoing ? { kind: 'missed', session: latest } : { kind: 'rest' };
 }
 
-/** The plan's week: seven days, or eight when the race closes it. */
-function stripOf(plan: Plan, week: number, today: string): StripDay[] {
-  const { from, to } = weekSpan(plan.enrollment, week);
-  return Array.from({ length: Math.max(7, daysBetween(from, to) + 1) }, (_, offset) => {
-    const date = shiftDay(from, offset);
-    const sessions = plan.sessions.filter((session) => session.scheduledDate === date);
-    const session = sessions.find(isOpen) ?? sessions.find(isDone) ?? sessions[0];
-    if (timeOffOn(plan.enrollment, date) && (!session || session.status === 'skipped'))
-      return { date, state: 'time_off', session };
-    return { date, state: session ? sessionState(session, today) : 'rest', session };
-  });
-}
-
 export function todayState(plan: Plan, today: string): TodayState {
-  const week = weekOn(plan.enrollment, today);
+  const week = summariseWeek(plan, weekOn(plan.enrollment, today));
+  const seventhDay = shiftDay(week.from, 6);
   const daysToRace = daysBetween(today, plan.enrollment.raceDate);
   const missed = plan.sessions.filter((session) => isMissed(session, today)).reverse();
   const day = dayState(plan, today, missed);
@@ -91,7 +68,7 @@ export function todayState(plan: Plan, today: string): TodayState {
     week,
     daysToRace,
     raceWeek: daysToRace > 0 && daysToRace <= RACE_WEEK_DAYS,
-    strip: stripOf(plan, week, today),
+    strip: weekDays(plan, { ...week, to: week.to > seventhDay ? week.to : seventhDay }, today),
     next: plan.sessions.find(
       (session) => isOpen(session) && session.scheduledDate >= today && session !== shown,
     ),

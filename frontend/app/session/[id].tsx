@@ -2,6 +2,7 @@ import { sessionLabel, sessionTiming } from '@hyrox/domain/plan/todayState';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { ClosedSession } from '@/components/session/ClosedSession';
 import { EnterResultButton, RaceBrief } from '@/components/session/RaceDay';
 import { SessionBadges, SessionSummary } from '@/components/session/SessionSummary';
@@ -12,10 +13,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useMoveSession } from '@/hooks/useMoveSession';
 import { useSession } from '@/hooks/useSession';
 
 export default function SessionScreen(): ReactElement {
   const view = useSession(useLocalSearchParams<{ id: string }>().id);
+  const move = useMoveSession();
   if (!view)
     return (
       <Screen>
@@ -57,11 +60,13 @@ export default function SessionScreen(): ReactElement {
       {open && (
         <View className="flex-row flex-wrap gap-2">
           {!isRace && <Button label="Edit" {...small} onPress={view.edit} />}
+          {!isRace && <Button label="Move" {...small} onPress={() => move.open(session.id)} />}
           <Button label="Skip" {...small} onPress={view.skip} />
           <Button label="Mark done" {...small} onPress={view.markDone} />
         </View>
       )}
       {isRace ? <RaceBrief {...view} /> : <SessionWork {...view} />}
+      <MoveSessionSheet {...move} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
 import { resultText } from '@hyrox/domain/plan/lastTime';
+import { type TodayState } from '@hyrox/domain/plan/todayState';
 import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { router } from 'expo-router';
@@ -9,7 +10,7 @@ import { type ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 
-interface Props {
+interface LinksProps {
   title: string;
   plan: Plan;
   sessions: readonly PlanSession[];
@@ -17,7 +18,7 @@ interface Props {
 }
 
 /** Other days' sessions, each opening its own screen. */
-export function SessionLinks({ title, plan, sessions, today }: Props): ReactElement | null {
+function SessionLinks({ title, plan, sessions, today }: LinksProps): ReactElement | null {
   if (sessions.length === 0) return null;
   return (
     <Section title={title}>
@@ -37,7 +38,7 @@ export function SessionLinks({ title, plan, sessions, today }: Props): ReactElem
   );
 }
 
-export function LoggedToday({ logs }: { logs: readonly LogSummary[] }): ReactElement | null {
+function LoggedToday({ logs }: { logs: readonly LogSummary[] }): ReactElement | null {
   if (logs.length === 0) return null;
   return (
     <Section title="Logged today">
@@ -51,5 +52,32 @@ export function LoggedToday({ logs }: { logs: readonly LogSummary[] }): ReactEle
         />
       ))}
     </Section>
+  );
+}
+
+interface Props {
+  plan?: Plan;
+  state?: TodayState;
+  logs: readonly LogSummary[];
+  today: string;
+}
+
+/** What else was done today, what comes next, and what was left behind. */
+export function AroundToday({ plan, state, logs, today }: Props): ReactElement {
+  return (
+    <>
+      <LoggedToday logs={logs} />
+      {plan && state && state.daysToRace > 0 && (
+        <>
+          <SessionLinks
+            title="Next"
+            plan={plan}
+            sessions={state.next ? [state.next] : []}
+            today={today}
+          />
+          <SessionLinks title="Missed" plan={plan} sessions={state.missed} today={today} />
+        </>
+      )}
+    </>
   );
 }

@@ -1,0 +1,136 @@
+import { describe, expect, it } from 'vitest';
+import {
+  FULL_SIMULATION,
+  mainItems,
+  mainOf,
+  once,
+  ONE_BELL,
+  specOf,
+  traineeOf,
+} from '../../test/support/fitting';
+import { NOW, smallPlan, TRAINEE, trained } from '../../test/support/smallPlan';
+import { FULL_GYM } from '../athlete/kits';
+import { refitPlan, sessionBody, withOwnWorkout, withPlannedWorkout } from './personalise';
+import { sessionOf } from './sessionStatus';
+
+const OPEN = { division: { raceCategory: 'open', sex: 'women' } };
+const SATURDAY = '2027-03-06';
+const ORIGIN = { userId: 'sam', now: NOW, newId: () => 'own' };
+const SLEDS = specOf(
+  [
+    {
+      format: 'straight',
+      rounds: 20,
+      restSec: 120,
+      items: [{ exerciseId: 'sled_push', distanceM: 25 }],
+    },
+  ],
+  { kind: 'sled' },
+);
+
+const body = (spec, trainee = {}, session = {}) =>
+  sessionBody(
+    { spec, scheduledDate: SATURDAY, phase: 'build', ...session },
+    OPEN,
+    traineeOf({ kits: [FULL_GYM], ...trainee }),
+  );
+const workoutOf = (plan, id) => plan.workouts[sessionOf(plan, id).workoutId];
+
+describe('a plan’s session', () => {
+  it('uses its weekday’s kit, and a trip’s before that', () => {
+    const kits = { kits: [ONE_BELL, FULL_GYM], weekdayKits: [{ weekday: 6, kitId: 'gym' }] };
+    const lead = (trainee, scheduledDate) =>
+      mainItems(body(SLEDS, trainee, { scheduledDate }))[0].exerciseId;
+    expect(lead(kits, SATURDAY)).toBe('sled_push');
+    expect(lead(kits, '2027-03-05')).toBe('kb_goblet_lunge');
+    expect(
+      lead({ ...kits, trips: [{ from: SATURDAY, to: SATURDAY, kitId: 'kit' }] }, SATURDAY),
+    ).toBe('kb_goblet_lunge');
+  });
+
+  it('stays within the usual length plus a tenth, and within the plan’s budget', () => {
+    expect(body(SLEDS, { defaultDurationMin: 50 }).estDurationMin).toBeOneOf([53, 54, 55]);
+    expect(body(SLEDS, { defaultDurationMin: 50 }, { budgetMin: 30 }).estDurationMin).toBeOneOf([
+      28, 29, 30,
+    ]);
+  });
+
+  it('may run long as a simulation, and says so ahead', () => {
+    const { estDurationMin, notices } = body(FULL_SIMULATION, { defaultDurationMin: 45 });
+    expect(estDurationMin).toBeGreaterThan(100);
+    expect(notices).toEqual([`Longer than your usual 45 min: allow about ${estDurationMin}.`]);
+  });
+});
+
+describe('with a last race or a goal', () => {
+  // A middle finisher's splits, but for slow sled pulls and wall balls.
+  const lastRaceSplitsSec = [
+    324, 313, 324, 168, 341, 520, 344, 386, 353, 326, 347, 138, 348, 300, 376, 600,
+  ];
+  const short = specOf([once({ exerciseId: 'kb_swing', reps: 50 })]);
+
+  it('the two weakest stations get extra work, but not in the taper or on a run', () => {
+    const extra = mainOf(body(short, { lastRaceSplitsSec })).at(-1);
+    expect(extra.items.map((item) => item.exerciseId)).toEqual(['wall_ball', 'sled_pull']);
+    expect(mainOf(body(short, { lastRaceSplitsSec }, { phase: 'taper' }))).toHaveLength(1);
+    expect(mainOf(body({ ...short, kind: 'endurance' }, { lastRaceSplitsSec }))).toHaveLength(1);
+    expect(mainOf(body(short))).toHaveLength(1);
+  });
+
+  it('a simulation’s targets add up to the goal less the roxzone', () => {
+    const targets = mainItems(body(FULL_SIMULATION, { goalSec: 5400 })).map(
+      (item) => item.targetSec,
+    );
+    const share = targets.reduce((sum, sec) => sum + sec) / 5400;
+    expect(share).toBeGreaterThan(0.9);
+    expect(share).toBeLessThan(0.94);
+  });
+
+  it('a stand-in gets no race target', () => {
+    const items = mainItems(body(FULL_SIMULATION, { goalSec: 5400, kits: [ONE_BELL] }));
+    expect(items.filter((item) => item.targetSec).map((item) => item.exerciseId)).toEqual([
+      'burpee_broad_jump',
+    ]);
+  });
+});
+
+describe('refitting and editing', () => {
+  const faster = { ...TRAINEE, fiveKmSec: 1200 };
+  const own = { ...body(SLEDS), title: 'My sleds' };
+
+  it('gives new paces to sessions still to come, and to no others', () => {
+    const { plan } = trained(smallPlan(), { sat2: null });
+    const after = refitPlan(plan, faster, '2027-03-08');
+    expect(mainItems(workoutOf(after, 'mon2'))[0].paceSecPerKm).toBeOneOf([315, 316]);
+    for (const id of ['sat1', 'sat2']) expect(workoutOf(after, id)).toBe(workoutOf(plan, id));
+  });
+
+  it('copies first, edits the copy from then on, and never refits it', () => {
+    const plan = smallPlan();
+    const edited = withOwnWorkout(plan, 'wed1', own, ORIGIN);
+    expect(edited.workouts['workout-wed1']).toBe(plan.workouts['workout-wed1']);
+    const again = withOwnWorkout(
+      edited,
+      'wed1',
+      { ...own, title: 'Mine again' },
+      { ...ORIGIN, newId: () => 'other' },
+    );
+    expect(workoutOf(refitPlan(again, faster, '2027-03-01'), 'wed1')).toMatchObject({
+      id: 'own',
+      title: 'Mine again',
+    });
+  });
+
+  it('goes back to the plan’s version on request', () => {
+    const restored = withPlannedWorkout(
+      withOwnWorkout(smallPlan(), 'wed1', own, ORIGIN),
+      'wed1',
+      TRAINEE,
+    );
+    expect(workoutOf(restored, 'wed1').title).toBe('Sleds');
+    expect([restored.workouts.own, sessionOf(restored, 'wed1').plannedWorkoutId]).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+});

@@ -1,0 +1,185 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  fitted,
+  FULL_SIMULATION,
+  kitOf,
+  mainItems,
+  mainOf,
+  once,
+  specOf,
+  traineeOf,
+} from '../../test/support/fitting';
+import { exerciseOf, EXERCISES } from '../catalog/exercises';
+import { workoutBodySchema } from '../model/workout';
+import { EQUIPMENT_IDS, FORMATS, LEVELS, SEXES, UNITS } from '../model/vocabulary';
+import { estimateSec, itemSec } from './estimate';
+import { validateWorkout } from './validate';
+
+const run = (distanceM, paceZone) => ({ exerciseId: 'run', distanceM, paceZone });
+const REPEATS = {
+  format: 'interval',
+  rounds: 8,
+  minRounds: 4,
+  restSec: 90,
+  items: [run(800, 'interval')],
+};
+const EXTRA = {
+  format: 'straight',
+  optional: true,
+  items: [{ exerciseId: 'run', durationSec: 600, paceZone: 'easy' }],
+};
+const INTERVALS = specOf([REPEATS, EXTRA], { kind: 'run_intervals', hard: true });
+const SQUATS = {
+  format: 'straight',
+  rounds: 5,
+  restSec: 120,
+  items: [{ exerciseId: 'back_squat', reps: 5 }],
+};
+const FIVE_KM = { fiveKmSec: 1500 };
+const ids = (block) => block.items.map((item) => item.exerciseId);
+
+describe('a fitted session', () => {
+  it('warms up for its own main work, and stretches what it used', () => {
+    const [runWarmUp, , , runCoolDown] = fitted(INTERVALS).blocks;
+    expect(ids(runWarmUp)).toEqual(expect.arrayContaining(['run', 'leg_swing', 'strides']));
+    expect(ids(runCoolDown)).toContain('calf_stretch');
+    const [liftWarmUp, , liftCoolDown] = fitted([SQUATS]).blocks;
+    expect(ids(liftWarmUp)).toContain('squat_pry');
+    expect(liftWarmUp.items.at(-1)).toMatchObject({ exerciseId: 'back_squat', loadKg: 22.5 });
+    expect(ids(liftCoolDown)).toContain('quad_stretch');
+  });
+
+  it('lets an easy continuous run be its own warm-up, and cuts it to the minute', () => {
+    const long = [
+      { format: 'straight', items: [{ exerciseId: 'run', durationSec: 3600, paceZone: 'easy' }] },
+    ];
+    expect(fitted(long, { maxMin: 33 }).blocks).toMatchObject([
+      { role: 'main', items: [{ durationSec: 33 * 60 }] },
+    ]);
+  });
+
+  it('is never stretched to fill the time', () => {
+    expect(fitted(INTERVALS, { maxMin: 200 })).toEqual(fitted(INTERVALS));
+  });
+
+  it('loses optional work, then rounds, and keeps the distance and pace that are its purpose', () => {
+    // 800 m at 4:51/km is 233 s, so five with their rests take 25:25 of the 35 minutes.
+    const workout = fitted(INTERVALS, { maxMin: 35, trainee: FIVE_KM });
+    expect(mainOf(workout)).toMatchObject([
+      {
+        rounds: 5,
+        restSec: 90,
+        items: [{ distanceM: 800, paceSecPerKm: expect.closeTo(291, -0.6) }],
+      },
+    ]);
+    expect(workout.estDurationMin).toBe(35);
+  });
+
+  it('keeps all sixteen parts of a shortened simulation, and says that it is one', () => {
+    const workout = fitted(FULL_SIMULATION, { maxMin: 30 });
+    expect(mainItems(workout)).toHaveLength(16);
+    expect(workout.title).toBe('Full simulation, shortened');
+    expect(workout.notices).toEqual([expect.stringContaining('Shortened')]);
+  });
+
+  it('when made easier has the same exercises, with less load, pace and volume', () => {
+    const spec = specOf([REPEATS, SQUATS], { hard: true });
+    const [planned, easier] = [{}, { easier: true }].map((tweaks) =>
+      fitted(spec, { tweaks, trainee: FIVE_KM }),
+    );
+    expect(mainItems(planned)).toMatchObject([
+      { paceSecPerKm: expect.closeTo(291, -0.6), rpe: 8 },
+      { loadKg: 40, rpe: 8 },
+    ]);
+    expect(mainItems(easier)).toMatchObject([
+      { paceSecPerKm: 316, rpe: 7 },
+      { exerciseId: 'back_squat', loadKg: 32.5, rpe: 7 },
+    ]);
+    expect(easier.estDurationMin).toBeLessThan(planned.estDurationMin * 0.95);
+  });
+
+  it('cuts an EMOM minute to what this athlete does in 50 s', () => {
+    const emom = [{ format: 'emom', rounds: 8, items: [{ exerciseId: 'wall_ball', reps: 15 }] }];
+    const reps = (trainee) => mainItems(fitted(emom, { trainee }))[0].reps;
+    // 5.25 s a rep for a beginner, 3.7 for an intermediate and 3.1 for an advanced athlete.
+    expect(LEVELS.map((level) => reps({ level }))).toEqual([9, 12, 15]);
+    expect(reps({ level: 'advanced', timeFactors: { wall_ball: 1.5 } })).toBe(10);
+  });
+
+  it('lifts a time cap that a slower athlete could not meet', () => {
+    const capped = [{ ...once(run(2000, 'threshold')), timeCapSec: 600 }];
+    expect(mainOf(fitted(capped, { trainee: { fiveKmSec: 1200 } }))[0].timeCapSec).toBe(600);
+    expect(mainOf(fitted(capped, { trainee: { fiveKmSec: 1800 } }))[0].timeCapSec).toBe(900);
+  });
+
+  it('is the real race on race day, whatever the kit and time', () => {
+    const race = fitted(
+      { ...FULL_SIMULATION, kind: 'race' },
+      { kit: kitOf(), maxMin: 30, trainee: { units: 'imperial' } },
+    );
+    expect(mainItems(race).filter((item) => item.replaces)).toEqual([]);
+    expect(mainItems(race)[3]).toMatchObject({
+      exerciseId: 'sled_push',
+      distanceM: 50,
+      loadKg: 102,
+    });
+  });
+});
+
+describe('whatever an editor writes, for any athlete, kit and time', () => {
+  const item = fc
+    .record({ exercise: fc.constantFrom(...EXERCISES), sets: fc.integer({ min: 1, max: 4 }) })
+    .map(({ exercise, sets }) => ({
+      exerciseId: exercise.id,
+      [exercise.measure]: exercise.dose * sets,
+    }));
+  const block = fc
+    .record({
+      format: fc.constantFrom(...FORMATS),
+      rounds: fc.integer({ min: 1, max: 10 }),
+      restSec: fc.constantFrom(0, 30, 120),
+      optional: fc.boolean(),
+      items: fc.array(item, { minLength: 1, maxLength: 8 }),
+    })
+    .map((each) => (each.format === 'amrap' ? { ...each, timeCapSec: each.rounds * 180 } : each));
+  const bells = fc.array(fc.constantFrom(4, 8, 12, 12, 16, 24, 32), { maxLength: 3 });
+  const options = fc.record({
+    trainee: fc.record({
+      level: fc.constantFrom(...LEVELS),
+      sex: fc.constantFrom(...SEXES),
+      units: fc.constantFrom(...UNITS),
+    }),
+    kit: fc
+      .tuple(fc.subarray([...EQUIPMENT_IDS]), bells)
+      .map(([equipment, kettlebell]) => kitOf(equipment, { kettlebell })),
+    maxMin: fc.integer({ min: 8, max: 99 }),
+    tweaks: fc.record({ easier: fc.boolean() }),
+  });
+
+  it('the session is valid, on time, on kit, and has a target on every item', () => {
+    const property = fc.property(
+      fc.array(block, { minLength: 1, maxLength: 4 }),
+      options,
+      (blocks, chosen) => {
+        const workout = fitted(blocks, chosen);
+        const { kit, maxMin } = chosen;
+        const trainee = traineeOf(chosen.trainee);
+        expect(validateWorkout(workoutBodySchema.parse(workout))).toEqual([]);
+        expect(workout.estDurationMin).toBe(Math.round(estimateSec(workout.blocks, trainee) / 60));
+        expect(workout.estDurationMin).toBeLessThanOrEqual(maxMin);
+        for (const { format, items } of workout.blocks)
+          for (const each of items) {
+            const { equipment, baseKg } = exerciseOf(each.exerciseId);
+            expect([undefined, ...kit.equipment]).toContain(equipment);
+            expect(each.rpe).toBeGreaterThan(0);
+            expect(each.loadKg !== undefined).toBe(baseKg !== undefined);
+            if (equipment === 'kettlebell' && kit.weightsKg.kettlebell.length > 0)
+              expect(kit.weightsKg.kettlebell).toContain(each.loadKg);
+            if (format === 'emom') expect(itemSec(each, trainee)).toBeLessThanOrEqual(50);
+          }
+      },
+    );
+    fc.assert(property, { seed: 4, numRuns: 600 });
+  });
+});
