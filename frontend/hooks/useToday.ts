@@ -27,7 +27,17 @@ export function useToday(): Today {
   const today = useCalendarDay();
   const plan = useActivePlan();
   const logs = useRecords((records) => records.logs);
-  const state = useMemo(() => plan && todayState(plan, today), [plan, today]);
+  const logged = useMemo(() => logs.filter((log) => log.localDate === today), [logs, today]);
+  const state = useMemo(
+    () =>
+      plan &&
+      todayState(
+        plan,
+        today,
+        logged.map(({ id }) => id),
+      ),
+    [plan, today, logged],
+  );
   const view = useSession(state && 'session' in state.day ? state.day.session.id : undefined);
   return {
     today,
@@ -35,7 +45,7 @@ export function useToday(): Today {
     state,
     view,
     live: useLiveWorkout(),
-    otherLogs: logs.filter((log) => log.localDate === today && log !== view?.log),
+    otherLogs: logged.filter((log) => log !== view?.log),
     resume: useResumeWorkout(),
     finishPlan: useSessionActions().finishPlan,
   };

@@ -14,6 +14,9 @@ const SAME_WEIGHT = 0.97;
 /** Rounding up never takes a station further past its race load than this. */
 const MAX_OVER_RACE_LOAD = 1.2;
 
+/** Sandbags come in big steps: short of race load, the next one up beats one far too light. */
+const MAX_STEP_TO_RACE_LOAD = 1.3;
+
 /** From, to and step. */
 type Run = readonly [number, number, number];
 
@@ -129,5 +132,10 @@ export function chooseStationLoad(
     const loadKg = nearestKg(targetKg, enoughKg, maxKg);
     if (loadKg !== undefined) return { loadKg, repsFactor: 1 };
   }
-  return chooseLoad(exercise, targetKg, lifter);
+  const maxKg = Math.max(
+    targetKg * MAX_OVERSHOOT,
+    Math.min(raceKg, targetKg * MAX_STEP_TO_RACE_LOAD),
+  );
+  const loadKg = nearestKg(targetKg, weightsFor(exercise, lifter), maxKg);
+  return loadKg === undefined ? chooseLoad(exercise, targetKg, lifter) : { loadKg, repsFactor: 1 };
 }

@@ -34,6 +34,26 @@ describe('today', () => {
     );
   });
 
+  it('advises against a catch-up that would put hard days back to back', () => {
+    expect(todayState(smallPlan(), '2027-03-02').day).toMatchObject({
+      kind: 'missed',
+      tooMuch: true,
+    });
+    expect(todayState(smallPlan(), '2027-03-04').day).toMatchObject({
+      kind: 'missed',
+      tooMuch: false,
+    });
+  });
+
+  it('is done once a missed session is caught up, and urges no second one', () => {
+    const { plan } = trained(smallPlan(), { wed1: {} });
+    expect(todayState(plan, '2027-03-04', ['log-wed1']).day).toMatchObject({
+      kind: 'done',
+      session: { id: 'wed1' },
+    });
+    expect(todayState(plan, '2027-03-04', ['another']).day.kind).toBe('rest');
+  });
+
   it('does not urge a catch-up in the last days before the race', () => {
     const state = todayState(doneThrough('2027-03-29'), '2027-04-01');
     expect([state.day.kind, state.raceWeek, state.daysToRace, state.next.id]).toEqual([

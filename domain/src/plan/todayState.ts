@@ -10,7 +10,9 @@ import { weekOn } from './weeks';
 /** What leads the Today screen. */
 export type DayState =
   | { kind: 'not_started' | 'rest' | 'over' }
-  | { kind: 'training' | 'done' | 'skipped' | 'missed' | 'race_day'; session: PlanSession }
+  | { kind: 'training' | 'done' | 'skipped' | 'race_day'; session: PlanSession }
+  /** `tooMuch`: doing it today would put two hard days back to back. */
+  | { kind: 'missed'; session: PlanSession; tooMuch: boolean }
   | { kind: 'time_off'; timeOff: PlanEnrollment['timeOff'][number] };
 
 export interface TodayState {
@@ -35,32 +37,48 @@ const CATCH_UP_DAYS = 3;
 /** Fresh legs are worth more than any session this close to the race. */
 const NO_CATCH_UP_WITHIN_DAYS = 3;
 
-function dayState(plan: Plan, today: string, missed: readonly PlanSession[]): DayState {
+function catchUp({ sessions }: Plan, today: string, latest: PlanSession | undefined): DayState {
+  if (!latest || daysBetween(latest.scheduledDate, today) > CATCH_UP_DAYS) return { kind: 'rest' };
+  const [yesterday, tomorrow] = [shiftDay(today, -1), shiftDay(today, 1)];
+  const isBeside = (other: PlanSession): boolean =>
+    other.scheduledDate === (isDone(other) ? yesterday : tomorrow);
+  const tooMuch =
+    latest.hard &&
+    sessions.some((other) => other.hard && other.status !== 'skipped' && isBeside(other));
+  return { kind: 'missed', session: latest, tooMuch };
+}
+
+function dayState(
+  plan: Plan,
+  today: string,
+  missed: readonly PlanSession[],
+  logIds: readonly string[],
+): DayState {
   const { enrollment } = plan;
   if (today > enrollment.raceDate || hasNothingOpen(plan)) return { kind: 'over' };
   const todays = plan.sessions.filter((session) => session.scheduledDate === today);
   const open = todays.find(isOpen);
   if (open) return { kind: open.kind === 'race' ? 'race_day' : 'training', session: open };
-  const done = todays.find(isDone);
+  const done =
+    todays.find(isDone) ?? plan.sessions.find(({ logId }) => logId && logIds.includes(logId));
   if (done) return { kind: 'done', session: done };
   if (today < enrollment.startDate) return { kind: 'not_started' };
   const timeOff = timeOffOn(enrollment, today);
   if (timeOff) return { kind: 'time_off', timeOff };
   if (todays[0]) return { kind: 'skipped', session: todays[0] };
-  const [latest] = missed;
-  const worthDoing =
-    latest &&
-    daysBetween(latest.scheduledDate, today) <= CATCH_UP_DAYS &&
-    daysBetween(today, enrollment.raceDate) > NO_CATCH_UP_WITHIN_DAYS;
-  return worthDoing ? { kind: 'missed', session: latest } : { kind: 'rest' };
+  return catchUp(plan, today, logIds.length === 0 ? missed[0] : undefined);
 }
 
-export function todayState(plan: Plan, today: string): TodayState {
+/** `logIds` are those of the workouts logged today. */
+export function todayState(plan: Plan, today: string, logIds: readonly string[] = []): TodayState {
   const week = summariseWeek(plan, weekOn(plan.enrollment, today));
   const seventhDay = shiftDay(week.from, 6);
   const daysToRace = daysBetween(today, plan.enrollment.raceDate);
-  const missed = plan.sessions.filter((session) => isMissed(session, today)).reverse();
-  const day = dayState(plan, today, missed);
+  const missed =
+    daysToRace > NO_CATCH_UP_WITHIN_DAYS
+      ? plan.sessions.filter((session) => isMissed(session, today)).reverse()
+      : [];
+  const day = dayState(plan, today, missed, logIds);
   const weekAgo = shiftDay(today, -7);
   const shown = 'session' in day ? day.session : undefined;
   return {

@@ -51,8 +51,8 @@ export function otherPlaces(session: PlanSession, trainee: Trainee): Kit[] {
   return [...own.filter((kit) => kit.id !== planned.id), ...bare];
 }
 
-const TIME_LIMITS_MIN = [10, 15, 20, 30, 45, 60, 75, 90];
-const LIMITS_OFFERED = 4;
+const TIME_LIMITS_MIN = [10, 15, 20, 30, 40, 45, 60, 75];
+const LIMITS_OFFERED = 5;
 /** A limit that saves less than this is not worth a tap. */
 const MIN_SAVED_MIN = 3;
 

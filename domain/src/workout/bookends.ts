@@ -48,6 +48,8 @@ const STRETCHES: Record<Demand, readonly string[]> = {
 
 const FLOOR_PULSE_RAISERS = ['step_jack', 'march_on_spot'];
 const DRILL_SEC = 30;
+/** Where drills are most of the warm-up, they are longer rather than many. */
+const FLOOR_DRILL_SEC = 45;
 const STRETCH_SEC = 60;
 const MAX_DRILLS = 10;
 /** With a run or a machine to warm up on, the drills need no longer than this. */
@@ -141,7 +143,10 @@ export function warmUp(main: readonly Block[], setting: BookendSetting, sec: num
   const drillsSec = engine
     ? Math.min(leftSec / 2, MAX_DRILLS_SEC)
     : Math.max(leftSec / 2, leftSec - MAX_FLOOR_PULSE_SEC);
-  const drillCount = Math.min(MAX_DRILLS, Math.max(1, Math.floor(drillsSec / DRILL_SEC)));
+  const drillCount = Math.min(
+    MAX_DRILLS,
+    Math.max(1, Math.floor(drillsSec / (engine ? DRILL_SEC : FLOOR_DRILL_SEC))),
+  );
   const drills = pick(DRILLS, main, drillCount, setting);
   const spareSec = leftSec - drills.length * DRILL_SEC;
   const raiser = engine ?? FLOOR_PULSE_RAISERS.find((id) => isUsable(id, setting));

@@ -52,7 +52,7 @@ function pacePart(item: Item, units: Units): string | undefined {
 /** How hard: the load, pace, effort and time to aim for, the one that leads first. */
 export function intensityText(item: Item, units: Units): string {
   const exactPace = item.paceSecPerKm !== undefined && !item.effortLeads;
-  const effort = item.rpe && !exactPace ? `effort ${item.rpe}/10` : undefined;
+  const effort = item.rpe && !exactPace && !item.targetSec ? `effort ${item.rpe}/10` : undefined;
   const aim = item.targetSec ? `aim for ${clockText(item.targetSec)}` : undefined;
   return [loadPart(item, units), effort, pacePart(item, units), aim].filter(Boolean).join(' · ');
 }

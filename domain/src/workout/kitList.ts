@@ -10,7 +10,7 @@ export function kitToGather(blocks: readonly Block[], units: Units): string[] {
   for (const { items, role } of blocks) {
     for (const { exerciseId, loadKg } of items) {
       const { equipment, grip } = exerciseOf(exerciseId);
-      if (!equipment) continue;
+      if (!equipment || equipment === 'running_space') continue;
       const counts = needed.get(equipment) ?? new Map<number, number>();
       needed.set(equipment, counts);
       // The warm-up's lighter set is a convenience, not something to fetch.

@@ -38,7 +38,8 @@ function itemSteps(before: Item, now: Item, units: Units): (string | false)[] {
   ];
   return [
     grew(before.loadKg, now.loadKg) && `${name} at ${load}, up from ${oldLoad}`,
-    more && `${name}: ${doseText(now)}, up from ${doseText(before)}`,
+    more &&
+      `${name}: ${doseText(now)}, up from ${doseText(before).replace(/ (reps?|a side)$/, '')}`,
     grew(now.paceSecPerKm, before.paceSecPerKm) && `${name} at ${pace}, faster than ${oldPace}`,
   ];
 }

@@ -30,7 +30,7 @@ export function PacePlanCard({ enrollmentId, segments }: Props): ReactElement {
   return (
     <Card dense className="py-4">
       <Text variant="small">
-        <Text variant="figure" tone="accent">
+        <Text variant="figure" tone="accent" className="tracking-normal">
           {clockText(totalSecOf(segments))}
         </Text>
         {' target finish'}

@@ -11,6 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { TimelineBar } from '@/components/workout/TimelineBar';
 import { type SessionView } from '@/hooks/useSession';
 
+/** Keeps a weight on one line with its unit. */
+const unbroken = (text: string): string => text.replace(/(\d|×) /g, '$1\u00a0');
+
 export function SessionBadges({ session, restorePlanned }: SessionView): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -45,7 +48,7 @@ export function SessionSummary({
         <Icon name="barbell-outline" />
         <Text variant="small" className="flex-1">
           {place ? <Text variant="smallStrong">{`${place}: `}</Text> : null}
-          {kit.join(' · ') || 'No kit needed'}
+          {kit.map(unbroken).join(' · ') || 'No kit needed'}
         </Text>
       </View>
     </>

@@ -7,10 +7,10 @@ import { type SessionTweaks } from '@/hooks/useSessionTweaks';
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View role="group" aria-label={label} className="flex-row flex-wrap items-center gap-2">
-      <Text variant="small" className="min-w-16">
+      <Text variant="small" className="min-w-14">
         {label}
       </Text>
-      {children}
+      <View className="min-w-[60%] flex-1 flex-row flex-wrap gap-2">{children}</View>
     </View>
   );
 }
@@ -20,7 +20,10 @@ export function TweakBar({ tweaks }: { tweaks: SessionTweaks }): ReactElement {
   const { current, places, limitsMin } = tweaks;
   return (
     <View className="gap-2 rounded-md bg-card p-4">
-      <Row label="I’m at">
+      <Text variant="label" level={2}>
+        Change this session
+      </Text>
+      <Row label="Place">
         {places.map((kit) => (
           <Chip
             key={kit.id}
@@ -31,18 +34,19 @@ export function TweakBar({ tweaks }: { tweaks: SessionTweaks }): ReactElement {
         ))}
       </Row>
       {limitsMin.length > 0 && (
-        <Row label="I have">
+        <Row label="Minutes">
           {limitsMin.map((min) => (
             <Chip
               key={min}
-              label={`${min} min`}
+              label={String(min)}
+              spokenLabel={`${min} min`}
               selected={current.maxMin === min}
               onPress={() => tweaks.toggleLimit(min)}
             />
           ))}
         </Row>
       )}
-      <Row label="I’m tired">
+      <Row label="Effort">
         <Chip
           label="Make it easier"
           selected={current.easier === true}

@@ -33,7 +33,7 @@ export function Countdown({ plan, state, today }: Props): ReactElement {
         className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2 active:opacity-70"
       >
         <Text variant="small">
-          <Text variant="figure" tone="accent">
+          <Text variant="figure" tone="accent" className="tracking-normal">
             {daysToRace}
           </Text>
           {words}

@@ -20,16 +20,25 @@ const TIME_OFF_ADVICE: Record<PlanEnrollment['timeOff'][number]['reason'], strin
   other: 'Nothing piles up while you are away.',
 };
 
-function MissedCard({ session, workout, start, skip }: SessionView): ReactElement {
+function MissedCard({ view, tooMuch }: { view: SessionView; tooMuch: boolean }): ReactElement {
+  const { session, workout, start, skip } = view;
+  const advice = tooMuch
+    ? 'Doing it today would make two hard days in a row, so it is best let go.'
+    : 'Today is free: do it now, or let it go.';
   return (
     <StateCard
       title="Missed"
       icon="alert-circle"
       color="warning"
       subject={workout.title}
-      message={`It was planned for ${shortDay(session.scheduledDate)} and takes ${workout.estDurationMin} min. Today is free: do it now, or let it go.`}
+      message={`It was planned for ${shortDay(session.scheduledDate)} and takes ${workout.estDurationMin} min. ${advice}`}
     >
-      <Button label="Start it now" icon="play" onPress={start} />
+      <Button
+        label={tooMuch ? 'Start it anyway' : 'Start it now'}
+        variant={tooMuch ? 'secondary' : 'primary'}
+        icon="play"
+        onPress={start}
+      />
       <View className="flex-row gap-2">
         <Button
           label="See it"
@@ -129,7 +138,7 @@ export function DayCard({ plan, state: { day }, view, today, onFinish }: Props):
     case 'training':
       return <TrainingCard {...view} />;
     case 'missed':
-      return <MissedCard {...view} />;
+      return <MissedCard view={view} tooMuch={day.tooMuch} />;
     case 'done':
     case 'skipped':
       return <ClosedSession {...view} />;
