@@ -95,9 +95,14 @@ test('at 320 px and 200% text, a long name wraps and Lap and Pause stay in view'
   newAccount,
 }) => {
   await startWorkout(page, await newAccount(), EMOM);
+  await page.setViewportSize({ width: 375, height: 667 });
+  await expect(page.getByText('Burpee', { exact: true }).last()).toBeInViewport({ ratio: 1 });
   await page.setViewportSize({ width: 320, height: 568 });
   await setTextScale(page, 200);
 
+  await expect(page.getByRole('heading', { name: /single-leg deadlift/ })).toBeInViewport({
+    ratio: 1,
+  });
   for (const name of ['Lap', 'Pause', 'Skip', 'End'])
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);

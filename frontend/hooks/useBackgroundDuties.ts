@@ -4,6 +4,7 @@ import { ABANDONED_AFTER_HOURS, elapsedMs } from '@hyrox/domain/timer/timer';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
+import { clearDeliveredCues } from '@/services/notifications/device';
 import { useAccount } from '@/store/account';
 import {
   changeLiveWorkout,
@@ -22,6 +23,7 @@ const SHARE_RETRY_MS = 60_000;
 
 async function onOpen(): Promise<void> {
   await attempt(loadLiveWorkout);
+  clearDeliveredCues().catch(console.warn);
   await sendQueuedShares();
 }
 
@@ -44,7 +46,7 @@ async function askToKeep({ logFields, timer }: LiveWorkout): Promise<void> {
     ],
     cancel: false,
   });
-  if (usePlayer.getState().live?.logFields.id !== logFields.id) return;
+  if (keep === undefined || usePlayer.getState().live?.logFields.id !== logFields.id) return;
   if (!keep) {
     if (router.canDismiss()) router.dismissTo('/');
     else router.replace('/');

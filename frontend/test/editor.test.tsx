@@ -1,14 +1,22 @@
+import { planChanges } from '@hyrox/domain/plan/changes';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { smallPlan } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
-import { aWorkout } from './support/records';
+import { aWorkout, SEEDED_AT } from './support/records';
 import { passTime, renderApp } from './support/renderApp';
-import { tap, type } from './support/training';
+import { lapAfter, saveWorkout, tap, type } from './support/training';
 
 const SWINGS = { exerciseId: 'kb_swing', reps: 15, loadKg: 24 };
 
 function openEditor(blocks: object[], profile = {}) {
-  const record = aWorkout({ blocks: blocks.map((block, order) => ({ order, format: 'straight', rounds: 3, ...block })) });
-  return renderApp({ path: '/edit?workoutId=workout', profile, records: [{ type: 'workout', record }] });
+  const record = aWorkout({
+    blocks: blocks.map((block, order) => ({ order, format: 'straight', rounds: 3, ...block })),
+  });
+  return renderApp({
+    path: '/edit?workoutId=workout',
+    profile,
+    records: [{ type: 'workout', record }],
+  });
 }
 
 async function save() {
@@ -33,21 +41,30 @@ it('acceptance 3: an EMOM block with 70 s of work is not saved, and 60 s is', as
   await type('Work (s)', '60');
   expect(screen.getByText('3 min')).toBeOnTheScreen();
   await save();
-  expect(app.stored('workout')).toMatchObject([{ source: 'custom', estDurationMin: 3, blocks: [{ format: 'emom', workSec: 60 }] }]);
+  expect(app.stored('workout')).toMatchObject([
+    { source: 'custom', estDurationMin: 3, blocks: [{ format: 'emom', workSec: 60 }] },
+  ]);
 });
 
 it('reads a load and a distance as people type them', async () => {
-  const app = await openEditor([{ items: [{ exerciseId: 'farmers_carry', distanceM: 200, loadKg: 24 }] }]);
+  const app = await openEditor([
+    { items: [{ exerciseId: 'farmers_carry', distanceM: 200, loadKg: 24 }] },
+  ]);
   await tap(/^Edit Farmers carry/);
   await type('Load (kg)', ' 22,5 ');
   await type('Distance (m)', '1.000');
   await tap('Done');
   await save();
-  expect(app.stored('workout')[0].blocks[0].items).toEqual([{ exerciseId: 'farmers_carry', distanceM: 1000, loadKg: 22.5 }]);
+  expect(app.stored('workout')[0].blocks[0].items).toEqual([
+    { exerciseId: 'farmers_carry', distanceM: 1000, loadKg: 22.5 },
+  ]);
 });
 
 it('refuses 662 lb in pounds, takes 661, and leaves an untouched load exact', async () => {
-  const app = await openEditor([{ items: [{ exerciseId: 'deadlift', reps: 1, loadKg: 100 }, SWINGS] }], { units: 'km_lb' });
+  const app = await openEditor(
+    [{ items: [{ exerciseId: 'deadlift', reps: 1, loadKg: 100 }, SWINGS] }],
+    { units: 'km_lb' },
+  );
   await tap(/^Edit Deadlift/);
   await type('Load (lb)', '662');
   expect(screen.getByText('Load must be from 0 to 661 lb.')).toBeOnTheScreen();
@@ -57,11 +74,17 @@ it('refuses 662 lb in pounds, takes 661, and leaves an untouched load exact', as
   await type('Reps', '20');
   await tap('Done');
   await save();
-  expect(app.stored('workout')[0].blocks[0].items).toMatchObject([{ loadKg: expect.closeTo(299.825, 2) }, { reps: 20, loadKg: 24 }]);
+  expect(app.stored('workout')[0].blocks[0].items).toMatchObject([
+    { loadKg: expect.closeTo(299.825, 2) },
+    { reps: 20, loadKg: 24 },
+  ]);
 });
 
 it('adds, moves and removes blocks, and will not save an empty one', async () => {
-  const app = await openEditor([{ title: 'First', items: [SWINGS] }, { title: 'Second', items: [SWINGS] }]);
+  const app = await openEditor([
+    { title: 'First', items: [SWINGS] },
+    { title: 'Second', items: [SWINGS] },
+  ]);
   await tap('Move block 2 up');
   await tap('Add block');
   await save();
@@ -70,7 +93,10 @@ it('adds, moves and removes blocks, and will not save an empty one', async () =>
 
   await tap('Remove block 3');
   await save();
-  expect(app.stored('workout')[0].blocks).toMatchObject([{ order: 0, title: 'Second' }, { order: 1, title: 'First' }]);
+  expect(app.stored('workout')[0].blocks).toMatchObject([
+    { order: 0, title: 'Second' },
+    { order: 1, title: 'First' },
+  ]);
 });
 
 it('asks before leaving with changes, and keeps them on request', async () => {
@@ -86,4 +112,53 @@ it('asks before leaving with changes, and keeps them on request', async () => {
   await press('Discard');
   expect(screen).toHavePathname('/workout/workout');
   expect(app.stored('workout')[0].blocks[0].rounds).toBe(3);
+});
+
+describe('a plan session', () => {
+  const records = planChanges(undefined, smallPlan()).map((change) => ({
+    ...change,
+    record: { ...change.record, updatedAt: SEEDED_AT },
+  }));
+  const openToday = () => renderApp({ now: '2027-03-01T09:00:00', records });
+  const byId = (stored, id) => stored.find((record) => record.id === id);
+
+  it('is edited as a copy, which is then what is played and logged', async () => {
+    const app = await openToday();
+    await press('Edit');
+    await type('Rounds', '2');
+    await save();
+    await tap('Start');
+    await lapAfter(1500, 1600);
+    await passTime();
+    await saveWorkout();
+
+    const [log] = app.stored('workoutLog');
+    const session = byId(app.stored('planSession'), 'mon1');
+    expect(session).toMatchObject({
+      status: 'done',
+      logId: log.id,
+      workoutId: log.workoutId,
+      plannedWorkoutId: 'workout-mon1',
+    });
+    expect(log).toMatchObject({ sessionId: 'mon1', totalDistanceM: 10_000 });
+    expect(byId(app.stored('workout'), 'workout-mon1').blocks[0].rounds).toBe(1);
+  });
+
+  it('stays the plan’s own when it is saved unchanged', async () => {
+    const app = await openToday();
+    await press('Edit');
+    await save();
+    expect(byId(app.stored('planSession'), 'mon1').workoutId).toBe('workout-mon1');
+  });
+});
+
+it('puts a generated draft’s edit back in the draft, and saves no workout', async () => {
+  const app = await renderApp({ path: '/generate' });
+  await press(/^Generate/);
+  await app.relaunch('/edit?draft=1');
+  await type('Name', 'Garage <b>grind</b> 💪');
+  await save();
+  await app.relaunch('/edit?draft=1');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Garage <b>grind</b> 💪');
+  expect(app.stored('workout')).toEqual([]);
 });

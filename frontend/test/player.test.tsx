@@ -6,7 +6,15 @@ import { press } from './support/athlete';
 import { signals } from './support/phoneSignals';
 import { aWorkout } from './support/records';
 import { passTime } from './support/renderApp';
-import { endWorkout, lapAfter, lockFor, MINUTE_MS, saveWorkout, startWorkout, tap } from './support/training';
+import {
+  endWorkout,
+  lapAfter,
+  lockFor,
+  MINUTE_MS,
+  saveWorkout,
+  startWorkout,
+  tap,
+} from './support/training';
 
 const mockDrawn: unknown[] = [];
 jest.mock('@/components/ui/Text', () => {
@@ -23,8 +31,13 @@ const SWINGS = { exerciseId: 'kb_swing', reps: 15, loadKg: 16 };
 const EMOM = { format: 'emom', rounds: 5, items: [SWINGS, { exerciseId: 'burpee', reps: 10 }] };
 const TABATA = { format: 'interval', rounds: 50, workSec: 20, restSec: 10, items: [SWINGS] };
 
-const expectTotal = (time: string) => expect(screen.getByLabelText(`Total time ${time}`)).toBeOnTheScreen();
-const pendingTimes = () => [...signals.pending.values()].map(({ trigger }) => trigger.date).filter((at) => at > Date.now()).sort();
+const expectTotal = (time: string) =>
+  expect(screen.getByLabelText(`Total time ${time}`)).toBeOnTheScreen();
+const pendingTimes = () =>
+  [...signals.pending.values()]
+    .map(({ trigger }) => trigger.date)
+    .filter((at) => at > Date.now())
+    .sort();
 
 it('acceptance 5: locked for 3 minutes, the timer shows the full time and gives one cue', async () => {
   await startWorkout([EMOM]);
@@ -70,7 +83,11 @@ it('counts 3-2-1 into a change, ducking the music and giving it back', async () 
   await passTime(20_100);
   expect(screen.getByRole('heading', { name: 'Rest' })).toBeOnTheScreen();
   expect(signals).toMatchObject({ sounds: 4, vibrations: 4, musicIsDucked: true });
-  expect(signals.audioMode).toEqual({ playsInSilentModeIOS: true, interruptionModeIOS: 2, interruptionModeAndroid: 2 });
+  expect(signals.audioMode).toEqual({
+    playsInSilentModeIOS: true,
+    interruptionModeIOS: 2,
+    interruptionModeAndroid: 2,
+  });
   await passTime(1000);
   expect(signals).toMatchObject({ sounds: 4, musicIsDucked: false });
 });
@@ -78,15 +95,25 @@ it('counts 3-2-1 into a change, ducking the music and giving it back', async () 
 it('keeps the soonest 64 of timer alerts and reminders pending, and tops them up on return', async () => {
   await startWorkout([TABATA]);
   const startMs = Date.now();
-  const reminders = [25_000, 86_400_000].map((ms) => ({ atMs: startMs + ms, title: 'Training today', body: '' }));
+  const reminders = [25_000, 86_400_000].map((ms) => ({
+    atMs: startMs + ms,
+    title: 'Training today',
+    body: '',
+  }));
   await setPending('reminders', reminders);
   expect(pendingTimes()).toHaveLength(64);
-  expect(pendingTimes().slice(0, 3).map((at) => at - startMs)).toEqual([20_000, 25_000, 30_000]);
+  expect(
+    pendingTimes()
+      .slice(0, 3)
+      .map((at) => at - startMs),
+  ).toEqual([20_000, 25_000, 30_000]);
   expect(pendingTimes().at(-1)).toBe(startMs + 950_000);
 
   // At 10:05, 59 of the 99 changes are still to come, which leaves room for tomorrow's reminder.
   await lockFor(605_000);
   expect(pendingTimes()).toHaveLength(60);
+  // Of the 41 that were delivered, only the reminder is left on the lock screen.
+  expect(signals.pending.size).toBe(61);
   await tap('Pause');
   expect(pendingTimes()).toEqual([startMs + 86_400_000]);
   await setPending('reminders', []);
@@ -159,7 +186,10 @@ describe('a workout left open for 35 hours', () => {
 });
 
 it('asks before a second workout replaces the live one', async () => {
-  const records = [aWorkout(), aWorkout({ id: 'other', title: 'Other' })].map((record) => ({ type: 'workout' as const, record }));
+  const records = [aWorkout(), aWorkout({ id: 'other', title: 'Other' })].map((record) => ({
+    type: 'workout' as const,
+    record,
+  }));
   const app = await startWorkout(undefined, { records });
   await lapAfter(300);
   await app.relaunch('/workout/other');
@@ -170,11 +200,19 @@ it('asks before a second workout replaces the live one', async () => {
 
 it('tells the watch each change, and takes its lap, pause and skip', async () => {
   await startWorkout();
-  expect(localWatch.shown()).toMatchObject({ status: 'running', title: 'Run', body: '1 km · Round 1/3' });
+  expect(localWatch.shown()).toMatchObject({
+    status: 'running',
+    title: 'Run',
+    body: '1 km · Round 1/3',
+  });
   await lockFor(300_000);
   for (const command of ['lap', 'skip', 'pause'] as const) act(() => localWatch.press(command));
   await passTime();
-  expect(localWatch.shown()).toMatchObject({ status: 'paused', body: '1 km · Round 3/3', elapsedMs: 300_000 });
+  expect(localWatch.shown()).toMatchObject({
+    status: 'paused',
+    body: '1 km · Round 3/3',
+    elapsedMs: 300_000,
+  });
   expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
 });
 

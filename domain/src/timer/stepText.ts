@@ -1,7 +1,15 @@
 import { exerciseOf } from '../catalog/exercises';
 import type { Units } from '../model/vocabulary';
-import type { Block } from '../model/workout';
-import { itemTarget } from '../workout/describe';
+import type { Block, Item } from '../model/workout';
+import { capitalised } from '../text/words';
+import {
+  blockHeading,
+  blockName,
+  doseText,
+  implementText,
+  intensityText,
+  itemTarget,
+} from '../workout/describe';
 import { setCount } from './sets';
 import { isRest, nextSet, nextStep, type Step } from './steps';
 
@@ -17,9 +25,25 @@ export function roundText({ block, set }: Step): string {
     : `Round ${set.round}/${block.rounds ?? 1}`;
 }
 
-/** "Minute 4/10", in an EMOM. */
-export function minuteText({ block, setIndex }: Step): string | undefined {
-  return block.format === 'emom' ? `Minute ${setIndex + 1}/${setCount(block)}` : undefined;
+/** "Minute 4/10" in an EMOM, and "3 of 16" in any other round of several exercises. */
+export function placeText({ block, set, setIndex }: Step): string | undefined {
+  if (block.format === 'emom') return `Minute ${setIndex + 1}/${setCount(block)}`;
+  return block.items.length > 1 ? `${set.itemIndex + 1} of ${block.items.length}` : undefined;
+}
+
+/** "Warm-up · Once through". A name that is only the format's would repeat the heading. */
+export function blockText(block: Block): string {
+  const isNamed = Boolean(block.title) || block.role !== 'main';
+  return isNamed ? `${blockName(block)} · ${blockHeading(block)}` : blockHeading(block);
+}
+
+/** The target split for reading at a distance: `lead` is how much and how heavy, `detail` the rest. */
+export function targetParts(item: Item, units: Units): { lead: string; detail: string } {
+  const load = item.loadKg && implementText(item.exerciseId, item.loadKg, units);
+  return {
+    lead: [doseText(item), load].filter(Boolean).join(' · '),
+    detail: capitalised(intensityText({ ...item, loadKg: undefined }, units)),
+  };
 }
 
 /** The next work after this step, whatever rest lies between. */
@@ -29,8 +53,8 @@ export function nextWork(blocks: readonly Block[], step: Step): Step | undefined
 }
 
 /** "Wall balls · 20 reps · 6 kg". */
-export function workText(step: Step, units: Units): string {
-  return [stepName(step), itemTarget(step.set.item, units)].filter(Boolean).join(' · ');
+export function workText(item: Item, units: Units): string {
+  return [exerciseOf(item.exerciseId).name, itemTarget(item, units)].filter(Boolean).join(' · ');
 }
 
 /** What a locked phone, a watch or a screen reader says when a step begins. */
@@ -47,5 +71,8 @@ export function announcement(
       body: [itemTarget(step.set.item, units), roundText(step)].filter(Boolean).join(' · '),
     };
   const next = nextWork(blocks, step);
-  return { title, body: next ? `Next: ${workText(next, units)}` : 'That was the last exercise.' };
+  return {
+    title,
+    body: next ? `Next: ${workText(next.set.item, units)}` : 'That was the last exercise.',
+  };
 }

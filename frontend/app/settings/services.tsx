@@ -2,6 +2,7 @@ import { countOf } from '@hyrox/domain/text/words';
 import { SHARE_TARGET_IDS } from '@hyrox/domain/timer/shareStatus';
 import type { ReactElement } from 'react';
 import { StandInCard } from '@/components/services/StandInCard';
+import { TimerAlertsCard } from '@/components/services/TimerAlertsCard';
 import { WatchCard } from '@/components/services/WatchCard';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -16,7 +17,10 @@ export default function ConnectedServicesRoute(): ReactElement {
       <Header back label="Settings" title="Connected services" />
       <Notice message="These are stand-ins, connected to no real service. They only record what they are sent, and nothing leaves this phone." />
       {services.waitingCount > 0 && (
-        <Notice warning message={`${countOf(services.waitingCount, 'workout')} could not be shared yet. The app keeps trying.`}>
+        <Notice
+          warning
+          message={`${countOf(services.waitingCount, 'workout')} could not be shared yet. The app keeps trying.`}
+        >
           <Button label="Try now" variant="quiet" size="small" onPress={services.retry} />
         </Notice>
       )}
@@ -24,6 +28,7 @@ export default function ConnectedServicesRoute(): ReactElement {
         <StandInCard key={id} id={id} services={services} />
       ))}
       <WatchCard {...services} />
+      <TimerAlertsCard />
     </Screen>
   );
 }

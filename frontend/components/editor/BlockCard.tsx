@@ -56,8 +56,16 @@ export function BlockCard({ editor, block, index, handle }: Props): ReactElement
       </Pressable>
       {isOpen ? (
         <>
+          <BlockItems
+            block={block}
+            trainee={editor.trainee}
+            problems={problems}
+            onChange={editor.changeBlock}
+          />
+          <Text variant="label" className="pt-2">
+            Format
+          </Text>
           <BlockSettings block={block} problems={problems} onChange={editor.changeBlock} />
-          <BlockItems block={block} trainee={editor.trainee} problems={problems} onChange={editor.changeBlock} />
         </>
       ) : (
         <Problem message={problems[0]?.message} />

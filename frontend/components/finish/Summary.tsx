@@ -23,14 +23,20 @@ export function Summary({ outcome, blocks, units }: Props): ReactElement {
       <FigureStrip
         figures={[
           { value: clockText(outcome.activeSec), caption: 'Time', tone: 'accent' },
-          { value: totalDistanceText(outcome.totalDistanceM, units), caption: 'Distance' },
+          ...(outcome.totalDistanceM > 0
+            ? [{ value: totalDistanceText(outcome.totalDistanceM, units), caption: 'Distance' }]
+            : []),
           { value: String(outcome.splits.length), caption: 'Sets' },
         ]}
       />
       {outcome.scores.map((score) => {
         const block = blocks[score.blockOrder];
         return (
-          <View key={score.blockOrder} accessible className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line pt-3">
+          <View
+            key={score.blockOrder}
+            accessible
+            className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-line pt-3"
+          >
             <Text variant="small" className="shrink">
               {block && blockHeading(block)}
             </Text>

@@ -22,10 +22,14 @@ export function NextStep({ blocks, step, units }: Props): ReactElement {
   return (
     <Card dense stripe={leads}>
       <View accessible className="gap-0.5">
-        <Text variant="label">Next</Text>
-        <Text variant={leads ? 'title' : 'heading'}>{next ? stepName(next) : 'Finish'}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text variant="label">Next</Text>
+          <Text variant={leads ? 'title' : 'heading'} className="shrink">
+            {next ? stepName(next) : 'Finish'}
+          </Text>
+        </View>
         {target ? (
-          <Text variant={leads ? 'heading' : 'body'} tone={leads ? 'accent' : 'muted'}>
+          <Text variant={leads ? 'heading' : 'small'} tone={leads ? 'accent' : 'muted'}>
             {target}
           </Text>
         ) : null}

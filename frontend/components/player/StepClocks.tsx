@@ -1,4 +1,5 @@
 import { capEndMs, isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
+import { placeText, roundText } from '@hyrox/domain/timer/stepText';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -11,11 +12,17 @@ export function StepClocks({ step, paused }: { step: Step; paused: boolean }): R
   const capLeads = step.block.format === 'amrap' && !isTimed;
   const label = isTimed || capLeads ? 'Time left' : 'This exercise';
   const runningTone = isRest(step) ? 'data' : 'ink';
+  const place = placeText(step);
   return (
     <View>
-      <Text variant="tag" tone={paused ? 'warning' : 'muted'}>
-        {paused ? 'Paused' : label}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <Text variant="figure">{roundText(step)}</Text>
+        {place ? (
+          <Text variant="figure" tone="muted">
+            {place}
+          </Text>
+        ) : null}
+      </View>
       <LiveClock
         large
         name={capLeads ? 'capLeftSec' : 'stepSec'}
@@ -23,12 +30,19 @@ export function StepClocks({ step, paused }: { step: Step; paused: boolean }): R
         tone={paused ? 'muted' : runningTone}
         runsOut={!paused && (isTimed || capLeads)}
       />
-      {hasCap && !capLeads && (
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          <LiveClock name="capLeftSec" label="Cap in" runsOut />
-          <Text variant="label">To the cap</Text>
-        </View>
-      )}
+      <View className="-mt-3 min-h-8 flex-row flex-wrap items-center justify-between gap-x-4">
+        <Text variant="tag" tone={paused ? 'warning' : 'muted'}>
+          {paused ? 'Paused' : label}
+        </Text>
+        {hasCap && !capLeads && (
+          <View className="flex-row items-center gap-2">
+            <Text variant="tag" tone="muted" aria-hidden>
+              Cap
+            </Text>
+            <LiveClock name="capLeftSec" label="Cap in" runsOut />
+          </View>
+        )}
+      </View>
     </View>
   );
 }

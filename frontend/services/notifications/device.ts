@@ -40,7 +40,9 @@ export async function askToNotify(): Promise<boolean> {
 export async function listPending(): Promise<PendingAlert[] | undefined> {
   if (!(await Notifications.getPermissionsAsync()).granted) return undefined;
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.map(({ content }) => content.data as unknown as PendingAlert);
+  return requests.map(
+    ({ identifier, content }) => ({ ...content.data, id: identifier }) as PendingAlert,
+  );
 }
 
 /** No foreground handler is set, so an alert is silent while the app is open and gives its own cue. */
@@ -66,4 +68,13 @@ export async function schedule(alert: PendingAlert): Promise<void> {
 
 export function cancel(id: string): Promise<void> {
   return Notifications.cancelScheduledNotificationAsync(id);
+}
+
+/** A cue is stale once the athlete is back in the app, and dozens would bury their other notifications. */
+export async function clearDeliveredCues(): Promise<void> {
+  const delivered = await Notifications.getPresentedNotificationsAsync();
+  const cues = delivered.filter(({ request }) => request.content.data?.cue !== undefined);
+  await Promise.all(
+    cues.map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+  );
 }

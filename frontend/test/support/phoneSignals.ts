@@ -75,6 +75,11 @@ export const expoNotifications = {
     [...signals.pending.values()].filter(({ trigger }) => trigger.date > Date.now()),
   scheduleNotificationAsync: async (request: Request) =>
     void signals.pending.set(request.identifier, request),
+  getPresentedNotificationsAsync: async () =>
+    [...signals.pending.values()]
+      .filter(({ trigger }) => trigger.date <= Date.now())
+      .map((request) => ({ request })),
+  dismissNotificationAsync: async (id: string) => void signals.pending.delete(id),
   cancelScheduledNotificationAsync: async (id: string) => void signals.pending.delete(id),
 };
 
