@@ -8,7 +8,8 @@ import {
 import type { Kit, Profile } from '@hyrox/domain/model/profile';
 import { type Level, type RacePart, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
 import { useMemo, useState } from 'react';
-import { saveRecords, useRecords } from '@/store/records';
+import { editProfile } from '@/store/profile';
+import { useRecords } from '@/store/records';
 import { attempt } from '@/utils/feedback';
 import { useActivePlan } from './useActivePlan';
 import { useCalendarDay } from './useCalendarDay';
@@ -39,11 +40,6 @@ export interface GeneratorForm {
   request: Omit<GeneratorRequest, 'seed'>;
 }
 
-async function saveLimits(changed: Partial<Limits>): Promise<void> {
-  const { profile } = useRecords.getState();
-  if (profile) await saveRecords([{ type: 'profile', record: { ...profile, ...changed } }]);
-}
-
 /** A field follows the profile until the athlete changes it. */
 export function useGeneratorForm(): GeneratorForm {
   const profile = useProfile();
@@ -58,9 +54,10 @@ export function useGeneratorForm(): GeneratorForm {
     [plan, raceDate, logs, workouts, today],
   );
 
+  const advisedMin = (changed.followsAdvice !== false && advice?.maxMin) || Infinity;
   const choices: Choices = {
     kit: kitOn(profile, today),
-    durationMin: nearestDurationMin(profile.defaultDurationMin),
+    durationMin: nearestDurationMin(Math.min(profile.defaultDurationMin, advisedMin)),
     level: profile.level,
     focus: 'stamina',
     quiet: false,
@@ -76,7 +73,7 @@ export function useGeneratorForm(): GeneratorForm {
     choices,
     advice,
     choose: (next) => setChanged((before) => ({ ...before, ...next })),
-    setLimits: (limits) => attempt(() => saveLimits(limits)),
+    setLimits: (limits) => attempt(() => editProfile((stored) => ({ ...stored, ...limits }))),
     request: {
       trainee: traineeAt(profile, level),
       kit,

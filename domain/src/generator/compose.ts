@@ -3,7 +3,7 @@ import { exerciseOf } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import type { Block, Item } from '../model/workout';
 import { estimateSec } from '../workout/estimate';
-import { withinEffortCaps } from './effort';
+import { HARD_MIN, withinEffortCaps } from './effort';
 import { fillSlot } from './fillSlot';
 import { FOCUS_FORMATS, type Slot } from './outline';
 import { type Candidate } from './pool';
@@ -43,7 +43,7 @@ function shareOf(
   return secOfBlocks(main.filter(counts), trainee) / secOfBlocks(main, trainee);
 }
 
-/** Most of the time is in the focus's formats, and most of a long workout is easy. */
+/** Most of the time is in the focus's formats, little of it is hard, and most of a long workout is easy. */
 export function isInProportion(
   main: readonly Block[],
   { focus, trainee, durationMin }: GeneratorRequest,
@@ -51,6 +51,11 @@ export function isInProportion(
   return (
     shareOf(main, ({ format }) => FOCUS_FORMATS[focus].includes(format), trainee) >=
       MIN_FOCUS_SHARE &&
+    secOfBlocks(
+      main.filter((block) => effortOf(block) === 'hard'),
+      trainee,
+    ) <=
+      HARD_MIN[trainee.level] * 60 &&
     (durationMin < MOSTLY_EASY.fromMin ||
       shareOf(main, (block) => effortOf(block) === 'easy', trainee) >= MOSTLY_EASY.share)
   );

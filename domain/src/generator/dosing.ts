@@ -37,6 +37,8 @@ const EMOM_MIN_SEC = 12;
 /** A run shorter than this is all setting off and stopping. */
 const MIN_RUN_M = 200;
 const DEFAULT_PIECE_SEC = 60;
+/** A heavy weight cuts a set, but not so far that it is over before it starts. */
+const MIN_REPS_FACTOR = 0.7;
 /** Speed is gone after this many reps. */
 const MAX_POWER_REPS = 10;
 /** Below this share of its usual load, a lift needs a slower tempo to be strength work. */
@@ -112,12 +114,11 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
     return workSec ? paced : withPace(withPiece(paced, exercise, share, dosing), trainee);
   }
   if (workSec) return item;
-  // Marching or skipping gently is no harder for a beginner, so easy timed work keeps its length.
-  const scale =
-    effort === 'easy' && exercise.measure === 'durationSec' && exercise.pattern === 'cardio'
-      ? 1
-      : LEVEL_SCALE[trainee.level];
-  const amount = baseDose(exercise, recipe) * scale * share * (load?.repsFactor ?? 1);
+  // A beginner marches or skips more gently, not for less time.
+  const isTimedCardio = exercise.measure === 'durationSec' && exercise.pattern === 'cardio';
+  const scale = Math.max(LEVEL_SCALE[trainee.level], isTimedCardio ? 1 : 0);
+  const amount =
+    baseDose(exercise, recipe) * scale * share * Math.max(MIN_REPS_FACTOR, load?.repsFactor ?? 1);
   return { ...item, [exercise.measure]: nearest(amount, roundNumbersFor(exercise)) };
 }
 

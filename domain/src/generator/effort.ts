@@ -5,7 +5,7 @@ import { type GeneratorRequest } from './request';
 import { type Tally } from './tally';
 
 /** The most minutes of hard blocks, rests included, and of hard and steady blocks together. */
-const HARD_MIN: Record<Level, number> = { beginner: 15, intermediate: 22, advanced: 28 };
+export const HARD_MIN: Record<Level, number> = { beginner: 15, intermediate: 22, advanced: 28 };
 const WORKED_MIN: Record<Level, number> = { beginner: 36, intermediate: 44, advanced: 50 };
 
 function cappedEffort(

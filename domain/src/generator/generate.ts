@@ -55,13 +55,11 @@ export function generateWorkout(request: GeneratorRequest): WorkoutBody {
   checkRequest(request);
   const random = seededRandom(request.seed);
   const pool = poolFor(request);
-  const attempt = (durationMin: number): WorkoutBody | undefined =>
-    bestOf(
-      shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random),
-      { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) },
-      random,
-      (main) => isInProportion(main, request),
-    );
+  const attempt = (durationMin: number): WorkoutBody | undefined => {
+    const brief = { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) };
+    const outlines = shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random);
+    return bestOf(outlines, brief, random, (main) => isInProportion(main, brief.request));
+  };
 
   const asked = attempt(request.durationMin);
   if (asked) return asked;

@@ -11,14 +11,17 @@ const ODDS = {
   kitInBlock: 2.5,
   kitInWorkout: 1.5,
   loadedLift: 5,
-  barbellFirst: 2.5,
+  barbellFirst: 6,
   machinePower: 0.2,
   raceStation: 2.5,
+  /** In conditioning, but not for a sled in a one-block workout, where setting it up takes too long. */
+  loadedStation: 4,
+  bridgeAsLeadLift: 0.1,
   floorStation: 1.5,
   runningInRaceRounds: 3,
-  outgrown: 0.04,
+  outgrown: 0.02,
   tooGentle: 0.2,
-  tooRestful: 0.08,
+  tooRestful: 0.04,
   sameExercise: 0.01,
   sameEngine: 0.4,
   sameMovement: 0.3,
@@ -31,13 +34,15 @@ const RESTFUL_MOVEMENTS = ['bridge', 'dead_bug', 'extension', 'prone', 'walk', '
 function kitOdds(
   { exercise, group, load, loadFit }: Candidate,
   role: Role,
-  { tally }: Casting,
+  { tally, isWhole }: Casting,
 ): number {
   const { equipment, station } = exercise;
   if (!equipment) return station ? ODDS.floorStation : 1;
   let odds = ODDS.kit * (loadFit * (load?.repsFactor ?? 1)) ** 2;
   if (tally.equipment.includes(equipment)) odds *= ODDS.kitInWorkout;
   if (station || isPacedRun(exercise)) odds *= ODDS.raceStation;
+  if (station && load && ROLES[role].use === undefined && !(isWhole && equipment === 'sled'))
+    odds *= ODDS.loadedStation;
   if (role === 'run' && isPacedRun(exercise)) odds *= ODDS.runningInRaceRounds;
   if (role === 'power' && group === 'burst') odds *= ODDS.machinePower;
   if (load && ROLES[role].use === 'lift') odds *= ODDS.loadedLift;
@@ -54,12 +59,14 @@ function freshnessOdds({ exercise, group }: Candidate, { tally }: Casting): numb
   return odds;
 }
 
-function effortOdds({ exercise }: Candidate, { request, recipe, effort }: Casting): number {
+function effortOdds({ exercise }: Candidate, { request, recipe, effort, tally }: Casting): number {
   if (effort === 'easy' && recipe.kind !== 'lift') return 1;
   const { gentle, movement, pattern } = exercise;
   let odds = 1;
   if (gentle && request.trainee.level !== 'beginner' && recipe.kind !== 'support')
     odds *= ODDS.outgrown;
+  if (movement === 'bridge' && recipe.kind === 'lift' && tally.titles.length === 0)
+    odds *= ODDS.bridgeAsLeadLift;
   if (gentle && pattern === 'cardio' && effort === 'hard') odds *= ODDS.tooGentle;
   if (recipe.format !== 'straight' && RESTFUL_MOVEMENTS.includes(movement)) odds *= ODDS.tooRestful;
   return odds;

@@ -14,6 +14,8 @@ export interface Advice {
   ease: Ease;
   /** Why, in the athlete's words. */
   reason: string;
+  /** The length to offer, where the athlete's usual one is too long. */
+  maxMin?: number;
 }
 
 export interface Training {
@@ -25,6 +27,7 @@ export interface Training {
 }
 
 const RACE_WEEK_DAYS = 7;
+const RACE_WEEK_MAX_MIN = 25;
 const RACING_KINDS: readonly (SessionKind | undefined)[] = ['simulation', 'race'];
 
 function raceAdvice(raceDate: string | undefined, today: string): Advice | undefined {
@@ -33,6 +36,7 @@ function raceAdvice(raceDate: string | undefined, today: string): Advice | undef
   const when = ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
   return {
     ease: 'race_week',
+    maxMin: RACE_WEEK_MAX_MIN,
     reason: `Your race is ${when}. Nothing done now makes you fitter, so keep it short and easy.`,
   };
 }

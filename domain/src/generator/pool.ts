@@ -97,28 +97,38 @@ function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate |
   return { exercise, group, load, heavyLoad, loadFit: Math.min(1, load.loadKg / targetKg) };
 }
 
-/** A stand-in is pointless beside the real thing. */
-const SUPERSEDED_BY: Record<string, string> = {
-  band_ski_pull: 'ski',
-  fast_hinge: 'ski',
-  band_backward_walk: 'sled_pull',
-  wall_drive: 'sled_push',
-  ball_thruster: 'wall_ball',
-  band_thruster: 'wall_ball',
-  burpee_long_step: 'burpee_broad_jump',
+const WEIGHTED_ROWS = ['kb_row', 'db_row', 'band_row'];
+
+/** A stand-in is pointless beside any of the real things. */
+const SUPERSEDED_BY: Record<string, readonly string[]> = {
+  band_ski_pull: ['ski'],
+  fast_hinge: ['ski'],
+  band_backward_walk: ['sled_pull'],
+  wall_drive: ['sled_push'],
+  ball_thruster: ['wall_ball'],
+  band_thruster: ['wall_ball'],
+  burpee_long_step: ['burpee_broad_jump'],
+  knee_push_up: ['push_up'],
+  negative_push_up: ['push_up'],
+  negative_pull_up: ['pull_up'],
+  prone_pull: WEIGHTED_ROWS,
+  elbow_bridge: WEIGHTED_ROWS,
 };
 
+/** Every exercise that the main blocks may use. */
 export function poolFor(request: GeneratorRequest): Candidate[] {
-  const allowed = EXERCISES.filter((exercise) => isAllowed(exercise, request));
+  const doable = EXERCISES.filter((exercise) => isAllowed(exercise, request))
+    .map((exercise) => candidateOf(exercise, request))
+    .filter((candidate) => candidate !== undefined);
+  const ids = new Set(doable.map(({ exercise }) => exercise.id));
   // One way of running is enough: nobody moves between the road and the treadmill mid-workout.
-  const runsOn = allowed.find(isPacedRun)?.equipment;
+  const runsOn = doable.find(({ exercise }) => isPacedRun(exercise))?.exercise.equipment;
   const walks =
-    request.trainee.level === 'beginner' || !allowed.some(({ uses }) => uses.includes('engine'));
-  return allowed
-    .filter(({ category, equipment }) => category !== 'run' || !runsOn || equipment === runsOn)
-    .filter(({ movement }) => walks || movement !== 'walk')
-    .filter(
-      ({ id }) => !(id in SUPERSEDED_BY && allowed.some((other) => other.id === SUPERSEDED_BY[id])),
-    )
-    .flatMap((exercise) => candidateOf(exercise, request) ?? []);
+    request.trainee.level === 'beginner' || !doable.some(({ group }) => group === 'engine');
+  return doable.filter(
+    ({ exercise: { id, category, equipment }, group }) =>
+      (category !== 'run' || !runsOn || equipment === runsOn) &&
+      (walks || group !== 'walk') &&
+      !SUPERSEDED_BY[id]?.some((other) => ids.has(other)),
+  );
 }

@@ -4,6 +4,7 @@ import type { Block, Item, WorkoutBody } from '../model/workout';
 import { warmUp } from '../workout/bookends';
 import { blockSec, estimateMin, estimateSec, itemSec } from '../workout/estimate';
 import { bookendSetting, describeMain, mainBlocksOf } from './assemble';
+import { isInProportion } from './compose';
 import { fitsMinute, itemFor } from './dosing';
 import { fitsBeside, fitsRecipe } from './pairing';
 import { type Candidate, groupOf, poolFor } from './pool';
@@ -88,6 +89,16 @@ function blockWith(
   return withLength({ ...block, items }, blockSec(block, trainee), range, trainee);
 }
 
+function neighboursOf({ id }: Exercise, items: readonly Item[]): Exercise[] {
+  return items
+    .filter(
+      ({ exerciseId }, index) =>
+        exerciseId !== id &&
+        [items[index - 1], items[index + 1]].some((item) => item?.exerciseId === id),
+    )
+    .map(({ exerciseId }) => exerciseOf(exerciseId));
+}
+
 function fittingCandidates(
   workout: WorkoutBody,
   block: Block,
@@ -99,10 +110,14 @@ function fittingCandidates(
   const pool = poolFor(request);
   const others = exercisesIn(block).filter(({ id }) => id !== old.id);
   const cast = pool.filter(({ exercise }) => others.includes(exercise));
-  const at = block.items.indexOf(item);
-  const neighbours = [block.items.at(at - 1), block.items[(at + 1) % block.items.length]].flatMap(
-    (other) => (other && other.exerciseId !== old.id ? exerciseOf(other.exerciseId) : []),
-  );
+  // Within the block a round wraps round; outside it, the blocks before and after are neighbours too.
+  const neighbours = [
+    ...neighboursOf(old, [...block.items, ...block.items]),
+    ...neighboursOf(
+      old,
+      mainBlocksOf(workout).flatMap(({ items }) => items),
+    ),
+  ];
   const inUse = mainBlocksOf(workout).flatMap(exercisesIn);
   const needsEngine =
     groupOf(old) === 'engine' &&
@@ -121,9 +136,7 @@ function fittingCandidates(
       );
     })
     .map((candidate) => ({ candidate, score: likeness(candidate, old) }))
-    .sort(
-      (a, b) => b.score - a.score || a.candidate.exercise.id.localeCompare(b.candidate.exercise.id),
-    )
+    .sort((a, b) => b.score - a.score)
     .map(({ candidate }) => candidate);
 }
 
@@ -143,8 +156,10 @@ export function swapOptions(
   const isNear = (sec: number, goalSec: number): boolean =>
     Math.abs(sec / goalSec - 1) <= TIME_TOLERANCE;
   const goalSec = isNear(nowSec, durationMin * 60) ? durationMin * 60 : nowSec;
+  const main = mainBlocksOf(workout);
+  const wasInProportion = isInProportion(main, request);
   const elsewhere = volumeOf(
-    mainBlocksOf(workout).filter((other) => other !== block),
+    main.filter((other) => other !== block),
     trainee,
   );
   const nowVolume = volumeOf([block], trainee, elsewhere);
@@ -160,7 +175,14 @@ export function swapOptions(
       (exercise) => capUsed(exercise, volume) <= Math.max(1, capUsed(exercise, nowVolume)),
     );
     const sec = nowSec - blockSec(block, trainee) + blockSec(next, trainee);
-    if (withinCaps && isNear(sec, goalSec)) swaps.push({ item: nextItem, block: next });
+    const inProportion =
+      !wasInProportion ||
+      isInProportion(
+        main.map((other) => (other === block ? next : other)),
+        request,
+      );
+    if (withinCaps && inProportion && isNear(sec, goalSec))
+      swaps.push({ item: nextItem, block: next });
   }
   return swaps;
 }

@@ -53,6 +53,8 @@ const OTHER_MINUTE_CAP: ByLevel = [6, 9, 12];
 
 /** Against the clock at an easy effort, each rep takes this much longer. */
 const EASY_SLOWDOWN = 1.25;
+/** In a short burst against the clock, even slow movements go at least this fast. */
+const SLOWEST_TIMED_REP_SEC = 4.5;
 
 /** How much of each cap is used, where 1 is all of it. */
 export type Volume = Record<string, number>;
@@ -72,7 +74,9 @@ function capShare(key: string, item: Item, block: Block, trainee: Trainee): numb
   const reps =
     item.reps ??
     item.distanceM ??
-    sec / (secPerUnit(exercise, trainee, item) * (isEasy(item) ? EASY_SLOWDOWN : 1));
+    sec /
+      (Math.min(SLOWEST_TIMED_REP_SEC, secPerUnit(exercise, trainee, item)) *
+        (isEasy(item) ? EASY_SLOWDOWN : 1));
   return reps / capAt(REP_CAPS[key] ?? OTHER_REP_CAP, trainee.level);
 }
 

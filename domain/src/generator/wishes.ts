@@ -1,9 +1,10 @@
 import { isPacedRun } from '../athlete/speeds';
+import { EXERCISES } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import { type RacePart } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
-import { type Candidate } from './pool';
+import { type Candidate, isAllowed } from './pool';
 import { type BlockKind, type Effort } from './recipes/recipe';
 import { type GeneratorRequest } from './request';
 
@@ -18,6 +19,10 @@ const ALWAYS_RUN_FROM_MIN = 25;
 const isItself = (exercise: Exercise, part: RacePart): boolean =>
   part === 'run' ? isPacedRun(exercise) : exercise.station === part;
 
+/** Stretches and trunk work help every station a little, but stand in for none. */
+const trains = ({ serves, pattern }: Exercise, part: RacePart): boolean =>
+  serves.includes(part) && pattern !== 'mobility' && pattern !== 'core';
+
 export function wishWeight(
   exercise: Exercise,
   wishes: readonly RacePart[],
@@ -25,10 +30,9 @@ export function wishWeight(
 ): number {
   let odds = 1;
   for (const part of wishes) {
-    if (!exercise.serves.includes(part) || cast.some((other) => isItself(other.exercise, part)))
-      continue;
+    if (!trains(exercise, part) || cast.some((other) => isItself(other.exercise, part))) continue;
     if (isItself(exercise, part)) return WISH_ODDS.itself;
-    if (cast.some((other) => other.exercise.serves.includes(part))) continue;
+    if (cast.some((other) => trains(other.exercise, part))) continue;
     odds = Math.max(odds, exercise.serves[0] === part ? WISH_ODDS.aimed : WISH_ODDS.helps);
   }
   return odds;
@@ -63,7 +67,7 @@ export function openWishes(
         (request.focus !== 'strength' || exercise.uses.includes('lift')),
     );
     return !exercises.some((exercise) =>
-      canDoItself ? isItself(exercise, part) : exercise.serves.includes(part),
+      canDoItself ? isItself(exercise, part) : trains(exercise, part),
     );
   });
 }
@@ -98,9 +102,11 @@ export function shortfall(
 }
 
 function whyKitIsIdle(request: GeneratorRequest, pool: readonly Candidate[]): string {
-  return pool.some(({ exercise }) => exercise.equipment && exercise.uses.includes('circuit'))
-    ? `Your kit does not suit a short ${request.focus} workout`
-    : 'Your kit is too heavy, or is ruled out by your other choices';
+  if (pool.some(({ exercise }) => exercise.equipment))
+    return `Your kit does not suit this ${request.focus} workout`;
+  return EXERCISES.some((exercise) => exercise.baseKg && isAllowed(exercise, request))
+    ? 'Your weights are too heavy for this level'
+    : 'Today’s limits rule out your kit';
 }
 
 /** What gave way, in the athlete's words. */
@@ -116,15 +122,13 @@ export function wishNotices(
   for (const part of request.stations ?? []) {
     if (exercises.some((exercise) => isItself(exercise, part))) continue;
     const helpers = new Set(
-      exercises.filter(({ serves }) => serves.includes(part)).map(({ name }) => name),
+      exercises.filter((exercise) => trains(exercise, part)).map(({ name }) => name),
     );
     if (helpers.size === 0) missing.push(RACE_PART_LABELS[part]);
     else
-      notices.push(
-        `${RACE_PART_LABELS[part]} itself does not fit today. It is trained by: ${listOf([...helpers].slice(0, 2))}.`,
-      );
+      notices.push(`In place of ${RACE_PART_LABELS[part]}: ${listOf([...helpers].slice(0, 2))}.`);
   }
   if (missing.length > 0)
-    notices.push(`Left out, as it does not fit this time, kit and limits: ${listOf(missing)}.`);
+    notices.push(`Nothing for ${listOf(missing)} fits this length, kit and limits.`);
   return notices;
 }

@@ -7,16 +7,21 @@ import { effortOf } from './recipes/recipes';
 import { type Ease, type GeneratorRequest } from './request';
 import { exercisesIn } from './tally';
 
-/** What a title calls an exercise, by its id or else its movement. */
 // prettier-ignore
-const TITLE_WORDS: Record<string, string> = {
+const WORDS_BY_MOVEMENT: Record<string, string> = {
   run: 'run', ski: 'ski', rowing: 'row', bike: 'bike', rope: 'rope', sled: 'sled',
-  wall_ball: 'wall ball', burpee: 'burpee', carry: 'carry', jump: 'jump', thruster: 'thruster',
-  squat: 'squat', lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge',
-  clean: 'clean', kb_snatch: 'snatch', db_snatch: 'snatch', press: 'press', floor_press: 'press',
-  push_up: 'push-up', pull_up: 'pull-up', row: 'pull', prone: 'pull', plank: 'plank',
-  box_step_up: 'step-up', box_step_over: 'step-up', sit_up: 'core', bear_crawl: 'crawl',
-  squat_reach: 'squat', single_leg_deadlift: 'hinge', band_good_morning: 'hinge', good_morning: 'hinge',
+  burpee: 'burpee', carry: 'carry', jump: 'jump', thruster: 'thruster', squat: 'squat',
+  lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge', clean: 'clean',
+  press: 'press', floor_press: 'press', push_up: 'push-up', pull_up: 'pull-up', row: 'pull',
+  prone: 'pull', plank: 'plank', sit_up: 'core',
+};
+
+/** Where the movement's word would mislead. */
+// prettier-ignore
+const WORDS_BY_ID: Record<string, string> = {
+  wall_ball: 'wall ball', kb_snatch: 'snatch', db_snatch: 'snatch', box_step_up: 'step-up',
+  box_step_over: 'step-up', squat_reach: 'squat', single_leg_deadlift: 'hinge', good_morning: 'hinge',
+  band_good_morning: 'hinge', band_backward_walk: 'band', pike_push_up: 'push-up',
 };
 
 const FEELS: Record<TrainingFocus, Record<Effort, string>> = {
@@ -50,7 +55,7 @@ export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): s
   const worked = main.filter((block) => effortOf(block) !== 'easy');
   const exercises = (worked.length > 0 ? worked : main).flatMap(exercisesIn);
   const words = [...exercises.filter(({ equipment }) => equipment), ...exercises].flatMap(
-    ({ id, movement }) => TITLE_WORDS[id] ?? TITLE_WORDS[movement] ?? [],
+    ({ id, movement }) => WORDS_BY_ID[id] ?? WORDS_BY_MOVEMENT[movement] ?? [],
   );
   const lead = listOf([...new Set(words)].slice(0, 2)) || 'floor';
   return capitalised(`${lead} ${focus}`);
@@ -67,7 +72,7 @@ function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePa
     }, 0);
   return RACE_PARTS.map((part) => ({ part, score: scoreOf(part) }))
     .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score || a.part.localeCompare(b.part))
+    .sort((a, b) => b.score - a.score || RACE_PARTS.indexOf(a.part) - RACE_PARTS.indexOf(b.part))
     .slice(0, MAX_PARTS_NAMED)
     .map(({ part }) => part);
 }

@@ -35,7 +35,7 @@ export function copyOf(workout: Workout, origin: Origin): Workout {
 export function ownWorkouts(workouts: Record<string, Workout>): Workout[] {
   return Object.values(workouts)
     .filter(({ source }) => source !== 'plan')
-    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+    .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
 }
 
 function searchText({ title, focus, blocks }: Workout): string {

@@ -1,3 +1,4 @@
+import { mainBlocksOf } from '@hyrox/domain/generator/assemble';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockName } from '@hyrox/domain/workout/describe';
 import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
@@ -21,14 +22,14 @@ interface Props {
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
   const [swapping, setSwapping] = useState<ItemPlace>();
-  const mainCount = workout.blocks.filter(({ role }) => role === 'main').length;
+  const main = mainBlocksOf(workout);
 
   const lockButton = (block: Block): ReactElement | undefined => {
-    if (mainCount < 2) return undefined;
+    if (main.length < 2) return undefined;
     const locked = lockedOrders.includes(block.order);
     return (
       <IconButton
-        label={`${locked ? 'Unlock' : 'Lock'} ${blockName(block)}`}
+        label={`${locked ? 'Unlock' : 'Lock'} block ${main.indexOf(block) + 1}, ${blockName(block)}`}
         icon={locked ? 'lock-closed' : 'lock-open-outline'}
         color={locked ? 'accent' : 'muted'}
         className="-mx-2"
@@ -65,7 +66,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
         variant="secondary"
         icon="refresh"
         className="max-w-full grow"
-        disabled={lockedOrders.length >= mainCount}
+        disabled={lockedOrders.length >= main.length}
         onPress={draft.regenerate}
       />
       <Button label="Start" icon="play" className="grow" onPress={draft.start} />

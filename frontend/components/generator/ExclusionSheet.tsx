@@ -1,5 +1,4 @@
-import { EXERCISES } from '@hyrox/domain/catalog/exercises';
-import { searchForm } from '@hyrox/domain/text/words';
+import { searchExercises } from '@hyrox/domain/catalog/searchExercises';
 import { type ReactElement, useState } from 'react';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,7 +15,7 @@ const MAX_SHOWN = 20;
 
 export function ExclusionSheet({ excluded, onToggle, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const found = EXERCISES.filter(({ name }) => searchForm(name).includes(searchForm(query)));
+  const found = searchExercises(query);
   return (
     <Sheet title="Never give me" onClose={onClose}>
       <SearchField label="Search exercises" value={query} onChangeText={setQuery} />

@@ -185,6 +185,22 @@ export const BODYWEIGHT_LEGS = entries('bodyweight', undefined, [
     harder: 'Sit deeper',
   },
   {
+    id: 'lunge_knee_drive',
+    name: 'Lunge and knee drive',
+    pattern: 'lunge',
+    movement: 'lunge',
+    uses: ['circuit'],
+    serves: ['sandbag_lunge', 'run'],
+    stresses: ['knees'],
+    ...reps(16, 2.5),
+    perSide: true,
+    instructions:
+      'Step back into a lunge, then stand and drive that knee up to hip height. Do half the reps on each leg.',
+    cues: ['Finish tall', 'Opposite arm drives'],
+    easier: 'Tap the foot down on the way',
+    harder: 'Add a small hop',
+  },
+  {
     id: 'split_squat',
     name: 'Split squat',
     pattern: 'lunge',

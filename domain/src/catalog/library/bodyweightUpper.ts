@@ -78,6 +78,23 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     harder: 'Take five seconds to lower',
   },
   {
+    id: 't_push_up',
+    name: 'Push-up and rotate',
+    pattern: 'push',
+    movement: 'push_up',
+    uses: ['lift', 'circuit'],
+    serves: ['burpee_broad_jump', 'ski'],
+    stresses: ['shoulders'],
+    ...reps(8, 3.5),
+    perSide: true,
+    minLevel: 'intermediate',
+    instructions:
+      'Do a push-up, then turn to a side plank and reach the top arm up. Change sides each rep.',
+    cues: ['Hips and shoulders turn together', 'Feet apart'],
+    easier: 'Do the push-up from your knees',
+    harder: 'Lift the top leg too',
+  },
+  {
     id: 'pike_push_up',
     name: 'Pike push-up',
     pattern: 'push',

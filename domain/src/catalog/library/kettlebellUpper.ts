@@ -107,7 +107,7 @@ export const KETTLEBELL_UPPER = entries('kettlebell', 'kettlebell', [
     name: 'Kettlebell pullover',
     pattern: 'pull',
     movement: 'pullover',
-    uses: ['lift', 'accessory'],
+    uses: ['accessory'],
     serves: ['ski'],
     stresses: ['shoulders'],
     ...reps(10, 3.5),

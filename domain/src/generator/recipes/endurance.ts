@@ -63,7 +63,8 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
       ['station', 'run'],
       ['station', 'station', 'run'],
       ['station', 'support', 'run'],
-      ['lower', 'upper', 'run'],
+      ['station', 'upper', 'run'],
+      ['burst', 'lower', 'run'],
     ],
     timings: [
       ...pieces([60, 90, 120, 180, 240], 15),
@@ -86,6 +87,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
       ['lower', 'upper', 'run'],
       ['station', 'upper', 'station', 'run'],
       ['lower', 'support', 'station', 'run'],
+      ['burst', 'lower', 'support', 'run'],
     ],
     timings: [...pieces([45, 60, 75, 90, 120], 15), ...pieces([45, 60, 90, 120], 30)],
     rounds: [2, 2],

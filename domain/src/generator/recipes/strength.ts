@@ -32,7 +32,6 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     lineUps: [
       ['lowerLift', 'upperLift', 'trunk'],
       ['lowerLift', 'upperLift', 'lowerLift'],
-      ['upperLift', 'lowerLift', 'upperLift'],
     ],
     timings: rests(60, 75, 90, 120),
     rounds: [3, 5],
@@ -44,6 +43,7 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     format: 'straight',
     efforts: ['hard', 'steady'],
     opens: true,
+    weight: 1.5,
     lineUps: [
       ['power', 'upperLift'],
       ['power', 'upperLift', 'lowerLift'],
@@ -67,6 +67,7 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
       ['power', 'upperLift', 'lowerLift'],
       ['power', 'lowerLift', 'trunk'],
       ['power', 'upperLift', 'lowerLift', 'trunk'],
+      ['lowerLift', 'trunk', 'upperLift', 'accessory'],
     ],
     timings: rests(45, 60, 75, 90),
     rounds: [2, 3],

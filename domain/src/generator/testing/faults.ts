@@ -3,6 +3,7 @@ import { type Trainee } from '../../athlete/trainee';
 import { exerciseOf, findExercise } from '../../catalog/exercises';
 import type { Block, Item, WorkoutBody } from '../../model/workout';
 import { validateWorkout } from '../../workout/validate';
+import { generateWorkout } from '../generate';
 import { type GeneratorRequest } from '../request';
 
 // The checks here use neither the estimator nor the generator's tables, so that they can disagree with both.
@@ -145,7 +146,7 @@ export function faultsOf(workout: WorkoutBody, request: GeneratorRequest): strin
 }
 
 /** Two main sets are the same when they have the same formats and exercises, in any order and at any dose. */
-export function mainSetKey(workout: WorkoutBody): string {
+function mainSetKey(workout: WorkoutBody): string {
   const main = mainOf(workout);
   return [
     ...new Set([
@@ -155,4 +156,11 @@ export function mainSetKey(workout: WorkoutBody): string {
   ]
     .sort()
     .join();
+}
+
+/** How many different main sets 100 regenerations give. */
+export function mainSetCount(request: GeneratorRequest): number {
+  return new Set(
+    Array.from({ length: 100 }, (_, seed) => mainSetKey(generateWorkout({ ...request, seed }))),
+  ).size;
 }

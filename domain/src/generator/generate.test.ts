@@ -1,0 +1,327 @@
+import { describe, expect, it } from 'vitest';
+import { fromKg } from '../athlete/units';
+import { exerciseOf, EXERCISES } from '../catalog/exercises';
+import { Refusal } from '../model/origin';
+import { EQUIPMENT_IDS, JOINTS, LEVELS, TRAINING_FOCUSES } from '../model/vocabulary';
+import { workoutBodySchema } from '../model/workout';
+import { generateWorkout, regenerateAround } from './generate';
+import { faultsOf, itemsOf, mainOf, mainSetCount } from './testing/faults';
+import { kitOf, randomKits, requestOf, settingsFor, SUBSET_KITS } from './testing/settings';
+
+const GYM = kitOf(EQUIPMENT_IDS);
+const woman = (level, units = 'metric') => ({ level, sex: 'women', units });
+const many = (fields, count = 40) =>
+  Array.from({ length: count }, (_, seed) => generateWorkout(requestOf({ ...fields, seed })));
+const mainItems = (workouts) => itemsOf(workouts.flatMap(mainOf));
+const exercisesOf = (workout) =>
+  mainItems([workout]).map(({ exerciseId }) => exerciseOf(exerciseId));
+const sample = (stride) =>
+  settingsFor([...SUBSET_KITS, ...randomKits(32)]).filter((_, index) => index % stride === 0);
+const faultsOver = (requests) =>
+  requests.flatMap((request, seed) =>
+    faultsOf(generateWorkout({ ...request, seed }), request).map((fault) => ({
+      fault,
+      seed,
+      request,
+    })),
+  );
+
+describe('any kit, any time', () => {
+  it('is valid, on kit, on time, on focus and within a coach’s caps over a sample of all settings', () => {
+    expect(faultsOver(sample(11))).toEqual([]);
+  });
+
+  it('is checked by a sweep that sees a wrong workout', () => {
+    const request = requestOf({ kit: GYM, focus: 'strength', durationMin: 60 });
+    const workout = generateWorkout(request);
+    expect(faultsOf(workout, { ...request, kit: kitOf([]) })).toEqual(['kit']);
+    expect(faultsOf(workout, { ...request, focus: 'stamina' })).toEqual(['focus']);
+    expect(faultsOf({ ...workout, estDurationMin: 45 }, { ...request, durationMin: 45 })).toEqual([
+      'time',
+    ]);
+  });
+
+  it('gives a record that the server accepts, with a title, a feel, scoring and the stations helped', () => {
+    for (const workout of sample(401).map(generateWorkout)) {
+      expect(workoutBodySchema.parse(workout)).toEqual(workout);
+      expect(workout.purpose).toMatch(/\. Helps in the race: \w/);
+      for (const { note } of mainOf(workout))
+        expect(note).toMatch(/Score: |Not scored|Count rounds/);
+    }
+  });
+
+  it('uses the kit in the main work, whichever single piece it is', () => {
+    for (const equipment of EQUIPMENT_IDS)
+      for (const focus of TRAINING_FOCUSES)
+        for (const workout of many({ kit: kitOf([equipment]), focus, durationMin: 40 }, 5))
+          expect(
+            exercisesOf(workout).map((exercise) => exercise.equipment),
+            focus,
+          ).toContain(equipment);
+  });
+
+  it('puts a machine in running’s place, or else bodyweight cardio', () => {
+    const cardioOf = (equipment) =>
+      many({ kit: kitOf(equipment), focus: 'endurance' }).map((workout) =>
+        exercisesOf(workout)
+          .filter(({ pattern }) => pattern === 'cardio')
+          .map(({ category }) => category),
+      );
+    for (const cardio of cardioOf(['running_space', 'rower'])) expect(cardio).toContain('run');
+    for (const cardio of cardioOf(['rower'])) expect(cardio).toContain('row');
+    for (const cardio of cardioOf([])) expect(cardio).toContain('bodyweight');
+  });
+
+  it('keeps ten minutes to a short warm-up, one block and a minute to cool down', () => {
+    for (const { blocks } of many({ durationMin: 10, kit: GYM })) {
+      const [warmSec, , coolSec] = blocks.map(({ items }) =>
+        items.reduce((sec, item) => sec + (item.durationSec ?? 0), 0),
+      );
+      expect(blocks).toHaveLength(3);
+      expect(Math.abs(warmSec - 120)).toBeLessThanOrEqual(30);
+      expect(coolSec).toBe(60);
+    }
+  });
+
+  it('refuses a length off the slider', () => {
+    for (const durationMin of [5, 95, NaN])
+      expect(() => generateWorkout(requestOf({ durationMin }))).toThrow('from 10 to 90 minutes');
+  });
+});
+
+describe('reps and loads', () => {
+  const dosesOf = (exerciseId, format, fields) => [
+    ...new Set(
+      itemsOf(
+        many({ kit: kitOf(['kettlebell']), ...fields }, 150)
+          .flatMap(mainOf)
+          .filter((block) => block.format === format),
+      )
+        .filter((item) => item.exerciseId === exerciseId)
+        .map(
+          ({ reps, loadKg }) =>
+            `${reps} × ${fromKg(loadKg, fields.trainee.units === 'metric' ? 'kg' : 'lb')}`,
+        ),
+    ),
+  ];
+
+  it('scales 15 swings at 16 kg by 0.6 and 1.2, then snaps to a real bell', () => {
+    expect(LEVELS.map((level) => dosesOf('kb_swing', 'amrap', { trainee: woman(level) }))).toEqual([
+      ['9 × 10'],
+      ['15 × 16'],
+      ['18 × 20'],
+    ]);
+  });
+
+  it('snaps to pounds for an athlete who counts in them', () => {
+    expect(dosesOf('kb_swing', 'amrap', { trainee: woman('intermediate', 'imperial') })).toEqual([
+      '15 × 35',
+    ]);
+  });
+
+  it('lifts heavier, for fewer reps, in a strength workout', () => {
+    const trainee = { level: 'intermediate', sex: 'men', units: 'metric' };
+    expect(dosesOf('kb_goblet_squat', 'amrap', { trainee })).toEqual(['12 × 20']);
+    expect(dosesOf('kb_goblet_squat', 'straight', { trainee, focus: 'strength' })).toEqual([
+      '10 × 24',
+    ]);
+  });
+
+  it('uses a beginner’s only 12 kg bell in two hands with fewer reps, but never presses it or pairs it', () => {
+    const fields = { trainee: woman('beginner'), kit: kitOf(['kettlebell'], { kettlebell: [12] }) };
+    expect(dosesOf('kb_goblet_squat', 'amrap', fields)).toEqual(['5 × 12']);
+    const loaded = mainItems(many({ ...fields, focus: 'strength' }))
+      .filter(({ loadKg }) => loadKg)
+      .map(({ exerciseId }) => exerciseOf(exerciseId));
+    expect(loaded.length).toBeGreaterThan(40);
+    expect(
+      loaded.filter(
+        ({ grip, pattern }) => grip === 'pair' || (grip === 'one_hand' && pattern !== 'carry'),
+      ),
+    ).toEqual([]);
+  });
+
+  it('says so when every weight is too heavy', () => {
+    const { notices } = generateWorkout(
+      requestOf({ trainee: woman('beginner'), kit: kitOf(['kettlebell'], { kettlebell: [40] }) }),
+    );
+    expect(notices).toEqual([
+      'Your weights are too heavy for this level, so this is bodyweight only.',
+    ]);
+  });
+});
+
+describe('a coach’s sense', () => {
+  const gymWorkouts = TRAINING_FOCUSES.flatMap((focus) =>
+    many({ kit: GYM, focus, durationMin: 75, trainee: woman('advanced') }, 25),
+  );
+
+  it('keeps the bar and the sled out of the second half', () => {
+    const late = itemsOf(gymWorkouts.flatMap((workout) => mainOf(workout).slice(2)));
+    expect(
+      late.filter(({ exerciseId }) =>
+        ['barbell', 'sled'].includes(exerciseOf(exerciseId).equipment),
+      ),
+    ).toEqual([]);
+  });
+
+  it('needs at most two pieces of kit in a block, and one weight of each in a circuit', () => {
+    for (const { items, format } of gymWorkouts.flatMap(mainOf)) {
+      const used = items.map((item) => [
+        exerciseOf(item.exerciseId).equipment,
+        format === 'straight' || item.loadKg,
+      ]);
+      const pieces = new Set(
+        used.filter(([equipment]) => equipment && equipment !== 'running_space').map(String),
+      );
+      expect(pieces.size).toBeLessThanOrEqual(2);
+    }
+  });
+
+  it('balances a strength workout across legs, hinge, push and pull', () => {
+    for (const workout of many({
+      kit: kitOf(['kettlebell']),
+      focus: 'strength',
+      durationMin: 60,
+    })) {
+      const patterns = exercisesOf(workout).map(({ pattern }) =>
+        pattern === 'lunge' ? 'squat' : pattern,
+      );
+      expect(patterns).toEqual(expect.arrayContaining(['squat', 'hinge', 'push', 'pull']));
+    }
+  });
+
+  it('rests at least 90 s after a bar, and at most 90 s after bodyweight', () => {
+    const rests = (kit, holds) =>
+      many({ kit, focus: 'strength' })
+        .flatMap(mainOf)
+        .filter(({ format, items }) => format === 'straight' && items.some(holds))
+        .map(({ restSec }) => restSec);
+    expect(Math.min(...rests(kitOf(['barbell']), ({ loadKg }) => loadKg))).toBe(90);
+    expect(Math.max(...rests(kitOf([]), () => true))).toBe(90);
+  });
+
+  it('gives no stand-in beside the real station', () => {
+    const ids = mainItems(gymWorkouts).map(({ exerciseId }) => exerciseId);
+    expect(ids).toEqual(expect.arrayContaining(['ski', 'wall_ball', 'sled_push']));
+    expect(
+      ids.filter((id) =>
+        ['band_ski_pull', 'ball_thruster', 'wall_drive', 'knee_push_up'].includes(id),
+      ),
+    ).toEqual([]);
+  });
+
+  it('has a use for every exercise in the library', () => {
+    const limits = [{}, { quiet: true }, { sparedJoints: ['shoulders'] }, { sparedJoints: JOINTS }];
+    const requests = [
+      ...EQUIPMENT_IDS.map((id) => kitOf([id])),
+      kitOf([]),
+      kitOf(['kettlebell']),
+    ].flatMap((kit) => settingsFor([kit]).filter(({ durationMin }) => durationMin % 15 === 0));
+    const used = new Set(
+      requests.flatMap((request, seed) =>
+        itemsOf(generateWorkout({ ...request, ...limits[seed % 7], seed }).blocks).map(
+          ({ exerciseId }) => exerciseId,
+        ),
+      ),
+    );
+    expect(EXERCISES.map(({ id }) => id).filter((id) => !used.has(id))).toEqual([]);
+  });
+});
+
+describe('variety', () => {
+  it('gives the same workout for the same seed', () => {
+    expect(generateWorkout(requestOf({ kit: GYM, seed: 7 }))).toEqual(
+      generateWorkout(requestOf({ kit: GYM, seed: 7 })),
+    );
+  });
+
+  it('gives new exercises, not a new order', () => {
+    expect(
+      mainSetCount(requestOf({ kit: kitOf(['kettlebell']), durationMin: 45 })),
+    ).toBeGreaterThanOrEqual(99);
+    expect(
+      mainSetCount(
+        requestOf({ kit: kitOf(['running_space']), durationMin: 10, focus: 'endurance' }),
+      ),
+    ).toBeGreaterThanOrEqual(50);
+  });
+
+  it('keeps a locked block, changes the others, and stays sound', () => {
+    for (const request of sample(97).filter(({ durationMin }) => durationMin >= 30)) {
+      const before = generateWorkout(request);
+      const after = regenerateAround(before, [2], { ...request, seed: 99 });
+      expect(after.blocks[2]).toEqual(before.blocks[2]);
+      expect(after.blocks).not.toEqual(before.blocks);
+      expect(faultsOf(after, request)).toEqual([]);
+    }
+  });
+});
+
+describe('wishes and limits', () => {
+  it.each([
+    { quiet: true },
+    { sparedJoints: ['knees'] },
+    { sparedJoints: ['shoulders'] },
+    { sparedJoints: ['back'] },
+    { excludedExerciseIds: ['burpee', 'air_squat', 'run', 'walk'] },
+    { ease: 'race_week' },
+    { ease: 'tired_legs' },
+  ])('keeps every promise with %j', (limits) => {
+    expect(faultsOver(sample(197).map((request) => ({ ...request, ...limits })))).toEqual([]);
+  });
+
+  it('includes the stations asked for', () => {
+    for (const workout of many({ kit: GYM, durationMin: 45, stations: ['wall_ball', 'sled_pull'] }))
+      expect(exercisesOf(workout).map(({ id }) => id)).toEqual(
+        expect.arrayContaining(['wall_ball', 'sled_pull']),
+      );
+  });
+
+  it('names what stands in for a station without its kit, and what was left out', () => {
+    const noticesOf = (fields) => generateWorkout(requestOf(fields)).notices.join();
+    expect(noticesOf({ stations: ['wall_ball'] })).toMatch(/^In place of Wall balls: \w/);
+    expect(noticesOf({ stations: ['wall_ball'], sparedJoints: JOINTS })).toBe(
+      'Nothing for Wall balls fits this length, kit and limits.',
+    );
+  });
+
+  it('shortens the workout, and says so, rather than load a spared joint', () => {
+    const request = requestOf({
+      trainee: woman('beginner'),
+      focus: 'strength',
+      durationMin: 90,
+      quiet: true,
+      sparedJoints: JOINTS,
+    });
+    const workout = generateWorkout(request);
+    expect(workout.notices[0]).toMatch(/^Shorter than you asked/);
+    expect(faultsOf(workout, { ...request, durationMin: workout.estDurationMin })).toEqual([]);
+  });
+
+  it('refuses clearly when nothing is left', () => {
+    const request = requestOf({ excludedExerciseIds: EXERCISES.map(({ id }) => id) });
+    expect(() => generateWorkout(request)).toThrow(Refusal);
+    expect(() => generateWorkout(request)).toThrow('Too few exercises are left');
+  });
+
+  it.each([
+    ['tired_legs', 6],
+    ['key_session', 6],
+    ['race_week', 5],
+  ])('eased for %s, has no effort over %i, no jumps and no loaded legs', (ease, maxRpe) => {
+    for (const workout of TRAINING_FOCUSES.flatMap((focus) =>
+      many({ kit: GYM, focus, ease }, 10),
+    )) {
+      expect(workout.notices[0]).toMatch(/^Eased/);
+      expect(Math.max(...mainItems([workout]).map(({ rpe }) => rpe))).toBeLessThanOrEqual(maxRpe);
+      expect(
+        exercisesOf(workout).filter(
+          ({ movement, baseKg }) =>
+            ['jump', 'sled'].includes(movement) ||
+            (baseKg && ['squat', 'lunge'].includes(movement)),
+        ),
+      ).toEqual([]);
+    }
+  });
+});
