@@ -57,7 +57,7 @@ export default function RaceResultScreen(): ReactElement {
         onChange={(finishText) => change({ finishText })}
       />
       {enrollment.division.raceCategory !== 'relay' && (
-        <Disclosure title="Splits" summary="Optional. They show your next plan where to work.">
+        <Disclosure title="Splits" summary="Optional. They steer your next plan.">
           <SplitFields texts={form.splitTexts} onChange={(splitTexts) => change({ splitTexts })} />
         </Disclosure>
       )}

@@ -1,5 +1,12 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
-import { editedLog, type LogEdit, logDeletion } from '@hyrox/domain/progress/logEdit';
+import {
+  editedLog,
+  type LogEdit,
+  logDeletion,
+  offerWithdrawn,
+  shortensSplits,
+} from '@hyrox/domain/progress/logEdit';
+import { clockText } from '@hyrox/domain/text/time';
 import { loadHistory, loadLogs, saveRecords, useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 
@@ -10,8 +17,20 @@ async function storedLog(logId: string): Promise<WorkoutLog> {
   return log;
 }
 
-async function save(logId: string, edit: LogEdit): Promise<void> {
-  await saveRecords([{ type: 'workoutLog', record: editedLog(await storedLog(logId), edit) }]);
+async function save(logId: string, edit: LogEdit): Promise<boolean> {
+  let saved = false;
+  await attempt(async () => {
+    const log = await storedLog(logId);
+    const record = editedLog(log, edit);
+    const shortens = shortensSplits(log, edit);
+    const message = `Its splits add up to more than ${clockText(record.activeSec)}, so they are shortened too. This cannot be undone.`;
+    if (shortens && !(await askToDestroy('Shorten this workout?', message, 'Shorten'))) return;
+    const withdrawn = shortens ? offerWithdrawn(log, useRecords.getState().profile) : [];
+    await saveRecords([{ type: 'workoutLog', record }, ...withdrawn]);
+    toast('Log saved');
+    saved = true;
+  });
+  return saved;
 }
 
 async function remove(logId: string): Promise<boolean> {
@@ -26,7 +45,7 @@ async function remove(logId: string): Promise<boolean> {
   });
 }
 
-/** `save` rejects with a message for the form. `remove` asks first, and resolves with whether it deleted. */
+/** Each asks before anything is lost, shows its own failure, and resolves with whether it was done. */
 export function useLogActions(): { save: typeof save; remove: typeof remove } {
   return { save, remove };
 }

@@ -5,7 +5,6 @@ import {
   type LogEditProblems,
 } from '@hyrox/domain/progress/logEdit';
 import { useState } from 'react';
-import { attempt, toast } from '@/utils/feedback';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLogActions } from './useLogActions';
 
@@ -29,9 +28,7 @@ export function useLogEdit(log: WorkoutLog): LogEditing {
   async function save(): Promise<void> {
     setTried(true);
     if (Object.keys(problems).length > 0) return;
-    if (!(await attempt(() => actions.save(log.id, edit)))) return;
-    toast('Log saved');
-    leave();
+    if (await actions.save(log.id, edit)) leave();
   }
 
   return {

@@ -6,6 +6,7 @@ import {
   draftProblem,
   openingDraft,
   type PaceDraft,
+  pacePlanId,
   possibleField,
   type RaceField,
   withSegmentText,
@@ -59,11 +60,11 @@ export function usePacing(params: RaceParams): Pacing {
   async function save(): Promise<void> {
     const problem = draftProblem(draft);
     if (problem) throw new Refusal(problem);
-    const { userId, now, newId } = currentOrigin();
+    const { userId, now } = currentOrigin();
     const { raceCategory, sex, segments } = draft;
     const record: PacePlan = {
       ...link,
-      id: saved?.id ?? newId(),
+      id: saved?.id ?? pacePlanId(link),
       userId,
       updatedAt: now,
       deleted: false,

@@ -39,9 +39,8 @@ export function rehearsalText(readiness: PartReadiness, units: Units): string {
   return `Best: ${amountText(readiness, best.amount)}${load} on ${dayAndMonth(best.day)} (${shares}).`;
 }
 
-/** "1:24 to 1:33", in hours and minutes: seconds would claim more than is known. */
 export function rangeText({ lowSec, highSec }: FinishEstimate): string {
-  return `${clockText(lowSec / 60)} to ${clockText(highSec / 60)}`;
+  return `${clockText(lowSec)} to ${clockText(highSec)}`;
 }
 
 /** What an estimate rests on, a sentence apiece. */

@@ -94,14 +94,22 @@ export function draftProblem(draft: PaceDraft): string | undefined {
   return targetProblem(draft) ?? (wrong && `${wrong.label}: ${segmentProblem(draft, index)}`);
 }
 
+/** With its prefix, as long as an id may be. */
+const MAX_KEY_LENGTH = 95;
+
 /** A listed event, a plan's own race, both, or neither. */
 export type RaceLink = Pick<PacePlan, 'raceEventId' | 'enrollmentId' | 'raceName'>;
 
-/** The pace plan saved for a race. Of two, as from two devices, the later holds. */
+/** The pace plan saved for a race. Of two, the later holds. */
 export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePlan | undefined {
   const isFor = ({ raceEventId, enrollmentId }: PacePlan): boolean =>
     race.raceEventId || raceEventId
       ? raceEventId === race.raceEventId
       : enrollmentId === race.enrollmentId;
   return plans.filter(isFor).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
+}
+
+/** One id a race, so that a double tap or a second device replaces its plan rather than adding another. */
+export function pacePlanId({ raceEventId, enrollmentId }: RaceLink): string {
+  return `pace-${(raceEventId ?? enrollmentId ?? 'no-race').slice(-MAX_KEY_LENGTH)}`;
 }

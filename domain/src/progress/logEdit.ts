@@ -3,6 +3,7 @@ import { Refusal } from '../model/origin';
 import { type PlanSession } from '../model/plan';
 import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
+import { sumOf } from '../pacing/fieldSplits';
 import { fittedInto } from '../timer/outcome';
 
 const MAX_ACTIVE_SEC = 24 * 60 * 60;
@@ -29,6 +30,10 @@ export function logEditProblems({ activeSec = NaN, totalDistanceM = 0 }: LogEdit
   };
 }
 
+export function shortensSplits(log: WorkoutLog, { activeSec = log.activeSec }: LogEdit): boolean {
+  return activeSec < log.activeSec && activeSec < sumOf(log.splits.map((one) => one.elapsedSec));
+}
+
 /** A shorter time also shortens the splits, so that volume never exceeds the time trained. */
 export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
   const [problem] = Object.values(logEditProblems(edit));
@@ -47,6 +52,13 @@ export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
   };
 }
 
+/** Paces that a log offered go with the splits that they rested on. */
+export function offerWithdrawn(log: WorkoutLog, profile: Profile | undefined): Change[] {
+  return profile?.paceOffer?.logId === log.id
+    ? [{ type: 'profile', record: { ...profile, paceOffer: undefined } }]
+    : [];
+}
+
 /** The log's tombstone, and whatever pointed to it. Its plan session stays done. */
 export function logDeletion(
   log: WorkoutLog,
@@ -58,7 +70,5 @@ export function logDeletion(
   ];
   for (const session of sessions.filter(({ logId }) => logId === log.id))
     changes.push({ type: 'planSession', record: { ...session, logId: undefined } });
-  if (profile?.paceOffer?.logId === log.id)
-    changes.push({ type: 'profile', record: { ...profile, paceOffer: undefined } });
-  return changes;
+  return [...changes, ...offerWithdrawn(log, profile)];
 }

@@ -1,3 +1,4 @@
+import { racePartOf } from '../learning/evidence';
 import { type Split, type WorkoutLog } from '../model/log';
 import { dayAndMonth } from '../calendar/dayLabels';
 import { sumOf } from '../pacing/fieldSplits';
@@ -67,14 +68,18 @@ function repeatOf(log: WorkoutLog, key: string): SeriesRepeat[] {
 export function splitSeries(newestFirst: readonly WorkoutLog[]): SplitSeries[] {
   const timed = newestFirst[0]?.splits.filter(isTimedWork) ?? [];
   const works = new Map(timed.map((split) => [seriesKey(split), split]));
-  return [...works].map(([key, work]) => ({
-    key,
-    work,
-    repeats: newestFirst
-      .flatMap((log) => repeatOf(log, key))
-      .slice(0, REPEATS_CHARTED)
-      .reverse(),
-  }));
+  // Runs and stations first, since they are what the race is made of.
+  const inRace = (split: Split): number => (racePartOf(split) ? 1 : 0);
+  return [...works]
+    .sort(([, a], [, b]) => inRace(b) - inRace(a))
+    .map(([key, work]) => ({
+      key,
+      work,
+      repeats: newestFirst
+        .flatMap((log) => repeatOf(log, key))
+        .slice(0, REPEATS_CHARTED)
+        .reverse(),
+    }));
 }
 
 /** "Average 5:10, 0:08 faster than on 2 Jan." */

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useUpcomingEvents } from '@/hooks/useRaceData';
 import { useRaceSearch } from '@/hooks/useRaceSearch';
 
-const FIRST_EVENTS = 6;
+const FIRST_EVENTS = 8;
 
 export default function RacesTab(): ReactElement {
   const upcoming = useUpcomingEvents();

@@ -30,16 +30,18 @@ export function LogFacts({ log, units }: { log: WorkoutLog; units: Units }): Rea
           ]}
         />
       </Card>
-      <Card dense>
-        {scores.map((score) => (
-          <FactRow
-            key={score.blockOrder}
-            name={log.kind === 'race' ? 'Finish time' : FORMAT_LABELS[score.format]}
-            value={scoreText(score)}
-          />
-        ))}
-        <FactRow name="Sharing" value={SHARE_WORDS[shareStatus]} />
-      </Card>
+      {(scores.length > 0 || shareStatus !== 'none') && (
+        <Card dense>
+          {scores.map((score) => (
+            <FactRow
+              key={score.blockOrder}
+              name={log.kind === 'race' ? 'Finish time' : FORMAT_LABELS[score.format]}
+              value={scoreText(score)}
+            />
+          ))}
+          <FactRow name="Sharing" value={SHARE_WORDS[shareStatus]} />
+        </Card>
+      )}
       {notes ? (
         <Card>
           <Text variant="label">Notes</Text>

@@ -32,7 +32,7 @@ export function PaceOfferCard({
         <View key={zone} accessible className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="smallStrong">{capitalised(zone)}</Text>
           <Text variant="small">
-            {paceText(from[zone], units)} to{' '}
+            was {paceText(from[zone], units)}, now{' '}
             <Text variant="smallStrong" tone="accent">
               {paceText(to[zone], units)}
             </Text>
@@ -46,9 +46,15 @@ export function PaceOfferCard({
           icon="checkmark"
           label="Use new paces"
           onPress={accept}
-          className="grow"
+          className="max-w-full grow"
         />
-        <Button variant="quiet" size="small" label="Keep mine" onPress={decline} className="grow" />
+        <Button
+          variant="quiet"
+          size="small"
+          label="Keep mine"
+          onPress={decline}
+          className="max-w-full grow"
+        />
       </View>
     </Card>
   );

@@ -22,8 +22,10 @@ interface Props {
 
 export function SplitsSection(props: Props): ReactElement {
   const { chartable, chosenId, onChoose, titleOf, series, error, units } = props;
+  const [first, second] = chartable;
+  const subject = first && !second ? titleOf(first) : 'a workout';
   return (
-    <Section title="Splits across repeats">
+    <Section title="Splits" hint={`The last five repeats of ${subject}. Lower is faster.`}>
       {chartable.length > 1 && (
         <Select
           label="Workout"

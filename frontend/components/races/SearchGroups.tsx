@@ -6,6 +6,8 @@ import { ResultGroup } from './ResultGroup';
 
 /** Few enough that all three groups are within a short scroll. */
 const FIRST = 4;
+/** A name also finds that athlete's events, which must not push the athlete off the screen. */
+const FIRST_EVENTS_BESIDE_ATHLETES = 2;
 
 export function SearchGroups({ found }: { found: Found }): ReactElement {
   const { text, events, athletes, results } = found;
@@ -21,7 +23,7 @@ export function SearchGroups({ found }: { found: Found }): ReactElement {
     <>
       <ResultGroup
         title="Events"
-        first={FIRST}
+        first={athletes.length > 0 ? FIRST_EVENTS_BESIDE_ATHLETES : FIRST}
         none="No events match."
         rows={events.map((event) => (
           <EventRow key={event.id} event={event} />

@@ -1,0 +1,91 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { press } from './support/athlete';
+import { passTime, renderApp } from './support/renderApp';
+import { type } from './support/training';
+
+const OFFLINE = 'Race data needs a connection';
+const namesIn = (scope, pattern = /./) =>
+  scope
+    .queryAllByRole('button', { name: pattern })
+    .map((row) => (row.props.accessibilityLabel ?? row.props['aria-label']).split(',')[0]);
+const group = (name) => namesIn(within(screen.getByLabelText(name)));
+
+async function search(text) {
+  await type('Search events, athletes and results', text);
+  await passTime(300);
+  await passTime(100);
+}
+
+async function choose(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await passTime();
+}
+
+it('acceptance 10: sorted by personal best, a startlist ascends with blanks last', async () => {
+  await renderApp({ path: '/races' });
+  await press(/^Berlin Indoor Race/);
+  await choose('Name');
+  expect(namesIn(screen, /Wave/)).toEqual([
+    'Ana Martín',
+    'Ben Novak',
+    "Liam O'Neill",
+    'Zoë Berling',
+  ]);
+  await choose('Personal best');
+  expect(namesIn(screen, /Wave/)).toEqual([
+    "Liam O'Neill",
+    'Zoë Berling',
+    'Ana Martín',
+    'Ben Novak',
+  ]);
+});
+
+it('acceptance 11: a name finds Events, Athletes and Results in separate groups', async () => {
+  await renderApp({ path: '/races' });
+  await search('berlin');
+  expect(group('Events')).toEqual(['Berlin Indoor Race']);
+  expect(group('Athletes')).toEqual(['Zoë Berling']);
+  expect(group('Results')).toEqual(['Zoë Berling at Hamburg Harbour Race']);
+  await press(/^Zoë Berling at/);
+  expect(screen.getByText('Sandbag lunge')).toBeOnTheScreen();
+});
+
+it('a slow old answer replaces no newer one, online or in the cache that offline shows', async () => {
+  const app = await renderApp({ path: '/races' });
+  app.api.delayMs = 3000;
+  await search('liam');
+  app.api.delayMs = 0;
+  await search('novak');
+  await passTime(5000);
+  expect(group('Athletes')).toEqual(['Ben Novak']);
+
+  await app.setOnline(false);
+  await app.relaunch('/races');
+  await search('martin');
+  expect(screen.getByText(OFFLINE)).toBeOnTheScreen();
+  expect(screen.getByText('Last results, for “novak”')).toBeOnTheScreen();
+  expect(group('Athletes')).toEqual(['Ben Novak']);
+
+  await app.setOnline(true);
+  expect(screen.queryByText(OFFLINE)).toBeNull();
+  expect(group('Athletes')).toEqual(['Ana Martín']);
+});
+
+it('a pace plan opened from an event follows one edited segment, and is saved for that race', async () => {
+  const app = await renderApp({ path: '/race/berlin' });
+  await press('Plan my pacing');
+  await type('Target finish time', '1:32:28');
+  expect(screen.getByLabelText('Run 1 time')).toHaveDisplayValue('5:24');
+  await type('Run 1 time', '5.00');
+  expect(screen.getByLabelText('Target finish time')).toHaveDisplayValue('1:32:04');
+  await press('Save pace plan');
+  await type('Row time', 'soon');
+  await press('Save pace plan');
+  expect(screen.getByText(/^Row: Enter a time/)).toBeOnTheScreen();
+  expect(app.stored('pacePlan')).toMatchObject([{ raceEventId: 'berlin', targetSec: 5524 }]);
+
+  await app.relaunch('/pacing?eventId=berlin');
+  expect(screen.getByLabelText('Run 1 time')).toHaveDisplayValue('5:00');
+  await choose('Relay');
+  expect(screen.getByText(/uses the Open shares/)).toBeOnTheScreen();
+});
