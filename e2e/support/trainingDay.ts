@@ -18,9 +18,9 @@ export const HOME_AND_GYM = {
 
 /** A 12-week, 4-day Open plan from a Monday to a Saturday race, as the server's own template gives it. */
 export async function twelveWeeks(account: Account, startDate: string) {
-  const answer = await account.call('/templates/open-intermediate-12w-4d');
+  const { template } = await account.call('/templates/open-intermediate-12w-4d');
   const request = {
-    template: answer.template ?? answer,
+    template,
     trainee: account.profile,
     division: { raceCategory: 'open', sex: 'women' },
     startDate,

@@ -53,7 +53,8 @@ function tweaksFor(plan: Plan, session: PlanSession, profile: Profile): SessionT
     limitsMin: timeLimits(plan, session, profile),
     togglePlace: ({ id, name }) =>
       toggle('kitId', id, `Fitted to ${name}.`, 'Back to the planned kit.'),
-    toggleLimit: (min) => toggle('maxMin', min, `Cut to ${min} min.`, 'Back to the full length.'),
+    toggleLimit: (min) =>
+      toggle('maxMin', min, `Fitted into ${min} min.`, 'Back to the full length.'),
     toggleEasier: () =>
       toggle(
         'easier',

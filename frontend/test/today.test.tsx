@@ -131,7 +131,7 @@ describe('Today', () => {
     await tap('Start');
     await lockFor(20 * 60_000);
     await app.relaunch('/');
-    shows('In progress');
+    shows('The clock is running.');
     await press('Back to the workout');
     await endWorkout();
     await saveWorkout();

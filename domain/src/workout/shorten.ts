@@ -29,6 +29,10 @@ const LEAST_AMRAP_MIN = 3;
 const MAX_DOSE_STEP = 0.1;
 const MIN_DOSE_STEP = 0.01;
 
+/** With this share of the time unused, smaller rounds beat one round fewer. */
+const REFILL_FROM_SPARE = 0.2;
+const REFILL_DOSE_SHARES = [0.9, 0.8, 0.7];
+
 const plannedCount = ({ format, timeCapSec = 0, rounds = 1 }: Block): number =>
   format === 'amrap' ? Math.ceil(timeCapSec / 60) : rounds;
 
@@ -125,6 +129,19 @@ class Trimmer {
     }
   }
 
+  /** Where one long round is all that stood between too much and far too little, keeps it with smaller doses. */
+  refill(): void {
+    for (const [index, part] of this.parts.entries()) {
+      const spareSec = -this.overSec;
+      if (spareSec < this.maxSec * REFILL_FROM_SPARE) return;
+      if (part.count === plannedCount(part.block) || !takesItsDoses(part.block)) continue;
+      const grown = REFILL_DOSE_SHARES.map((share) =>
+        resized(part, part.count + 1, share, this.trainee),
+      );
+      this.parts[index] = grown.find(({ sec }) => sec - part.sec <= spareSec) ?? part;
+    }
+  }
+
   /** A dropped block or a long round can free more time than was needed. Gives it back. */
   regrow(): void {
     for (let grew = true; grew;) {
@@ -156,5 +173,6 @@ export function shorten(blocks: readonly Trimmable[], maxSec: number, trainee: T
   trimmer.cutTo(anything);
   trimmer.dropLastItems();
   trimmer.regrow();
+  trimmer.refill();
   return trimmer.parts.map((part) => part.trimmed);
 }

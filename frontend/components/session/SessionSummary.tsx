@@ -19,6 +19,10 @@ export function SessionBadges({ session, restorePlanned }: SessionView): ReactEl
     <View className="flex-row flex-wrap gap-2">
       <Badge label={KIND_LABELS[session.kind]} />
       {session.hard && !session.tweaks?.easier && <Badge label="Hard" variant="warning" />}
+      {session.tweaks?.easier && !restorePlanned && <Badge label="Made easier" variant="muted" />}
+      {session.tweaks?.maxMin && !restorePlanned ? (
+        <Badge label={`Cut to ${session.tweaks.maxMin} min`} variant="muted" />
+      ) : null}
       {restorePlanned && <Badge label="Your version" variant="muted" />}
     </View>
   );
