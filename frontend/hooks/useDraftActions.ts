@@ -61,7 +61,7 @@ async function save({ workout }: Draft): Promise<void> {
   await saveRecords([{ type: 'workout', record }]);
   if (useDraft.getState().workout === workout) amendDraft({ savedId: record.id });
   toast('Saved to My Workouts', {
-    action: { label: 'View', onPress: () => router.push('/workouts') },
+    action: { label: 'View', onPress: () => router.navigate('/workouts') },
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import type { Kit, Profile } from '@hyrox/domain/model/profile';
 import { type Level, type RacePart, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
 import { useMemo, useState } from 'react';
+import { useDraft } from '@/store/draft';
 import { editProfile } from '@/store/profile';
 import { useRecords } from '@/store/records';
 import { attempt } from '@/utils/feedback';
@@ -40,13 +41,14 @@ export interface GeneratorForm {
   request: Omit<GeneratorRequest, 'seed'>;
 }
 
-/** A field follows the profile until the athlete changes it. */
+/** A field follows the profile, or else the last draft, until the athlete changes it. */
 export function useGeneratorForm(): GeneratorForm {
   const profile = useProfile();
   const today = useCalendarDay();
   const plan = useActivePlan();
   const logs = useRecords((records) => records.logs);
   const workouts = useRecords((records) => records.workout);
+  const lastRequest = useDraft((draft) => draft.request);
   const [changed, setChanged] = useState<Partial<Choices>>({});
   const raceDate = profile.targetRace?.date;
   const advice = useMemo(
@@ -59,8 +61,8 @@ export function useGeneratorForm(): GeneratorForm {
     kit: kitOn(profile, today),
     durationMin: nearestDurationMin(Math.min(profile.defaultDurationMin, advisedMin)),
     level: profile.level,
-    focus: 'stamina',
-    quiet: false,
+    focus: lastRequest?.focus ?? 'stamina',
+    quiet: lastRequest?.quiet ?? false,
     stations: [],
     followsAdvice: true,
     ...changed,

@@ -29,7 +29,7 @@ async function remove(workout: Workout): Promise<boolean> {
   const sure = await askToDestroy(
     `Delete “${workout.title}”?`,
     'Its past results stay in your history.',
-    'Delete',
+    'Delete workout',
   );
   return (
     sure && attempt(() => saveRecords([{ type: 'workout', record: { ...workout, deleted: true } }]))

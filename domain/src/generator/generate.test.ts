@@ -5,8 +5,14 @@ import { Refusal } from '../model/origin';
 import { EQUIPMENT_IDS, JOINTS, LEVELS, TRAINING_FOCUSES } from '../model/vocabulary';
 import { workoutBodySchema } from '../model/workout';
 import { generateWorkout, regenerateAround } from './generate';
-import { faultsOf, itemsOf, mainOf, mainSetCount } from './testing/faults';
-import { kitOf, randomKits, requestOf, settingsFor, SUBSET_KITS } from './testing/settings';
+import { faultsOf, itemsOf, mainOf, mainSetCount } from '../../test/support/generatorFaults';
+import {
+  kitOf,
+  randomKits,
+  requestOf,
+  settingsFor,
+  SUBSET_KITS,
+} from '../../test/support/generatorSettings';
 
 const GYM = kitOf(EQUIPMENT_IDS);
 const woman = (level, units = 'metric') => ({ level, sex: 'women', units });

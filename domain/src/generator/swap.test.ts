@@ -1,8 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { generateWorkout } from './generate';
 import { swapOptions, withSwap } from './swap';
-import { faultsOf, itemsOf } from './testing/faults';
-import { kitOf, randomKits, requestOf, settingsFor, SUBSET_KITS } from './testing/settings';
+import { faultsOf, itemsOf } from '../../test/support/generatorFaults';
+import {
+  kitOf,
+  randomKits,
+  requestOf,
+  settingsFor,
+  SUBSET_KITS,
+} from '../../test/support/generatorSettings';
 
 const placesIn = ({ blocks }) =>
   blocks.flatMap(({ role, items }, blockIndex) =>

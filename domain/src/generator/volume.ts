@@ -24,6 +24,7 @@ const REP_CAPS: Record<string, ByLevel> = {
   swing: [90, 150, 200],
   deadlift: [60, 100, 130],
   clean: [40, 70, 100],
+  clean_press: [40, 60, 80],
   push_up: [50, 80, 120],
   press: [50, 80, 110],
   pull_up: [20, 30, 50],

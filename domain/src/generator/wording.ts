@@ -13,7 +13,7 @@ const WORDS_BY_MOVEMENT: Record<string, string> = {
   burpee: 'burpee', carry: 'carry', jump: 'jump', thruster: 'thruster', squat: 'squat',
   lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge', clean: 'clean',
   press: 'press', floor_press: 'press', push_up: 'push-up', pull_up: 'pull-up', row: 'pull',
-  prone: 'pull', plank: 'plank', sit_up: 'core',
+  clean_press: 'press', prone: 'pull', plank: 'plank', sit_up: 'core',
 };
 
 /** Where the movement's word would mislead. */

@@ -77,7 +77,9 @@ export default function WorkoutScreen(): ReactElement {
     >
       <Header back label={summaryLine(workout)} title={workout.title} actions={actions} />
       <WorkoutOverview workout={workout} trainee={profile} />
-      <BlockList blocks={workout.blocks} trainee={profile} />
+      <Section title="Blocks">
+        <BlockList blocks={workout.blocks} trainee={profile} />
+      </Section>
       {results.length > 0 && (
         <Section title="Latest results">
           {results.slice(0, RESULTS_SHOWN).map((log) => (

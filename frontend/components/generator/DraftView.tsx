@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
 import type { DraftActions } from '@/hooks/useDraftActions';
 import { SwapSheet } from './SwapSheet';
@@ -62,7 +63,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const dock = (
     <View className="flex-row flex-wrap gap-2">
       <Button
-        label={lockedOrders.length > 0 ? 'Regenerate the rest' : 'Regenerate'}
+        label="Regenerate"
         variant="secondary"
         icon="refresh"
         className="max-w-full grow"
@@ -76,12 +77,17 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
     <Screen dock={dock}>
       <Header back={onBack} label={summaryLine(workout)} title={workout.title} actions={actions} />
       <WorkoutOverview workout={workout} trainee={request.trainee} />
-      <BlockList
-        blocks={workout.blocks}
-        trainee={request.trainee}
-        blockAction={lockButton}
-        onSwap={setSwapping}
-      />
+      <Section
+        title="Blocks"
+        hint={main.length > 1 ? 'Lock a block to keep it when you regenerate.' : undefined}
+      >
+        <BlockList
+          blocks={workout.blocks}
+          trainee={request.trainee}
+          blockAction={lockButton}
+          onSwap={setSwapping}
+        />
+      </Section>
       {replaceToday && (
         <Button
           label="Use as today’s session"

@@ -38,7 +38,7 @@ export const KETTLEBELL_UPPER = entries('kettlebell', 'kettlebell', [
     id: 'kb_clean_press',
     name: 'Clean and press',
     pattern: 'push',
-    movement: 'press',
+    movement: 'clean_press',
     uses: ['lift', 'circuit'],
     serves: ['wall_ball', 'sled_pull'],
     stresses: ['shoulders', 'back'],

@@ -1,13 +1,13 @@
-import type { Kit } from '../../model/profile';
+import type { Kit } from '../../src/model/profile';
 import {
   EQUIPMENT_IDS,
   type EquipmentId,
   LEVELS,
   SEXES,
   TRAINING_FOCUSES,
-} from '../../model/vocabulary';
-import { type Random, seededRandom } from '../random';
-import { type GeneratorRequest } from '../request';
+} from '../../src/model/vocabulary';
+import { type Random, seededRandom } from '../../src/generator/random';
+import { type GeneratorRequest } from '../../src/generator/request';
 
 const SPEC_KIT: readonly EquipmentId[] = [
   'running_space',

@@ -1,10 +1,10 @@
-import { secPerUnit } from '../../athlete/speeds';
-import { type Trainee } from '../../athlete/trainee';
-import { exerciseOf, findExercise } from '../../catalog/exercises';
-import type { Block, Item, WorkoutBody } from '../../model/workout';
-import { validateWorkout } from '../../workout/validate';
-import { generateWorkout } from '../generate';
-import { type GeneratorRequest } from '../request';
+import { secPerUnit } from '../../src/athlete/speeds';
+import { type Trainee } from '../../src/athlete/trainee';
+import { exerciseOf, findExercise } from '../../src/catalog/exercises';
+import type { Block, Item, WorkoutBody } from '../../src/model/workout';
+import { validateWorkout } from '../../src/workout/validate';
+import { generateWorkout } from '../../src/generator/generate';
+import { type GeneratorRequest } from '../../src/generator/request';
 
 // The checks here use neither the estimator nor the generator's tables, so that they can disagree with both.
 
