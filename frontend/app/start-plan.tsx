@@ -1,4 +1,6 @@
 import { kitsOf } from '@hyrox/domain/athlete/kits';
+import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
+import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
 import { countOf } from '@hyrox/domain/text/words';
 import { useLocalSearchParams } from 'expo-router';
@@ -13,6 +15,7 @@ import { TeamQuestions } from '@/components/programs/TeamQuestions';
 import { TooCloseNotice } from '@/components/programs/TooCloseNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ChipChoice } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
 import { Labelled } from '@/components/ui/Labelled';
@@ -40,6 +43,7 @@ function Dates({
   preview,
 }: PlanStart): ReactElement {
   const refusal = preview?.refusal;
+  const monday = shiftDay(mondayOf(today), 7);
   return (
     <>
       <DateField
@@ -57,6 +61,17 @@ function Dates({
         error={errors.startDate}
         onChange={(startDate) => set({ startDate })}
       />
+      <View className="-mt-3">
+        <ChipChoice
+          label="Usual start dates"
+          options={[
+            { value: today, label: 'Today' },
+            { value: monday, label: `Monday ${dayAndMonth(monday)}` },
+          ]}
+          value={form.startDate}
+          onChange={(startDate) => set({ startDate })}
+        />
+      </View>
       {refusal && tooClose ? <TooCloseNotice message={refusal} /> : null}
       {refusal && !tooClose ? <Notice warning message={refusal} /> : null}
       {spareWeeks > 0 && (

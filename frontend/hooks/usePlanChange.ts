@@ -22,15 +22,6 @@ interface PlanChange {
   save: () => Promise<void>;
 }
 
-/** On another date it is no longer the listed event. */
-function forRaceOn(plan: Plan, raceDate: string): Plan {
-  if (raceDate === plan.enrollment.raceDate) return plan;
-  return {
-    ...plan,
-    enrollment: { ...plan.enrollment, raceEventId: undefined, raceName: undefined },
-  };
-}
-
 export function usePlanChange(plan: Plan): PlanChange {
   const profile = useProfile();
   const today = useCalendarDay();
@@ -43,8 +34,7 @@ export function usePlanChange(plan: Plan): PlanChange {
   const edit = useMemo(
     (): Edit | undefined =>
       ready
-        ? (current, origin) =>
-            reschedulePlan(forRaceOn(current, form.raceDate), form, profile, today, origin)
+        ? (current, origin) => reschedulePlan(current, form, profile, today, origin)
         : undefined,
     [ready, form, profile, today],
   );

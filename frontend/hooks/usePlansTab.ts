@@ -53,6 +53,7 @@ export function usePlansTab(): PlansTab {
     .filter((each) => each.raceCategory === category && each.level === level)
     .sort((a, b) => a.weeks - b.weeks || a.sessionsPerWeek - b.sessionsPerWeek);
   const recommendation = recommendProgram(shown, {
+    level: profile.level,
     today,
     raceDate: race.date,
     trainedDays: logs.map(({ localDate }) => localDate),

@@ -2,17 +2,21 @@ import { dateOfDay } from '@hyrox/domain/calendar/days';
 import { planReminders } from '@hyrox/domain/plan/reminders';
 import { useEffect } from 'react';
 import { setPending } from '@/services/notifications/scheduler';
+import { useAccount } from '@/store/account';
 import { useRecords } from '@/store/records';
 import { useActivePlan } from './useActivePlan';
 import { useCalendarDay } from './useCalendarDay';
 
-/** Keeps the phone's pending reminders in step with the plan, and clears them at sign-out. */
+/** For the root. Keeps the phone's pending reminders in step with the plan, and clears them at sign-out. */
 export function useReminders(): void {
   const plan = useActivePlan();
   const minute = useRecords((records) => records.profile?.reminderMinute);
   const today = useCalendarDay();
 
+  const loading = useAccount(({ status }) => status === 'loading');
+
   useEffect(() => {
+    if (loading) return;
     const alerts =
       plan && minute !== undefined
         ? planReminders(plan, today).map(({ day, title, body }) => ({
@@ -22,7 +26,5 @@ export function useReminders(): void {
           }))
         : [];
     void setPending('reminders', alerts);
-  }, [plan, minute, today]);
-
-  useEffect(() => () => void setPending('reminders', []), []);
+  }, [loading, plan, minute, today]);
 }

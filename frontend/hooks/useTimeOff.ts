@@ -1,8 +1,7 @@
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import { type Outcome } from '@hyrox/domain/model/origin';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { endTimeOff } from '@hyrox/domain/plan/endTimeOff';
-import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
+import { endTimeOff, takeTimeOff } from '@hyrox/domain/plan/timeOff';
 import { useMemo, useState } from 'react';
 import { goBack } from '@/utils/navigation';
 import { useCalendarDay } from './useCalendarDay';

@@ -58,6 +58,14 @@ export interface PlanEdit {
 
 const inTurn = createTurns();
 
+/** Once the plan has been abandoned or replaced, going back would make it active again. */
+async function revert(edited: Plan, before: Plan): Promise<void> {
+  const { id, status } = edited.enrollment;
+  const expected = status === 'active' ? id : undefined;
+  if (activePlan()?.enrollment.id !== expected) throw new Refusal('That can no longer be undone.');
+  await saveRecords(planChanges(edited, before));
+}
+
 /** Edits run one at a time, so that two quick taps each see the other's result. */
 export function editPlan(edit: (plan: Plan) => Plan, alongWith?: Change[]): Promise<PlanEdit> {
   return inTurn(async () => {
@@ -65,7 +73,7 @@ export function editPlan(edit: (plan: Plan) => Plan, alongWith?: Change[]): Prom
     if (!before) throw new Refusal('That plan has ended.');
     const plan = edit(before);
     await savePlan(plan, alongWith);
-    return { plan, undo: () => saveRecords(planChanges(plan, before)) };
+    return { plan, undo: () => inTurn(() => revert(plan, before)) };
   });
 }
 

@@ -2,7 +2,13 @@ import { kitOn } from '../athlete/kits';
 import { type Trainee } from '../athlete/trainee';
 import { daysBetween } from '../calendar/days';
 import { type Plan, type PlanSession } from '../model/plan';
-import { DAY_BEFORE_MAX_MIN, HALF, NO_STRENGTH_DAYS, PRE_TAPER } from '../program/coachingLimits';
+import {
+  DAY_BEFORE_MAX_MIN,
+  HALF,
+  NO_STRENGTH_DAYS,
+  PRE_TAPER,
+  tiresLegs,
+} from '../program/coachingLimits';
 import { kitFitScore } from '../workout/standIns';
 import { isHandEdited } from './personalise';
 import { isMissed, sessionOf } from './sessionStatus';
@@ -29,7 +35,7 @@ function raceWarning(plan: Plan, session: PlanSession): string | undefined {
   const daysLeft = daysBetween(session.scheduledDate, plan.enrollment.raceDate);
   const tiring =
     (daysLeft === 1 && (hard || plannedMinOf(plan, session) > DAY_BEFORE_MAX_MIN)) ||
-    (daysLeft <= NO_STRENGTH_DAYS && (kind === 'strength' || kind === 'sled')) ||
+    (daysLeft <= NO_STRENGTH_DAYS && tiresLegs(session)) ||
     (daysLeft <= PRE_TAPER.days && kind === 'simulation' && raceShare > HALF);
   return tiring
     ? `${titleOf(plan, session)} would be too close to your race to recover from.`

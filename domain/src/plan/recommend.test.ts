@@ -8,10 +8,12 @@ const TEMPLATES = [16, 12, 8].flatMap((weeks) =>
     id: `${weeks}w-${sessionsPerWeek}d`,
     weeks,
     sessionsPerWeek,
+    level: 'intermediate',
   })),
 );
 const inDays = (days, trainedDays = []) =>
   recommendProgram(TEMPLATES, {
+    level: 'intermediate',
     today: TODAY,
     raceDate: days && shiftDay(TODAY, days),
     trainedDays,
@@ -19,7 +21,7 @@ const inDays = (days, trainedDays = []) =>
 
 describe('the recommendation', () => {
   test.each([
-    [undefined, '12w-3d', 'time enough'],
+    [undefined, '12w-3d', 'time to build'],
     [28, '8w-3d', 'join this one at week 5'],
     [56, '8w-3d', 'fits whole'],
     [70, '8w-3d', 'base weeks in front'],
@@ -29,6 +31,14 @@ describe('the recommendation', () => {
     const { template, reasons } = inDays(days);
     expect(template.id).toBe(id);
     expect(reasons[0]).toContain(reason);
+  });
+
+  test('comes with a caution only when the programs are not of the athlete’s level', () => {
+    const cautionFor = (level) =>
+      recommendProgram(TEMPLATES, { level, today: TODAY, trainedDays: [] }).caution;
+    expect(cautionFor('beginner')).toContain('asks for more');
+    expect(cautionFor('intermediate')).toBeUndefined();
+    expect(cautionFor('advanced')).toContain('gentler');
   });
 
   test('there is none for a race in 27 days', () => {

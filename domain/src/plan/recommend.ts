@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar/days';
 import { type TemplateSummary } from '../model/program';
 import { type RaceEvent } from '../model/race';
-import { RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
+import { type Level, LEVELS, RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
 import { countOf } from '../text/words';
 import { MIN_PLAN_DAYS } from './planLength';
 import { lastWeekOf } from './weeks';
@@ -12,6 +12,7 @@ const USUAL_WEEKS = 12;
 const HABIT_DAYS = 28;
 
 interface Wish {
+  level: Level;
   today: string;
   raceDate?: string;
   /** The day of each logged workout. */
@@ -21,6 +22,8 @@ interface Wish {
 export interface Recommendation {
   template: TemplateSummary;
   reasons: string[];
+  /** Set when the athlete is looking at programs above or below their own level. */
+  caution: string | undefined;
 }
 
 /** Editors type an event's categories freely, as in "Pro Women". If none is known, all are offered. */
@@ -41,7 +44,7 @@ function weeklyHabit({ trainedDays, today }: Wish): number {
 }
 
 function lengthReason(weeks: number, weeksLeft: number | undefined): string {
-  if (weeksLeft === undefined) return `${weeks} weeks is time enough to build, sharpen and taper.`;
+  if (weeksLeft === undefined) return `${weeks} weeks is time to build, peak and taper.`;
   const away = `Your race is ${countOf(weeksLeft, 'week')} away`;
   if (weeks === weeksLeft) return `${away}, so this one fits whole.`;
   if (weeks < weeksLeft) return `${away}. Start this one later, or put base weeks in front.`;
@@ -49,11 +52,18 @@ function lengthReason(weeks: number, weeksLeft: number | undefined): string {
 }
 
 function daysReason(days: number, habit: number): string {
-  if (habit === 0) return `${days} days a week is the easiest to keep up at your level.`;
+  if (habit === 0) return `${days} days a week is the easiest to keep up.`;
   const lately = `You have trained about ${countOf(habit, 'day')} a week lately`;
   return days <= habit
     ? `${lately}, so ${days} will fit.`
     : `${lately}, so ${days} is the smallest step up.`;
+}
+
+function levelCaution(program: Level, own: Level): string | undefined {
+  if (program === own) return undefined;
+  return LEVELS.indexOf(program) > LEVELS.indexOf(own)
+    ? `Your level is ${own}. This asks for more, so take it only if you already train this much.`
+    : `Your level is ${own}. This is gentler, which suits a return after a break.`;
 }
 
 /**
@@ -79,6 +89,7 @@ export function recommendProgram(
   return (
     template && {
       template,
+      caution: levelCaution(template.level, wish.level),
       reasons: [
         lengthReason(template.weeks, weeksLeft),
         daysReason(template.sessionsPerWeek, habit),

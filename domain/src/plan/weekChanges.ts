@@ -1,7 +1,8 @@
 import { shortDay } from '../calendar/dayLabels';
-import { type Plan } from '../model/plan';
+import { type Plan, type PlanSession } from '../model/plan';
+import { isTest } from '../program/coachingLimits';
 import { minutesText } from '../text/time';
-import { countOf, listOf } from '../text/words';
+import { countOf } from '../text/words';
 import { plannedMinOf, summariseWeek, titleOf, type WeekSummary } from './weekSummary';
 
 /** A smaller difference in minutes is not felt. */
@@ -23,28 +24,28 @@ function volumeChange(now: WeekSummary, before: WeekSummary): string | undefined
   return `${minutesText(Math.abs(moreMin))} ${moreMin > 0 ? 'more' : 'less'} than the week before.`;
 }
 
-function longRunMin(plan: Plan, { asked }: WeekSummary): number {
-  return Math.max(0, ...asked.map((each) => (each.spec?.long ? plannedMinOf(plan, each) : 0)));
+function longestRunMin(plan: Plan, sessions: readonly PlanSession[]): number {
+  return Math.max(0, ...sessions.map((each) => (each.spec?.long ? plannedMinOf(plan, each) : 0)));
 }
 
-function longRunChange(plan: Plan, now: WeekSummary, before: WeekSummary): string | undefined {
-  const [nowMin, beforeMin] = [longRunMin(plan, now), longRunMin(plan, before)];
+function longRunChange(plan: Plan, now: WeekSummary): string | undefined {
+  const earlier = plan.sessions.filter((each) => each.week < now.week && each.status !== 'skipped');
+  const [nowMin, beforeMin] = [longestRunMin(plan, now.asked), longestRunMin(plan, earlier)];
   return beforeMin > 0 && nowMin > beforeMin
-    ? `The long session grows from ${beforeMin} to ${nowMin} min.`
+    ? `Your longest easy session yet: ${nowMin} min, up from ${beforeMin}.`
     : undefined;
 }
 
-const isTest = ({ kind }: { kind: string }): boolean =>
-  kind === 'benchmark' || kind === 'simulation';
-
+/** A lighter or taper week is about rest, so its gentler sessions are no news. */
 function firstTimes(plan: Plan, now: WeekSummary): string | undefined {
+  if (now.lighter || now.phase === 'taper') return undefined;
   const met = new Set(
     plan.sessions.filter(({ week }) => week < now.week).map(({ spec }) => spec?.family),
   );
   const titles = now.asked
     .filter((session) => session.spec && !met.has(session.spec.family) && !isTest(session))
     .map((session) => titleOf(plan, session));
-  return titles.length > 0 ? `New: ${listOf([...new Set(titles)])}.` : undefined;
+  return titles.length > 0 ? `New: ${[...new Set(titles)].join(' · ')}` : undefined;
 }
 
 /** What sets a week apart from the one before it, in short sentences. */
@@ -58,7 +59,7 @@ export function weekChanges(plan: Plan, week: number): string[] {
   return [
     now.phase === before.phase ? undefined : `The ${now.phase} phase begins.`,
     volumeChange(now, before),
-    longRunChange(plan, now, before),
+    longRunChange(plan, now),
     firstTimes(plan, now),
     ...tests,
   ].filter((line) => line !== undefined);

@@ -54,7 +54,7 @@ describe('a week', () => {
     expect(weekChanges(smallPlan(), 3)).toEqual([
       'The build phase begins.',
       '5 min more than the week before.',
-      'The long session grows from 65 to 70 min.',
+      'Your longest easy session yet: 70 min, up from 65.',
     ]);
   });
 

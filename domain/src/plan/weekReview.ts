@@ -48,7 +48,7 @@ function judge(
   if (asked.length === 0) return { verdict: 'A week off. Nothing to make up.' };
   if (asked.length > 1 && doneCount < asked.length / 2)
     return {
-      verdict: 'Most of this week got away.',
+      verdict: 'That week got away from you.',
       change: 'repeat',
       reason: `You did ${doneCount} of ${asked.length} sessions, and the next week builds on them.`,
     };
@@ -101,14 +101,19 @@ export function withReviewAnswered(plan: Plan, week: number): Plan {
   return { ...plan, enrollment: { ...enrollment, reviewedWeeks } };
 }
 
-/** What an accepted offer does to its week, in figures. Undefined when the rules leave it no room. */
+/** What an accepted offer does to its week. Undefined when the coaching rules leave it no room. */
 export function offerEffect(
   { change, week }: WeekOffer,
   before: Plan,
   after: Plan,
 ): string | undefined {
-  const [was, willBe] = [before, after].map((plan) => summariseWeek(plan, week).plannedMin);
   if (change === 'repeat')
-    return `Week ${week} would take the sessions of week ${week - 1}. Race day and the taper stay put.`;
-  return was === willBe ? undefined : `Week ${week} would go from ${was} to ${willBe} minutes.`;
+    return `Week ${week} would repeat the training of week ${week - 1}. Tests, the taper and race day stay put.`;
+  const [was, willBe] = [
+    summariseWeek(before, week).plannedMin,
+    summariseWeek(after, week).plannedMin,
+  ];
+  const minutes = `Week ${week} would go from ${was} to ${willBe} minutes`;
+  if (change === 'easier') return willBe < was ? `${minutes}, at a lower effort.` : undefined;
+  return willBe > was ? `${minutes}, a little heavier where your weights allow.` : undefined;
 }

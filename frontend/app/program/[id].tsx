@@ -41,7 +41,7 @@ export default function ProgramScreen(): ReactElement {
                 { value: String(template.weeks), caption: 'Weeks', tone: 'accent' },
                 { value: String(template.sessionsPerWeek), caption: 'Days a week' },
                 {
-                  value: String(outline.value.weeks.flatMap(({ asked }) => asked).length),
+                  value: String(outline.value.plan.sessions.length),
                   caption: 'Sessions',
                 },
               ]}

@@ -27,8 +27,8 @@ export function ActivePlanCard({ plan, today }: { plan: Plan; today: string }): 
       label={`Your plan: ${enrollment.title}. ${place}, ${done}`}
       onPress={() => router.push('/plan')}
     >
-      <View className="flex-row items-center gap-3">
-        <Text variant="strong" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="strong" className="shrink">
           {enrollment.title}
         </Text>
         <Badge label="Active" variant="solid" />

@@ -14,35 +14,29 @@ const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 const COLUMN = 'w-[14.28%] items-center justify-center';
 const KEY = ['done', 'upcoming', 'missed', 'skipped', 'time_off', 'race'] as const;
 
-interface Shared {
-  plan: Plan;
+interface RowProps {
+  week: number;
+  /** Names every day that is not a rest day, so it changes whenever the row's marks do. */
+  label: string;
+  days: ReturnType<typeof weekDays>;
+  tally: string;
   today: string;
+  selected: boolean;
   onSelect: (week: number) => void;
 }
 
 /** A whole row is one target: seven of 44 px would not fit a small phone. */
-const WeekRow = memo(function WeekRow({
-  plan,
-  week,
-  today,
-  selected,
-  onSelect,
-}: Shared & { week: WeekSummary; selected: boolean }): ReactElement {
-  const days = weekDays(plan, week, today);
-  const spoken = days
-    .filter(({ state }) => state !== 'rest')
-    .map(({ day, state }) => `${shortDay(day)}: ${DAY_STATE_LABELS[state]}`);
-  const current = week.from <= today && today <= week.to;
+function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={`Week ${week.week}, ${weekKind(week)}. ${spoken.join('. ')}`}
-      onPress={() => onSelect(week.week)}
+      aria-label={label}
+      onPress={() => onSelect(week)}
       className={`flex-row items-start rounded px-2 active:opacity-70 ${selected ? 'bg-raised' : ''}`}
     >
       <View className="h-11 w-8 justify-center">
-        <Text variant="tab" tone={current ? 'accent' : 'muted'}>
-          W{week.week}
+        <Text variant="tab" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
+          W{week}
         </Text>
       </View>
       <View className="flex-1 flex-row flex-wrap">
@@ -54,19 +48,45 @@ const WeekRow = memo(function WeekRow({
       </View>
       <View className="h-11 w-8 items-end justify-center">
         <Text variant="tab" tone="muted">
-          {week.asked.length > 0 ? `${week.doneCount}/${week.asked.length}` : ''}
+          {tally}
         </Text>
       </View>
     </Pressable>
   );
-});
+}
 
-export function PlanGrid({
-  weeks,
-  selectedWeek,
-  ...shared
-}: Shared & { weeks: readonly WeekSummary[]; selectedWeek: number }): ReactElement {
-  const { startDate } = shared.plan.enrollment;
+/** Marking one session done should not redraw the other 25 weeks. */
+const SteadyRow = memo(WeekRow, (a, b) =>
+  (['label', 'tally', 'today', 'selected', 'onSelect'] as const).every((key) => a[key] === b[key]),
+);
+
+function rowOf(
+  plan: Plan,
+  week: WeekSummary,
+  today: string,
+): Pick<RowProps, 'week' | 'label' | 'days' | 'tally'> {
+  const days = weekDays(plan, week, today);
+  const spoken = days
+    .filter(({ state }) => state !== 'rest')
+    .map(({ day, state }) => `${shortDay(day)}: ${DAY_STATE_LABELS[state]}`);
+  return {
+    week: week.week,
+    label: `Week ${week.week}, ${weekKind(week)}. ${spoken.join('. ')}`,
+    days,
+    tally: week.asked.length > 0 ? `${week.doneCount}/${week.asked.length}` : '',
+  };
+}
+
+interface Props {
+  plan: Plan;
+  weeks: readonly WeekSummary[];
+  today: string;
+  selectedWeek: number;
+  onSelect: (week: number) => void;
+}
+
+export function PlanGrid({ plan, weeks, today, selectedWeek, onSelect }: Props): ReactElement {
+  const { startDate } = plan.enrollment;
   return (
     <View className="gap-2">
       {byPhase(weeks).map(({ phase, weeks: own, ...span }) => (
@@ -85,11 +105,12 @@ export function PlanGrid({
             ))}
           </View>
           {own.map((week) => (
-            <WeekRow
+            <SteadyRow
               key={week.week}
-              week={week}
+              {...rowOf(plan, week, today)}
+              today={today}
               selected={week.week === selectedWeek}
-              {...shared}
+              onSelect={onSelect}
             />
           ))}
         </View>

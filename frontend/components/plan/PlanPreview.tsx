@@ -1,6 +1,7 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Plan } from '@hyrox/domain/model/plan';
 import { isOpen } from '@hyrox/domain/plan/sessionStatus';
+import { lastWeekOf } from '@hyrox/domain/plan/weeks';
 import { summariseWeeks, titleOf } from '@hyrox/domain/plan/weekSummary';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,9 +13,8 @@ import { countOf } from '@hyrox/domain/text/words';
 import { WeeksChart } from './WeeksChart';
 
 export function planSize(plan: Plan): string {
-  const weeks = summariseWeeks(plan);
-  const sessions = weeks.flatMap(({ asked }) => asked);
-  return `${countOf(weeks.length, 'week')} · ${countOf(sessions.length, 'session')} · race ${shortDay(plan.enrollment.raceDate)}`;
+  const { enrollment, sessions } = plan;
+  return `${countOf(lastWeekOf(enrollment), 'week')} · ${countOf(sessions.length, 'session')} · race ${shortDay(enrollment.raceDate)}`;
 }
 
 function Milestone({ day, what }: { day: string; what: string }): ReactElement {
@@ -52,7 +52,7 @@ export const PlanPreview = memo(function PlanPreview({
         <WeeksChart weeks={weeks} />
         <View className="gap-1.5 border-t border-line pt-3">
           {next && next.kind !== 'race' && (
-            <Milestone day={next.scheduledDate} what={`First up: ${titleOf(plan, next)}`} />
+            <Milestone day={next.scheduledDate} what={`Next up: ${titleOf(plan, next)}`} />
           )}
           {biggest && <Milestone day={biggest.scheduledDate} what={titleOf(plan, biggest)} />}
           {taper && <Milestone day={taper.scheduledDate} what="The taper begins" />}

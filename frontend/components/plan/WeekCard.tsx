@@ -1,7 +1,7 @@
 import { type Plan } from '@hyrox/domain/model/plan';
 import { weekChanges } from '@hyrox/domain/plan/weekChanges';
 import { lastWeekOf } from '@hyrox/domain/plan/weeks';
-import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { isExcused, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,6 +28,7 @@ function tallyText({ doneCount, asked, doneMin, plannedMin, effort }: WeekSummar
 
 export function WeekCard({ plan, week, today, onSelect, onOptions }: Props): ReactElement {
   const current = week.from <= today && today <= week.to;
+  const allOff = week.sessions.every((session) => isExcused(plan, session));
   const lastWeek = lastWeekOf(plan.enrollment);
   return (
     <Card dense stripe={current} className="pb-4">
@@ -55,7 +56,7 @@ export function WeekCard({ plan, week, today, onSelect, onOptions }: Props): Rea
           onPress={() => onSelect(week.week + 1)}
         />
       </View>
-      {week.aim ? <Text>{week.aim}</Text> : null}
+      {week.aim && !allOff ? <Text>{week.aim}</Text> : null}
       <Points lines={weekChanges(plan, week.week)} />
       <View className="gap-1.5">
         {week.sessions.map((session) => (

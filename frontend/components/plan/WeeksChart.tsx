@@ -15,14 +15,14 @@ interface Props {
 
 export function WeeksChart({ weeks, done = false }: Props): ReactElement {
   const title = done ? 'Minutes done, against planned' : 'Minutes a week';
-  const peakMin = Math.max(...weeks.map((week) => (done ? week.doneMin : week.plannedMin)));
+  const peakMin = Math.max(...weeks.map(({ plannedMin }) => plannedMin));
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label" className="shrink">
           {title}
         </Text>
-        <Text variant="small">Peak {minutesText(peakMin)}</Text>
+        {!done && <Text variant="small">Peak {minutesText(peakMin)}</Text>}
       </View>
       <BarChart
         label={title}

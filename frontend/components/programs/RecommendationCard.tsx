@@ -11,15 +11,17 @@ import { programShape } from './programText';
 export function RecommendationCard({
   template,
   reasons,
+  caution,
   onPress,
 }: Recommendation & { onPress: () => void }): ReactElement {
+  const badge = caution ? 'Best fit at this level' : 'Recommended';
   return (
     <Card
       surface="raised"
-      label={`Recommended: ${template.title}, ${programShape(template)}. ${reasons.join(' ')}`}
+      label={`${badge}: ${template.title}, ${programShape(template)}. ${[...reasons, caution ?? ''].join(' ')}`}
       onPress={onPress}
     >
-      <Badge label="Recommended" variant="solid" />
+      <Badge label={badge} variant={caution ? 'accent' : 'solid'} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
           <Text variant="figure">{template.title}</Text>
@@ -28,6 +30,7 @@ export function RecommendationCard({
         <Icon name="arrow-forward" size={22} color="accent" />
       </View>
       <Points lines={reasons} icon="checkmark" />
+      {caution ? <Points lines={[caution]} icon="alert-circle-outline" /> : null}
     </Card>
   );
 }
