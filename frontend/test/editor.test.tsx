@@ -1,5 +1,7 @@
 import { planChanges } from '@hyrox/domain/plan/changes';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { smallPlan } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
 import { aWorkout, SEEDED_AT } from './support/records';
@@ -97,6 +99,21 @@ it('adds, moves and removes blocks, and will not save an empty one', async () =>
     { order: 0, title: 'Second' },
     { order: 1, title: 'First' },
   ]);
+});
+
+it('drops a dragged block past the neighbours whose middle it has crossed', async () => {
+  const app = await openEditor(['A', 'B', 'C'].map((title) => ({ title, items: [SWINGS] })));
+  for (const row of screen.getAllByText(/^Block \d$/))
+    fireEvent(row, 'layout', { nativeEvent: { layout: { height: 100 } } });
+  act(() =>
+    fireGestureHandler(getByGestureTestId('drag-2'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationY: -10 },
+      { state: State.END, translationY: -120 },
+    ]),
+  );
+  await save();
+  expect(app.stored('workout')[0].blocks.map(({ title }) => title)).toEqual(['A', 'C', 'B']);
 });
 
 it('asks before leaving with changes, and keeps them on request', async () => {

@@ -62,5 +62,9 @@ export function setAt(block: Block, setIndex: number): PlannedSet | undefined {
   const item = block.items[itemIndex];
   if (!item || setIndex >= setCount(block)) return undefined;
   const round = Math.floor(setIndex / block.items.length) + 1;
-  return { item, itemIndex, round, ...timingOf(block, item, setIndex) };
+  const timing = timingOf(block, item, setIndex);
+  // An interval's work time overrides the item's own, and the player must show the one that it runs.
+  const isOverridden = item.durationSec !== undefined && msOf(item.durationSec) !== timing.workMs;
+  const played = isOverridden ? { ...item, durationSec: block.workSec } : item;
+  return { item: played, itemIndex, round, ...timing };
 }

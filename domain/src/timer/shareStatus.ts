@@ -20,7 +20,7 @@ export function shareFields(byTarget: Partial<Record<ShareTargetId, ShareStatus>
   return { shareStatus, shareStatusByTarget: byTarget };
 }
 
-export const isUnshared = (status: ShareStatus | undefined): boolean =>
+const isUnshared = (status: ShareStatus | undefined): boolean =>
   status === 'pending' || status === 'failed';
 
 /** The targets that the athlete chose and that do not have the log yet. */

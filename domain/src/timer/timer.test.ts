@@ -121,6 +121,14 @@ describe('intervals and sets', () => {
     expect(outcome(blocks, [300, 'lap'], [810, 'lap'], [HOUR, 'look']).activeSec).toBe(930);
   });
 
+  it('shows the work time as the target where it overrides an item’s own', () => {
+    const blocks = blocksOf({ format: 'interval', workSec: 45, items: [PLANK] });
+    expect(moment(blocks).position.step?.set).toMatchObject({
+      workMs: 45_000,
+      item: { durationSec: 45 },
+    });
+  });
+
   it('Lap ends a rest between sets early, and records nothing for it', () => {
     const blocks = blocksOf({ format: 'straight', rounds: 2, restSec: 90, items: [SWINGS] });
     expect(splitTimes(blocks, [30, 'lap'], [60, 'lap'], [95, 'lap'])).toEqual([30, 35]);

@@ -1,95 +1,84 @@
-import { dropIndex } from '@hyrox/domain/workout/edits';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
+import {
+  type Drag,
+  type DragListProps,
+  GAP_PX,
+  MAKE_WAY_MS,
+  shiftOf,
+  useRowHeights,
+} from './dragging';
 
-const GAP_PX = 8;
 /** Less than a scroll needs to begin, so that a touch on the handle drags and does not scroll. */
 const DRAG_STARTS_PX = 2;
-const MAKE_WAY_MS = 120;
-
-interface Drag {
-  from: number;
-  to: number;
-  offset: number;
-  /** Of the dragged row: how far the others move to make way. */
-  height: number;
-}
 
 interface RowProps {
   index: number;
   drag: SharedValue<Drag | null>;
-  heights: () => number[];
-  onHeight: (height: number) => void;
+  dragOf: (from: number, offset: number) => Drag;
+  onLayout: (event: LayoutChangeEvent) => void;
   onMove: (from: number, to: number) => void;
   children: (handle: ReactNode) => ReactNode;
 }
 
-function Row({ index, drag, heights, onHeight, onMove, children }: RowProps): ReactElement {
+function Row({ index, drag, dragOf, onLayout, onMove, children }: RowProps): ReactElement {
   const style = useAnimatedStyle(() => {
-    if (!drag.value) return { zIndex: 0, opacity: 1, transform: [{ translateY: 0 }] };
-    const { from, to, offset, height } = drag.value;
-    if (from === index) return { zIndex: 1, opacity: 0.92, transform: [{ translateY: offset }] };
-    const isPassed = index >= Math.min(from, to) && index <= Math.max(from, to);
-    const way = isPassed ? Math.sign(from - index) * height : 0;
-    return { zIndex: 0, opacity: 1, transform: [{ translateY: withTiming(way, { duration: MAKE_WAY_MS }) }] };
+    if (!drag.value) return { zIndex: 0, transform: [{ translateY: 0 }] };
+    const shift = shiftOf(index, drag.value);
+    if (drag.value.from === index) return { zIndex: 1, transform: [{ translateY: shift }] };
+    return { zIndex: 0, transform: [{ translateY: withTiming(shift, { duration: MAKE_WAY_MS }) }] };
   });
 
   const pan = Gesture.Pan()
+    .withTestId(`drag-${index}`)
     .runOnJS(true)
     .activeOffsetY([-DRAG_STARTS_PX, DRAG_STARTS_PX])
-    .onUpdate(({ translationY: offset }) => {
-      const all = heights();
-      drag.set({ from: index, to: dropIndex(all, index, offset), offset, height: all[index] ?? 0 });
-    })
+    .onUpdate(({ translationY }) => drag.set(dragOf(index, translationY)))
     .onEnd(({ translationY }, completed) => {
-      if (completed) onMove(index, dropIndex(heights(), index, translationY));
+      if (completed) onMove(index, dragOf(index, translationY).to);
     })
     .onFinalize(() => drag.set(null));
 
   // Hidden from screen readers, which have the move buttons.
   const handle = (
     <GestureDetector gesture={pan}>
-      <View aria-hidden collapsable={false} testID="drag-handle" className="h-11 w-11 items-center justify-center web:cursor-grab">
+      <View aria-hidden collapsable={false} className="h-11 w-11 items-center justify-center">
         <Icon name="reorder-three" size={26} />
       </View>
     </GestureDetector>
   );
   return (
-    <Animated.View style={style} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + GAP_PX)}>
+    <Animated.View style={style} onLayout={onLayout}>
       {children(handle)}
     </Animated.View>
   );
 }
 
-interface Props<T> {
-  rows: readonly T[];
-  keyOf: (row: T) => number;
-  onMove: (from: number, to: number) => void;
-  /** Places `handle`, by which the row is dragged. */
-  render: (row: T, index: number, handle: ReactNode) => ReactNode;
-}
-
-export function DragList<T>({ rows, keyOf, onMove, render }: Props<T>): ReactElement {
+export function DragList<T>({ rows, keyOf, onMove, render }: DragListProps<T>): ReactElement {
   const drag = useSharedValue<Drag | null>(null);
-  const heightByKey = useRef(new Map<number, number>());
-  const heights = (): number[] => rows.map((row) => heightByKey.current.get(keyOf(row)) ?? 0);
+  const { measure, dragOf } = useRowHeights(rows.map(keyOf));
   return (
-    <GestureHandlerRootView style={{ gap: GAP_PX }}>
+    <View style={{ gap: GAP_PX }}>
       {rows.map((row, index) => (
         <Row
           key={keyOf(row)}
           index={index}
           drag={drag}
-          heights={heights}
-          onHeight={(height) => heightByKey.current.set(keyOf(row), height)}
+          dragOf={dragOf}
+          onLayout={(event) => measure(keyOf(row), event)}
           onMove={onMove}
         >
           {(handle) => render(row, index, handle)}
         </Row>
       ))}
-    </GestureHandlerRootView>
+    </View>
   );
 }
