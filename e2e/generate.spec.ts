@@ -1,7 +1,7 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import { expectAccessible, setTextScale } from './support/access';
 import { expect, test } from './support/fixtures';
-import { button, pushWorkout } from './support/training';
+import { button, pushWorkout, THREE_RUNS } from './support/training';
 
 const idsOf = ({ blocks }) =>
   blocks.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId));
@@ -78,7 +78,7 @@ test('the form, the draft and My Workouts hold together at 320 px and 200% text'
   newAccount,
 }) => {
   const account = await newAccount();
-  await pushWorkout(account);
+  await pushWorkout(account, THREE_RUNS);
   await page.setViewportSize({ width: 320, height: 640 });
   await account.open(page, '/generate');
   await button(page, /^More options/).click();
