@@ -72,7 +72,9 @@ function Dates({
           onChange={(startDate) => set({ startDate })}
         />
       </View>
-      {refusal && tooClose ? <TooCloseNotice message={refusal} /> : null}
+      {form.raceDate && tooClose ? (
+        <TooCloseNotice startDate={form.startDate} raceDate={form.raceDate} />
+      ) : null}
       {refusal && !tooClose ? <Notice warning message={refusal} /> : null}
       {spareWeeks > 0 && (
         <Labelled

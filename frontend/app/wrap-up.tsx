@@ -1,6 +1,6 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { type Plan } from '@hyrox/domain/model/plan';
-import { hasNothingOpen, isDone } from '@hyrox/domain/plan/sessionStatus';
+import { hasNothingOpen } from '@hyrox/domain/plan/sessionStatus';
 import { clockText, minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { Redirect, router } from 'expo-router';
@@ -21,6 +21,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAbandonPlan } from '@/hooks/useAbandonPlan';
+import { useCalendarDay } from '@/hooks/useCalendarDay';
 import { useShownPlan } from '@/hooks/useShownPlan';
 import { useWrapUp } from '@/hooks/useWrapUp';
 
@@ -87,7 +88,9 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
 
 function AllSkipped({ plan: { enrollment } }: { plan: Plan }): ReactElement {
   const abandon = useAbandonPlan();
-  const params = { templateId: enrollment.templateId };
+  const today = useCalendarDay();
+  const { templateId, raceEventId: eventId, raceDate } = enrollment;
+  const params = { templateId, ...(raceDate > today && { eventId, raceDate }) };
   return (
     <Screen>
       <Header
@@ -117,5 +120,9 @@ export default function WrapUpScreen(): ReactElement {
     return <NoPlan title="Wrap-up" loading={loading} />;
   // As after Undo, which puts the plan back under way.
   if (!hasNothingOpen(plan)) return <Redirect href="/plan" />;
-  return plan.sessions.some(isDone) ? <Finished plan={plan} /> : <AllSkipped plan={plan} />;
+  return plan.enrollment.status === 'completed' ? (
+    <Finished plan={plan} />
+  ) : (
+    <AllSkipped plan={plan} />
+  );
 }

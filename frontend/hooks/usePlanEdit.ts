@@ -26,10 +26,11 @@ interface PlanEditing {
 export function usePlanEdit(plan: Plan | undefined, edit: Edit | undefined): PlanEditing {
   const [busy, setBusy] = useState(false);
   const previewed = useDeferredValue<Edit | undefined | null>(edit, null);
+  const base = useDeferredValue(plan);
   const preview = useMemo(
     () =>
-      plan && previewed && !busy ? outcomeOf(() => previewed(plan, currentOrigin())) : undefined,
-    [plan, previewed, busy],
+      base && previewed && !busy ? outcomeOf(() => previewed(base, currentOrigin())) : undefined,
+    [base, previewed, busy],
   );
   return {
     preview,

@@ -1,4 +1,4 @@
-import { kitsOf } from '@hyrox/domain/athlete/kits';
+import { weeklyKits } from '@hyrox/domain/athlete/kits';
 import { type Outcome, outcomeOf } from '@hyrox/domain/model/origin';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
@@ -34,15 +34,11 @@ export function useProgramDetail(): ProgramDetail {
         : undefined,
     [template, profile, today],
   );
-  const [usual, ...others] = kitsOf(profile);
-  const assigned = others.filter((kit) =>
-    profile.weekdayKits.some(({ kitId }) => kitId === kit.id),
-  );
   return {
     program,
     outline,
     profile,
-    owned: [usual, ...assigned].flatMap(({ equipment }) => equipment),
+    owned: weeklyKits(profile).flatMap(({ equipment }) => equipment),
     start: () => router.push({ pathname: '/start-plan', params: { templateId: id, ...race } }),
   };
 }

@@ -21,19 +21,17 @@ export interface RaceChoice {
   params: RaceParams;
 }
 
-/** The race in the route's parameters, else the one that the athlete is already aiming at. */
+/** The race in the route's parameters, else the athlete's target race while they have no plan for it. */
 export function useRaceChoice(): RaceChoice {
   const asked = useLocalSearchParams<RaceParams>();
   const { targetRace } = useProfile();
-  const enrollment = useActivePlan()?.enrollment;
+  const planned = useActivePlan() !== undefined;
   const today = useCalendarDay();
   const { data: events } = useQuery({ queryKey: serverKeys.events(), queryFn: fetchEvents });
 
-  const aimedAt = [
-    { eventId: enrollment?.raceEventId, raceDate: enrollment?.raceDate },
-    { eventId: targetRace?.eventId, raceDate: targetRace?.date },
-  ].find(({ raceDate = today }) => raceDate > today);
-  const { eventId, raceDate } = asked.eventId || asked.raceDate ? asked : (aimedAt ?? {});
+  const stillToPlan = targetRace && targetRace.date > today && !planned;
+  const aimedAt = stillToPlan ? { eventId: targetRace.eventId, raceDate: targetRace.date } : {};
+  const { eventId, raceDate } = asked.eventId || asked.raceDate ? asked : aimedAt;
   const event = events?.find(({ id }) => id === eventId);
   const date = event?.date ?? (raceDate && isDay(raceDate) ? raceDate : undefined);
   return {

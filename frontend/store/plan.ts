@@ -45,7 +45,7 @@ export function activePlan(): Plan | undefined {
 }
 
 /** Saves what differs from the stored plan, in one write with any other changes. */
-export async function savePlan(next: Plan, alongWith: Change[] = []): Promise<void> {
+async function savePlan(next: Plan, alongWith: Change[] = []): Promise<void> {
   const stored = planIn(useRecords.getState(), next.enrollment.id);
   await saveRecords([...alongWith, ...planChanges(stored, next)]);
 }

@@ -77,8 +77,10 @@ describe('choosing', () => {
     expect(app.stored('planEnrollment')).toMatchObject([{ templateId: PROGRAM, status: 'active' }]);
   });
 
-  test('a race in 27 days is blocked, with a way to Generate', async () => {
-    await startPlan('2027-03-28');
+  test('a race in 27 days is blocked before the form is filled in, with a way to Generate', async () => {
+    await startPlan('', {
+      path: '/start-plan?templateId=relay-beginner-8w-3d&raceDate=2027-03-28',
+    });
     expect(screen.getByText(/needs at least 4 weeks/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start this plan' })).toBeDisabled();
     await press('Generate a workout');
@@ -115,6 +117,17 @@ describe('choosing', () => {
     for (const station of ['SkiErg', 'Row', 'Wall balls']) await choose('checkbox', station);
     await press('Start this plan');
     expect(app.stored('planEnrollment')[0].division.relayLegs).toEqual(['row', 'wall_ball']);
+  });
+
+  test('the target race is prefilled, but not once a plan is under way for it', async () => {
+    const profile = { targetRace: { date: '2027-04-24', raceCategory: 'open' } };
+    const app = await withPlan(aPlan(), { path: '/plans', now: '2027-04-10T06:00:00', profile });
+    expect(screen.queryByText(/needs at least 4 weeks/)).toBeNull();
+    await app.relaunch('/plan');
+    await press('Abandon plan');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Abandon plan' }).at(-1));
+    await passTime();
+    expect(screen.getByText(/this leaves 14 days/)).toBeOnTheScreen();
   });
 
   test('offline, Plans still shows the active plan and says that programs need a connection', async () => {

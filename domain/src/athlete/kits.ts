@@ -36,3 +36,10 @@ export function kitOn(trainee: Trainee, day: string): Kit {
 export function withKits(profile: Profile, kits: [Kit, ...Kit[]]): Profile {
   return { ...profile, kits, equipment: kits[0].equipment };
 }
+
+/** The kits that an ordinary week reaches: the usual one, and any that is set for a weekday. */
+export function weeklyKits(trainee: Trainee): Kit[] {
+  return kitsOf(trainee).filter(
+    (kit, index) => index === 0 || trainee.weekdayKits?.some(({ kitId }) => kitId === kit.id),
+  );
+}

@@ -1,6 +1,4 @@
-import { shortDay } from '../calendar/dayLabels';
 import { type Plan, type PlanSession } from '../model/plan';
-import { isTest } from '../program/coachingLimits';
 import { minutesText } from '../text/time';
 import { countOf } from '../text/words';
 import { plannedMinOf, summariseWeek, titleOf, type WeekSummary } from './weekSummary';
@@ -25,14 +23,19 @@ function volumeChange(now: WeekSummary, before: WeekSummary): string | undefined
 }
 
 function longestRunMin(plan: Plan, sessions: readonly PlanSession[]): number {
-  return Math.max(0, ...sessions.map((each) => (each.spec?.long ? plannedMinOf(plan, each) : 0)));
+  return Math.max(
+    0,
+    ...sessions.map((each) =>
+      each.spec?.long && each.kind === 'endurance' ? plannedMinOf(plan, each) : 0,
+    ),
+  );
 }
 
 function longRunChange(plan: Plan, now: WeekSummary): string | undefined {
   const earlier = plan.sessions.filter((each) => each.week < now.week && each.status !== 'skipped');
   const [nowMin, beforeMin] = [longestRunMin(plan, now.asked), longestRunMin(plan, earlier)];
   return beforeMin > 0 && nowMin > beforeMin
-    ? `Your longest easy session yet: ${nowMin} min, up from ${beforeMin}.`
+    ? `The long run reaches ${nowMin} min, up from ${beforeMin}.`
     : undefined;
 }
 
@@ -43,7 +46,7 @@ function firstTimes(plan: Plan, now: WeekSummary): string | undefined {
     plan.sessions.filter(({ week }) => week < now.week).map(({ spec }) => spec?.family),
   );
   const titles = now.asked
-    .filter((session) => session.spec && !met.has(session.spec.family) && !isTest(session))
+    .filter((session) => session.spec && !met.has(session.spec.family))
     .map((session) => titleOf(plan, session));
   return titles.length > 0 ? `New: ${[...new Set(titles)].join(' · ')}` : undefined;
 }
@@ -51,16 +54,12 @@ function firstTimes(plan: Plan, now: WeekSummary): string | undefined {
 /** What sets a week apart from the one before it, in short sentences. */
 export function weekChanges(plan: Plan, week: number): string[] {
   const now = summariseWeek(plan, week);
-  const tests = now.asked
-    .filter(isTest)
-    .map((session) => `${titleOf(plan, session)} on ${shortDay(session.scheduledDate)}.`);
-  if (week === 1) return tests;
+  if (week === 1) return [];
   const before = summariseWeek(plan, week - 1);
   return [
     now.phase === before.phase ? undefined : `The ${now.phase} phase begins.`,
     volumeChange(now, before),
     longRunChange(plan, now),
     firstTimes(plan, now),
-    ...tests,
   ].filter((line) => line !== undefined);
 }

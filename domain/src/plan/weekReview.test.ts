@@ -54,7 +54,7 @@ describe('a week', () => {
     expect(weekChanges(smallPlan(), 3)).toEqual([
       'The build phase begins.',
       '5 min more than the week before.',
-      'Your longest easy session yet: 70 min, up from 65.',
+      'The long run reaches 70 min, up from 65.',
     ]);
   });
 

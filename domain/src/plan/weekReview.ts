@@ -71,13 +71,13 @@ function canChange(next: WeekSummary, today: string): boolean {
 }
 
 /** A week closes on its last day's end, or as soon as nothing in it is left to do. */
-export function isClosed(week: WeekSummary, today: string): boolean {
+function isClosed(week: WeekSummary, today: string): boolean {
   return (
     week.to < today || (week.from <= today && !week.sessions.some(isOpen) && week.doneCount > 0)
   );
 }
 
-export function reviewWeek(plan: Plan, week: number, logs: LogsById, today: string): WeekReview {
+function reviewWeek(plan: Plan, week: number, logs: LogsById, today: string): WeekReview {
   const summary = summariseWeek(plan, week, logs);
   const { verdict, change, reason } = judge(summary, logs);
   const offered = change && reason && canChange(summariseWeek(plan, week + 1), today);

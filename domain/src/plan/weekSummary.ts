@@ -48,7 +48,7 @@ export function logOf({ logId }: PlanSession, logs: LogsById): LogSummary | unde
 }
 
 /** A session that was marked done without the timer counts as planned. */
-export function doneMinOf(plan: Plan, session: PlanSession, logs: LogsById): number {
+function doneMinOf(plan: Plan, session: PlanSession, logs: LogsById): number {
   const log = logOf(session, logs);
   return log ? log.activeSec / 60 : plannedMinOf(plan, session);
 }

@@ -64,9 +64,9 @@ export default function PlansScreen(): ReactElement {
           value={tab.level}
           onChange={(level) => filter({ level })}
         />
-        {tab.raceTooClose && (
-          <TooCloseNotice message="That race is under 4 weeks away, too close for a plan. Choose a later one, or train for it a workout at a time." />
-        )}
+        {tab.race.date && tab.raceTooClose ? (
+          <TooCloseNotice startDate={today} raceDate={tab.race.date} />
+        ) : null}
         <Programs {...tab} />
       </Section>
       {finished.length > 0 && (

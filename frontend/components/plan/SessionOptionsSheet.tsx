@@ -22,14 +22,17 @@ type Choice = [label: string, icon: IconName, act: () => unknown];
 
 function choicesFor({ session, actions, onMove }: Props): Choice[] {
   const { id, logId, kind } = session;
-  if (isOpen(session))
-    return [
-      ['Mark done', 'checkmark', () => actions.markDone(id)],
+  if (isOpen(session)) {
+    const first: Choice =
       kind === 'race'
-        ? ['Change race date', 'calendar-outline', () => router.push('/plan-change')]
-        : ['Move or swap', 'swap-horizontal', () => onMove(id)],
+        ? ['Enter your result', 'trophy', () => router.push(`/race-result?sessionId=${id}`)]
+        : ['Move or swap', 'swap-horizontal', () => onMove(id)];
+    return [
+      first,
+      ['Mark done', 'checkmark', () => actions.markDone(id)],
       ['Skip', 'play-skip-forward', () => actions.skip(id)],
     ];
+  }
   const undo: Choice = [
     isDone(session) ? 'Undo done' : 'Undo skip',
     'arrow-undo',
