@@ -26,7 +26,7 @@ function TimeOffForm({ plan }: { plan: Plan }): ReactElement {
       <Header back label={plan.enrollment.title} title="Time off" />
       {booked.map((leave) => (
         <Notice
-          key={leave.from}
+          key={spanText(leave)}
           icon="pause"
           message={`${capitalised(leave.reason)}: you are off ${spanText(leave)}.`}
         >
@@ -59,7 +59,13 @@ function TimeOffForm({ plan }: { plan: Plan }): ReactElement {
         onChange={(to) => set({ to })}
       />
       {preview?.value && (
-        <TimeOffPreview before={plan} after={preview.value} from={form.from} to={form.to} />
+        <TimeOffPreview
+          before={plan}
+          after={preview.value}
+          from={form.from}
+          to={form.to}
+          today={today}
+        />
       )}
       {form.reason === 'illness' && (
         <Notice

@@ -2,6 +2,7 @@ import { shiftDay } from '@hyrox/domain/calendar/days';
 import { type Outcome } from '@hyrox/domain/model/origin';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
 import { endTimeOff, takeTimeOff } from '@hyrox/domain/plan/timeOff';
+import { timeOffOn } from '@hyrox/domain/plan/weekSummary';
 import { useMemo, useState } from 'react';
 import { goBack } from '@/utils/navigation';
 import { useCalendarDay } from './useCalendarDay';
@@ -28,11 +29,14 @@ interface TimeOff {
 export function useTimeOff(plan: Plan): TimeOff {
   const profile = useProfile();
   const today = useCalendarDay();
-  const [form, setForm] = useState<Leave>({
-    from: today,
-    to: shiftDay(today, USUAL_DAYS - 1),
-    reason: 'illness',
-  });
+  const [form, setForm] = useState<Leave>(
+    // While already off, the likeliest wish is to stay off for longer.
+    timeOffOn(plan.enrollment, today) ?? {
+      from: today,
+      to: shiftDay(today, USUAL_DAYS - 1),
+      reason: 'illness',
+    },
+  );
   const edit = useMemo(
     (): Edit => (current, origin) => takeTimeOff(current, form, profile, today, origin),
     [form, profile, today],

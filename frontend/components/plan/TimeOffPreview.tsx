@@ -16,15 +16,16 @@ interface Props {
   after: Plan;
   from: string;
   to: string;
+  today: string;
 }
 
-export function TimeOffPreview({ before, after, from, to }: Props): ReactElement {
+export function TimeOffPreview({ before, after, from, to, today }: Props): ReactElement {
   const isTraining = (session: PlanSession): boolean => isOpen(session) && session.kind !== 'race';
   const skipped = before.sessions.filter(
     (each) => isTraining(each) && from <= each.scheduledDate && each.scheduledDate <= to,
   );
   const back = after.sessions
-    .filter((each) => isTraining(each) && each.scheduledDate > to)
+    .filter((each) => isTraining(each) && each.scheduledDate > to && each.scheduledDate >= today)
     .slice(0, SESSIONS_BACK);
   const eased = back.some(({ returnShare }) => returnShare !== undefined);
   const line = (plan: Plan, session: PlanSession): string =>
