@@ -41,13 +41,13 @@ const SEED_RANGE = 2 ** 31;
 const newSeed = (): number => Math.floor(Math.random() * SEED_RANGE);
 
 /** Throws a `Refusal` when the request cannot be met. */
-export function generateDraft(wanted: Omit<GeneratorRequest, 'seed'>): void {
+export function newDraft(wanted: Omit<GeneratorRequest, 'seed'>): Draft {
   const request = { ...wanted, seed: newSeed() };
-  pushDraft({ workout: generateWorkout(request), request, lockedOrders: [] });
+  return { workout: generateWorkout(request), request, lockedOrders: [] };
 }
 
 function regenerate({ workout, request, lockedOrders }: Draft): void {
-  if (lockedOrders.length === 0) return generateDraft(request);
+  if (lockedOrders.length === 0) return pushDraft(newDraft(request));
   const reseeded = { ...request, seed: newSeed() };
   pushDraft({
     workout: regenerateAround(workout, lockedOrders, reseeded),

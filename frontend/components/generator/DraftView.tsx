@@ -2,7 +2,7 @@ import { mainBlocksOf } from '@hyrox/domain/generator/assemble';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockName } from '@hyrox/domain/workout/describe';
 import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -20,10 +20,17 @@ interface Props {
   onBack: () => void;
 }
 
+/** The warm-up and the first main block. */
+const BLOCKS_IN_VIEW = 2;
+
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
   const [swapping, setSwapping] = useState<ItemPlace>();
   const main = mainBlocksOf(workout);
+
+  // The first frame needs only what is above the fold.
+  const isSettled = useDeferredValue(true, false);
+  const blocks = isSettled ? workout.blocks : workout.blocks.slice(0, BLOCKS_IN_VIEW);
 
   const lockButton = (block: Block): ReactElement | undefined => {
     if (main.length < 2) return undefined;
@@ -82,13 +89,13 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
         hint={main.length > 1 ? 'Lock a block to keep it when you regenerate.' : undefined}
       >
         <BlockList
-          blocks={workout.blocks}
+          blocks={blocks}
           trainee={request.trainee}
           blockAction={lockButton}
           onSwap={setSwapping}
         />
       </Section>
-      {replaceToday && (
+      {isSettled && replaceToday && (
         <Button
           label="Use as today’s session"
           variant="secondary"
