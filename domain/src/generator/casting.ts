@@ -22,6 +22,8 @@ export interface Caster {
 
 /** A movement this close to its cap cannot fill another block. */
 const NEARLY_CAPPED = 0.75;
+/** A shorter workout's warm-up is too brief for them. */
+const MAXIMAL_JUMPS_FROM_MIN = 15;
 
 const isDemanding = ({ equipment, minLevel, uses }: Exercise): boolean =>
   equipment === 'barbell' ||
@@ -35,7 +37,7 @@ const maxEquipment = (durationMin: number): number => 2 + Math.floor(durationMin
 function canPlay(
   { exercise }: Candidate,
   role: Role,
-  { effort, recipe, late, tally }: Casting,
+  { effort, recipe, late, tally, request }: Casting,
 ): boolean {
   const { use = effort === 'easy' ? 'easy' : 'circuit', raceLike } = ROLES[role];
   return (
@@ -43,6 +45,11 @@ function canPlay(
     (!raceLike || isRaceLike(exercise)) &&
     fitsRecipe(exercise, recipe) &&
     !(late && recipe.kind !== 'lift' && isDemanding(exercise)) &&
+    !(
+      role === 'power' &&
+      exercise.movement === 'jump' &&
+      request.durationMin < MAXIMAL_JUMPS_FROM_MIN
+    ) &&
     capUsed(exercise, tally.volume) < NEARLY_CAPPED
   );
 }

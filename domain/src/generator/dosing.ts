@@ -1,5 +1,6 @@
 import { isPacedRun, secPerUnit } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
+import { exerciseOf } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import type { Item } from '../model/workout';
 import { EMOM_WORK_SEC } from '../workout/doses';
@@ -24,8 +25,9 @@ const ROUND = {
   reps: [3, 4, 5, 6, 8, 9, 10, 12, 15, 18, 20, 25, 30, 35, 40, 50, 60, 75],
   sidedReps: [2, 4, 6, 8, 10, 12, 14, 16, 20, 24, 30, 40, 50, 60],
   lane: [10, 15, 20, 25, 30, 40, 50, 60, 80, 100, 120, 150, 200, 240],
-  run: [100, 200, 300, 400, 500, 600, 800, 1000, 1200, 1500, 2000],
-  erg: [100, 150, 200, 250, 300, 400, 500, 600, 750, 1000, 1250, 1500, 2000],
+  // Anything shorter is all setting off and stopping.
+  run: [200, 300, 400, 500, 600, 800, 1000, 1200, 1500, 2000],
+  erg: [150, 200, 250, 300, 400, 500, 600, 750, 1000, 1250, 1500, 2000],
   seconds: [15, 20, 30, 40, 45, 60, 75, 90, 120, 150, 180, 240, 300, 360, 420, 480, 600, 720],
   sidedSeconds: [20, 30, 40, 50, 60, 80, 100],
 };
@@ -34,8 +36,6 @@ const ROUND = {
 const EMOM_BASE_SEC = 40;
 /** A set that is over sooner than this wastes its minute. */
 const EMOM_MIN_SEC = 12;
-/** A run shorter than this is all setting off and stopping. */
-const MIN_RUN_M = 200;
 const DEFAULT_PIECE_SEC = 60;
 /** A heavy weight cuts a set, but not so far that it is over before it starts. */
 const MIN_REPS_FACTOR = 0.7;
@@ -67,13 +67,11 @@ function withPiece(
   const sec = pieceSec * share;
   if (exercise.measure !== 'distanceM' || effort === 'easy' || recipe.format === 'emom')
     return { ...item, durationSec: nearest(sec, ROUND.seconds) };
-  const metres = sec / secPerUnit(exercise, trainee, item);
-  return {
-    ...item,
-    distanceM: isPacedRun(exercise)
-      ? Math.max(MIN_RUN_M, nearest(metres, ROUND.run))
-      : nearest(metres, ROUND.erg),
-  };
+  const metres = nearest(
+    sec / secPerUnit(exercise, trainee, item),
+    isPacedRun(exercise) ? ROUND.run : ROUND.erg,
+  );
+  return { ...item, distanceM: metres };
 }
 
 function baseDose(
@@ -91,7 +89,8 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
   const { exercise, group, loadFit } = candidate;
   const { recipe, effort, trainee, workSec } = dosing;
   const isLift = recipe.kind === 'lift' && exercise.uses.includes('lift');
-  const load = isLift ? candidate.heavyLoad : candidate.load;
+  const isLight = effort === 'easy' && recipe.format !== 'straight';
+  const load = isLift ? candidate.heavyLoad : isLight ? candidate.lightLoad : candidate.load;
   const item: Item = {
     exerciseId: exercise.id,
     ...(load && { loadKg: load.loadKg }),
@@ -130,6 +129,15 @@ export function fitsMinute(item: Item, trainee: Trainee): boolean {
 const doseOf = ({ reps, distanceM, durationSec }: Item): number | undefined =>
   reps ?? distanceM ?? durationSec;
 
+function engineShare(items: readonly Item[], trainee: Trainee): number {
+  const secOf = (some: readonly Item[]): number =>
+    some.reduce((sec, item) => sec + itemSec(item, trainee), 0);
+  return (
+    secOf(items.filter(({ exerciseId }) => exerciseOf(exerciseId).uses.includes('engine'))) /
+    secOf(items)
+  );
+}
+
 /** Undefined when the doses do not work in this format, such as a set that overruns its minute. */
 export function itemsFor(cast: readonly Candidate[], dosing: Dosing): Item[] | undefined {
   const { recipe, trainee } = dosing;
@@ -137,6 +145,8 @@ export function itemsFor(cast: readonly Candidate[], dosing: Dosing): Item[] | u
     cast.map((candidate) => itemFor(candidate, dosing, share)),
   );
   if (recipe.format === 'emom' && !items.every((item) => fitsMinute(item, trainee)))
+    return undefined;
+  if (recipe.minEngineShare && engineShare(items, trainee) < recipe.minEngineShare)
     return undefined;
   // Rounding can give two steps of a ladder the same dose.
   const hasFlatStep = items

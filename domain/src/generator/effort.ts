@@ -30,7 +30,8 @@ export function withinEffortCaps(
   request: GeneratorRequest,
 ): Slot {
   const effort = cappedEffort(slot, longestSec, tally, request);
-  if (effort === 'easy' && slot.kind === 'for_time') return { ...slot, effort, kind: 'intervals' };
+  if ((effort === 'easy' || request.ease) && slot.kind === 'for_time')
+    return { ...slot, effort, kind: 'intervals' };
   if (effort === 'easy' && slot.kind === 'power') return { ...slot, effort, kind: 'support' };
   return { ...slot, effort };
 }

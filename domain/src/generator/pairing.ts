@@ -21,7 +21,7 @@ const CLASHES: readonly (readonly string[])[] = [
   ['march', 'knee_drive'],
 ];
 
-/** The most pieces of kit in one block, so that it can be set out in a corner of a busy gym. */
+/** The most pieces of kit in one block, so that it can be set out in a corner of a busy gym. A race station is worth one more. */
 const MAX_BLOCK_EQUIPMENT = 2;
 const HAND_WEIGHTS = ['kettlebell', 'dumbbell'];
 
@@ -53,25 +53,27 @@ function clashes({ movement }: Exercise, other: Exercise): boolean {
 }
 
 function sharesKitWell(
-  { exercise, load }: Candidate,
+  { exercise, load, lightLoad }: Candidate,
   cast: readonly Candidate[],
-  { format }: Recipe,
+  { format, efforts }: Recipe,
 ): boolean {
   const { equipment } = exercise;
   if (!equipment || equipment === 'running_space') return true;
   const otherKit: string[] = [];
   for (const other of cast) {
     const theirs = other.exercise.equipment;
-    // Bells can be swapped in a rest, but nobody reloads a bar or sled, or changes bells, mid-round.
-    if (theirs === equipment)
-      return format === 'straight'
-        ? equipment !== 'barbell' && equipment !== 'sled'
+    if (theirs === equipment) {
+      // Bells can be swapped in a rest, but nobody reloads a bar or sled, or changes bells, mid-round.
+      if (format === 'straight') return equipment !== 'barbell' && equipment !== 'sled';
+      return efforts.includes('easy')
+        ? other.lightLoad?.loadKg === lightLoad?.loadKg
         : other.load?.loadKg === load?.loadKg;
+    }
     if (theirs && theirs !== 'running_space' && !otherKit.includes(theirs)) otherKit.push(theirs);
   }
   const isSecondHandWeight =
     HAND_WEIGHTS.includes(equipment) && otherKit.some((id) => HAND_WEIGHTS.includes(id));
-  return otherKit.length < MAX_BLOCK_EQUIPMENT && !isSecondHandWeight;
+  return otherKit.length < MAX_BLOCK_EQUIPMENT + (exercise.station ? 1 : 0) && !isSecondHandWeight;
 }
 
 /** Whether an exercise belongs in a block with `cast`, directly next to `neighbours`. */

@@ -3,7 +3,7 @@ import { isPacedRun } from '../athlete/speeds';
 import { EXERCISES } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import { LEVELS } from '../model/vocabulary';
-import { type GeneratorRequest, LEVEL_SCALE } from './request';
+import { type Ease, type GeneratorRequest, LEVEL_SCALE } from './request';
 
 /** What an exercise tires, which is coarser than its pattern: squats, lunges and the sled push are all legs. */
 export type Group =
@@ -26,6 +26,8 @@ export interface Candidate {
   load?: LoadChoice;
   /** The load for strength sets. */
   heavyLoad?: LoadChoice;
+  /** The load for easy conditioning. */
+  lightLoad?: LoadChoice;
   /** Under 1 when the weight at hand is lighter than the exercise calls for, or is only a band. */
   loadFit: number;
 }
@@ -34,6 +36,7 @@ export interface Candidate {
 const HEAVY_SHARE = 1.2;
 const HEAVY_REPS_SHARE = 0.8;
 const EASED_LOAD_SHARE = 0.8;
+const LIGHT_SHARE = 0.7;
 const BAND_LOAD_FIT = 0.5;
 
 /** These leave the legs sore for a day or two. */
@@ -47,11 +50,14 @@ export function groupOf({ id, pattern, movement, uses }: Exercise): Group {
   return pattern === 'cardio' ? 'burst' : pattern;
 }
 
-function isHardOnLegs(exercise: Exercise): boolean {
+function isHardOnLegs(exercise: Exercise, ease: Ease): boolean {
   const group = groupOf(exercise);
   return (
     POUNDING_MOVEMENTS.includes(exercise.movement) ||
-    (group === 'legs' && (exercise.baseKg !== undefined || exercise.uses.includes('lift'))) ||
+    (group === 'legs' &&
+      (ease === 'tired_legs' ||
+        !exercise.uses.includes('easy') ||
+        exercise.baseKg !== undefined)) ||
     (group === 'hinge' && exercise.equipment === 'barbell')
   );
 }
@@ -65,7 +71,7 @@ export function isAllowed(exercise: Exercise, request: GeneratorRequest): boolea
     (exercise.quiet || !quiet) &&
     !sparedJoints?.some((joint) => exercise.stresses.includes(joint)) &&
     !excludedExerciseIds?.includes(exercise.id) &&
-    !(ease && isHardOnLegs(exercise))
+    !(ease && isHardOnLegs(exercise, ease))
   );
 }
 
@@ -94,7 +100,17 @@ function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate |
   const load = chooseLoad(exercise, targetKg, request);
   if (!load) return undefined;
   const heavyLoad = heavyLoadOf(exercise, targetKg, load, request);
-  return { exercise, group, load, heavyLoad, loadFit: Math.min(1, load.loadKg / targetKg) };
+  const lighter =
+    exercise.uses.includes('easy') && chooseLoad(exercise, targetKg * LIGHT_SHARE, request);
+  const lightLoad = lighter && lighter.loadKg < load.loadKg ? { ...lighter, repsFactor: 1 } : load;
+  return {
+    exercise,
+    group,
+    load,
+    heavyLoad,
+    lightLoad,
+    loadFit: Math.min(1, load.loadKg / targetKg),
+  };
 }
 
 const WEIGHTED_ROWS = ['kb_row', 'db_row', 'band_row'];

@@ -3,7 +3,7 @@ import type { Block } from '../model/workout';
 import { RACE_PART_LABELS } from '../text/labels';
 import { capitalised, listOf } from '../text/words';
 import { type Effort } from './recipes/recipe';
-import { effortOf } from './recipes/recipes';
+import { effortOf, recipeOf } from './recipes/recipes';
 import { type Ease, type GeneratorRequest } from './request';
 import { exercisesIn } from './tally';
 
@@ -50,10 +50,16 @@ const EASE_NOTICES: Record<Ease, string> = {
 
 const MAX_PARTS_NAMED = 3;
 
+/** The blocks that give a workout its character: its lifts, else its worked blocks, else all of them. */
+function leadBlocks(main: readonly Block[]): readonly Block[] {
+  const lifts = main.filter((block) => recipeOf(block)?.kind === 'lift');
+  const worked = main.filter((block) => effortOf(block) !== 'easy');
+  return [lifts, worked].find((blocks) => blocks.length > 0) ?? main;
+}
+
 /** Named after two of its exercises, those with kit first. */
 export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): string {
-  const worked = main.filter((block) => effortOf(block) !== 'easy');
-  const exercises = (worked.length > 0 ? worked : main).flatMap(exercisesIn);
+  const exercises = leadBlocks(main).flatMap(exercisesIn);
   const words = [...exercises.filter(({ equipment }) => equipment), ...exercises].flatMap(
     ({ id, movement }) => WORDS_BY_ID[id] ?? WORDS_BY_MOVEMENT[movement] ?? [],
   );
@@ -63,7 +69,15 @@ export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): s
 
 /** The parts of the race that the main work helps most. */
 function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePart[] {
-  const exercises = main.flatMap(exercisesIn).filter(({ pattern }) => pattern !== 'mobility');
+  const lead = leadBlocks(main).flatMap(exercisesIn);
+  const exercises = main
+    .flatMap(exercisesIn)
+    .filter(
+      (exercise) =>
+        lead.includes(exercise) ||
+        exercise.equipment ||
+        exercise.serves.some((part) => asked.includes(part)),
+    );
   const scoreOf = (part: RacePart): number =>
     exercises.reduce((score, { serves, station, uses }) => {
       if (!serves.includes(part)) return score;

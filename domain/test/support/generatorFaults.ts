@@ -54,7 +54,8 @@ function summedSec(block: Block, trainee: Trainee): number {
   if (format === 'emom') return rounds * items.length * 60;
   if (format === 'interval')
     return rounds * sum(items.map((item) => workSec(item, block, trainee) + restSec)) - restSec;
-  return rounds * (roundSec(block, trainee) + restSec) - restSec;
+  const beforeFirstSec = restSec || (items[0] ? changeSec(items.at(-1), items[0]) : 0);
+  return rounds * (roundSec(block, trainee) + restSec) - beforeFirstSec;
 }
 
 const secOf = (blocks: readonly Block[], trainee: Trainee): number =>

@@ -53,7 +53,8 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
     rounds: [2, 6],
   },
   {
-    title: 'On tired legs',
+    title: 'Station and go',
+    minEngineShare: 0.5,
     note: 'Find your pace again within the first few seconds after each station. Score: your splits.',
     kind: 'intervals',
     format: 'interval',
@@ -75,6 +76,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
   },
   {
     title: 'Twice through',
+    minEngineShare: 0.36,
     note: 'Two rounds, the second a little faster than the first. Score: your splits.',
     kind: 'intervals',
     format: 'interval',

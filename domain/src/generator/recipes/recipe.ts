@@ -37,6 +37,8 @@ export interface Recipe {
   opens?: boolean;
   /** Mostly floor work, so a poor use of endurance time when there is running or a machine. */
   onFloor?: boolean;
+  /** The least of the working time that goes to running or a machine. */
+  minEngineShare?: number;
   /** How often it is chosen, against 1. */
   weight?: number;
 }

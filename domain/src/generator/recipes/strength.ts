@@ -23,7 +23,7 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     rounds: [3, 5],
   },
   {
-    title: 'Tri-set',
+    title: 'Strength sets',
     note: 'Work down the list without rushing, then rest. Score: the loads and reps you complete.',
     kind: 'lift',
     format: 'straight',
@@ -73,7 +73,7 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     rounds: [2, 3],
   },
   {
-    title: 'Whole-body sets',
+    title: 'Strength circuit',
     note: 'Work down the list without rushing, then rest. Score: the loads and reps you complete.',
     kind: 'lift',
     format: 'straight',
