@@ -1,6 +1,5 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
-import { latestOfEachWorkout } from '@hyrox/domain/progress/splitSeries';
 import { daysOfWeek, type TrainedDay, weekStreak } from '@hyrox/domain/progress/streak';
 import {
   type CategoryVolume,
@@ -8,18 +7,13 @@ import {
   type Totals,
   totalsOf,
   volumeByCategory,
-  weeklyTotals,
-  type WeekTotals,
 } from '@hyrox/domain/progress/totals';
 import { useMemo, useState } from 'react';
 import { useRecords } from '@/store/records';
 import { useCalendarDay } from './useCalendarDay';
 import { useProfile } from './useProfile';
 
-const WEEKS_CHARTED = 8;
-const WORKOUTS_OFFERED = 20;
-
-export interface Progress {
+interface Progress {
   logs: LogSummary[];
   /** False while an empty list may only mean that the device is still being read. */
   loaded: boolean;
@@ -27,9 +21,6 @@ export interface Progress {
   units: Units;
   streak: number;
   days: TrainedDay[];
-  weeks: WeekTotals[];
-  /** The workouts whose splits can be charted, each by its latest log. */
-  chartable: LogSummary[];
   /** How many weeks `totals` and `volume` cover, this one included. */
   periodWeeks: number;
   setPeriodWeeks: (weeks: number) => void;
@@ -48,8 +39,6 @@ export function useProgress(): Progress {
     () => ({
       streak: weekStreak(logs, today),
       days: daysOfWeek(logs, today),
-      weeks: weeklyTotals(logs, today, WEEKS_CHARTED),
-      chartable: latestOfEachWorkout(logs, WORKOUTS_OFFERED),
     }),
     [logs, today],
   );

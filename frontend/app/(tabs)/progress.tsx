@@ -1,5 +1,7 @@
+import { type Units } from '@hyrox/domain/model/vocabulary';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { LogRow } from '@/components/progress/LogRow';
 import { NoLogs } from '@/components/progress/NoLogs';
 import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
@@ -16,28 +18,34 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useLogTitle } from '@/hooks/useLogTitle';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
-import { type Progress, useProgress } from '@/hooks/useProgress';
+import { useProgress } from '@/hooks/useProgress';
 import { useReadiness } from '@/hooks/useReadiness';
-import { useSplitComparison } from '@/hooks/useSplitComparison';
+import { useTrends } from '@/hooks/useTrends';
 
 const RECENT_LOGS = 3;
 
 const openHistory = (): void => router.push('/history');
 
-function BelowTheFold({ progress }: { progress: Progress }): ReactElement {
-  const { logs, units, weeks, volume, chartable } = progress;
+interface Props {
+  logs: LogSummary[];
+  today: string;
+  units: Units;
+}
+
+const ChartsAndHistory = memo(function ChartsAndHistory({
+  logs,
+  today,
+  units,
+}: Props): ReactElement {
   const titleOf = useLogTitle();
   const readiness = useReadiness();
-  const comparison = useSplitComparison(chartable);
+  const { weeks, ...splits } = useTrends(logs, today);
   return (
     <>
-      <VolumeCard volume={volume} />
       <Section title="Week by week">
         <WeeklyCard weeks={weeks} />
       </Section>
-      {chartable.length > 0 && (
-        <SplitsSection {...comparison} chartable={chartable} titleOf={titleOf} units={units} />
-      )}
+      {splits.chartable.length > 0 && <SplitsSection {...splits} titleOf={titleOf} units={units} />}
       <ReadinessCard readiness={readiness} />
       <Section title="Recent">
         {logs.slice(0, RECENT_LOGS).map((log) => (
@@ -47,12 +55,11 @@ function BelowTheFold({ progress }: { progress: Progress }): ReactElement {
       </Section>
     </>
   );
-}
+});
 
 export default function ProgressTab(): ReactElement {
-  const progress = useProgress();
-  const { logs, loaded, streak, days, today, periodWeeks, setPeriodWeeks, totals, units } =
-    progress;
+  const { logs, loaded, streak, days, today, periodWeeks, setPeriodWeeks, totals, volume, units } =
+    useProgress();
   // What is off screen waits until the top has been drawn.
   const topDrawn = useDeferredValue(true, false);
   const offer = usePaceOffer();
@@ -74,7 +81,8 @@ export default function ProgressTab(): ReactElement {
             totals={totals}
             units={units}
           />
-          {topDrawn && <BelowTheFold progress={progress} />}
+          {topDrawn && <VolumeCard volume={volume} />}
+          {topDrawn && <ChartsAndHistory logs={logs} today={today} units={units} />}
         </>
       ) : (
         <NoLogs loaded={loaded} />

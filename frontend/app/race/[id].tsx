@@ -1,5 +1,7 @@
+import { type StartlistEntry } from '@hyrox/domain/model/race';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
+import { type ListRenderItem } from 'react-native';
 import { EventDetails } from '@/components/races/EventDetails';
 import { StartlistRow } from '@/components/races/StartlistRow';
 import { TroubleNotice } from '@/components/races/TroubleNotice';
@@ -18,6 +20,11 @@ const SORTS = [
   { value: 'name', label: 'Name' },
   { value: 'wave', label: 'Wave' },
 ] as const;
+
+const keyOf = (_: StartlistEntry, index: number): string => String(index);
+const rowOf: ListRenderItem<StartlistEntry> = ({ item, index }) => (
+  <StartlistRow entry={item} place={index + 1} />
+);
 
 export default function RaceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,8 +47,10 @@ export default function RaceScreen(): ReactElement {
       }
       data={entries}
       initialNumToRender={4}
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ item, index }) => <StartlistRow entry={item} place={index + 1} />}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      keyExtractor={keyOf}
+      renderItem={rowOf}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       ListFooterComponent={

@@ -1,0 +1,30 @@
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { latestOfEachWorkout, type SplitSeries } from '@hyrox/domain/progress/splitSeries';
+import { weeklyTotals, type WeekTotals } from '@hyrox/domain/progress/totals';
+import { useMemo, useState } from 'react';
+import { useRepeats } from './useRepeats';
+
+const WEEKS_CHARTED = 8;
+const WORKOUTS_OFFERED = 20;
+
+interface Trends {
+  weeks: WeekTotals[];
+  /** The workouts whose splits can be charted, each by its latest log. */
+  chartable: LogSummary[];
+  /** The latest of them, until the athlete picks another. */
+  chosenId: string | undefined;
+  onChoose: (logId: string) => void;
+  /** Undefined while it is being read. */
+  series: SplitSeries[] | undefined;
+  error?: string;
+}
+
+/** What Progress draws as charts. */
+export function useTrends(logs: readonly LogSummary[], today: string): Trends {
+  const weeks = useMemo(() => weeklyTotals(logs, today, WEEKS_CHARTED), [logs, today]);
+  const chartable = useMemo(() => latestOfEachWorkout(logs, WORKOUTS_OFFERED), [logs]);
+  const [pickedId, onChoose] = useState<string>();
+  const chosenId = (chartable.find(({ id }) => id === pickedId) ?? chartable[0])?.id;
+  const { log, series, error } = useRepeats(chosenId);
+  return { weeks, chartable, chosenId, onChoose, series: log && series, error };
+}
