@@ -102,6 +102,14 @@ describe('race data', () => {
     expect([seen.length, new Set(seen).size]).toEqual([450, 450]);
   });
 
+  it("re-sorts a startlist when an athlete's best or name changes", async () => {
+    const first = async (sort) => (await get(`/events/big/startlist?sort=${sort}`)).entries[0];
+    await server.sql(`update athletes set pb_sec = 3600 where id = 'r7';
+      update athletes set name = 'Runner !' where id = 'r300'`);
+    expect(await first('pb')).toMatchObject({ athleteId: 'r7', pbSec: 3600 });
+    expect((await first('name')).athleteId).toBe('r300');
+  });
+
   it('tells an empty startlist from a missing event and a bad request', async () => {
     expect(await get('/events/past/startlist')).toEqual({
       entries: [],
@@ -149,6 +157,8 @@ describe('race data', () => {
     ['петров', ['ivan']],
     ['li', ['bo', 'anne']],
     ['z', ['zoe']],
+    [', zoe', []],
+    ['zoe:* | !bo', []],
     ['50%', ['sign']],
     ['team_a', ['sign']],
     ['z_e', []],

@@ -35,9 +35,12 @@ create table athletes (
   search_name text collate "C" not null generated always as (search_form(name)) stored
 );
 create index athletes_by_name on athletes (search_name, id);
--- The outer spaces let one pattern ask for a whole word, or the start of any word.
+-- Split at spaces alone, where the full-text parser would also split O'Neil and drop signs.
+create index athletes_by_word on athletes
+  using gin (array_to_tsvector(array_remove(string_to_array(search_name, ' '), '')))
+  with (fastupdate = off);
 create index athletes_by_trigram on athletes
-  using gin ((' ' || search_name || ' ') gin_trgm_ops) with (fastupdate = off);
+  using gin (search_name gin_trgm_ops) with (fastupdate = off);
 
 create table startlist_entries (
   event_id text not null
@@ -53,10 +56,40 @@ create table startlist_entries (
   wave_order text collate "C" not null generated always as (
     regexp_replace(regexp_replace(lower(wave), '(\d+)', '00000\1', 'g'), '0*(\d{6,})', '\1', 'g')
   ) stored,
+  -- Copies of the athlete's sort keys, kept by the triggers below, so that a page is read in order
+  -- from an index. Without them, each page would join and sort the whole startlist.
+  name_order text collate "C",
+  pb_order integer,
   constraint "an athlete can enter each category of an event once"
     primary key (event_id, athlete_id, category)
 );
 create index on startlist_entries (athlete_id);
+create index on startlist_entries (event_id, pb_order, name_order);
+create index on startlist_entries (event_id, name_order);
+create index on startlist_entries (event_id, wave_order, name_order);
+
+create function copy_athlete_order() returns trigger language plpgsql as $$
+begin
+  select search_name, pb_sec into new.name_order, new.pb_order
+  from athletes where id = new.athlete_id for share;
+  return new;
+end
+$$;
+
+create trigger copy_order before insert or update on startlist_entries
+  for each row execute function copy_athlete_order();
+
+create function refresh_athlete_order() returns trigger language plpgsql as $$
+begin
+  update startlist_entries set name_order = new.search_name, pb_order = new.pb_sec
+  where athlete_id = new.id;
+  return null;
+end
+$$;
+
+create trigger refresh_order after update on athletes for each row
+  when ((old.search_name, old.pb_sec) is distinct from (new.search_name, new.pb_sec))
+  execute function refresh_athlete_order();
 
 create table race_results (
   event_id text not null

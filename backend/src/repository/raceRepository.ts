@@ -50,11 +50,11 @@ export async function findAthlete(db: Db, id: string): Promise<Athlete | undefin
 }
 
 /** Ascending order puts a missing personal best last. */
-const STARTLIST_ORDER: Record<StartlistSort, PgColumn[]> = {
-  pb: [athletes.pbSec, athletes.searchName],
-  name: [athletes.searchName],
-  wave: [startlistEntries.waveOrder, athletes.searchName],
-};
+const STARTLIST_ORDER = {
+  pb: ['pbOrder', 'nameOrder'],
+  name: ['nameOrder'],
+  wave: ['waveOrder', 'nameOrder'],
+} as const;
 
 export function countStartlist(db: Db, eventId: string): Promise<number> {
   return db.$count(startlistEntries, eq(startlistEntries.eventId, eventId));
@@ -64,16 +64,23 @@ export function readStartlist(
   db: Db,
   page: { eventId: string; sort: StartlistSort; offset: number; limit: number },
 ): Promise<StartlistEntry[]> {
-  const { eventId, athleteId, category, wave } = startlistEntries;
+  const keys = [...STARTLIST_ORDER[page.sort], 'athleteId', 'category'] as const;
+  // The page is cut before the join, so that no skipped entry is looked up among the athletes.
+  const entries = db
+    .select()
+    .from(startlistEntries)
+    .where(eq(startlistEntries.eventId, page.eventId))
+    .orderBy(...keys.map((key) => startlistEntries[key]))
+    .offset(page.offset)
+    .limit(page.limit)
+    .as('entries');
+  const { eventId, athleteId, category, wave } = entries;
   const { name, country, pbSec } = athletes;
   return db
     .select({ eventId, athleteId, category, wave, name, country, pbSec })
-    .from(startlistEntries)
+    .from(entries)
     .innerJoin(athletes, eq(athletes.id, athleteId))
-    .where(eq(eventId, page.eventId))
-    .orderBy(...STARTLIST_ORDER[page.sort], athleteId, category)
-    .offset(page.offset)
-    .limit(page.limit);
+    .orderBy(...keys.map((key) => entries[key]));
 }
 
 function listResults(

@@ -137,6 +137,8 @@ export const startlistEntries = pgTable('startlist_entries', {
   category: text().notNull(),
   wave: text().notNull(),
   waveOrder: text().notNull().generatedAlwaysAs(COMPUTED),
+  nameOrder: text(),
+  pbOrder: integer(),
 });
 
 export const raceResults = pgTable('race_results', {

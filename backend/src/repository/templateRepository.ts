@@ -1,21 +1,37 @@
-import { type ProgramTemplate } from '@hyrox/domain/model/program';
+import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
 import { and, eq, inArray } from 'drizzle-orm';
 import { type Db } from './connection/connection';
-import { programTemplates } from './tables';
+import { programTemplates, seeds } from './tables';
 
 export type TemplateRow = typeof programTemplates.$inferSelect;
 
 const { id, revision, published } = programTemplates;
 
-export function listPublishedRevisions(db: Db): Promise<{ id: string; revision: string }[]> {
-  return db.select({ id, revision }).from(programTemplates).where(eq(published, true));
+export interface Listing {
+  summary: Record<keyof TemplateSummary, unknown> & { id: string };
+  revision: string;
+  /** A built-in program that no editor has changed. */
+  asSeeded: boolean;
 }
 
-export function findPublished(db: Db, ids: string[]): Promise<TemplateRow[]> {
+export function listPublished(db: Db): Promise<Listing[]> {
+  const { title, summary, raceCategory, level, weeks, sessionsPerWeek } = programTemplates;
+  const seededRevisions = db.select({ revision: seeds.revision }).from(seeds);
+  return db
+    .select({
+      summary: { id, title, summary, raceCategory, level, weeks, sessionsPerWeek },
+      revision,
+      asSeeded: inArray(revision, seededRevisions).mapWith(Boolean),
+    })
+    .from(programTemplates)
+    .where(eq(published, true));
+}
+
+export function findPublished(db: Db, templateId: string): Promise<TemplateRow[]> {
   return db
     .select()
     .from(programTemplates)
-    .where(and(eq(published, true), inArray(id, ids)));
+    .where(and(eq(published, true), eq(id, templateId)));
 }
 
 /** Gives the new row's revision, or undefined when the id is taken. */

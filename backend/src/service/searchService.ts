@@ -15,23 +15,25 @@ import { storableText } from './input';
 
 const GROUP_SIZE = 20;
 
-/** Best match first. Without a run of this many letters the index cannot narrow that kind of match. */
-const WORD_MATCHES: { match: WordMatch; needs: RegExp }[] = [
-  { match: 'whole', needs: /[\p{L}\p{N}]{2}/u },
-  { match: 'start', needs: /[\p{L}\p{N}]{2}/u },
-  { match: 'inside', needs: /[\p{L}\p{N}]{3}/u },
-];
+/** The trigram index can look inside names only for a run of three letters. */
+const HAS_TRIGRAM = /[\p{L}\p{N}]{3}/u;
 
-/** Names that start with the query, an exact one first; then names with its words in any order. */
+/**
+ * Names that start with the query, an exact one first; then names with its words in any order, whole
+ * and then begun. Only when there are none of these, names that have the words anywhere inside.
+ */
 async function searchAthletes(db: Db, query: string, words: string[]): Promise<Athlete[]> {
   const athletes = await athletesStartingWith(db, query, GROUP_SIZE);
-  for (const { match, needs } of WORD_MATCHES) {
+  async function add(match: WordMatch): Promise<void> {
     const limit = GROUP_SIZE - athletes.length;
-    if (limit === 0 || !needs.test(query)) break;
+    if (limit === 0) return;
     athletes.push(
       ...(await athletesWithWords(db, { words, match, exceptIds: idsOf(athletes), limit })),
     );
   }
+  await add('whole');
+  await add('start');
+  if (athletes.length === 0 && HAS_TRIGRAM.test(query)) await add('inside');
   return athletes;
 }
 
@@ -43,7 +45,7 @@ function idsOf(rows: { id: string }[]): string[] {
 export async function search({ db }: Context, typed: string): Promise<SearchAnswer> {
   const query = await toSearchForm(db, storableText(typed).normalize());
   if (query === '') return { events: [], athletes: [], results: [] };
-  const words = [...new Set(query.split(/,? /))];
+  const words = [...new Set(query.split(/(?<=\S), | /))];
   const [named, athletes] = await Promise.all([
     eventsWithWords(db, words, GROUP_SIZE),
     searchAthletes(db, query, words),

@@ -8,7 +8,8 @@ import { LEVELS, RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { type Db } from '../repository/connection/connection';
 import {
   findPublished,
-  listPublishedRevisions,
+  type Listing,
+  listPublished,
   type TemplateRow,
 } from '../repository/templateRepository';
 import { type Context } from './context';
@@ -17,11 +18,9 @@ import { firstIssue, withoutNulls } from './input';
 
 type Source = Pick<Context, 'db'> & { log: Pick<Context['log'], 'warn'> };
 
-/** A row's summary, or none for a row that is hidden, as of one revision. */
-type Checked = Map<string, { revision: string; summary?: TemplateSummary }>;
-
-/** Checking every session of every program is slow, so it is done once for each edit. */
-const checkedRows = new WeakMap<Db, Checked>();
+/** Whether each edited program could be read, by id. Checking is slow, so it is done once an edit. */
+type Verdicts = Map<string, { revision: string; readable: boolean }>;
+const verdictsByDb = new WeakMap<Db, Verdicts>();
 
 function readTemplate({ log }: Source, row: TemplateRow): ProgramTemplate | undefined {
   const parsed = programTemplateSchema.safeParse(withoutNulls(row));
@@ -41,22 +40,29 @@ function inCatalogueOrder(a: TemplateSummary, b: TemplateSummary): number {
   );
 }
 
+async function isReadable(source: Source, { summary, revision }: Listing): Promise<boolean> {
+  const verdicts: Verdicts = verdictsByDb.get(source.db) ?? new Map();
+  verdictsByDb.set(source.db, verdicts);
+  const known = verdicts.get(summary.id);
+  if (known?.revision === revision) return known.readable;
+  const [row] = await findPublished(source.db, summary.id);
+  if (!row) return false;
+  const readable = readTemplate(source, row) !== undefined;
+  verdicts.set(row.id, { revision: row.revision, readable });
+  return readable;
+}
+
 export async function listTemplates(source: Source): Promise<TemplateSummary[]> {
-  const checked: Checked = checkedRows.get(source.db) ?? new Map();
-  checkedRows.set(source.db, checked);
-  const published = await listPublishedRevisions(source.db);
-  const changedIds = published
-    .filter(({ id, revision }) => checked.get(id)?.revision !== revision)
-    .map(({ id }) => id);
-  for (const row of changedIds.length > 0 ? await findPublished(source.db, changedIds) : []) {
-    const template = readTemplate(source, row);
-    const summary = template && templateSummarySchema.parse(template);
-    checked.set(row.id, { revision: row.revision, summary });
+  const summaries: TemplateSummary[] = [];
+  for (const listing of await listPublished(source.db)) {
+    const summary = templateSummarySchema.safeParse(listing.summary).data;
+    if ((listing.asSeeded || (await isReadable(source, listing))) && summary)
+      summaries.push(summary);
   }
-  return published.flatMap(({ id }) => checked.get(id)?.summary ?? []).sort(inCatalogueOrder);
+  return summaries.sort(inCatalogueOrder);
 }
 
 export async function getTemplate(source: Source, id: string): Promise<ProgramTemplate> {
-  const [row] = await findPublished(source.db, [id]);
+  const [row] = await findPublished(source.db, id);
   return found(row && readTemplate(source, row), 'program');
 }
