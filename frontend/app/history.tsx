@@ -14,13 +14,12 @@ import { useLogActions } from '@/hooks/useLogActions';
 const monthOf = (day: string): string => `${dayAndMonth(day).slice(-3)} ${day.slice(0, 4)}`;
 
 export default function History(): ReactElement {
-  const { logs, loaded, units, titleOf } = useHistoryList();
+  const { logs, loaded, units } = useHistoryList();
   const { remove } = useLogActions();
   return (
     <ListScreen
       top={<Header back label={countOf(logs.length, 'workout')} title="History" />}
       data={logs}
-      extraData={titleOf}
       keyExtractor={({ id }) => id}
       ListEmptyComponent={<NoLogs loaded={loaded} />}
       renderItem={({ item: log, index }) => (
@@ -35,7 +34,7 @@ export default function History(): ReactElement {
               { label: 'Delete', icon: 'trash', destructive: true, onPress: () => remove(log.id) },
             ]}
           >
-            <LogRow log={log} title={titleOf(log)} units={units} />
+            <LogRow log={log} units={units} />
           </SwipeRow>
         </>
       )}

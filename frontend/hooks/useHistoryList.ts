@@ -1,7 +1,6 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { useRecords } from '@/store/records';
-import { useLogTitle } from './useLogTitle';
 import { useProfile } from './useProfile';
 
 interface HistoryList {
@@ -9,7 +8,6 @@ interface HistoryList {
   logs: LogSummary[];
   loaded: boolean;
   units: Units;
-  titleOf: (log: LogSummary) => string;
 }
 
 export function useHistoryList(): HistoryList {
@@ -17,6 +15,5 @@ export function useHistoryList(): HistoryList {
     logs: useRecords((records) => records.logs),
     loaded: useRecords((records) => records.historyLoaded),
     units: useProfile().units,
-    titleOf: useLogTitle(),
   };
 }

@@ -1,6 +1,6 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { useRecords } from '@/store/records';
-import { useLogTitle } from './useLogTitle';
+import { useLogTitles } from './useLogTitles';
 import { useProfile } from './useProfile';
 import { type Repeats, useRepeats } from './useRepeats';
 
@@ -14,10 +14,10 @@ interface LogState extends Repeats {
 export function useLog(logId: string): LogState {
   const summary = useRecords((records) => records.logs.find(({ id }) => id === logId));
   const loaded = useRecords((records) => records.historyLoaded);
-  const titleOf = useLogTitle();
+  const [title = 'Workout'] = useLogTitles(summary ? [summary] : []);
   return {
     ...useRepeats(logId),
-    title: summary ? titleOf(summary) : 'Workout',
+    title,
     gone: loaded && !summary,
     units: useProfile().units,
   };

@@ -1,7 +1,7 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { withWorkFilledIn } from '@hyrox/domain/progress/splitWork';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { loadLogs, useRecords } from '@/store/records';
 import { messageOf } from '@/utils/feedback';
 
@@ -23,7 +23,7 @@ export function useWholeLogs(summaries: readonly LogSummary[]): WholeLogs {
     void loadLogs(summaries.map(({ id }) => id))
       .then((logs): WholeLogs => ({ logs: logs.map(filledIn) }))
       .catch((error: unknown) => ({ error: messageOf(error) }))
-      .then((result) => wanted && setRead(result));
+      .then((result) => wanted && startTransition(() => setRead(result)));
     return () => {
       wanted = false;
     };

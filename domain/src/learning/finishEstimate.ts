@@ -6,7 +6,8 @@ import { type Division } from '../model/plan';
 import { type RacePart, STATION_IDS } from '../model/vocabulary';
 import { fieldSplits, sumOf } from '../pacing/fieldSplits';
 import { RACE_ORDER } from '../pacing/segments';
-import { isMainWork, logDay } from '../progress/logSummary';
+import { isMainWork, isTimedWork, logDay } from '../progress/logSummary';
+import { itemSec } from '../workout/estimate';
 import { FATIGUE_EXPONENT, racePartOf, SAME_LOAD, type Sample, samplesOf } from './evidence';
 
 /** Below this share of the race load, a station's time says too little of the real thing. */
@@ -88,11 +89,23 @@ function finishSecFor(times: readonly PartTime[], workedSec: number, division: D
   return finishSec;
 }
 
-/** A doubles simulation lists the athlete's half of a station, but its Lap spans the partner's half too. */
 function asTeamWork(split: Split): Split {
   if (racePartOf(split) === 'run') return split;
   const { reps, distanceM } = split;
   return { ...split, reps: reps && 2 * reps, distanceM: distanceM && 2 * distanceM };
+}
+
+/** Above this multiple of one athlete's usual time, a station's Lap held a partner's turns too. */
+const BOTH_PARTNERS_RATIO = 1.15;
+
+/** A doubles simulation lists the athlete's half of each station, and a Lap may span that or both halves. */
+function doublesSplits(splits: Split[], trainee: Trainee): Split[] {
+  const stations = splits.filter((one) => isTimedWork(one) && racePartOf(one) !== 'run');
+  const usualSec = stations.map(({ exerciseId = '', reps, distanceM, loadKg }) =>
+    itemSec({ exerciseId, reps, distanceM, loadKg }, trainee),
+  );
+  const lappedSec = stations.map(({ elapsedSec }) => elapsedSec);
+  return sumOf(lappedSec) > BOTH_PARTNERS_RATIO * sumOf(usualSec) ? splits.map(asTeamWork) : splits;
 }
 
 function estimateFrom(
@@ -100,7 +113,8 @@ function estimateFrom(
   trainee: Trainee,
   division: Division,
 ): FinishEstimate | undefined {
-  const splits = division.raceCategory === 'doubles' ? log.splits.map(asTeamWork) : log.splits;
+  const splits =
+    division.raceCategory === 'doubles' ? doublesSplits(log.splits, trainee) : log.splits;
   const samples = samplesOf(splits, trainee);
   const parts = [...new Set(RACE_ORDER)];
   const times = parts.flatMap((part) => partTime(part, samples, trainee, division));

@@ -1,8 +1,8 @@
 import { paceZones, zonesOf } from '../athlete/paces';
-import { fiveKmProblem } from '../athlete/profileForm';
 import { isPacedRun } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
+import { FIVE_KM_SEC } from '../model/limits';
 import { type WorkoutLog } from '../model/log';
 import { type Profile } from '../model/profile';
 import { FATIGUE_EXPONENT, racePartOf, samplesOf } from './evidence';
@@ -38,7 +38,8 @@ export function paceOfferFrom(log: WorkoutLog, trainee: Trainee): PaceOffer | un
       fiveKmSec: Math.round(split.elapsedSec * (FIVE_KM / amount) ** FATIGUE_EXPONENT),
     }))
     .sort((a, b) => a.fiveKmSec - b.fiveKmSec);
-  if (!best || fiveKmProblem(best.fiveKmSec)) return undefined;
+  if (!best || best.fiveKmSec < FIVE_KM_SEC.min || best.fiveKmSec > FIVE_KM_SEC.max)
+    return undefined;
   if (!isTrial && paceZones(best.fiveKmSec).vdot <= zonesOf(trainee).vdot) return undefined;
   if (trainee.fiveKmSec === undefined) return best;
   const changeSec = Math.abs(trainee.fiveKmSec - best.fiveKmSec);

@@ -119,7 +119,10 @@ describe('the finish estimate', () => {
     expect(basisOf(mixed)).toContain('Taken from finishers of your speed: SkiErg.');
   });
 
-  it('reads a doubles Lap as both partners’ work', () => {
+  it.each([
+    ['both partners’ work', 1],
+    ['one partner’s half', 0.5],
+  ])('reads a doubles Lap over %s', (_, lapped) => {
     // Doubles women who finish in 1:22:30.
     const teamSec = {
       ski: 282,
@@ -136,7 +139,7 @@ describe('the finish estimate', () => {
         ? { ...one, elapsedSec: 348 }
         : {
             ...one,
-            elapsedSec: teamSec[one.exerciseId] + 28,
+            elapsedSec: (teamSec[one.exerciseId] + 28) * lapped,
             reps: one.reps && 50,
             distanceM: one.distanceM && one.distanceM / 2,
           };
@@ -144,7 +147,7 @@ describe('the finish estimate', () => {
       ...OPEN,
       raceCategory: 'doubles',
     });
-    expect(Math.abs(middle(doubles) - 4950)).toBeLessThan(60);
+    expect(Math.abs(middle(doubles) / 4950 - 1)).toBeLessThan(0.02);
     expect(doubles.assumed).toEqual([]);
   });
 

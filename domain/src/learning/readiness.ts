@@ -36,7 +36,7 @@ export interface PartReadiness extends RaceDemand {
 }
 
 /** Running, then the stations. Doubles partners halve each station; a relay athlete does two legs. */
-export function raceDemands(division: Division, sex: Sex): RaceDemand[] {
+function raceDemands(division: Division, sex: Sex): RaceDemand[] {
   const { raceCategory, relayLegs = STATION_IDS } = division;
   const isRelay = raceCategory === 'relay';
   const stations = STATION_IDS.filter((id) => !isRelay || relayLegs.includes(id)).map((part) => ({

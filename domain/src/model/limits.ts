@@ -21,3 +21,6 @@ export const MAX_TEXT_LENGTH = 5000;
 export const MAX_SYNC_CHANGES = 500;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 export const MAX_SEARCH_LENGTH = 100;
+
+/** From near the world record to a slow walk. */
+export const FIVE_KM_SEC = { min: 13 * 60, max: 75 * 60 } as const;

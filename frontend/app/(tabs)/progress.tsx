@@ -16,7 +16,6 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useLogTitle } from '@/hooks/useLogTitle';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
 import { useProgress } from '@/hooks/useProgress';
 import { useReadiness } from '@/hooks/useReadiness';
@@ -37,7 +36,6 @@ const ChartsAndHistory = memo(function ChartsAndHistory({
   today,
   units,
 }: Props): ReactElement {
-  const titleOf = useLogTitle();
   const readiness = useReadiness();
   const { weeks, ...splits } = useTrends(logs, today);
   return (
@@ -45,11 +43,11 @@ const ChartsAndHistory = memo(function ChartsAndHistory({
       <Section title="Week by week">
         <WeeklyCard weeks={weeks} />
       </Section>
-      {splits.chartable.length > 0 && <SplitsSection {...splits} titleOf={titleOf} units={units} />}
+      {splits.chartable.length > 0 && <SplitsSection {...splits} units={units} />}
       <ReadinessCard readiness={readiness} />
       <Section title="Recent">
         {logs.slice(0, RECENT_LOGS).map((log) => (
-          <LogRow key={log.id} log={log} title={titleOf(log)} units={units} />
+          <LogRow key={log.id} log={log} units={units} />
         ))}
         <Button variant="secondary" label="All workouts" onPress={openHistory} />
       </Section>

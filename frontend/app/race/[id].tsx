@@ -47,8 +47,7 @@ export default function RaceScreen(): ReactElement {
       }
       data={entries}
       initialNumToRender={4}
-      maxToRenderPerBatch={3}
-      updateCellsBatchingPeriod={16}
+      maxToRenderPerBatch={6}
       keyExtractor={keyOf}
       renderItem={rowOf}
       onEndReached={loadMore}

@@ -6,17 +6,18 @@ import { minutesText } from '@hyrox/domain/text/time';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
+import { useLogTitles } from '@/hooks/useLogTitles';
 
 /** Anything shorter would read as 0 km. */
 const MIN_DISTANCE_M = 100;
 
 interface Props {
   log: LogSummary;
-  title: string;
   units: Units;
 }
 
-export function LogRow({ log, title, units }: Props): ReactElement {
+export function LogRow({ log, units }: Props): ReactElement {
+  const [title = log.title] = useLogTitles([log]);
   const detail = [
     shortDay(log.localDate),
     minutesText(Math.max(1, log.activeSec / 60)),

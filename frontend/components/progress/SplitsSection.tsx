@@ -7,13 +7,13 @@ import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Select } from '@/components/ui/Select';
+import { useLogTitles } from '@/hooks/useLogTitles';
 import { SeriesCard } from './SeriesCard';
 
 interface Props {
   chartable: readonly LogSummary[];
   chosenId: string | undefined;
   onChoose: (logId: string) => void;
-  titleOf: (log: LogSummary) => string;
   /** Undefined while it is being read. */
   series: readonly SplitSeries[] | undefined;
   error?: string;
@@ -21,17 +21,17 @@ interface Props {
 }
 
 export function SplitsSection(props: Props): ReactElement {
-  const { chartable, chosenId, onChoose, titleOf, series, error, units } = props;
-  const [first, second] = chartable;
-  const subject = first && !second ? titleOf(first) : 'a workout';
+  const { chartable, chosenId, onChoose, series, error, units } = props;
+  const titles = useLogTitles(chartable);
+  const subject = titles.length === 1 ? titles[0] : 'a workout';
   return (
     <Section title="Splits" hint={`The last five repeats of ${subject}. Lower is faster.`}>
       {chartable.length > 1 && (
         <Select
           label="Workout"
-          options={chartable.map((log) => ({
+          options={chartable.map((log, index) => ({
             value: log.id,
-            label: `${titleOf(log)} · ${dayAndMonth(log.localDate)}`,
+            label: `${titles[index]} · ${dayAndMonth(log.localDate)}`,
           }))}
           value={chosenId}
           onChange={onChoose}
