@@ -8,13 +8,16 @@ import { migrate } from './repository/connection/migrate';
 import { seedPrograms, seedSamples } from './service/seedService';
 
 /** Connects, and brings the tables and the built-in content up to this release. */
-export async function openDatabase(settings: Settings): Promise<Connection> {
+export async function openDatabase(
+  settings: Settings,
+  { samples }: { samples: boolean },
+): Promise<Connection> {
   const connection = await connect(settings);
   const { db } = connection;
   try {
     await migrate(db);
     await seedPrograms(db, builtInPrograms());
-    if (!settings.production) await seedSamples(db, () => sampleRaces(dayOfDate(new Date())));
+    if (samples) await seedSamples(db, () => sampleRaces(dayOfDate(new Date())));
     return connection;
   } catch (error) {
     await connection.close();

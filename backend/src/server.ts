@@ -51,7 +51,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = createApp(settings, print);
   const mailer = settings.smtpUrl ? createMailer(settings.smtpUrl, settings.mailFrom) : undefined;
-  const connection = await openDatabase(settings);
+  const connection = await openDatabase(settings, { samples: !settings.production });
   const context: Context = {
     db: connection.db,
     settings,

@@ -38,7 +38,9 @@ function explain(file: string, script: string, error: DatabaseError): SetupError
 /** Selected rows go to stdout as JSON lines, which `preview` can read; all else goes to stderr. */
 export async function runSqlFile(file: string): Promise<void> {
   const script = await readScript(file);
-  const { db, runScript, close } = await openDatabase(readSettings(process.env));
+  const settings = readSettings(process.env);
+  // An editor's shell seldom has NODE_ENV set, and the PostgreSQL that it names may be the live one.
+  const { db, runScript, close } = await openDatabase(settings, { samples: !settings.databaseUrl });
   try {
     const rows = await runScript(script).catch((error: DatabaseError) => {
       throw explain(file, script, error);
