@@ -46,6 +46,16 @@ describe('race targets', () => {
     ).toBe(5281);
   });
 
+  it('do not ask a doubles time of an athlete who now races alone', () => {
+    // Doubles women who finish in 1:17:38 run 2,612 s, as do Open women who finish in about 1:27:10.
+    const lastRaceSplitsSec = [
+      309, 276, 309, 101, 325, 228, 326, 216, 333, 299, 329, 103, 330, 198, 351, 233,
+    ];
+    const lastRaceDivision = { raceCategory: 'doubles', sex: 'women' };
+    const targets = raceTargets({ ...RUNNER, lastRaceSplitsSec, lastRaceDivision }, OPEN);
+    expect(Math.abs(totalSecOf(targets) - 5230)).toBeLessThan(30);
+  });
+
   it('without a goal, ask for no slower time anywhere and close about half of a weakness', () => {
     const targets = raceTargets({ ...RUNNER, lastRaceSplitsSec: SLOW_SKI_AND_CARRY }, OPEN).map(
       work,

@@ -2,7 +2,7 @@ import { type Trainee } from '../athlete/trainee';
 import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { fieldSplits, fieldSplitsLike, type RaceSplits, sumOf } from '../pacing/fieldSplits';
-import { segmentsShaped } from '../pacing/segments';
+import { RACE_ORDER, segmentsShaped } from '../pacing/segments';
 
 /** One plan can be expected to close about half of a weakness. */
 const GAP_CLOSED = 0.5;
@@ -19,16 +19,26 @@ export function lastRaceRatios(trainee: Trainee, division: Division): number[] |
   return own.map((sec, index) => sec / (field[index] ?? sec));
 }
 
-/** The finish time that this athlete's figures point to: the goal, else the last race in this category. */
+/** Running is a steady share of any race, so a few passes settle the finish time. */
+const PASSES = 4;
+
+const runningSec = ({ splitsSec }: RaceSplits): number =>
+  sumOf(splitsSec.filter((_, index) => RACE_ORDER[index] === 'run'));
+
+/**
+ * The finish time that this athlete's figures point to: the goal, else the last race. A race in
+ * another division is carried over by its running, the one part that is the same in all of them.
+ */
 export function referenceFinishSec(trainee: Trainee, division: Division): number | undefined {
-  const { goalSec, lastRaceSplitsSec, lastRaceDivision = division } = trainee;
+  const { goalSec, lastRaceSplitsSec, lastRaceDivision: raced = division } = trainee;
   if (goalSec !== undefined || !lastRaceSplitsSec) return goalSec;
-  const { splitsSec, roxzoneSec } = fieldSplitsLike(
-    lastRaceDivision.raceCategory,
-    lastRaceDivision.sex,
-    lastRaceSplitsSec,
-  );
-  return sumOf(splitsSec) + roxzoneSec;
+  const peers = fieldSplitsLike(raced.raceCategory, raced.sex, lastRaceSplitsSec);
+  let finishSec = sumOf(peers.splitsSec) + peers.roxzoneSec;
+  for (let pass = 0; pass < PASSES; pass += 1) {
+    const field = fieldSplits(division.raceCategory, division.sex, finishSec);
+    finishSec *= runningSec(peers) / runningSec(field);
+  }
+  return finishSec;
 }
 
 function keepingStrengths(field: RaceSplits, ratios: readonly number[]): RaceSplits {
