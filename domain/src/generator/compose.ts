@@ -100,7 +100,7 @@ function blockFor(
       wishes: openWishes(tally.exercises, request, pool),
       before: previous && !isSlot(previous) ? exerciseAt(previous.items.at(-1)) : undefined,
       after: next && !isSlot(next) ? exerciseAt(next.items[0]) : undefined,
-      isWhole: layout.length === 1,
+      blockCount: layout.length,
       wantsKit:
         tally.equipment.length === 0 &&
         pool.some(({ exercise }) => exercise.equipment && suitsKind(exercise, kind, effort)),

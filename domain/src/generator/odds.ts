@@ -8,13 +8,13 @@ import { wishWeight } from './wishes';
 const ODDS = {
   kit: 4,
   firstKit: 5,
+  narrowKit: 0.7,
   kitInBlock: 2.5,
   kitInWorkout: 1.5,
   loadedLift: 5,
   barbellFirst: 6,
   machinePower: 0.2,
   raceStation: 2.5,
-  /** In conditioning, but not for a sled in a one-block workout, where setting it up takes too long. */
   loadedStation: 4,
   bridgeAsLeadLift: 0.1,
   floorStation: 1.5,
@@ -34,14 +34,17 @@ const RESTFUL_MOVEMENTS = ['bridge', 'dead_bug', 'extension', 'prone', 'walk', '
 function kitOdds(
   { exercise, group, load, loadFit }: Candidate,
   role: Role,
-  { tally, isWhole }: Casting,
+  { tally, blockCount }: Casting,
 ): number {
   const { equipment, station } = exercise;
   if (!equipment) return station ? ODDS.floorStation : 1;
   let odds = ODDS.kit * (loadFit * (load?.repsFactor ?? 1)) ** 2;
+  // A sled or a machine is only an exercise or two. Favoured as a station, it would make every one-block workout alike.
+  if (blockCount === 1 && (equipment === 'sled' || (group === 'engine' && role === 'station')))
+    return odds * ODDS.narrowKit;
   if (tally.equipment.includes(equipment)) odds *= ODDS.kitInWorkout;
   if (station || isPacedRun(exercise)) odds *= ODDS.raceStation;
-  if (station && load && ROLES[role].use === undefined && !(isWhole && equipment === 'sled'))
+  if (station && load && ROLES[role].use === undefined && blockCount > 1)
     odds *= ODDS.loadedStation;
   if (role === 'run' && isPacedRun(exercise)) odds *= ODDS.runningInRaceRounds;
   if (role === 'power' && group === 'burst') odds *= ODDS.machinePower;
@@ -85,13 +88,17 @@ export function oddsInRole(candidate: Candidate, role: Role, casting: Casting): 
 export function oddsBeside(
   { exercise }: Candidate,
   cast: readonly Candidate[],
-  { tally, recipe, wishes }: Casting,
+  { tally, recipe, wishes, blockCount }: Casting,
 ): number {
   const { equipment } = exercise;
   let odds = wishWeight(exercise, wishes, cast);
   if (!equipment) return odds;
   if (cast.some((other) => other.exercise.equipment === equipment)) odds *= ODDS.kitInBlock;
-  else if (tally.equipment.length === 0 && !cast.some((other) => other.exercise.equipment))
+  else if (
+    blockCount > 1 &&
+    tally.equipment.length === 0 &&
+    !cast.some((other) => other.exercise.equipment)
+  )
     odds *= ODDS.firstKit;
   if (equipment === 'barbell' && recipe.kind === 'lift' && cast.length === 0)
     odds *= ODDS.barbellFirst;

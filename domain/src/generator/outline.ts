@@ -44,7 +44,7 @@ const OUTLINES: Record<TrainingFocus, readonly Row[]> = {
     [65, 90, ['mixed', 'steady', 26], ['for_time', 'hard', 17], ['mixed', 'easy', 28], ['mixed', 'easy', 29]],
   ],
   endurance: [
-    [10, 25, ['intervals', 'hard', 100]],
+    [10, 20, ['intervals', 'hard', 100]],
     [10, 20, ['intervals', 'steady', 100]],
     [25, 40, ['intervals', 'hard', 55], ['intervals', 'steady', 45]],
     [25, 45, ['intervals', 'hard', 56], ['intervals', 'easy', 44]],

@@ -14,8 +14,8 @@ export interface Shape {
 
 /** A recipe that the workout already has is a last resort. */
 const REPEAT_ODDS = 0.08;
-/** One or two exercises allow few variations, so they rarely make up a whole workout. */
-const FEW_EXERCISES_ODDS = 0.1;
+/** One or two exercises allow few variations, so such a block is rarer in a workout of one block, or of two. */
+const FEW_EXERCISES_ODDS = [0.07, 0.4];
 const FLOOR_BESIDE_ENGINE_ODDS = 0.08;
 /** With this much of its cap used, a run or machine cannot carry another block. */
 const ENGINE_SPENT = 0.6;
@@ -44,7 +44,7 @@ function canLast(
 }
 
 export function shapesFor(needs: SlotNeeds): Shape[] {
-  const { tally, pool, isWhole } = needs;
+  const { tally, pool, blockCount } = needs;
   const hasEngine = pool.some(
     ({ exercise, group }) => group === 'engine' && capUsed(exercise, tally.volume) < ENGINE_SPENT,
   );
@@ -57,13 +57,13 @@ export function shapesFor(needs: SlotNeeds): Shape[] {
     const odds =
       (weight / lineUps.length) *
       (tally.titles.includes(title) ? REPEAT_ODDS : 1) *
-      (onFloor && hasEngine && !isWhole ? FLOOR_BESIDE_ENGINE_ODDS : 1);
+      (onFloor && hasEngine && blockCount > 1 ? FLOOR_BESIDE_ENGINE_ODDS : 1);
     return lineUps
       .filter((roles) => canCast(roles) && canLast(recipe, roles, needs))
       .map((roles) => ({
         recipe,
         roles,
-        odds: odds * (isWhole && roles.length < 3 ? FEW_EXERCISES_ODDS : 1),
+        odds: odds * (roles.length < 3 ? (FEW_EXERCISES_ODDS[blockCount - 1] ?? 1) : 1),
       }));
   });
 }

@@ -21,8 +21,8 @@ export interface SlotNeeds {
   after?: Exercise;
   /** In the second half of the workout, when the athlete is too tired for skill or heavy work. */
   late: boolean;
-  /** It is the only main block. */
-  isWhole: boolean;
+  /** How many main blocks the workout has. */
+  blockCount: number;
   /** No block uses the athlete's kit yet, and this one could. */
   wantsKit: boolean;
 }
