@@ -45,6 +45,12 @@ function bestOf(
   return best?.workout;
 }
 
+const exerciseIdsOf = (blocks: readonly Block[]): string =>
+  blocks
+    .flatMap(exercisesIn)
+    .map(({ id }) => id)
+    .join();
+
 function shorterMin(durationMin: number): number {
   const { min, step } = DURATION_MIN;
   return Math.max(min, Math.floor((durationMin * SHORTER_SHARE) / step) * step);
@@ -102,7 +108,9 @@ export function regenerateAround(
     [layout],
     brief,
     seededRandom(request.seed),
-    (blocks) => isInProportion(blocks, request) || !isInProportion(main, request),
+    (blocks) =>
+      exerciseIdsOf(blocks) !== exerciseIdsOf(main) &&
+      (isInProportion(blocks, request) || !isInProportion(main, request)),
   );
   if (!next)
     throw new Refusal('Nothing else fits round the locked blocks. Unlock one and try again.');
