@@ -15,13 +15,13 @@ export function useLostPlanNotice(): void {
     let current = true;
     void attempt(async () => {
       if ((await readSlot(TOLD_SLOT)) === pair.lost.id || !current) return;
-      await ask({
+      const told = await ask({
         title: 'Two plans were running',
         message: `Your devices each had a different plan. The one you started last, “${pair.kept.title}”, stays active, and “${pair.lost.title}” has ended. All your logged workouts are kept.`,
         choices: [{ label: 'OK', value: true }],
         cancel: false,
       });
-      if (current) await writeSlot(TOLD_SLOT, pair.lost.id);
+      if (told) await writeSlot(TOLD_SLOT, pair.lost.id);
     });
     return () => {
       current = false;

@@ -32,13 +32,17 @@ export async function startSocialSignIn(providerId: string): Promise<ProviderRep
  */
 export async function finishSocialSignIn({
   ticket,
+  error,
 }: ProviderReply): Promise<SignInAnswer | undefined> {
   let verifier: string | undefined;
   await deviceStore.update([VERIFIER_KEY], ([stored]) => {
     verifier = stored;
     return [[VERIFIER_KEY, undefined]];
   });
-  if (!verifier) return undefined;
+  if (!verifier || error === 'cancelled') return undefined;
+  if (error === 'email_unverified') {
+    throw new Error('That account’s email address is not verified. Use an email code instead.');
+  }
   if (!ticket) throw new Error('That sign-in did not go through. Try again, or use an email code.');
   return verifySocialTicket(ticket, verifier);
 }

@@ -42,8 +42,9 @@ function inBatches(changes: Change[]): Change[][] {
   return batches;
 }
 
+/** A proxy's 413 counts too. A 400 counts only from our API, since a Wi-Fi portal may send one. */
 const blamesTheBody = (error: unknown): error is ApiError =>
-  error instanceof ApiError && (error.status === 413 || error.status === 400);
+  error instanceof ApiError && (error.status === 413 || error.code === 'invalid_request');
 
 async function pushBatch(store: RecordStore, api: SyncApi, batch: Change[]): Promise<Change[]> {
   try {
