@@ -1,7 +1,7 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { router } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { LogRow } from '@/components/progress/LogRow';
 import { NoLogs } from '@/components/progress/NoLogs';
 import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
@@ -17,6 +17,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
+import { usePainted } from '@/hooks/usePainted';
 import { useProgress } from '@/hooks/useProgress';
 import { useReadiness } from '@/hooks/useReadiness';
 import { useTrends } from '@/hooks/useTrends';
@@ -59,7 +60,7 @@ export default function ProgressTab(): ReactElement {
   const { logs, loaded, streak, days, today, periodWeeks, setPeriodWeeks, totals, volume, units } =
     useProgress();
   // What is off screen waits until the top has been drawn.
-  const topDrawn = useDeferredValue(true, false);
+  const topDrawn = usePainted();
   const offer = usePaceOffer();
   const hasLogs = logs.length > 0;
   return (

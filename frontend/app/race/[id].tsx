@@ -47,7 +47,7 @@ export default function RaceScreen(): ReactElement {
       }
       data={entries}
       initialNumToRender={4}
-      maxToRenderPerBatch={6}
+      windowSize={5}
       keyExtractor={keyOf}
       renderItem={rowOf}
       onEndReached={loadMore}
