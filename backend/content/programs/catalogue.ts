@@ -26,6 +26,9 @@ const LENGTHS: readonly ProgramWeeks[] = [8, 12, 16];
 /** Base weeks come before a program's first, so their stations are lighter still. */
 const BASE_LOAD = 0.55;
 
+/** After this much training, an athlete is ready for any family's hardest step. */
+const WEEKS_TO_LAST_STEP = 12;
+
 interface Variant {
   raceCategory: RaceCategory;
   level: Level;
@@ -52,15 +55,18 @@ function familiesOf(week: Week, { raceCategory, level, withExtraDay }: Variant):
 
 function specsOf(
   family: Family,
-  appearance: number,
+  step: number,
   load: number,
   { raceCategory, level }: Variant,
 ): Pick<TemplateSession, 'workoutSpec' | 'aloneSpec' | 'legBlock'> {
   const by: Setting['by'] = (beginner, intermediate, advanced) =>
     ({ beginner, intermediate, advanced })[level];
-  const ownLoad = load * by(CATEGORIES[raceCategory].beginnerLoad ?? 1, 1, 1);
-  const write = (alone: boolean): WorkoutSpec =>
-    atLoad(family.specAt(appearance, { by, alone }), ownLoad);
+  const topLoad = by(CATEGORIES[raceCategory].beginnerLoad ?? 1, 1, 1);
+  const write = (alone: boolean): WorkoutSpec => {
+    const spec = family.specAt(step, { by, alone });
+    // A benchmark keeps one load, so that its results can be compared.
+    return atLoad(spec, spec.kind === 'benchmark' ? topLoad : topLoad * load);
+  };
   const workoutSpec = write(false);
   const aloneSpec = raceCategory === 'doubles' ? write(true) : undefined;
   return {
@@ -70,22 +76,29 @@ function specsOf(
   };
 }
 
+/** A family that first appears late skips its easiest steps, as far as it has steps to spare. */
+function firstStep(family: Family, row: number, weeks: readonly Family[][]): number {
+  const spare = family.stepCount - weeks.flat().filter((other) => other === family).length;
+  return Math.max(0, Math.min(spare, Math.floor((family.stepCount * row) / WEEKS_TO_LAST_STEP)));
+}
+
 function sessionsOf(
   rows: readonly Week[],
   outlines: readonly Outline[],
   variant: Variant,
 ): TemplateSession[] {
-  const appearances = new Map<Family, number>();
+  const weeks = rows.map((row) => familiesOf(row, variant));
+  const nextSteps = new Map<Family, number>();
   return outlines.flatMap(({ phase, load, lighter }, row) =>
-    familiesOf(rows[row] ?? [], variant).map((family, column) => {
-      const appearance = appearances.get(family) ?? 0;
-      appearances.set(family, appearance + 1);
+    (weeks[row] ?? []).map((family, column) => {
+      const step = nextSteps.get(family) ?? firstStep(family, row, weeks);
+      nextSteps.set(family, step + 1);
       return {
         week: row + 1,
         day: column + 1,
         phase,
         ...(lighter && { lighter }),
-        ...specsOf(family, appearance, load, variant),
+        ...specsOf(family, step, load, variant),
       };
     }),
   );

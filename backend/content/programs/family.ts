@@ -25,8 +25,9 @@ interface Definition<Step> extends Heading {
 export interface Family {
   id: string;
   legBlock?: number;
-  /** The session at this family's nth appearance, from 0. */
-  specAt: (appearance: number, setting: Setting) => WorkoutSpec;
+  stepCount: number;
+  /** The session at a step, from 0. */
+  specAt: (index: number, setting: Setting) => WorkoutSpec;
 }
 
 export function family<Step>(definition: Definition<Step>): Family {
@@ -34,8 +35,9 @@ export function family<Step>(definition: Definition<Step>): Family {
   return {
     id,
     legBlock,
-    specAt: (appearance, setting) => {
-      const step = steps[Math.min(appearance, steps.length - 1)] ?? steps[0];
+    stepCount: steps.length,
+    specAt: (index, setting) => {
+      const step = steps[Math.min(index, steps.length - 1)] ?? steps[0];
       return {
         family: id,
         ...usual,

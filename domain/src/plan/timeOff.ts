@@ -1,12 +1,9 @@
 import type { Trainee } from '../athlete/trainee';
-import { shiftDay } from '../calendar/days';
 import { type Origin, Refusal } from '../model/origin';
 import type { Plan, PlanEnrollment } from '../model/plan';
 import { draftsOf, planOf } from './layout/draft';
 import { skipTimeOff } from './layout/easing';
 import { settle } from './layout/layOut';
-import { reschedulePlan } from './rebuild';
-import { timeOffOn } from './weekSummary';
 
 type TimeOff = PlanEnrollment['timeOff'][number];
 
@@ -37,29 +34,4 @@ export function takeTimeOff(
   skipTimeOff(drafts, { ...context, enrollment: { ...enrollment, timeOff: [timeOff] } });
   settle(drafts, context);
   return planOf(drafts, enrollment, plan.workouts, origin);
-}
-
-/** The athlete is back today: the break that starts on `from` ends yesterday, or is cancelled if it has not begun. */
-export function endTimeOff(
-  plan: Plan,
-  from: string,
-  trainee: Trainee,
-  today: string,
-  origin: Origin,
-): Plan {
-  const ended = plan.enrollment.timeOff.find((each) => each.from === from && each.to >= today);
-  if (!ended) throw new Refusal('That time off is already over.');
-  const timeOff = plan.enrollment.timeOff.flatMap((each) => {
-    if (each !== ended) return each;
-    return from < today ? { ...each, to: shiftDay(today, -1) } : [];
-  });
-  const enrollment = { ...plan.enrollment, timeOff };
-  const sessions = plan.sessions.map((session) => {
-    const day = session.scheduledDate;
-    const isFreed = day >= today && day >= from && day <= ended.to && !timeOffOn(enrollment, day);
-    return isFreed && session.status === 'skipped'
-      ? { ...session, status: 'upcoming' as const }
-      : session;
-  });
-  return reschedulePlan({ ...plan, enrollment, sessions }, {}, trainee, today, origin);
 }

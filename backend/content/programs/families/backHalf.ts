@@ -21,7 +21,7 @@ export const backHalf = family<{ runM: Three; share: number }>({
       {
         rounds: 2,
         restSec: 180,
-        minRounds: 1,
+        minRounds: 2,
         note: 'Break the wall balls into planned sets from the first rep.',
       },
       STATION_IDS.slice(4).flatMap((id) => [run(by(...runM), 'race'), station(id, share)]),

@@ -21,7 +21,7 @@ export const frontHalf = family<{ runM: Three; share: number }>({
       {
         rounds: 2,
         restSec: 180,
-        minRounds: 1,
+        minRounds: 2,
         note: 'Hold back in the first round, and match its time in the second.',
       },
       STATION_IDS.slice(0, 4).flatMap((id) => [station(id, share), run(by(...runM), 'race')]),

@@ -1,5 +1,5 @@
 import { family } from '../family';
-import { easyExtra, metres, sets } from '../notation';
+import { easyExtra, intervals, metres, sets } from '../notation';
 
 export const heavySleds = family<{ heavyM: number; longM: number; restSec: number }>({
   id: 'heavy-sleds',
@@ -16,11 +16,11 @@ export const heavySleds = family<{ heavyM: number; longM: number; restSec: numbe
     { heavyM: 15, longM: 25, restSec: 90 },
   ],
   blocks: ({ heavyM, longM, restSec }, { by }) => [
-    sets(
+    intervals(
       'Heavy lengths',
       {
         rounds: by(3, 4, 5),
-        restSec: 150,
+        restSec: 90,
         minRounds: 2,
         note: 'Short, fast steps. If the sled stalls, take weight off.',
       },

@@ -1,5 +1,5 @@
 import { family } from '../family';
-import { easyExtra, lift, metres, sets } from '../notation';
+import { easyExtra, lift, metres, reps, sets } from '../notation';
 
 export const kbStrength = family<{ count: number; load: number; carryM: number }>({
   id: 'kettlebell-strength',
@@ -31,10 +31,11 @@ export const kbStrength = family<{ count: number; load: number; carryM: number }
       lift('kb_romanian_deadlift', count, load),
       lift('kb_press', 12, load),
     ]),
-    sets('Carry and lunge', { rounds: by(3, 3, 4), restSec: 75, minRounds: 1 }, [
+    sets('Carry, lunge, wall balls', { rounds: by(3, 3, 4), restSec: 75, minRounds: 1 }, [
       metres('farmers_carry', carryM),
       metres('sandbag_lunge', by(10, 20, 20)),
+      reps('wall_ball', count + by(0, 3, 8)),
     ]),
-    easyExtra(by(10, 15, 25)),
+    easyExtra(by(8, 12, 22)),
   ],
 });

@@ -19,7 +19,11 @@ export const keepStrength = family<{ count: number }>({
         note: 'A weight you know, and far fewer reps than you could do.',
       },
       [
-        lift(by('kb_goblet_squat', 'back_squat', 'back_squat'), count, 1),
+        by(
+          lift('kb_goblet_squat', count + 3, 1.1),
+          lift('back_squat', count, 1),
+          lift('back_squat', count, 1),
+        ),
         lift('kb_swing', count * 2, 1),
       ],
     ),

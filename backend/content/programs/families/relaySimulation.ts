@@ -12,7 +12,7 @@ export const relaySimulation = family<{ title: string; legShare: number; tourSha
   hard: true,
   legBlock: 0,
   steps: [
-    { title: 'First relay simulation', legShare: 0.5, tourShare: 0.125 },
+    { title: 'First relay simulation', legShare: 0.4, tourShare: 0.15 },
     { title: 'Second relay simulation', legShare: 0.8, tourShare: 0.3 },
     { title: 'Relay dress rehearsal', legShare: 1, tourShare: 0.45 },
   ],
@@ -25,10 +25,10 @@ export const relaySimulation = family<{ title: string; legShare: number; tourSha
       [
         run(1000 * legShare, 'interval'),
         station('farmers_carry', legShare, { rpe: 9 }),
-        seconds('walk', 480, { rpe: 2 }),
+        seconds('walk', legShare * 600, { rpe: 2 }),
         run(1000 * legShare, 'interval'),
         station('wall_ball', legShare, { rpe: 9 }),
-        seconds('walk', 300, { rpe: 2 }),
+        seconds('walk', 240, { rpe: 2 }),
       ],
     ),
     forTime(

@@ -47,7 +47,7 @@ export const runAndTurns = family<{ stations: StationId[]; share: number; runM: 
       {
         rounds: 2,
         restSec: 180,
-        minRounds: 1,
+        minRounds: 2,
         note: alone
           ? 'The amounts are your share. Do each as two fast turns, standing still for 20 seconds in between.'
           : 'The amounts are your share. Do each as two fast turns. The stronger runner takes the last turn.',

@@ -1,5 +1,5 @@
 import { family } from '../family';
-import { easyExtra, lift, metres, sets } from '../notation';
+import { easyExtra, intervals, lift, metres, sets } from '../notation';
 
 export const sledPower = family<{ pushM: number; pullM: number; restSec: number }>({
   id: 'sled-strength',
@@ -15,7 +15,7 @@ export const sledPower = family<{ pushM: number; pullM: number; restSec: number 
     { pushM: 25, pullM: 25, restSec: 75 },
   ],
   blocks: ({ pushM, pullM, restSec }, { by }) => [
-    sets(
+    intervals(
       'Push',
       {
         rounds: by(4, 5, 6),
@@ -25,7 +25,7 @@ export const sledPower = family<{ pushM: number; pullM: number; restSec: number 
       },
       [metres('sled_push', pushM, { rpe: 7 })],
     ),
-    sets(
+    intervals(
       'Pull',
       {
         rounds: by(3, 4, 5),

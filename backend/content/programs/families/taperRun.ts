@@ -3,7 +3,7 @@ import { easyRunning, type Three } from '../notation';
 
 export const taperRun = family<Three>({
   id: 'taper-run',
-  title: 'Last easy run',
+  title: 'Last longer run',
   purpose: 'Holds your fitness while the tiredness drains away.',
   kind: 'endurance',
   focus: 'endurance',

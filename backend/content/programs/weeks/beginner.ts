@@ -66,7 +66,7 @@ export const BEGINNER: WeekTable = {
     [cruise,         deadliftDay,   easyRun,     simulation],
     [stationSkills,  sledPower,     strideRun,   cutbackRun],
     [racePace,       kbStrength,    wallBalls,   simulation],
-    [engineAmrap,    frontHalf,     easyRun,     longRun],
+    [runAndWork,     frontHalf,     engineAmrap, longRun],
     [fiveKmTrial,    keepStrength,  transitions, cutbackRun],
     [taperRun,       sharpener,     openers,     shakeOut],
   ],

@@ -9,6 +9,8 @@ import {
   PRE_TAPER,
   TAPER,
 } from '../../program/coachingLimits';
+import { withDoses } from '../../program/rescale';
+import { usualCeilingMin } from '../personalise';
 import { lastWeekOf } from '../weeks';
 import { type Context, type Draft, minutesOf } from './draft';
 
@@ -17,11 +19,14 @@ const AIM = { lighterWeek: 0.8, preTaper: 0.82, taper: 0.55 };
 
 const counted = (drafts: readonly Draft[]): Draft[] => drafts.filter(({ counts }) => counts);
 
+/** A session with a warm-up and a structure needs this long, so it goes below only when nothing else can give. */
+const SHORTEST_STRUCTURED_MIN = 11;
+
 /**
  * Takes the same share from each open session. Easy ones go last, because they shorten to the
  * minute and so can keep what a dropped round left over.
  */
-function trimTo(drafts: readonly Draft[], maxMin: number): void {
+function shareOut(drafts: readonly Draft[], maxMin: number, structuredMin: number): void {
   const trimmable = drafts
     .filter(({ openSpec }) => openSpec && !isTest(openSpec))
     .sort((a, b) => Number(isEasyKind(a.session)) - Number(isEasyKind(b.session)));
@@ -30,10 +35,24 @@ function trimTo(drafts: readonly Draft[], maxMin: number): void {
   for (const draft of trimmable) {
     if (wantedMin <= allowedMin) return;
     const plannedMin = draft.minutes;
-    draft.limitTo(Math.round((plannedMin * allowedMin) / wantedMin));
+    const shareMin = Math.round((plannedMin * allowedMin) / wantedMin);
+    draft.limitTo(isEasyKind(draft.session) ? shareMin : Math.max(structuredMin, shareMin));
     wantedMin -= plannedMin;
     allowedMin -= draft.minutes;
   }
+}
+
+function trimTo(drafts: readonly Draft[], maxMin: number): void {
+  shareOut(drafts, maxMin, SHORTEST_STRUCTURED_MIN);
+  shareOut(drafts, maxMin, 0);
+}
+
+/** A test may pass the athlete's usual length, but its optional extras may not. */
+function dropExtras(draft: Draft, usualMin: number): void {
+  const spec = draft.openSpec;
+  if (!spec || !isTest(spec) || draft.minutes <= usualMin) return;
+  const blocks = spec.blocks.filter(({ optional }) => !optional);
+  if (blocks.length > 0 && blocks.length < spec.blocks.length) draft.rewrite({ ...spec, blocks });
 }
 
 /** After a month without an endurance session, the plan's first one is the measure again. */
@@ -52,9 +71,24 @@ function biggestMin(weeks: readonly Draft[][]): number {
   return Math.max(0, ...weeks.map((week, index) => minutesOf(index === 0 ? week : counted(week))));
 }
 
-function lighten(week: readonly Draft[], before: readonly Draft[]): void {
+/**
+ * After a simulation, short sessions can leave a lighter week too light. Its long run then makes up
+ * what it may, and the week before gives the rest.
+ */
+function lighten(
+  week: readonly Draft[],
+  before: readonly Draft[],
+  endurance: readonly Draft[],
+): void {
   trimTo(week, minutesOf(before) * AIM.lighterWeek);
-  // Short sessions cannot make up for a simulation in the week before, so that week gives instead.
+  const lackingMin = Math.ceil(minutesOf(before) * LIGHTER_WEEK.least) - minutesOf(week);
+  const longRun = week.find(({ openSpec }) => openSpec?.long);
+  if (lackingMin > 0 && longRun?.openSpec) {
+    const wantedMin = longRun.minutes + lackingMin;
+    longRun.rewrite(withDoses(longRun.openSpec, wantedMin / longRun.minutes));
+    longRun.change({ budgetMin: wantedMin + 1 });
+    limitLongRuns([longRun], endurance);
+  }
   trimTo(before, minutesOf(week) / LIGHTER_WEEK.least);
 }
 
@@ -80,10 +114,11 @@ function taper(weeks: readonly Draft[][]): void {
  */
 export function holdToBudgets(
   drafts: readonly Draft[],
-  { enrollment }: Context,
+  { enrollment, trainee }: Context,
   lighterWeeks: readonly number[] = [],
 ): void {
   const training = drafts.filter(({ session }) => session.kind !== 'race');
+  for (const draft of training) dropExtras(draft, usualCeilingMin(trainee));
   const endurance = training.filter(({ session }) => session.kind === 'endurance');
   const weeks = Array.from({ length: lastWeekOf(enrollment) }, (_, index) =>
     training.filter(({ session }) => session.week === index + 1),
@@ -95,7 +130,7 @@ export function holdToBudgets(
     const ordinary = counted(week).filter(({ session }) => !isTest(session));
     const mostMin = biggestMin(weeks.slice(0, index)) * MAX_GROWTH;
     if (mostMin > 0) trimTo(ordinary, mostMin);
-    if (lighterWeeks.includes(index + 1)) lighten(week, before);
+    if (lighterWeeks.includes(index + 1)) lighten(week, before, endurance);
     limitLongRuns(week, endurance);
   }
   taper(weeks);

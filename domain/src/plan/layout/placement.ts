@@ -18,11 +18,13 @@ const COST = {
   simulationOutOfWindow: 5000,
   simulationsTogether: 2000,
   simulationKit: 1000,
+  workOnEve: 500,
   sledKit: 400,
   lateBenchmark: 120,
   hardAfterHard: 100,
   workAfterSimulation: 60,
   testLeftOut: 50,
+  testsTogether: 30,
   otherKit: 24,
   hardOffRhythm: 6,
   longOnWeekday: 5,
@@ -95,6 +97,7 @@ function dayCosts({ spec, rank }: Week['sessions'][number], week: Week): number[
       (kitCosts[index] ?? 0) -
       leastKitCost +
       Math.abs(rank - day.rank) * orderCost +
+      (day.daysOut === 1 && !isRestful(spec) ? COST.workOnEve : 0) +
       (missesWindow(spec, day, days) ? COST.simulationOutOfWindow : 0) +
       (spec.hard && !hardWeekdays.includes(day.weekday) ? COST.hardOffRhythm : 0) +
       (!countsDown && takesLong(spec) && !isWeekend(day) ? COST.longOnWeekday : 0) +
@@ -114,6 +117,7 @@ function pairCost(a: Placed, b: Placed): number {
     (first.spec.kind === 'simulation' && second.spec.kind === 'simulation'
       ? COST.simulationsTogether
       : 0) +
+    (isTest(first.spec) && isTest(second.spec) ? COST.testsTogether : 0) +
     (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
     (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
     (gap === 1 && startsTired(first.spec, second.spec) ? COST.tiredStart : 0)

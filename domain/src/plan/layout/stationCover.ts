@@ -19,9 +19,24 @@ function partsTrained({ body }: Draft): string[] {
     .flatMap(({ items }) => items.map(({ exerciseId, standsInFor }) => standsInFor ?? exerciseId));
 }
 
-function canHost({ openSpec }: Draft): boolean {
+/** A session that already cannot fit all of its exercises has no room for more. */
+function hasRoom({ body }: Draft, { blocks }: WorkoutSpec): boolean {
+  const fitted = body.blocks.filter(({ role }) => role === 'main');
+  const needed = blocks.filter(({ optional }) => !optional);
   return (
-    !!openSpec && !isTest(openSpec) && !isEasyKind(openSpec) && openSpec.blocks.length < MAX_BLOCKS
+    fitted.length >= needed.length &&
+    (fitted[0]?.items.length ?? 0) >= (needed[0]?.items.length ?? 0)
+  );
+}
+
+function canHost(draft: Draft): boolean {
+  const { openSpec } = draft;
+  return (
+    !!openSpec &&
+    hasRoom(draft, openSpec) &&
+    !isTest(openSpec) &&
+    !isEasyKind(openSpec) &&
+    openSpec.blocks.length < MAX_BLOCKS
   );
 }
 
