@@ -4,18 +4,13 @@ import { AppState } from 'react-native';
 import { apiAddress } from '@/services/api/address';
 import { configureApi } from '@/services/api/client';
 import { watchConnection } from '@/services/api/connection';
-import { listenToOtherTabs, type TabNews } from '@/services/storage/otherTabs';
+import { listenToOtherTabs } from '@/services/storage/otherTabs';
 import { findOpenAccount } from '@/services/sync/openAccount';
 import { resumeAccount, suspendAccount, useAccount } from '@/store/account';
 import { syncNow } from '@/store/sync';
 
 /** Long enough for Today to paint before the history is read and the network is asked. */
 const FIRST_PAINT_MS = 150;
-
-function onTabNews(news: TabNews): void {
-  if (news === 'account') void resumeAccount();
-  else void findOpenAccount()?.records.reload();
-}
 
 /** Opens the stored account, and syncs it at the start, on reconnecting and on returning to the app. */
 export function useAccountLifecycle(): void {
@@ -30,7 +25,10 @@ export function useAccountLifecycle(): void {
       () => appState.remove(),
       watchConnection(),
       onlineManager.subscribe((online) => online && void syncNow()),
-      listenToOtherTabs(onTabNews),
+      listenToOtherTabs({
+        onRecords: () => void findOpenAccount()?.records.reload(),
+        onSignInOrOut: () => void resumeAccount(),
+      }),
       suspendAccount,
     ];
     return () => stops.forEach((stop) => stop());

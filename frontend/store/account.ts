@@ -11,7 +11,6 @@ import {
   rememberAccount,
 } from '@/services/storage/earlierAccount';
 import { META_KEY, MONTHS, START_KEY, SYNCED } from '@/services/storage/layout';
-import { tellOtherTabs } from '@/services/storage/otherTabs';
 import { QUERY_CACHE_KEY } from '@/services/storage/queryCache';
 import { type StoreView } from '@/services/storage/recordStore';
 import { readSignIn, writeSignIn } from '@/services/storage/signInStore';
@@ -59,17 +58,12 @@ function leave(account: Omit<Account, 'userId'>): void {
   useSync.setState(useSync.getInitialState(), true);
 }
 
-async function forgetSignIn(): Promise<void> {
-  await writeSignIn(undefined);
-  tellOtherTabs('account');
-}
-
 /** The token goes last: if the app is killed before that, the next 401 finishes the job. */
 async function wipe({ folder, signIn }: OpenAccount): Promise<void> {
   leave({ status: 'signed_out', notice: 'Your account and its data have been deleted.' });
   await folder.erase();
   await forgetAccount(deviceStore, signIn.email);
-  await forgetSignIn();
+  await writeSignIn(undefined);
 }
 
 async function onTokenRefused(code: string): Promise<void> {
@@ -80,7 +74,7 @@ async function onTokenRefused(code: string): Promise<void> {
     email: account.signIn.email,
     notice: 'You were signed out. Sign in again: everything on this device has been kept.',
   });
-  await forgetSignIn();
+  await writeSignIn(undefined);
 }
 
 async function enter(signIn: SignInAnswer): Promise<void> {
@@ -134,13 +128,12 @@ export async function completeSignIn(signIn: SignInAnswer): Promise<void> {
   await rememberAccount(deviceStore, signIn);
   await writeSignIn(signIn);
   await enter(signIn);
-  tellOtherTabs('account');
 }
 
 /** Clears what the server also has. Unsynced work stays on the device, for this account alone. */
 export async function signOut(): Promise<void> {
   const { signIn, folder } = openAccount();
-  await forgetSignIn();
+  await writeSignIn(undefined);
   leave({ status: 'signed_out' });
   // Offline, the token cannot be revoked, but this device no longer holds it.
   revokeToken(signIn.token).catch(() => undefined);

@@ -34,7 +34,7 @@ export default function SignInScreen(): ReactElement {
       <View className="grow justify-center gap-3">
         <Header
           label="8 runs · 8 stations"
-          title="Train for race day"
+          title={'Train for race\u00a0day'}
           subtitle="Race programs week by week, and workouts for the kit you have."
         />
         {signedOut ? <SignInCard /> : <FirstSync sync={sync} onSignOut={signOut} />}

@@ -20,7 +20,12 @@ export function Notice({ message, warning = false, icon, children }: Props): Rea
           name={icon ?? (warning ? 'alert-circle' : 'information-circle')}
           color={warning ? 'warning' : 'data'}
         />
-        <Text variant="small" tone="ink" role={warning ? 'alert' : undefined} className="flex-1">
+        <Text
+          variant="small"
+          tone="ink"
+          role={warning ? 'alert' : undefined}
+          className="min-w-0 flex-1"
+        >
           {message}
         </Text>
       </View>

@@ -1,9 +1,12 @@
-export type TabNews = 'records' | 'account';
+export interface TabListeners {
+  onRecords(): void;
+  onSignInOrOut(): void;
+}
 
 // A phone runs one copy of the app, so there is nobody to tell. The web twin does the work.
 
-export function tellOtherTabs(_news: TabNews): void {}
+export function tellOtherTabs(): void {}
 
-export function listenToOtherTabs(_listener: (news: TabNews) => void): () => void {
+export function listenToOtherTabs(_listeners: TabListeners): () => void {
   return () => undefined;
 }

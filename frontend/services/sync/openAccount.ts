@@ -52,7 +52,7 @@ export function switchToAccount(signIn: SignInAnswer, listeners: Listeners): Ope
     nowMs,
     // A read that ends after sign-out must not put its records on the next account's screens.
     show: (view) => current?.folder === folder && listeners.onView(view),
-    announce: () => tellOtherTabs('records'),
+    announce: tellOtherTabs,
   });
   const api = syncApiFor(signIn.token);
   const loop = new SyncLoop(() => syncOnce(records, api, nowMs), listeners.onActivity);
