@@ -65,7 +65,7 @@ export function useGenerate(): Generate {
   return {
     form,
     draft,
-    showsDraft,
+    showsDraft: showsDraft && draft !== undefined,
     setShowsDraft,
     refusal: answered?.asked === asked ? answered.refusal : undefined,
     generate: () => {

@@ -28,7 +28,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const [swapping, setSwapping] = useState<ItemPlace>();
   const main = mainBlocksOf(workout);
 
-  // The first frame needs only what is above the fold.
+  // The first frame needs only the text above the fold.
   const isSettled = useDeferredValue(true, false);
   const blocks = isSettled ? workout.blocks : workout.blocks.slice(0, BLOCKS_IN_VIEW);
 
@@ -92,7 +92,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
           blocks={blocks}
           trainee={request.trainee}
           blockAction={lockButton}
-          onSwap={setSwapping}
+          onSwap={isSettled ? setSwapping : undefined}
         />
       </Section>
       {isSettled && replaceToday && (
