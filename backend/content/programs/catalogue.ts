@@ -21,13 +21,18 @@ const TABLES: Record<Level, WeekTable> = {
   intermediate: INTERMEDIATE,
   advanced: ADVANCED,
 };
+const LENGTH_NAMES: Record<ProgramWeeks, string> = {
+  8: 'Fast Track',
+  12: 'Race Build',
+  16: 'Long Build',
+};
 const LENGTHS: readonly ProgramWeeks[] = [8, 12, 16];
 
 /** Base weeks come before a program's first, so their stations are lighter still. */
 const BASE_LOAD = 0.55;
 
 /** After this much training, an athlete is ready for any family's hardest step. */
-const WEEKS_TO_LAST_STEP = 12;
+const WEEKS_TO_LAST_STEP = 20;
 
 interface Variant {
   raceCategory: RaceCategory;
@@ -118,7 +123,7 @@ function programOf(variant: Variant): ProgramTemplate {
   const { name, summary } = CATEGORIES[raceCategory];
   return {
     id: `${raceCategory}-${level}-${weeks}w-${sessionsPerWeek}d`,
-    title: `${name} ${level}, ${weeks} weeks, ${sessionsPerWeek} days`,
+    title: `${name} ${LENGTH_NAMES[weeks]}`,
     summary,
     raceCategory,
     level,

@@ -69,6 +69,7 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
       [sledPower, sledTurns],
       [engineAmrap, stationTurns],
       [gripCarry, stationTurns],
+      [runAndWork, stationTurns],
       [frontHalf, runAndTurns],
       [backHalf, runAndTurns],
       [chipper, runAndTurns],

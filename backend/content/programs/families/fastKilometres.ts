@@ -30,6 +30,6 @@ export const fastKilometres = family<{ rounds: Three; restSec: number; finishM: 
     intervals('Turnover', { rounds: by(3, 4, 4), restSec: 75, optional: true }, [
       run(finishM, 'interval'),
     ]),
-    easyExtra(by(15, 20, 30)),
+    easyExtra(by(15, 16, 30)),
   ],
 });

@@ -54,6 +54,6 @@ export const runAndTurns = family<{ stations: StationId[]; share: number; runM: 
       },
       stations.flatMap((id) => [run(by(...runM), 'race'), station(id, share, { rpe: 8 })]),
     ),
-    easyExtra(by(0, 5, 15)),
+    easyExtra(by(0, 0, 15)),
   ],
 });

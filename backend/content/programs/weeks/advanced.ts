@@ -75,7 +75,7 @@ export const ADVANCED: WeekTable = {
     [longRepeats,    kbStrength,   wallBalls,    longRun,       easyErgs,      simulation],
     [strideRun,      kbPower,      recoveryRun,  sledPower,     stationSkills, cutbackRun],
     [racePace,       squatDay,     ergIntervals, engineAmrap,   easyRun,       simulation],
-    [recoveryRun,    tempoRun,     easyErgs,     sledRun,       backHalf,      longRun],
+    [recoveryRun,    sledRun,      easyErgs,     backHalf,      kbPower,       longRun],
     [fiveKmTrial,    keepStrength, recoveryRun,  transitions,   easyErgs,      cutbackRun],
     [taperRun,       sharpener,    taperErgs,    recoveryRun,   openers,       shakeOut],
   ],

@@ -9,7 +9,7 @@ export interface WeekOutline {
 }
 
 const AIM = {
-  start: 'Find your starting point. This week’s test sets your paces.',
+  start: 'Find your starting point, and hold a little back.',
   technique: 'Learn the movements while the weights are light.',
   routine: 'Settle into the routine, and keep the easy running easy.',
   absorb: 'A lighter week. You get fitter while you recover.',
@@ -20,7 +20,7 @@ const AIM = {
   half: 'Rehearse your pacing over a half simulation.',
   freshen: 'A lighter week, so that you are fresh for the big rehearsal.',
   biggest: 'Your biggest rehearsal. Treat it like race day.',
-  lastHard: 'Recover from the rehearsal, then do your last hard race work.',
+  lastHard: 'Your last hard race work, on what the rehearsal showed you.',
   sharpen: 'Volume comes down and speed stays. A last test sets your race pace.',
   race: 'Race week. Short, sharp sessions and plenty of sleep.',
 };

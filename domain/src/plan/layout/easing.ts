@@ -14,6 +14,7 @@ const SECOND_WEEK_LOAD = 0.9;
 /** A shorter break costs too little fitness to need a way back. */
 const LONG_BREAK_DAYS = 7;
 const RETURN_SHARES = [0.6, 0.6, 0.8];
+const LEAST_TOP_UP_MIN = 2;
 const RETURN_PURPOSE = 'An easy way back after time off. Stop if you do not feel right.';
 
 /** The athlete joins mid-program, without the weeks that led up to these. */
@@ -74,7 +75,14 @@ function bringBack(draft: Draft, returnShare: number): void {
   const plannedMin = Math.round(draft.minutes / (session.returnShare ?? 1));
   if (!session.returnShare) draft.rewrite(returnSpec(spec, plannedMin));
   draft.change({ returnShare });
-  draft.limitTo(Math.round(plannedMin * returnShare));
+  const targetMin = Math.round(plannedMin * returnShare);
+  draft.limitTo(targetMin);
+  // Whole rounds can leave a session well short of its share, and easy running makes that up.
+  const spareMin = targetMin - draft.minutes - 1;
+  const easy = draft.openSpec;
+  if (!easy || spareMin < LEAST_TOP_UP_MIN) return;
+  draft.rewrite({ ...easy, blocks: [...easy.blocks, ...recoveryRun(spareMin, '').blocks] });
+  draft.change({ budgetMin: targetMin });
 }
 
 /** Makes the first three sessions after each long break short and easy. A missed one is not a session back. */

@@ -1,0 +1,183 @@
+import { FULL_GYM } from '@hyrox/domain/athlete/kits';
+import { weekdayOf } from '@hyrox/domain/calendar/days';
+import { adjustWeek } from '@hyrox/domain/plan/adjustWeek';
+import { planChanges } from '@hyrox/domain/plan/changes';
+import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
+import { reschedulePlan } from '@hyrox/domain/plan/rebuild';
+import { schedulePlan } from '@hyrox/domain/plan/schedule';
+import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
+import { checkPlan } from '@hyrox/domain/program/checkPlan';
+import { afterEach, expect, test, vi } from 'vitest';
+import { ORIGIN, plainRequest } from '../../test/support/planCases';
+
+const ID = 'open-intermediate-12w-4d';
+const { trainee } = plainRequest(ID);
+/** Monday 11 January to Saturday 3 April 2027, on Monday, Tuesday, Thursday and Saturday. */
+const planWith = (changes = {}) => schedulePlan(plainRequest(ID, changes), ORIGIN);
+const datesOf = (plan) => plan.sessions.map(({ scheduledDate }) => scheduledDate);
+const on = (plan, date) => plan.sessions.find(({ scheduledDate }) => scheduledDate === date);
+const minutesOn = (plan, date) => plan.workouts[on(plan, date).workoutId].estDurationMin;
+const weekMin = (plan, week) =>
+  plan.sessions
+    .filter((each) => each.week === week)
+    .reduce((sum, each) => sum + minutesOn(plan, each.scheduledDate), 0);
+
+afterEach(() => vi.unstubAllEnvs());
+
+test('a 12-week program with a race 8 weeks away has 8 weeks, says what went, and eases in', () => {
+  const plan = planWith({ raceDate: '2027-03-08' });
+  expect(plan.enrollment.weeks).toHaveLength(8);
+  expect(plan.sessions.at(-1)).toMatchObject({
+    kind: 'race',
+    week: 8,
+    dayOffset: 7,
+    scheduledDate: '2027-03-08',
+  });
+  expect(plan.enrollment.notices[0]).toContain('Weeks 1 to 4');
+  expect(weekMin(plan, 2)).toBeLessThan(weekMin(planWith({ raceDate: '2027-04-05' }), 6) * 0.9);
+});
+
+test.each(['America/New_York', 'America/Los_Angeles', 'Pacific/Auckland'])(
+  'dates hold in %s, across a clock change',
+  (zone) => {
+    vi.stubEnv('TZ', zone);
+    expect(
+      planWith({ startDate: '2027-03-01', raceDate: '2027-03-29' }).enrollment.weeks,
+    ).toHaveLength(4);
+    expect(() => planWith({ startDate: '2027-03-01', raceDate: '2027-03-28' })).toThrow(
+      /27 days.*Generate/,
+    );
+    const dates = datesOf(planWith({ startDate: '2027-03-08', raceDate: '2027-05-01' }));
+    expect(dates.slice(0, 5)).toEqual([
+      '2027-03-08',
+      '2027-03-09',
+      '2027-03-11',
+      '2027-03-13',
+      '2027-03-15',
+    ]);
+    expect(new Set(dates).size).toBe(32);
+    expect(new Set(dates.map((date) => new Date(date).getUTCDay()))).toEqual(new Set([1, 2, 4, 6]));
+  },
+);
+
+test('a Thursday race has no training on Thursday or after', () => {
+  const plan = planWith({ raceDate: '2027-04-01' });
+  expect(datesOf(plan).slice(-3)).toEqual(['2027-03-29', '2027-03-30', '2027-04-01']);
+  expect(on(plan, '2027-04-01').kind).toBe('race');
+});
+
+test('a far race gets base weeks or a later start, and 26 weeks at most', () => {
+  expect(planWith({ raceDate: '2027-05-29' }).enrollment).toMatchObject({
+    startDate: '2027-01-11',
+    weeks: { length: 20 },
+  });
+  expect(planWith({ raceDate: '2027-05-29', whenEarly: 'start_later' }).enrollment.startDate).toBe(
+    '2027-03-08',
+  );
+  expect(planWith({ raceDate: '2027-08-07' }).enrollment).toMatchObject({
+    startDate: '2027-02-08',
+    weeks: { length: 26 },
+  });
+});
+
+test('the wrong number of training days is refused', () => {
+  expect(() => planWith({ trainingDays: [1, 1, 3, 5] })).toThrow('choose 4 different days');
+});
+
+test('sleds and simulations go to the one gym day', () => {
+  const home = { id: 'home', name: 'Home', equipment: ['running_space'], weightsKg: {} };
+  const athlete = {
+    ...trainee,
+    level: 'beginner',
+    kits: [home, FULL_GYM],
+    weekdayKits: [{ weekday: 4, kitId: 'gym' }],
+  };
+  const { sessions } = schedulePlan(
+    plainRequest('open-beginner-12w-3d', { trainee: athlete }),
+    ORIGIN,
+  );
+  const days = sessions
+    .filter(({ kind }) => kind === 'sled' || kind === 'simulation')
+    .map(({ scheduledDate }) => weekdayOf(scheduledDate));
+  expect(days).toEqual([4, 4, 4, 4, 4]);
+});
+
+test('nine days ill skip six sessions, and the three back are easy, at 60%, 60% and 80%', () => {
+  const before = planWith();
+  const plan = takeTimeOff(
+    before,
+    { from: '2027-02-08', to: '2027-02-16', reason: 'illness' },
+    trainee,
+    '2027-02-08',
+    ORIGIN,
+  );
+  expect(datesOf(plan)).toEqual(datesOf(before));
+  expect(plan.sessions.filter(({ status }) => status === 'skipped')).toHaveLength(6);
+  for (const [date, share] of [
+    ['2027-02-18', 0.6],
+    ['2027-02-20', 0.6],
+    ['2027-02-22', 0.8],
+  ]) {
+    expect(on(plan, date).hard).toBe(false);
+    expect(Math.abs(minutesOn(plan, date) / minutesOn(before, date) - share)).toBeLessThan(0.07);
+  }
+});
+
+test('a rebuild with nothing changed writes no record', () => {
+  const plan = planWith();
+  expect(planChanges(plan, reschedulePlan(plan, {}, trainee, '2027-01-20', ORIGIN))).toEqual([]);
+});
+
+test('a race moved during the taper keeps hand edits and has one taper', () => {
+  const first = planWith();
+  const { id, workoutId } = on(first, '2027-03-30');
+  const edited = withOwnWorkout(
+    first,
+    id,
+    { ...first.workouts[workoutId], title: 'Mine' },
+    { ...ORIGIN, newId: () => 'own' },
+  );
+  const plan = reschedulePlan(edited, { raceDate: '2027-05-01' }, trainee, '2027-03-26', ORIGIN);
+  expect(plan.workouts[on(plan, '2027-03-30').workoutId].title).toBe('Mine');
+  expect(plan.sessions.find(({ phase }) => phase === 'taper').scheduledDate).toBe('2027-04-19');
+  const sooner = reschedulePlan(edited, { raceDate: '2027-03-27' }, trainee, '2027-03-01', ORIGIN);
+  expect(sooner.workouts.own).toMatchObject({ title: 'Mine', source: 'custom' });
+});
+
+test('a week can be eased, made harder or repeated, but not the taper', () => {
+  const plan = planWith();
+  const adjusted = (week, change) => adjustWeek(plan, week, change, trainee, '2027-01-25', ORIGIN);
+  expect(weekMin(adjusted(3, 'easier'), 3)).toBeLessThan(weekMin(plan, 3) * 0.82);
+  expect(weekMin(adjusted(3, 'harder'), 3)).toBeGreaterThan(weekMin(plan, 3));
+  expect(on(adjusted(3, 'repeat'), '2027-01-26').spec).toEqual(on(plan, '2027-01-19').spec);
+  expect(() => adjusted(12, 'harder')).toThrow('nothing left to adjust');
+});
+
+const everyItem = (change) => (_, workout) =>
+  workout.blocks.forEach(({ items }) => items.forEach(change));
+
+test.each([
+  [
+    'race_day',
+    (session) => session.scheduledDate === '2027-04-01' && (session.scheduledDate = '2027-04-03'),
+  ],
+  ['taper', (session, workout) => session.week === 12 && (workout.estDurationMin = 80)],
+  ['fresh_legs', (session) => session.scheduledDate === '2027-03-30' && (session.kind = 'sled')],
+  ['growth', (session, workout) => session.week === 2 && (workout.estDurationMin = 70)],
+  ['lighter_weeks', (_, workout) => (workout.estDurationMin = 50)],
+  ['hard_sessions', (session) => (session.hard = true)],
+  [
+    'long_run',
+    (session, workout) => session.scheduledDate === '2027-01-23' && (workout.estDurationMin = 56),
+  ],
+  ['mix', (session) => session.kind === 'sled' && (session.kind = 'strength')],
+  ['stations', everyItem((item) => item.exerciseId === 'row' && (item.exerciseId = 'bike'))],
+  ['race_loads', everyItem((item) => item.exerciseId === 'sled_push' && (item.loadKg = 80))],
+  ['simulations', (session) => session.raceShare === 1 && (session.raceShare = 0.75)],
+  ['benchmarks', (session) => session.week === 1 && (session.kind = 'functional')],
+  ['variety', (_, workout) => (workout.blocks = [])],
+])('the %s rule catches a plan that breaks it', (rule, spoil) => {
+  const plan = structuredClone(planWith());
+  for (const session of plan.sessions) spoil(session, plan.workouts[session.workoutId]);
+  expect(checkPlan(plan, trainee).map((problem) => problem.rule)).toContain(rule);
+});
