@@ -4,7 +4,7 @@ import { hasNothingOpen } from '@hyrox/domain/plan/sessionStatus';
 import { completionOf } from '@hyrox/domain/plan/wrapUp';
 import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useDeferredValue, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { NoPlan } from '@/components/plan/NoPlan';
@@ -24,6 +24,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAbandonPlan } from '@/hooks/useAbandonPlan';
 import { useMoveSession } from '@/hooks/useMoveSession';
+import { usePainted } from '@/hooks/usePainted';
 import { usePlanProgress } from '@/hooks/usePlanProgress';
 import { useReminderSettings } from '@/hooks/useReminderSettings';
 import { useSessionActions } from '@/hooks/useSessionActions';
@@ -76,7 +77,7 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
     [showWeek],
   );
   // The week in front opens at once; what lies below the fold follows.
-  const settled = useDeferredValue(true, false);
+  const settled = usePainted();
 
   const { enrollment } = plan;
   const active = enrollment.status === 'active';
