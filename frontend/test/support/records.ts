@@ -41,7 +41,7 @@ export const aWorkout = (fields = {}) =>
     ...fields,
   });
 
-export const runSplits = (count: number) =>
+const runSplits = (count: number) =>
   Array.from({ length: count }, (_, index) => ({
     blockOrder: 0,
     round: index + 1,
