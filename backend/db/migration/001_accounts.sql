@@ -2,7 +2,7 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
   created_at timestamptz not null default now(),
-  -- The end of this account's history. Writers lock the row, so positions are in commit order.
+  -- The end of this account's history. A write locks the row, so positions are in commit order.
   head_position bigint not null default 0,
   head_mark text not null default ''
 );

@@ -76,6 +76,8 @@ export async function addRoutes(app: Api, context: Context): Promise<void> {
   await app.register(formBody);
   await app.register(compress, {
     encodings: ['gzip'],
+    // Under this size an answer fits one flight of packets, so compressing it only costs CPU.
+    threshold: 14_000,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

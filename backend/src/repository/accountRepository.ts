@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { type Db } from './connection/connection';
+import { oncePerDb } from './prepared';
 import { sessions, socialIdentities, users } from './tables';
 
 export interface User {
@@ -12,7 +13,7 @@ export interface Identity {
   subject: string;
 }
 
-export const userColumns = { id: users.id, email: users.email };
+const userColumns = { id: users.id, email: users.email };
 
 export async function findOrCreateUser(db: Db, email: string): Promise<User> {
   const [user] = await db
@@ -38,16 +39,21 @@ export async function insertSession(db: Db, tokenHash: string, userId: string): 
   await db.insert(sessions).values({ tokenHash, userId });
 }
 
+const sessionQuery = oncePerDb((db) =>
+  db
+    .select({ user: userColumns })
+    .from(sessions)
+    .leftJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
+
 /** `user` is null for a session whose account was deleted. */
 export async function findSession(
   db: Db,
   tokenHash: string,
 ): Promise<{ user: User | null } | undefined> {
-  const [session] = await db
-    .select({ user: userColumns })
-    .from(sessions)
-    .leftJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, tokenHash));
+  const [session] = await sessionQuery(db).execute({ tokenHash });
   return session;
 }
 

@@ -5,9 +5,10 @@ import {
   type RaceResult,
   type StartlistEntry,
 } from '@hyrox/domain/model/race';
-import { desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn } from 'drizzle-orm/pg-core';
 import { type Db } from './connection/connection';
+import { oncePerDb } from './prepared';
 import { athletes, raceEvents, raceResults, startlistEntries } from './tables';
 
 export const eventColumns = {
@@ -83,48 +84,44 @@ export function readStartlist(
     .orderBy(...keys.map((key) => entries[key]));
 }
 
-function listResults(
-  db: Db,
-  condition: SQL,
-  order: (SQL | PgColumn)[],
-  limit: number,
-): Promise<RaceResult[]> {
+type Lookup<Row> = (db: Db, ids: string[], limit: number) => Promise<Row[]>;
+const IDS = sql`${sql.placeholder('ids')}::text[]`;
+
+function resultsQuery(condition: SQL, order: (SQL | PgColumn)[]): Lookup<RaceResult> {
   const { eventId, athleteId, category, totalSec, rank, splits } = raceResults;
-  return db
-    .select({
-      eventId,
-      eventName: raceEvents.name,
-      eventDate: raceEvents.date,
-      athleteId,
-      athleteName: athletes.name,
-      category,
-      totalSec,
-      rank,
-      splits,
-      sample: sql<boolean>`${raceEvents.sample} or ${athletes.sample}`,
-    })
-    .from(raceResults)
-    .innerJoin(raceEvents, eq(raceEvents.id, eventId))
-    .innerJoin(athletes, eq(athletes.id, athleteId))
-    .where(condition)
-    .orderBy(...order, category)
-    .limit(limit);
+  const query = oncePerDb((db) =>
+    db
+      .select({
+        eventId,
+        eventName: raceEvents.name,
+        eventDate: raceEvents.date,
+        athleteId,
+        athleteName: athletes.name,
+        category,
+        totalSec,
+        rank,
+        splits,
+        sample: sql<boolean>`${raceEvents.sample} or ${athletes.sample}`,
+      })
+      .from(raceResults)
+      .innerJoin(raceEvents, eq(raceEvents.id, eventId))
+      .innerJoin(athletes, eq(athletes.id, athleteId))
+      .where(condition)
+      .orderBy(...order, category)
+      .limit(sql.placeholder('limit'))
+      .prepare(''),
+  );
+  return (db, ids, limit) => query(db).execute({ ids, limit });
 }
 
-/** In the order of `athleteIds`, and newest first for each. */
-export function listAthleteResults(
-  db: Db,
-  athleteIds: string[],
-  limit: number,
-): Promise<RaceResult[]> {
-  const place = sql`array_position(${sql.param(athleteIds)}::text[], ${raceResults.athleteId})`;
-  const order = [place, desc(raceEvents.date)];
-  return listResults(db, inArray(raceResults.athleteId, athleteIds), order, limit);
-}
+/** In the order of the athletes' ids, and newest first for each. */
+export const listAthleteResults = resultsQuery(sql`${raceResults.athleteId} = any(${IDS})`, [
+  sql`array_position(${IDS}, ${raceResults.athleteId})`,
+  desc(raceEvents.date),
+]);
 
-/** The first three of each category, newest event first. */
-export function listPodiums(db: Db, eventIds: string[], limit: number): Promise<RaceResult[]> {
-  const podium = sql`${inArray(raceResults.eventId, eventIds)} and ${raceResults.rank} <= 3`;
-  const order = [desc(raceEvents.date), raceResults.eventId, raceResults.rank];
-  return listResults(db, podium, order, limit);
-}
+/** The first three of each category of these events, newest event first. */
+export const listPodiums = resultsQuery(
+  sql`${raceResults.eventId} = any(${IDS}) and ${raceResults.rank} <= 3`,
+  [desc(raceEvents.date), raceResults.eventId, raceResults.rank],
+);

@@ -12,11 +12,6 @@ interface Message {
 
 const { userId, id, nextTryAt, mailedAt } = supportMessages;
 
-/** A message whose id is already there changes nothing. */
-export async function insertMessages(db: Db, messages: Message[]): Promise<void> {
-  await db.insert(supportMessages).values(messages).onConflictDoNothing();
-}
-
 /** Takes one unsent message and hides it from every copy of the server for `holdSec`. */
 export async function claimUnsent(db: Db, holdSec: number): Promise<Message | undefined> {
   const due = db

@@ -1,6 +1,7 @@
 import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
 import { and, eq, inArray } from 'drizzle-orm';
 import { type Db } from './connection/connection';
+import { oncePerDb } from './prepared';
 import { programTemplates, seeds } from './tables';
 
 export type TemplateRow = typeof programTemplates.$inferSelect;
@@ -14,7 +15,7 @@ export interface Listing {
   asSeeded: boolean;
 }
 
-export function listPublished(db: Db): Promise<Listing[]> {
+const listQuery = oncePerDb((db) => {
   const { title, summary, raceCategory, level, weeks, sessionsPerWeek } = programTemplates;
   const seededRevisions = db.select({ revision: seeds.revision }).from(seeds);
   return db
@@ -24,7 +25,12 @@ export function listPublished(db: Db): Promise<Listing[]> {
       asSeeded: inArray(revision, seededRevisions).mapWith(Boolean),
     })
     .from(programTemplates)
-    .where(eq(published, true));
+    .where(eq(published, true))
+    .prepare('');
+});
+
+export function listPublished(db: Db): Promise<Listing[]> {
+  return listQuery(db).execute();
 }
 
 export function findPublished(db: Db, templateId: string): Promise<TemplateRow[]> {

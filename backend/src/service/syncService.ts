@@ -1,16 +1,14 @@
 import { type PullAnswer, type PushAnswer, type PushResult } from '@hyrox/domain/model/api';
 import { type Change } from '@hyrox/domain/model/records';
 import { compareVersions } from '@hyrox/domain/sync/latest';
-import { type Db } from '../repository/connection/connection';
 import {
   findHead,
   findRecords,
-  lockHead,
+  appendToHistory,
   type Point,
   readPage,
-  writeRecords,
+  type Write,
 } from '../repository/recordRepository';
-import { insertMessages } from '../repository/supportRepository';
 import { randomSecret } from '../security/secrets';
 import { type Context } from './context';
 import { accountDeleted } from './failure';
@@ -46,37 +44,48 @@ function judge(
   return { results, winners: [...winners.values()] };
 }
 
-async function store(tx: Db, userId: string, winners: Incoming[], head: Point): Promise<void> {
-  const rows = winners.map(({ change, body }, index) => ({
+function writeOf(winners: Incoming[], head: Point): Write {
+  const records = winners.map(({ change, body }, index) => ({
     id: change.record.id,
     type: change.type,
     position: head.position + index + 1,
     format: RECORD_FORMAT,
     body,
   }));
-  const newHead = { position: head.position + rows.length, mark: randomSecret(MARK_BYTES) };
-  await writeRecords(tx, userId, rows, newHead);
-
   const messages = winners.flatMap(({ change: { type, record } }) => {
     if (type !== 'supportMessage' || record.deleted) return [];
-    const { id, subject, body } = record;
-    return { userId, id, subject: storableText(subject), body: storableText(body) };
+    return {
+      id: record.id,
+      subject: storableText(record.subject),
+      body: storableText(record.body),
+    };
   });
-  if (messages.length > 0) await insertMessages(tx, messages);
+  const to = { position: head.position + records.length, mark: randomSecret(MARK_BYTES) };
+  return { from: head, to, records, messages };
+}
+
+/** Undefined when another of the account's devices wrote in between, so that the batch is judged again. */
+async function tryToStore(
+  { db, wakeChores }: Context,
+  userId: string,
+  batch: (Incoming | PushResult)[],
+): Promise<PushResult[] | undefined> {
+  const history = await findHead(db, userId);
+  if (!history) throw accountDeleted();
+  const ids = batch.flatMap((each) => ('change' in each ? each.change.record.id : []));
+  const { results, winners } = judge(batch, (await findRecords(db, userId, ids)).map(readStored));
+  if (winners.length === 0) return results;
+  const write = writeOf(winners, history.head);
+  if (!(await appendToHistory(db, userId, write))) return undefined;
+  if (write.messages.length > 0) wakeChores();
+  return results;
 }
 
 export async function push(context: Context, userId: string, sent: unknown[]): Promise<PushAnswer> {
   const now = new Date();
   const batch = sent.map((change) => readIncoming(change, userId, now.getTime()));
-  const ids = batch.flatMap((each) => ('change' in each ? each.change.record.id : []));
-  const { results, winners } = await context.db.transaction(async (tx) => {
-    const head = await lockHead(tx, userId);
-    if (!head) throw accountDeleted();
-    const verdict = judge(batch, (await findRecords(tx, userId, ids)).map(readStored));
-    if (verdict.winners.length > 0) await store(tx, userId, verdict.winners, head);
-    return verdict;
-  });
-  if (winners.some(({ change }) => change.type === 'supportMessage')) context.wakeChores();
+  let results: PushResult[] | undefined;
+  while (!results) results = await tryToStore(context, userId, batch);
   return { results, serverTime: now.toISOString() };
 }
 
@@ -88,7 +97,7 @@ function readCursor(cursor: string): Point | undefined {
 
 export async function pull({ db }: Context, userId: string, cursor: string): Promise<PullAnswer> {
   const since = readCursor(cursor);
-  const history = await findHead(db, userId, since?.mark ?? '');
+  const history = await findHead(db, userId, since?.mark);
   if (!history) throw accountDeleted();
   const { head, markedPosition } = history;
   const known = since !== undefined && since.position <= (markedPosition ?? 0);
