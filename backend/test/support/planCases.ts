@@ -16,7 +16,7 @@ export const ORIGIN: Origin = {
   newId: () => 'plan',
 };
 
-export const MONDAY = '2027-01-11';
+const MONDAY = '2027-01-11';
 
 export function program(id: string): ProgramTemplate {
   const template = builtInPrograms().find((each) => each.id === id);

@@ -31,7 +31,8 @@ function stillToPlace(
   const strangers = kept.filter(
     (session) => !take(({ family }) => family === session.spec?.family),
   );
-  for (const _ of strangers) if (!take((spec) => !isTest(spec))) left.shift();
+  for (let owed = strangers.length; owed > 0; owed--)
+    if (!take((spec) => !isTest(spec))) left.shift();
   return left;
 }
 
