@@ -24,7 +24,7 @@ export function exercisesIn({ items }: Block): Exercise[] {
   return [...new Set(items.map((item) => item.exerciseId))].map(exerciseOf);
 }
 
-export function equipmentOf(exercises: readonly Exercise[]): EquipmentId[] {
+function equipmentOf(exercises: readonly Exercise[]): EquipmentId[] {
   return [...new Set(exercises.flatMap((exercise) => exercise.equipment ?? []))];
 }
 

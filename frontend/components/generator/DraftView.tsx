@@ -2,7 +2,7 @@ import { mainBlocksOf } from '@hyrox/domain/generator/assemble';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockName } from '@hyrox/domain/workout/describe';
 import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
 import type { DraftActions } from '@/hooks/useDraftActions';
+import { usePainted } from '@/hooks/usePainted';
 import { SwapSheet } from './SwapSheet';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -29,7 +30,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const main = mainBlocksOf(workout);
 
   // The first frame needs only the text above the fold.
-  const isSettled = useDeferredValue(true, false);
+  const isSettled = usePainted();
   const blocks = isSettled ? workout.blocks : workout.blocks.slice(0, BLOCKS_IN_VIEW);
 
   const lockButton = (block: Block): ReactElement | undefined => {

@@ -49,6 +49,7 @@ export function GeneratorFormView({
             variant="quiet"
             size="small"
             icon="bookmark-outline"
+            className="max-w-48"
             onPress={() => router.push('/workouts')}
           />
         }
