@@ -5,12 +5,12 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { signedIn } from './support/caller';
 import { idsOf, logs } from './support/records';
 import { runCommand, startServerProcess } from './support/serverProcess';
-import { createTestDatabase, embeddedDatabase } from './support/testDatabase';
+import { createReadyDatabase, readyEmbeddedDatabase } from './support/readyDatabase';
 
 let database, server;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
+  database = await createReadyDatabase();
   server = await startServerProcess(database.environment);
 });
 afterAll(async () => {
@@ -62,7 +62,7 @@ describe('the server process', () => {
   });
 
   it('keeps a second process off an embedded database, and names a port in use', async () => {
-    const other = await embeddedDatabase();
+    const other = await readyEmbeddedDatabase();
     const clash = await runCommand([], { ...other.environment, PORT: new URL(server.url).port });
     expect([clash.status, clash.stderr]).toEqual([1, expect.stringMatching(/^Port \d+ is in use/)]);
 

@@ -13,9 +13,8 @@ const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
 
 /** Inherits no settings, so that a developer's own `DATABASE_URL` can never be touched. */
 function launch(args: string[], environment: Environment): ChildProcessWithoutNullStreams {
-  const { PATH, TMPDIR, TEMP } = process.env;
   return spawn(process.execPath, ['--import', import.meta.resolve('tsx'), MAIN, ...args], {
-    env: { PATH, TMPDIR, TEMP, PORT: '0', ...environment },
+    env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
 }
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readSettings } from '../../src/config/settings';
 import { type RunningServer, startServer } from '../../src/server';
 import { type Call, caller, printedCode, type SignedIn, signInWithCode } from './caller';
-import { createTestDatabase, type TestDatabase } from './testDatabase';
+import { createReadyDatabase } from './readyDatabase';
+import { type TestDatabase } from './testDatabase';
 
 type Environment = Record<string, string>;
 
@@ -32,7 +33,7 @@ export async function startTestServer(
   environment: Environment = {},
   given?: TestDatabase,
 ): Promise<TestServer> {
-  let database = given ?? (await createTestDatabase());
+  let database = given ?? (await createReadyDatabase());
   const made = [database];
   const lines: string[] = [];
   let overrides: Environment = {};
