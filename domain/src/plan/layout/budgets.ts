@@ -9,7 +9,7 @@ import {
   PRE_TAPER,
   TAPER,
 } from '../../program/coachingLimits';
-import { withDoses } from '../../program/rescale';
+import { recoveryRun, withDoses } from '../../program/rescale';
 import { usualCeilingMin } from '../personalise';
 import { lastWeekOf } from '../weeks';
 import { type Context, type Draft, minutesOf } from './draft';
@@ -92,20 +92,28 @@ function lighten(
   trimTo(before, minutesOf(week) / LIGHTER_WEEK.least);
 }
 
+const TEST_STAND_IN_MIN = 20;
+
 function taper(weeks: readonly Draft[][]): void {
   const peakMin = biggestMin(
     weeks.map((week) => week.filter(({ daysOut }) => daysOut > PRE_TAPER.days)),
   );
   const lastDays = counted(weeks.flat()).filter(({ daysOut }) => daysOut <= PRE_TAPER.days);
-  if (weeks.length >= FULL_PLAN_WEEKS)
-    trimTo(
-      lastDays.filter(({ daysOut }) => daysOut > TAPER.days),
-      peakMin * AIM.preTaper,
-    );
   trimTo(
     lastDays.filter(({ daysOut }) => daysOut <= TAPER.days),
     peakMin * AIM.taper,
   );
+  if (weeks.length < FULL_PLAN_WEEKS) return;
+
+  const preTaper = lastDays.filter(({ daysOut }) => daysOut > TAPER.days);
+  trimTo(preTaper, peakMin * AIM.preTaper);
+  if (minutesOf(preTaper) <= biggestMin(weeks) * PRE_TAPER.most) return;
+  // When the race moves closer, what is already done can leave no room for a whole test.
+  for (const draft of preTaper.filter(({ openSpec }) => openSpec && isTest(openSpec)))
+    draft.rewrite(
+      recoveryRun(TEST_STAND_IN_MIN, 'Easy, because the taper has no room for a test.'),
+    );
+  trimTo(preTaper, peakMin * AIM.preTaper);
 }
 
 /**

@@ -20,6 +20,8 @@ const COST = {
   simulationKit: 1000,
   workOnEve: 500,
   sledKit: 400,
+  testAfterTest: 200,
+  firstSimulationKit: 180,
   lateBenchmark: 120,
   hardAfterHard: 100,
   workAfterSimulation: 60,
@@ -70,9 +72,10 @@ const takesLong = ({ long, raceShare = 0 }: WorkoutSpec): boolean =>
   long === true || raceShare >= HALF;
 
 function kitCost(spec: WorkoutSpec, day: TrainingDay): number {
+  const simulationKit = (spec.raceShare ?? 0) < HALF ? COST.firstSimulationKit : COST.simulationKit;
   const weight =
     spec.kind === 'simulation'
-      ? COST.simulationKit
+      ? simulationKit
       : spec.kind === 'sled'
         ? COST.sledKit
         : COST.otherKit;
@@ -113,11 +116,12 @@ function pairCost(a: Placed, b: Placed): number {
   const [first, second] = a.daysOut > b.daysOut ? [a, b] : [b, a];
   const gap = first.daysOut - second.daysOut;
   if (gap > EASY_DAYS_AFTER_SIMULATION) return 0;
+  const testsCost = gap === 1 ? COST.testAfterTest : COST.testsTogether;
   return (
     (first.spec.kind === 'simulation' && second.spec.kind === 'simulation'
       ? COST.simulationsTogether
       : 0) +
-    (isTest(first.spec) && isTest(second.spec) ? COST.testsTogether : 0) +
+    (isTest(first.spec) && isTest(second.spec) ? testsCost : 0) +
     (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
     (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
     (gap === 1 && startsTired(first.spec, second.spec) ? COST.tiredStart : 0)
