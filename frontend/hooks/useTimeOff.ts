@@ -1,7 +1,8 @@
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import { type Outcome } from '@hyrox/domain/model/origin';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { endTimeOff, takeTimeOff } from '@hyrox/domain/plan/timeOff';
+import { endTimeOff } from '@hyrox/domain/plan/endTimeOff';
+import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
 import { timeOffOn } from '@hyrox/domain/plan/weekSummary';
 import { useMemo, useState } from 'react';
 import { goBack } from '@/utils/navigation';

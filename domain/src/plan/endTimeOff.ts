@@ -1,0 +1,30 @@
+import { type Trainee } from '../athlete/trainee';
+import { shiftDay } from '../calendar/days';
+import { type Origin } from '../model/origin';
+import { type Plan, type PlanSession } from '../model/plan';
+import { reschedulePlan } from './rebuild';
+import { isExcused } from './weekSummary';
+
+/**
+ * Ends the time off that begins on `from`, as of today: the days already taken stand, and the rest
+ * get their sessions back. The way back in is worked out again from the shorter break.
+ */
+export function endTimeOff(
+  plan: Plan,
+  from: string,
+  trainee: Trainee,
+  today: string,
+  origin: Origin,
+): Plan {
+  const timeOff = plan.enrollment.timeOff.flatMap((leave) => {
+    if (leave.from !== from || leave.to < today) return leave;
+    return from < today ? { ...leave, to: shiftDay(today, -1) } : [];
+  });
+  const next = { ...plan, enrollment: { ...plan.enrollment, timeOff } };
+  const sessions = plan.sessions.map((session): PlanSession =>
+    isExcused(plan, session) && !isExcused(next, session)
+      ? { ...session, status: 'upcoming' }
+      : session,
+  );
+  return reschedulePlan({ ...next, sessions }, {}, trainee, today, origin);
+}
