@@ -9,6 +9,7 @@ import { isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { estimateMin } from '@hyrox/domain/workout/estimate';
 import { router } from 'expo-router';
+import { useOptimistic } from 'react';
 import { planIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
 import { useCalendarDay } from './useCalendarDay';
@@ -47,10 +48,15 @@ export interface SessionView {
 export function useSession(sessionId: string | undefined): SessionView | undefined {
   const profile = useProfile();
   const today = useCalendarDay();
-  const session = useRecords((records) => (sessionId ? records.planSession[sessionId] : undefined));
-  const plan = useRecords((records) => session && planIn(records, session.enrollmentId));
+  const stored = useRecords((records) => {
+    const enrollmentId = sessionId && records.planSession[sessionId]?.enrollmentId;
+    return enrollmentId ? planIn(records, enrollmentId) : undefined;
+  });
+  // A one-tap change shows before it is saved, and goes again if the save fails.
+  const [plan, showPlan] = useOptimistic(stored);
+  const session = plan?.sessions.find(({ id }) => id === sessionId);
   const logs = useRecords((records) => records.logs);
-  const tweaks = useSessionTweaks(plan, session, profile);
+  const tweaks = useSessionTweaks(plan, session, profile, showPlan);
   const pacePlan = usePacePlanFor(plan?.enrollment);
   const actions = useSessionActions();
   const startWorkout = useStartWorkout();

@@ -2,7 +2,6 @@ import { type Exercise } from '@hyrox/domain/model/exercise';
 import { type Plan, type PlanSession, type Tweaks } from '@hyrox/domain/model/plan';
 import { type Kit, type Profile } from '@hyrox/domain/model/profile';
 import { type Item } from '@hyrox/domain/model/workout';
-import { sessionOf } from '@hyrox/domain/plan/sessionStatus';
 import {
   canTweak,
   nextSwap,
@@ -13,7 +12,7 @@ import {
   timeLimits,
   tweakSession,
 } from '@hyrox/domain/plan/tweaks';
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { attempt } from '@/utils/feedback';
 import { applyEdit } from './usePlanEdit';
 
@@ -22,30 +21,35 @@ export interface SessionTweaks {
   current: Tweaks;
   places: Kit[];
   limitsMin: number[];
-  togglePlace: (kit: Kit) => Promise<unknown>;
-  toggleLimit: (min: number) => Promise<unknown>;
-  toggleEasier: () => Promise<unknown>;
+  togglePlace: (kit: Kit) => void;
+  toggleLimit: (min: number) => void;
+  toggleEasier: () => void;
   swapChoicesFor: (item: Item) => SwapChoices;
   /** Without `to`, the next of the item's options. */
   swap: (item: Item, to?: Exercise) => Promise<unknown>;
 }
 
-function tweaksFor(plan: Plan, session: PlanSession, profile: Profile): SessionTweaks {
+function tweaksFor(
+  plan: Plan,
+  session: PlanSession,
+  profile: Profile,
+  show: (plan: Plan) => void,
+): SessionTweaks {
   const current = session.tweaks ?? {};
-  const apply = (message: string, change: (now: PlanSession) => Tweaks): Promise<boolean> =>
-    applyEdit(
-      (latest) => tweakSession(latest, session.id, change(sessionOf(latest, session.id)), profile),
-      message,
-    );
+  const apply = (message: string, change: Tweaks): void => {
+    const tweaked = (from: Plan): Plan => tweakSession(from, session.id, change, profile);
+    startTransition(async () => {
+      show(tweaked(plan));
+      await applyEdit(tweaked, message);
+    });
+  };
   const toggle = <K extends keyof Tweaks>(
     key: K,
     value: Tweaks[K],
     on: string,
     off: string,
-  ): Promise<boolean> =>
-    current[key] === value
-      ? apply(off, () => ({ [key]: undefined }))
-      : apply(on, () => ({ [key]: value }));
+  ): void =>
+    current[key] === value ? apply(off, { [key]: undefined }) : apply(on, { [key]: value });
   const swapChoicesFor = (item: Item): SwapChoices => swapChoices(plan, session, item, profile);
   return {
     current,
@@ -68,7 +72,7 @@ function tweaksFor(plan: Plan, session: PlanSession, profile: Profile): SessionT
         const choices = swapChoicesFor(item);
         const to = chosen ?? nextSwap(choices, item);
         const message = `${to.id === choices.planned.id ? 'Back to' : 'Swapped for'} ${to.name}.`;
-        return apply(message, (now) => swapTweak(now, choices.planned, to));
+        apply(message, swapTweak(session, choices.planned, to));
       }),
   };
 }
@@ -78,12 +82,13 @@ export function useSessionTweaks(
   plan: Plan | undefined,
   session: PlanSession | undefined,
   profile: Profile,
+  show: (plan: Plan) => void,
 ): SessionTweaks | undefined {
   return useMemo(
     () =>
       plan?.enrollment.status === 'active' && session && canTweak(session)
-        ? tweaksFor(plan, session, profile)
+        ? tweaksFor(plan, session, profile, show)
         : undefined,
-    [plan, session, profile],
+    [plan, session, profile, show],
   );
 }

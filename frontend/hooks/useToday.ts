@@ -39,13 +39,14 @@ export function useToday(): Today {
     [plan, today, logged],
   );
   const view = useSession(state && 'session' in state.day ? state.day.session.id : undefined);
+  const sessionLog = view?.log;
   return {
     today,
     plan,
     state,
     view,
     live: useLiveWorkout(),
-    otherLogs: logged.filter((log) => log !== view?.log),
+    otherLogs: useMemo(() => logged.filter((log) => log !== sessionLog), [logged, sessionLog]),
     resume: useResumeWorkout(),
     finishPlan: useSessionActions().finishPlan,
   };

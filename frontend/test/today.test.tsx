@@ -2,6 +2,7 @@ import { planChanges } from '@hyrox/domain/plan/changes';
 import { refitPlan, withSession } from '@hyrox/domain/plan/personalise';
 import { sessionOf } from '@hyrox/domain/plan/sessionStatus';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { deviceStore } from '@/services/storage/deviceStore';
 import { FULL_SIMULATION, specOf } from '../../domain/test/support/fitting';
 import { smallPlan, trained, withTimeOff } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
@@ -163,6 +164,14 @@ describe('one-tap changes', () => {
       kitId: 'home',
       maxMin: 20,
     });
+  });
+
+  it('go again, with a message, when the phone refuses the save', async () => {
+    await openOn('2027-03-03');
+    jest.spyOn(deviceStore, 'update').mockRejectedValueOnce(new Error('The disk is full.'));
+    await toggle('Home');
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(screen.queryByText('In place of Sled push')).toBeNull();
   });
 
   it('are undone from the toast, or by a second tap', async () => {

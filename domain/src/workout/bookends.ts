@@ -26,7 +26,7 @@ const DRILLS: Record<Demand, readonly string[]> = {
   hinge:    ['good_morning', 'glute_bridge', 'cat_cow'],
   lunge:    ['lunge_rotation', 'reverse_lunge', 'hip_opener'],
   push:     ['arm_circle', 'inchworm', 'wall_slide'],
-  pull:     ['open_book', 'band_pull_apart', 'wall_slide'],
+  pull:     ['open_book', 'wall_slide', 'bird_dog'],
   carry:    ['dead_bug', 'arm_circle'],
   core:     ['cat_cow', 'bird_dog'],
   mobility: ['leg_swing', 'cat_cow', 'hip_opener', 'arm_circle', 'open_book', 'ankle_rock'],

@@ -116,8 +116,7 @@ function suitedToReplacements(block: Block): Block {
   return suited;
 }
 
-/** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
-export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
+function concreteBlock(spec: BlockSpec, setting: BlockSetting): Block {
   const { minRounds: _minRounds, optional: _optional, ...structure } = spec;
   const planned = plannedItems(spec, setting);
   const shell: Block = { ...structure, order: 0, role: 'main', items: [] };
@@ -130,5 +129,20 @@ export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
     block.items = block.items.map((item) => withinEmomMinute(item, setting.trainee));
     if (block.workSec) block.workSec = Math.min(block.workSec, EMOM_WORK_SEC);
   }
+  return block;
+}
+
+const SETTING_FIELDS = ['trainee', 'kit', 'division', 'rpe', 'swaps'] as const;
+
+// The scheduler fits a session several times, changing only its minutes.
+const latestFits = new WeakMap<BlockSpec, { setting: BlockSetting; block: Block }>();
+
+/** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
+export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
+  const latest = latestFits.get(spec);
+  if (latest && SETTING_FIELDS.every((field) => latest.setting[field] === setting[field]))
+    return latest.block;
+  const block = concreteBlock(spec, setting);
+  latestFits.set(spec, { setting, block });
   return block;
 }

@@ -6,7 +6,7 @@ import { listOf } from '../text/words';
 import { roundDose } from './doses';
 import { itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
-import { type Setting } from './prescribe';
+import { isWithinReach, type Setting } from './prescribe';
 import { similarExercises } from './similar';
 import { standInsFor } from './standIns';
 import { isEasy } from './targets';
@@ -32,7 +32,10 @@ const isHold = ({ movement }: Exercise): boolean => movement === 'wall_sit' || m
 export function standInExercises(planned: Item, setting: Setting): Exercise[] {
   const works = (exercise: Exercise): boolean =>
     exercise.id !== planned.exerciseId &&
-    inPlaceOf(planned, exercise, PART_SEC / 2, 'for_time', setting) !== undefined;
+    isWithinReach(exercise, setting) &&
+    // Only a weight can still rule it out.
+    (!exercise.baseKg ||
+      inPlaceOf(planned, exercise, PART_SEC / 2, 'for_time', setting) !== undefined);
   const sec = itemSec(planned, setting.trainee);
   const standIn = standInsFor(exerciseOf(planned.exerciseId), isEasy(planned), sec).find(
     ([lead = '']) => works(exerciseOf(lead)),

@@ -48,6 +48,7 @@ export function withPace(item: Item, trainee: Trainee): Item {
     const splitSecPer500M = Math.round(secPerUnit(exercise, trainee, { paceZone }) * 500);
     return { ...item, paceZone, splitSecPer500M, rpe: item.rpe ?? ZONE_RPE[paceZone] };
   }
+  if (!item.paceZone) return item;
   const { paceZone, ...unpaced } = item;
-  return paceZone ? { ...unpaced, rpe: item.rpe ?? ZONE_RPE[paceZone] } : item;
+  return { ...unpaced, rpe: item.rpe ?? ZONE_RPE[paceZone] };
 }

@@ -1,12 +1,13 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { sessionLabel } from '@hyrox/domain/plan/todayState';
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { WeekReviewCard } from '@/components/plan/WeekReviewCard';
 import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
 import { ReadinessCard } from '@/components/progress/ReadinessCard';
 import { RaceBrief } from '@/components/session/RaceDay';
 import { SessionWork } from '@/components/session/SessionWork';
+import { TweakBar } from '@/components/session/TweakBar';
 import { AroundToday } from '@/components/today/AroundToday';
 import { Countdown } from '@/components/today/Countdown';
 import { DayCard } from '@/components/today/DayCard';
@@ -21,18 +22,18 @@ import { useToday } from '@/hooks/useToday';
 import { useWeekReview } from '@/hooks/useWeekReview';
 
 // These read logs or rebuild a week, so they are components of their own that mount after first paint.
-function Offers(): ReactElement {
+const Offers = memo(function Offers(): ReactElement {
   return (
     <>
       <PaceOfferCard {...usePaceOffer()} />
       <WeekReviewCard {...useWeekReview()} />
     </>
   );
-}
+});
 
-function Readiness(): ReactElement {
+const Readiness = memo(function Readiness(): ReactElement {
   return <ReadinessCard readiness={useReadiness()} />;
-}
+});
 
 export default function TodayTab(): ReactElement {
   const { today, plan, state, view, live, otherLogs, resume, finishPlan } = useToday();
@@ -62,6 +63,7 @@ export default function TodayTab(): ReactElement {
       )}
       {painted && (
         <>
+          {view?.tweaks && kind === 'training' && <TweakBar tweaks={view.tweaks} />}
           {kind !== 'race_day' && <Offers />}
           {view && kind === 'training' && <SessionWork {...view} />}
           {view && kind === 'race_day' && <RaceBrief {...view} />}

@@ -7,6 +7,7 @@ import { ClosedSession } from '@/components/session/ClosedSession';
 import { EnterResultButton, RaceBrief } from '@/components/session/RaceDay';
 import { SessionBadges, SessionSummary } from '@/components/session/SessionSummary';
 import { SessionWork } from '@/components/session/SessionWork';
+import { TweakBar } from '@/components/session/TweakBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -65,6 +66,7 @@ export default function SessionScreen(): ReactElement {
           <Button label="Mark done" {...small} onPress={view.markDone} />
         </View>
       )}
+      {view.tweaks && <TweakBar tweaks={view.tweaks} />}
       {isRace ? <RaceBrief {...view} /> : <SessionWork {...view} />}
       <MoveSessionSheet {...move} />
     </Screen>

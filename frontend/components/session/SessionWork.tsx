@@ -6,9 +6,8 @@ import { BlockList } from '@/components/workout/BlockList';
 import { type SessionView } from '@/hooks/useSession';
 import { LastTimeCard } from './LastTimeCard';
 import { SwapList } from './SwapList';
-import { TweakBar } from './TweakBar';
 
-/** What follows a session's summary: the ways to change it, last time, and the work itself. */
+/** What follows a session's summary: what to know first, last time, and the work itself. */
 export function SessionWork({
   plan,
   workout,
@@ -19,7 +18,6 @@ export function SessionWork({
 }: SessionView): ReactElement {
   return (
     <>
-      {tweaks && <TweakBar tweaks={tweaks} />}
       {restorePlanned && (
         <Notice icon="create" message="This is your own version, so the plan will not change it.">
           <Button

@@ -6,7 +6,7 @@ import { type TodayState } from '@hyrox/domain/plan/todayState';
 import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 
@@ -63,7 +63,12 @@ interface Props {
 }
 
 /** What else was done today, what comes next, and what was left behind. */
-export function AroundToday({ plan, state, logs, today }: Props): ReactElement {
+export const AroundToday = memo(function AroundToday({
+  plan,
+  state,
+  logs,
+  today,
+}: Props): ReactElement {
   return (
     <>
       <LoggedToday logs={logs} />
@@ -80,4 +85,4 @@ export function AroundToday({ plan, state, logs, today }: Props): ReactElement {
       )}
     </>
   );
-}
+});

@@ -4,7 +4,7 @@ import { type Plan } from '@hyrox/domain/model/plan';
 import { raceWeekAdvice, type TodayState } from '@hyrox/domain/plan/todayState';
 import { lastWeekOf } from '@hyrox/domain/plan/weeks';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { DAY_STATE_LABELS, DayMark } from '@/components/plan/DayMark';
 import { weekKind } from '@/components/plan/planText';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The days to the race and the week at a glance. It opens the whole plan. */
-export function Countdown({ plan, state, today }: Props): ReactElement {
+export const Countdown = memo(function Countdown({ plan, state, today }: Props): ReactElement {
   const { daysToRace, raceWeek, week, strip } = state;
   const words = ` ${daysToRace === 1 ? 'day' : 'days'} to race`;
   const stage = raceWeek
@@ -70,4 +70,4 @@ export function Countdown({ plan, state, today }: Props): ReactElement {
       )}
     </View>
   );
-}
+});

@@ -33,11 +33,11 @@ export function BlockCard({ block, trainee, number, action, children }: Props): 
   const note = block.note ?? formatHint(block);
   return (
     <View className="rounded-md bg-card px-4 pb-1">
-      <View className="flex-row items-center gap-3 py-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-3">
         <Text variant="figure" aria-hidden className="opacity-40">
           {String(number).padStart(2, '0')}
         </Text>
-        <View className="flex-1">
+        <View className="min-w-[55%] flex-1">
           <Text variant="heading" level={3}>
             {blockName(block)}
           </Text>
