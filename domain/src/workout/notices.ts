@@ -1,4 +1,4 @@
-import { kitsOf } from '../athlete/kits';
+import { weeklyKits } from '../athlete/kits';
 import { type Trainee } from '../athlete/trainee';
 import { type Kit } from '../model/profile';
 
@@ -7,11 +7,7 @@ export const canRunWith = ({ equipment }: Kit): boolean =>
 
 /** For an athlete who can run on none of their usual days. */
 export function noRunningNotice(trainee: Trainee): string | undefined {
-  const [usual, ...others] = kitsOf(trainee);
-  const assigned = others.filter((kit) =>
-    trainee.weekdayKits?.some(({ kitId }) => kitId === kit.id),
-  );
-  return [usual, ...assigned].some(canRunWith)
+  return weeklyKits(trainee).some(canRunWith)
     ? undefined
     : 'Your kit has no running space or treadmill, so this plan does not prepare you for the race’s 8 km of running. Add either to a kit as soon as you can.';
 }

@@ -1,7 +1,7 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { sessionLabel } from '@hyrox/domain/plan/todayState';
 import { router } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { WeekReviewCard } from '@/components/plan/WeekReviewCard';
 import { PaceOfferCard } from '@/components/progress/PaceOfferCard';
 import { ReadinessCard } from '@/components/progress/ReadinessCard';
@@ -17,6 +17,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
+import { usePainted } from '@/hooks/usePainted';
 import { useReadiness } from '@/hooks/useReadiness';
 import { useToday } from '@/hooks/useToday';
 import { useWeekReview } from '@/hooks/useWeekReview';
@@ -37,7 +38,7 @@ const Readiness = memo(function Readiness(): ReactElement {
 
 export default function TodayTab(): ReactElement {
   const { today, plan, state, view, live, otherLogs, resume, finishPlan } = useToday();
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
   const underWay = view !== undefined && live?.sessionId === view.session.id;
   const kind = underWay ? undefined : state?.day.kind;
   return (
