@@ -1,9 +1,7 @@
 import { withFiveKmSec } from '../learning/paceOffer';
+import { FIVE_KM_SEC } from '../model/limits';
 import type { Profile } from '../model/profile';
 import { clockText } from '../text/time';
-
-/** From near the world record to a slow walk. */
-const FIVE_KM_SEC = { min: 13 * 60, max: 75 * 60 };
 
 export type ProfileForm = Pick<
   Profile,

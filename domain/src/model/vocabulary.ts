@@ -80,7 +80,6 @@ export const FORMATS = ['amrap', 'emom', 'for_time', 'interval', 'straight'] as 
 export type Format = (typeof FORMATS)[number];
 
 export const BLOCK_ROLES = ['warmup', 'main', 'cooldown'] as const;
-export type BlockRole = (typeof BLOCK_ROLES)[number];
 
 export const PACE_ZONES = ['easy', 'threshold', 'interval', 'race'] as const;
 export type PaceZone = (typeof PACE_ZONES)[number];
@@ -89,7 +88,6 @@ export const TRAINING_FOCUSES = ['endurance', 'stamina', 'strength'] as const;
 export type TrainingFocus = (typeof TRAINING_FOCUSES)[number];
 
 export const FOCUSES = [...TRAINING_FOCUSES, 'mixed'] as const;
-export type Focus = (typeof FOCUSES)[number];
 
 export const PHASES = ['base', 'build', 'specific', 'taper'] as const;
 export type Phase = (typeof PHASES)[number];

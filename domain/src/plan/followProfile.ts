@@ -2,6 +2,7 @@ import type { Origin } from '../model/origin';
 import type { Plan } from '../model/plan';
 import type { Profile } from '../model/profile';
 import { refitPlan } from './personalise';
+import { reschedulePlan } from './rebuild';
 
 /** These move sessions between days or change their length, so the coaching rules must be met afresh. */
 const SHAPES_PLAN = ['level', 'sex', 'kits', 'weekdayKits', 'trips', 'defaultDurationMin'] as const;
@@ -34,5 +35,5 @@ export function followProfile(
         enrollment: { ...enrollment, division: { ...enrollment.division, sex: after.sex } },
       }
     : plan;
-  return refitPlan(entered, after, today);
+  return reschedulePlan(entered, {}, after, today, origin);
 }

@@ -9,6 +9,7 @@ import {
 import { capitalised } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { ListCard } from '@/components/ui/ListCard';
@@ -18,6 +19,7 @@ import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { useReminderSettings } from '@/hooks/useReminderSettings';
 import { useSettings } from '@/hooks/useSettings';
 
 const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 'Miles' });
@@ -25,6 +27,7 @@ const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Poun
 
 export default function Settings(): ReactElement {
   const { profile, email, change } = useSettings();
+  const reminders = useReminderSettings();
   const { displayName, level, sex, defaultDurationMin, units } = profile;
   return (
     <Screen>
@@ -83,6 +86,9 @@ export default function Settings(): ReactElement {
           detail="Health store, activity service and watch"
           onPress={() => router.push('/settings/services')}
         />
+      </Section>
+      <Section title="Reminders">
+        <ReminderSettings {...reminders} />
       </Section>
       <Section title="Help and account">
         <ListCard

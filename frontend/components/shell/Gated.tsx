@@ -2,6 +2,7 @@ import { type ReactNode } from 'react';
 import { useBackgroundDuties } from '@/hooks/useBackgroundDuties';
 import { useGate } from '@/hooks/useGate';
 import { gateAllows, useGateRedirect } from '@/hooks/useGateRedirect';
+import { useReminders } from '@/hooks/useReminders';
 
 /** Holds a route's screen back while the athlete may not see it. */
 export function Gated({
@@ -18,5 +19,6 @@ export function Gated({
 export function Backstage(): null {
   useGateRedirect(useGate());
   useBackgroundDuties();
+  useReminders();
   return null;
 }

@@ -36,7 +36,7 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactE
         <View
           key={caption}
           accessible
-          className="min-w-[45%] max-w-full grow gap-1 rounded-md bg-card p-4"
+          className="min-w-32 grow basis-[45%] gap-1 rounded-md bg-card p-4"
         >
           {icon && <Icon name={icon} color={tone} />}
           <Text variant="figure" tone={tone}>
