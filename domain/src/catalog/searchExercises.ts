@@ -16,5 +16,8 @@ export function searchExercises(query: string): Exercise[] {
   const holdsAll = (text: string): boolean => words.every((word) => squeezed(text).includes(word));
   // Ids hold the short forms that athletes type, such as "kb" and "db".
   const found = EXERCISES.filter((one) => holdsAll(`${one.name}|${equipmentText(one)}|${one.id}`));
-  return [...found.filter(({ name }) => holdsAll(name)), ...found.filter(({ name }) => !holdsAll(name))];
+  return [
+    ...found.filter(({ name }) => holdsAll(name)),
+    ...found.filter(({ name }) => !holdsAll(name)),
+  ];
 }

@@ -1,0 +1,58 @@
+import { expectAccessible } from './support/access';
+import { PHONE } from './support/chromium';
+import { expect, test } from './support/fixtures';
+import { button, openOn, syncedPlan } from './support/planSteps';
+
+test('a plan is started and trained, and its log outlasts a restart and reaches a second device', async ({
+  page,
+  browser,
+  server,
+  newAccount,
+}, testInfo) => {
+  const look = async (name: string) => {
+    await expectAccessible(page, name);
+    await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
+  };
+  const account = await newAccount();
+  await account.open(page);
+  await openOn(page, '2026-03-02', '/plans');
+  await button(page, /^Recommended.*12 weeks/).click();
+  await button(page, 'Start plan').click();
+  await page.getByLabel('Race date').fill('2026-05-23');
+  await button(page, 'Start this plan').click();
+  await syncedPlan(account, { status: 'active' });
+  const wanted = async () =>
+    (await account.stored('planSession')).find(({ week, day }) => week === 3 && day === 2);
+  await expect.poll(wanted).toBeDefined();
+  const session = await wanted();
+  await look('plan');
+
+  await openOn(page, session.scheduledDate, '/');
+  await expect(page.getByText('Week 3 · Day 2')).toBeVisible();
+  await look('today');
+  await button(page, 'Start').click();
+  await expect(button(page, 'Lap')).toBeVisible();
+  await page.clock.setSystemTime(new Date(`${session.scheduledDate}T07:03:00`));
+  await button(page, 'Lap').click();
+  await look('player');
+  await button(page, 'End').click();
+  await button(page, 'End workout').click();
+  await button(page, 'Save workout').click();
+  await expect.poll(() => account.stored('workoutLog')).toMatchObject([{ sessionId: session.id }]);
+  const [{ title }] = await account.stored('workoutLog');
+
+  await server.restart();
+  await page.goto('/progress');
+  await expect(page.getByRole('button', { name: title }).last()).toBeVisible();
+  const secondDevice = await browser.newPage(PHONE);
+  await account.open(secondDevice, '/history');
+  await expect(secondDevice.getByRole('button', { name: title }).first()).toBeVisible();
+  await secondDevice.close();
+
+  await page.getByRole('tab', { name: 'Generate' }).click();
+  await button(page, 'Generate').click();
+  await expect(button(page, 'Regenerate')).toBeVisible();
+  await look('draft');
+  await button(page, 'Start').click();
+  await expect(button(page, 'Pause')).toBeVisible();
+});
