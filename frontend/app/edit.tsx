@@ -17,7 +17,11 @@ export default function EditRoute(): ReactElement {
       {loading ? (
         <Loading label="Opening the workout" />
       ) : (
-        <EmptyState icon="create-outline" title="Workout not found" message="It may have been deleted, or its plan has ended.">
+        <EmptyState
+          icon="create-outline"
+          title="Workout not found"
+          message="It may have been deleted, or its plan has ended."
+        >
           <Button label="Go to My Workouts" onPress={() => router.replace('/workouts')} />
         </EmptyState>
       )}

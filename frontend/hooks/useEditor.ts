@@ -53,7 +53,12 @@ export function useEditor({ kind, original, store }: EditorSubject): Editor {
   const [first] = useState(() => original.blocks.map((block, order) => ({ ...block, order })));
   const [title, setTitle] = useState(original.title);
   const [blocks, setBlocks] = useState(first);
-  const [openOrders, setOpenOrders] = useState([Math.max(0, first.findIndex(({ role }) => role === 'main'))]);
+  const [openOrders, setOpenOrders] = useState([
+    Math.max(
+      0,
+      first.findIndex(({ role }) => role === 'main'),
+    ),
+  ]);
   const [attempt, setAttempt] = useState<{ saving: boolean; refusal?: string }>();
   const isSaving = useRef(false);
   const dirty = title !== original.title || JSON.stringify(blocks) !== JSON.stringify(first);
@@ -79,7 +84,11 @@ export function useEditor({ kind, original, store }: EditorSubject): Editor {
   async function save(): Promise<void> {
     if (isSaving.current) return;
     if (problems.length > 0) {
-      setOpenOrders(blocks.filter((_, at) => problems.some(({ blockIndex }) => blockIndex === at)).map(({ order }) => order));
+      setOpenOrders(
+        blocks
+          .filter((_, at) => problems.some(({ blockIndex }) => blockIndex === at))
+          .map(({ order }) => order),
+      );
       return setAttempt({ saving: false });
     }
     isSaving.current = true;
@@ -107,7 +116,8 @@ export function useEditor({ kind, original, store }: EditorSubject): Editor {
     toggleOpen: ({ order }) => setOpenOrders(openOrders.includes(order) ? [] : [order]),
     setTitle,
     addBlock,
-    changeBlock: (next) => setBlocks((all) => all.map((block) => (block.order === next.order ? next : block))),
+    changeBlock: (next) =>
+      setBlocks((all) => all.map((block) => (block.order === next.order ? next : block))),
     moveBlock: (from, to) => setBlocks((all) => moved(all, from, to)),
     removeBlock,
     save,

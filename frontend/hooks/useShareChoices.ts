@@ -21,7 +21,10 @@ function useShareChoice(id: ShareTargetId, wanted: boolean): ShareChoice {
   return { on: wanted && allowed, denied: wanted && !allowed };
 }
 
-export function useShareChoices(profile: Profile, form: FinishForm): Record<ShareTargetId, ShareChoice> {
+export function useShareChoices(
+  profile: Profile,
+  form: FinishForm,
+): Record<ShareTargetId, ShareChoice> {
   return {
     health: useShareChoice('health', form.share?.health ?? profile.shareHealthDefault),
     activity: useShareChoice('activity', form.share?.activity ?? profile.shareActivityDefault),

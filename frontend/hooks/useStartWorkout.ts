@@ -15,7 +15,10 @@ type Start = (workout: Workout | WorkoutBody, session?: PlanSession) => Promise<
 /** Set while a start is under way, so that a double tap starts one workout. */
 let isStarting = false;
 
-function askAboutLive({ logFields, timer }: LiveWorkout): Promise<'resume' | 'replace' | undefined> {
+function askAboutLive({
+  logFields,
+  timer,
+}: LiveWorkout): Promise<'resume' | 'replace' | undefined> {
   return ask({
     title: timer.end ? 'Your last workout is not saved' : 'A workout is in progress',
     message: `Starting another discards “${logFields.title}” and its splits.`,
@@ -26,12 +29,18 @@ function askAboutLive({ logFields, timer }: LiveWorkout): Promise<'resume' | 're
   });
 }
 
-async function start(workout: Workout | WorkoutBody, session: PlanSession | undefined, resume: () => void): Promise<void> {
+async function start(
+  workout: Workout | WorkoutBody,
+  session: PlanSession | undefined,
+  resume: () => void,
+): Promise<void> {
   if (!usePlayer.getState().loaded) await loadLiveWorkout();
-  const workoutId = 'id' in workout && useRecords.getState().workout[workout.id] ? workout.id : undefined;
+  const workoutId =
+    'id' in workout && useRecords.getState().workout[workout.id] ? workout.id : undefined;
   const { live } = usePlayer.getState();
   if (live) {
-    const isSame = live.logFields.workoutId === workoutId && live.logFields.sessionId === session?.id;
+    const isSame =
+      live.logFields.workoutId === workoutId && live.logFields.sessionId === session?.id;
     const choice = isSame ? 'resume' : await askAboutLive(live);
     if (choice === 'resume') resume();
     if (choice !== 'replace') return;

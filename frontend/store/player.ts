@@ -53,7 +53,10 @@ export function setLiveWorkout(live: LiveWorkout | undefined): Promise<void> {
 
 /** Text that was no number is stored as null, and comes back as nothing entered. */
 function withoutNulls(form: FinishForm = {}): FinishForm {
-  return JSON.parse(JSON.stringify(form), (_key, value: unknown) => value ?? undefined) as FinishForm;
+  return JSON.parse(
+    JSON.stringify(form),
+    (_key, value: unknown) => value ?? undefined,
+  ) as FinishForm;
 }
 
 /** At the start, and on each return, since another browser tab may have moved the workout on. */

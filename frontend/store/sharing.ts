@@ -1,7 +1,17 @@
 import type { WorkoutLog } from '@hyrox/domain/model/log';
-import { SHARE_TARGET_IDS, shareFields, type ShareTargetId, targetsOwed } from '@hyrox/domain/timer/shareStatus';
+import {
+  SHARE_TARGET_IDS,
+  shareFields,
+  type ShareTargetId,
+  targetsOwed,
+} from '@hyrox/domain/timer/shareStatus';
 import { create } from 'zustand';
-import { changeStandIn, readStandIn, shareTargets, type StandIn } from '@/services/sharing/localTargets';
+import {
+  changeStandIn,
+  readStandIn,
+  shareTargets,
+  type StandIn,
+} from '@/services/sharing/localTargets';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
 import { createTurns } from '@/utils/inTurn';
 import { useAccount } from './account';

@@ -3,7 +3,16 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { changeStandIn, readStandIn, shareTargets } from '@/services/sharing/localTargets';
 import { press } from './support/athlete';
 import { passTime, renderApp } from './support/renderApp';
-import { endWorkout, lapAfter, lockFor, MINUTE_MS, saveWorkout, startWorkout, tap, type } from './support/training';
+import {
+  endWorkout,
+  lapAfter,
+  lockFor,
+  MINUTE_MS,
+  saveWorkout,
+  startWorkout,
+  tap,
+  type,
+} from './support/training';
 
 const SHARE_BOTH = { profile: { shareHealthDefault: true, shareActivityDefault: true } };
 const AMRAP = {
@@ -22,7 +31,10 @@ beforeEach(() => [health, healthAsked, activity].forEach((spy) => spy.mockClear(
 
 const toggle = (name: string) => screen.getByRole('switch', { name });
 
-async function finishThreeRuns(options?: Parameters<typeof startWorkout>[1], beforeTheEnd?: () => unknown) {
+async function finishThreeRuns(
+  options?: Parameters<typeof startWorkout>[1],
+  beforeTheEnd?: () => unknown,
+) {
   const app = await startWorkout(undefined, options);
   await beforeTheEnd?.();
   await lapAfter(300, 310, 320);
@@ -35,7 +47,9 @@ it('acceptance 8: with health sharing off, the health store is not called and sh
   expect(toggle('Share to health store')).not.toBeChecked();
   await saveWorkout();
 
-  expect(app.stored('workoutLog')).toMatchObject([{ sharedHealth: false, shareStatus: 'none', activeSec: 930, totalDistanceM: 3000 }]);
+  expect(app.stored('workoutLog')).toMatchObject([
+    { sharedHealth: false, shareStatus: 'none', activeSec: 930, totalDistanceM: 3000 },
+  ]);
   expect(health).not.toHaveBeenCalled();
   expect(healthAsked).not.toHaveBeenCalled();
   expect((await readStandIn('health')).received).toEqual([]);
@@ -58,9 +72,13 @@ it('makes one log and one share a target from a double tap on Save and a lost re
 });
 
 it('retries only the target that failed, also after a restart', async () => {
-  const app = await finishThreeRuns(SHARE_BOTH, () => changeStandIn('activity', () => ({ failing: true })));
+  const app = await finishThreeRuns(SHARE_BOTH, () =>
+    changeStandIn('activity', () => ({ failing: true })),
+  );
   await saveWorkout();
-  expect(app.stored('workoutLog')).toMatchObject([{ shareStatus: 'failed', shareStatusByTarget: { health: 'done', activity: 'failed' } }]);
+  expect(app.stored('workoutLog')).toMatchObject([
+    { shareStatus: 'failed', shareStatusByTarget: { health: 'done', activity: 'failed' } },
+  ]);
 
   await app.relaunch('/');
   await changeStandIn('activity', () => ({ failing: false }));
@@ -71,7 +89,9 @@ it('retries only the target that failed, also after a restart', async () => {
 });
 
 it('turns the toggle off when health access is denied, with a hint that leads to Settings', async () => {
-  const app = await finishThreeRuns({ profile: { shareHealthDefault: true } }, () => changeStandIn('health', () => ({ allowed: false })));
+  const app = await finishThreeRuns({ profile: { shareHealthDefault: true } }, () =>
+    changeStandIn('health', () => ({ allowed: false })),
+  );
   expect(toggle('Share to health store')).not.toBeChecked();
   await press('Open Settings');
   expect(toggle('Allow health store access')).not.toBeChecked();
@@ -115,8 +135,20 @@ it('keeps the unsaved form over a restart, and saves the score, load and duratio
   await saveWorkout();
 
   const [log] = app.stored('workoutLog');
-  expect(log).toMatchObject({ notes, rpe: 8, activeSec: 750, totalDistanceM: 800, sharedActivity: true, scores: [{ rounds: 4, reps: 10 }] });
-  expect(log.splits[0]).toMatchObject({ exerciseId: 'kb_swing', category: 'kettlebell', reps: 15, loadKg: 22.5 });
+  expect(log).toMatchObject({
+    notes,
+    rpe: 8,
+    activeSec: 750,
+    totalDistanceM: 800,
+    sharedActivity: true,
+    scores: [{ rounds: 4, reps: 10 }],
+  });
+  expect(log.splits[0]).toMatchObject({
+    exerciseId: 'kb_swing',
+    category: 'kettlebell',
+    reps: 15,
+    loadKg: 22.5,
+  });
 });
 
 it('refuses a duration that is no time, beside its field', async () => {

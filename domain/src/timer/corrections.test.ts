@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { amrapsPlayed, correctionsOf, type FinishForm, finishProblems, hasProblem } from './finishForm';
+import {
+  amrapsPlayed,
+  correctionsOf,
+  type FinishForm,
+  finishProblems,
+  hasProblem,
+} from './finishForm';
 import { outcomeOf } from './outcome';
 import { shareFields } from './shareStatus';
 import { blocksOf, BURPEES, KM_RUN, play, SWINGS, TRAINEE } from './testing';
@@ -16,25 +22,40 @@ const threeRuns = blocksOf({ format: 'for_time', rounds: 3, items: [KM_RUN] });
 
 describe('a confirmed AMRAP score', () => {
   it('sets the volume when Lap was never pressed', () => {
-    const { splits, scores } = finish({ scores: { 0: { rounds: 2, reps: 20 } } }, amrap, [600, 'look']);
+    const { splits, scores } = finish({ scores: { 0: { rounds: 2, reps: 20 } } }, amrap, [
+      600,
+      'look',
+    ]);
     expect(scores).toMatchObject([{ rounds: 2, reps: 20 }]);
     expect(splits.map(({ reps }) => reps)).toEqual([15, 10, 15, 10, 15, 5]);
     expect(splits.every(({ elapsedSec, byClock }) => elapsedSec === 100 && byClock)).toBe(true);
   });
 
   it('keeps the times that were lapped', () => {
-    const { splits } = finish({ scores: { 0: { rounds: 2 } } }, amrap, [90, 'lap'], [200, 'lap'], [600, 'look']);
+    const { splits } = finish(
+      { scores: { 0: { rounds: 2 } } },
+      amrap,
+      [90, 'lap'],
+      [200, 'lap'],
+      [600, 'look'],
+    );
     expect(splits.map(({ elapsedSec }) => elapsedSec)).toEqual([90, 110, 200, 200]);
   });
 
   it('shares the whole time when Lap was pressed once a round', () => {
     const laps = [200, 400, 590].map((sec): [number, 'lap'] => [sec, 'lap']);
-    const { splits } = finish({ scores: { 0: { rounds: 3, reps: 0 } } }, amrap, ...laps, [600, 'look']);
+    const { splits } = finish({ scores: { 0: { rounds: 3, reps: 0 } } }, amrap, ...laps, [
+      600,
+      'look',
+    ]);
     expect(splits.map(({ elapsedSec }) => elapsedSec)).toEqual(Array(6).fill(100));
   });
 
   it('refuses extra reps that make a whole round, and a number of rounds that no log could hold', () => {
-    const { problems, splits } = finish({ scores: { 0: { rounds: 1e9, reps: 25 } } }, amrap, [600, 'look']);
+    const { problems, splits } = finish({ scores: { 0: { rounds: 1e9, reps: 25 } } }, amrap, [
+      600,
+      'look',
+    ]);
     expect(problems.scores[0]).toEqual({
       rounds: 'Rounds must be from 0 to 1499.',
       reps: 'A whole round is 25 reps, so enter fewer.',
@@ -46,23 +67,45 @@ describe('a confirmed AMRAP score', () => {
 describe('a correction', () => {
   it('to the duration comes out of the forgotten Lap', () => {
     const log = finish({ activeSec: 930 }, threeRuns, [300, 'lap'], [610, 'lap'], [7200, 'lap']);
-    expect(log).toMatchObject({ activeSec: 930, endedAt: '2027-01-11T07:15:30.000Z', scores: [{ timeSec: 930 }] });
-    expect(log.splits.map((split) => [split.elapsedSec, split.byClock])).toEqual([[300, undefined], [310, undefined], [320, true]]);
+    expect(log).toMatchObject({
+      activeSec: 930,
+      endedAt: '2027-01-11T07:15:30.000Z',
+      scores: [{ timeSec: 930 }],
+    });
+    expect(log.splits.map((split) => [split.elapsedSec, split.byClock])).toEqual([
+      [300, undefined],
+      [310, undefined],
+      [320, true],
+    ]);
   });
 
   it('to a load changes every set of that item, and no other', () => {
     const blocks = blocksOf({ format: 'emom', rounds: 2, items: [SWINGS, SWINGS] });
-    expect(finish({ loadsKg: { '0.1': 22.5 } }, blocks, [240, 'look']).splits.map(({ loadKg }) => loadKg)).toEqual([16, 22.5, 16, 22.5]);
+    expect(
+      finish({ loadsKg: { '0.1': 22.5 } }, blocks, [240, 'look']).splits.map(
+        ({ loadKg }) => loadKg,
+      ),
+    ).toEqual([16, 22.5, 16, 22.5]);
   });
 
   it('to the distance of timed runs replaces the estimate', () => {
-    const blocks = blocksOf({ format: 'interval', rounds: 2, workSec: 600, items: [{ exerciseId: 'run' }] });
+    const blocks = blocksOf({
+      format: 'interval',
+      rounds: 2,
+      workSec: 600,
+      items: [{ exerciseId: 'run' }],
+    });
     expect(finish({ timedRunM: 4200 }, blocks, [1200, 'look']).splits).toMatchObject(
       Array(2).fill({ distanceM: 2100, distanceIsEstimate: undefined }),
     );
   });
 
-  it.each([{ activeSec: NaN }, { activeSec: 0 }, { timedRunM: 100_001 }, { loadsKg: { '0.0': 301 } }])('of %j blocks saving', (form) => {
+  it.each([
+    { activeSec: NaN },
+    { activeSec: 0 },
+    { timedRunM: 100_001 },
+    { loadsKg: { '0.0': 301 } },
+  ])('of %j blocks saving', (form) => {
     expect(hasProblem(finishProblems(form, [], 'metric'))).toBe(true);
   });
 });

@@ -46,7 +46,9 @@ export function withFormat(block: Block, format: Format): Block {
 export function newItem(exercise: Exercise, block: Block, trainee: Trainee): Item {
   const { id, equipment, measure, dose } = exercise;
   const targetKg = liftKg(exercise, trainee);
-  const weightsKg = equipment ? availableWeightsKg(equipment, kitsOf(trainee)[0], trainee.units) : [];
+  const weightsKg = equipment
+    ? availableWeightsKg(equipment, kitsOf(trainee)[0], trainee.units)
+    : [];
   const loaded: Item = { exerciseId: id, loadKg: targetKg && nearestKg(targetKg, weightsKg) };
   if (block.format === 'interval' && block.workSec) return loaded;
   const item = { ...loaded, [measure]: dose };

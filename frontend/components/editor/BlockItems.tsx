@@ -29,14 +29,22 @@ export function BlockItems({ block, trainee, problems, onChange }: Props): React
         const target = itemTarget(item, trainee.units);
         return (
           <View key={index} className="gap-1">
-            <Card dense surface="raised" label={`Edit ${name}, ${target}`} onPress={() => setEditing(index)} className="flex-row items-center">
+            <Card
+              dense
+              surface="raised"
+              label={`Edit ${name}, ${target}`}
+              onPress={() => setEditing(index)}
+              className="flex-row items-center"
+            >
               <View className="flex-1">
                 <Text variant="strong">{name}</Text>
                 {target ? <Text variant="small">{target}</Text> : null}
               </View>
               <Icon name="pencil" size={16} />
             </Card>
-            {editing === undefined && <Problem message={problems.find(({ itemIndex }) => itemIndex === index)?.message} />}
+            {editing === undefined && (
+              <Problem message={problems.find(({ itemIndex }) => itemIndex === index)?.message} />
+            )}
             {overrunsMinute(item, block, trainee) && (
               <Text variant="small" tone="data">
                 This will probably take you more than the minute.
@@ -46,7 +54,13 @@ export function BlockItems({ block, trainee, problems, onChange }: Props): React
         );
       })}
       <Problem message={messageFor(problems, 'items')} />
-      <Button label="Add exercise" icon="add" variant="secondary" size="small" onPress={() => setEditing(block.items.length)} />
+      <Button
+        label="Add exercise"
+        icon="add"
+        variant="secondary"
+        size="small"
+        onPress={() => setEditing(block.items.length)}
+      />
       {editing !== undefined && (
         <ItemSheet
           block={block}

@@ -54,7 +54,12 @@ export function BlockSettings({ block, problems, onChange }: Props): ReactElemen
               className="min-w-[7.5rem] max-w-full flex-1"
               value={stored === undefined ? undefined : Math.round((stored / unit) * 100) / 100}
               error={messageFor(problems, field)}
-              onChange={(typed) => onChange({ ...block, [field]: typed === undefined ? undefined : Math.round(typed * unit) })}
+              onChange={(typed) =>
+                onChange({
+                  ...block,
+                  [field]: typed === undefined ? undefined : Math.round(typed * unit),
+                })
+              }
             />
           );
         })}

@@ -38,7 +38,11 @@ export function EditorScreen({ subject }: { subject: EditorSubject }): ReactElem
   );
   return (
     <Screen dock={dock}>
-      <Header back label={LABELS[subject.kind]} title={subject.kind === 'new' ? 'New workout' : 'Edit workout'} />
+      <Header
+        back
+        label={LABELS[subject.kind]}
+        title={subject.kind === 'new' ? 'New workout' : 'Edit workout'}
+      />
       <Field
         label="Name"
         value={editor.title}
@@ -50,7 +54,9 @@ export function EditorScreen({ subject }: { subject: EditorSubject }): ReactElem
         rows={editor.blocks}
         keyOf={(block) => block.order}
         onMove={editor.moveBlock}
-        render={(block, index, handle) => <BlockCard editor={editor} block={block} index={index} handle={handle} />}
+        render={(block, index, handle) => (
+          <BlockCard editor={editor} block={block} index={index} handle={handle} />
+        )}
       />
       <Problem message={messageFor(problems, 'blocks')} />
       <Button label="Add block" icon="add" variant="secondary" onPress={editor.addBlock} />

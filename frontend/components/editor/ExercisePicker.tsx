@@ -28,16 +28,30 @@ export function ExercisePicker({ onPick }: { onPick: (exercise: Exercise) => voi
         }}
       />
       {found.slice(0, count).map((exercise) => (
-        <Card key={exercise.id} dense label={`${exercise.name}, ${equipmentText(exercise)}`} onPress={() => onPick(exercise)}>
+        <Card
+          key={exercise.id}
+          dense
+          label={`${exercise.name}, ${equipmentText(exercise)}`}
+          onPress={() => onPick(exercise)}
+        >
           <View>
             <Text variant="strong">{exercise.name}</Text>
             <Text variant="small">{equipmentText(exercise)}</Text>
           </View>
         </Card>
       ))}
-      {found.length === 0 && <Text tone="muted">No exercise matches. Try one word, such as “squat” or “kettlebell”.</Text>}
+      {found.length === 0 && (
+        <Text tone="muted">
+          No exercise matches. Try one word, such as “squat” or “kettlebell”.
+        </Text>
+      )}
       {found.length > count && (
-        <Button variant="quiet" size="small" label={`Show more (${found.length - count} left)`} onPress={() => setCount(count + 3 * PAGE)} />
+        <Button
+          variant="quiet"
+          size="small"
+          label={`Show more (${found.length - count} left)`}
+          onPress={() => setCount(count + 3 * PAGE)}
+        />
       )}
     </View>
   );

@@ -19,7 +19,10 @@ interface TimeProps {
 
 /** Two fields, since a lone "45" could be a 45-second plank or a 45-minute run. */
 function TimeFields({ sec: total = 0, error, onChange }: TimeProps): ReactElement {
-  const [parts, setParts] = useState({ min: Math.floor(total / 60) || undefined, sec: total % 60 || undefined });
+  const [parts, setParts] = useState({
+    min: Math.floor(total / 60) || undefined,
+    sec: total % 60 || undefined,
+  });
   function change(next: typeof parts): void {
     setParts(next);
     const sec = (next.min ?? 0) * 60 + (next.sec ?? 0);
@@ -28,10 +31,26 @@ function TimeFields({ sec: total = 0, error, onChange }: TimeProps): ReactElemen
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
-        <NumberField kind="whole" label="Time (min)" className={HALF} value={parts.min} onChange={(min) => change({ ...parts, min })} />
-        <NumberField kind="whole" label="Time (s)" className={HALF} value={parts.sec} onChange={(sec) => change({ ...parts, sec })} />
+        <NumberField
+          kind="whole"
+          label="Time (min)"
+          className={HALF}
+          value={parts.min}
+          onChange={(min) => change({ ...parts, min })}
+        />
+        <NumberField
+          kind="whole"
+          label="Time (s)"
+          className={HALF}
+          value={parts.sec}
+          onChange={(sec) => change({ ...parts, sec })}
+        />
       </View>
-      {error ? <Problem message={error} /> : <Text variant="small">With a time, the clock moves you on. Without one, Lap does.</Text>}
+      {error ? (
+        <Problem message={error} />
+      ) : (
+        <Text variant="small">With a time, the clock moves you on. Without one, Lap does.</Text>
+      )}
     </View>
   );
 }
@@ -66,7 +85,11 @@ export function ItemFields({ item, units, problems, onChange }: Props): ReactEle
           onChange={(distanceM) => onChange({ distanceM })}
         />
       </View>
-      <TimeFields sec={item.durationSec} error={messageFor(problems, 'durationSec')} onChange={(durationSec) => onChange({ durationSec })} />
+      <TimeFields
+        sec={item.durationSec}
+        error={messageFor(problems, 'durationSec')}
+        onChange={(durationSec) => onChange({ durationSec })}
+      />
       <LoadField
         label="Load"
         exerciseId={item.exerciseId}

@@ -23,12 +23,20 @@ interface Props {
 }
 
 /** Each keystroke goes into the draft, so closing the sheet by any route loses nothing. */
-export function ItemSheet({ block, firstIndex, trainee, problems, onChange, onClose }: Props): ReactElement {
+export function ItemSheet({
+  block,
+  firstIndex,
+  trainee,
+  problems,
+  onChange,
+  onClose,
+}: Props): ReactElement {
   const { items } = block;
   const [index, setIndex] = useState(firstIndex);
   const [isPicking, setIsPicking] = useState(false);
   const item = items[index];
-  const put = (next: Item): void => onChange([...items.slice(0, index), next, ...items.slice(index + 1)]);
+  const put = (next: Item): void =>
+    onChange([...items.slice(0, index), next, ...items.slice(index + 1)]);
 
   function pick(exercise: Exercise): void {
     if (exercise.id !== item?.exerciseId) put(newItem(exercise, block, trainee));
@@ -55,8 +63,20 @@ export function ItemSheet({ block, firstIndex, trainee, problems, onChange, onCl
   return (
     <Sheet title={name} onClose={onClose} dock={<Button label="Done" onPress={onClose} />}>
       <View className="flex-row flex-wrap items-center justify-between">
-        <Button label="Change exercise" variant="secondary" size="small" className="max-w-full" onPress={() => setIsPicking(true)} />
-        <ReorderButtons name={name} index={index} count={items.length} onMove={move} onRemove={remove} />
+        <Button
+          label="Change exercise"
+          variant="secondary"
+          size="small"
+          className="max-w-full"
+          onPress={() => setIsPicking(true)}
+        />
+        <ReorderButtons
+          name={name}
+          index={index}
+          count={items.length}
+          onMove={move}
+          onRemove={remove}
+        />
       </View>
       <ItemFields
         item={item}

@@ -14,7 +14,14 @@ interface Props {
 }
 
 /** Typed in the athlete's unit and reported in unrounded kilograms. Left alone, it changes nothing. */
-export function LoadField({ label, exerciseId, loadKg, units, error, onChange }: Props): ReactElement {
+export function LoadField({
+  label,
+  exerciseId,
+  loadKg,
+  units,
+  error,
+  onChange,
+}: Props): ReactElement {
   const unit = weightUnitOf(units);
   const { grip, equipment } = exerciseOf(exerciseId);
   const sledHint = equipment === 'sled' ? 'With the sled’s own weight.' : undefined;

@@ -2,7 +2,10 @@ import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 
-export function messageFor(problems: readonly WorkoutProblem[], field: WorkoutProblem['field']): string | undefined {
+export function messageFor(
+  problems: readonly WorkoutProblem[],
+  field: WorkoutProblem['field'],
+): string | undefined {
   return problems.find((problem) => problem.field === field)?.message;
 }
 

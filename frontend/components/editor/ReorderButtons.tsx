@@ -14,9 +14,24 @@ interface Props {
 export function ReorderButtons({ name, index, count, onMove, onRemove }: Props): ReactElement {
   return (
     <View className="flex-row">
-      <IconButton label={`Move ${name} up`} icon="arrow-up" disabled={index === 0} onPress={() => onMove(index - 1)} />
-      <IconButton label={`Move ${name} down`} icon="arrow-down" disabled={index === count - 1} onPress={() => onMove(index + 1)} />
-      <IconButton label={`Remove ${name}`} icon="trash-outline" color="warning" onPress={onRemove} />
+      <IconButton
+        label={`Move ${name} up`}
+        icon="arrow-up"
+        disabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        label={`Move ${name} down`}
+        icon="arrow-down"
+        disabled={index === count - 1}
+        onPress={() => onMove(index + 1)}
+      />
+      <IconButton
+        label={`Remove ${name}`}
+        icon="trash-outline"
+        color="warning"
+        onPress={onRemove}
+      />
     </View>
   );
 }

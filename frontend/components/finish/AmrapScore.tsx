@@ -17,7 +17,10 @@ interface Props {
 
 export function AmrapScore({ amrap, entered, problems, onChange }: Props): ReactElement {
   return (
-    <Section title={`Your score · ${blockHeading(amrap.block)}`} hint="Counted from your laps. Put it right if you did more. A run or a hold is one rep.">
+    <Section
+      title={`Your score · ${blockHeading(amrap.block)}`}
+      hint="Counted from your laps. Put it right if you did more. A run or a hold is one rep."
+    >
       <View className="flex-row gap-2">
         {(['rounds', 'reps'] as const).map((part) => (
           <NumberField

@@ -22,7 +22,12 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
   const dock = (
     <>
       {finish.failure ? <Notice warning message={finish.failure} /> : null}
-      <Button label="Save workout" icon="checkmark-done" busy={finish.saving} onPress={finish.save} />
+      <Button
+        label="Save workout"
+        icon="checkmark-done"
+        busy={finish.saving}
+        onPress={finish.save}
+      />
     </>
   );
   return (
@@ -56,9 +61,18 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
         value={form.notes ?? ''}
         onChangeText={(notes) => change({ notes })}
       />
-      <ShareToggles choices={finish.sharing} onChange={(id, on) => change({ share: { ...form.share, [id]: on } })} />
+      <ShareToggles
+        choices={finish.sharing}
+        onChange={(id, on) => change({ share: { ...form.share, [id]: on } })}
+      />
       <CorrectionFields {...finish} blocks={live.blocks} />
-      <Button label="Discard workout" variant="danger" className="mt-3" disabled={finish.saving} onPress={finish.discard} />
+      <Button
+        label="Discard workout"
+        variant="danger"
+        className="mt-3"
+        disabled={finish.saving}
+        onPress={finish.discard}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,8 @@
-import { SHARE_TARGET_IDS, SHARE_TARGET_NAMES, type ShareTargetId } from '@hyrox/domain/timer/shareStatus';
+import {
+  SHARE_TARGET_IDS,
+  SHARE_TARGET_NAMES,
+  type ShareTargetId,
+} from '@hyrox/domain/timer/shareStatus';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -19,10 +23,21 @@ export function ShareToggles({ choices, onChange }: Props): ReactElement {
       <Card dense>
         {SHARE_TARGET_IDS.map((id) => (
           <Fragment key={id}>
-            <Toggle label={`Share to ${SHARE_TARGET_NAMES[id]}`} value={choices[id].on} onChange={(on) => onChange(id, on)} />
+            <Toggle
+              label={`Share to ${SHARE_TARGET_NAMES[id]}`}
+              value={choices[id].on}
+              onChange={(on) => onChange(id, on)}
+            />
             {choices[id].denied && (
-              <Notice message={`Access to the ${SHARE_TARGET_NAMES[id]} is off, so this workout stays out of it.`}>
-                <Button label="Open Settings" variant="quiet" size="small" onPress={() => router.push('/settings/services')} />
+              <Notice
+                message={`Access to the ${SHARE_TARGET_NAMES[id]} is off, so this workout stays out of it.`}
+              >
+                <Button
+                  label="Open Settings"
+                  variant="quiet"
+                  size="small"
+                  onPress={() => router.push('/settings/services')}
+                />
               </Notice>
             )}
           </Fragment>

@@ -22,7 +22,13 @@ const STEADY = { fontVariant: ['tabular-nums' as const] };
 
 export function SmallClock({ label, sec, tone }: Props): ReactElement {
   return (
-    <Text variant="figure" tone={tone} role="timer" aria-label={`${label} ${clockText(sec)}`} style={STEADY}>
+    <Text
+      variant="figure"
+      tone={tone}
+      role="timer"
+      aria-label={`${label} ${clockText(sec)}`}
+      style={STEADY}
+    >
       {clockText(sec)}
     </Text>
   );
@@ -32,7 +38,8 @@ export function SmallClock({ label, sec, tone }: Props): ReactElement {
 export function LargeClock({ label, sec, tone }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const text = clockText(sec);
-  const fitting = (Math.min(width, WIDEST_PAGE_PX) - SIDE_MARGINS_PX) / (DIGIT_WIDTH * Math.max(text.length, 5));
+  const fitting =
+    (Math.min(width, WIDEST_PAGE_PX) - SIDE_MARGINS_PX) / (DIGIT_WIDTH * Math.max(text.length, 5));
   const fontSize = Math.floor(Math.min(LARGEST_PX, height * SHARE_OF_HEIGHT, fitting));
   return (
     <Text

@@ -11,7 +11,11 @@ export function NoLiveWorkout({ loaded }: { loaded: boolean }): ReactElement {
     <Screen>
       <Header back label="Training" title="Workout" />
       {loaded ? (
-        <EmptyState icon="timer-outline" title="No workout in progress" message="Start one from Today or Generate.">
+        <EmptyState
+          icon="timer-outline"
+          title="No workout in progress"
+          message="Start one from Today or Generate."
+        >
           <Button label="Go to Today" onPress={() => router.dismissTo('/')} />
         </EmptyState>
       ) : (

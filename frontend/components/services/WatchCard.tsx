@@ -6,7 +6,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { ConnectedServices } from '@/hooks/useConnectedServices';
 
-export function WatchCard({ watch, pressWatch }: Pick<ConnectedServices, 'watch' | 'pressWatch'>): ReactElement {
+export function WatchCard({
+  watch,
+  pressWatch,
+}: Pick<ConnectedServices, 'watch' | 'pressWatch'>): ReactElement {
   const paused = watch?.status === 'paused';
   return (
     <Section title="Watch · stand-in">
@@ -17,7 +20,10 @@ export function WatchCard({ watch, pressWatch }: Pick<ConnectedServices, 'watch'
             <Text variant="small">{watch.body}</Text>
           </View>
         ) : (
-          <Text variant="small">No watch is connected. During a workout, this card shows what a watch would, and its buttons work the timer.</Text>
+          <Text variant="small">
+            No watch is connected. During a workout, this card shows what a watch would, and its
+            buttons work the timer.
+          </Text>
         )}
         {watch && watch.status !== 'ended' && (
           <View className="flex-row flex-wrap gap-2">

@@ -22,7 +22,10 @@ export async function readStandIn(id: ShareTargetId): Promise<StandIn> {
   return stored ?? { allowed: true, failing: false, received: [] };
 }
 
-export function changeStandIn(id: ShareTargetId, change: (standIn: StandIn) => Partial<StandIn>): Promise<void> {
+export function changeStandIn(
+  id: ShareTargetId,
+  change: (standIn: StandIn) => Partial<StandIn>,
+): Promise<void> {
   return inTurn(async () => {
     const standIn = await readStandIn(id);
     await writeSlot(`standIn.${id}`, { ...standIn, ...change(standIn) });
@@ -35,7 +38,10 @@ function localTarget(targetId: ShareTargetId): ShareTarget {
     async publish({ id, title, localDate, activeSec }) {
       if ((await readStandIn(targetId)).failing) return 'failed';
       await changeStandIn(targetId, ({ received }) => ({
-        received: [{ id, title, localDate, activeSec }, ...received.filter((other) => other.id !== id)].slice(0, MAX_RECEIVED),
+        received: [
+          { id, title, localDate, activeSec },
+          ...received.filter((other) => other.id !== id),
+        ].slice(0, MAX_RECEIVED),
       }));
       return 'done';
     },

@@ -9,7 +9,9 @@ export const MINUTE_MS = 60_000;
 
 function tellApp(state: 'active' | 'background') {
   const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const listening = calls.filter(([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0);
+  const listening = calls.filter(
+    ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
   act(() => listening.forEach(([, listener]) => listener(state)));
 }
 
@@ -37,9 +39,19 @@ export async function type(label: string, text: string) {
 }
 
 /** Opens the app on a saved workout and starts it. Without blocks, it is three rounds of a 1 km run. */
-export async function startWorkout(blocks?: object[], options: Parameters<typeof renderApp>[0] = {}) {
-  const record = aWorkout(blocks && { blocks: blocks.map((block, order) => ({ order, ...block })) });
-  const app = await renderApp({ path: '/workout/workout', now: '2027-01-11T09:00:00', records: [{ type: 'workout', record }], ...options });
+export async function startWorkout(
+  blocks?: object[],
+  options: Parameters<typeof renderApp>[0] = {},
+) {
+  const record = aWorkout(
+    blocks && { blocks: blocks.map((block, order) => ({ order, ...block })) },
+  );
+  const app = await renderApp({
+    path: '/workout/workout',
+    now: '2027-01-11T09:00:00',
+    records: [{ type: 'workout', record }],
+    ...options,
+  });
   await tap(/^Start/);
   return app;
 }
