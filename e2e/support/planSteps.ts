@@ -1,9 +1,9 @@
 import { type Plan } from '@hyrox/domain/model/plan';
 import { expect, type Page } from '@playwright/test';
 import { type Account } from './account';
+import { button } from './training';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export { button };
 export const weekRows = (page: Page) => button(page, /^Week \d+, .*\. /);
 
 /** Opens the app at `path` on the morning of a day. */
