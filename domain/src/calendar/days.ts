@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
+import { millisecondsInDay } from 'date-fns/constants';
 
 // Days are `YYYY-MM-DD` strings, so they sort and compare as text and never shift with the time zone.
 
@@ -26,12 +25,13 @@ export function shiftDay(day: string, days: number): string {
 
 /** Positive when `to` is later. */
 export function daysBetween(from: string, to: string): number {
-  return differenceInCalendarDays(dateOfDay(to), dateOfDay(from));
+  // A bare date parses as UTC, where every day is as long as the next.
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** 1 is Monday. */
 export function weekdayOf(day: string): number {
-  return getISODay(dateOfDay(day));
+  return new Date(day).getUTCDay() || 7;
 }
 
 export function mondayOf(day: string): string {

@@ -2,6 +2,7 @@ import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { type Block, type Item } from '../model/workout';
 import { BLOCK_CHANGE_SEC, itemSec } from './estimate';
+import { itemsOf } from './items';
 import { isEasy } from './targets';
 
 export interface BookendMin {
@@ -33,7 +34,7 @@ export function fullBookends(
 ): BookendMin | undefined {
   if (main.every(({ items, rounds = 1 }) => rounds === 1 && items.every(isEasyRun)))
     return undefined;
-  const items = main.flatMap((block) => block.items);
+  const items = itemsOf(main);
   if (!hard && items.every(isEasy)) return BOOKEND_MIN.easy;
   const minutesBeside = (item: Item | undefined): BookendMin =>
     item && isEasy(item) && itemSec(item, trainee) >= EASY_END_SEC

@@ -6,6 +6,7 @@ import { type Exercise } from '../model/exercise';
 import { type Kit } from '../model/profile';
 import { type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
+import { itemsOf } from './items';
 import { isEasy, withPace } from './targets';
 
 export interface BookendSetting {
@@ -64,8 +65,6 @@ const MIN_ENGINE_PULSE_SEC = 90;
 const PRIMER_FROM_SEC = 4 * 60;
 const PRIMER_LOAD_SHARE = 0.55;
 const RPE = { pulse: 4, drill: 3, primer: 5, strides: 7, cooling: 2 };
-
-const itemsOf = (main: readonly Block[]): Item[] => main.flatMap((block) => block.items);
 
 function demandOf({ category, pattern, id }: Exercise): Demand {
   if (category === 'run') return 'run';

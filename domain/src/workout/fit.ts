@@ -9,6 +9,7 @@ import { bookendSec, fullBookends, leanBookends, toppedUp } from './bookendTime'
 import { easedBlocks, EASIER_VOLUME } from './easier';
 import { estimateMin, estimateSec } from './estimate';
 import { fitBlock } from './fitBlock';
+import { itemsOf } from './items';
 import { canRunWith } from './notices';
 import { type Setting } from './prescribe';
 import { shorten } from './shorten';
@@ -37,7 +38,9 @@ function noticesFor(
   shortened: boolean,
   { kit }: Setting,
 ): string[] {
-  const standsIn = main.flatMap((block) => block.items.flatMap((item) => item.standsInFor ?? []));
+  const standsIn = itemsOf(main)
+    .map((item) => item.standsInFor)
+    .filter(Boolean);
   return [
     standsIn.includes('run') &&
       !canRunWith(kit) &&
@@ -78,7 +81,8 @@ export function fitWorkout(spec: WorkoutSpec, options: FitOptions): WorkoutBody 
   const allowedSec = Math.min(plannedSec, mainSec) * (tweaks.easier ? EASIER_VOLUME : 1);
   const main = allowedSec < plannedSec ? shorten(parts, allowedSec, trainee) : planned;
 
-  const ends = full && lean && toppedUp(lean, full, mainSec - estimateSec(main, trainee));
+  const usedSec = main === planned ? plannedSec : estimateSec(main, trainee);
+  const ends = full && lean && toppedUp(lean, full, mainSec - usedSec);
   const blocks = (
     ends
       ? [
@@ -95,10 +99,10 @@ export function fitWorkout(spec: WorkoutSpec, options: FitOptions): WorkoutBody 
   return {
     title: shortened ? `${spec.title}, shortened`.slice(0, MAX_TITLE_LENGTH) : spec.title,
     purpose: spec.purpose,
-    ...(notices.length > 0 && { notices }),
     focus: spec.focus,
     level: trainee.level,
     estDurationMin: estimateMin(blocks, trainee),
     blocks,
+    ...(notices.length > 0 && { notices }),
   };
 }

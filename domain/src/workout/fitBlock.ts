@@ -63,11 +63,11 @@ function fitItems(spec: BlockSpec, planned: Item[], setting: Setting): Item[] {
 const cardioTitle = (item: Item): string => (isEasy(item) ? 'Easy cardio' : 'Cardio');
 
 /** A long run or row with no machine to take its place becomes a circuit of the same length. */
-function circuitFor(block: Block, planned: Item[], setting: Setting): Block | undefined {
-  const [only] = planned;
-  if (!only || planned.length > 1 || (block.rounds ?? 1) > 1 || block.format === 'emom')
+function circuitFor(block: Block, setting: Setting): Block | undefined {
+  const [only] = block.items;
+  if (!only || block.items.length > 1 || (block.rounds ?? 1) > 1 || block.format === 'emom')
     return undefined;
-  const sec = blockSec({ ...block, items: planned }, setting.trainee);
+  const sec = blockSec(block, setting.trainee);
   if (sec < CIRCUIT_FROM_SEC || prescribe(only, setting)) return undefined;
   const exercises = standInExercises(only, setting);
   if (exercises.length < 2) return undefined;
@@ -119,9 +119,9 @@ function suitedToReplacements(block: Block): Block {
 function concreteBlock(spec: BlockSpec, setting: BlockSetting): Block {
   const { minRounds: _minRounds, optional: _optional, ...structure } = spec;
   const planned = plannedItems(spec, setting);
-  const shell: Block = { ...structure, order: 0, role: 'main', items: [] };
+  const shell: Block = { order: 0, role: 'main', ...structure, items: planned };
   const block =
-    circuitFor(shell, planned, setting) ??
+    circuitFor(shell, setting) ??
     suitedToReplacements({ ...shell, items: fitItems(spec, planned, setting) });
   if (setting.swaps) block.items = block.items.map((item) => swapped(item, block, setting));
   if (block.format === 'for_time') return withRoomyCap(block, setting);

@@ -37,9 +37,9 @@ export function idealItem(spec: ItemSpec, { trainee, division }: Setting): Item 
   const { baseLoadShare, raceLoadShare = 1, ...item } = spec;
   const exercise = exerciseOf(spec.exerciseId);
   const raceKg = stationRaceKg(exercise, division);
-  if (raceKg) return { ...item, raceLoadShare, loadKg: raceKg * raceLoadShare };
+  if (raceKg) return Object.assign(item, { raceLoadShare, loadKg: raceKg * raceLoadShare });
   const loadKg = liftKg(exercise, trainee, baseLoadShare);
-  return loadKg ? { ...item, loadKg } : item;
+  return loadKg ? Object.assign(item, { loadKg }) : item;
 }
 
 /** Whether this athlete can do the exercise with this kit, loads aside. */

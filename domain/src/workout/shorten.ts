@@ -69,7 +69,8 @@ function resized(part: Trimmable, count: number, doseShare: number, trainee: Tra
       trimmed.workSec = scaleDose(clock, doseShare, Math.floor).durationSec;
     }
   }
-  return { ...part, count, doseShare, trimmed, sec: blockSec(trimmed, trainee) };
+  const { block, minRounds, optional } = part;
+  return { block, minRounds, optional, count, doseShare, trimmed, sec: blockSec(trimmed, trainee) };
 }
 
 function cutOnce(part: Part, floor: Floor, overSec: number, trainee: Trainee): Part | undefined {
@@ -102,6 +103,7 @@ class Trimmer {
 
   /** Cuts the longest part that can still give, until the session fits or none can. */
   cutTo(floor: Floor): void {
+    if (this.overSec <= 0) return;
     const giving = [...this.parts.keys()];
     while (giving.length > 0 && this.overSec > 0) {
       giving.sort((a, b) => (this.parts[b]?.sec ?? 0) - (this.parts[a]?.sec ?? 0));
@@ -115,6 +117,7 @@ class Trimmer {
 
   /** Drops such parts from the last backwards, but never the only one. */
   drop(canGo: (part: Part) => boolean): void {
+    if (this.overSec <= 0) return;
     for (const part of [...this.parts].reverse())
       if (this.overSec > 0 && this.parts.length > 1 && canGo(part))
         this.parts = this.parts.filter((other) => other !== part);

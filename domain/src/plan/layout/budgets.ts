@@ -43,6 +43,7 @@ function shareOut(drafts: readonly Draft[], maxMin: number, structuredMin: numbe
 }
 
 function trimTo(drafts: readonly Draft[], maxMin: number): void {
+  if (minutesOf(drafts) <= maxMin) return;
   shareOut(drafts, maxMin, SHORTEST_STRUCTURED_MIN);
   shareOut(drafts, maxMin, 0);
 }
@@ -58,8 +59,10 @@ function dropExtras(draft: Draft, usualMin: number): void {
 /** After a month without an endurance session, the plan's first one is the measure again. */
 function limitLongRuns(week: readonly Draft[], endurance: readonly Draft[]): void {
   for (const draft of week.filter(({ openSpec }) => openSpec?.kind === 'endurance')) {
-    const recent = counted(endurance).filter(
-      ({ daysOut }) => daysOut > draft.daysOut && daysOut <= draft.daysOut + LONG_RUN_MEMORY_DAYS,
+    const recent = counted(
+      endurance.filter(
+        ({ daysOut }) => daysOut > draft.daysOut && daysOut <= draft.daysOut + LONG_RUN_MEMORY_DAYS,
+      ),
     );
     const measures = recent.length > 0 ? recent : endurance.slice(0, 1);
     draft.limitTo(longRunLimitMin(Math.max(...measures.map(({ minutes }) => minutes))));

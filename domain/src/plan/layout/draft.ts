@@ -54,7 +54,7 @@ export class Draft {
   }
 
   change(fields: Partial<PlanSession>): void {
-    this.session = { ...this.session, ...fields };
+    this.session = Object.assign({}, this.session, fields);
     this.fitted = undefined;
   }
 
@@ -100,12 +100,12 @@ export function planOf(
       stored === body
         ? stored
         : {
-            ...body,
             id,
             ownerId: origin.userId,
             source: 'plan',
             updatedAt: origin.now,
             deleted: false,
+            ...body,
           };
     const setAside = plannedWorkoutId && before[plannedWorkoutId];
     if (setAside) workouts[setAside.id] = setAside;

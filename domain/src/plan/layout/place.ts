@@ -73,8 +73,8 @@ export function placeSessions(
     const free = days
       .filter((day) => isWithin(day.daysOut, daysOut))
       .map((day, index) => ({
-        ...day,
         rank: countsDown ? index : trainingDays.indexOf(day.weekday),
+        ...day,
       }))
       .filter(({ date }) => date >= today && !busy.has(date));
     const staying = keptDays

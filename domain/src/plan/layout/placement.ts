@@ -1,3 +1,4 @@
+import type { Kit } from '../../model/profile';
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import {
   BIGGEST_SIMULATION_DAYS,
@@ -71,7 +72,7 @@ export const isRestful = (spec: Placed['spec']): boolean =>
 const takesLong = ({ long, raceShare = 0 }: WorkoutSpec): boolean =>
   long === true || raceShare >= HALF;
 
-function kitCost(spec: WorkoutSpec, day: TrainingDay): number {
+function kitCost(spec: WorkoutSpec, kit: Kit): number {
   const simulationKit = (spec.raceShare ?? 0) < HALF ? COST.firstSimulationKit : COST.simulationKit;
   const weight =
     spec.kind === 'simulation'
@@ -79,7 +80,7 @@ function kitCost(spec: WorkoutSpec, day: TrainingDay): number {
       : spec.kind === 'sled'
         ? COST.sledKit
         : COST.otherKit;
-  return weight * (1 - kitFitScore(spec, day.kit));
+  return weight * (1 - kitFitScore(spec, kit));
 }
 
 function missesWindow(spec: WorkoutSpec, day: TrainingDay, days: readonly TrainingDay[]): boolean {
@@ -91,7 +92,8 @@ function missesWindow(spec: WorkoutSpec, day: TrainingDay, days: readonly Traini
 /** What each day costs a session, over the best that it could have had. */
 function dayCosts({ spec, rank }: Week['sessions'][number], week: Week): number[] {
   const { days, countsDown, hardWeekdays, sessions } = week;
-  const kitCosts = days.map((day) => kitCost(spec, day));
+  const hasOneKit = days.every(({ kit }) => kit === days[0]?.kit);
+  const kitCosts = days.map(({ kit }) => (hasOneKit ? 0 : kitCost(spec, kit)));
   const leastKitCost = Math.min(...kitCosts);
   const countdownCost = spec.kind === 'benchmark' ? COST.lateBenchmark : COST.countdownOrder;
   const orderCost = countsDown ? countdownCost : COST.weekOrder;
@@ -112,8 +114,8 @@ function startsTired(yesterday: Placed['spec'], spec: Placed['spec']): boolean {
   return yesterday.long ? spec.hard : tiresLegs(yesterday) && (isTest(spec) || tiresLegs(spec));
 }
 
-function pairCost(a: Placed, b: Placed): number {
-  const [first, second] = a.daysOut > b.daysOut ? [a, b] : [b, a];
+function pairCost(first: Placed, second: Placed): number {
+  if (first.daysOut < second.daysOut) return pairCost(second, first);
   const gap = first.daysOut - second.daysOut;
   if (gap > EASY_DAYS_AFTER_SIMULATION) return 0;
   const testsCost = gap === 1 ? COST.testAfterTest : COST.testsTogether;
@@ -149,11 +151,10 @@ export function placeWeek(week: Week): (WorkoutSpec | undefined)[] {
     }
     for (const option of options) {
       if (option.taken) continue;
+      let added = option.costs[index] ?? 0;
+      if (cost + added >= best.cost) continue;
       const here = { daysOut: day.daysOut, spec: option.spec };
-      const added = placed.reduce(
-        (sum, other) => sum + pairCost(other, here),
-        option.costs[index] ?? 0,
-      );
+      for (const other of placed) added += pairCost(other, here);
       option.taken = true;
       chosen[index] = option.spec;
       placed.push(here);

@@ -6,6 +6,7 @@ import { STATION_IDS, type StationId } from '../../model/vocabulary';
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import { isEasyKind, isTest, STATION_GAP_DAYS, TAPER } from '../../program/coachingLimits';
 import { stationWork } from '../../program/stationWork';
+import { itemsOf } from '../../workout/items';
 import { sessionKit } from '../personalise';
 import type { Context, Draft } from './draft';
 
@@ -14,9 +15,9 @@ const LIGHTEST_LOAD = 0.5;
 
 /** Read from the fitted workout, since a very short session loses some of what was written. */
 function partsTrained({ body }: Draft): string[] {
-  return body.blocks
-    .filter(({ role }) => role === 'main')
-    .flatMap(({ items }) => items.map(({ exerciseId, standsInFor }) => standsInFor ?? exerciseId));
+  return itemsOf(body.blocks.filter(({ role }) => role === 'main')).map(
+    ({ exerciseId, standsInFor }) => standsInFor ?? exerciseId,
+  );
 }
 
 /** A session that already cannot fit all of its exercises has no room for more. */
