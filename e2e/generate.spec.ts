@@ -1,15 +1,12 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import { expectAccessible, setTextScale } from './support/access';
 import { expect, test } from './support/fixtures';
-import { button, pushWorkout, THREE_RUNS } from './support/training';
+import { button, fixRandom, pushWorkout, THREE_RUNS } from './support/training';
 
 const idsOf = ({ blocks }) =>
   blocks.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseId));
 
-// The app seeds each draft at random; here the seeds are the same on every run.
-test.beforeEach(({ page }) =>
-  page.addInitScript('{ let draws = 0; Math.random = () => (++draws * 0.61803398875) % 1; }'),
-);
+test.beforeEach(({ page }) => fixRandom(page));
 
 test('acceptance 2: one kettlebell, 30 min, beginner, strength gives only kettlebell and bodyweight work, in 27 to 33 min', async ({
   page,

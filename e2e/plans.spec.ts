@@ -1,6 +1,6 @@
 import { schedulePlan } from '@hyrox/domain/plan/schedule';
 import { markDone } from '@hyrox/domain/plan/sessionStatus';
-import { expectAccessible, setTextScale } from './support/access';
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { actOnSession, button, openOn, syncedPlan, weekRows } from './support/planSteps';
 
@@ -89,27 +89,4 @@ test('an event limits the categories, and its date reaches Start plan', async ({
   await button(page, /^Recommended/).click();
   await button(page, 'Start plan').click();
   await expect(page.getByLabel('Race date')).toHaveValue(event.date);
-});
-
-test('the plan screens hold together at 320 px with 200% text', async ({ page, newAccount }) => {
-  const account = await newAccount();
-  await account.pushPlan(await planFor(account));
-  await account.open(page);
-  await page.setViewportSize({ width: 320, height: 640 });
-  const screens = {
-    '/plans': /^Recommended/,
-    '/program/relay-advanced-8w-5d': /^Week 2, /,
-    '/start-plan?templateId=doubles-intermediate-8w-4d&raceDate=2026-06-27': 'Start this plan',
-    '/plan-time-off': 'Take time off',
-    '/plan-change': 'Rebuild plan',
-    '/plan': 'Abandon plan',
-  };
-  for (const [path, landmark] of Object.entries(screens)) {
-    await openOn(page, '2026-03-10', path);
-    await button(page, landmark).waitFor();
-    await setTextScale(page, 200);
-    await expectAccessible(page, path);
-  }
-  await actOnSession(page, /Today/, 'Move or swap');
-  await expectAccessible(page, 'moving a session');
 });

@@ -26,7 +26,13 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!${NEEDS_BABEL.join('|')})`],
-  moduleNameMapper: { '\\.css$': '<rootDir>/test/support/noStyles.js', '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/noStyles.js',
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro takes its source. In the CommonJS build that jest would take, Babel cannot find the worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 300_000 };

@@ -12,6 +12,10 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
+/** The app seeds each draft at random; after this the seeds are the same on every run. */
+export const fixRandom = (page: Page) =>
+  page.addInitScript('{ let draws = 0; Math.random = () => (++draws * 0.61803398875) % 1; }');
+
 /** Saves a workout with the id `workout` on the server. */
 export function pushWorkout(account: Account, ...blocks: object[]) {
   const record = workoutSchema.parse({

@@ -1,4 +1,3 @@
-import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView } from 'react-native';
 import { KitContents } from '@/components/kits/KitContents';
@@ -7,9 +6,10 @@ import {
   LoadSetChoice,
   SessionLengthChoice,
 } from '@/components/profile/TrainingChoices';
+import { RacePicker } from '@/components/programs/RacePicker';
 import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -23,7 +23,7 @@ const PLACES = optionsOf<Place>(['home', 'gym'], {
 });
 
 export default function Onboarding(): ReactElement {
-  const { answers, answer, errors, finish } = useOnboarding();
+  const { answers, answer, race, chooseRace, categories, errors, finish } = useOnboarding();
   const { place, kits } = answers;
   const today = useCalendarDay();
   const scroll = useRef<ScrollView>(null);
@@ -61,29 +61,16 @@ export default function Onboarding(): ReactElement {
         onChange={(defaultDurationMin) => answer({ defaultDurationMin })}
       />
       <Section title="Target race, if you have one">
-        <DateField
-          label="Race date"
-          value={answers.raceDate}
-          min={today}
-          error={errors.raceDate}
-          onChange={(raceDate) => answer({ raceDate })}
-        />
-        {answers.raceDate && (
-          <>
-            <Segments
-              label="Race category"
-              options={optionsOf(RACE_CATEGORIES)}
-              value={answers.raceCategory}
-              onChange={(raceCategory) => answer({ raceCategory })}
-            />
-            <Button
-              label="No race yet"
-              variant="quiet"
-              size="small"
-              onPress={() => answer({ raceDate: undefined })}
-            />
-          </>
-        )}
+        <RacePicker race={race} today={today} onChange={chooseRace} />
+        {errors.raceDate ? <Notice warning message={errors.raceDate} /> : null}
+        {race.date ? (
+          <Segments
+            label="Race category"
+            options={optionsOf(categories)}
+            value={answers.raceCategory}
+            onChange={(raceCategory) => answer({ raceCategory })}
+          />
+        ) : null}
       </Section>
     </Screen>
   );

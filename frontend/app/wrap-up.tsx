@@ -52,13 +52,13 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
           },
           {
             icon: 'footsteps',
-            tone: 'data',
+            tone: 'warning',
             value: totalDistanceText(totals.distanceM, units),
             caption: 'Distance',
           },
           {
             icon: 'time',
-            tone: 'warning',
+            tone: 'data',
             value: minutesText(totals.activeSec / 60),
             caption: 'Time',
           },

@@ -3,7 +3,8 @@ import type { Block } from '@hyrox/domain/model/workout';
 import { countOf, listOf } from '@hyrox/domain/text/words';
 import { editedBody, moved, newBlock } from '@hyrox/domain/workout/edits';
 import { validateWorkout, type WorkoutProblem } from '@hyrox/domain/workout/validate';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { keepUnsavedEdit } from '@/services/storage/unsavedEdit';
 import { askToDestroy, messageOf, toast } from '@/utils/feedback';
 import type { EditorSubject } from './useEditorSubject';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -48,21 +49,28 @@ function whereToLook(problems: readonly WorkoutProblem[]): string {
   return `Not saved. Check ${listOf([...new Set(places)])}.`;
 }
 
-export function useEditor({ kind, original, store }: EditorSubject): Editor {
+export function useEditor({ kind, key, original, unsaved, store }: EditorSubject): Editor {
   const trainee = useProfile();
   const [first] = useState(() => original.blocks.map((block, order) => ({ ...block, order })));
-  const [title, setTitle] = useState(original.title);
-  const [blocks, setBlocks] = useState(first);
+  const [title, setTitle] = useState(unsaved?.title ?? original.title);
+  const [blocks, setBlocks] = useState(unsaved?.blocks ?? first);
   const [openOrders, setOpenOrders] = useState([
     Math.max(
       0,
-      first.findIndex(({ role }) => role === 'main'),
+      blocks.findIndex(({ role }) => role === 'main'),
     ),
   ]);
   const [attempt, setAttempt] = useState<{ saving: boolean; refusal?: string }>();
   const isSaving = useRef(false);
   const dirty = title !== original.title || JSON.stringify(blocks) !== JSON.stringify(first);
-  const leave = useLeaveGuard(dirty);
+  const touched = useRef(false);
+  const forget = useCallback(() => keepUnsavedEdit(key, undefined), [key]);
+  const leave = useLeaveGuard(dirty, forget);
+  useEffect(() => {
+    // Only looking at a workout must not wipe what is kept of another.
+    touched.current ||= dirty;
+    if (touched.current) keepUnsavedEdit(key, dirty ? { title, blocks } : undefined);
+  }, [key, dirty, title, blocks]);
 
   const body = editedBody(original, { title, blocks }, trainee);
   const problems = validateWorkout(body, trainee.units);
@@ -96,6 +104,7 @@ export function useEditor({ kind, original, store }: EditorSubject): Editor {
     try {
       // An untouched plan session must not become the athlete's own, which the plan would stop refitting.
       if (dirty || kind === 'new') await store(body);
+      if (dirty) forget();
       toast(SAVED_MESSAGES[kind]);
       leave();
     } catch (error) {

@@ -4,6 +4,7 @@ import { newBlock } from '@hyrox/domain/workout/edits';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { readUnsavedEdit, type UnsavedEdit } from '@/services/storage/unsavedEdit';
 import { currentOrigin } from '@/store/account';
 import { loadDraft, setDraftWorkout, useDraft } from '@/store/draft';
 import { editPlan } from '@/store/plan';
@@ -15,7 +16,11 @@ import { useProfile } from './useProfile';
 /** What the editor works on, and where its result goes. */
 export interface EditorSubject {
   kind: 'new' | 'saved' | 'session' | 'draft';
+  /** The same each time that this workout is opened, also after a restart. */
+  key: string;
   original: WorkoutBody;
+  /** Changes that the app was closed on. */
+  unsaved?: UnsavedEdit;
   store: (body: WorkoutBody) => unknown;
 }
 
@@ -44,12 +49,33 @@ function useFoundSubject(): EditorSubject | undefined {
     if (draft) loadDraft().catch(console.warn);
   }, [draft]);
 
-  if (draft) return drafted && { kind: 'draft', original: drafted, store: setDraftWorkout };
+  // A draft has no id, and only its content tells it from the next one.
+  if (draft)
+    return (
+      drafted && {
+        kind: 'draft',
+        key: JSON.stringify(drafted.blocks),
+        original: drafted,
+        store: setDraftWorkout,
+      }
+    );
   if (session)
-    return workout && { kind: 'session', original: workout, store: storeInSession(session.id) };
+    return (
+      workout && {
+        kind: 'session',
+        key: session.id,
+        original: workout,
+        store: storeInSession(session.id),
+      }
+    );
   if (sessionId || (workoutId && !workout)) return undefined;
   if (workout && workout.source !== 'plan')
-    return { kind: 'saved', original: workout, store: storeAs(workout.id, workout.source) };
+    return {
+      kind: 'saved',
+      key: workout.id,
+      original: workout,
+      store: storeAs(workout.id, workout.source),
+    };
   // A past plan's workout stays as it was, and the edit becomes the athlete's own.
   const blank: WorkoutBody = {
     title: 'My workout',
@@ -58,13 +84,27 @@ function useFoundSubject(): EditorSubject | undefined {
     estDurationMin: 0,
     blocks: [newBlock(0)],
   };
-  return { kind: 'new', original: workout ?? blank, store: storeAs(freshId, 'custom') };
+  return {
+    kind: 'new',
+    key: workout?.id ?? 'new',
+    original: workout ?? blank,
+    store: storeAs(freshId, 'custom'),
+  };
 }
 
 /** Once found it stays, so that a sync cannot take the workout away in the middle of an edit. */
 export function useEditorSubject(): { subject?: EditorSubject; loading: boolean } {
   const found = useFoundSubject();
-  const [subject, setSubject] = useState(found);
-  if (found && !subject) setSubject(found);
-  return { subject, loading: !useRecords((records) => records.historyLoaded) };
+  const historyLoaded = useRecords((records) => records.historyLoaded);
+  const [first, setFirst] = useState(found);
+  const [subject, setSubject] = useState<EditorSubject>();
+  if (found && !first) setFirst(found);
+  useEffect(() => {
+    if (!first) return;
+    readUnsavedEdit(first.key).then(
+      (unsaved) => setSubject({ ...first, unsaved }),
+      () => setSubject(first),
+    );
+  }, [first]);
+  return { subject, loading: first !== undefined || !historyLoaded };
 }

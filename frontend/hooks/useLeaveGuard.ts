@@ -4,7 +4,7 @@ import { ask } from '@/utils/feedback';
 import { goBack } from '@/utils/navigation';
 
 /** Asks before a screen with unsaved changes is left. Returns the way out that does not ask, for after a save. */
-export function useLeaveGuard(dirty: boolean): () => void {
+export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
@@ -21,9 +21,11 @@ export function useLeaveGuard(dirty: boolean): () => void {
         choices: [{ label: 'Discard', value: true, variant: 'danger' }],
         cancel: 'Keep editing',
       });
-      if (discard) navigation.dispatch(event.data.action);
+      if (!discard) return;
+      onDiscard?.();
+      navigation.dispatch(event.data.action);
     });
-  }, [dirty, navigation]);
+  }, [dirty, navigation, onDiscard]);
 
   return () => {
     released.current = true;

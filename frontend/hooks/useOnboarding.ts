@@ -2,11 +2,14 @@ import { FULL_GYM } from '@hyrox/domain/athlete/kits';
 import { MAX_TITLE_LENGTH } from '@hyrox/domain/model/limits';
 import type { Kit, Profile } from '@hyrox/domain/model/profile';
 import { type Level, type RaceCategory, type Sex } from '@hyrox/domain/model/vocabulary';
+import { categoriesOf } from '@hyrox/domain/plan/recommend';
 import { useState } from 'react';
 import { currentOrigin, useAccount } from '@/store/account';
 import { saveRecords } from '@/store/records';
 import { attempt } from '@/utils/feedback';
 import { currentDay } from './useCalendarDay';
+import { NO_RACE, type RaceChoice, type RaceParams } from './useRaceChoice';
+import { useUpcomingEvents } from './useRaceData';
 
 export type Place = 'home' | 'gym';
 
@@ -18,6 +21,7 @@ interface Answers {
   kits: Record<Place, Kit>;
   defaultDurationMin: number;
   raceDate?: string;
+  eventId?: string;
   raceCategory: RaceCategory;
 }
 
@@ -33,7 +37,7 @@ const FIRST_ANSWERS: Answers = {
 };
 
 function profileOf(
-  { level, place, kits, defaultDurationMin, raceDate, raceCategory }: Answers,
+  { level, place, kits, defaultDurationMin, raceDate, eventId, raceCategory }: Answers,
   sex: Sex,
 ): Profile {
   const { userId, now } = currentOrigin();
@@ -52,7 +56,7 @@ function profileOf(
     defaultDurationMin,
     units: 'metric',
     timeFactors: {},
-    targetRace: raceDate ? { date: raceDate, raceCategory } : undefined,
+    targetRace: raceDate ? { date: raceDate, eventId, raceCategory } : undefined,
     sparedJoints: [],
     excludedExerciseIds: [],
     shareHealthDefault: false,
@@ -66,19 +70,34 @@ function profileOf(
 interface Onboarding {
   answers: Answers;
   answer: (fields: Partial<Answers>) => void;
+  race: Omit<RaceChoice, 'params'>;
+  chooseRace: (race: RaceParams) => void;
+  /** Those that the chosen race offers. */
+  categories: RaceCategory[];
   errors: { sex?: string; raceDate?: string };
   /** Resolves false when an answer is missing or wrong. */
   finish: () => Promise<boolean>;
 }
 
 export function useOnboarding(): Onboarding {
-  const [answers, setAnswers] = useState(FIRST_ANSWERS);
+  const [given, setGiven] = useState(FIRST_ANSWERS);
+  const answer: Onboarding['answer'] = (fields) => setGiven((before) => ({ ...before, ...fields }));
+  const { data: events } = useUpcomingEvents();
+  const event = events?.find(({ id }) => id === given.eventId);
+  const categories = categoriesOf(event);
+  const raceCategory =
+    categories.find((one) => one === given.raceCategory) ?? categories[0] ?? 'open';
+  const answers = { ...given, raceCategory };
   const [tried, setTried] = useState(false);
   const { sex, raceDate } = answers;
   const raceIsPast = raceDate !== undefined && raceDate < currentDay();
   return {
     answers,
-    answer: (fields) => setAnswers((before) => ({ ...before, ...fields })),
+    answer,
+    race: { date: raceDate, event, events },
+    chooseRace: ({ eventId, raceDate: date }) =>
+      answer({ eventId, raceDate: date === NO_RACE ? undefined : date }),
+    categories,
     errors: {
       sex: tried && !sex ? 'Choose women’s or men’s loads to go on.' : undefined,
       raceDate: raceIsPast

@@ -131,6 +131,40 @@ it('asks before leaving with changes, and keeps them on request', async () => {
   expect(app.stored('workout')[0].blocks[0].rounds).toBe(3);
 });
 
+describe('changes that the app is killed on', () => {
+  const PATH = '/edit?workoutId=workout';
+  const BACK = /Your unsaved changes are back/;
+
+  it('come back for that workout alone, and are forgotten once saved', async () => {
+    const app = await openEditor([{ items: [SWINGS] }]);
+    await type('Name', 'Half done');
+    await type('Rounds', '5');
+    await type('Rest (s)', '1x');
+    await app.relaunch('/edit');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('My workout');
+
+    await app.relaunch(PATH);
+    expect(screen.getByText(BACK)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rest (s)')).toHaveDisplayValue('');
+    await save();
+    expect(app.stored('workout')).toMatchObject([{ title: 'Half done', blocks: [{ rounds: 5 }] }]);
+    await app.relaunch(PATH);
+    expect(screen.queryByText(BACK)).toBeNull();
+  });
+
+  it('stay away once discarded', async () => {
+    const app = await openEditor([{ items: [SWINGS] }]);
+    await type('Rounds', '5');
+    await app.relaunch('/workout/workout');
+    await press(/^Edit/);
+    expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('5');
+    await press('Back');
+    await press('Discard');
+    await app.relaunch(PATH);
+    expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('3');
+  });
+});
+
 describe('a plan session', () => {
   const records = planChanges(undefined, smallPlan()).map((change) => ({
     ...change,

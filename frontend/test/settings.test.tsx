@@ -26,7 +26,7 @@ test('onboarding needs a load set, then saves the answers and leads to Today', a
   await choose('radio', 'Men’s');
   await choose('radio', 'Advanced');
   await choose('checkbox', 'Kettlebell');
-  await press(/^Kettlebell weights/);
+  await press(/^Your weights/);
   await choose('checkbox', '12 kg');
   await choose('checkbox', '16 kg');
   await choose('checkbox', '16 kg');
@@ -43,6 +43,25 @@ test('onboarding needs a load set, then saves the answers and leads to Today', a
       kits: [{ name: 'Home', weightsKg: { kettlebell: [12, 16, 16] } }, { name: 'Gym' }],
     },
   ]);
+});
+
+test('a race chosen in onboarding is the one that Plans starts from', async () => {
+  const app = await renderApp({ profile: null });
+  const [event] = app.api.races.events;
+  await choose('radio', 'Women’s');
+  await press(/^Choose your race/);
+  await press(new RegExp(`^${event.name}`));
+  await choose('radio', 'Pro');
+  await press('Start training');
+  expect(app.stored('profile')[0].targetRace).toEqual({
+    eventId: event.id,
+    date: event.date,
+    raceCategory: 'pro',
+  });
+
+  await press('Browse plans');
+  expect(screen.getByRole('button', { name: new RegExp(`^${event.name}`) })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Pro' })).toBeChecked();
 });
 
 test('acceptance 12: a message from Settings › Contact is confirmed and stored', async () => {
@@ -85,7 +104,7 @@ test('35 lb is still 35 lb after ten changes of unit, and kilometres stay', asyn
     await press(/^Home/);
   }
   await openWeights();
-  await press(/^Kettlebell weights/);
+  await press(/^Your weights/);
   await choose('checkbox', '35 lb');
   await press('Save kit');
   await press('Back');
@@ -94,7 +113,7 @@ test('35 lb is still 35 lb after ten changes of unit, and kilometres stay', asyn
     await choose('radio', 'Pounds');
   }
   await openWeights();
-  expect(screen.getByRole('button', { name: 'Kettlebell weights, 35 lb' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Your weights, Kettlebell 35 lb' })).toBeOnTheScreen();
   expect(app.stored('profile')[0].units).toBe('km_lb');
 });
 

@@ -119,7 +119,7 @@ describe('the review', () => {
 test('reminders come once a day, for open sessions and new weeks from today on', () => {
   const plan = withTimeOff(smallPlan(), '2027-03-22', '2027-03-25');
   expect(planReminders(plan, '2027-03-21')).toEqual([
-    { day: '2027-03-27', title: 'Training today', body: 'Long run, 1 h 15 min.' },
+    { day: '2027-03-27', title: 'Training today', body: 'Long run, 75 min.' },
     { day: '2027-03-29', title: 'Week 5 starts today', body: 'Aim 5. Today: Intervals, 40 min.' },
     { day: '2027-03-31', title: 'Training today', body: 'Sleds, 50 min.' },
     { day: '2027-04-03', title: 'Race day', body: 'Your warm-up, loads and pace plan are ready.' },

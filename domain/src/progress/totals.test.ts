@@ -89,4 +89,13 @@ describe('volume by category', () => {
       { category: 'other', sec: 120 },
     ]);
   });
+
+  it('shares a race that has no splits between running and stations', () => {
+    expect(
+      volumeByCategory([summaryOn('2027-01-09', [], { kind: 'race', activeSec: 5400 })]),
+    ).toEqual([
+      { category: 'run', sec: 2700 },
+      { category: 'station', sec: 2700 },
+    ]);
+  });
 });

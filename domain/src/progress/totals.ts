@@ -54,15 +54,19 @@ export function weeklyTotals(
   });
 }
 
-/** Working time by category, the largest first. A log without splits counts as other work. */
+/** Without splits, a race counts half as running, as most finishers' do, and any other log as other work. */
+function secByCategoryOf(log: LogSummary): LogSummary['secByCategory'] {
+  if (hasSplits(log)) return log.secByCategory;
+  const { kind, activeSec } = log;
+  return kind === 'race' ? { run: activeSec / 2, station: activeSec / 2 } : { other: activeSec };
+}
+
+/** Working time by category, the largest first. */
 export function volumeByCategory(logs: readonly LogSummary[]): CategoryVolume[] {
-  const unsplitSec = totalsOf(logs.filter((log) => !hasSplits(log))).activeSec;
+  const perLog = logs.map(secByCategoryOf);
   return EXERCISE_CATEGORIES.map((category) => ({
     category,
-    sec: logs.reduce(
-      (sec, log) => sec + (log.secByCategory[category] ?? 0),
-      category === 'other' ? unsplitSec : 0,
-    ),
+    sec: perLog.reduce((sec, one) => sec + (one[category] ?? 0), 0),
   }))
     .filter(({ sec }) => sec > 0)
     .sort((a, b) => b.sec - a.sec);

@@ -52,7 +52,7 @@ export const CATEGORY_LABELS: Record<ExerciseCategory, string> = {
   kettlebell: 'Kettlebell',
   station: 'Stations',
   bodyweight: 'Bodyweight',
-  other: 'Other',
+  other: 'Weights and other',
 };
 
 export const KIND_LABELS: Record<SessionKind, string> = {

@@ -8,10 +8,13 @@ export function clockText(totalSec: number): string {
     : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}:${pad(sec % 60)}`;
 }
 
-/** "45 min" or "2 h 5 min". */
+/** Sessions are known by their minutes, as in "a 90-minute run", and weeks by their hours. */
+const HOURS_FROM_MIN = 120;
+
+/** "45 min", "90 min" or "2 h 5 min". */
 export function minutesText(totalMin: number): string {
   const min = Math.round(totalMin);
-  if (min < 60) return `${min} min`;
+  if (min < HOURS_FROM_MIN) return `${min} min`;
   return min % 60 === 0 ? `${min / 60} h` : `${Math.floor(min / 60)} h ${min % 60} min`;
 }
 

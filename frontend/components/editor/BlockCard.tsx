@@ -1,4 +1,5 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
+import { countOf } from '@hyrox/domain/text/words';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockHeading, blockName } from '@hyrox/domain/workout/describe';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,6 +13,8 @@ import { BlockSettings } from './BlockSettings';
 import { Problem } from './Problem';
 import { ReorderButtons } from './ReorderButtons';
 
+const NAMED_AT_MOST = 3;
+
 interface Props {
   editor: Editor;
   block: Block;
@@ -23,7 +26,10 @@ interface Props {
 export function BlockCard({ editor, block, index, handle }: Props): ReactElement {
   const isOpen = editor.isOpen(block);
   const problems = editor.problems.filter(({ blockIndex }) => blockIndex === index);
-  const names = block.items.map(({ exerciseId }) => exerciseOf(exerciseId).name).join(', ');
+  const names =
+    block.items.length > NAMED_AT_MOST
+      ? countOf(block.items.length, 'exercise')
+      : block.items.map(({ exerciseId }) => exerciseOf(exerciseId).name).join(', ');
   return (
     <Card dense stripe={isOpen}>
       <View className="-mx-3 -mb-3 -mt-2 flex-row items-center">
@@ -47,9 +53,7 @@ export function BlockCard({ editor, block, index, handle }: Props): ReactElement
         <View className="flex-1 gap-0.5">
           <Text variant="heading">{blockName(block)}</Text>
           {!isOpen && problems.length === 0 && (
-            <Text variant="small" numberOfLines={2}>
-              {[blockHeading(block), names].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="small">{[blockHeading(block), names].filter(Boolean).join(' · ')}</Text>
           )}
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />

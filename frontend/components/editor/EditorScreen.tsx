@@ -43,6 +43,9 @@ export function EditorScreen({ subject }: { subject: EditorSubject }): ReactElem
         label={LABELS[subject.kind]}
         title={subject.kind === 'new' ? 'New workout' : 'Edit workout'}
       />
+      {subject.unsaved && (
+        <Notice message="Your unsaved changes are back. Save them, or go back to discard them." />
+      )}
       <Field
         label="Name"
         value={editor.title}

@@ -4,9 +4,10 @@ import { EQUIPMENT_IDS, type Units } from '@hyrox/domain/model/vocabulary';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
 import { ChipSet } from '@/components/ui/ChipGroup';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
-import { OwnedWeights } from './OwnedWeights';
+import { ownedText, OwnedWeights } from './OwnedWeights';
 
 interface Props {
   kit: Kit;
@@ -16,6 +17,8 @@ interface Props {
 
 /** A kit's equipment, and the weights of whatever comes in fixed ones. */
 export function KitContents({ kit, units, onChange }: Props): ReactElement {
+  const weighted = FIXED_WEIGHT_KIT.filter((equipment) => kit.equipment.includes(equipment));
+  const owned = weighted.flatMap((equipment) => ownedText({ kit, equipment, units }) ?? []);
   return (
     <>
       <ChipSet
@@ -27,16 +30,15 @@ export function KitContents({ kit, units, onChange }: Props): ReactElement {
       {kit.equipment.length === 0 && (
         <Text variant="small">With nothing selected, you train with your own bodyweight.</Text>
       )}
-      {FIXED_WEIGHT_KIT.filter((equipment) => kit.equipment.includes(equipment)).map(
-        (equipment) => (
-          <OwnedWeights
-            key={equipment}
-            kit={kit}
-            equipment={equipment}
-            units={units}
-            onChange={onChange}
-          />
-        ),
+      {weighted.length > 0 && (
+        <Disclosure
+          title="Your weights"
+          summary={owned.join(' · ') || 'Any weight. Open to pick yours.'}
+        >
+          {weighted.map((equipment) => (
+            <OwnedWeights key={equipment} {...{ kit, equipment, units, onChange }} />
+          ))}
+        </Disclosure>
       )}
     </>
   );

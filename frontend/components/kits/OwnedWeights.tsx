@@ -9,9 +9,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Disclosure } from '@/components/ui/Disclosure';
 import { NumberField } from '@/components/ui/NumberField';
-import { Text } from '@/components/ui/Text';
+import { Section } from '@/components/ui/Section';
 
 interface Props {
   kit: Kit;
@@ -54,31 +53,40 @@ function OtherWeight({ kit, equipment, units, onChange }: Props): ReactElement {
   );
 }
 
+function weightText({ kit, equipment, units }: Omit<Props, 'onChange'>, kg: number): string {
+  return `${ownedCount(kit, equipment, kg) > 1 ? '2 × ' : ''}${loadText(kg, units)}`;
+}
+
+/** "Kettlebell 12 kg, 2 × 16 kg", or nothing while any weight will do. */
+export function ownedText(props: Omit<Props, 'onChange'>): string | undefined {
+  const { kit, equipment } = props;
+  const weights = [...new Set(kit.weightsKg[equipment])].map((kg) => weightText(props, kg));
+  return weights.length > 0 ? `${EQUIPMENT_LABELS[equipment]} ${weights.join(', ')}` : undefined;
+}
+
 export function OwnedWeights(props: Props): ReactElement {
   const { kit, equipment, units, onChange } = props;
   const owned = [...new Set(kit.weightsKg[equipment])];
   const offered = [...new Set([...usualWeightsKg(equipment, units), ...owned])].sort(
     (a, b) => a - b,
   );
-  const named = (kg: number): string =>
-    `${ownedCount(kit, equipment, kg) > 1 ? '2 × ' : ''}${loadText(kg, units)}`;
   return (
-    <Disclosure
-      title={`${EQUIPMENT_LABELS[equipment]} weights`}
-      summary={owned.map(named).join(', ') || 'Any weight. Open to pick yours.'}
-    >
-      <Text variant="small">{TAP_HINTS[equipment] ?? 'Tap each weight that you have.'}</Text>
-      <View className="flex-row flex-wrap gap-2">
+    <Section title={EQUIPMENT_LABELS[equipment]} hint={TAP_HINTS[equipment]}>
+      <View
+        role="group"
+        aria-label={EQUIPMENT_LABELS[equipment]}
+        className="flex-row flex-wrap gap-2"
+      >
         {offered.map((kg) => (
           <Chip
             key={kg}
-            label={named(kg)}
+            label={weightText(props, kg)}
             selected={owned.includes(kg)}
             onPress={() => onChange(withWeightStepped(kit, equipment, kg))}
           />
         ))}
       </View>
       <OtherWeight {...props} />
-    </Disclosure>
+    </Section>
   );
 }

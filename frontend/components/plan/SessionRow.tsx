@@ -35,10 +35,10 @@ export function SessionRow({ plan, session, today, onOptions }: Props): ReactEle
         aria-label={`${title}, ${detail}${dropped ? '' : `, ${DAY_STATE_LABELS[state]}`}`}
         disabled={!onOptions && !logId}
         onPress={() => router.push(onOptions ? `/session/${id}` : `/log/${logId}`)}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-3 active:opacity-70"
+        className="min-h-14 flex-1 flex-row flex-wrap items-center gap-x-3 py-2 pl-3 active:opacity-70"
       >
         <DayMark state={state} today={scheduledDate === today} />
-        <View className="flex-1">
+        <View className="max-w-full grow basis-[7rem]">
           <Text variant="strong" tone={dropped ? 'muted' : 'ink'}>
             {title}
           </Text>

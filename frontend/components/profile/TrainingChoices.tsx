@@ -39,7 +39,7 @@ export function LoadSetChoice({
 }: Omit<Props<Sex>, 'value'> & { value: Sex | undefined; error?: string }): ReactElement {
   return (
     <Section title="Race loads">
-      <Segments label="Race loads" options={LOAD_SETS} {...props} />
+      <ChipChoice label="Race loads" options={LOAD_SETS} {...props} />
       <Text variant="small" tone={error ? 'warning' : 'muted'} role={error ? 'alert' : undefined}>
         {error ?? 'Sets the weight of every sled, bag, bell and ball.'}
       </Text>

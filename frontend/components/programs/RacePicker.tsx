@@ -1,6 +1,5 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement, useState } from 'react';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { ListCard } from '@/components/ui/ListCard';
@@ -10,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { NO_RACE, type RaceChoice, type RaceParams } from '@/hooks/useRaceChoice';
 
 interface Props {
-  race: RaceChoice;
+  race: Omit<RaceChoice, 'params'>;
   today: string;
   onChange: (params: RaceParams) => void;
 }
@@ -61,9 +60,8 @@ export function RacePicker({ race, today, onChange }: Props): ReactElement {
               <ListCard
                 key={id}
                 title={name}
-                detail={`${city} · ${fullDay(date)}`}
+                detail={`${city} · ${fullDay(date)}${sample ? ' · Sample' : ''}`}
                 active={id === race.event?.id}
-                trailing={sample && <Badge label="Sample" variant="muted" />}
                 onPress={() => choose({ eventId: id, raceDate: date })}
               />
             ))}

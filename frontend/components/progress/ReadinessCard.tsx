@@ -44,11 +44,11 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
       ) : null}
       <View aria-hidden className="gap-1.5">
         {parts.map(({ part, share }) => (
-          <View key={part} className="flex-row items-center gap-3">
-            <Text variant="smallStrong" className="w-[46%]">
+          <View key={part} className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="smallStrong" className="w-[8.5rem] max-w-full">
               {RACE_PART_LABELS[part]}
             </Text>
-            <View className="flex-1">
+            <View className="min-w-10 flex-1">
               <ProgressBar
                 label={RACE_PART_LABELS[part]}
                 share={share}

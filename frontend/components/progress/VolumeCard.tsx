@@ -1,5 +1,6 @@
 import { type CategoryVolume } from '@hyrox/domain/progress/totals';
 import { CATEGORY_LABELS } from '@hyrox/domain/text/labels';
+import { minutesText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +18,7 @@ export function VolumeCard({ volume }: { volume: readonly CategoryVolume[] }): R
           <MeterRow
             key={category}
             label={CATEGORY_LABELS[category]}
-            figure={sec < 30 ? 'under 1 min' : `${Math.round(sec / 60)} min`}
+            figure={sec < 30 ? 'under 1 min' : minutesText(sec / 60)}
             share={sec / largest.sec}
             color="data"
           />

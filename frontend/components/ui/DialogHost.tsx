@@ -15,7 +15,10 @@ export function DialogHost(): ReactElement | null {
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <View className="flex-1 items-center justify-center bg-black/80 p-6">
-        <View aria-modal className="max-h-full w-full max-w-[400px] rounded-md bg-card">
+        <View
+          accessibilityViewIsModal
+          className="max-h-full w-full max-w-[400px] rounded-md bg-card"
+        >
           <ScrollView contentContainerStyle={{ padding: 20, gap: 8 }}>
             <Text variant="heading" level={2}>
               {title}

@@ -28,21 +28,19 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
   );
 }
 
-/** Coloured figures, two by two. */
+/** Coloured figures, two by two. One that is wider than half takes a row of its own. */
 export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {figures.map(({ value, caption, tone = 'accent', icon }) => (
-        <View
-          key={caption}
-          accessible
-          className="min-w-32 grow basis-[45%] gap-1 rounded-md bg-card p-4"
-        >
-          {icon && <Icon name={icon} color={tone} />}
-          <Text variant="figure" tone={tone}>
-            {value}
-          </Text>
-          <Text variant="label">{caption}</Text>
+        <View key={caption} accessible className="min-w-[49.9%] max-w-full grow p-1">
+          <View className="grow gap-1 rounded-md bg-card p-4">
+            {icon && <Icon name={icon} color={tone} />}
+            <Text variant="figure" tone={tone}>
+              {value}
+            </Text>
+            <Text variant="label">{caption}</Text>
+          </View>
         </View>
       ))}
     </View>

@@ -23,7 +23,7 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
   );
   return (
     <View className="px-2 pb-2">
-      <View className="-mr-2 min-h-11 flex-row flex-wrap items-center justify-between">
+      <View className="-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between">
         {back ? (
           <IconButton
             label="Back"

@@ -40,11 +40,13 @@ export function ListCard({
         </Text>
       )}
       {icon && <Icon name={icon} size={22} color="accent" />}
-      <View className="flex-1 gap-0.5">
-        <Text variant="strong">{title}</Text>
-        {detail ? <Text variant="small">{detail}</Text> : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="min-w-[60%] flex-1 gap-0.5">
+          <Text variant="strong">{title}</Text>
+          {detail ? <Text variant="small">{detail}</Text> : null}
+        </View>
+        {trailing ? <View className="shrink">{trailing}</View> : null}
       </View>
-      {trailing ? <View className="shrink">{trailing}</View> : null}
       <Icon name="chevron-forward" size={18} color="outline" />
     </Card>
   );

@@ -20,8 +20,7 @@ export function SearchField({
   onChangeText,
 }: Props): ReactElement {
   return (
-    <View className="flex-row items-center rounded-md bg-raised pl-4">
-      <Icon name="search" size={18} />
+    <View className="justify-center">
       <Input
         aria-label={label}
         placeholder={placeholder}
@@ -31,10 +30,18 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="flex-1 px-3 py-3"
+        className="bg-raised px-11 py-3"
       />
+      <View className="pointer-events-none absolute left-4">
+        <Icon name="search" size={18} />
+      </View>
       {value !== '' && (
-        <IconButton label="Clear search" icon="close" onPress={() => onChangeText('')} />
+        <IconButton
+          label="Clear search"
+          icon="close"
+          className="absolute right-0"
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );

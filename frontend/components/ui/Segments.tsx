@@ -24,7 +24,7 @@ export function Segments<T extends string | number>({
             aria-label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow items-center justify-center rounded px-2 active:opacity-70 ${options.length === 2 ? 'min-w-[45%]' : 'min-w-11'} ${selected ? 'bg-accent' : ''}`}
+            className={`min-h-11 max-w-full grow items-center justify-center rounded px-2 active:opacity-70 ${options.length === 2 ? 'min-w-[49.9%]' : 'min-w-11'} ${selected ? 'bg-accent' : ''}`}
           >
             <Text
               variant="tag"

@@ -17,6 +17,8 @@ const BOX = Platform.select({
     backgroundColor: COLORS.raised,
   },
 });
+/** A browser scales text that is sized in rem, which React Native's types do not allow. */
+const SCALED_TEXT: object = { fontSize: '1rem' };
 const WHEEL_HEIGHT = 104;
 
 /** The platform's own picker, under a visible label. */
@@ -37,7 +39,7 @@ export function Select<T extends string>({
           selectedValue={value}
           onValueChange={(picked) => onChange(picked)}
           dropdownIconColor={COLORS.accent}
-          style={BOX}
+          style={[BOX, Platform.OS === 'web' && SCALED_TEXT]}
           itemStyle={{ ...TEXT, height: WHEEL_HEIGHT }}
         >
           {options.map((option) => (

@@ -37,7 +37,7 @@ export function BlockCard({ block, trainee, number, action, children }: Props): 
         <Text variant="figure" aria-hidden className="opacity-40">
           {String(number).padStart(2, '0')}
         </Text>
-        <View className="min-w-[55%] flex-1">
+        <View className="min-w-[55%] flex-1 web:min-w-[min(9rem,80%)]">
           <Text variant="heading" level={3}>
             {blockName(block)}
           </Text>
