@@ -133,7 +133,7 @@ describe('Today', () => {
     await lockFor(20 * 60_000);
     await app.relaunch('/');
     shows('The clock is running.');
-    await press('Back to the workout');
+    await press('Back to workout');
     await endWorkout();
     await saveWorkout();
     shows('Done');

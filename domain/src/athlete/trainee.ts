@@ -14,5 +14,7 @@ export type Trainee = Pick<Profile, 'level' | 'sex' | 'units' | 'fiveKmSec'> &
       | 'weekdayKits'
       | 'trips'
       | 'equipment'
+      | 'sparedJoints'
+      | 'excludedExerciseIds'
     >
   >;

@@ -3,7 +3,7 @@ import { isPacedRun } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { FIVE_KM_SEC } from '../model/limits';
-import { type WorkoutLog } from '../model/log';
+import { type Split, type WorkoutLog } from '../model/log';
 import { type Profile } from '../model/profile';
 import { FATIGUE_EXPONENT, racePartOf, samplesOf } from './evidence';
 
@@ -20,6 +20,9 @@ const MIN_CHANGE_SEC = 10;
 /** No runner gains or loses more than this share between two trials. */
 const MAX_CHANGE = 0.3;
 
+/** A trial has no zone. One that was made easier has, and says nothing of the athlete's best. */
+const isAllOut = ({ paceZone }: Split): boolean => !paceZone || paceZone === 'interval';
+
 /**
  * The 5 km time that a log points to, when it should change the paces. A benchmark's trial may be
  * faster or slower. Any other run was not all out, so it counts only when it is 5 km or more and faster.
@@ -29,7 +32,7 @@ export function paceOfferFrom(log: WorkoutLog, trainee: Trainee): PaceOffer | un
   const [best] = samplesOf(log.splits, trainee)
     .filter(({ split }) => racePartOf(split) === 'run')
     .filter(({ split, amount }) =>
-      isTrial ? amount >= MIN_TRIAL_M && split.paceZone !== 'easy' : amount >= FIVE_KM,
+      isTrial ? amount >= MIN_TRIAL_M && isAllOut(split) : amount >= FIVE_KM,
     )
     .map(({ split, amount }) => ({
       logId: log.id,

@@ -77,6 +77,10 @@ describe('an offer of new paces', () => {
     expect(offer(1590, 5000, 'benchmark')).toBe(1590);
   });
 
+  it('does not follow a trial that was made easier', () => {
+    expect(offer(1590, 5000, 'benchmark', RUNNER, { paceZone: 'threshold' })).toBeUndefined();
+  });
+
   it('turns a 3 km trial into a 5 km time', () => {
     // 14:00 × (5 / 3) ** 1.06
     expect(offer(840, 3000, 'benchmark')).toBe(1444);

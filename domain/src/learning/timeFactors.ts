@@ -25,10 +25,12 @@ function median(values: readonly number[]): number {
   return ((sorted[Math.floor(middle)] ?? 1) + (sorted[Math.ceil(middle)] ?? 1)) / 2;
 }
 
-/** A fresh, all-out piece on a machine is held against the fastest zone, not against race speed. */
+/** A fresh, all-out piece on a machine is held against the fastest zone, unless it was set a slower one. */
 function asAllOut(split: Split): Split {
   const exercise = findExercise(split.exerciseId ?? '');
-  return exercise && isErg(exercise) ? { ...split, paceZone: 'interval' } : split;
+  return exercise && isErg(exercise) && !split.paceZone
+    ? { ...split, paceZone: 'interval' }
+    : split;
 }
 
 function showsOwnSpeed(

@@ -23,7 +23,7 @@ export const itemSchema = z.object({
   /** `loadKg` as a share of the division's race load, for race stations. */
   raceLoadShare: z.number().positive().optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
-  /** The exercise that was planned, when kit, level or the athlete put this one in its place. */
+  /** The exercise that was planned, when kit, level, a limit or the athlete put this one in its place. */
   replaces: idSchema.optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
   /** Running only. */
@@ -35,6 +35,8 @@ export const itemSchema = z.object({
   rpe: rpeSchema.optional(),
   /** The time to aim for on self-paced work, as in a simulation. */
   targetSec: z.int().positive().optional(),
+  /** Doubles: the amount is this athlete's half of a station. Its time, and its Lap, hold the partner's half too. */
+  inTurns: z.boolean().optional(),
   /** A short instruction, such as a tempo. */
   note: lineSchema.optional(),
 });

@@ -14,6 +14,7 @@ const itemSpecSchema = itemSchema
     raceLoadShare: true,
     paceZone: true,
     rpe: true,
+    inTurns: true,
     note: true,
   })
   .extend({

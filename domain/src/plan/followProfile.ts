@@ -5,7 +5,16 @@ import { refitPlan } from './personalise';
 import { reschedulePlan } from './rebuild';
 
 /** These move sessions between days or change their length, so the coaching rules must be met afresh. */
-const SHAPES_PLAN = ['level', 'sex', 'kits', 'weekdayKits', 'trips', 'defaultDurationMin'] as const;
+const SHAPES_PLAN = [
+  'level',
+  'sex',
+  'kits',
+  'weekdayKits',
+  'trips',
+  'defaultDurationMin',
+  'sparedJoints',
+  'excludedExerciseIds',
+] as const;
 
 /** These change only a session's targets. */
 const SHAPES_SESSIONS = [
@@ -14,6 +23,7 @@ const SHAPES_SESSIONS = [
   'timeFactors',
   'goalSec',
   'lastRaceSplitsSec',
+  'lastRaceDivision',
 ] as const;
 
 /** The plan after a change of profile. What is done, past or edited by hand stays as it is. */

@@ -1,5 +1,7 @@
+import { zonesOf } from '../athlete/paces';
 import { type Trainee } from '../athlete/trainee';
 import { isPacedRun } from '../athlete/speeds';
+import { paceText } from '../athlete/units';
 import { exerciseOf } from '../catalog/exercises';
 import { RACE_RUN_M, STATION_STANDARDS } from '../catalog/raceStandards';
 import { raceTargets } from '../learning/raceTargets';
@@ -8,10 +10,12 @@ import { MAX_BLOCKS } from '../model/limits';
 import { type Segment } from '../model/pacePlan';
 import { type Division, type PlanSession } from '../model/plan';
 import { STATION_IDS, type StationId } from '../model/vocabulary';
-import { type Item, type WorkoutBody } from '../model/workout';
-import { type WorkoutSpec } from '../model/workoutSpec';
+import { type Block, type Item, type WorkoutBody } from '../model/workout';
+import { type BlockSpec, type WorkoutSpec } from '../model/workoutSpec';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
+import { itemsOf } from '../workout/items';
+import { isEasy } from '../workout/targets';
 
 /** What a goal time or a last race tells the plan. */
 export interface GoalWork {
@@ -39,6 +43,8 @@ const KINDS_WITH_EXTRA_WORK = new Set<PlanSession['kind']>(['functional', 'stren
 /** A fifth of the race's work is more than fills a minute, which the EMOM's own rule then cuts to size. */
 const PRACTICE_SHARE = 0.2;
 const PRACTICE_LOAD_SHARE = { base: 0.7, build: 0.85, specific: 1 };
+
+const isEasyExtra = ({ optional, items }: BlockSpec): boolean => !!optional && items.every(isEasy);
 
 /** Adds a short block on the athlete's weakest stations. The taper is left alone. */
 export function withWeakStationWork(
@@ -68,7 +74,9 @@ export function withWeakStationWork(
     minRounds: 2,
     items,
   };
-  return { ...spec, blocks: [...spec.blocks, block] };
+  // Ahead of the easy running that may close the session.
+  const at = spec.blocks.map(isEasyExtra).lastIndexOf(false) + 1;
+  return { ...spec, blocks: [...spec.blocks.slice(0, at), block, ...spec.blocks.slice(at)] };
 }
 
 function meanRunSec(targets: readonly Segment[]): number {
@@ -92,17 +100,32 @@ function withTarget(item: Item, targets: readonly Segment[]): Item {
   const done = item[measure];
   if (!segment || !done) return item;
   const { splitSecPer500M: _usualSplit, ...work } = item;
-  const targetSec = ((segment.targetSec - segment.transitionSec) * done) / amount;
+  const teamWork = item.inTurns ? 2 * done : done;
+  const targetSec = ((segment.targetSec - segment.transitionSec) * teamWork) / amount;
   return { ...work, targetSec: Math.max(1, Math.round(targetSec)) };
 }
 
+/** Threshold pace can be held for about an hour without stations, so no race is run faster. */
+function steepGoalNotice(blocks: readonly Block[], trainee: Trainee): string | undefined {
+  const run = itemsOf(blocks).find((item) => item.targetSec && item.paceSecPerKm);
+  const { threshold, race } = zonesOf(trainee);
+  if (!trainee.fiveKmSec || !run?.paceSecPerKm || run.paceSecPerKm >= threshold) return undefined;
+  const [needed, likely] = [run.paceSecPerKm, race].map((pace) => paceText(pace, trainee.units));
+  return `These targets need ${needed}, but your 5 km time points to ${likely}. Start at that pace, and speed up only if you feel good.`;
+}
+
 /** A simulation with a time to aim for on each run and each real station. */
-export function withSegmentTargets(body: WorkoutBody, { targets }: GoalWork): WorkoutBody {
+export function withSegmentTargets(
+  body: WorkoutBody,
+  { targets }: GoalWork,
+  trainee: Trainee,
+): WorkoutBody {
   if (!targets) return body;
   const blocks = body.blocks.map((block) =>
     block.role === 'main'
       ? { ...block, items: block.items.map((item) => withTarget(item, targets)) }
       : block,
   );
-  return { ...body, blocks };
+  const notice = steepGoalNotice(blocks, trainee);
+  return { ...body, blocks, ...(notice && { notices: [...(body.notices ?? []), notice] }) };
 }

@@ -10,6 +10,8 @@ import {
 } from '../../test/support/fitting';
 import { NOW, smallPlan, TRAINEE, trained } from '../../test/support/smallPlan';
 import { FULL_GYM } from '../athlete/kits';
+import { itemTarget } from '../workout/describe';
+import { estimateSec } from '../workout/estimate';
 import { refitPlan, sessionBody, withOwnWorkout, withPlannedWorkout } from './personalise';
 import { sessionOf } from './sessionStatus';
 
@@ -84,6 +86,41 @@ describe('with a last race or a goal', () => {
     const share = targets.reduce((sum, sec) => sum + sec) / 5400;
     expect(share).toBeGreaterThan(0.9);
     expect(share).toBeLessThan(0.94);
+  });
+
+  it('the extra work comes before the easy running that ends a session', () => {
+    const items = [{ exerciseId: 'run', durationSec: 600, paceZone: 'easy' }];
+    const jog = { title: 'Jog', format: 'straight', optional: true, items };
+    const blocks = mainOf(
+      body({ ...short, blocks: [...short.blocks, jog] }, { lastRaceSplitsSec }),
+    );
+    expect(blocks.map(({ title }) => title)).toEqual([undefined, 'Your weak stations', 'Jog']);
+  });
+
+  it('a goal that needs faster running than threshold comes with a warning', () => {
+    const notices = (goalSec) => body(FULL_SIMULATION, { goalSec, fiveKmSec: 1500 }).notices;
+    expect(notices(70 * 60)).toEqual([expect.stringContaining('points to 5:45/km')]);
+    expect(notices(92 * 60)).toBeUndefined();
+  });
+
+  it('a doubles station’s target and estimate hold both halves, as its Lap does', () => {
+    const station = (reps, inTurns) =>
+      sessionBody(
+        {
+          spec: specOf([once({ exerciseId: 'wall_ball', reps, inTurns })], { kind: 'simulation' }),
+          scheduledDate: SATURDAY,
+          phase: 'build',
+        },
+        { division: { raceCategory: 'doubles', sex: 'women' } },
+        traineeOf({ kits: [FULL_GYM], goalSec: 4950 }),
+      );
+    const [half, whole] = [station(50, true), station(100)];
+    expect(mainItems(half)[0].targetSec).toBe(mainItems(whole)[0].targetSec);
+    // Doubles women who finish in 1:22:30 take about 4:04.
+    expect(itemTarget(mainItems(half)[0], 'metric')).toMatch(
+      /^50 reps · 4 kg \(race load\) · your half · aim for 4:0\d for both halves$/,
+    );
+    expect(estimateSec(mainOf(half), traineeOf())).toBeCloseTo(50 * 3.7 * 1.6);
   });
 
   it('a stand-in gets no race target', () => {

@@ -63,7 +63,7 @@ export function sessionBody(
       ...(body.notices ?? []),
     ];
   const rehearsesRace = spec.kind === 'simulation' || spec.kind === 'race';
-  return rehearsesRace && !tweaks?.easier ? withSegmentTargets(body, goalWork) : body;
+  return rehearsesRace && !tweaks?.easier ? withSegmentTargets(body, goalWork, trainee) : body;
 }
 
 export const isHandEdited = (session: PlanSession): boolean =>

@@ -35,7 +35,7 @@ const RACE_WEEK_DAYS = 7;
 const CATCH_UP_DAYS = 3;
 
 /** Fresh legs are worth more than any session this close to the race. */
-const NO_CATCH_UP_WITHIN_DAYS = 3;
+const NO_CATCH_UP_WITHIN_DAYS = 5;
 
 function catchUp({ sessions }: Plan, today: string, latest: PlanSession | undefined): DayState {
   if (!latest || daysBetween(latest.scheduledDate, today) > CATCH_UP_DAYS) return { kind: 'rest' };

@@ -53,6 +53,8 @@ export function otherPlaces(session: PlanSession, trainee: Trainee): Kit[] {
 
 const TIME_LIMITS_MIN = [10, 15, 20, 30, 40, 45, 60, 75];
 const LIMITS_OFFERED = 5;
+/** The first to give way when a long session has more than a row holds, so that the rest stay spread out. */
+const SPARE_LIMITS_MIN = [10, 40, 15];
 /** A limit that saves less than this is not worth a tap. */
 const MIN_SAVED_MIN = 3;
 
@@ -62,9 +64,9 @@ export function timeLimits(plan: Plan, session: PlanSession, trainee: Trainee): 
   const fullMin = maxMin
     ? sessionBody({ ...session, tweaks: others }, plan.enrollment, trainee).estDurationMin
     : (plan.workouts[session.workoutId]?.estDurationMin ?? 0);
-  const shorter = TIME_LIMITS_MIN.filter((min) => min <= fullMin - MIN_SAVED_MIN).slice(
-    -LIMITS_OFFERED,
-  );
+  const possible = TIME_LIMITS_MIN.filter((min) => min <= fullMin - MIN_SAVED_MIN);
+  const spare = SPARE_LIMITS_MIN.slice(0, Math.max(0, possible.length - LIMITS_OFFERED));
+  const shorter = possible.filter((min) => !spare.includes(min));
   return maxMin && !shorter.includes(maxMin) ? [...shorter, maxMin].sort((a, b) => a - b) : shorter;
 }
 

@@ -35,9 +35,9 @@ export function fullBookends(
   if (main.every(({ items, rounds = 1 }) => rounds === 1 && items.every(isEasyRun)))
     return undefined;
   const items = itemsOf(main);
-  if (!hard && items.every(isEasy)) return BOOKEND_MIN.easy;
+  if (!hard && items.every((item) => isEasy(item) && !item.raceLoadShare)) return BOOKEND_MIN.easy;
   const minutesBeside = (item: Item | undefined): BookendMin =>
-    item && isEasy(item) && itemSec(item, trainee) >= EASY_END_SEC
+    item && isEasy(item) && !item.loadKg && itemSec(item, trainee) >= EASY_END_SEC
       ? BOOKEND_MIN.easy
       : BOOKEND_MIN[hard ? 'hard' : 'steady'];
   return { warmUp: minutesBeside(items[0]).warmUp, coolDown: minutesBeside(items.at(-1)).coolDown };

@@ -33,12 +33,15 @@ export function implementText(exerciseId: string, loadKg: number, units: Units):
   return `${exerciseOf(exerciseId).grip === 'pair' ? '2 × ' : ''}${loadText(loadKg, units)}`;
 }
 
+/** The 35 lb bell and the 20 lb ball are the race's 16 kg and 9 kg. */
+const SAME_LOAD_PERCENT = 2;
+
 function loadPart({ exerciseId, loadKg, raceLoadShare }: Item, units: Units): string | undefined {
   if (!loadKg) return undefined;
   const load = implementText(exerciseId, loadKg, units);
   if (!raceLoadShare) return load;
   const percent = Math.round(raceLoadShare * 100);
-  return `${load} (${percent === 100 ? 'race load' : `${percent}% of race load`})`;
+  return `${load} (${Math.abs(percent - 100) <= SAME_LOAD_PERCENT ? 'race load' : `${percent}% of race load`})`;
 }
 
 function pacePart(item: Item, units: Units): string | undefined {
@@ -53,8 +56,12 @@ function pacePart(item: Item, units: Units): string | undefined {
 export function intensityText(item: Item, units: Units): string {
   const exactPace = item.paceSecPerKm !== undefined && !item.effortLeads;
   const effort = item.rpe && !exactPace && !item.targetSec ? `effort ${item.rpe}/10` : undefined;
-  const aim = item.targetSec ? `aim for ${clockText(item.targetSec)}` : undefined;
-  return [loadPart(item, units), effort, pacePart(item, units), aim].filter(Boolean).join(' · ');
+  const half = item.inTurns && 'your half';
+  const aim =
+    item.targetSec && `aim for ${clockText(item.targetSec)}${half ? ' for both halves' : ''}`;
+  return [loadPart(item, units), half, effort, pacePart(item, units), aim]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "25 m · 120 kg (79% of race load) · effort 8/10". */

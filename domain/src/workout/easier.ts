@@ -1,8 +1,15 @@
 import { ZONE_RPE } from '../athlete/paces';
+import { isErg, isPacedRun } from '../athlete/speeds';
+import { type Trainee } from '../athlete/trainee';
+import { exerciseOf } from '../catalog/exercises';
 import { type PaceZone } from '../model/vocabulary';
+import { type Block } from '../model/workout';
 import { type BlockSpec, type ItemSpec } from '../model/workoutSpec';
+import { blockSec } from './estimate';
+import { shorten } from './shorten';
+import { zoneOf } from './targets';
 
-/** An easier session keeps this share of its main work's time. */
+/** An easier session keeps this share of each block's time. */
 export const EASIER_VOLUME = 0.8;
 const EASIER_LOAD = 0.8;
 const MIN_RPE = 2;
@@ -15,12 +22,21 @@ const EASIER_ZONE: Record<PaceZone, PaceZone> = {
   easy: 'easy',
 };
 
+/** A pace and its effort go together, so one that stays keeps its effort. */
+function easedPace(item: ItemSpec, rpe: number, onMachine: boolean): ItemSpec {
+  const zone = zoneOf({ paceZone: item.paceZone, rpe });
+  // A machine's faster zones are too near each other for one step to be felt.
+  const paceZone = onMachine && zone !== 'easy' ? 'race' : EASIER_ZONE[zone];
+  return { ...item, paceZone, rpe: paceZone === zone ? rpe : ZONE_RPE[paceZone] };
+}
+
 function easedItem(item: ItemSpec, defaultRpe: number): ItemSpec {
   const { paceZone, raceLoadShare = 1, baseLoadShare = 1 } = item;
   const rpe = item.rpe ?? (paceZone ? ZONE_RPE[paceZone] : defaultRpe);
+  const exercise = exerciseOf(item.exerciseId);
+  if (isPacedRun(exercise) || isErg(exercise)) return easedPace(item, rpe, isErg(exercise));
   return {
     ...item,
-    ...(paceZone && { paceZone: EASIER_ZONE[paceZone] }),
     raceLoadShare: raceLoadShare * EASIER_LOAD,
     baseLoadShare: baseLoadShare * EASIER_LOAD,
     rpe: Math.max(MIN_RPE, rpe - 1),
@@ -33,4 +49,11 @@ export function easedBlocks(blocks: readonly BlockSpec[], defaultRpe: number): B
     ...block,
     items: block.items.map((item) => easedItem(item, defaultRpe)),
   }));
+}
+
+/** Every block gives up work. Dropping only the easy extras would leave the hard part as it was. */
+export function withLessWork(blocks: readonly Block[], trainee: Trainee): Block[] {
+  return blocks.flatMap((block) =>
+    shorten([{ block }], blockSec(block, trainee) * EASIER_VOLUME, trainee),
+  );
 }

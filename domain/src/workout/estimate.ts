@@ -10,6 +10,9 @@ const EXERCISE_CHANGE_SEC = 5;
 /** Fetching the next block’s kit. The player counts it down. */
 export const BLOCK_CHANGE_SEC = 30;
 
+/** Doubles partners rest in each other's turns, so each half goes about a fifth faster than alone. */
+const BOTH_HALVES_FACTOR = 1.6;
+
 // An edited item can count reps or metres of an exercise that is not measured that way.
 const FALLBACK_SEC_PER_REP = 3;
 const FALLBACK_SEC_PER_METRE = 0.5;
@@ -41,7 +44,8 @@ function passSec(items: readonly Item[], trainee: Trainee): number {
   let sec = 0;
   let previous: Item | undefined;
   for (const item of items) {
-    sec += itemSec(item, trainee) + (previous ? changeoverSec(previous, item) : 0);
+    sec += itemSec(item, trainee) * (item.inTurns ? BOTH_HALVES_FACTOR : 1);
+    sec += previous ? changeoverSec(previous, item) : 0;
     previous = item;
   }
   return sec;

@@ -12,7 +12,7 @@ import {
 } from '../../test/support/fitting';
 import { exerciseOf, EXERCISES } from '../catalog/exercises';
 import { workoutBodySchema } from '../model/workout';
-import { EQUIPMENT_IDS, FORMATS, LEVELS, SEXES, UNITS } from '../model/vocabulary';
+import { EQUIPMENT_IDS, FORMATS, JOINTS, LEVELS, SEXES, UNITS } from '../model/vocabulary';
 import { estimateSec, itemSec } from './estimate';
 import { validateWorkout } from './validate';
 
@@ -99,6 +99,48 @@ describe('a fitted session', () => {
     expect(easier.estDurationMin).toBeLessThan(planned.estDurationMin * 0.95);
   });
 
+  it('when made easier has fewer hard repeats, not only less easy running', () => {
+    const [repeats, extra] = mainOf(fitted(INTERVALS, { tweaks: { easier: true } }));
+    expect([repeats.rounds, extra.items[0].durationSec]).toEqual([6, 480]);
+  });
+
+  it('when made easier never asks a faster pace, and marks a test as no longer one', () => {
+    const trial = specOf([once({ exerciseId: 'run', distanceM: 5000, rpe: 9 })], {
+      kind: 'benchmark',
+      hard: true,
+    });
+    const easier = fitted(trial, { tweaks: { easier: true }, trainee: FIVE_KM });
+    expect(mainItems(easier)).toMatchObject([{ distanceM: 4000, paceSecPerKm: 316 }]);
+    expect([easier.title, ...easier.notices]).toEqual([
+      'Session, easier',
+      expect.stringContaining('Made easier'),
+    ]);
+  });
+
+  it('gets a real cool-down when the easy running that was to end it is cut', () => {
+    const coolDownMin = (maxMin) => {
+      const { blocks } = fitted(INTERVALS, { maxMin, trainee: FIVE_KM });
+      return [blocks.length, estimateSec(blocks.slice(-1), traineeOf()) / 60];
+    };
+    expect(coolDownMin(90)).toEqual([4, 2]);
+    expect(coolDownMin(55)).toEqual([3, 5]);
+  });
+
+  it('shrinks long rests with the efforts, so that a short test is not mostly waiting', () => {
+    const items = ['ski', 'row'].map((exerciseId) => ({ exerciseId, distanceM: 1000 }));
+    const test = [{ format: 'interval', rounds: 1, restSec: 360, items }];
+    const [block] = mainOf(fitted(test, { maxMin: 13 }));
+    // Of the 9 minutes of main work, an unchanged rest would leave 3 for two efforts of 280 m.
+    expect(block.restSec).toBeLessThan(240);
+    expect(block.items[0].distanceM).toBeGreaterThanOrEqual(450);
+  });
+
+  it('holds the machines of a simulation to race pace', () => {
+    // A middle Open woman skis 2:36 and rows 2:43 for 500 m.
+    const splits = mainItems(fitted(FULL_SIMULATION)).flatMap((each) => each.splitSecPer500M ?? []);
+    expect(splits).toEqual([156, 163]);
+  });
+
   it('cuts an EMOM minute to what this athlete does in 50 s', () => {
     const emom = [{ format: 'emom', rounds: 8, items: [{ exerciseId: 'wall_ball', reps: 15 }] }];
     const reps = (trainee) => mainItems(fitted(emom, { trainee }))[0].reps;
@@ -149,6 +191,8 @@ describe('whatever an editor writes, for any athlete, kit and time', () => {
       level: fc.constantFrom(...LEVELS),
       sex: fc.constantFrom(...SEXES),
       units: fc.constantFrom(...UNITS),
+      sparedJoints: fc.oneof(fc.constant([]), fc.subarray([...JOINTS])),
+      excludedExerciseIds: fc.uniqueArray(fc.constantFrom(...EXERCISES.map(({ id }) => id))),
     }),
     kit: fc
       .tuple(fc.subarray([...EQUIPMENT_IDS]), bells)
@@ -157,7 +201,7 @@ describe('whatever an editor writes, for any athlete, kit and time', () => {
     tweaks: fc.record({ easier: fc.boolean() }),
   });
 
-  it('the session is valid, on time, on kit, and has a target on every item', () => {
+  it('the session is valid, on time, on kit, within their limits, and has a target on every item', () => {
     const property = fc.property(
       fc.array(block, { minLength: 1, maxLength: 4 }),
       options,
@@ -170,7 +214,9 @@ describe('whatever an editor writes, for any athlete, kit and time', () => {
         expect(workout.estDurationMin).toBeLessThanOrEqual(maxMin);
         for (const { format, items } of workout.blocks)
           for (const each of items) {
-            const { equipment, baseKg } = exerciseOf(each.exerciseId);
+            const { equipment, baseKg, stresses } = exerciseOf(each.exerciseId);
+            expect(trainee.excludedExerciseIds).not.toContain(each.exerciseId);
+            expect(stresses.filter((joint) => trainee.sparedJoints.includes(joint))).toEqual([]);
             expect([undefined, ...kit.equipment]).toContain(equipment);
             expect(each.rpe).toBeGreaterThan(0);
             expect(each.loadKg !== undefined).toBe(baseKg !== undefined);

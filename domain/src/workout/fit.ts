@@ -1,18 +1,23 @@
 import { FULL_GYM } from '../athlete/kits';
+import { isRuledOut } from '../athlete/ruledOut';
+import { type Trainee } from '../athlete/trainee';
 import { ownDivision } from '../catalog/raceStandards';
 import { MAX_TITLE_LENGTH } from '../model/limits';
 import { type Tweaks } from '../model/plan';
+import { type SessionKind } from '../model/vocabulary';
 import { type Block, type WorkoutBody } from '../model/workout';
 import { type WorkoutSpec } from '../model/workoutSpec';
-import { coolDown, warmUp } from './bookends';
-import { bookendSec, fullBookends, leanBookends, toppedUp } from './bookendTime';
-import { easedBlocks, EASIER_VOLUME } from './easier';
+import { type BookendSetting, coolDown, warmUp } from './bookends';
+import { type BookendMin } from './bookendTime';
+import { easedBlocks, withLessWork } from './easier';
 import { estimateMin, estimateSec } from './estimate';
 import { fitBlock } from './fitBlock';
+import { fitTime } from './fitTime';
 import { itemsOf } from './items';
-import { canRunWith } from './notices';
+import { truthfulWording } from './naming';
+import { canRunWith, sessionLimitsNotice } from './notices';
 import { type Setting } from './prescribe';
-import { shorten } from './shorten';
+import { type Trimmable } from './shorten';
 
 export interface FitOptions extends Setting {
   /** A ceiling on `estDurationMin`. */
@@ -25,6 +30,8 @@ const ROUNDING_SEC = 29;
 
 const DEFAULT_RPE = { hard: 8, steady: 7, easy: 4 };
 
+const RACING_KINDS: readonly SessionKind[] = ['station_run', 'simulation', 'race'];
+
 function intensityOf({ hard, kind }: WorkoutSpec): keyof typeof DEFAULT_RPE {
   if (hard) return 'hard';
   return kind === 'endurance' || kind === 'recovery' ? 'easy' : 'steady';
@@ -32,29 +39,52 @@ function intensityOf({ hard, kind }: WorkoutSpec): keyof typeof DEFAULT_RPE {
 
 const isTest = ({ kind }: WorkoutSpec): boolean => kind === 'benchmark' || kind === 'simulation';
 
-function noticesFor(
+const essentialOf = (parts: readonly Trimmable[]): Block[] =>
+  parts.filter(({ optional }) => !optional).map(({ block }) => block);
+
+/** The ways in which a benchmark or simulation can fall short of the real one. */
+const LESSER_TEST_NOTICES = {
+  shortened: 'Shortened to fit your time, so do not compare it with the full version.',
+  easier: 'Made easier, so do not compare it with the full version.',
+};
+type LesserTest = keyof typeof LESSER_TEST_NOTICES;
+
+function standInNotices(
   spec: WorkoutSpec,
+  essential: readonly Block[],
   main: readonly Block[],
-  shortened: boolean,
-  { kit }: Setting,
-): string[] {
-  const standsIn = itemsOf(main)
-    .map((item) => item.standsInFor)
-    .filter(Boolean);
+  { trainee, kit }: Setting,
+): (string | false | undefined)[] {
+  const standIns = itemsOf(essential).filter((item) => item.standsInFor);
   return [
-    standsIn.includes('run') &&
+    standIns.some((item) => item.standsInFor === 'run') &&
       !canRunWith(kit) &&
       'There is nowhere to run with this kit. This trains your engine, but does not prepare your legs for 8 km of running.',
+    sessionLimitsNotice(itemsOf(main), trainee),
     isTest(spec) &&
-      standsIn.length > 0 &&
+      standIns.length > 0 &&
       'Stand-ins match the effort, but their times are not race times.',
-    shortened && 'Shortened to fit your time, so do not compare it with the full version.',
-  ].filter((notice) => typeof notice === 'string');
+  ];
 }
 
-/** The race is run with the organiser's kit, whose loads are in kilograms. */
+/** The race is run with the organiser's kit, whose loads are in kilograms, and it spares nobody. */
 function raceSetting({ trainee, division }: Setting): Setting {
-  return { trainee: { ...trainee, units: 'metric' }, kit: FULL_GYM, division };
+  const racer: Trainee = { ...trainee, units: 'metric', sparedJoints: [], excludedExerciseIds: [] };
+  return { trainee: racer, kit: FULL_GYM, division };
+}
+
+function withBookends(
+  main: readonly Block[],
+  ends: BookendMin | undefined,
+  { trainee, kit }: Setting,
+): readonly Block[] {
+  if (!ends) return main;
+  const setting: BookendSetting = { trainee, kit, allows: (each) => !isRuledOut(each, trainee) };
+  return [
+    warmUp(main, setting, ends.warmUp * 60),
+    ...main,
+    coolDown(main, setting, ends.coolDown * 60),
+  ].filter(({ items }) => items.length > 0);
 }
 
 /** Turns a session's intent into exactly what this athlete does, with this kit, in this time. */
@@ -64,41 +94,34 @@ export function fitWorkout(spec: WorkoutSpec, options: FitOptions): WorkoutBody 
   const { maxMin = Infinity, tweaks = {} } = isRace ? {} : options;
   const division = ownDivision(options.division, trainee.sex);
   const rpe = DEFAULT_RPE[intensityOf(spec)];
-  const setting = { trainee, kit, division, rpe, swaps: tweaks.swaps };
+  const racing = RACING_KINDS.includes(spec.kind);
+  const setting = { trainee, kit, division, rpe, racing, swaps: tweaks.swaps };
 
   const parts = (tweaks.easier ? easedBlocks(spec.blocks, rpe) : spec.blocks).map((block) => ({
     block: fitBlock(block, setting),
     minRounds: block.minRounds,
     optional: block.optional,
   }));
-  const planned = parts.map((part) => part.block);
-
-  const full = fullBookends(planned, spec.hard, trainee);
   const maxSec = Math.min(maxMin, tweaks.maxMin ?? Infinity) * 60 + ROUNDING_SEC;
-  const lean = full && leanBookends(full, maxSec);
-  const mainSec = maxSec - (lean ? bookendSec(lean) : 0);
-  const plannedSec = estimateSec(planned, trainee);
-  const allowedSec = Math.min(plannedSec, mainSec) * (tweaks.easier ? EASIER_VOLUME : 1);
-  const main = allowedSec < plannedSec ? shorten(parts, allowedSec, trainee) : planned;
+  const timed = fitTime(parts, spec.hard, maxSec, trainee);
+  const work = tweaks.easier ? withLessWork(timed.main, trainee) : timed.main;
+  const { title, purpose, main } = truthfulWording(spec, work);
+  const blocks = withBookends(main, timed.ends, setting).map((block, order) => ({
+    ...block,
+    order,
+  }));
 
-  const usedSec = main === planned ? plannedSec : estimateSec(main, trainee);
-  const ends = full && lean && toppedUp(lean, full, mainSec - usedSec);
-  const blocks = (
-    ends
-      ? [
-          warmUp(main, setting, ends.warmUp * 60),
-          ...main,
-          coolDown(main, setting, ends.coolDown * 60),
-        ]
-      : main
-  ).map((block, order) => ({ ...block, order }));
-
-  const essential = planned.filter((_, index) => !parts[index]?.optional);
-  const shortened = isTest(spec) && allowedSec < estimateSec(essential, trainee);
-  const notices = noticesFor(spec, main, shortened, setting);
+  const essential = essentialOf(parts);
+  let lesser: LesserTest | undefined;
+  if (isTest(spec) && tweaks.easier) lesser = 'easier';
+  else if (isTest(spec) && timed.mainSec < estimateSec(essential, trainee)) lesser = 'shortened';
+  const notices = [
+    ...standInNotices(spec, essential, main, setting),
+    lesser && LESSER_TEST_NOTICES[lesser],
+  ].filter((notice) => typeof notice === 'string');
   return {
-    title: shortened ? `${spec.title}, shortened`.slice(0, MAX_TITLE_LENGTH) : spec.title,
-    purpose: spec.purpose,
+    title: lesser ? `${title}, ${lesser}`.slice(0, MAX_TITLE_LENGTH) : title,
+    purpose,
     focus: spec.focus,
     level: trainee.level,
     estDurationMin: estimateMin(blocks, trainee),

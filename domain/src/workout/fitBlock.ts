@@ -1,4 +1,4 @@
-import { isPacedRun } from '../athlete/speeds';
+import { isErg, isPacedRun } from '../athlete/speeds';
 import { exerciseOf } from '../catalog/exercises';
 import { MAX_ITEMS_PER_BLOCK, ROUNDS, TIME_CAP_SEC } from '../model/limits';
 import { type Tweaks } from '../model/plan';
@@ -14,6 +14,8 @@ import { isEasy } from './targets';
 export interface BlockSetting extends Setting {
   /** The effort of items that name none. */
   rpe: number;
+  /** The session rehearses the race, so a machine that names no effort is held to race pace. */
+  racing: boolean;
   swaps?: Tweaks['swaps'];
 }
 
@@ -23,6 +25,8 @@ const MOBILITY_RPE = 2;
 /** One floor exercise cannot be kept up for longer than this, so a circuit takes the item's place. */
 const CIRCUIT_FROM_SEC = 6 * 60;
 const CIRCUIT_TURN_SEC = 60;
+/** Nobody holds a time trial's effort through half an hour of jumping. */
+const MAX_CIRCUIT_RPE = 7;
 
 /** A cap is there for a bad day, not to cut a normal one short. */
 const CAP_OVER_ESTIMATE = 1.15;
@@ -34,7 +38,9 @@ function plannedItems({ format, workSec, items }: BlockSpec, setting: BlockSetti
   return items.map((spec) => {
     const item = idealItem(spec, setting);
     const exercise = exerciseOf(item.exerciseId);
+    const isOpenErg = isErg(exercise) && !item.paceZone && !item.rpe;
     if (!item.paceZone) item.rpe ??= exercise.pattern === 'mobility' ? MOBILITY_RPE : setting.rpe;
+    if (isOpenErg && setting.racing) item.paceZone = 'race';
     if (hasDose(item)) return item;
     if (workSec || format === 'emom') return { ...item, durationSec: workSec ?? EMOM_WORK_SEC };
     return { ...item, [exercise.measure]: exercise.dose };
@@ -71,7 +77,8 @@ function circuitFor(block: Block, setting: Setting): Block | undefined {
   if (sec < CIRCUIT_FROM_SEC || prescribe(only, setting)) return undefined;
   const exercises = standInExercises(only, setting);
   if (exercises.length < 2) return undefined;
-  const turn = { ...only, durationSec: CIRCUIT_TURN_SEC };
+  const rpe = only.rpe && Math.min(only.rpe, MAX_CIRCUIT_RPE);
+  const turn = { ...only, rpe, durationSec: CIRCUIT_TURN_SEC };
   const items = exercises.flatMap(
     (exercise) => inPlaceOf(turn, exercise, CIRCUIT_TURN_SEC, 'interval', setting) ?? [],
   );
@@ -132,7 +139,7 @@ function concreteBlock(spec: BlockSpec, setting: BlockSetting): Block {
   return block;
 }
 
-const SETTING_FIELDS = ['trainee', 'kit', 'division', 'rpe', 'swaps'] as const;
+const SETTING_FIELDS = ['trainee', 'kit', 'division', 'rpe', 'racing', 'swaps'] as const;
 
 // The scheduler fits a session several times, changing only its minutes.
 const latestFits = new WeakMap<BlockSpec, { setting: BlockSetting; block: Block }>();

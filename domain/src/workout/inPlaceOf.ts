@@ -15,28 +15,39 @@ const LONG_LOAD_FACTOR = 0.75;
 /** A weight held in the hands cannot match one that the race puts on the shoulders. */
 const MAX_OVER_BASE = 1.35;
 
-/** The stations whose stand-in is the same walk with another weight. */
-const isLoadedWalk = ({ station }: Exercise): boolean =>
-  station === 'farmers_carry' || station === 'sandbag_lunge';
+/** A carry or the lunge station, done as the same walk with another weight. */
+const isSameWalk = (exercise: Exercise, { station, movement }: Exercise): boolean =>
+  (station === 'farmers_carry' || station === 'sandbag_lunge') &&
+  exercise.movement === movement &&
+  exercise.baseKg !== undefined;
 
 function targetKg(planned: Item, exercise: Exercise, trainee: Trainee): number | undefined {
   const original = exerciseOf(planned.exerciseId);
   const usualKg = liftKg(exercise, trainee);
   if (!usualKg || !planned.loadKg) return usualKg;
-  if (isLoadedWalk(original)) return Math.min(planned.loadKg, usualKg * MAX_OVER_BASE);
+  if (isSameWalk(exercise, original)) return Math.min(planned.loadKg, usualKg * MAX_OVER_BASE);
   const originalKg = original.station ? undefined : liftKg(original, trainee);
   return originalKg ? (usualKg * planned.loadKg) / originalKg : usualKg;
 }
 
 function isLong(exercise: Exercise, original: Exercise, sec: number): boolean {
   const setSec = exercise.dose * exercise.secPerUnit;
-  const walksTheSame = isLoadedWalk(original) && exercise.baseKg !== undefined;
-  return exercise.measure === 'reps' && !walksTheSame && sec > LONG_FROM_SETS * setSec;
+  return (
+    exercise.measure === 'reps' && !isSameWalk(exercise, original) && sec > LONG_FROM_SETS * setSec
+  );
 }
 
 function dosed(item: Item, planned: Item, sec: number, format: Format, trainee: Trainee): Item {
   const [exercise, original] = [exerciseOf(item.exerciseId), exerciseOf(planned.exerciseId)];
   const durationSec = roundDose(exercise, 'durationSec', sec);
+  // Five heavy squats are matched by a full set of a lighter kind, not by five of it.
+  if (format === 'straight' && planned.reps && !original.station && exercise.measure === 'reps') {
+    const sets = Math.max(
+      planned.reps / original.dose,
+      original.baseKg && !exercise.baseKg ? 1 : 0,
+    );
+    return { ...item, reps: roundDose(exercise, 'reps', exercise.dose * sets) };
+  }
   if (isLong(exercise, original, sec))
     return {
       ...item,
@@ -48,18 +59,10 @@ function dosed(item: Item, planned: Item, sec: number, format: Format, trainee: 
     (isPacedRun(exercise) && isPacedRun(original)) ||
     (exercise.pattern === 'carry' && exercise.measure === original.measure);
   if (planned.distanceM && sameWork) return { ...item, distanceM: planned.distanceM };
-  // Five heavy squats are matched by a full set of a lighter kind, not by five of it.
-  if (format === 'straight' && planned.reps && !original.station && exercise.measure === 'reps') {
-    const sets = Math.max(
-      planned.reps / original.dose,
-      original.baseKg && !exercise.baseKg ? 1 : 0,
-    );
-    return { ...item, reps: roundDose(exercise, 'reps', exercise.dose * sets) };
-  }
   return withDoseForSec(item, sec, trainee);
 }
 
-/** `exercise` doing the planned item's job for `sec`; undefined when the kit or level rules it out. */
+/** `exercise` doing the planned item's job for `sec`; undefined when kit, level or limits rule it out. */
 export function inPlaceOf(
   planned: Item,
   exercise: Exercise,
@@ -78,6 +81,7 @@ export function inPlaceOf(
   const loadKg = targetKg(planned, exercise, setting.trainee);
   if (!loadKg) return prescribe(ideal, setting);
   const lighter =
+    ideal.durationSec &&
     isLong(exercise, original, sec) &&
     prescribe({ ...ideal, loadKg: loadKg * LONG_LOAD_FACTOR }, setting);
   return lighter || prescribe({ ...ideal, loadKg }, setting);

@@ -1,4 +1,5 @@
 import { canDo, chooseLoad, chooseStationLoad } from '../athlete/loads';
+import { isRuledOut } from '../athlete/ruledOut';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { raceLoadKg } from '../catalog/raceStandards';
@@ -42,9 +43,13 @@ export function idealItem(spec: ItemSpec, { trainee, division }: Setting): Item 
   return loadKg ? Object.assign(item, { loadKg }) : item;
 }
 
-/** Whether this athlete can do the exercise with this kit, loads aside. */
+/** Whether this athlete can and will do the exercise with this kit, loads aside. */
 export function isWithinReach(exercise: Exercise, { trainee, kit }: Setting): boolean {
-  return canDo(exercise, kit) && LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level);
+  return (
+    canDo(exercise, kit) &&
+    LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
+    !isRuledOut(exercise, trainee)
+  );
 }
 
 /** An ideal item with a weight that exists and this athlete's pace; undefined when it cannot be done. */

@@ -3,11 +3,12 @@ import { type Exercise } from '../model/exercise';
 import { type Format } from '../model/vocabulary';
 import { type Item } from '../model/workout';
 import { listOf } from '../text/words';
+import { implementText } from './describe';
 import { roundDose } from './doses';
 import { itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
 import { isWithinReach, type Setting } from './prescribe';
-import { similarExercises } from './similar';
+import { neighbouringExercises, similarExercises } from './similar';
 import { standInsFor } from './standIns';
 import { isEasy } from './targets';
 
@@ -26,6 +27,9 @@ const MAX_PART_SEC = 150;
 /** Where a block has no room for turns, one exercise may go on for this long. */
 const MAX_LONE_SEC = 75;
 
+/** A longer list has spares for an athlete who rules some out. More than this is too many to remember. */
+const MAX_EXERCISES = 5;
+
 const isHold = ({ movement }: Exercise): boolean => movement === 'wall_sit' || movement === 'plank';
 
 /** The exercises of the best stand-in that the kit allows; empty when the table has none for this item. */
@@ -42,7 +46,8 @@ export function standInExercises(planned: Item, setting: Setting): Exercise[] {
   );
   return (standIn ?? [])
     .map(exerciseOf)
-    .filter((exercise, index) => index === 0 || works(exercise));
+    .filter((exercise, index) => index === 0 || works(exercise))
+    .slice(0, MAX_EXERCISES);
 }
 
 /** Leads with an exercise that the block does not have yet, if there is one that is no hold. */
@@ -69,6 +74,14 @@ function shared(
   );
 }
 
+/** "goblet squat at 12 kg". */
+function turnName(planned: Item, exercise: Exercise, setting: Setting): string {
+  const name = exercise.name.toLowerCase();
+  const loadKg =
+    exercise.baseKg && inPlaceOf(planned, exercise, PART_SEC / 2, 'for_time', setting)?.loadKg;
+  return loadKg ? `${name} at ${implementText(exercise.id, loadKg, setting.trainee.units)}` : name;
+}
+
 /** One timed item that names the others, where the block has no room for several. */
 function alternating(planned: Item, exercises: Exercise[], sec: number, setting: Setting): Item[] {
   const [lead, ...others] = exercises;
@@ -77,31 +90,55 @@ function alternating(planned: Item, exercises: Exercise[], sec: number, setting:
   const names = others
     .filter((other) => !isHold(other))
     .slice(0, 2)
-    .map(({ name }) => name.toLowerCase());
+    .map((other) => turnName(planned, other, setting));
+  if (names.length === 0) return [item];
+  const breaks = item.loadKg ? ' Take a few breaths at each change.' : '';
   return [
     {
       ...item,
       durationSec: roundDose(lead, 'durationSec', sec),
-      note: `Alternate every 30 s with ${listOf(names)}.`,
+      note: `Alternate every 30 s with ${listOf(names)}.${breaks}`,
     },
   ];
 }
 
-function mostSimilar(planned: Item, sec: number, slot: Slot, setting: Setting): Item[] {
+function firstOf(
+  exercises: readonly Exercise[],
+  planned: Item,
+  sec: number,
+  slot: Slot,
+  setting: Setting,
+): Item | undefined {
   let repeat: Item | undefined;
-  for (const exercise of similarExercises(exerciseOf(planned.exerciseId))) {
+  for (const exercise of exercises) {
     const item = inPlaceOf(planned, exercise, sec, slot.format, setting);
-    if (item && !slot.taken.has(exercise.id)) return [item];
+    if (item && !slot.taken.has(exercise.id)) return item;
     repeat ??= item;
   }
-  return repeat ? [repeat] : [];
+  return repeat;
+}
+
+/** For an athlete whose limits leave nothing at all, so that the session still opens. */
+function restInPlaceOf({ exerciseId }: Item, sec: number): Item {
+  const rest = exerciseOf('slow_breathing');
+  const durationSec = roundDose(rest, 'durationSec', sec);
+  return { exerciseId: rest.id, replaces: exerciseId, durationSec, rpe: 1 };
+}
+
+function mostSimilar(planned: Item, sec: number, slot: Slot, setting: Setting): Item {
+  const exercise = exerciseOf(planned.exerciseId);
+  return (
+    firstOf(similarExercises(exercise), planned, sec, slot, setting) ??
+    firstOf(neighbouringExercises(exercise), planned, sec, slot, setting) ??
+    restInPlaceOf(planned, sec)
+  );
 }
 
 /** What takes the place of an item that cannot be done: equal working time, labelled with what it replaces. */
 export function replacementsFor(planned: Item, slot: Slot, setting: Setting): Item[] {
   const sec = itemSec(planned, setting.trainee);
   const exercises = freshFirst(standInExercises(planned, setting), slot.taken);
-  if (exercises.length === 0) return mostSimilar(planned, sec, slot, setting);
+  if (exercises.length === 0) return [mostSimilar(planned, sec, slot, setting)];
   const longestSec =
     slot.room === 1 ? MAX_LONE_SEC : MAX_PART_SEC * Math.min(slot.room, exercises.length);
   return exercises.length > 1 && sec > longestSec

@@ -56,6 +56,14 @@ const oneRound: Floor = ({ block }) => ({ count: block.format === 'amrap' ? LEAS
 const tokenDoses: Floor = () => ({ doseShare: 0.2 });
 const anything: Floor = () => ({ count: 1, doseShare: 0.02 });
 
+/** A long rest shrinks with the effort that it follows, down to this. */
+const AMPLE_REST_SEC = 120;
+
+function restFor(restSec: number, doseShare: number): number {
+  const shrunkSec = Math.ceil((restSec * doseShare) / 30) * 30;
+  return Math.min(restSec, Math.max(AMPLE_REST_SEC, shrunkSec));
+}
+
 function resized(part: Trimmable, count: number, doseShare: number, trainee: Trainee): Part {
   const trimmed = { ...part.block };
   if (count !== plannedCount(part.block)) {
@@ -64,6 +72,7 @@ function resized(part: Trimmable, count: number, doseShare: number, trainee: Tra
   }
   if (doseShare < 1) {
     trimmed.items = trimmed.items.map((item) => scaleDose(item, doseShare, Math.floor));
+    if (trimmed.restSec) trimmed.restSec = restFor(trimmed.restSec, doseShare);
     if (trimmed.workSec) {
       const clock = { exerciseId: 'run', durationSec: trimmed.workSec };
       trimmed.workSec = scaleDose(clock, doseShare, Math.floor).durationSec;

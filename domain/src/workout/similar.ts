@@ -1,5 +1,6 @@
 import { EXERCISES } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
+import { type Pattern } from '../model/vocabulary';
 
 const isBookendOnly = ({ uses }: Exercise): boolean =>
   uses.every((use) => use === 'warmup' || use === 'cooldown' || use === 'easy');
@@ -16,20 +17,44 @@ function likeness(planned: Exercise, other: Exercise): number {
   );
 }
 
+/** Filed with the lunges, but far too small to do a lunge's job. */
+const isSmall = ({ movement }: Exercise): boolean => movement === 'calf' || movement === 'hip';
+
 const rankings = new Map<string, readonly Exercise[]>();
 
-/** The other exercises of the same movement pattern, most alike first. Race stations are not among them. */
-export function similarExercises(planned: Exercise): readonly Exercise[] {
-  let ranked = rankings.get(planned.id);
-  if (!ranked) {
-    ranked = EXERCISES.filter(
+function ranked(planned: Exercise, pattern: Pattern): readonly Exercise[] {
+  const key = `${planned.id} ${pattern}`;
+  let exercises = rankings.get(key);
+  if (!exercises) {
+    exercises = EXERCISES.filter(
       (other) =>
-        other.pattern === planned.pattern &&
+        other.pattern === pattern &&
         other.id !== planned.id &&
         !other.station &&
+        (isSmall(planned) || !isSmall(other)) &&
         (isBookendOnly(planned) || !isBookendOnly(other)),
     ).sort((a, b) => likeness(planned, b) - likeness(planned, a));
-    rankings.set(planned.id, ranked);
+    rankings.set(key, exercises);
   }
-  return ranked;
+  return exercises;
 }
+
+/** The other exercises of the same movement pattern, most alike first. Race stations are not among them. */
+export const similarExercises = (planned: Exercise): readonly Exercise[] =>
+  ranked(planned, planned.pattern);
+
+/** Where a coach turns when a sore joint rules out a whole pattern: the nearest muscles that can still work. */
+const NEIGHBOURS: Record<Pattern, readonly Pattern[]> = {
+  squat: ['lunge', 'hinge', 'core'],
+  lunge: ['squat', 'hinge', 'core'],
+  hinge: ['squat', 'lunge', 'core'],
+  push: ['pull', 'core'],
+  pull: ['carry', 'core'],
+  carry: ['core'],
+  core: ['carry', 'hinge'],
+  cardio: ['core'],
+  mobility: ['core'],
+};
+
+export const neighbouringExercises = (planned: Exercise): Exercise[] =>
+  NEIGHBOURS[planned.pattern].flatMap((pattern) => ranked(planned, pattern));

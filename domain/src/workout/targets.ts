@@ -20,7 +20,8 @@ export function isEasy({ paceZone, rpe }: Pick<Item, 'paceZone' | 'rpe'>): boole
   return paceZone ? paceZone === 'easy' : rpe !== undefined && rpe <= EASY_RPE;
 }
 
-function zoneOf(item: Item): PaceZone {
+/** An item's own zone, else the one that its effort asks for. */
+export function zoneOf(item: Pick<Item, 'paceZone' | 'rpe'>): PaceZone {
   if (item.paceZone) return item.paceZone;
   if (isEasy(item)) return 'easy';
   return (item.rpe ?? 0) >= ZONE_RPE.interval ? 'interval' : 'race';

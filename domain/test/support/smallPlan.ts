@@ -76,7 +76,9 @@ export function smallPlan(): Plan {
       template: {
         ...{ id: 'small', title: 'Small', raceCategory: 'open', level: 'intermediate' },
         ...{ weeks: 5, sessionsPerWeek: 3 },
-        sessions: sessions.map((session) => ({ ...session, workoutSpec: session.spec })),
+        sessions: inCalendarOrder(DATES, sessions)
+          .filter(({ kind }) => kind !== 'race')
+          .map((session) => ({ ...session, workoutSpec: session.spec })),
       },
     }),
     sessions: inCalendarOrder(DATES, sessions),

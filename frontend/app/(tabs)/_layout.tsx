@@ -13,7 +13,8 @@ export default function TabsLayout(): ReactElement {
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: COLORS.page } }}
         tabBar={({ state, navigation }) => (
           <View role="navigation" className="w-full max-w-screen self-center bg-page">
-            <ResumeBar />
+            {/* Today has a card of its own for it. */}
+            {state.routes[state.index]?.name !== 'index' && <ResumeBar />}
             <TabBar
               current={state.routes[state.index]?.name}
               onOpen={(name) => navigation.navigate(name)}

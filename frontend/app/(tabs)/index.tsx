@@ -23,13 +23,12 @@ import { useToday } from '@/hooks/useToday';
 import { useWeekReview } from '@/hooks/useWeekReview';
 
 // These read logs or rebuild a week, so they are components of their own that mount after first paint.
-const Offers = memo(function Offers(): ReactElement {
-  return (
-    <>
-      <PaceOfferCard {...usePaceOffer()} />
-      <WeekReviewCard {...useWeekReview()} />
-    </>
-  );
+const PaceOffer = memo(function PaceOffer(): ReactElement {
+  return <PaceOfferCard {...usePaceOffer()} />;
+});
+
+const WeekReview = memo(function WeekReview(): ReactElement {
+  return <WeekReviewCard {...useWeekReview()} />;
 });
 
 const Readiness = memo(function Readiness(): ReactElement {
@@ -41,6 +40,8 @@ export default function TodayTab(): ReactElement {
   const painted = usePainted();
   const underWay = view !== undefined && live?.sessionId === view.session.id;
   const kind = underWay ? undefined : state?.day.kind;
+  // In race week there is nothing left to adjust, and a poor week is best not dwelt on.
+  const review = state && state.daysToRace > 0 && !state.raceWeek && <WeekReview />;
   return (
     <Screen>
       <Header
@@ -65,10 +66,12 @@ export default function TodayTab(): ReactElement {
       {painted && (
         <>
           {view?.tweaks && kind === 'training' && <TweakBar tweaks={view.tweaks} />}
-          {kind !== 'race_day' && <Offers />}
+          {kind !== 'race_day' && <PaceOffer />}
+          {kind === 'training' && review}
           {view && kind === 'training' && <SessionWork {...view} />}
           {view && kind === 'race_day' && <RaceBrief {...view} />}
           <AroundToday plan={plan} state={state} logs={otherLogs} today={today} />
+          {kind !== 'training' && review}
           {state && state.daysToRace > 0 && <Readiness />}
         </>
       )}

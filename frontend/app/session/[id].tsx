@@ -38,7 +38,7 @@ export default function SessionScreen(): ReactElement {
   const isRace = session.kind === 'race';
   const small = { variant: 'secondary', size: 'small', className: 'grow' } as const;
   const main = isRace ? (
-    <EnterResultButton sessionId={session.id} />
+    view.today >= session.scheduledDate && <EnterResultButton sessionId={session.id} />
   ) : (
     <Button label="Start" icon="play" onPress={view.start} />
   );

@@ -10,7 +10,9 @@ import { capitalised } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ReminderSettings } from '@/components/plan/ReminderSettings';
+import { LimitChoices, limitWords } from '@/components/profile/LimitChoices';
 import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Header } from '@/components/ui/Header';
 import { ListCard } from '@/components/ui/ListCard';
 import { optionsOf } from '@/components/ui/options';
@@ -46,6 +48,14 @@ export default function Settings(): ReactElement {
           .join(' · ')}
         onPress={() => router.push('/settings/kits')}
       />
+      <Disclosure
+        title="Limits"
+        summary={
+          capitalised(limitWords(profile).join(' · ')) || 'Sore joints, exercises to leave out'
+        }
+      >
+        <LimitChoices limits={profile} onChange={(limits) => change(() => limits)} />
+      </Disclosure>
       <Section title="Units">
         <Segments
           label="Distance unit"

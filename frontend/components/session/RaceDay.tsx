@@ -1,3 +1,4 @@
+import { WALL_BALL_TARGET_M } from '@hyrox/domain/catalog/raceStandards';
 import { STATION_IDS } from '@hyrox/domain/model/vocabulary';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { raceLoadText, raceWorkText } from '@hyrox/domain/workout/guidance';
@@ -61,7 +62,10 @@ export function RaceBrief(view: SessionView): ReactElement {
           />
         </Section>
       )}
-      <Section title="Your loads">
+      <Section
+        title="Your loads"
+        hint={`Sled loads include the sled. The wall-ball target is ${WALL_BALL_TARGET_M[view.profile.sex].toFixed(2)} m.`}
+      >
         <Loads {...view} />
       </Section>
       <Section title="Pace plan">

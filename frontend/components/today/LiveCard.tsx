@@ -1,4 +1,5 @@
 import { type ReactElement } from 'react';
+import { LiveClock } from '@/components/player/LiveClock';
 import { Button } from '@/components/ui/Button';
 import { type LiveSummary } from '@/hooks/useLiveWorkout';
 import { StateCard } from './StateCard';
@@ -7,12 +8,12 @@ const WORDS = {
   running: {
     title: 'In progress',
     message: 'The clock is running.',
-    action: 'Back to the workout',
+    action: 'Back to workout',
   },
   paused: {
     title: 'Paused',
     message: 'Pick it up where you left off.',
-    action: 'Back to the workout',
+    action: 'Back to workout',
   },
   ended: {
     title: 'Not saved yet',
@@ -38,6 +39,7 @@ export function LiveCard({
       subject={live.title}
       message={message}
     >
+      <LiveClock name="totalSec" label="Total time" />
       <Button label={action} onPress={onResume} />
     </StateCard>
   );

@@ -24,12 +24,12 @@ export const pairSimulation = family<{ name: string; share: Three }>({
       {
         rounds: 1,
         note: alone
-          ? 'The station amounts are your half. Do each in fast turns, and stand still between them for as long as your partner would work.'
-          : 'The station amounts are your half. Run side by side, swap before you slow down, and write down the split that worked.',
+          ? 'The station amounts are your half. Do each in fast turns, stand still between them for as long as your partner would work, then press Lap.'
+          : 'The station amounts are your half. Swap before you slow down, and press Lap when you have both finished.',
       },
       STATION_IDS.flatMap((id) => [
         run(1000 * by(...share), 'race'),
-        station(id, by(...share) / 2, { rpe: 8 }),
+        station(id, by(...share) / 2, { rpe: 8, inTurns: true }),
       ]),
     ),
   ],

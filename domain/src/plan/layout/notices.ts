@@ -4,7 +4,7 @@ import type { ProgramTemplate } from '../../model/program';
 import { PEAK_GUIDE_MIN } from '../../program/coachingLimits';
 import { minutesText } from '../../text/time';
 import { countOf, listOf } from '../../text/words';
-import { noRunningNotice } from '../../workout/notices';
+import { noRunningNotice, planLimitsNotice } from '../../workout/notices';
 import { mayRunLong } from '../personalise';
 import type { Course } from './course';
 import { type Context, type Draft, minutesOf } from './draft';
@@ -69,6 +69,7 @@ export function noticesOf(
   return [
     lengthNotice(course, template),
     noRunningNotice(context.trainee),
+    planLimitsNotice(context.trainee),
     loadGapNotice(drafts, context),
     shortTimeNotice(drafts, context, template),
   ].filter((notice) => notice !== undefined);
