@@ -151,6 +151,20 @@ describe('clocks', () => {
     expect(phone.records.workout.workout.title).toBe('From today');
   });
 
+  test("a record stored while the server's own clock was years ahead can be edited, and holds back no log", async () => {
+    await phone.save(titled('From a wrong year'));
+    await phone.sync();
+    await server.sql(`
+      update records set body = (body::jsonb || '{"updatedAt": "2090-01-01T00:00:00.000Z"}')::text
+      where user_id = '${athlete.userId}'`);
+    await tablet.sync();
+    await tablet.save(titled('Edited once'));
+    await tablet.save(titled('Edited twice'), logChange());
+    await syncAll(tablet, phone);
+    expect(tablet.view.outbox).toEqual([]);
+    expect([phone.records.workout.workout.title, phone.logIds]).toEqual(['Edited twice', ['log']]);
+  });
+
   test('stamps go forwards when the clock is set back, also after a restart', async () => {
     await phone.save(logChange({ id: 'a' }));
     phone.clockErrorMs = -HOUR;
@@ -237,6 +251,46 @@ describe('plans on two offline devices', () => {
         scheduledDate: '2027-01-05',
       });
     });
+  });
+});
+
+describe('limits of an account', () => {
+  const leaveUnused = (days: number) =>
+    server.sql(
+      `update sessions set last_used_on = current_date - ${days} where user_id = '${athlete.userId}'`,
+    );
+
+  test('a device that was offline for half a year syncs without signing in again', async () => {
+    await phone.save(logChange());
+    await leaveUnused(183);
+    await syncAll(phone, tablet);
+    expect(tablet.logIds).toEqual(['log']);
+  });
+
+  test('a log waits out an expired session, and uploads after the next sign-in', async () => {
+    await phone.save(logChange());
+    await leaveUnused(366);
+    await expect(phone.sync()).rejects.toMatchObject({ status: 401, code: 'unauthorized' });
+    athlete = await server.signIn(athlete.email);
+    await (await new Device(athlete, phone.disk).launch()).sync();
+    expect(await onServer()).toMatchObject([{ id: 'log' }]);
+  });
+
+  test('a full account keeps a new log on the device, and takes it once there is room', async () => {
+    await phone.save(...manyLogs(2));
+    await phone.sync();
+    await server.sql(`update users set stored_bytes = 500000000 where id = '${athlete.userId}'`);
+    await phone.save(logChange({ id: 'new' }));
+    await phone.sync();
+    await phone.launch();
+    expect(phone.view.outbox).toMatchObject([{ refusal: expect.stringContaining('500 MB') }]);
+    expect(phone.logIds).toContain('new');
+
+    await phone.save(logChange({ id: 'log-0', deleted: true, splits: [] }));
+    await phone.sync();
+    await phone.store.setRefusals(phone.store.waiting.map(({ change }) => ({ change })));
+    await syncAll(phone, tablet);
+    expect([phone.view.outbox, tablet.logIds]).toEqual([[], ['log-1', 'new']]);
   });
 });
 

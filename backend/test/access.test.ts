@@ -55,6 +55,11 @@ async function athleteWithData() {
   return athlete;
 }
 
+const agePast = ({ userId }, days) =>
+  server.sql(
+    `update sessions set last_used_on = last_used_on - ${days} where user_id = '${userId}'`,
+  );
+
 async function expectShutOut(call, code) {
   const before = await everyRow();
   for (const route of guardedRoutes) {
@@ -100,6 +105,12 @@ describe('every route', () => {
     expect((await tablet.pull()).changes).toHaveLength(7);
   });
 
+  it('reads and changes nothing with a session left unused for over a year', async () => {
+    const ada = await athleteWithData();
+    await agePast(ada, 366);
+    await expectShutOut(ada.call, 'unauthorized');
+  });
+
   it("reads and changes nothing of another athlete's, given all of their ids", async () => {
     const [ada, bo] = [await athleteWithData(), await server.signIn()];
     const { changes, cursor } = await ada.pull();
@@ -129,7 +140,25 @@ describe('every route', () => {
   });
 });
 
+describe('a session', () => {
+  it('lasts for as long as it is used once a year', async () => {
+    const ada = await server.signIn();
+    for (let year = 0; year < 3; year++) {
+      await agePast(ada, 364);
+      expect((await ada.call('GET /me')).status).toBe(200);
+    }
+  });
+});
+
 describe('deleting an account', () => {
+  it('is told to a device whose session has expired', async () => {
+    const drawer = await server.signIn();
+    await agePast(drawer, 400);
+    expect((await drawer.call('GET /sync')).body.error.code).toBe('unauthorized');
+    await (await server.signIn(drawer.email)).call('DELETE /me');
+    expect((await drawer.call('GET /sync')).body.error.code).toBe('account_deleted');
+  });
+
   it('leaves only ownerless token hashes, and tells every device', async () => {
     await (await server.signIn()).call('DELETE /me');
     const withoutCounters = (rows) => rows.filter((row) => !/^rate_limits.*client/.test(row));
@@ -142,7 +171,7 @@ describe('deleting an account', () => {
     expect((await phone.call('DELETE /me')).status).toBe(204);
 
     const left = withoutCounters(await everyRow()).filter((row) => !before.includes(row));
-    expect(left).toEqual(Array(2).fill(expect.stringMatching(/^sessions\([\w-]{43},\)$/)));
+    expect(left).toEqual(Array(2).fill(expect.stringMatching(/^sessions\([\w-]{43},,\)$/)));
     await expectShutOut(phone.call, 'account_deleted');
     await expectShutOut(tablet.call, 'account_deleted');
   });
@@ -212,6 +241,44 @@ describe('limits', () => {
       const answer = await fetch(server.url + path, { method: 'POST', headers, body });
       expect([answer.status, (await answer.json()).error.code]).toEqual([400, 'invalid_request']);
     }
+  });
+
+  it('a full account takes only what frees space, and messages to support', async () => {
+    await server.restart({ STORAGE_MB_PER_ACCOUNT: '1' });
+    const [ada, bo] = [await server.signIn(), await server.signIn()];
+    // 5,000 two-byte letters and under 500 bytes of other fields, so 95 fit in 1 MB and 100 do not.
+    const heavy = logs(100, { notes: 'é'.repeat(5000) });
+    const results = await ada.push(heavy);
+    expect(results.slice(0, 95).map(({ status }) => status)).toEqual(Array(95).fill('stored'));
+    expect(results[99]).toMatchObject({ status: 'rejected', code: 'storage_full' });
+    expect(results[99].reason).toContain('at most 1 MB');
+    expect(await bo.push([heavy[99]])).toMatchObject([{ status: 'stored' }]);
+
+    const emptied = change('workoutLog', { id: heavy[0].record.id, updatedAt: stamp(1) });
+    const pleas = [1, 2, 3].map(() => change('supportMessage', { body: 'é'.repeat(5000) }));
+    const next = await ada.push([heavy[1], heavy[99], emptied, heavy[99], ...pleas]);
+    expect(next.map(({ code, status }) => code ?? status)).toEqual([
+      'stored',
+      'storage_full',
+      ...Array(5).fill('stored'),
+    ]);
+    expect(
+      await server.sql(`select stored_bytes = sum(octet_length(body)) as counted
+        from users join records on user_id = users.id where user_id = '${ada.userId}' group by stored_bytes`),
+    ).toEqual([{ counted: true }]);
+  });
+
+  it('forgets the marks of writes 50,000 changes back, and starts such a cursor over', async () => {
+    const ada = await server.signIn();
+    await ada.push(logs(1));
+    const old = (await ada.pull()).cursor;
+    await server.sql(`update users set head_position = 99998 where id = '${ada.userId}'`);
+    await ada.push(logs(1));
+    const recent = (await ada.pull()).cursor;
+    await ada.push(logs(1));
+    const [fromOld, fromRecent] = [await ada.pull(old), await ada.pull(recent)];
+    expect([fromOld.reset, fromOld.changes.length]).toEqual([true, 3]);
+    expect([fromRecent.reset, fromRecent.changes.length]).toEqual([undefined, 1]);
   });
 
   it('slows one busy account without slowing another on the same network', async () => {

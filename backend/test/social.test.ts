@@ -1,19 +1,16 @@
 import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { decodeJwt, jwtVerify, SignJWT, UnsecuredJWT } from 'jose';
-import { OAuth2Server } from 'oauth2-mock-server';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { startOpenIdProvider } from './support/openIdProvider';
 import { newEmail, startTestServer } from './support/testServer';
 
 const APP = 'hyroxtraining://sign-in';
 const VERIFIER = 'v'.repeat(64);
 const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-const provider = new OAuth2Server();
-let server;
+let provider, server;
 
 beforeAll(async () => {
-  await provider.issuer.keys.generate('RS256');
-  await provider.start(0, '127.0.0.1');
-  provider.issuer.url = `http://127.0.0.1:${provider.address().port}`;
+  provider = await startOpenIdProvider();
   server = await startTestServer({
     OIDC_GOOGLE_ISSUER: provider.issuer.url,
     OIDC_GOOGLE_CLIENT_ID: 'our-app',

@@ -42,6 +42,13 @@ describe.each(releases)('the data of %s', (release) => {
     expect([next.changes.length, next.reset]).toEqual([1, undefined]);
   });
 
+  it("counts the records that it had toward the account's storage", async () => {
+    const [{ counted, stored }] = await server.sql(`select
+      (select sum(stored_bytes) from users)::integer as counted,
+      (select sum(octet_length(body)) from records)::integer as stored`);
+    expect(counted).toBe(stored);
+  });
+
   it("keeps the editor's program and races", async () => {
     expect((await ada.call('GET /templates/club')).body.template.title).toBe('Club plan');
     expect((await ada.call('GET /search?q=ines')).body.results).toMatchObject([{ totalSec: 5040 }]);

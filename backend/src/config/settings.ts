@@ -26,6 +26,8 @@ export interface Settings {
   codesPerAddressPerHour: number;
   signInsPerClientPerHour: number;
   requestsPerMinute: number;
+  sessionIdleDays: number;
+  storageBytesPerAccount: number;
 }
 
 function wholeNumber(min: number, max: number, usual: number): z.ZodType<number> {
@@ -56,6 +58,10 @@ const variables = z.object({
   SIGN_IN_LIMIT_PER_ADDRESS: wholeNumber(1, LARGEST_LIMIT, 10),
   SIGN_IN_LIMIT_PER_CLIENT: wholeNumber(1, LARGEST_LIMIT, 500),
   REQUESTS_PER_MINUTE: wholeNumber(1, LARGEST_LIMIT, 6000),
+  // Longer than an off-season away from the app.
+  SESSION_IDLE_DAYS: wholeNumber(1, LARGEST_LIMIT, 365),
+  // Ten planned and logged sessions a week come to about 5 MB a year.
+  STORAGE_MB_PER_ACCOUNT: wholeNumber(1, LARGEST_LIMIT, 500),
 });
 
 function requireProductionSettings(given: z.infer<typeof variables>, social: boolean): void {
@@ -92,5 +98,7 @@ export function readSettings(environment: Environment): Settings {
     codesPerAddressPerHour: given.SIGN_IN_LIMIT_PER_ADDRESS,
     signInsPerClientPerHour: given.SIGN_IN_LIMIT_PER_CLIENT,
     requestsPerMinute: given.REQUESTS_PER_MINUTE,
+    sessionIdleDays: given.SESSION_IDLE_DAYS,
+    storageBytesPerAccount: given.STORAGE_MB_PER_ACCOUNT * 1_000_000,
   };
 }

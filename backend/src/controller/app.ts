@@ -1,16 +1,16 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { type Settings } from '../config/settings';
 import { type Context } from '../service/context';
 import { type Api } from './api';
 import { apiRoutes } from './apiRoutes';
 import { sendError } from './errors';
-import { loggerOptions } from './logging';
+import { loggingOptions } from './logging';
 import { webRoutes } from './webController';
 
 /** Every route but `POST /sync`. The longest support message takes under half of it. */
@@ -20,7 +20,7 @@ const REQUEST_TIMEOUT_MS = 120_000;
 
 export function createApp(settings: Settings, print: (line: string) => void): Api {
   return Fastify({
-    logger: loggerOptions(settings.production, print),
+    ...loggingOptions(settings.production, print),
     trustProxy: settings.trustedProxies ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -41,7 +41,8 @@ function allowEmptyJson(app: Api): void {
 }
 
 async function addSecurityHeaders(app: Api, { production }: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Helmet's own middleware, because its Fastify plugin builds the policy anew for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
@@ -58,6 +59,9 @@ async function addSecurityHeaders(app: Api, { production }: Settings): Promise<v
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   // Sessions are bearer tokens and never cookies, so another origin gains nothing by calling.
   await app.register(cors, {
     methods: ['GET', 'POST', 'DELETE'],
@@ -78,6 +82,8 @@ export async function addRoutes(app: Api, context: Context): Promise<void> {
     encodings: ['gzip'],
     // Under this size an answer fits one flight of packets, so compressing it only costs CPU.
     threshold: 14_000,
+    // Up to this size, compressing in place takes about as long as setting up a stream.
+    syncThreshold: 128_000,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

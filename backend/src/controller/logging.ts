@@ -1,4 +1,9 @@
-import { type FastifyRequest, type FastifyServerOptions } from 'fastify';
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+} from 'fastify';
 
 interface LoggedError {
   [detail: string]: unknown;
@@ -13,17 +18,37 @@ function loggedError(error: Error): LoggedError {
   return { type: error.name, message: error.message, stack: error.stack ?? '' };
 }
 
-/** Production logs a line for each request, without its query, headers or body. Elsewhere only faults. */
-export function loggerOptions(
+/** One line for each request, when it is answered, without its query, headers or body. */
+class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const { method, url, log } = request;
+    const [path] = url.split('?');
+    const line = { method, path, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    if (error) log.error({ err: error, ...line }, 'An answer could not be sent.');
+    else log.info(line);
+  }
+}
+
+/** Production logs every request. Elsewhere only faults are logged. */
+export function loggingOptions(
   production: boolean,
   print: (line: string) => void,
-): FastifyServerOptions['logger'] {
+): Pick<FastifyServerOptions, 'logger' | 'logController'> {
   return {
-    level: production ? 'info' : 'warn',
-    stream: { write: (line) => print(line.trimEnd()) },
-    serializers: {
-      err: loggedError,
-      req: ({ method, url }: FastifyRequest) => ({ method, url: url.split('?')[0] }),
+    logController: new RequestLog(),
+    logger: {
+      level: production ? 'info' : 'warn',
+      stream: { write: (line) => print(line.trimEnd()) },
+      serializers: {
+        err: loggedError,
+        req: ({ method, url }: FastifyRequest) => ({ method, url: url.split('?')[0] }),
+      },
     },
   };
 }

@@ -1,11 +1,13 @@
 import { pullAnswerSchema, pushAnswerSchema, supportRequestSchema } from '@hyrox/domain/model/api';
 import { MAX_SYNC_BYTES, MAX_SYNC_CHANGES } from '@hyrox/domain/model/limits';
+import { type FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { type Context } from '../service/context';
 import { Failure } from '../service/failure';
 import { storableText } from '../service/input';
+import { pull } from '../service/pullService';
+import { push } from '../service/pushService';
 import { receiveMessage } from '../service/supportService';
-import { pull, push } from '../service/syncService';
 import { type Api, sessionOf } from './api';
 
 const pushRequestSchema = z.object({
@@ -24,7 +26,12 @@ export function syncRoutes(api: Api, context: Context): void {
         response: { 200: pullAnswerSchema },
       },
     },
-    (request) => pull(context, sessionOf(request).user.id, request.query.since),
+    async (request, reply) => {
+      const { changes, ...rest } = await pull(context, sessionOf(request), request.query.since);
+      // The records go out as the text that they were stored as, without being parsed again.
+      const json = `{"changes":[${changes.join()}],${JSON.stringify(rest).slice(1)}`;
+      return (reply as FastifyReply).type('application/json').send(json);
+    },
   );
 
   api.post(
@@ -42,7 +49,7 @@ export function syncRoutes(api: Api, context: Context): void {
       if (changes.length > MAX_SYNC_CHANGES) {
         throw new Failure('too_large', `Send at most ${MAX_SYNC_CHANGES} changes at a time.`);
       }
-      return push(context, sessionOf(request).user.id, changes);
+      return push(context, sessionOf(request), changes);
     },
   );
 
@@ -57,7 +64,7 @@ export function syncRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const id = storableText(request.body.id);
-      await receiveMessage(context, sessionOf(request).user.id, { ...request.body, id });
+      await receiveMessage(context, sessionOf(request), { ...request.body, id });
       return { id };
     },
   );

@@ -1,6 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { TODAY } from './clock';
 import { type Db } from './connection/connection';
 import { oncePerDb } from './prepared';
+import { type Head, headColumns } from './recordRepository';
 import { sessions, socialIdentities, users } from './tables';
 
 export interface User {
@@ -32,6 +34,7 @@ export async function findUser(db: Db, id: string): Promise<User | undefined> {
 
 /** Every table that names a user cascades from this row. */
 export async function deleteUser(db: Db, id: string): Promise<void> {
+  await db.update(sessions).set({ lastUsedOn: null }).where(eq(sessions.userId, id));
   await db.delete(users).where(eq(users.id, id));
 }
 
@@ -41,20 +44,35 @@ export async function insertSession(db: Db, tokenHash: string, userId: string): 
 
 const sessionQuery = oncePerDb((db) =>
   db
-    .select({ user: userColumns })
+    .select({
+      user: userColumns,
+      head: headColumns,
+      idleDays: sql<number>`${TODAY} - ${sessions.lastUsedOn}`,
+    })
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('find_session'),
 );
 
-/** `user` is null for a session whose account was deleted. */
-export async function findSession(
-  db: Db,
-  tokenHash: string,
-): Promise<{ user: User | null } | undefined> {
+/** The head comes with it, so that a sync that finds nothing new costs this one query. */
+interface FoundSession {
+  /** Null, as is `head`, once the account is deleted. */
+  user: User | null;
+  head: Head | null;
+  idleDays: number;
+}
+
+export async function findSession(db: Db, tokenHash: string): Promise<FoundSession | undefined> {
   const [session] = await sessionQuery(db).execute({ tokenHash });
   return session;
+}
+
+export async function markSessionUsed(db: Db, tokenHash: string): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ lastUsedOn: TODAY })
+    .where(and(eq(sessions.tokenHash, tokenHash), isNotNull(sessions.userId)));
 }
 
 export async function deleteSession(db: Db, tokenHash: string): Promise<void> {

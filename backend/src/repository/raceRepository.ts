@@ -8,7 +8,7 @@ import {
 import { desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn } from 'drizzle-orm/pg-core';
 import { type Db } from './connection/connection';
-import { oncePerDb } from './prepared';
+import { oncePerDb, preparedSql } from './prepared';
 import { athletes, raceEvents, raceResults, startlistEntries } from './tables';
 
 export const eventColumns = {
@@ -31,13 +31,20 @@ export const athleteColumns = {
 /** A race stays upcoming until its day has ended in the last time zone. */
 export const FIRST_UPCOMING_DAY = sql`(now() at time zone 'utc' - interval '12 hours')::date`;
 
-export function listUpcomingEvents(db: Db, limit: number): Promise<RaceEvent[]> {
-  return db
+const given = sql.placeholder;
+
+const upcomingQuery = oncePerDb((db) =>
+  db
     .select(eventColumns)
     .from(raceEvents)
     .where(gte(raceEvents.date, FIRST_UPCOMING_DAY))
     .orderBy(raceEvents.date, raceEvents.name)
-    .limit(limit);
+    .limit(given('limit'))
+    .prepare('upcoming_events'),
+);
+
+export function listUpcomingEvents(db: Db, limit: number): Promise<RaceEvent[]> {
+  return upcomingQuery(db).execute({ limit });
 }
 
 export async function findEvent(db: Db, id: string): Promise<RaceEvent | undefined> {
@@ -45,49 +52,57 @@ export async function findEvent(db: Db, id: string): Promise<RaceEvent | undefin
   return event;
 }
 
+const athleteQuery = oncePerDb((db) =>
+  db
+    .select(athleteColumns)
+    .from(athletes)
+    .where(eq(athletes.id, given('id')))
+    .prepare('find_athlete'),
+);
+
 export async function findAthlete(db: Db, id: string): Promise<Athlete | undefined> {
-  const [athlete] = await db.select(athleteColumns).from(athletes).where(eq(athletes.id, id));
+  const [athlete] = await athleteQuery(db).execute({ id });
   return athlete;
 }
-
-/** Ascending order puts a missing personal best last. */
-const STARTLIST_ORDER = {
-  pb: ['pbOrder', 'nameOrder'],
-  name: ['nameOrder'],
-  wave: ['waveOrder', 'nameOrder'],
-} as const;
 
 export function countStartlist(db: Db, eventId: string): Promise<number> {
   return db.$count(startlistEntries, eq(startlistEntries.eventId, eventId));
 }
 
+type PageReader = ReturnType<typeof preparedSql<StartlistEntry>>;
+
+function startlistQuery(sort: StartlistSort, columns: string): PageReader {
+  const order = sql.raw(`${columns}, athlete_id, category`);
+  // The page is cut before the join, so that no skipped entry is looked up among the athletes.
+  return preparedSql(
+    `startlist_by_${sort}`,
+    sql`select event_id as "eventId", athlete_id as "athleteId", category, wave, name, country, pb_sec as "pbSec"
+      from (
+        select * from startlist_entries where event_id = ${given('eventId')}
+        order by ${order} offset ${given('offset')} limit ${given('limit')}
+      ) entries, lateral (select name, country, pb_sec from athletes where id = athlete_id offset 0) athlete
+      order by ${order}`,
+  );
+}
+
+/** Ascending order puts a missing personal best last. */
+const STARTLIST_QUERIES: Record<StartlistSort, PageReader> = {
+  pb: startlistQuery('pb', 'pb_order, name_order'),
+  name: startlistQuery('name', 'name_order'),
+  wave: startlistQuery('wave', 'wave_order, name_order'),
+};
+
 export function readStartlist(
   db: Db,
   page: { eventId: string; sort: StartlistSort; offset: number; limit: number },
 ): Promise<StartlistEntry[]> {
-  const keys = [...STARTLIST_ORDER[page.sort], 'athleteId', 'category'] as const;
-  // The page is cut before the join, so that no skipped entry is looked up among the athletes.
-  const entries = db
-    .select()
-    .from(startlistEntries)
-    .where(eq(startlistEntries.eventId, page.eventId))
-    .orderBy(...keys.map((key) => startlistEntries[key]))
-    .offset(page.offset)
-    .limit(page.limit)
-    .as('entries');
-  const { eventId, athleteId, category, wave } = entries;
-  const { name, country, pbSec } = athletes;
-  return db
-    .select({ eventId, athleteId, category, wave, name, country, pbSec })
-    .from(entries)
-    .innerJoin(athletes, eq(athletes.id, athleteId))
-    .orderBy(...keys.map((key) => entries[key]));
+  return STARTLIST_QUERIES[page.sort](db, page);
 }
 
 type Lookup<Row> = (db: Db, ids: string[], limit: number) => Promise<Row[]>;
-const IDS = sql`${sql.placeholder('ids')}::text[]`;
+export const IDS = sql`${given('ids')}::text[]`;
 
-function resultsQuery(condition: SQL, order: (SQL | PgColumn)[]): Lookup<RaceResult> {
+function resultsQuery(name: string, condition: SQL, order: (SQL | PgColumn)[]): Lookup<RaceResult> {
   const { eventId, athleteId, category, totalSec, rank, splits } = raceResults;
   const query = oncePerDb((db) =>
     db
@@ -108,20 +123,22 @@ function resultsQuery(condition: SQL, order: (SQL | PgColumn)[]): Lookup<RaceRes
       .innerJoin(athletes, eq(athletes.id, athleteId))
       .where(condition)
       .orderBy(...order, category)
-      .limit(sql.placeholder('limit'))
-      .prepare(''),
+      .limit(given('limit'))
+      .prepare(name),
   );
   return (db, ids, limit) => query(db).execute({ ids, limit });
 }
 
 /** In the order of the athletes' ids, and newest first for each. */
-export const listAthleteResults = resultsQuery(sql`${raceResults.athleteId} = any(${IDS})`, [
-  sql`array_position(${IDS}, ${raceResults.athleteId})`,
-  desc(raceEvents.date),
-]);
+export const listAthleteResults = resultsQuery(
+  'athlete_results',
+  sql`${raceResults.athleteId} = any(${IDS})`,
+  [sql`array_position(${IDS}, ${raceResults.athleteId})`, desc(raceEvents.date)],
+);
 
 /** The first three of each category of these events, newest event first. */
 export const listPodiums = resultsQuery(
+  'podiums',
   sql`${raceResults.eventId} = any(${IDS}) and ${raceResults.rank} <= 3`,
   [desc(raceEvents.date), raceResults.eventId, raceResults.rank],
 );

@@ -25,9 +25,14 @@ export const users = pgTable('users', {
   email: text().notNull(),
   headPosition: bigint({ mode: 'number' }).notNull().default(0),
   headMark: text().notNull().default(''),
+  storedBytes: bigint({ mode: 'number' }).notNull().default(0),
 });
 
-export const sessions = pgTable('sessions', { tokenHash: text().notNull(), userId: uuid() });
+export const sessions = pgTable('sessions', {
+  tokenHash: text().notNull(),
+  userId: uuid(),
+  lastUsedOn: date().default(sql`current_date`),
+});
 
 export const signInCodes = pgTable('sign_in_codes', {
   email: text().notNull(),

@@ -1,7 +1,7 @@
 import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { type Db } from './connection/connection';
-import { oncePerDb } from './prepared';
+import { preparedSql } from './prepared';
 import { programTemplates, seeds } from './tables';
 
 export type TemplateRow = typeof programTemplates.$inferSelect;
@@ -10,27 +10,32 @@ const { id, revision, published } = programTemplates;
 
 export interface Listing {
   summary: Record<keyof TemplateSummary, unknown> & { id: string };
-  revision: string;
   /** A built-in program that no editor has changed. */
   asSeeded: boolean;
 }
 
-const listQuery = oncePerDb((db) => {
+const revisionsQuery = preparedSql<{ revisions: string }>(
+  'program_revisions',
+  sql`select md5(coalesce(string_agg(id || revision, ' ' order by id), '')) as revisions
+    from program_templates where published`,
+);
+
+/** Changes whenever a program is published, edited or withdrawn. */
+export async function catalogueRevision(db: Db): Promise<string> {
+  const [row] = await revisionsQuery(db, {});
+  return row?.revisions ?? '';
+}
+
+export function listPublished(db: Db): Promise<Listing[]> {
   const { title, summary, raceCategory, level, weeks, sessionsPerWeek } = programTemplates;
   const seededRevisions = db.select({ revision: seeds.revision }).from(seeds);
   return db
     .select({
       summary: { id, title, summary, raceCategory, level, weeks, sessionsPerWeek },
-      revision,
       asSeeded: inArray(revision, seededRevisions).mapWith(Boolean),
     })
     .from(programTemplates)
-    .where(eq(published, true))
-    .prepare('');
-});
-
-export function listPublished(db: Db): Promise<Listing[]> {
-  return listQuery(db).execute();
+    .where(eq(published, true));
 }
 
 export function findPublished(db: Db, templateId: string): Promise<TemplateRow[]> {

@@ -2,10 +2,11 @@ import { findUser } from '../repository/accountRepository';
 import { findRecords } from '../repository/recordRepository';
 import { claimUnsent, markMailed } from '../repository/supportRepository';
 import { sha256 } from '../security/secrets';
+import { type Session } from './accountService';
 import { type Context } from './context';
 import { Failure } from './failure';
 import { refund, spend, supportMailLimits } from './limitService';
-import { push } from './syncService';
+import { push } from './pushService';
 
 /** Longer than a delivery can take, so that no second copy of the server sends the same mail. */
 const RETRY_AFTER_SEC = 5 * 60;
@@ -13,14 +14,15 @@ const RETRY_AFTER_SEC = 5 * 60;
 /** The message becomes a synced record, so it is one row and one mail by either route. */
 export async function receiveMessage(
   context: Context,
-  userId: string,
+  session: Session,
   message: { id: string; subject: string; body: string },
 ): Promise<void> {
-  const stored = await findRecords(context.db, userId, [message.id]);
-  if (stored.some(({ type }) => type === 'supportMessage')) return;
+  const type = 'supportMessage';
+  const stored = await findRecords(context.db, session.user.id, [{ id: message.id, type }]);
+  if (stored.length > 0) return;
   const now = new Date().toISOString();
   const record = { ...message, sentAt: now, updatedAt: now };
-  const { results } = await push(context, userId, [{ type: 'supportMessage', record }]);
+  const { results } = await push(context, session, [{ type, record }]);
   if (results[0]?.reason) throw new Failure('invalid_request', results[0].reason);
 }
 

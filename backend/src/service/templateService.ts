@@ -7,8 +7,8 @@ import {
 import { LEVELS, RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { type Db } from '../repository/connection/connection';
 import {
+  catalogueRevision,
   findPublished,
-  type Listing,
   listPublished,
   type TemplateRow,
 } from '../repository/templateRepository';
@@ -18,9 +18,25 @@ import { firstIssue, withoutNulls } from './input';
 
 type Source = Pick<Context, 'db'> & { log: Pick<Context['log'], 'warn'> };
 
-/** Whether each edited program could be read, by id. Checking is slow, so it is done once an edit. */
-type Verdicts = Map<string, { revision: string; readable: boolean }>;
-const verdictsByDb = new WeakMap<Db, Verdicts>();
+/** What has been read and checked since the programs last changed. Checking one is slow. */
+interface Catalogue {
+  revision: string;
+  summaries?: TemplateSummary[];
+  /** Undefined for a program that the app cannot read. */
+  templates: Map<string, ProgramTemplate | undefined>;
+}
+
+const catalogues = new WeakMap<Db, Catalogue>();
+
+/** Asks the database each time, so that an editor's change shows at once on every copy of the server. */
+async function currentCatalogue(db: Db): Promise<Catalogue> {
+  const revision = await catalogueRevision(db);
+  const known = catalogues.get(db);
+  if (known?.revision === revision) return known;
+  const catalogue = { revision, templates: new Map() };
+  catalogues.set(db, catalogue);
+  return catalogue;
+}
 
 function readTemplate({ log }: Source, row: TemplateRow): ProgramTemplate | undefined {
   const parsed = programTemplateSchema.safeParse(withoutNulls(row));
@@ -40,29 +56,34 @@ function inCatalogueOrder(a: TemplateSummary, b: TemplateSummary): number {
   );
 }
 
-async function isReadable(source: Source, { summary, revision }: Listing): Promise<boolean> {
-  const verdicts: Verdicts = verdictsByDb.get(source.db) ?? new Map();
-  verdictsByDb.set(source.db, verdicts);
-  const known = verdicts.get(summary.id);
-  if (known?.revision === revision) return known.readable;
-  const [row] = await findPublished(source.db, summary.id);
-  if (!row) return false;
-  const readable = readTemplate(source, row) !== undefined;
-  verdicts.set(row.id, { revision: row.revision, readable });
-  return readable;
+async function findTemplate(
+  source: Source,
+  { templates }: Catalogue,
+  id: string,
+): Promise<ProgramTemplate | undefined> {
+  if (!templates.has(id)) {
+    const [row] = await findPublished(source.db, id);
+    if (row) templates.set(id, readTemplate(source, row));
+  }
+  return templates.get(id);
 }
 
-export async function listTemplates(source: Source): Promise<TemplateSummary[]> {
+async function readSummaries(source: Source, catalogue: Catalogue): Promise<TemplateSummary[]> {
   const summaries: TemplateSummary[] = [];
   for (const listing of await listPublished(source.db)) {
+    const readable =
+      listing.asSeeded || (await findTemplate(source, catalogue, listing.summary.id));
     const summary = templateSummarySchema.safeParse(listing.summary).data;
-    if ((listing.asSeeded || (await isReadable(source, listing))) && summary)
-      summaries.push(summary);
+    if (readable && summary) summaries.push(summary);
   }
   return summaries.sort(inCatalogueOrder);
 }
 
+export async function listTemplates(source: Source): Promise<TemplateSummary[]> {
+  const catalogue = await currentCatalogue(source.db);
+  return (catalogue.summaries ??= await readSummaries(source, catalogue));
+}
+
 export async function getTemplate(source: Source, id: string): Promise<ProgramTemplate> {
-  const [row] = await findPublished(source.db, id);
-  return found(row && readTemplate(source, row), 'program');
+  return found(await findTemplate(source, await currentCatalogue(source.db), id), 'program');
 }

@@ -9,11 +9,15 @@ import { newEmail } from './testServer';
 
 type Environment = Record<string, string>;
 
-const MAIN = fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url));
+const pathOf = (file: string): string => fileURLToPath(new URL(file, import.meta.url));
+
+/** What Node is started with: the sources, which need no build, or the bundle that users run. */
+const SOURCES = ['--import', import.meta.resolve('tsx'), pathOf('../../src/cli/main.ts')];
+export const BUILT = [pathOf('../../../dist/cli.js')];
 
 /** Inherits no settings, so that a developer's own `DATABASE_URL` can never be touched. */
 function launch(args: string[], environment: Environment): ChildProcessWithoutNullStreams {
-  return spawn(process.execPath, ['--import', import.meta.resolve('tsx'), MAIN, ...args], {
+  return spawn(process.execPath, args, {
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
 }
@@ -22,8 +26,9 @@ export async function runCommand(
   args: string[],
   environment: Environment,
   input = '',
+  program = SOURCES,
 ): Promise<{ status: number | null; stdout: string; stderr: string }> {
-  const child = launch(args, environment);
+  const child = launch([...program, ...args], environment);
   child.stdin.end(input);
   const [stdout, stderr] = await Promise.all([
     text(child.stdout),
@@ -40,8 +45,11 @@ export interface ServerProcess {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
-export async function startServerProcess(environment: Environment): Promise<ServerProcess> {
-  const child = launch(['serve'], environment);
+export async function startServerProcess(
+  environment: Environment,
+  program = SOURCES,
+): Promise<ServerProcess> {
+  const child = launch([...program, 'serve'], environment);
   const exited = once(child, 'close');
   const lines: string[] = [];
   for (const input of [child.stdout, child.stderr]) {

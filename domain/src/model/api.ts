@@ -69,7 +69,7 @@ export const pushAnswerSchema = z.object({
       status: z.enum(['stored', 'superseded', 'rejected']),
       reason: z.string().optional(),
       /** After `clock_ahead` the device sets its stamps by `serverTime` and sends the record again. */
-      code: z.enum(['invalid', 'clock_ahead']).optional(),
+      code: z.enum(['invalid', 'clock_ahead', 'storage_full']).optional(),
     }),
   ),
   serverTime: z.string(),

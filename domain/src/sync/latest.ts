@@ -6,6 +6,15 @@ interface Version {
 /** How far past the server's clock a stamp may lie. No record can hold off an edit for longer. */
 export const MAX_STAMP_LEAD_MS = 5 * 60_000;
 
+/**
+ * A version may always follow the stored one by 1 ms. Otherwise a record stored while the server's
+ * own clock ran ahead could not be edited until that time had come.
+ */
+export function isTooFarAhead(sent: Version, stored: Version | undefined, nowMs: number): boolean {
+  const nextAfterStoredMs = stored ? Date.parse(stored.updatedAt) + 1 : 0;
+  return Date.parse(sent.updatedAt) > Math.max(nowMs + MAX_STAMP_LEAD_MS, nextAfterStoredMs);
+}
+
 /** The server sets these itself, so they say nothing about which version is which. */
 const OWNER_FIELDS = ['userId', 'ownerId'];
 

@@ -115,15 +115,11 @@ function queue(draft: Draft, { type, record }: Change, stampMs: number): void {
   draft.shown.push(change);
 }
 
-function queueStamped(draft: Draft, changes: Change[], replaced: Change[], nowMs: number): void {
+export function writeSaves(draft: Draft, changes: Change[], nowMs: number): void {
+  const replaced = changes.flatMap((each) => draft.latest(each) ?? []);
   const lastStampMs = nextStampMs(draft.meta, nowMs, replaced.map(stampOf));
   for (const change of changes) queue(draft, change, lastStampMs);
   draft.setMeta({ lastStampMs });
-}
-
-export function writeSaves(draft: Draft, changes: Change[], nowMs: number): void {
-  const replaced = changes.flatMap((each) => draft.latest(each) ?? []);
-  queueStamped(draft, changes, replaced, nowMs);
 }
 
 /**
@@ -161,9 +157,13 @@ export function writeRestamped(draft: Draft, refused: Change[], nowMs: number): 
     const change = draft.waiting(sent)?.change;
     return change && !isBefore(stampOf(change), stampOf(sent)) ? [change] : [];
   });
-  draft.setMeta({ lastStampMs: 0 });
-  const replaced = stillAhead.flatMap((each) => draft.synced(each) ?? []);
-  queueStamped(draft, stillAhead, replaced, nowMs);
+  const clock = { ...draft.meta, lastStampMs: 0 };
+  // Each on its own, so that one record stored with a stamp in the future holds back no other.
+  for (const change of stillAhead) {
+    const synced = draft.synced(change);
+    queue(draft, change, nextStampMs(clock, nowMs, synced ? [stampOf(synced)] : []));
+  }
+  draft.setMeta({ lastStampMs: nextStampMs(clock, nowMs, []) });
 }
 
 /**

@@ -1,5 +1,5 @@
 import { type Change, recordSchemas } from '@hyrox/domain/model/records';
-import { compareVersions, MAX_STAMP_LEAD_MS } from '@hyrox/domain/sync/latest';
+import { compareVersions, isTooFarAhead } from '@hyrox/domain/sync/latest';
 
 const PAGE_SIZE = 500;
 let lastMark = 0;
@@ -33,12 +33,12 @@ export class FakeAccount {
       const reason = issue ? `${issue.path.join('.')}: ${issue.message}` : 'Unknown type.';
       return { id, status: 'rejected', code: 'invalid', reason };
     }
-    if (Date.parse(parsed.data.updatedAt) > Date.now() + MAX_STAMP_LEAD_MS) {
+    const held = this.latest(type, id);
+    if (isTooFarAhead(parsed.data, held?.record, Date.now())) {
       return { id, status: 'rejected', code: 'clock_ahead', reason: 'Stamped in the future.' };
     }
     const owned = { ...parsed.data };
     for (const field of ['userId', 'ownerId']) if (field in owned) owned[field] = this.userId;
-    const held = this.latest(type, id);
     const order = held ? compareVersions(owned, held.record) : 1;
     if (order > 0) this.commits.push({ mark: `m${++lastMark}`, change: { type, record: owned } });
     return { id, status: order < 0 ? 'superseded' : 'stored' };
