@@ -57,7 +57,7 @@ const tokenDoses: Floor = () => ({ doseShare: 0.2 });
 const anything: Floor = () => ({ count: 1, doseShare: 0.02 });
 
 /** A long rest shrinks with the effort that it follows, down to this. */
-const AMPLE_REST_SEC = 120;
+const AMPLE_REST_SEC = 180;
 
 function restFor(restSec: number, doseShare: number): number {
   const shrunkSec = Math.ceil((restSec * doseShare) / 30) * 30;
