@@ -36,7 +36,8 @@ export function rehearsalText(readiness: PartReadiness, units: Units): string {
   const work = `${percentText(best.workShare)} of the ${measure === 'reps' ? 'reps' : 'distance'}`;
   const shares = loadKg ? `${work}, ${percentText(best.loadShare)} of the load` : work;
   const load = best.loadKg ? ` at ${loadText(best.loadKg, units)}` : '';
-  return `Best: ${amountText(readiness, best.amount)}${load} on ${dayAndMonth(best.day)} (${shares}).`;
+  const gap = readiness.share < 1 ? ` (${shares})` : '';
+  return `Best: ${amountText(readiness, best.amount)}${load} on ${dayAndMonth(best.day)}${gap}.`;
 }
 
 export function rangeText({ lowSec, highSec }: FinishEstimate): string {

@@ -77,6 +77,11 @@ export function standInText({ replaces, standsInFor }: Item): string | undefined
   return planned && `In place of ${planned}`;
 }
 
+function onceText([only, ...others]: readonly Item[]): string {
+  const flows = only && !only.reps && !only.loadKg && others.length === 0;
+  return flows ? 'Continuous' : 'Once through';
+}
+
 function structureParts(block: Block): (string | false)[] {
   const { format, items, rounds = 1, timeCapSec = 0, workSec = 0, restSec = 0 } = block;
   const rest = restSec > 0 && `${spanText(restSec)} rest`;
@@ -96,7 +101,7 @@ function structureParts(block: Block): (string | false)[] {
         timeCapSec > 0 && `${spanText(timeCapSec)} cap`,
       ];
     case 'interval':
-      if (rounds === 1 && items.length === 1) return ['Continuous'];
+      if (rounds === 1 && items.length === 1) return [onceText(items)];
       return [
         countOf(rounds, items.length > 1 ? 'round' : 'interval'),
         workSec > 0 && `${spanText(workSec)} work`,
@@ -104,7 +109,7 @@ function structureParts(block: Block): (string | false)[] {
       ];
     case 'straight':
       if (rounds > 1) return [countOf(rounds, 'set'), rest];
-      return [items.length === 1 && !items[0]?.reps ? 'Continuous' : 'Once through'];
+      return [onceText(items)];
   }
 }
 

@@ -52,6 +52,10 @@ export function isWithinReach(exercise: Exercise, { trainee, kit }: Setting): bo
   );
 }
 
+/** A station's stand-in is already sized to the station's time, which a slower tempo would stretch. */
+const isStrengthSet = ({ reps, standsInFor }: Item, { uses }: Exercise): boolean =>
+  uses[0] === 'lift' && !!reps && !standsInFor;
+
 /** An ideal item with a weight that exists and this athlete's pace; undefined when it cannot be done. */
 export function prescribe(ideal: Item, setting: Setting): Item | undefined {
   const exercise = exerciseOf(ideal.exerciseId);
@@ -66,7 +70,11 @@ export function prescribe(ideal: Item, setting: Setting): Item | undefined {
   const { loadKg, repsFactor } = choice;
   const item = withPace({ ...ideal, loadKg }, setting.trainee);
   if (raceKg) item.raceLoadShare = Math.round((loadKg / raceKg) * 100) / 100;
-  else if (loadKg < ideal.loadKg * LIGHT_SHARE && exercise.uses[0] === 'lift' && item.reps)
-    return { ...item, reps: Math.max(item.reps, exercise.dose), note: item.note ?? LIGHT_NOTE };
+  else if (loadKg < ideal.loadKg * LIGHT_SHARE && isStrengthSet(item, exercise))
+    return {
+      ...item,
+      reps: Math.max(item.reps ?? 0, exercise.dose),
+      note: item.note ?? LIGHT_NOTE,
+    };
   return repsFactor < 1 && !item.durationSec ? scaleDose(item, repsFactor) : item;
 }

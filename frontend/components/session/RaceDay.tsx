@@ -29,7 +29,10 @@ function Loads({ plan, profile }: SessionView): ReactElement {
     <View className="rounded-md bg-card px-4 py-2">
       {stations.map((station) => (
         <View key={station} accessible className="flex-row flex-wrap justify-between gap-x-3 py-2">
-          <Text className="shrink">{`${raceWorkText(station)}  ${RACE_PART_LABELS[station]}`}</Text>
+          <Text variant="strong" className="shrink">
+            {RACE_PART_LABELS[station]}
+            <Text tone="muted">{`  ${raceWorkText(station)}`}</Text>
+          </Text>
           <Text variant="strong" tone="accent" className="shrink">
             {raceLoadText(station, division, profile)}
           </Text>
