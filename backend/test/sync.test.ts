@@ -193,7 +193,7 @@ describe('pulling', () => {
     expect(second.hasMore).toBe(false);
   });
 
-  it('ends a page at about 4 MB', async () => {
+  it('ends a page at about 1 MB', async () => {
     const ada = await signIn();
     const split = {
       blockOrder: 0,
@@ -202,11 +202,11 @@ describe('pulling', () => {
       elapsedSec: 1,
       exerciseId: 'x'.repeat(97),
     };
-    // About 510 kB each, so the eighth is the one that crosses the size.
-    await ada.push(logs(10, { splits: Array(3000).fill(split) }));
+    // About 510 kB each, so the second is the one that crosses the size.
+    await ada.push(logs(3, { splits: Array(3000).fill(split) }));
     const first = await ada.pull();
-    expect([first.changes.length, first.hasMore]).toEqual([8, true]);
-    expect((await ada.pull(first.cursor)).changes).toHaveLength(2);
+    expect([first.changes.length, first.hasMore]).toEqual([2, true]);
+    expect((await ada.pull(first.cursor)).changes).toHaveLength(1);
   });
 
   it('misses nothing that is written while it reads', async () => {

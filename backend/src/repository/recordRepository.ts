@@ -125,6 +125,7 @@ export interface Page {
 }
 
 // Always gives a row, so that an empty page also says whether its cursor is known.
+// `position > 0` is the condition of the index `records_by_position`.
 const pageQuery = preparedSql<Page['rows'][number] & { known: boolean }>(
   'read_page',
   sql`with asked as materialized (
@@ -137,7 +138,8 @@ const pageQuery = preparedSql<Page['rows'][number] & { known: boolean }>(
       select type, format, body, position,
         sum(octet_length(body)) over (order by position rows between unbounded preceding and 1 preceding) as bytes_before
       from records
-      where user_id = owner and position > case when known then after else 0 end and position <= ${given('upTo')}
+      where user_id = owner and position > 0
+        and position > case when known then after else 0 end and position <= ${given('upTo')}
       order by position limit ${given('maxRecords')}
     ) page on coalesce(bytes_before, 0) < ${given('maxBytes')}
     order by page.position`,

@@ -4,7 +4,8 @@ import { type Session } from './accountService';
 import { type Context } from './context';
 import { storedChangeJson } from './recordFormat';
 
-const PAGE = { maxRecords: 500, maxBytes: 4_000_000 };
+/** A larger page costs more for each byte to build and to parse, and holds up other requests. */
+const PAGE = { maxRecords: 500, maxBytes: 1_000_000 };
 const START: Point = { position: 0, mark: '' };
 /** What a cursor that cannot be read stands for. No write has an empty mark. */
 const NOWHERE: Point = { position: 1, mark: '' };

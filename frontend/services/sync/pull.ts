@@ -1,3 +1,4 @@
+import { type PullAnswer } from '@hyrox/domain/model/api';
 import { type SyncApi } from '../api/syncApi';
 import { refOf } from '../storage/layout';
 import { type RecordStore } from '../storage/recordStore';
@@ -12,10 +13,17 @@ export async function pullChanges(
   let restored: Map<string, string> | undefined;
   let saved = store.cursor;
   let cursor = saved;
-  for (let hasMore = true; hasMore;) {
-    const page = await api.pull(cursor);
-    const offsetMs = Date.parse(page.serverTime) - nowMs();
-    ({ cursor, hasMore } = page);
+  const fetchPage = async (since: string): Promise<{ page: PullAnswer; offsetMs: number }> => {
+    const page = await api.pull(since);
+    return { page, offsetMs: Date.parse(page.serverTime) - nowMs() };
+  };
+  let coming: ReturnType<typeof fetchPage> | undefined = fetchPage(cursor);
+  while (coming) {
+    const { page, offsetMs } = await coming;
+    cursor = page.cursor;
+    // The next page travels while this one is stored. Its failure is met when it is awaited.
+    coming = page.hasMore ? fetchPage(cursor) : undefined;
+    coming?.catch(() => undefined);
     if (page.reset) restored = new Map();
     for (const change of page.changes) restored?.set(refOf(change), change.record.updatedAt);
     // After a restore the old cursor stays on disk to the end, so an interrupted recovery starts again.
