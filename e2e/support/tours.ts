@@ -43,12 +43,13 @@ function entrance({ page, server }: World): Stop[] {
   const typeEmail = () => page.getByRole('textbox', { name: /email/i }).fill(email);
   const typeCode = async () =>
     page.getByRole('textbox', { name: /code/i }).fill(await server.codeFor(email));
+  const pickBell = () => page.getByRole('checkbox', { name: 'Kettlebell' }).click();
   const pickLoads = () => page.getByRole('radio', { name: /^Women/ }).click();
   // prettier-ignore
   return [
     ['sign-in', '(auth)/sign-in', ['/'], /not affiliated/],
     ['sign-in code', '(auth)/sign-in', [typeEmail, /^Send.*code/i], 'Sign in'],
-    ['onboarding', 'onboarding', [typeCode, 'Sign in'], 'About you'],
+    ['onboarding', 'onboarding', [typeCode, 'Sign in', pickBell, /^Your weights/], /^Another weight/],
     ['Today with no plan', '(tabs)/index', [pickLoads, 'Start training'], 'No plan yet'],
     ['empty Progress', '(tabs)/progress', ['/progress'], 'No workouts logged yet'],
     ['unknown link', '+not-found', ['/nowhere'], 'This link leads nowhere'],
@@ -70,6 +71,7 @@ const plans = ({ sessionId }: World): Stop[] => [
   ['Plans', '(tabs)/plans', ['/plans'], 'Recommended'],
   ['race sheet', '(tabs)/plans', [/^Choose your race/], /Sample$/],
   ['program', 'program/[id]', ['/program/relay-advanced-8w-5d'], /^Week 2/],
+  ['program session', 'program/[id]', [/^5 km time trial/], 'Warm-up'],
   ['start plan', 'start-plan', ['/start-plan?templateId=relay-advanced-8w-5d&raceDate=2026-12-19'], 'Training days'],
   ['plan', 'plan', ['/plan'], 'Abandon plan'],
   ['session options', 'plan', [/^Options for .*Today/], 'Move or swap'],
@@ -93,8 +95,10 @@ function workouts({ page, sessionId }: World): Stop[] {
     ['editor', 'edit', [`/edit?sessionId=${sessionId}`], 'Add block'],
     ['item sheet', 'edit', [/^Edit /], 'Done'],
     ['exercise picker', 'edit', ['Done', 'Add exercise', search], /single-leg deadlift/],
-    ['player', 'player', ['/workout/workout', 'Start'], 'Round 1/3'],
-    ['finish', 'finish', [lapAfter(page, 300), lapAfter(page, 610), lapAfter(page, 930)], 'Save workout'],
+    ['player', 'player', ['/workout/workout', 'Start', lapAfter(page, 300)], 'Last split'],
+    ['split sheet', 'player', [/^Last split/], 'Splits, latest first'],
+    ['workout under way', '(tabs)/index', ['/'], 'Test piece'],
+    ['finish', 'finish', ['/player', lapAfter(page, 610), lapAfter(page, 930)], 'Save workout'],
   ];
 }
 

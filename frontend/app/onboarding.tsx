@@ -38,7 +38,7 @@ export default function Onboarding(): ReactElement {
     <Screen scrollRef={scroll} dock={<Button label="Start training" icon="flash" onPress={save} />}>
       <Header
         label="Welcome"
-        title="About you"
+        title="Your profile"
         subtitle="Every session is fitted to these answers. You can change them in Settings."
       />
       <LoadSetChoice value={answers.sex} error={errors.sex} onChange={(sex) => answer({ sex })} />

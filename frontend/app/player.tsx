@@ -7,6 +7,7 @@ import { CurrentStep } from '@/components/player/CurrentStep';
 import { NextStep } from '@/components/player/NextStep';
 import { NoLiveWorkout } from '@/components/player/NoLiveWorkout';
 import { PlayerHeader } from '@/components/player/PlayerHeader';
+import { SplitsSoFar } from '@/components/player/SplitsSoFar';
 import { StepClocks } from '@/components/player/StepClocks';
 import { StepNotes } from '@/components/player/StepNotes';
 import { Notice } from '@/components/ui/Notice';
@@ -20,6 +21,7 @@ export default function PlayerRoute(): ReactElement {
     title = '',
     blocks,
     position,
+    splits,
     trainee,
     press,
     askToEnd,
@@ -58,6 +60,7 @@ export default function PlayerRoute(): ReactElement {
         units={trainee.units}
         onSkipBlock={() => press('skip_block')}
       />
+      <SplitsSoFar splits={splits} units={trainee.units} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { kitsOf } from '@hyrox/domain/athlete/kits';
-import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
+import { dayAndMonth, shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
 import { countOf } from '@hyrox/domain/text/words';
@@ -32,6 +32,13 @@ const WHEN_EARLY = [
   { value: 'start_later', label: 'Start later' },
 ] as const;
 
+/** A plan's weeks count from its first day, which surprises whoever expects them to begin on Monday. */
+function weekSpanHint(startDate: string): string | undefined {
+  if (mondayOf(startDate) === startDate) return undefined;
+  const [from, to] = [startDate, shiftDay(startDate, 6)].map((day) => shortDay(day).slice(0, 3));
+  return `Each week of the plan will run ${from} to ${to}.`;
+}
+
 function Dates({
   form,
   set,
@@ -58,6 +65,7 @@ function Dates({
         label="Start date"
         value={form.startDate}
         min={today}
+        hint={weekSpanHint(form.startDate)}
         error={errors.startDate}
         onChange={(startDate) => set({ startDate })}
       />

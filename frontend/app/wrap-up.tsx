@@ -17,7 +17,6 @@ import { FigureTiles } from '@/components/ui/Figures';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAbandonPlan } from '@/hooks/useAbandonPlan';
@@ -28,20 +27,21 @@ import { useWrapUp } from '@/hooks/useWrapUp';
 function Finished({ plan }: { plan: Plan }): ReactElement {
   const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);
   const { enrollment } = plan;
+  const completion = { value: `${totals.percent}%`, caption: 'Completion' };
+  const lead = totals.raceSec
+    ? { value: clockText(totals.raceSec), caption: 'Race time' }
+    : completion;
   return (
     <Screen dock={<Button label="Start next plan" onPress={startNext} />}>
       <Header back label={enrollment.title} title="Plan complete" subtitle={raceText(enrollment)} />
-      <Card>
-        <View className="flex-row items-center justify-between">
-          <View accessible className="shrink">
-            <Text variant="hero" tone="accent">
-              {totals.percent}%
-            </Text>
-            <Text variant="label">Completion</Text>
-          </View>
-          <Icon name="trophy" size={52} color="accent" />
+      <Card className="flex-row flex-wrap items-center justify-between">
+        <View accessible className="shrink">
+          <Text variant="hero" tone="accent">
+            {lead.value}
+          </Text>
+          <Text variant="label">{lead.caption}</Text>
         </View>
-        <ProgressBar label="Completion" share={totals.percent / 100} />
+        <Icon name="trophy" size={44} color="accent" />
       </Card>
       <FigureTiles
         figures={[
@@ -63,7 +63,7 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
             caption: 'Time',
           },
           totals.raceSec
-            ? { icon: 'flag', tone: 'ink', value: clockText(totals.raceSec), caption: 'Race time' }
+            ? { icon: 'checkmark', tone: 'ink', ...completion }
             : { icon: 'calendar', tone: 'ink', value: String(weeks.length), caption: 'Weeks' },
         ]}
       />

@@ -1,11 +1,14 @@
 import type { Trainee } from '@hyrox/domain/athlete/trainee';
+import type { Split } from '@hyrox/domain/model/log';
 import type { Block } from '@hyrox/domain/model/workout';
 import type { Position } from '@hyrox/domain/timer/moment';
+import { splitsSoFar } from '@hyrox/domain/timer/outcome';
 import { isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
 import { stepName } from '@hyrox/domain/timer/stepText';
 import type { TimerAction } from '@hyrox/domain/timer/timer';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useFocusEffect } from 'expo-router';
+import { useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { pressTimer, usePlayer } from '@/store/player';
@@ -20,6 +23,7 @@ export interface PlayerScreen {
   title?: string;
   blocks?: Block[];
   position?: Position;
+  splits: Split[];
   trainee: Trainee;
   press: (action: TimerAction) => void;
   askToEnd: () => Promise<void>;
@@ -64,5 +68,11 @@ export function usePlayerScreen(): PlayerScreen {
       position: moment?.position,
     })),
   );
-  return { ...shown, trainee, press: pressTimer, askToEnd };
+  const { position } = shown;
+  // The timer changes at every tick, but its splits only with the position.
+  const splits = useMemo(() => {
+    const { live } = usePlayer.getState();
+    return live && position ? splitsSoFar(live.timer, live.blocks, trainee) : [];
+  }, [position, trainee]);
+  return { ...shown, splits, trainee, press: pressTimer, askToEnd };
 }

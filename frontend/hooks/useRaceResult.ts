@@ -54,7 +54,7 @@ export function useRaceResult(sessionId: string): RaceResultState {
     const log = raceLog(entry, session, enrollment, currentDay(), currentOrigin());
     await editProfile((profile) => afterRace(profile, entry, enrollment.division));
     const wrappedUp = await markDone(sessionId, log);
-    toast('Result saved');
+    toast('Result saved.');
     if (!wrappedUp) leave();
     await learnFrom(log);
   }

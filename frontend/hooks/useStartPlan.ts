@@ -1,3 +1,4 @@
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { fiveKmProblem } from '@hyrox/domain/athlete/profileForm';
 import { withFiveKmSec } from '@hyrox/domain/learning/paceOffer';
 import { type Outcome, outcomeOf } from '@hyrox/domain/model/origin';
@@ -87,6 +88,14 @@ async function mayReplace(current: Plan | undefined): Promise<boolean> {
   );
 }
 
+function announceStart({ sessions: [first] }: Plan, today: string): void {
+  if (!first) return;
+  const when = first.scheduledDate === today ? 'today' : `on ${shortDay(first.scheduledDate)}`;
+  toast(`Plan started. Your first session is ${when}.`, {
+    action: { label: 'Open', onPress: () => router.push(`/session/${first.id}`) },
+  });
+}
+
 export function useStartPlan(template: ProgramTemplate): PlanStart {
   const profile = useProfile();
   const today = useCalendarDay();
@@ -142,6 +151,7 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
       await replacePlan(plan, today, [{ type: 'profile', record: trainee }]);
       router.dismissTo('/plans');
       router.push('/plan');
+      announceStart(plan, today);
     });
     setBusy(false);
   }

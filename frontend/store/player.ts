@@ -1,9 +1,9 @@
-import type { FinishForm } from '@hyrox/domain/timer/finishForm';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import { isSamePosition, type Moment, momentOf } from '@hyrox/domain/timer/moment';
 import { act, tick, type TimerAction } from '@hyrox/domain/timer/timer';
 import { create } from 'zustand';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
+import { withoutNulls } from '@/utils/withoutNulls';
 import { useAccount } from './account';
 import { useRecords } from './records';
 
@@ -51,14 +51,6 @@ export function setLiveWorkout(live: LiveWorkout | undefined): Promise<void> {
   return storeLiveWorkout();
 }
 
-/** Text that was no number is stored as null, and comes back as nothing entered. */
-function withoutNulls(form: FinishForm = {}): FinishForm {
-  return JSON.parse(
-    JSON.stringify(form),
-    (_key, value: unknown) => value ?? undefined,
-  ) as FinishForm;
-}
-
 /** At the start, and on each return, since another browser tab may have moved the workout on. */
 export async function loadLiveWorkout(): Promise<void> {
   const [{ userId }, writesBefore] = [useAccount.getState(), writeCount];
@@ -70,7 +62,7 @@ export async function loadLiveWorkout(): Promise<void> {
   if (useRecords.getState().logs.some(({ id }) => id === stored.logFields.id))
     return setLiveWorkout(undefined);
   const timer = tick(stored.timer, stored.blocks, Date.now());
-  return setLiveWorkout({ ...stored, timer, form: withoutNulls(stored.form) });
+  return setLiveWorkout({ ...stored, timer, form: withoutNulls(stored.form ?? {}) });
 }
 
 /** Writes only what time alone would not work out again after a restart. */

@@ -66,6 +66,18 @@ it('acceptance 6: killed after two laps, it resumes, and the finish screen lists
   expect(signals.screenIsKeptAwake).toBe(false);
 });
 
+it('shows the last split at once, all of them in a sheet, and drops one that is undone', async () => {
+  await startWorkout();
+  expect(screen.queryByText('Last split')).toBeNull();
+  await lapAfter(300, 310);
+  await tap('Last split: Run, 5:10. Show all');
+  const splits = within(screen.getByLabelText('Splits')).getAllByText(/^\d+:\d\d$/);
+  expect(splits.map((split) => split.props.children)).toEqual(['5:10', '5:00']);
+  await tap('Close');
+  await tap(/^Undo/);
+  expect(screen.getByRole('button', { name: /^Last split: Run, 5:00/ })).toBeOnTheScreen();
+});
+
 it('redraws only the clocks on a tick, and has not drifted after 90 minutes', async () => {
   await startWorkout([{ format: 'amrap', timeCapSec: 7200, items: [SWINGS] }]);
   await passTime(5000);

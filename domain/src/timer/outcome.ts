@@ -92,6 +92,11 @@ function corrected(splits: Split[], { activeSec, timedRunM, loadsKg }: Correctio
   return timedRunM === undefined ? fitted : withTimedRunMetres(timedRunM, fitted);
 }
 
+/** The splits of a workout that is still under way. */
+export function splitsSoFar(timer: Timer, blocks: readonly Block[], trainee: Trainee): Split[] {
+  return effortsOf(replayOf(timer, blocks).past).map((effort) => splitOf(effort, trainee));
+}
+
 export function outcomeOf(
   timer: Timer,
   blocks: readonly Block[],

@@ -18,8 +18,10 @@ export function stepName(step: Step): string {
   return exerciseOf(step.set.item.exerciseId).name;
 }
 
-/** "Round 2/5". An AMRAP has no total. */
+/** "Round 2/5". An AMRAP has no total, and a warm-up or cool-down done once goes by its name. */
 export function roundText({ block, set }: Step): string {
+  if (block.role !== 'main' && block.format !== 'amrap' && (block.rounds ?? 1) === 1)
+    return blockName(block);
   return block.format === 'amrap'
     ? `Round ${set.round}`
     : `Round ${set.round}/${block.rounds ?? 1}`;

@@ -50,7 +50,10 @@ export default function PlansScreen(): ReactElement {
     <Screen>
       <Header label="Race programs" title="Plans" />
       {plan && <ActivePlanCard plan={plan} today={today} />}
-      <Section title={plan ? 'Find another program' : 'Find your program'}>
+      <Section
+        title={plan ? 'For your next race' : 'Find your program'}
+        hint={plan && 'Starting another program ends the one you are on.'}
+      >
         <RacePicker race={tab.race} today={today} onChange={filter} />
         <Segments
           label="Race category"

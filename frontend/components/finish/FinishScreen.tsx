@@ -16,6 +16,9 @@ import { EffortPicker } from './EffortPicker';
 import { ShareToggles } from './ShareToggles';
 import { Summary } from './Summary';
 
+/** More would bury the notes and the sharing toggles. */
+const FIRST_SPLITS = 8;
+
 export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
   const finish = useFinish(live);
   const { form, outcome, units, change } = finish;
@@ -50,7 +53,7 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
       ))}
       <EffortPicker rpe={form.rpe} onChange={(rpe) => change({ rpe })} />
       <Section title="Splits">
-        <SplitTable splits={outcome.splits} units={units} />
+        <SplitTable splits={outcome.splits} units={units} first={FIRST_SPLITS} />
       </Section>
       <Field
         multiline

@@ -36,7 +36,12 @@ export function StepNotes({ blocks, step, units, onSkipBlock }: Props): ReactEle
           {blockText(block)}
         </Text>
         {step.blockIndex < blocks.length - 1 && (
-          <Button label="Next block" variant="quiet" size="small" onPress={onSkipBlock} />
+          <Button
+            label={block.role === 'warmup' ? 'Skip warm-up' : 'Skip block'}
+            variant="quiet"
+            size="small"
+            onPress={onSkipBlock}
+          />
         )}
       </View>
       {[...lines, block.note].map((line, index) =>

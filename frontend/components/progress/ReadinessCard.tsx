@@ -17,7 +17,9 @@ const open = (): void => router.push('/readiness');
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement | null {
   const { parts, estimate } = readiness;
   if (!parts) return null;
-  if (!parts.some(({ best }) => best))
+  const tried = parts.filter(({ best }) => best);
+  // One bar, or a column of zeros, would say nothing that helps in the first weeks.
+  if (tried.length < 2 && !estimate)
     return (
       <ListCard
         icon="speedometer"
@@ -27,7 +29,8 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
       />
     );
   const full = parts.filter(({ share }) => share === 1).length;
-  const summary = `${full} of ${parts.length} rehearsed at full race distance and load`;
+  const untried = parts.length - tried.length;
+  const summary = `${full} of ${parts.length} rehearsed at full race distance and load${untried > 0 ? `; ${untried} still to try` : ''}`;
   const range = estimate && `Finish estimate ${rangeText(estimate)}`;
   return (
     <Card onPress={open} label={[TITLE, summary, range].filter(Boolean).join(', ')}>
@@ -43,7 +46,7 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
         </Text>
       ) : null}
       <View aria-hidden className="gap-1.5">
-        {parts.map(({ part, share }) => (
+        {tried.map(({ part, share }) => (
           <View key={part} className="flex-row flex-wrap items-center gap-x-3">
             <Text variant="smallStrong" className="w-[8.5rem] max-w-full">
               {RACE_PART_LABELS[part]}

@@ -15,11 +15,13 @@ const PAGE = 20;
 interface Props {
   splits: readonly Split[];
   units: Units;
+  /** How many rows show at first. */
+  first?: number;
 }
 
 /** The main work's splits, with the warm-up and cool-down a tap away. */
-export function SplitTable({ splits, units }: Props): ReactElement {
-  const [rowCount, setRowCount] = useState(PAGE);
+export function SplitTable({ splits, units, first = PAGE }: Props): ReactElement {
+  const [rowCount, setRowCount] = useState(first);
   const [withBookends, setWithBookends] = useState(false);
   const main = splits.filter(isMainWork);
   const rows = withBookends || main.length === 0 ? splits : main;

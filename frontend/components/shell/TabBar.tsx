@@ -30,7 +30,7 @@ export function TabBar({ current, onOpen }: Props): ReactElement {
             aria-label={label}
             aria-selected={name === current}
             onPress={() => onOpen(name)}
-            className="h-16 min-w-14 grow items-center justify-center gap-1 active:opacity-70"
+            className="h-16 min-w-[18.5%] grow items-center justify-center gap-1 active:opacity-70"
           >
             <Icon name={icon} size={22} color={tone} />
             <Text variant="tab" tone={tone}>
