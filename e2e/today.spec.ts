@@ -62,6 +62,33 @@ test('each one-tap change refits today’s session offline, and can be undone', 
     .toEqual({ maxMin: 30 });
 });
 
+test('a joint spared in Settings changes today’s session, says what that costs, and can be lifted', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount(HOME_AND_GYM);
+  const plan = await twelveWeeks(account, START);
+  const { scheduledDate } = sledDayOf(plan);
+  await account.pushPlan(doneBefore(plan, scheduledDate));
+  await account.open(page);
+  await goToDay(page, scheduledDate);
+  const push = today(page).getByRole('button', { name: /^Sled push, / });
+  await expect(push.first()).toBeVisible();
+
+  async function toggleKnees() {
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: /^Limits/ }).click();
+    await page.getByRole('checkbox', { name: 'Knees' }).click();
+    await page.goBack();
+  }
+  await toggleKnees();
+  await expect(page.getByText(/^Changed to spare your knees.*race’s .*sled push/)).toBeVisible();
+  await expect(today(page).getByText('In place of Sled push').first()).toBeVisible();
+  await expect(push).toHaveCount(0);
+  await toggleKnees();
+  await expect(push.first()).toBeVisible();
+});
+
 test('Today has a state for each kind of day, all readable at 320 px with 200% text', async ({
   page,
   newAccount,

@@ -1,4 +1,6 @@
+import { daysBetween } from '@hyrox/domain/calendar/days';
 import { type Plan } from '@hyrox/domain/model/plan';
+import { usualCeilingMin } from '@hyrox/domain/plan/personalise';
 import { todayState, type TodayState } from '@hyrox/domain/plan/todayState';
 import { type LogSummary } from '@hyrox/domain/progress/logSummary';
 import { useMemo } from 'react';
@@ -6,6 +8,7 @@ import { useRecords } from '@/store/records';
 import { useActivePlan } from './useActivePlan';
 import { useCalendarDay } from './useCalendarDay';
 import { type LiveSummary, useLiveWorkout, useResumeWorkout } from './useLiveWorkout';
+import { useProfile } from './useProfile';
 import { type SessionView, useSession } from './useSession';
 import { useSessionActions } from './useSessionActions';
 
@@ -17,6 +20,10 @@ export interface Today {
   /** The session that the day is about. */
   view?: SessionView;
   live?: LiveSummary;
+  /** To the race that the profile names, while it is ahead. */
+  daysToTarget?: number;
+  /** A session over this many minutes is longer than the athlete expects. */
+  usualMin: number;
   /** What was logged today besides that session. */
   otherLogs: LogSummary[];
   resume: () => void;
@@ -26,6 +33,8 @@ export interface Today {
 export function useToday(): Today {
   const today = useCalendarDay();
   const plan = useActivePlan();
+  const profile = useProfile();
+  const raceDate = profile.targetRace?.date;
   const logs = useRecords((records) => records.logs);
   const logged = useMemo(() => logs.filter((log) => log.localDate === today), [logs, today]);
   const state = useMemo(
@@ -46,6 +55,8 @@ export function useToday(): Today {
     state,
     view,
     live: useLiveWorkout(),
+    daysToTarget: raceDate && raceDate > today ? daysBetween(today, raceDate) : undefined,
+    usualMin: usualCeilingMin(profile),
     otherLogs: useMemo(() => logged.filter((log) => log !== sessionLog), [logged, sessionLog]),
     resume: useResumeWorkout(),
     finishPlan: useSessionActions().finishPlan,

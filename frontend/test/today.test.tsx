@@ -79,6 +79,18 @@ describe('Today', () => {
     expect(screen).toHavePathname('/plans');
   });
 
+  it('without a plan counts down to the race that the athlete named', async () => {
+    const targetRace = { date: '2027-04-24', raceCategory: 'open' };
+    await renderApp({ now: '2027-03-03T09:00:00', profile: { targetRace } });
+    shows(/^Your race is 52 days away/);
+  });
+
+  it('says ahead that the next session is longer than usual', async () => {
+    const profile = { ...PROFILE, defaultDurationMin: 20 };
+    await openOn('2027-03-05', trained(aPlan(), { mon1: null, wed1: null }).plan, { profile });
+    shows(/^Tomorrow · \d+ min, longer than usual$/);
+  });
+
   it('on a training day has the session, last time and what steps up', async () => {
     const { plan } = trained(aPlan(), { wed1: {} });
     const log = logChange({
@@ -133,6 +145,7 @@ describe('Today', () => {
     await lockFor(20 * 60_000);
     await app.relaunch('/');
     shows('The clock is running.');
+    expect(screen.getAllByText('In progress')).toHaveLength(1);
     await press('Back to workout');
     await endWorkout();
     await saveWorkout();

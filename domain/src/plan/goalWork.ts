@@ -65,7 +65,7 @@ export function withWeakStationWork(
     return { exerciseId: station, [measure]: amount * PRACTICE_SHARE, raceLoadShare, rpe: 7 };
   });
   const names = listOf(weakStations.map((station) => RACE_PART_LABELS[station]));
-  const note = `${names} are where you have the most time to gain.`;
+  const note = `${names} are where you are likely to gain most time.`;
   const block = {
     title: 'Your weak stations',
     note,

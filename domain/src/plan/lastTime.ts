@@ -20,7 +20,13 @@ export interface LastTime {
 const LIGHTER_BELOW = 0.9;
 
 export function resultText({ scores, activeSec, rpe }: LogSummary): string {
-  return [...scores.map(scoreText), minutesText(activeSec / 60), rpe && `effort ${rpe}/10`]
+  // A race's score is all of its time, and saying it twice adds nothing.
+  const isSaid = scores.some(({ timeSec }) => timeSec && activeSec - timeSec < 60);
+  return [
+    ...scores.map(scoreText),
+    !isSaid && minutesText(activeSec / 60),
+    rpe && `effort ${rpe}/10`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

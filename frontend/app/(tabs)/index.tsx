@@ -36,7 +36,8 @@ const Readiness = memo(function Readiness(): ReactElement {
 });
 
 export default function TodayTab(): ReactElement {
-  const { today, plan, state, view, live, otherLogs, resume, finishPlan } = useToday();
+  const { today, plan, state, view, live, daysToTarget, usualMin, otherLogs, resume, finishPlan } =
+    useToday();
   const painted = usePainted();
   const underWay = view !== undefined && live?.sessionId === view.session.id;
   const kind = underWay ? undefined : state?.day.kind;
@@ -59,7 +60,7 @@ export default function TodayTab(): ReactElement {
         <Countdown plan={plan} state={state} today={today} />
       )}
       {live && <LiveCard live={live} onResume={resume} />}
-      {!plan && <NoPlanCard />}
+      {!plan && <NoPlanCard daysToRace={daysToTarget} />}
       {plan && state && kind && (
         <DayCard plan={plan} state={state} view={view} today={today} onFinish={finishPlan} />
       )}
@@ -70,7 +71,13 @@ export default function TodayTab(): ReactElement {
           {kind === 'training' && review}
           {view && kind === 'training' && <SessionWork {...view} />}
           {view && kind === 'race_day' && <RaceBrief {...view} />}
-          <AroundToday plan={plan} state={state} logs={otherLogs} today={today} />
+          <AroundToday
+            plan={plan}
+            state={state}
+            logs={otherLogs}
+            today={today}
+            usualMin={usualMin}
+          />
           {kind !== 'training' && review}
           {state && state.daysToRace > 0 && <Readiness />}
         </>

@@ -15,21 +15,24 @@ interface LinksProps {
   plan: Plan;
   sessions: readonly PlanSession[];
   today: string;
+  usualMin: number;
 }
 
 /** Other days' sessions, each opening its own screen. */
-function SessionLinks({ title, plan, sessions, today }: LinksProps): ReactElement | null {
+function SessionLinks({ title, plan, sessions, today, usualMin }: LinksProps): ReactElement | null {
   if (sessions.length === 0) return null;
   return (
     <Section title={title}>
       {sessions.map((session) => {
         const { id, scheduledDate, kind } = session;
         const day = scheduledDate === shiftDay(today, 1) ? 'Tomorrow' : shortDay(scheduledDate);
+        const minutes = plannedMinOf(plan, session);
+        const length = `${minutes} min${minutes > usualMin ? ', longer than usual' : ''}`;
         return (
           <ListCard
             key={id}
             title={titleOf(plan, session)}
-            detail={kind === 'race' ? day : `${day} · ${plannedMinOf(plan, session)} min`}
+            detail={kind === 'race' ? day : `${day} · ${length}`}
             onPress={() => router.push(`/session/${id}`)}
           />
         );
@@ -60,6 +63,7 @@ interface Props {
   state?: TodayState;
   logs: readonly LogSummary[];
   today: string;
+  usualMin: number;
 }
 
 /** What else was done today, what comes next, and what was left behind. */
@@ -68,6 +72,7 @@ export const AroundToday = memo(function AroundToday({
   state,
   logs,
   today,
+  usualMin,
 }: Props): ReactElement {
   return (
     <>
@@ -79,8 +84,15 @@ export const AroundToday = memo(function AroundToday({
             plan={plan}
             sessions={state.next ? [state.next] : []}
             today={today}
+            usualMin={usualMin}
           />
-          <SessionLinks title="Missed" plan={plan} sessions={state.missed} today={today} />
+          <SessionLinks
+            title="Missed"
+            plan={plan}
+            sessions={state.missed}
+            today={today}
+            usualMin={usualMin}
+          />
         </>
       )}
     </>
