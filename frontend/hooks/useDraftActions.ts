@@ -1,5 +1,6 @@
-import { generateWorkout, regenerateAround } from '@hyrox/domain/generator/generate';
+import { generateWorkout } from '@hyrox/domain/generator/generate';
 import { replaceableSession } from '@hyrox/domain/generator/planAdvice';
+import { regenerateAround } from '@hyrox/domain/generator/regenerate';
 import { type GeneratorRequest } from '@hyrox/domain/generator/request';
 import { type Place, type Swap, withSwap } from '@hyrox/domain/generator/swap';
 import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
@@ -46,13 +47,14 @@ export function newDraft(wanted: Omit<GeneratorRequest, 'seed'>): Draft {
   return { workout: generateWorkout(request), request, lockedOrders: [] };
 }
 
-function regenerate({ workout, request, lockedOrders }: Draft): void {
+function regenerate({ workout, request, lockedOrders, editedRoles }: Draft): void {
   if (lockedOrders.length === 0) return pushDraft(newDraft(request));
   const reseeded = { ...request, seed: newSeed() };
   pushDraft({
-    workout: regenerateAround(workout, lockedOrders, reseeded),
+    workout: regenerateAround(workout, { lockedOrders, editedRoles }, reseeded),
     request: reseeded,
     lockedOrders,
+    editedRoles,
   });
 }
 
@@ -91,7 +93,7 @@ export function useDraftActions(): DraftActions | undefined {
     excludedExerciseIds: profile.excludedExerciseIds,
   };
   const draft = { ...stored, request: { ...stored.request, ...limits } };
-  const { workout, request, lockedOrders } = draft;
+  const { workout, request, lockedOrders, editedRoles } = draft;
   return {
     ...draft,
     isSaved: saved !== undefined,
@@ -105,7 +107,12 @@ export function useDraftActions(): DraftActions | undefined {
           : [...lockedOrders, order],
       }),
     swap: (place, swap) =>
-      pushDraft({ workout: withSwap(workout, place, swap, request), request, lockedOrders }),
+      pushDraft({
+        workout: withSwap(workout, place, swap, request, editedRoles),
+        request,
+        lockedOrders,
+        editedRoles,
+      }),
     edit: () => router.push('/edit?draft=1'),
     // Started as its saved record, its result shows in My Workouts.
     start: () => start(saved ? { ...saved, ...workout } : workout),

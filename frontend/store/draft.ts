@@ -1,4 +1,6 @@
+import { editedRolesAfter } from '@hyrox/domain/generator/regenerate';
 import { type GeneratorRequest } from '@hyrox/domain/generator/request';
+import { type BlockRole } from '@hyrox/domain/model/vocabulary';
 import type { WorkoutBody } from '@hyrox/domain/model/workout';
 import { create } from 'zustand';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
@@ -9,6 +11,8 @@ export interface Draft {
   /** What it was made from, for regenerating and swapping. */
   request: GeneratorRequest;
   lockedOrders: number[];
+  /** The warm-up or cool-down, once it has been changed by hand. */
+  editedRoles?: BlockRole[];
   /** Its record in My Workouts, until the draft changes again. */
   savedId?: string;
 }
@@ -31,9 +35,10 @@ export function draftIn({
   workout,
   request,
   lockedOrders = [],
+  editedRoles,
   savedId,
 }: DraftState): Draft | undefined {
-  return workout && request && { workout, request, lockedOrders, savedId };
+  return workout && request && { workout, request, lockedOrders, editedRoles, savedId };
 }
 
 function show(draft: Draft, earlier: Draft[]): void {
@@ -63,8 +68,10 @@ export function restoreEarlierDraft(): void {
 
 /** For the editor. Its blocks may have moved, so the locks are dropped. */
 export function setDraftWorkout(workout: WorkoutBody): void {
-  const { request } = useDraft.getState();
-  if (request) pushDraft({ workout, request, lockedOrders: [] });
+  const before = draftIn(useDraft.getState());
+  if (!before) return;
+  const editedRoles = editedRolesAfter(before.workout, workout, before.editedRoles);
+  pushDraft({ workout, request: before.request, lockedOrders: [], editedRoles });
 }
 
 /** Brings back the draft that was open when the app last closed. */

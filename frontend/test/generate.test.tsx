@@ -1,7 +1,7 @@
 import { exerciseOf, EXERCISES } from '@hyrox/domain/catalog/exercises';
 import { planChanges } from '@hyrox/domain/plan/changes';
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { useDraft } from '@/store/draft';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { setDraftWorkout, useDraft } from '@/store/draft';
 import { smallPlan } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
 import { aWorkout, logChange, SEEDED_AT } from './support/records';
@@ -65,6 +65,19 @@ describe('Generate', () => {
     await app.relaunch('/generate');
     await press(/^Back to your draft/);
     expect(screen.getByRole('heading', { name: first.title })).toBeOnTheScreen();
+  });
+
+  it('keeps a warm-up that was edited by hand when it regenerates round a locked block', async () => {
+    await open();
+    await press('Generate');
+    const [warmUp, ...rest] = draft().blocks;
+    const own = { ...warmUp, items: warmUp.items.toReversed() };
+    act(() => setDraftWorkout({ ...draft(), blocks: [own, ...rest] }));
+    await press(/^Lock block 1/);
+    await press('Regenerate');
+    await press('Regenerate');
+    expect(draft().blocks.slice(0, 2)).toEqual([own, rest[0]]);
+    expect(draft().blocks.slice(2)).not.toEqual(rest.slice(1));
   });
 
   it('keeps a spared joint in the profile and out of the workout', async () => {

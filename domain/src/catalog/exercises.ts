@@ -3,8 +3,11 @@ import { BALL_AND_BAG } from './library/ballAndBag';
 import { BAND } from './library/band';
 import { BARBELL } from './library/barbell';
 import { BODYWEIGHT_CARDIO } from './library/bodyweightCardio';
+import { BODYWEIGHT_FOOTWORK } from './library/bodyweightFootwork';
 import { BODYWEIGHT_HIPS } from './library/bodyweightHips';
 import { BODYWEIGHT_LEGS } from './library/bodyweightLegs';
+import { BODYWEIGHT_LUNGES } from './library/bodyweightLunges';
+import { BODYWEIGHT_PULLS } from './library/bodyweightPulls';
 import { BODYWEIGHT_UPPER } from './library/bodyweightUpper';
 import { CORE } from './library/core';
 import { DUMBBELL } from './library/dumbbell';
@@ -29,9 +32,12 @@ export const EXERCISES: readonly Exercise[] = [
   ...BALL_AND_BAG,
   ...BAND,
   ...BODYWEIGHT_CARDIO,
+  ...BODYWEIGHT_FOOTWORK,
   ...BODYWEIGHT_LEGS,
+  ...BODYWEIGHT_LUNGES,
   ...BODYWEIGHT_HIPS,
   ...BODYWEIGHT_UPPER,
+  ...BODYWEIGHT_PULLS,
   ...CORE,
   ...MOBILITY,
   ...STRETCHES,

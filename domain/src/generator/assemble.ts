@@ -1,10 +1,11 @@
+import { type BlockRole } from '../model/vocabulary';
 import type { Block, WorkoutBody } from '../model/workout';
 import { type BookendSetting, coolDown, warmUp } from '../workout/bookends';
-import { BLOCK_CHANGE_SEC, estimateMin, estimateSec } from '../workout/estimate';
+import { BLOCK_CHANGE_SEC, blockSec, estimateMin, estimateSec } from '../workout/estimate';
 import { bookendSec } from './outline';
 import { type Candidate, isAllowed } from './pool';
 import { type GeneratorRequest } from './request';
-import { exercisesIn } from './tally';
+import { exercisesOf } from './tally';
 import { wishNotices } from './wishes';
 import { easeNotices, purposeFor, titleFor } from './wording';
 
@@ -31,12 +32,12 @@ function warmUpSecFor(main: readonly Block[], { durationMin, trainee }: Generato
   return Math.round(sec / WARM_UP_STEP_SEC) * WARM_UP_STEP_SEC;
 }
 
-export function bookendSetting(request: GeneratorRequest): BookendSetting {
+function bookendSetting(request: GeneratorRequest): BookendSetting {
   const { trainee, kit } = request;
   return { trainee, kit, allows: (exercise) => isAllowed(exercise, request) };
 }
 
-export function describeMain(
+function describeMain(
   main: readonly Block[],
   request: GeneratorRequest,
   pool: readonly Candidate[],
@@ -44,7 +45,7 @@ export function describeMain(
   return {
     title: titleFor(main, request),
     purpose: purposeFor(main, request),
-    notices: [...easeNotices(request), ...wishNotices(main.flatMap(exercisesIn), request, pool)],
+    notices: [...easeNotices(request), ...wishNotices(exercisesOf(main), request, pool)],
   };
 }
 
@@ -60,13 +61,46 @@ export function assemble(
     warmUp(main, setting, warmUpSecFor(main, request)),
     ...main,
     coolDown(main, setting, bookendSec(durationMin).coolDown),
-  ]
-    .filter(({ items }) => items.length > 0)
-    .map((block, order) => ({ ...block, order }));
+  ].map((block, order) => ({ ...block, order }));
   return {
     ...describeMain(main, request, pool),
     focus,
     level: trainee.level,
+    estDurationMin: estimateMin(blocks, trainee),
+    blocks,
+  };
+}
+
+/**
+ * The workout with other main blocks in their places. Its blocks of `staleRoles` are made again to
+ * suit them, and a title or purpose that the athlete wrote is kept.
+ */
+export function withMain(
+  workout: WorkoutBody,
+  main: readonly Block[],
+  staleRoles: readonly BlockRole[],
+  request: GeneratorRequest,
+  pool: readonly Candidate[],
+): WorkoutBody {
+  const { trainee } = request;
+  const waiting = [...main];
+  const successorOf = (block: Block): Block => {
+    if (block.role === 'main') return waiting.shift() ?? block;
+    if (!staleRoles.includes(block.role)) return block;
+    const remake = block.role === 'warmup' ? warmUp : coolDown;
+    return remake(main, bookendSetting(request), blockSec(block, trainee));
+  };
+  const blocks = workout.blocks.map((block) => ({ ...successorOf(block), order: block.order }));
+  const before = describeMain(mainBlocksOf(workout), request, pool);
+  const after = describeMain(main, request, pool);
+  return {
+    ...workout,
+    title: workout.title === before.title ? after.title : workout.title,
+    purpose: workout.purpose === before.purpose ? after.purpose : workout.purpose,
+    notices: [
+      ...(workout.notices ?? []).filter((notice) => !before.notices.includes(notice)),
+      ...after.notices,
+    ],
     estDurationMin: estimateMin(blocks, trainee),
     blocks,
   };

@@ -8,7 +8,7 @@ import { fillSlot } from './fillSlot';
 import { FOCUS_FORMATS, type Slot } from './outline';
 import { type Candidate } from './pool';
 import { type Random } from './random';
-import { effortOf } from './recipes/recipes';
+import { effortOf, recipeOf } from './recipes/recipes';
 import { type GeneratorRequest } from './request';
 import { secOfBlocks, tallyOf } from './tally';
 import { openWishes, suitsKind } from './wishes';
@@ -32,6 +32,8 @@ const MIN_FOCUS_SHARE = 0.61;
 const MOSTLY_EASY = { fromMin: 80, share: 0.51 };
 
 const isSlot = (part: Slot | Block): part is Slot => 'share' in part;
+const isLifts = (part: Slot | Block): boolean =>
+  (isSlot(part) ? part : recipeOf(part))?.kind === 'lift';
 const exerciseAt = (item: Item | undefined): Exercise | undefined =>
   item && exerciseOf(item.exerciseId);
 
@@ -69,7 +71,7 @@ function blockFor(
   random: Random,
 ): Block | undefined {
   const { trainee, durationMin } = request;
-  const chosen = layout.flatMap((part) => (isSlot(part) ? [] : part));
+  const chosen = layout.filter((part): part is Block => !isSlot(part));
   const open = layout.filter(isSlot);
   // An empty block for each open slot makes the estimator count the changes between all of them.
   const leftSec =
@@ -85,7 +87,7 @@ function blockFor(
     MIN_TOLERANCE_SEC,
     open.length > 1 ? targetSec * EARLY_TOLERANCE : durationMin * 60 * LAST_TOLERANCE,
   );
-  const tally = tallyOf(chosen, trainee);
+  const tally = tallyOf(chosen, request);
   const { kind, effort } = withinEffortCaps(slot, targetSec + toleranceSec, tally, request);
   const [previous, next] = [layout[index - 1], layout[index + 1]];
   return fillSlot(
@@ -101,6 +103,7 @@ function blockFor(
       before: previous && !isSlot(previous) ? exerciseAt(previous.items.at(-1)) : undefined,
       after: next && !isSlot(next) ? exerciseAt(next.items[0]) : undefined,
       blockCount: layout.length,
+      liftsAlone: layout.filter(isLifts).length === 1,
       wantsKit:
         tally.equipment.length === 0 &&
         pool.some(({ exercise }) => exercise.equipment && suitsKind(exercise, kind, effort)),

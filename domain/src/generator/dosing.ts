@@ -5,8 +5,9 @@ import type { Exercise } from '../model/exercise';
 import type { Item } from '../model/workout';
 import { EMOM_WORK_SEC } from '../workout/doses';
 import { itemSec } from '../workout/estimate';
+import { isBarOrSled } from '../workout/primers';
 import { withPace } from '../workout/targets';
-import { type Candidate } from './pool';
+import { type Candidate, isPiece } from './pool';
 import { type Effort, type Recipe } from './recipes/recipe';
 import { rpeOf } from './recipes/recipes';
 import { LEVEL_SCALE } from './request';
@@ -15,6 +16,8 @@ export interface Dosing {
   recipe: Recipe;
   effort: Effort;
   trainee: Trainee;
+  /** Of the whole workout. */
+  durationMin: number;
   pieceSec?: number;
   /** Set when the block's clock times every item. */
   workSec?: number;
@@ -39,11 +42,22 @@ const EMOM_MIN_SEC = 12;
 const DEFAULT_PIECE_SEC = 60;
 /** A heavy weight cuts a set, but not so far that it is over before it starts. */
 const MIN_REPS_FACTOR = 0.7;
+/** A step with fewer is not worth getting set for. */
+const MIN_LADDER_REPS = 5;
 /** Speed is gone after this many reps. */
 const MAX_POWER_REPS = 10;
 /** Below this share of its usual load, a lift needs a slower tempo to be strength work. */
 const LIGHT_LOAD_FIT = 0.75;
 const TEMPO_NOTE = 'Light for you: lower slowly and drive up fast.';
+const BAND_NOTE = 'Shorten the band until the last reps are hard.';
+/** Up to this length, a workout has no time to build up to a heavy load before its first set. */
+const BRIEF_WARM_UP_MIN = 15;
+const RAMP_NOTE = 'The warm-up is short, so go lighter for the first set.';
+const SIDES_NOTE = 'Change sides halfway.';
+/** A mobility drill is a breather, however hard its block is. */
+const MOBILITY_RPE = 3;
+/** With more of a round than this on a fixed time, pacing hardly changes an AMRAP's score. */
+const MAX_FIXED_SHARE = 0.5;
 
 function nearest(amount: number, options: readonly number[]): number {
   return options.reduce((best, option) =>
@@ -74,14 +88,16 @@ function withPiece(
   return { ...item, distanceM: metres };
 }
 
-function baseDose(
-  { dose, secPerUnit: unitSec, measure, uses }: Exercise,
-  { format, kind }: Recipe,
-): number {
+/** In straight sets it is there for speed, not for strength. */
+export const isForPower = ({ uses }: Exercise): boolean =>
+  uses.includes('power') && !uses.includes('lift');
+
+function baseDose(exercise: Exercise, { format }: Recipe): number {
+  const { dose, secPerUnit: unitSec, measure } = exercise;
   if (format === 'emom') return Math.min(dose, EMOM_BASE_SEC / unitSec);
-  const isForPower =
-    (kind === 'power' || kind === 'lift') && uses.includes('power') && !uses.includes('lift');
-  return isForPower && measure === 'reps' ? Math.min(dose, MAX_POWER_REPS) : dose;
+  return format === 'straight' && measure === 'reps' && isForPower(exercise)
+    ? Math.min(dose, MAX_POWER_REPS)
+    : dose;
 }
 
 /** `share` is of the usual dose, for a ladder's steps. The level scales it once, and only then is it rounded. */
@@ -93,32 +109,27 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
   const load = isLift ? candidate.heavyLoad : isLight ? candidate.lightLoad : candidate.load;
   const item: Item = {
     exerciseId: exercise.id,
-    ...(load && { loadKg: load.loadKg }),
-    rpe: rpeOf(recipe, effort),
+    rpe: group === 'mobility' ? MOBILITY_RPE : rpeOf(recipe, effort),
   };
-  if (
-    isLift &&
-    load &&
-    effort !== 'easy' &&
-    loadFit < LIGHT_LOAD_FIT &&
-    exercise.measure === 'reps'
-  )
-    item.note = TEMPO_NOTE;
+  if (load) item.loadKg = load.loadKg;
+  if (isLift && effort !== 'easy' && loadFit < LIGHT_LOAD_FIT && exercise.measure === 'reps')
+    item.note = load ? TEMPO_NOTE : BAND_NOTE;
+  if (isLift && isBarOrSled(exercise) && dosing.durationMin <= BRIEF_WARM_UP_MIN)
+    item.note ??= RAMP_NOTE;
+  if (workSec && exercise.grip === 'one_hand') item.note = SIDES_NOTE;
 
-  if (group === 'engine' || group === 'walk') {
-    const paced = withPace(
-      { ...item, paceZone: effort === 'easy' ? 'easy' : (recipe.zone ?? 'race') },
-      trainee,
-    );
-    return workSec ? paced : withPace(withPiece(paced, exercise, share, dosing), trainee);
+  if (isPiece(candidate)) {
+    item.paceZone = effort === 'easy' ? 'easy' : (recipe.zone ?? 'race');
+    return withPace(workSec ? item : withPiece(item, exercise, share, dosing), trainee);
   }
   if (workSec) return item;
-  // A beginner marches or skips more gently, not for less time.
+  // A beginner marches or skips more gently, not for less time, and needs no less mobility.
   const isTimedCardio = exercise.measure === 'durationSec' && exercise.pattern === 'cardio';
-  const scale = Math.max(LEVEL_SCALE[trainee.level], isTimedCardio ? 1 : 0);
+  const scale = Math.max(LEVEL_SCALE[trainee.level], isTimedCardio || group === 'mobility' ? 1 : 0);
   const amount =
     baseDose(exercise, recipe) * scale * share * Math.max(MIN_REPS_FACTOR, load?.repsFactor ?? 1);
-  return { ...item, [exercise.measure]: nearest(amount, roundNumbersFor(exercise)) };
+  item[exercise.measure] = nearest(amount, roundNumbersFor(exercise));
+  return item;
 }
 
 export function fitsMinute(item: Item, trainee: Trainee): boolean {
@@ -129,24 +140,32 @@ export function fitsMinute(item: Item, trainee: Trainee): boolean {
 const doseOf = ({ reps, distanceM, durationSec }: Item): number | undefined =>
   reps ?? distanceM ?? durationSec;
 
-function engineShare(items: readonly Item[], trainee: Trainee): number {
+const isEngine = ({ exerciseId }: Item): boolean => exerciseOf(exerciseId).uses.includes('engine');
+const isFixedTime = ({ durationSec }: Item): boolean => durationSec !== undefined;
+
+function timeShare(
+  items: readonly Item[],
+  counts: (item: Item) => boolean,
+  trainee: Trainee,
+): number {
   const secOf = (some: readonly Item[]): number =>
     some.reduce((sec, item) => sec + itemSec(item, trainee), 0);
-  return (
-    secOf(items.filter(({ exerciseId }) => exerciseOf(exerciseId).uses.includes('engine'))) /
-    secOf(items)
-  );
+  return secOf(items.filter(counts)) / secOf(items);
 }
 
 /** Undefined when the doses do not work in this format, such as a set that overruns its minute. */
 export function itemsFor(cast: readonly Candidate[], dosing: Dosing): Item[] | undefined {
-  const { recipe, trainee } = dosing;
+  const { recipe, effort, trainee } = dosing;
   const items = (recipe.ladder ?? [1]).flatMap((share) =>
     cast.map((candidate) => itemFor(candidate, dosing, share)),
   );
   if (recipe.format === 'emom' && !items.every((item) => fitsMinute(item, trainee)))
     return undefined;
-  if (recipe.minEngineShare && engineShare(items, trainee) < recipe.minEngineShare)
+  if (recipe.minEngineShare && timeShare(items, isEngine, trainee) < recipe.minEngineShare)
+    return undefined;
+  const isScored = recipe.format === 'amrap' && effort !== 'easy';
+  if (isScored && timeShare(items, isFixedTime, trainee) > MAX_FIXED_SHARE) return undefined;
+  if (recipe.ladder && items.some(({ reps = Infinity }) => reps < MIN_LADDER_REPS))
     return undefined;
   // Rounding can give two steps of a ladder the same dose.
   const hasFlatStep = items

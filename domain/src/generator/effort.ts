@@ -7,6 +7,8 @@ import { type Tally } from './tally';
 /** The most minutes of hard blocks, rests included, and of hard and steady blocks together. */
 export const HARD_MIN: Record<Level, number> = { beginner: 15, intermediate: 22, advanced: 28 };
 const WORKED_MIN: Record<Level, number> = { beginner: 36, intermediate: 44, advanced: 50 };
+/** On a day that the plan wants eased, whatever the level. */
+const EASED_WORKED_MIN = 20;
 
 function cappedEffort(
   { kind, effort }: Slot,
@@ -16,7 +18,8 @@ function cappedEffort(
 ): Effort {
   const isLifting = kind === 'lift' || kind === 'power' || kind === 'support';
   if (effort === 'easy' || ease === 'race_week' || (ease && isLifting)) return 'easy';
-  if (!isLifting && workedSec + sec > WORKED_MIN[level] * 60) return 'easy';
+  if (!isLifting && workedSec + sec > (ease ? EASED_WORKED_MIN : WORKED_MIN[level]) * 60)
+    return 'easy';
   // A beginner is still learning the lifts, and stays well short of failure.
   if (ease || (isLifting && level === 'beginner')) return 'steady';
   return hardSec + sec > HARD_MIN[level] * 60 ? 'steady' : effort;

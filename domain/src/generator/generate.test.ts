@@ -4,25 +4,18 @@ import { exerciseOf, EXERCISES } from '../catalog/exercises';
 import { Refusal } from '../model/origin';
 import { EQUIPMENT_IDS, JOINTS, LEVELS, TRAINING_FOCUSES } from '../model/vocabulary';
 import { workoutBodySchema } from '../model/workout';
-import { generateWorkout, regenerateAround } from './generate';
-import { faultsOf, itemsOf, mainOf, mainSetCount } from '../../test/support/generatorFaults';
+import { generateWorkout } from './generate';
+import { faultsOf, itemsOf, mainOf, mainSetCount, secOn } from '../../test/support/generatorFaults';
 import {
-  kitOf,
-  randomKits,
-  requestOf,
-  settingsFor,
-  SUBSET_KITS,
-} from '../../test/support/generatorSettings';
+  exercisesOf,
+  GYM,
+  mainItems,
+  many,
+  sample,
+  woman,
+} from '../../test/support/generatorSamples';
+import { kitOf, requestOf } from '../../test/support/generatorSettings';
 
-const GYM = kitOf(EQUIPMENT_IDS);
-const woman = (level, units = 'metric') => ({ level, sex: 'women', units });
-const many = (fields, count = 40) =>
-  Array.from({ length: count }, (_, seed) => generateWorkout(requestOf({ ...fields, seed })));
-const mainItems = (workouts) => itemsOf(workouts.flatMap(mainOf));
-const exercisesOf = (workout) =>
-  mainItems([workout]).map(({ exerciseId }) => exerciseOf(exerciseId));
-const sample = (stride) =>
-  settingsFor([...SUBSET_KITS, ...randomKits(32)]).filter((_, index) => index % stride === 0);
 const faultsOver = (requests) =>
   requests.flatMap((request, seed) =>
     faultsOf(generateWorkout({ ...request, seed }), request).map((fault) => ({
@@ -157,86 +150,6 @@ describe('reps and loads', () => {
   });
 });
 
-describe('a coach’s sense', () => {
-  const gymWorkouts = TRAINING_FOCUSES.flatMap((focus) =>
-    many({ kit: GYM, focus, durationMin: 75, trainee: woman('advanced') }, 25),
-  );
-
-  it('keeps the bar and the sled out of the second half', () => {
-    const late = itemsOf(gymWorkouts.flatMap((workout) => mainOf(workout).slice(2)));
-    expect(
-      late.filter(({ exerciseId }) =>
-        ['barbell', 'sled'].includes(exerciseOf(exerciseId).equipment),
-      ),
-    ).toEqual([]);
-  });
-
-  it('needs at most three pieces of kit in a block, and one weight of each in a circuit', () => {
-    for (const { items, format } of gymWorkouts.flatMap(mainOf)) {
-      const used = items.map((item) => [
-        exerciseOf(item.exerciseId).equipment,
-        format === 'straight' || item.loadKg,
-      ]);
-      const pieces = new Set(
-        used.filter(([equipment]) => equipment && equipment !== 'running_space').map(String),
-      );
-      expect(pieces.size).toBeLessThanOrEqual(3);
-      const circuitKit = [...pieces].map((piece) => piece.split(',')[0]);
-      expect(new Set(circuitKit).size).toBe(circuitKit.length);
-    }
-  });
-
-  it('balances a strength workout across legs, hinge, push and pull', () => {
-    for (const workout of many({
-      kit: kitOf(['kettlebell']),
-      focus: 'strength',
-      durationMin: 60,
-    })) {
-      const patterns = exercisesOf(workout).map(({ pattern }) =>
-        pattern === 'lunge' ? 'squat' : pattern,
-      );
-      expect(patterns).toEqual(expect.arrayContaining(['squat', 'hinge', 'push', 'pull']));
-    }
-  });
-
-  it('rests at least 90 s after a bar, and at most 90 s after bodyweight', () => {
-    const rests = (kit, holds) =>
-      many({ kit, focus: 'strength' })
-        .flatMap(mainOf)
-        .filter(({ format, items }) => format === 'straight' && items.some(holds))
-        .map(({ restSec }) => restSec);
-    expect(Math.min(...rests(kitOf(['barbell']), ({ loadKg }) => loadKg))).toBe(90);
-    expect(Math.max(...rests(kitOf([]), () => true))).toBe(90);
-  });
-
-  it('gives no stand-in beside the real station', () => {
-    const ids = mainItems(gymWorkouts).map(({ exerciseId }) => exerciseId);
-    expect(ids).toEqual(expect.arrayContaining(['ski', 'wall_ball', 'sled_push']));
-    expect(
-      ids.filter((id) =>
-        ['band_ski_pull', 'ball_thruster', 'wall_drive', 'knee_push_up'].includes(id),
-      ),
-    ).toEqual([]);
-  });
-
-  it('has a use for every exercise in the library', () => {
-    const limits = [{}, { quiet: true }, { sparedJoints: ['shoulders'] }, { sparedJoints: JOINTS }];
-    const requests = [
-      ...EQUIPMENT_IDS.map((id) => kitOf([id])),
-      kitOf([]),
-      kitOf(['kettlebell']),
-    ].flatMap((kit) => settingsFor([kit]).filter(({ durationMin }) => durationMin % 15 === 0));
-    const used = new Set(
-      requests.flatMap((request, seed) =>
-        itemsOf(generateWorkout({ ...request, ...limits[seed % 7], seed }).blocks).map(
-          ({ exerciseId }) => exerciseId,
-        ),
-      ),
-    );
-    expect(EXERCISES.map(({ id }) => id).filter((id) => !used.has(id))).toEqual([]);
-  });
-});
-
 describe('variety', () => {
   it('gives the same workout for the same seed', () => {
     expect(generateWorkout(requestOf({ kit: GYM, seed: 7 }))).toEqual(
@@ -253,16 +166,6 @@ describe('variety', () => {
         requestOf({ kit: kitOf(['running_space']), durationMin: 10, focus: 'endurance' }),
       ),
     ).toBeGreaterThanOrEqual(50);
-  });
-
-  it('keeps a locked block, changes the others, and stays sound', () => {
-    for (const request of sample(97).filter(({ durationMin }) => durationMin >= 30)) {
-      const before = generateWorkout(request);
-      const after = regenerateAround(before, [2], { ...request, seed: 99 });
-      expect(after.blocks[2]).toEqual(before.blocks[2]);
-      expect(after.blocks).not.toEqual(before.blocks);
-      expect(faultsOf(after, request)).toEqual([]);
-    }
   });
 });
 
@@ -292,6 +195,17 @@ describe('wishes and limits', () => {
     expect(noticesOf({ stations: ['wall_ball'], sparedJoints: JOINTS })).toBe(
       'Nothing for Wall balls fits this length, kit and limits.',
     );
+  });
+
+  it('stands in for a station with work like it, not with any that helps it', () => {
+    const noticesFor = (part, fields) =>
+      many({ stations: [part], ...fields }, 20).flatMap(({ notices }) => notices);
+    for (const notice of noticesFor('sled_push', { kit: kitOf(['kettlebell']), focus: 'strength' }))
+      expect(notice).toMatch(/^In place of Sled push: [^.]*(squat|lunge|sit)/i);
+    for (const notice of noticesFor('sled_push', { kit: kitOf(['kettlebell']), focus: 'strength' }))
+      expect(notice).not.toMatch(/press|push-up|bridge/i);
+    for (const notice of noticesFor('farmers_carry', { focus: 'endurance', durationMin: 60 }))
+      expect(notice).toMatch(/^In place of Farmers carry: (Side plank|Bridge march)/);
   });
 
   it('shortens the workout, and says so, rather than load a spared joint', () => {
@@ -325,11 +239,21 @@ describe('wishes and limits', () => {
       expect(Math.max(...mainItems([workout]).map(({ rpe }) => rpe))).toBeLessThanOrEqual(maxRpe);
       expect(
         exercisesOf(workout).filter(
-          ({ movement, baseKg }) =>
-            ['jump', 'sled'].includes(movement) ||
-            (baseKg && ['squat', 'lunge'].includes(movement)),
+          ({ movement, baseKg, jumps }) =>
+            jumps || movement === 'sled' || (baseKg && ['squat', 'lunge'].includes(movement)),
         ),
       ).toEqual([]);
+    }
+  });
+
+  it('before a key session, works at most 20 minutes, with at most 130 squats and lunges', () => {
+    for (const workout of many({ ease: 'key_session', durationMin: 60 })) {
+      const worked = mainOf(workout).filter(({ items }) => items.some(({ rpe }) => rpe > 5));
+      const { trainee } = requestOf();
+      expect(secOn(worked, () => true, trainee)).toBeLessThanOrEqual(20 * 60);
+      // No squat or lunge here takes over 2.8 s.
+      const isLegs = ({ movement }) => ['squat', 'lunge', 'thruster'].includes(movement);
+      expect(secOn(mainOf(workout), isLegs, trainee)).toBeLessThanOrEqual(130 * 2.8 * 1.25);
     }
   });
 });

@@ -1,55 +1,51 @@
 import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
 import type { Block, WorkoutBody } from '../model/workout';
-import { blockSec, estimateSec } from '../workout/estimate';
-import { assemble, mainBlocksOf, mainSecOf } from './assemble';
+import { estimateSec } from '../workout/estimate';
+import { assemble, mainSecOf } from './assemble';
 import { type Brief, composeMain, isInProportion, type Layout } from './compose';
 import { outlinesFor } from './outline';
 import { poolFor } from './pool';
 import { type Random, seededRandom, shuffled } from './random';
-import { effortOf, recipeOf } from './recipes/recipes';
 import { checkRequest, type GeneratorRequest, nearestDurationMin } from './request';
-import { exercisesIn } from './tally';
+import { exercisesOf } from './tally';
 import { shortfall } from './wishes';
 
 const MAX_TRIES = 24;
 /** After this many sound workouts, the one that grants the most wishes is taken. */
-const MAX_SOUND_TRIES = 8;
+const MAX_SOUND_TRIES = 12;
 /** Tighter than the promised tenth, since real athletes differ from the estimate. */
 const TIME_TOLERANCE = 0.055;
 /** A workout that cannot be filled is tried again at this share of its length. */
 const SHORTER_SHARE = 0.7;
 
-function isOnTime({ blocks }: WorkoutBody, { durationMin, trainee }: GeneratorRequest): boolean {
+export function isOnTime(
+  { blocks }: WorkoutBody,
+  { durationMin, trainee }: GeneratorRequest,
+): boolean {
   return Math.abs(estimateSec(blocks, trainee) / (durationMin * 60) - 1) <= TIME_TOLERANCE;
 }
 
-function bestOf(
+/** The sound workout that grants the most wishes. `finish` completes the main blocks, or turns them down. */
+export function bestOf(
   layouts: readonly Layout[],
   brief: Brief,
   random: Random,
-  accepts: (main: Block[]) => boolean,
+  finish: (main: Block[]) => WorkoutBody | undefined,
 ): WorkoutBody | undefined {
   const { request, pool } = brief;
   let best: { workout: WorkoutBody; missed: number } | undefined;
   for (let tries = 0, sound = 0; tries < MAX_TRIES && sound < MAX_SOUND_TRIES; tries++) {
     const main = composeMain(layouts[tries % layouts.length] ?? [], brief, random);
-    if (!main || !accepts(main)) continue;
-    const workout = assemble(main, request, pool);
-    if (!isOnTime(workout, request)) continue;
-    const missed = shortfall(main.flatMap(exercisesIn), request, pool);
+    const workout = main && finish(main);
+    if (!workout || !isOnTime(workout, request)) continue;
+    const missed = shortfall(exercisesOf(main), request, pool);
     if (missed === 0) return workout;
     if (!best || missed < best.missed) best = { workout, missed };
     sound++;
   }
   return best?.workout;
 }
-
-const exerciseIdsOf = (blocks: readonly Block[]): string =>
-  blocks
-    .flatMap(exercisesIn)
-    .map(({ id }) => id)
-    .join();
 
 function shorterMin(durationMin: number): number {
   const { min, step } = DURATION_MIN;
@@ -64,7 +60,9 @@ export function generateWorkout(request: GeneratorRequest): WorkoutBody {
   const attempt = (durationMin: number): WorkoutBody | undefined => {
     const brief = { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) };
     const outlines = shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random);
-    return bestOf(outlines, brief, random, (main) => isInProportion(main, brief.request));
+    return bestOf(outlines, brief, random, (main) =>
+      isInProportion(main, brief.request) ? assemble(main, brief.request, pool) : undefined,
+    );
   };
 
   const asked = attempt(request.durationMin);
@@ -79,40 +77,4 @@ export function generateWorkout(request: GeneratorRequest): WorkoutBody {
   throw new Refusal(
     `Too few exercises are left for a sound ${request.focus} workout. Add some kit, allow more exercises or choose another focus.`,
   );
-}
-
-/**
- * New exercises in every main block but those whose `order` is locked. Each keeps its job and about
- * its length, so a draft that was edited or shortened keeps its own time.
- */
-export function regenerateAround(
-  workout: WorkoutBody,
-  lockedOrders: readonly number[],
-  request: GeneratorRequest,
-): WorkoutBody {
-  const { trainee } = request;
-  const main = mainBlocksOf(workout);
-  const layout = main.map((block) => {
-    const recipe = lockedOrders.includes(block.order) ? undefined : recipeOf(block);
-    return recipe
-      ? { kind: recipe.kind, effort: effortOf(block), share: blockSec(block, trainee) }
-      : block;
-  });
-  const durationMin = isOnTime(workout, request) ? request.durationMin : workout.estDurationMin;
-  const brief = {
-    request: { ...request, durationMin },
-    pool: poolFor(request),
-    mainSec: mainSecOf(durationMin),
-  };
-  const next = bestOf(
-    [layout],
-    brief,
-    seededRandom(request.seed),
-    (blocks) =>
-      exerciseIdsOf(blocks) !== exerciseIdsOf(main) &&
-      (isInProportion(blocks, request) || !isInProportion(main, request)),
-  );
-  if (!next)
-    throw new Refusal('Nothing else fits round the locked blocks. Unlock one and try again.');
-  return next;
 }

@@ -1,4 +1,5 @@
 import { isPacedRun } from '../athlete/speeds';
+import type { Exercise } from '../model/exercise';
 import { type Candidate } from './pool';
 import { type Role, ROLES } from './roles';
 import { type Casting } from './slotNeeds';
@@ -11,32 +12,37 @@ const ODDS = {
   narrowKit: 0.7,
   kitInBlock: 2.5,
   kitInWorkout: 1.5,
-  loadedLift: 5,
+  loadedLift: 8,
+  barbellInIntervals: 0.15,
+  bigLift: 2.5,
+  rowAsStation: 0.3,
   barbellFirst: 6,
   machinePower: 0.2,
   raceStation: 2.5,
   loadedStation: 4,
-  bridgeAsLeadLift: 0.1,
+  bridgeAsLeadLift: 0.02,
   floorStation: 1.5,
   runningInRaceRounds: 3,
   outgrown: 0.02,
   tooGentle: 0.2,
-  tooRestful: 0.04,
+  easyWhenHard: 0.4,
+  tooSedate: 0.1,
   sameExercise: 0.01,
   sameEngine: 0.4,
-  sameMovement: 0.3,
+  sameMovement: 0.15,
   samePattern: 0.6,
 };
 
-/** Good support work, but it lets the heart rate drop in a block that is meant to raise it. */
-const RESTFUL_MOVEMENTS = ['bridge', 'dead_bug', 'extension', 'prone', 'walk', 'wall_sit'];
+const BIG_LIFTS = ['squat', 'deadlift'];
+/** Below this share of its usual load, a lift is no better than a hard bodyweight version. */
+const MIN_LIFT_LOAD_FIT = 0.6;
 
 function kitOdds(
   { exercise, group, load, loadFit }: Candidate,
   role: Role,
-  { tally, blockCount }: Casting,
+  { tally, blockCount, recipe, request }: Casting,
 ): number {
-  const { equipment, station } = exercise;
+  const { equipment, station, movement } = exercise;
   if (!equipment) return station ? ODDS.floorStation : 1;
   let odds = ODDS.kit * (loadFit * (load?.repsFactor ?? 1)) ** 2;
   // A sled or a machine is only an exercise or two. Favoured as a station, it would make every one-block workout alike.
@@ -48,7 +54,12 @@ function kitOdds(
     odds *= ODDS.loadedStation;
   if (role === 'run' && isPacedRun(exercise)) odds *= ODDS.runningInRaceRounds;
   if (role === 'power' && group === 'burst') odds *= ODDS.machinePower;
-  if (load && ROLES[role].use === 'lift') odds *= ODDS.loadedLift;
+  const isLoaded = load ? loadFit >= MIN_LIFT_LOAD_FIT : equipment === 'pull_up_bar';
+  if (isLoaded && ROLES[role].use === 'lift') odds *= ODDS.loadedLift;
+  if (equipment === 'barbell' && recipe.kind === 'intervals' && request.kit.equipment.length > 1)
+    odds *= ODDS.barbellInIntervals;
+  if (equipment === 'barbell' && BIG_LIFTS.includes(movement)) odds *= ODDS.bigLift;
+  if (role === 'station' && movement === 'row') odds *= ODDS.rowAsStation;
   return odds;
 }
 
@@ -62,16 +73,21 @@ function freshnessOdds({ exercise, group }: Candidate, { tally }: Casting): numb
   return odds;
 }
 
+const isMainLift = ({ uses }: Exercise): boolean =>
+  uses.includes('lift') && !uses.includes('accessory');
+
 function effortOdds({ exercise }: Candidate, { request, recipe, effort, tally }: Casting): number {
-  if (effort === 'easy' && recipe.kind !== 'lift') return 1;
-  const { gentle, movement, pattern } = exercise;
-  let odds = 1;
-  if (gentle && request.trainee.level !== 'beginner' && recipe.kind !== 'support')
-    odds *= ODDS.outgrown;
-  if (movement === 'bridge' && recipe.kind === 'lift' && tally.titles.length === 0)
+  const { gentle, movement, pattern, quiet, equipment, uses } = exercise;
+  const isTrained = request.trainee.level !== 'beginner';
+  const isOutgrown = gentle && isTrained;
+  if (effort === 'easy' && recipe.kind !== 'lift')
+    return isOutgrown && quiet && pattern === 'cardio' ? ODDS.tooSedate : 1;
+  let odds = isOutgrown ? ODDS.outgrown : 1;
+  if (movement === 'bridge' && recipe.kind === 'lift' && !tally.exercises.some(isMainLift))
     odds *= ODDS.bridgeAsLeadLift;
+  if (isTrained && effort === 'hard' && !equipment && uses.includes('easy'))
+    odds *= ODDS.easyWhenHard;
   if (gentle && pattern === 'cardio' && effort === 'hard') odds *= ODDS.tooGentle;
-  if (recipe.format !== 'straight' && RESTFUL_MOVEMENTS.includes(movement)) odds *= ODDS.tooRestful;
   return odds;
 }
 

@@ -28,7 +28,7 @@ const OUTLINES: Record<TrainingFocus, readonly Row[]> = {
     [35, 65, ['lift', 'hard', 39], ['lift', 'steady', 35], ['support', 'easy', 26]],
     [35, 60, ['lift', 'hard', 39], ['lift', 'steady', 35], ['for_time', 'steady', 26]],
     [55, 70, ['power', 'steady', 14], ['lift', 'hard', 31], ['lift', 'steady', 28], ['intervals', 'easy', 27]],
-    [65, 90, ['lift', 'hard', 24], ['lift', 'steady', 21], ['support', 'easy', 21], ['intervals', 'easy', 34]],
+    [65, 90, ['lift', 'hard', 23], ['lift', 'steady', 21], ['support', 'easy', 21], ['intervals', 'easy', 35]],
     [65, 90, ['lift', 'hard', 24], ['lift', 'steady', 21], ['support', 'easy', 23], ['mixed', 'easy', 32]],
   ],
   stamina: [

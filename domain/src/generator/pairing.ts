@@ -15,7 +15,9 @@ const CLASHES: readonly (readonly string[])[] = [
   ['ski', 'ski_pull'],
   ['rowing', 'row', 'high_pull'],
   ['jog', 'run'],
-  ['feet', 'line_hop', 'rope'],
+  ['feet', 'line_hop', 'rope', 'skip'],
+  ['thruster', 'throw'],
+  ['side_step', 'shuffle'],
   ['swing', 'ski_pull'],
   ['carry', 'hang'],
   ['march', 'knee_drive'],
@@ -25,18 +27,27 @@ const CLASHES: readonly (readonly string[])[] = [
 const MAX_BLOCK_EQUIPMENT = 2;
 const HAND_WEIGHTS = ['kettlebell', 'dumbbell'];
 
-/** Whether two exercises back to back would load the same pattern twice running. */
+/** Whether two exercises back to back would load the same pattern, or jump, twice running. */
 export function loadsSameAs(exercise: Exercise, other: Exercise | undefined): boolean {
+  if (exercise.jumps && other?.jumps) return true;
   if (!other || exercise.pattern === 'cardio' || exercise.pattern === 'mobility') return false;
   return exercise.pattern === other.pattern || groupOf(exercise) === groupOf(other);
 }
 
-/** A run needs longer than a minute to be worth leaving the kit for, and heavy or skilled work is never raced against a clock. */
+/** A weight that must be set down to breathe, or a hang, cannot be kept going for a timed interval. */
+const isGrind = ({ equipment, grip, uses }: Exercise): boolean =>
+  equipment === 'barbell' ||
+  equipment === 'pull_up_bar' ||
+  (grip === 'pair' && uses.includes('lift'));
+
 export function fitsRecipe(exercise: Exercise, { format, timings }: Recipe): boolean {
+  // Nobody can do 30 seconds of anything faster.
+  if (format === 'for_time') return exercise.measure !== 'durationSec';
   const timed = timings[0]?.workSec !== undefined;
   if (format !== 'emom' && !timed) return true;
+  // A run needs longer than a minute to be worth leaving the kit for.
   if (isPacedRun(exercise) || exercise.equipment === 'treadmill') return false;
-  return !timed || !['barbell', 'pull_up_bar'].includes(exercise.equipment ?? '');
+  return !timed || !isGrind(exercise);
 }
 
 const CLASHES_WITH = new Map(

@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { summariseLog } from '../progress/logSummary';
+import { beginWorkout, logOf } from '../timer/liveWorkout';
 import { adviceFor, replaceableSession } from './planAdvice';
 
 const TODAY = '2027-01-13';
@@ -43,6 +45,36 @@ describe('knowing the plan', () => {
       after('2027-01-12', 'arms'),
       after('2027-01-12', 'light'),
     ]).toEqual([undefined, undefined, undefined]);
+  });
+
+  it('goes by the work that a log holds, even for a draft that was never saved', () => {
+    const origin = { now: '2027-01-12T12:00:00Z', userId: 'me', newId: () => 'new' };
+    const easeAfter = (blocks, blocksDone) => {
+      const live = beginWorkout({ workout: { title: 'Draft', blocks } }, origin);
+      const splits = blocksDone.map((blockOrder) => ({ blockOrder, elapsedSec: 60 }));
+      const log = logOf(live, { splits, startedAt: origin.now }, {}, origin);
+      return advice({ logs: [{ ...summariseLog(log), localDate: '2027-01-12' }] })?.ease;
+    };
+    const blocks = [workouts.arms, workouts.legs].map(({ blocks: [block] }, order) => ({
+      ...block,
+      order,
+    }));
+    expect(easeAfter(blocks, [0, 1])).toBe('tired_legs');
+    expect(easeAfter(blocks, [0])).toBeUndefined();
+
+    const wallBalls = (rounds) => [
+      {
+        order: 0,
+        role: 'main',
+        format: 'for_time',
+        rounds,
+        items: [{ exerciseId: 'wall_ball', reps: 20, loadKg: 6 }],
+      },
+    ];
+    expect([easeAfter(wallBalls(5), [0]), easeAfter(wallBalls(4), [0])]).toEqual([
+      'tired_legs',
+      undefined,
+    ]);
   });
 
   it('counts a leg day that was ticked off, but not one that was skipped', () => {

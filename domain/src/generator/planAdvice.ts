@@ -1,13 +1,11 @@
 import { daysBetween, shiftDay } from '../calendar/days';
-import { exerciseOf } from '../catalog/exercises';
 import type { Plan, PlanSession } from '../model/plan';
 import { type SessionKind } from '../model/vocabulary';
 import type { Workout } from '../model/workout';
 import { isDone, isOpen } from '../plan/sessionStatus';
 import { type LogSummary } from '../progress/logSummary';
 import { countOf } from '../text/words';
-import { isEasy } from '../workout/targets';
-import { groupOf } from './pool';
+import { isLegDay } from '../workout/legDay';
 import { type Ease } from './request';
 
 export interface Advice {
@@ -41,30 +39,21 @@ function raceAdvice(raceDate: string | undefined, today: string): Advice | undef
   };
 }
 
-/** Sled work, or strength sets for the legs. */
-function isLegDay(workout: Workout | undefined): boolean {
-  return (workout?.blocks ?? []).some(
-    ({ role, format, items }) =>
-      role === 'main' &&
-      items.some((item) => {
-        const exercise = exerciseOf(item.exerciseId);
-        const isLegLift = format === 'straight' && groupOf(exercise) === 'legs';
-        return !isEasy(item) && (isLegLift || exercise.equipment === 'sled');
-      }),
-  );
-}
-
 function legsAdvice({ plan, logs, workouts }: Training, today: string): Advice | undefined {
   const yesterday = shiftDay(today, -1);
   // A logged session counts on the day that it was done, which may not be the day it was planned for.
   const tickedOff = (plan?.sessions ?? []).filter((session) => isDone(session) && !session.logId);
   const heavy = [
     ...logs,
-    ...tickedOff.map((session) => ({ ...session, localDate: session.scheduledDate })),
+    ...tickedOff.map((session) => ({
+      ...session,
+      localDate: session.scheduledDate,
+      legDay: undefined,
+    })),
   ].find(
-    ({ localDate, kind, workoutId }) =>
+    ({ localDate, kind, workoutId, legDay }) =>
       (localDate === today || localDate === yesterday) &&
-      (RACING_KINDS.includes(kind) || isLegDay(workouts[workoutId])),
+      (RACING_KINDS.includes(kind) || (legDay ?? isLegDay(workouts[workoutId]?.blocks ?? []))),
   );
   if (!heavy) return undefined;
   const when = heavy.localDate === today ? 'today' : 'yesterday';

@@ -1,4 +1,5 @@
 import { canDo, chooseLoad, type LoadChoice } from '../athlete/loads';
+import { isRuledOut } from '../athlete/ruledOut';
 import { isPacedRun } from '../athlete/speeds';
 import { EXERCISES } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
@@ -40,7 +41,7 @@ const LIGHT_SHARE = 0.7;
 const BAND_LOAD_FIT = 0.5;
 
 /** These leave the legs sore for a day or two. */
-const POUNDING_MOVEMENTS = ['jump', 'sled', 'burpee', 'hamstring', 'wall_sit'];
+const POUNDING_MOVEMENTS = ['sled', 'burpee', 'hamstring', 'wall_sit'];
 
 export function groupOf({ id, pattern, movement, uses }: Exercise): Group {
   if (uses.includes('engine')) return 'engine';
@@ -50,9 +51,13 @@ export function groupOf({ id, pattern, movement, uses }: Exercise): Group {
   return pattern === 'cardio' ? 'burst' : pattern;
 }
 
+/** Running, walking or a machine: its dose is set by the block, not by the exercise. */
+export const isPiece = ({ group }: Candidate): boolean => group === 'engine' || group === 'walk';
+
 function isHardOnLegs(exercise: Exercise, ease: Ease): boolean {
   const group = groupOf(exercise);
   return (
+    exercise.jumps === true ||
     POUNDING_MOVEMENTS.includes(exercise.movement) ||
     (group === 'legs' &&
       (ease === 'tired_legs' ||
@@ -64,13 +69,12 @@ function isHardOnLegs(exercise: Exercise, ease: Ease): boolean {
 
 /** The limits that hold in every block, the warm-up and cool-down too. */
 export function isAllowed(exercise: Exercise, request: GeneratorRequest): boolean {
-  const { kit, trainee, quiet, sparedJoints, excludedExerciseIds, ease } = request;
+  const { kit, trainee, quiet, ease } = request;
   return (
     canDo(exercise, kit) &&
     LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
     (exercise.quiet || !quiet) &&
-    !sparedJoints?.some((joint) => exercise.stresses.includes(joint)) &&
-    !excludedExerciseIds?.includes(exercise.id) &&
+    !isRuledOut(exercise, request) &&
     !(ease && isHardOnLegs(exercise, ease))
   );
 }
@@ -118,7 +122,9 @@ const WEIGHTED_ROWS = ['kb_row', 'db_row', 'band_row'];
 /** A stand-in is pointless beside any of the real things. */
 const SUPERSEDED_BY: Record<string, readonly string[]> = {
   band_ski_pull: ['ski'],
-  fast_hinge: ['ski'],
+  fast_hinge: ['ski', 'row', 'kb_swing', 'band_ski_pull'],
+  squat_reach: ['wall_ball', 'kb_thruster', 'db_thruster', 'band_thruster'],
+  shadow_skipping: ['skipping'],
   band_backward_walk: ['sled_pull'],
   wall_drive: ['sled_push'],
   ball_thruster: ['wall_ball'],
@@ -131,9 +137,14 @@ const SUPERSEDED_BY: Record<string, readonly string[]> = {
   elbow_bridge: WEIGHTED_ROWS,
 };
 
+const isForMainWork = ({ uses }: Exercise): boolean =>
+  uses.some((use) => use !== 'warmup' && use !== 'cooldown');
+
 /** Every exercise that the main blocks may use. */
 export function poolFor(request: GeneratorRequest): Candidate[] {
-  const doable = EXERCISES.filter((exercise) => isAllowed(exercise, request))
+  const doable = EXERCISES.filter(
+    (exercise) => isForMainWork(exercise) && isAllowed(exercise, request),
+  )
     .map((exercise) => candidateOf(exercise, request))
     .filter((candidate) => candidate !== undefined);
   const ids = new Set(doable.map(({ exercise }) => exercise.id));
@@ -147,4 +158,16 @@ export function poolFor(request: GeneratorRequest): Candidate[] {
       (walks || group !== 'walk') &&
       !SUPERSEDED_BY[id]?.some((other) => ids.has(other)),
   );
+}
+
+const groupsByPool = new WeakMap<readonly Candidate[], Partial<Record<Group, Candidate[]>>>();
+
+export function inGroup(pool: readonly Candidate[], group: Group): readonly Candidate[] {
+  let groups = groupsByPool.get(pool);
+  if (!groups) {
+    groups = {};
+    for (const candidate of pool) (groups[candidate.group] ??= []).push(candidate);
+    groupsByPool.set(pool, groups);
+  }
+  return groups[group] ?? [];
 }

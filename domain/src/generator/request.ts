@@ -1,13 +1,14 @@
+import { type ExerciseLimits } from '../athlete/ruledOut';
 import { type Trainee } from '../athlete/trainee';
 import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
 import type { Kit } from '../model/profile';
-import { type Joint, type Level, type RacePart, type TrainingFocus } from '../model/vocabulary';
+import { type Level, type RacePart, type TrainingFocus } from '../model/vocabulary';
 
 /** Why the plan wants a lighter workout today. */
 export type Ease = 'tired_legs' | 'key_session' | 'race_week';
 
-export interface GeneratorRequest {
+export interface GeneratorRequest extends ExerciseLimits {
   trainee: Trainee;
   kit: Kit;
   durationMin: number;
@@ -16,8 +17,6 @@ export interface GeneratorRequest {
   seed: number;
   /** Only what makes no noise and fits on a mat. */
   quiet?: boolean;
-  sparedJoints?: readonly Joint[];
-  excludedExerciseIds?: readonly string[];
   /** The parts of the race to work on. */
   stations?: readonly RacePart[];
   ease?: Ease;

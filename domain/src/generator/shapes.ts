@@ -1,8 +1,11 @@
-import { type Candidate } from './pool';
+import { isBarOrSled } from '../workout/primers';
+import { isForPower } from './dosing';
+import { type Candidate, inGroup } from './pool';
 import { type Recipe, type Timing } from './recipes/recipe';
 import { RECIPES } from './recipes/recipes';
-import { type Role } from './roles';
+import { type Role, ROLES } from './roles';
 import { type Casting, type SlotNeeds } from './slotNeeds';
+import { hasLimits, MAKESHIFT_ODDS } from './standards';
 import { capUsed } from './volume';
 
 /** A recipe with one of its line-ups, and the chance of trying it next. */
@@ -13,15 +16,17 @@ export interface Shape {
 }
 
 /** A recipe that the workout already has is a last resort. */
-const REPEAT_ODDS = 0.08;
+const REPEAT_ODDS = 0.01;
 /** One or two exercises allow few variations, so such a block is rarer in a workout of one block, or of two. */
 const FEW_EXERCISES_ODDS = [0.07, 0.4];
-const FLOOR_BESIDE_ENGINE_ODDS = 0.08;
+const FLOOR_BESIDE_ENGINE_ODDS = 0.03;
 /** With this much of its cap used, a run or machine cannot carry another block. */
 const ENGINE_SPENT = 0.6;
 
 /** The rest between sets, by how much the heaviest lift takes out of the athlete. */
 const LIFT_REST_SEC = { barOrSled: [90, 150], loaded: [60, 120], light: [45, 90] } as const;
+/** With less, the next set is no longer fast. */
+const POWER_REST_SEC = 60;
 const FULL_LOAD_FIT = 0.75;
 
 function suits(recipe: Recipe, { kind, effort, request, tally }: SlotNeeds): boolean {
@@ -43,29 +48,60 @@ function canLast(
   return !isClocked || rounds[1] * roles.length * 60 >= targetSec - toleranceSec;
 }
 
-export function shapesFor(needs: SlotNeeds): Shape[] {
-  const { tally, pool, blockCount } = needs;
-  const hasEngine = pool.some(
-    ({ exercise, group }) => group === 'engine' && capUsed(exercise, tally.volume) < ENGINE_SPENT,
+/** From this length, two lifts are too few for a whole strength workout. */
+const THREE_LIFTS_FROM_MIN = 25;
+
+function liftsTooLittle(roles: readonly Role[], { kind, liftsAlone, request }: SlotNeeds): boolean {
+  if (kind !== 'lift' || !liftsAlone || request.durationMin < THREE_LIFTS_FROM_MIN) return false;
+  return roles.filter((role) => ROLES[role].use === 'lift').length < 3;
+}
+
+/** A long list in a short block is two hurried sets of everything. */
+const LONG_LIST = { from: 5, secEach: 130 };
+
+function hasTimeFor({ format }: Recipe, { length }: readonly Role[], needs: SlotNeeds): boolean {
+  return (
+    format !== 'straight' ||
+    length < LONG_LIST.from ||
+    length * LONG_LIST.secEach <= needs.targetSec
   );
-  const hasLongEasy = pool.some(({ group }) => group === 'engine' || group === 'walk');
+}
+
+export function shapesFor(needs: SlotNeeds): Shape[] {
+  const { tally, pool, blockCount, request, effort } = needs;
+  const isFresh = ({ exercise }: Candidate): boolean =>
+    capUsed(exercise, tally.volume) < ENGINE_SPENT;
+  const [engines, walks] = [inGroup(pool, 'engine'), inGroup(pool, 'walk')];
+  const hasEngine = engines.some(isFresh);
+  const canLeaveFloor = hasEngine || (effort === 'easy' && walks.some(isFresh));
+  const opensOnEngine = hasEngine && request.focus === 'endurance' && tally.titles.length === 0;
+  const longPieces = engines.length + walks.length;
   const canCast = (roles: readonly Role[]): boolean =>
-    (hasLongEasy || !roles.includes('longEasy')) &&
+    longPieces >= roles.filter((role) => role === 'longEasy').length &&
     (hasEngine || !(roles.includes('engine') || roles.includes('run')));
-  return RECIPES.filter((recipe) => suits(recipe, needs)).flatMap((recipe) => {
+
+  const shapes: Shape[] = [];
+  for (const recipe of RECIPES) {
+    if (!suits(recipe, needs)) continue;
     const { weight = 1, title, lineUps, onFloor } = recipe;
-    const odds =
+    const recipeOdds =
       (weight / lineUps.length) *
       (tally.titles.includes(title) ? REPEAT_ODDS : 1) *
-      (onFloor && hasEngine && blockCount > 1 ? FLOOR_BESIDE_ENGINE_ODDS : 1);
-    return lineUps
-      .filter((roles) => canCast(roles) && canLast(recipe, roles, needs))
-      .map((roles) => ({
+      (onFloor && canLeaveFloor ? FLOOR_BESIDE_ENGINE_ODDS : 1);
+    for (const roles of lineUps) {
+      if (!canCast(roles) || !hasTimeFor(recipe, roles, needs) || !canLast(recipe, roles, needs))
+        continue;
+      const isMakeshift = (opensOnEngine && onFloor) || liftsTooLittle(roles, needs);
+      if (isMakeshift && !hasLimits(request)) continue;
+      const sizeOdds = roles.length < 3 ? (FEW_EXERCISES_ODDS[blockCount - 1] ?? 1) : 1;
+      shapes.push({
         recipe,
         roles,
-        odds: odds * (roles.length < 3 ? (FEW_EXERCISES_ODDS[blockCount - 1] ?? 1) : 1),
-      }));
-  });
+        odds: recipeOdds * sizeOdds * (isMakeshift ? MAKESHIFT_ODDS : 1),
+      });
+    }
+  }
+  return shapes;
 }
 
 function liftRestSec(
@@ -73,10 +109,7 @@ function liftRestSec(
   { effort, request }: Casting,
 ): readonly [number, number] {
   if (effort === 'easy' || request.trainee.level === 'beginner') return LIFT_REST_SEC.light;
-  if (
-    cast.some(({ exercise }) => exercise.equipment === 'barbell' || exercise.equipment === 'sled')
-  )
-    return LIFT_REST_SEC.barOrSled;
+  if (cast.some(({ exercise }) => isBarOrSled(exercise))) return LIFT_REST_SEC.barOrSled;
   const isLoaded = cast.some(({ load, loadFit }) => load && loadFit >= FULL_LOAD_FIT);
   return isLoaded ? LIFT_REST_SEC.loaded : LIFT_REST_SEC.light;
 }
@@ -84,7 +117,10 @@ function liftRestSec(
 /** The recipe's timings that suit this athlete and these exercises. */
 export function timingsFor(cast: readonly Candidate[], casting: Casting): Timing[] {
   const { recipe, request } = casting;
-  const [least, most] = recipe.kind === 'lift' ? liftRestSec(cast, casting) : [0, Infinity];
+  const [liftLeast, most] = recipe.kind === 'lift' ? liftRestSec(cast, casting) : [0, Infinity];
+  const isExplosive =
+    recipe.format === 'straight' && cast.some(({ exercise }) => isForPower(exercise));
+  const least = isExplosive ? Math.max(liftLeast, POWER_REST_SEC) : liftLeast;
   return recipe.timings.filter(
     ({ trained, restSec = 0 }) =>
       !(trained && request.trainee.level === 'beginner') && least <= restSec && restSec <= most,

@@ -23,6 +23,8 @@ export interface SlotNeeds {
   late: boolean;
   /** How many main blocks the workout has. */
   blockCount: number;
+  /** No other block of the workout lifts. */
+  liftsAlone: boolean;
   /** No block uses the athlete's kit yet, and this one could. */
   wantsKit: boolean;
 }

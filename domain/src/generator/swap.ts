@@ -1,17 +1,18 @@
 import { exerciseOf } from '../catalog/exercises';
-import type { Exercise } from '../model/exercise';
+import type { Exercise, Use } from '../model/exercise';
+import { type BlockRole } from '../model/vocabulary';
 import type { Block, Item, WorkoutBody } from '../model/workout';
-import { warmUp } from '../workout/bookends';
-import { blockSec, estimateMin, estimateSec, itemSec } from '../workout/estimate';
-import { bookendSetting, describeMain, mainBlocksOf } from './assemble';
+import { blockSec, estimateSec, itemSec } from '../workout/estimate';
+import { mainBlocksOf, withMain } from './assemble';
 import { isInProportion } from './compose';
 import { fitsMinute, itemFor } from './dosing';
 import { fitsBeside, fitsRecipe } from './pairing';
-import { type Candidate, groupOf, poolFor } from './pool';
+import { type Candidate, groupOf, isPiece, poolFor } from './pool';
 import { type Recipe } from './recipes/recipe';
 import { effortOf, recipeOf } from './recipes/recipes';
 import { type GeneratorRequest } from './request';
-import { withLength } from './sizing';
+import { roundsFor, withLength } from './sizing';
+import { hasLimits, isMakeshift } from './standards';
 import { exercisesIn } from './tally';
 import { capUsed, volumeOf } from './volume';
 
@@ -33,15 +34,11 @@ const ENOUGH_OPTIONS = 4;
 const LONGEST_FLOOR_PIECE_SEC = 75;
 const TIME_TOLERANCE = 0.1;
 
-function doesSameJob({ uses }: Exercise, old: Exercise, block: Block, { kind }: Recipe): boolean {
-  if (kind === 'lift' || kind === 'power' || kind === 'support') {
-    const job =
-      kind === 'lift' && old.uses.includes('lift')
-        ? 'lift'
-        : (['power', 'accessory'] as const).find((use) => old.uses.includes(use));
-    return uses.includes(job ?? 'lift');
-  }
-  return uses.includes(effortOf(block) === 'easy' ? 'easy' : 'circuit');
+/** What an exercise is in its block for. */
+function jobOf({ uses }: Exercise, block: Block, { kind, format }: Recipe): Use {
+  if (format !== 'straight') return effortOf(block) === 'easy' ? 'easy' : 'circuit';
+  if (kind === 'lift' && uses.includes('lift')) return 'lift';
+  return (['power', 'accessory', 'easy'] as const).find((use) => uses.includes(use)) ?? 'lift';
 }
 
 function likeness({ exercise, group, loadFit }: Candidate, old: Exercise): number {
@@ -62,8 +59,9 @@ function blockWith(
   old: Exercise,
   block: Block,
   recipe: Recipe,
-  { trainee }: GeneratorRequest,
+  request: GeneratorRequest,
 ): Block | undefined {
+  const { trainee, durationMin } = request;
   let step = 0;
   const items = block.items.map((item) => {
     if (item.exerciseId !== old.id) return item;
@@ -71,7 +69,7 @@ function blockWith(
     const pieceSec = itemSec(item, trainee) / share;
     return itemFor(
       candidate,
-      { recipe, effort: effortOf(block), trainee, pieceSec, workSec: block.workSec },
+      { recipe, effort: effortOf(block), trainee, durationMin, pieceSec, workSec: block.workSec },
       share,
     );
   });
@@ -85,7 +83,8 @@ function blockWith(
   if (block.format === 'amrap' || block.format === 'emom' || block.workSec)
     return { ...block, items };
   const { rounds = 1 } = block;
-  const range = [Math.min(rounds, recipe.rounds[0]), Math.max(rounds, recipe.rounds[1])] as const;
+  const [fewest, most] = roundsFor(recipe, request);
+  const range = [Math.min(rounds, fewest), Math.max(rounds, most)] as const;
   return withLength({ ...block, items }, blockSec(block, trainee), range, trainee);
 }
 
@@ -123,19 +122,24 @@ function fittingCandidates(
     groupOf(old) === 'engine' &&
     (others.length === 0 ||
       (block.workSec ?? itemSec(item, request.trainee)) > LONGEST_FLOOR_PIECE_SEC);
+  const job = jobOf(old, block, recipe);
+  const post = { request, pool, recipe, effort: effortOf(block) };
   return pool
     .filter((candidate) => {
-      const { exercise, group } = candidate;
-      const isEngine = group === 'engine' || group === 'walk';
+      const { exercise } = candidate;
       return (
         exercise !== old &&
-        (isEngine || (!needsEngine && !inUse.includes(exercise))) &&
-        doesSameJob(exercise, old, block, recipe) &&
+        (isPiece(candidate) || (!needsEngine && !inUse.includes(exercise))) &&
+        exercise.uses.includes(job) &&
+        (hasLimits(request) || !isMakeshift(candidate, job, post)) &&
         fitsRecipe(exercise, recipe) &&
         fitsBeside(candidate, cast, neighbours, recipe)
       );
     })
-    .map((candidate) => ({ candidate, score: likeness(candidate, old) }))
+    .map((candidate) => ({
+      candidate,
+      score: isMakeshift(candidate, job, post) ? 0 : 1 + likeness(candidate, old),
+    }))
     .sort((a, b) => b.score - a.score)
     .map(({ candidate }) => candidate);
 }
@@ -160,9 +164,9 @@ export function swapOptions(
   const wasInProportion = isInProportion(main, request);
   const elsewhere = volumeOf(
     main.filter((other) => other !== block),
-    trainee,
+    request,
   );
-  const nowVolume = volumeOf([block], trainee, elsewhere);
+  const nowVolume = volumeOf([block], request, elsewhere);
 
   const swaps: Swap[] = [];
   for (const candidate of fittingCandidates(workout, block, item, recipe, request)) {
@@ -170,7 +174,7 @@ export function swapOptions(
     const next = blockWith(candidate, old, block, recipe, request);
     const nextItem = next?.items[itemIndex];
     if (!next || !nextItem) continue;
-    const volume = volumeOf([next], trainee, elsewhere);
+    const volume = volumeOf([next], request, elsewhere);
     const withinCaps = exercisesIn(next).every(
       (exercise) => capUsed(exercise, volume) <= Math.max(1, capUsed(exercise, nowVolume)),
     );
@@ -187,38 +191,21 @@ export function swapOptions(
   return swaps;
 }
 
-/** The workout with a swap made. A title or purpose that the athlete wrote is kept. */
+/** The workout with a swap made. The warm-up rehearses the main work, so it follows unless the athlete has edited it. */
 export function withSwap(
   workout: WorkoutBody,
-  { blockIndex, itemIndex }: Place,
+  { blockIndex }: Place,
   swap: Swap,
   request: GeneratorRequest,
+  editedRoles: readonly BlockRole[] = [],
 ): WorkoutBody {
-  const { trainee } = request;
-  const oldId = workout.blocks[blockIndex]?.items[itemIndex]?.exerciseId;
-  const swapped = {
-    ...workout,
-    blocks: workout.blocks.map((block, index) => (index === blockIndex ? swap.block : block)),
-  };
-  const main = mainBlocksOf(swapped);
-  // The warm-up rehearses the main work, so it must not rehearse what has gone.
-  const blocks = swapped.blocks.map((block) =>
-    block.role === 'warmup' && block.items.some(({ exerciseId }) => exerciseId === oldId)
-      ? warmUp(main, bookendSetting(request), blockSec(block, trainee))
-      : block,
+  const blocks = workout.blocks.map((block, index) => (index === blockIndex ? swap.block : block));
+  const staleRoles: BlockRole[] = editedRoles.includes('warmup') ? [] : ['warmup'];
+  return withMain(
+    workout,
+    mainBlocksOf({ ...workout, blocks }),
+    staleRoles,
+    request,
+    poolFor(request),
   );
-  const pool = poolFor(request);
-  const before = describeMain(mainBlocksOf(workout), request, pool);
-  const after = describeMain(main, request, pool);
-  return {
-    ...workout,
-    title: workout.title === before.title ? after.title : workout.title,
-    purpose: workout.purpose === before.purpose ? after.purpose : workout.purpose,
-    notices: [
-      ...(workout.notices ?? []).filter((notice) => !before.notices.includes(notice)),
-      ...after.notices,
-    ],
-    estDurationMin: estimateMin(blocks, trainee),
-    blocks,
-  };
 }

@@ -1,15 +1,16 @@
 import { isPacedRun } from '../athlete/speeds';
-import { EXERCISES } from '../catalog/exercises';
+import { exerciseOf, EXERCISES } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
 import { type RacePart } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
-import { type Candidate, isAllowed } from './pool';
+import { standInsFor } from '../workout/standIns';
+import { type Candidate, type Group, groupOf, isAllowed } from './pool';
 import { type BlockKind, type Effort } from './recipes/recipe';
 import { type GeneratorRequest } from './request';
 
-/** Multipliers of an exercise's chance: the station itself, work aimed at it, and work that also helps it. */
-const WISH_ODDS = { itself: 300, aimed: 40, helps: 10 };
+/** Multipliers of an exercise's chance: the station itself, its usual stand-in, work aimed at it, and work that also helps it. */
+const WISH_ODDS = { itself: 1000, standIn: 200, aimed: 30, helps: 10 };
 
 /** Below this a strength workout has no room for a conditioning block. */
 const STRENGTH_FINISHER_FROM_MIN = 25;
@@ -19,9 +20,27 @@ const ALWAYS_RUN_FROM_MIN = 25;
 const isItself = (exercise: Exercise, part: RacePart): boolean =>
   part === 'run' ? isPacedRun(exercise) : exercise.station === part;
 
-/** Stretches and trunk work help every station a little, but stand in for none. */
-const trains = ({ serves, pattern }: Exercise, part: RacePart): boolean =>
-  serves.includes(part) && pattern !== 'mobility' && pattern !== 'core';
+/** The work that can stand in for each part. A floor press helps the sled push a little, but is no stand-in for it. */
+// prettier-ignore
+const STAND_IN_GROUPS: Record<RacePart, readonly Group[]> = {
+  run:               ['engine', 'walk', 'burst', 'legs', 'hinge'],
+  ski:               ['engine', 'burst', 'pull', 'hinge'],
+  sled_push:         ['burst', 'legs'],
+  sled_pull:         ['pull', 'hinge', 'legs'],
+  burpee_broad_jump: ['burst', 'legs', 'hinge', 'push'],
+  row:               ['engine', 'burst', 'pull', 'hinge'],
+  farmers_carry:     ['carry', 'core'],
+  sandbag_lunge:     ['legs'],
+  wall_ball:         ['legs', 'push'],
+};
+
+export const trains = (exercise: Exercise, part: RacePart): boolean =>
+  exercise.serves.includes(part) && STAND_IN_GROUPS[part].includes(groupOf(exercise));
+
+function nearnessTo(part: RacePart, { id, serves }: Exercise): keyof typeof WISH_ODDS {
+  if (standInsFor(exerciseOf(part), false, 0).some((ids) => ids.includes(id))) return 'standIn';
+  return serves[0] === part ? 'aimed' : 'helps';
+}
 
 export function wishWeight(
   exercise: Exercise,
@@ -33,7 +52,7 @@ export function wishWeight(
     if (!trains(exercise, part) || cast.some((other) => isItself(other.exercise, part))) continue;
     if (isItself(exercise, part)) return WISH_ODDS.itself;
     if (cast.some((other) => trains(other.exercise, part))) continue;
-    odds = Math.max(odds, exercise.serves[0] === part ? WISH_ODDS.aimed : WISH_ODDS.helps);
+    odds = Math.max(odds, WISH_ODDS[nearnessTo(part, exercise)]);
   }
   return odds;
 }
@@ -122,7 +141,10 @@ export function wishNotices(
   for (const part of request.stations ?? []) {
     if (exercises.some((exercise) => isItself(exercise, part))) continue;
     const helpers = new Set(
-      exercises.filter((exercise) => trains(exercise, part)).map(({ name }) => name),
+      exercises
+        .filter((exercise) => trains(exercise, part))
+        .sort((a, b) => WISH_ODDS[nearnessTo(part, b)] - WISH_ODDS[nearnessTo(part, a)])
+        .map(({ name }) => name),
     );
     if (helpers.size === 0) missing.push(RACE_PART_LABELS[part]);
     else

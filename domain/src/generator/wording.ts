@@ -1,3 +1,4 @@
+import type { Exercise } from '../model/exercise';
 import { type RacePart, RACE_PARTS, type TrainingFocus } from '../model/vocabulary';
 import type { Block } from '../model/workout';
 import { RACE_PART_LABELS } from '../text/labels';
@@ -5,7 +6,8 @@ import { capitalised, listOf } from '../text/words';
 import { type Effort } from './recipes/recipe';
 import { effortOf, recipeOf } from './recipes/recipes';
 import { type Ease, type GeneratorRequest } from './request';
-import { exercisesIn } from './tally';
+import { exercisesOf } from './tally';
+import { trains } from './wishes';
 
 // prettier-ignore
 const WORDS_BY_MOVEMENT: Record<string, string> = {
@@ -21,7 +23,8 @@ const WORDS_BY_MOVEMENT: Record<string, string> = {
 const WORDS_BY_ID: Record<string, string> = {
   wall_ball: 'wall ball', kb_snatch: 'snatch', db_snatch: 'snatch', box_step_up: 'step-up',
   box_step_over: 'step-up', squat_reach: 'squat', single_leg_deadlift: 'hinge', good_morning: 'hinge',
-  band_good_morning: 'hinge', band_backward_walk: 'band', pike_push_up: 'push-up',
+  band_good_morning: 'hinge', paused_single_leg_deadlift: 'hinge',
+  band_backward_walk: 'band', pike_push_up: 'push-up',
 };
 
 const FEELS: Record<TrainingFocus, Record<Effort, string>> = {
@@ -59,36 +62,40 @@ function leadBlocks(main: readonly Block[]): readonly Block[] {
 
 /** Named after two of its exercises, those with kit first. */
 export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): string {
-  const exercises = leadBlocks(main).flatMap(exercisesIn);
-  const words = [...exercises.filter(({ equipment }) => equipment), ...exercises].flatMap(
-    ({ id, movement }) => WORDS_BY_ID[id] ?? WORDS_BY_MOVEMENT[movement] ?? [],
+  const blocks = leadBlocks(main);
+  const isLifting = blocks.every((block) => recipeOf(block)?.kind === 'lift');
+  const exercises = exercisesOf(blocks).filter(
+    ({ uses }) => !isLifting || uses.includes('lift') || uses.includes('power'),
   );
+  const words = [...exercises.filter(({ equipment }) => equipment), ...exercises]
+    .map(({ id, movement }) => WORDS_BY_ID[id] ?? WORDS_BY_MOVEMENT[movement])
+    .filter((word) => word !== undefined);
   const lead = listOf([...new Set(words)].slice(0, 2)) || 'floor';
   return capitalised(`${lead} ${focus}`);
 }
 
-/** The parts of the race that the main work helps most. */
+/** What an exercise does for a part of the race: it is that part, is aimed at it, trains it, or only supports it. */
+function helpScore(exercise: Exercise, part: RacePart): number {
+  const { serves, station, uses } = exercise;
+  if (station === part || (uses.includes('engine') && serves[0] === part)) return 6;
+  if (!trains(exercise, part)) return 0.25;
+  return serves[0] === part ? 2 : 1;
+}
+
+/** The parts of the race that the main work helps most, those asked for first. */
 function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePart[] {
-  const lead = leadBlocks(main).flatMap(exercisesIn);
-  const exercises = main
-    .flatMap(exercisesIn)
-    .filter(
-      (exercise) =>
-        lead.includes(exercise) ||
-        exercise.equipment ||
-        exercise.serves.some((part) => asked.includes(part)),
-    );
-  const scoreOf = (part: RacePart): number =>
-    exercises.reduce((score, { serves, station, uses }) => {
-      if (!serves.includes(part)) return score;
-      const isItself = station === part || (uses.includes('engine') && serves[0] === part);
-      return score + (asked.includes(part) ? 20 : 0) + (isItself ? 6 : serves[0] === part ? 2 : 1);
-    }, 0);
-  return RACE_PARTS.map((part) => ({ part, score: scoreOf(part) }))
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score || RACE_PARTS.indexOf(a.part) - RACE_PARTS.indexOf(b.part))
-    .slice(0, MAX_PARTS_NAMED)
-    .map(({ part }) => part);
+  const lead = exercisesOf(leadBlocks(main));
+  const scores = new Map<RacePart, number>();
+  for (const exercise of exercisesOf(main))
+    for (const part of exercise.serves) {
+      const isAsked = asked.includes(part) && trains(exercise, part);
+      if (!isAsked && !exercise.equipment && !lead.includes(exercise)) continue;
+      scores.set(part, (scores.get(part) ?? 0) + helpScore(exercise, part) + (isAsked ? 20 : 0));
+    }
+  const scoreOf = (part: RacePart): number => scores.get(part) ?? 0;
+  return RACE_PARTS.filter((part) => scores.has(part))
+    .sort((a, b) => scoreOf(b) - scoreOf(a) || RACE_PARTS.indexOf(a) - RACE_PARTS.indexOf(b))
+    .slice(0, MAX_PARTS_NAMED);
 }
 
 /** The intended feel, and the parts of the race that it helps. */

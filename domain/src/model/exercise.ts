@@ -30,6 +30,8 @@ export const exerciseSchema = z.object({
   serves: z.array(z.enum(RACE_PARTS)),
   /** Makes no noise and fits on a mat. */
   quiet: z.boolean(),
+  /** Both feet leave the floor, again and again. Such work shares one cap on impact. */
+  jumps: z.boolean().optional(),
   minLevel: z.enum(LEVELS),
   /** An easy version, chosen for hard work past beginner level only when nothing better fits. */
   gentle: z.boolean().optional(),
@@ -54,3 +56,4 @@ export const exerciseSchema = z.object({
   harder: z.string(),
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
+export type Use = Exercise['uses'][number];

@@ -62,6 +62,8 @@ export const workoutLogSchema = z.object({
   title: titleSchema.default('Workout'),
   /** Played from a draft that was never saved, so no workout has `workoutId` and none was deleted. */
   oneOff: z.boolean().optional(),
+  /** The work that was done was heavy on the legs. */
+  legDay: z.boolean().optional(),
   /** The day it began where the athlete was. */
   localDate: dateSchema.optional(),
   sessionId: idSchema.optional(),

@@ -80,6 +80,7 @@ export const FORMATS = ['amrap', 'emom', 'for_time', 'interval', 'straight'] as 
 export type Format = (typeof FORMATS)[number];
 
 export const BLOCK_ROLES = ['warmup', 'main', 'cooldown'] as const;
+export type BlockRole = (typeof BLOCK_ROLES)[number];
 
 export const PACE_ZONES = ['easy', 'threshold', 'interval', 'race'] as const;
 export type PaceZone = (typeof PACE_ZONES)[number];

@@ -8,6 +8,7 @@ export type LogSummary = Pick<
   | 'workoutId'
   | 'title'
   | 'oneOff'
+  | 'legDay'
   | 'sessionId'
   | 'enrollmentId'
   | 'family'
@@ -64,6 +65,7 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     workoutId,
     title,
     oneOff,
+    legDay: log.legDay,
     sessionId,
     enrollmentId,
     family,

@@ -3,6 +3,7 @@ import type { PlanSession } from '../model/plan';
 import type { WorkoutBody } from '../model/workout';
 import { dayOfDate } from '../calendar/days';
 import type { Origin } from '../model/origin';
+import { isLegDay } from '../workout/legDay';
 import type { FinishForm } from './finishForm';
 import type { Outcome } from './outcome';
 import { shareFields, type ShareTargetId } from './shareStatus';
@@ -71,7 +72,7 @@ export const awaitsKeepOrDiscard = (live: LiveWorkout): boolean =>
   live.timer.end?.by === 'abandoned' && !live.kept;
 
 export function logOf(
-  { logFields, form = {} }: LiveWorkout,
+  { logFields, blocks, form = {} }: LiveWorkout,
   outcome: Outcome,
   sharing: Record<ShareTargetId, boolean>,
   origin: Origin,
@@ -79,6 +80,9 @@ export function logOf(
   return {
     ...logFields,
     ...outcome,
+    legDay: isLegDay(
+      blocks.filter(({ order }) => outcome.splits.some(({ blockOrder }) => blockOrder === order)),
+    ),
     userId: origin.userId,
     updatedAt: origin.now,
     deleted: false,

@@ -1,13 +1,14 @@
-import { canDo, chooseLoad } from '../athlete/loads';
+import { canDo } from '../athlete/loads';
 import { isPacedRun } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
-import { exerciseOf } from '../catalog/exercises';
-import { type Exercise } from '../model/exercise';
+import { exerciseOf, EXERCISES } from '../catalog/exercises';
+import { type Exercise, type Use } from '../model/exercise';
 import { type Kit } from '../model/profile';
 import { type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { itemsOf } from './items';
-import { isEasy, withPace } from './targets';
+import { primersFor } from './primers';
+import { withPace } from './targets';
 
 export interface BookendSetting {
   trainee: Trainee;
@@ -47,10 +48,13 @@ const STRETCHES: Record<Demand, readonly string[]> = {
   mobility: ['childs_pose', 'supine_twist', 'slow_breathing'],
 };
 
-const FLOOR_PULSE_RAISERS = ['step_jack', 'march_on_spot'];
+const FLOOR_PULSE_RAISERS = {
+  beginner: ['step_jack', 'march_on_spot'],
+  trained: ['jog_on_spot', 'step_jack', 'march_on_spot'],
+};
 const DRILL_SEC = 30;
-/** Where drills are most of the warm-up, they are longer rather than many. */
-const FLOOR_DRILL_SEC = 45;
+/** Where drills are most of a long warm-up, they are longer rather than many. */
+const LONG_DRILL = { fromSec: 4 * 60, sec: 45 };
 const STRETCH_SEC = 60;
 const MAX_DRILLS = 10;
 /** With a run or a machine to warm up on, the drills need no longer than this. */
@@ -61,10 +65,7 @@ const MAX_STRETCHES = 4;
 const MAX_FLOOR_PULSE_SEC = 120;
 /** Shorter than this, the time is better spent on drills than on setting off. */
 const MIN_ENGINE_PULSE_SEC = 90;
-/** A warm-up this long has room to rehearse the first hard effort. */
-const PRIMER_FROM_SEC = 4 * 60;
-const PRIMER_LOAD_SHARE = 0.55;
-const RPE = { pulse: 4, drill: 3, primer: 5, strides: 7, cooling: 2 };
+const RPE = { pulse: 4, drill: 3, cooling: 2 };
 
 function demandOf({ category, pattern, id }: Exercise): Demand {
   if (category === 'run') return 'run';
@@ -95,38 +96,30 @@ function pick(
   return [...picked];
 }
 
-/** The run or machine of the main work, else any at hand. */
+const isEngine = ({ exerciseId }: Item): boolean => exerciseOf(exerciseId).uses.includes('engine');
+
+/** The run or machine that the main work opens on, else any at hand. */
 function engineOf(main: readonly Block[], setting: BookendSetting): string | undefined {
-  const inMain = itemsOf(main)
-    .map((item) => item.exerciseId)
-    .filter((id) => exerciseOf(id).uses.includes('engine'));
+  const opening = main.find(({ items }) => items.some(isEngine));
+  const inMain = (opening?.items ?? []).filter(isEngine).map((item) => item.exerciseId);
   const runsFirst = inMain.filter((id) => isPacedRun(exerciseOf(id)));
   return [...runsFirst, ...inMain, 'row', 'bike', 'ski'].find((id) => isUsable(id, setting));
 }
 
-/** Strides before fast running, or a light set of the first loaded exercise. */
-function primerOf(main: readonly Block[], setting: BookendSetting): Item | undefined {
-  const first = itemsOf(main).find(
-    (item) => item.loadKg ?? (isPacedRun(exerciseOf(item.exerciseId)) && !isEasy(item)),
-  );
-  if (!first) return undefined;
-  if (!first.loadKg) {
-    const exerciseId = isUsable('strides', setting) ? 'strides' : first.exerciseId;
-    const note = 'Twice: build to today’s pace over 15 s, then ease off.';
-    return withPace(
-      { exerciseId, durationSec: 2 * DRILL_SEC, rpe: RPE.strides, note },
-      setting.trainee,
-    );
-  }
-  const { exerciseId } = first;
-  const lighter = chooseLoad(exerciseOf(exerciseId), first.loadKg * PRIMER_LOAD_SHARE, setting);
-  const loadKg = Math.min(lighter?.loadKg ?? first.loadKg, first.loadKg);
-  const note = 'A few smooth reps or steps, to rehearse it.';
-  return { exerciseId, durationSec: DRILL_SEC, loadKg, rpe: RPE.primer, note };
-}
-
 function timed(exerciseId: string, durationSec: number, rpe: number, trainee: Trainee): Item {
   return withPace({ exerciseId, durationSec, rpe }, trainee);
+}
+
+/** When the athlete has ruled out every usual choice: any other easy move, or else the main work done gently. */
+function lastResort(use: Use, main: readonly Block[], sec: number, setting: BookendSetting): Item {
+  const open = EXERCISES.filter(({ id, baseKg }) => !baseKg && isUsable(id, setting));
+  const other =
+    open.find(({ uses }) => uses.includes(use)) ?? open.find(({ uses }) => uses.includes('easy'));
+  const rpe = use === 'warmup' ? RPE.drill : RPE.cooling;
+  const [first] = itemsOf(main);
+  if (other || !first) return timed(other?.id ?? 'walk', sec, rpe, setting.trainee);
+  const gently = timed(first.exerciseId, sec, rpe, setting.trainee);
+  return { ...gently, ...(first.loadKg && { loadKg: first.loadKg }), note: 'Slowly, with breaks.' };
 }
 
 /** Whole multiples of 5 s that come as near as they can to `sec` between them. */
@@ -135,27 +128,33 @@ const eachSec = (sec: number, count: number): number =>
 
 /** Raises the pulse, moves the joints that `main` will use, then rehearses it. Every item runs by the clock. */
 export function warmUp(main: readonly Block[], setting: BookendSetting, sec: number): Block {
-  const { trainee } = setting;
-  const primer = sec >= PRIMER_FROM_SEC ? primerOf(main, setting) : undefined;
-  const leftSec = sec - (primer?.durationSec ?? 0);
+  const { trainee, kit } = setting;
+  const canStride = isUsable('strides', setting);
+  const primers = primersFor(itemsOf(main), sec, { trainee, kit, canStride });
+  const leftSec = primers.reduce((left, { durationSec = 0 }) => left - durationSec, sec);
   const engine = leftSec / 2 >= MIN_ENGINE_PULSE_SEC ? engineOf(main, setting) : undefined;
   const drillsSec = engine
     ? Math.min(leftSec / 2, MAX_DRILLS_SEC)
     : Math.max(leftSec / 2, leftSec - MAX_FLOOR_PULSE_SEC);
   const drillCount = Math.min(
     MAX_DRILLS,
-    Math.max(1, Math.floor(drillsSec / (engine ? DRILL_SEC : FLOOR_DRILL_SEC))),
+    Math.max(
+      1,
+      Math.floor(drillsSec / (engine || leftSec < LONG_DRILL.fromSec ? DRILL_SEC : LONG_DRILL.sec)),
+    ),
   );
   const drills = pick(DRILLS, main, drillCount, setting);
   const spareSec = leftSec - drills.length * DRILL_SEC;
-  const raiser = engine ?? FLOOR_PULSE_RAISERS.find((id) => isUsable(id, setting));
+  const floorRaisers = FLOOR_PULSE_RAISERS[trainee.level === 'beginner' ? 'beginner' : 'trained'];
+  const raiser = engine ?? floorRaisers.find((id) => isUsable(id, setting));
   const pulseSec = eachSec(engine ? spareSec : Math.min(spareSec, MAX_FLOOR_PULSE_SEC), 1);
   const drillSec = eachSec(leftSec - (raiser ? pulseSec : 0), drills.length);
   const items = [
     ...(raiser ? [timed(raiser, pulseSec, RPE.pulse, trainee)] : []),
     ...drills.map((id) => timed(id, drillSec, RPE.drill, trainee)),
-    ...(primer ? [primer] : []),
   ];
+  if (items.length === 0) items.push(lastResort('warmup', main, leftSec, setting));
+  items.push(...primers);
   return { order: 0, role: 'warmup', format: 'straight', rounds: 1, items };
 }
 
@@ -170,5 +169,6 @@ export function coolDown(main: readonly Block[], setting: BookendSetting, sec: n
     ...(walks ? [timed('walk', eachSec(walkSec, 1), RPE.cooling, setting.trainee)] : []),
     ...stretches.map((id) => timed(id, stretchSec, RPE.cooling, setting.trainee)),
   ];
+  if (items.length === 0) items.push(lastResort('cooldown', main, sec, setting));
   return { order: main.length + 1, role: 'cooldown', format: 'straight', rounds: 1, items };
 }

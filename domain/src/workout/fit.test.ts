@@ -46,7 +46,10 @@ describe('a fitted session', () => {
     expect(ids(runCoolDown)).toContain('calf_stretch');
     const [liftWarmUp, , liftCoolDown] = fitted([SQUATS]).blocks;
     expect(ids(liftWarmUp)).toContain('squat_pry');
-    expect(liftWarmUp.items.at(-1)).toMatchObject({ exerciseId: 'back_squat', loadKg: 22.5 });
+    expect(liftWarmUp.items.slice(-2)).toMatchObject([
+      { exerciseId: 'back_squat', loadKg: 20 },
+      { exerciseId: 'back_squat', loadKg: 30 },
+    ]);
     expect(ids(liftCoolDown)).toContain('quad_stretch');
   });
 

@@ -1,6 +1,7 @@
 import { secPerUnit } from '../../src/athlete/speeds';
 import { type Trainee } from '../../src/athlete/trainee';
 import { exerciseOf, findExercise } from '../../src/catalog/exercises';
+import type { Exercise } from '../../src/model/exercise';
 import type { Block, Item, WorkoutBody } from '../../src/model/workout';
 import { validateWorkout } from '../../src/workout/validate';
 import { generateWorkout } from '../../src/generator/generate';
@@ -15,6 +16,7 @@ const FOCUS_FORMATS = {
 };
 const MAX_BURPEES = { beginner: 50, intermediate: 80, advanced: 110 };
 const MAX_HARD_MIN = { beginner: 15, intermediate: 22, advanced: 28 };
+const MAX_JUMP_MIN = { beginner: 4, intermediate: 10, advanced: 15 };
 const CHANGE_SEC = { sameKit: 5, otherKit: 15, block: 30 };
 
 const sum = (numbers: readonly number[]): number => numbers.reduce((total, one) => total + one, 0);
@@ -84,11 +86,32 @@ function isWithinLimits({ exerciseId }: Item, request: GeneratorRequest): boolea
   );
 }
 
+const roundsOf = (block: Block, trainee: Trainee): number =>
+  block.format === 'amrap'
+    ? (block.timeCapSec ?? 0) / roundSec(block, trainee)
+    : (block.rounds ?? 1);
+
+/** The seconds spent on the exercises that `counts`, over all rounds. */
+export function secOn(
+  blocks: readonly Block[],
+  counts: (exercise: Exercise) => boolean | undefined,
+  trainee: Trainee,
+): number {
+  return sum(
+    blocks.map(
+      (block) =>
+        roundsOf(block, trainee) *
+        sum(
+          block.items
+            .filter(({ exerciseId }) => counts(exerciseOf(exerciseId)))
+            .map((item) => workSec(item, block, trainee)),
+        ),
+    ),
+  );
+}
+
 function burpeesIn(block: Block, trainee: Trainee): number {
-  const rounds =
-    block.format === 'amrap'
-      ? (block.timeCapSec ?? 0) / roundSec(block, trainee)
-      : (block.rounds ?? 1);
+  const rounds = roundsOf(block, trainee);
   const burpees = block.items.filter(
     ({ exerciseId }) => exerciseOf(exerciseId).movement === 'burpee',
   );
@@ -133,6 +156,7 @@ export function faultsOf(workout: WorkoutBody, request: GeneratorRequest): strin
         block.format !== 'emom' || block.items.every((item) => workSec(item, block, trainee) <= 50),
     ),
     burpees: sum(main.map((block) => burpeesIn(block, trainee))) <= MAX_BURPEES[trainee.level],
+    impact: secOn(main, ({ jumps }) => jumps, trainee) <= MAX_JUMP_MIN[trainee.level] * 60,
     hardMinutes:
       secOf(
         main.filter((block) => effortOf(block) >= 8),

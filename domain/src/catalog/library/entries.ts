@@ -13,13 +13,36 @@ export function entries(
   equipment: EquipmentId | undefined,
   rows: Entry[],
 ): Exercise[] {
-  return rows.map((row) => ({
-    category,
-    ...(equipment && { equipment }),
-    quiet: true,
-    minLevel: 'beginner',
-    ...row,
-  }));
+  // Every field is set, in one order: a JavaScript engine reads objects of one shape much faster.
+  return rows.map(
+    (row) =>
+      ({
+        id: row.id,
+        name: row.name,
+        category,
+        equipment,
+        pattern: row.pattern,
+        movement: row.movement,
+        uses: row.uses,
+        station: row.station,
+        serves: row.serves,
+        quiet: row.quiet ?? true,
+        jumps: row.jumps,
+        minLevel: row.minLevel ?? 'beginner',
+        gentle: row.gentle,
+        stresses: row.stresses,
+        measure: row.measure,
+        dose: row.dose,
+        secPerUnit: row.secPerUnit,
+        perSide: row.perSide,
+        baseKg: row.baseKg,
+        grip: row.grip,
+        instructions: row.instructions,
+        cues: row.cues,
+        easier: row.easier,
+        harder: row.harder,
+      }) satisfies Record<keyof Exercise, unknown>,
+  );
 }
 
 export const reps = (dose: number, secPerUnit: number): Work => ({

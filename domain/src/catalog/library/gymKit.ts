@@ -226,6 +226,7 @@ export const GYM_KIT = [
       stresses: ['knees'],
       ...reps(8, 4),
       quiet: false,
+      jumps: true,
       minLevel: 'intermediate',
       instructions:
         'Swing your arms and jump onto the box with both feet. Stand up, then step down.',

@@ -70,6 +70,7 @@ export const RACE_STATIONS = [
       stresses: ['knees', 'shoulders', 'back'],
       ...metres(20, 4.5),
       quiet: false,
+      jumps: true,
       instructions:
         'Touch your chest to the floor, bring your feet up to your hands and jump forward off both feet. A short lane, back and forth, is fine.',
       cues: ['Land softly and drop straight down', 'Find a rhythm you can hold'],

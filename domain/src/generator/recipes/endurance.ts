@@ -3,7 +3,7 @@ import { pieces, type Recipe } from './recipe';
 export const ENDURANCE_RECIPES: readonly Recipe[] = [
   {
     title: 'Fast repeats',
-    note: 'Fast but even: the last should match the first. Score: your splits.',
+    note: 'Fast but even: the last should match the first. Score: your pace in each.',
     kind: 'intervals',
     format: 'interval',
     efforts: ['hard'],
@@ -19,7 +19,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
   },
   {
     title: 'Threshold repeats',
-    note: 'Comfortably hard, with short rests. You could say a few words. Score: your splits.',
+    note: 'Comfortably hard, with short rests. You could say a few words. Score: your pace in each.',
     kind: 'intervals',
     format: 'interval',
     efforts: ['hard'],
@@ -30,7 +30,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
   },
   {
     title: 'Pyramid',
-    note: 'Hold one pace on the way up, and try to beat it on the way down. Score: your splits.',
+    note: 'Hold one pace on the way up, and try to beat it on the way down. Score: your pace in each.',
     kind: 'intervals',
     format: 'interval',
     efforts: ['hard'],
@@ -43,7 +43,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
   },
   {
     title: 'Race-pace repeats',
-    note: 'Learn how race pace feels. It should seem too easy at first. Score: how even your splits are.',
+    note: 'Learn how race pace feels. It should seem too easy at first. Score: how even your pace is.',
     kind: 'intervals',
     format: 'interval',
     efforts: ['steady'],
@@ -156,6 +156,7 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
     weight: 2,
     lineUps: [['longEasy']],
     timings: [
+      ...pieces([180], 30),
       ...pieces([240, 300, 360], 60),
       ...pieces([420, 480, 600, 720], 60).map((timing) => ({ ...timing, trained: true })),
     ],
@@ -174,6 +175,24 @@ export const ENDURANCE_RECIPES: readonly Recipe[] = [
     ],
     timings: pieces([180, 240, 300], 15),
     rounds: [2, 5],
+  },
+  {
+    title: 'Ticking over',
+    note: 'The nearest thing to an easy run: one unbroken rhythm, slow enough to talk. Not scored.',
+    kind: 'intervals',
+    format: 'interval',
+    efforts: ['easy'],
+    onFloor: true,
+    lineUps: [
+      ['cardio', 'burst', 'cardio', 'loosener'],
+      ['cardio', 'burst', 'support', 'cardio', 'burst'],
+      ['cardio', 'burst', 'cardio', 'burst', 'loosener'],
+    ],
+    timings: [
+      { workSec: 45, restSec: 10 },
+      { workSec: 60, restSec: 10 },
+    ],
+    rounds: [2, 4],
   },
   {
     title: 'Easy flow',

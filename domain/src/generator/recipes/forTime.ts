@@ -13,6 +13,8 @@ export const FOR_TIME_RECIPES: readonly Recipe[] = [
       ['cardio', 'station', 'support'],
       ['cardio', 'lower', 'upper'],
       ['run', 'station', 'station'],
+      ['cardio', 'lower', 'upper', 'station'],
+      ['cardio', 'station', 'upper', 'lower', 'support'],
     ],
     timings: pieces([45, 60, 90, 120]),
     rounds: [3, 6],

@@ -92,7 +92,8 @@ export const STAMINA_RECIPES: readonly Recipe[] = [
     efforts: ['easy'],
     onFloor: true,
     lineUps: [
-      ['cardio', 'support', 'loosener'],
+      ['cardio', 'support', 'burst'],
+      ['cardio', 'support', 'burst', 'loosener'],
       ['cardio', 'lower', 'burst', 'support'],
       ['cardio', 'lower', 'burst', 'support', 'loosener'],
       ['cardio', 'lower', 'upper', 'burst', 'support', 'loosener'],

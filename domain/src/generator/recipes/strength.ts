@@ -45,7 +45,6 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     opens: true,
     weight: 1.5,
     lineUps: [
-      ['power', 'upperLift'],
       ['power', 'upperLift', 'lowerLift'],
       ['power', 'upperLift', 'lowerLift', 'trunk'],
     ],
@@ -82,7 +81,9 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     lineUps: [
       ['lowerLift', 'upperLift', 'lowerLift', 'trunk'],
       ['lowerLift', 'upperLift', 'accessory', 'trunk'],
+      ['lowerLift', 'upperLift', 'lowerLift', 'upperLift'],
       ['lowerLift', 'upperLift', 'lowerLift', 'upperLift', 'trunk'],
+      ['lowerLift', 'upperLift', 'trunk', 'lowerLift', 'upperLift', 'trunk'],
     ],
     timings: rests(60, 75, 90, 120),
     rounds: [3, 5],
@@ -98,6 +99,7 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
       ['trunk', 'accessory', 'trunk'],
       ['trunk', 'accessory', 'trunk', 'accessory'],
       ['trunk', 'accessory', 'trunk', 'accessory', 'loosener'],
+      ['trunk', 'accessory', 'loosener', 'trunk', 'accessory', 'loosener'],
     ],
     timings: rests(30, 45, 60),
     rounds: [2, 5],
