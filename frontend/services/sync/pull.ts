@@ -3,6 +3,12 @@ import { type SyncApi } from '../api/syncApi';
 import { refOf } from '../storage/layout';
 import { type RecordStore } from '../storage/recordStore';
 
+interface Fetched {
+  page: PullAnswer;
+  /** The server's time less the device's, when the page arrived. */
+  offsetMs: number;
+}
+
 /** Downloads everything after the device's cursor. */
 export async function pullChanges(
   store: RecordStore,
@@ -13,13 +19,13 @@ export async function pullChanges(
   let restored: Map<string, string> | undefined;
   let saved = store.cursor;
   let cursor = saved;
-  const fetchPage = async (since: string): Promise<{ page: PullAnswer; offsetMs: number }> => {
+  const fetchPage = async (since: string): Promise<Fetched> => {
     const page = await api.pull(since);
     return { page, offsetMs: Date.parse(page.serverTime) - nowMs() };
   };
-  let coming: ReturnType<typeof fetchPage> | undefined = fetchPage(cursor);
+  let coming: Promise<Fetched> | undefined = fetchPage(cursor);
   while (coming) {
-    const { page, offsetMs } = await coming;
+    const { page, offsetMs }: Fetched = await coming;
     cursor = page.cursor;
     // The next page travels while this one is stored. Its failure is met when it is awaited.
     coming = page.hasMore ? fetchPage(cursor) : undefined;
