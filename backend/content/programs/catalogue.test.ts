@@ -1,8 +1,11 @@
 import { seededRandom } from '@hyrox/domain/generator/random';
 import { programTemplateSchema } from '@hyrox/domain/model/program';
+import { SEXES } from '@hyrox/domain/model/vocabulary';
 import { schedulePlan } from '@hyrox/domain/plan/schedule';
+import { summariseWeeks } from '@hyrox/domain/plan/weekSummary';
 import { checkDraft } from '@hyrox/domain/program/checkDraft';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
+import { runMetres } from '@hyrox/domain/workout/estimate';
 import { expect, test } from 'vitest';
 import { KITS, ORIGIN, plainRequest, seededRequest } from '../../test/support/planCases';
 import { lifeFaults, workoutFaults } from '../../test/support/planFaults';
@@ -60,6 +63,46 @@ test('seeded athletes, dates and days break no rule', () => {
     );
   });
   expect(problems.flat()).toEqual([]);
+});
+
+test('ten-minute sessions break no rule, even in the shortest beginner weeks', () => {
+  const problems = programs
+    .filter(({ sessionsPerWeek }) => sessionsPerWeek <= 4)
+    .flatMap((template, seed) => {
+      const request = seededRequest(seed, template, { startOffset: seed % 7, days: 38 + seed });
+      const trainee = { ...request.trainee, defaultDurationMin: 10, kits: [KITS.fullGym()] };
+      return checkPlan(schedulePlan({ ...request, trainee }, ORIGIN), trainee).map(
+        ({ message }) => `${seed}: ${message}`,
+      );
+    });
+  expect(problems).toEqual([]);
+});
+
+test('every program peaks within the guide for its level, in minutes and kilometres', () => {
+  const guide = {
+    beginner: [180, 270, 15, 25],
+    intermediate: [270, 390, 25, 45],
+    advanced: [390, 540, 40, 65],
+  };
+  const outside = programs.flatMap(({ id, level, raceCategory }) =>
+    SEXES.flatMap((sex) => {
+      const trainee = { ...plainRequest(id).trainee, sex };
+      const plan = schedulePlan(
+        plainRequest(id, { trainee, division: { raceCategory, sex } }),
+        ORIGIN,
+      );
+      const weeks = summariseWeeks(plan);
+      const blocksOf = ({ asked }) =>
+        asked.flatMap(({ workoutId }) => plan.workouts[workoutId].blocks);
+      const min = Math.max(...weeks.map(({ plannedMin }) => plannedMin));
+      const km = Math.max(...weeks.map((week) => runMetres(blocksOf(week), trainee))) / 1000;
+      const [leastMin, mostMin, leastKm, mostKm] = guide[level];
+      return min < leastMin || min > mostMin || km < leastKm || km > mostKm
+        ? `${id}, ${sex}: ${min} min, ${km} km`
+        : [];
+    }),
+  );
+  expect(outside).toEqual([]);
 });
 
 test('every session can be done with the kit at hand', () => {

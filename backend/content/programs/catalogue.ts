@@ -6,10 +6,11 @@ import {
   type RaceCategory,
 } from '@hyrox/domain/model/vocabulary';
 import type { WorkoutSpec } from '@hyrox/domain/model/workoutSpec';
-import { withItems } from '@hyrox/domain/program/rescale';
+import { withItems, withRounds } from '@hyrox/domain/program/rescale';
 import { isLoadedStation } from '@hyrox/domain/program/stationWork';
 import { CATEGORIES } from './categories';
 import type { Family, Setting } from './family';
+import { withMoreRunning } from './moreRunning';
 import { ADVANCED } from './weeks/advanced';
 import { BEGINNER } from './weeks/beginner';
 import { INTERMEDIATE } from './weeks/intermediate';
@@ -33,6 +34,9 @@ const BASE_LOAD = 0.55;
 
 /** After this much training, an athlete is ready for any family's hardest step. */
 const WEEKS_TO_LAST_STEP = 20;
+
+/** A lighter week keeps its loads and paces, and does this share of the sets. */
+const LIGHTER_ROUNDS = 0.7;
 
 interface Variant {
   raceCategory: RaceCategory;
@@ -61,14 +65,17 @@ function familiesOf(week: Week, { raceCategory, level, withExtraDay }: Variant):
 function specsOf(
   family: Family,
   step: number,
-  load: number,
-  { raceCategory, level }: Variant,
+  { load, makeUpMin, lighter }: Outline,
+  { raceCategory, level, withExtraDay }: Variant,
 ): Pick<TemplateSession, 'workoutSpec' | 'aloneSpec' | 'legBlock'> {
   const by: Setting['by'] = (beginner, intermediate, advanced) =>
     ({ beginner, intermediate, advanced })[level];
   const topLoad = by(CATEGORIES[raceCategory].beginnerLoad ?? 1, 1, 1);
   const write = (alone: boolean): WorkoutSpec => {
-    const spec = family.specAt(step, { by, alone });
+    const usual = family.specAt(step, { by, alone });
+    const spec = lighter
+      ? withRounds(usual, LIGHTER_ROUNDS)
+      : withMoreRunning(usual, withExtraDay ? 0 : makeUpMin);
     // A benchmark keeps one load, so that its results can be compared.
     return atLoad(spec, spec.kind === 'benchmark' ? topLoad : topLoad * load);
   };
@@ -94,16 +101,17 @@ function sessionsOf(
 ): TemplateSession[] {
   const weeks = rows.map((row) => familiesOf(row, variant));
   const nextSteps = new Map<Family, number>();
-  return outlines.flatMap(({ phase, load, lighter }, row) =>
+  return outlines.flatMap((outline, row) =>
     (weeks[row] ?? []).map((family, column) => {
       const step = nextSteps.get(family) ?? firstStep(family, row, weeks);
       nextSteps.set(family, step + 1);
+      const { phase, lighter } = outline;
       return {
         week: row + 1,
         day: column + 1,
         phase,
         ...(lighter && { lighter }),
-        ...specsOf(family, step, load, variant),
+        ...specsOf(family, step, outline, variant),
       };
     }),
   );
@@ -116,6 +124,7 @@ function programOf(variant: Variant): ProgramTemplate {
   const baseOutlines = base.map((_, row): Outline => ({
     phase: 'base',
     load: BASE_LOAD,
+    makeUpMin: 0,
     lighter: row % 4 === 3 || undefined,
   }));
   const sessions = sessionsOf(rows, OUTLINES[weeks], variant);

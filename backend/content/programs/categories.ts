@@ -3,12 +3,10 @@ import { backHalf } from './families/backHalf';
 import { chipper } from './families/chipper';
 import { deadliftDay } from './families/deadliftDay';
 import { engineAmrap } from './families/engineAmrap';
-import { ergIntervals } from './families/ergIntervals';
 import { fastKilometres } from './families/fastKilometres';
 import { frontHalf } from './families/frontHalf';
 import { gripCarry } from './families/gripCarry';
 import { heavySleds } from './families/heavySleds';
-
 import { legStations } from './families/legStations';
 import { longRepeats } from './families/longRepeats';
 import { longRun } from './families/longRun';
@@ -18,11 +16,14 @@ import { proStrength } from './families/proStrength';
 import { racePace } from './families/racePace';
 import { relayLegs } from './families/relayLegs';
 import { relayRun } from './families/relayRun';
+import { relaySharpener } from './families/relaySharpener';
 import { relaySimulation } from './families/relaySimulation';
-import { runAndTurns } from './families/runAndTurns';
+import { backInTurns, frontInTurns } from './families/runAndTurns';
 import { runAndWork } from './families/runAndWork';
+import { sharpener } from './families/sharpener';
 import { simulation } from './families/simulation';
 import { sledPower } from './families/sledPower';
+import { sledRun } from './families/sledRun';
 import { sledTurns } from './families/sledTurns';
 import { stationTurns } from './families/stationTurns';
 import { tempoRun } from './families/tempoRun';
@@ -52,7 +53,6 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
     swaps: [
       [sledPower, heavySleds],
       [deadliftDay, proStrength],
-
       [engineAmrap, gripCarry],
     ],
     // At least the Open load on every station, without a jump that a beginner cannot make safely.
@@ -70,9 +70,9 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
       [engineAmrap, stationTurns],
       [gripCarry, stationTurns],
       [runAndWork, stationTurns],
-      [frontHalf, runAndTurns],
-      [backHalf, runAndTurns],
-      [chipper, runAndTurns],
+      [frontHalf, frontInTurns],
+      [backHalf, backInTurns],
+      [chipper, backInTurns],
     ],
   },
   relay: {
@@ -87,7 +87,9 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
       [engineAmrap, legStations],
       [wallBalls, legStations],
       [gripCarry, legStations],
-      [ergIntervals, legStations],
+      [deadliftDay, legStations],
+      [sledRun, fastKilometres],
+      [sharpener, relaySharpener],
       [runAndWork, relayLegs],
       [frontHalf, relayLegs],
       [backHalf, relayLegs],

@@ -60,8 +60,10 @@ export const forTime = blockOf('for_time');
 export const emom = blockOf('emom');
 export const amrap = blockOf('amrap');
 
+export const EASY_RUN_TITLE = 'Easy run';
+
 export const easyRunning = (minutes: number, note?: string): BlockSpec =>
-  sets('Easy run', { rounds: 1, note }, [runFor(minutes, 'easy')]);
+  sets(EASY_RUN_TITLE, { rounds: 1, note }, [runFor(minutes, 'easy')]);
 
 /** Extra easy running, the first thing to go when time is short. Nothing for 0 minutes. */
 export const easyExtra = (minutes: number): BlockSpec | undefined =>

@@ -1,11 +1,12 @@
 import { FULL_GYM } from '@hyrox/domain/athlete/kits';
-import { weekdayOf } from '@hyrox/domain/calendar/days';
+import { shiftDay, weekdayOf } from '@hyrox/domain/calendar/days';
 import { adjustWeek } from '@hyrox/domain/plan/adjustWeek';
 import { planChanges } from '@hyrox/domain/plan/changes';
 import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
 import { reschedulePlan } from '@hyrox/domain/plan/rebuild';
 import { schedulePlan } from '@hyrox/domain/plan/schedule';
 import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
+import { offerEffect } from '@hyrox/domain/plan/weekReview';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
 import { afterEach, expect, test, vi } from 'vitest';
 import { ORIGIN, plainRequest } from '../../test/support/planCases';
@@ -148,10 +149,62 @@ test('a week can be eased, made harder or repeated, but not the taper', () => {
   const plan = planWith();
   const adjusted = (week, change) => adjustWeek(plan, week, change, trainee, '2027-01-25', ORIGIN);
   expect(weekMin(adjusted(3, 'easier'), 3)).toBeLessThan(weekMin(plan, 3) * 0.82);
-  expect(weekMin(adjusted(3, 'harder'), 3)).toBeGreaterThan(weekMin(plan, 3));
+  expect(weekMin(adjusted(6, 'harder'), 6)).toBeGreaterThan(weekMin(plan, 6) * 1.08);
   expect(on(adjusted(3, 'repeat'), '2027-01-26').spec).toEqual(on(plan, '2027-01-19').spec);
   expect(() => adjusted(12, 'harder')).toThrow('nothing left to adjust');
 });
+
+const familiesIn = (plan, week) =>
+  plan.sessions.filter((each) => each.week === week).map(({ spec }) => spec.family);
+
+test('a repeated week is still repeated after the training days change', () => {
+  const plan = adjustWeek(planWith(), 3, 'repeat', trainee, '2027-01-25', ORIGIN);
+  for (const today of ['2027-01-25', '2027-01-27']) {
+    const rebuilt = reschedulePlan(plan, { trainingDays: [1, 3, 5, 7] }, trainee, today, ORIGIN);
+    expect(familiesIn(rebuilt, 3)).toEqual(familiesIn(plan, 2));
+  }
+});
+
+test('a harder week gets heavier when the usual length leaves no room for more', () => {
+  const busy = { ...trainee, defaultDurationMin: 30 };
+  const plan = planWith({ trainee: busy });
+  const harder = adjustWeek(plan, 2, 'harder', busy, '2027-01-18', ORIGIN);
+  const squatKg = (each) =>
+    each.workouts[on(each, '2027-01-19').workoutId].blocks[1].items[0].loadKg;
+  expect([squatKg(plan), squatKg(harder)]).toEqual([35, 40]);
+  expect(offerEffect({ change: 'harder', week: 2 }, plan, harder)).toContain('weights would go up');
+});
+
+test('new training days in mid-plan keep every simulation in its week', () => {
+  const plan = reschedulePlan(
+    planWith(),
+    { trainingDays: [1, 3, 5, 7] },
+    trainee,
+    '2027-02-22',
+    ORIGIN,
+  );
+  expect(
+    plan.sessions
+      .filter(({ kind }) => kind === 'simulation')
+      .map(({ week, raceShare }) => [week, raceShare]),
+  ).toEqual([
+    [6, 0.25],
+    [7, 0.5],
+    [9, 1],
+  ]);
+});
+
+test.each([4, 5, 6, 7, 9, 10, 11])(
+  'a 12-week program cut to %i weeks has a 5 km trial in its first two',
+  (weeks) => {
+    const plan = planWith({ raceDate: shiftDay('2027-01-11', weeks * 7) });
+    expect(
+      [...familiesIn(plan, 1), ...familiesIn(plan, 2)].filter(
+        (family) => family === 'five-km-trial',
+      ),
+    ).toHaveLength(1);
+  },
+);
 
 const everyItem = (change) => (_, workout) =>
   workout.blocks.forEach(({ items }) => items.forEach(change));

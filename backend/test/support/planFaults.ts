@@ -136,10 +136,12 @@ function historyFaults(before: Plan, after: Plan): string[] {
       );
     });
   const dates = new Set(after.sessions.map(({ scheduledDate }) => scheduledDate));
+  const taperStart = after.sessions.findIndex(({ phase }) => phase === 'taper');
   return [
     ...lost.map(({ scheduledDate }) => `lost the done session of ${scheduledDate}`),
     dates.size < after.sessions.length && 'two sessions share a day',
     after.sessions.at(-1)?.kind !== 'race' && 'the race is not last',
+    after.sessions.slice(taperStart).some(({ phase }) => phase !== 'taper') && 'has two tapers',
   ].filter((fault) => fault !== false);
 }
 

@@ -3,23 +3,26 @@ import { minutesText } from '../text/time';
 import { countOf } from '../text/words';
 import { plannedMinOf, summariseWeek, titleOf, type WeekSummary } from './weekSummary';
 
-/** A smaller difference in minutes is not felt. */
-const LEVEL_WITHIN = 0.03;
+/** A smaller difference over a week is not felt. */
+const LEVEL_WITHIN_MIN = 10;
 
 const hasTimeOff = ({ sessions, asked }: WeekSummary): boolean =>
   sessions.filter(({ kind }) => kind !== 'race').length > asked.length;
 
-function volumeChange(now: WeekSummary, before: WeekSummary): string | undefined {
+function volumeChange(plan: Plan, now: WeekSummary, before: WeekSummary): string | undefined {
   if (hasTimeOff(now))
     return now.asked.length === 0
       ? 'Time off all week.'
       : `Time off leaves ${countOf(now.asked.length, 'session')}.`;
   if (hasTimeOff(before)) return 'Back after time off.';
-  if (before.plannedMin === 0) return undefined;
-  const moreMin = now.plannedMin - before.plannedMin;
-  if (Math.abs(moreMin) <= before.plannedMin * LEVEL_WITHIN)
-    return 'About the same time as the week before.';
-  return `${minutesText(Math.abs(moreMin))} ${moreMin > 0 ? 'more' : 'less'} than the week before.`;
+  // Against a lighter week, an ordinary one would read as a leap.
+  const isResuming = before.lighter && before.week > 1;
+  const measure = isResuming ? summariseWeek(plan, before.week - 1) : before;
+  if (measure.plannedMin === 0 || hasTimeOff(measure)) return undefined;
+  const name = isResuming ? 'your last full week' : 'the week before';
+  const moreMin = now.plannedMin - measure.plannedMin;
+  if (Math.abs(moreMin) < LEVEL_WITHIN_MIN) return `About the same time as ${name}.`;
+  return `${minutesText(Math.abs(moreMin))} ${moreMin > 0 ? 'more' : 'less'} than ${name}.`;
 }
 
 function longestRunMin(plan: Plan, sessions: readonly PlanSession[]): number {
@@ -58,7 +61,7 @@ export function weekChanges(plan: Plan, week: number): string[] {
   const before = summariseWeek(plan, week - 1);
   return [
     now.phase === before.phase ? undefined : `The ${now.phase} phase begins.`,
-    volumeChange(now, before),
+    volumeChange(plan, now, before),
     longRunChange(plan, now),
     firstTimes(plan, now),
   ].filter((line) => line !== undefined);

@@ -53,9 +53,17 @@ describe('a week', () => {
   test('opens with what changed', () => {
     expect(weekChanges(smallPlan(), 3)).toEqual([
       'The build phase begins.',
-      '5 min more than the week before.',
+      'About the same time as the week before.',
       'The long run reaches 70 min, up from 65.',
     ]);
+  });
+
+  test('after a lighter week is compared with the last full one', () => {
+    const plan = smallPlan();
+    plan.enrollment.weeks[1].lighter = true;
+    plan.workouts['workout-sat2'].estDurationMin = 20;
+    expect(weekChanges(plan, 2)).toContain('40 min less than the week before.');
+    expect(weekChanges(plan, 3)).toContain('10 min more than your last full week.');
   });
 
   test('after time off is not compared with the week that was cut', () => {

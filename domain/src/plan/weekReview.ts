@@ -1,5 +1,6 @@
 import { type Plan, type PlanSession } from '../model/plan';
 import { type SessionKind } from '../model/vocabulary';
+import { itemsOf } from '../workout/items';
 import { isDone, isOpen } from './sessionStatus';
 import { logOf, type LogsById, summariseWeek, type WeekSummary } from './weekSummary';
 import { lastWeekOf, weekOn } from './weeks';
@@ -101,6 +102,15 @@ export function withReviewAnswered(plan: Plan, week: number): Plan {
   return { ...plan, enrollment: { ...enrollment, reviewedWeeks } };
 }
 
+/** Each exercise's heaviest load of a week, added up. */
+function heavinessOf({ sessions, workouts }: Plan, week: number): number {
+  const heaviestKg = new Map<string, number>();
+  for (const { workoutId } of sessions.filter((session) => session.week === week))
+    for (const { exerciseId, loadKg = 0 } of itemsOf(workouts[workoutId]?.blocks ?? []))
+      heaviestKg.set(exerciseId, Math.max(loadKg, heaviestKg.get(exerciseId) ?? 0));
+  return [...heaviestKg.values()].reduce((total, kg) => total + kg, 0);
+}
+
 /** What an accepted offer does to its week. Undefined when the coaching rules leave it no room. */
 export function offerEffect(
   { change, week }: WeekOffer,
@@ -115,5 +125,8 @@ export function offerEffect(
   ];
   const minutes = `Week ${week} would go from ${was} to ${willBe} minutes`;
   if (change === 'easier') return willBe < was ? `${minutes}, at a lower effort.` : undefined;
-  return willBe > was ? `${minutes}, a little heavier where your weights allow.` : undefined;
+  if (willBe > was) return `${minutes}, a little heavier where your weights allow.`;
+  return heavinessOf(after, week) > heavinessOf(before, week)
+    ? `Week ${week} has no room for more minutes, so its weights would go up a little.`
+    : undefined;
 }

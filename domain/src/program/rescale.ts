@@ -1,3 +1,4 @@
+import { ROUNDS, TIME_CAP_SEC } from '../model/limits';
 import type { ItemSpec, WorkoutSpec } from '../model/workoutSpec';
 import { scaleDose } from '../workout/doses';
 import { easedBlocks } from '../workout/easier';
@@ -16,6 +17,26 @@ export function withItems(spec: WorkoutSpec, change: (item: ItemSpec) => ItemSpe
 /** More or less work in every set. */
 export function withDoses(spec: WorkoutSpec, factor: number): WorkoutSpec {
   return withItems(spec, (item) => scaleDose(item, factor));
+}
+
+/** More or fewer rounds in each block that repeats, and a longer or shorter AMRAP. */
+export function withRounds(spec: WorkoutSpec, factor: number): WorkoutSpec {
+  const blocks = spec.blocks.map((block) => {
+    const { format, rounds = 1, minRounds, timeCapSec = 0 } = block;
+    if (format === 'amrap')
+      return {
+        ...block,
+        timeCapSec: Math.min(TIME_CAP_SEC.max, 60 * Math.round((timeCapSec * factor) / 60)),
+      };
+    if (rounds === 1) return block;
+    const scaled = Math.min(ROUNDS.max, Math.max(2, Math.round(rounds * factor)));
+    return {
+      ...block,
+      rounds: scaled,
+      ...(minRounds && { minRounds: Math.min(minRounds, scaled) }),
+    };
+  });
+  return { ...spec, blocks };
 }
 
 export function withRests(spec: WorkoutSpec, factor: number): WorkoutSpec {

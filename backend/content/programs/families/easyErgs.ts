@@ -8,7 +8,7 @@ export const easyErgs = family<{ minutes: number }>({
   kind: 'endurance',
   focus: 'endurance',
   hard: false,
-  steps: [{ minutes: 7 }, { minutes: 7.5 }, { minutes: 8 }],
+  steps: [{ minutes: 7 }, { minutes: 8 }],
   blocks: ({ minutes }, { by }) => [
     sets(
       'Ski and row',

@@ -9,9 +9,9 @@ export const easyRun = family<Three>({
   focus: 'endurance',
   hard: false,
   steps: [
-    [35, 45, 60],
-    [35, 45, 60],
-    [40, 50, 65],
+    [35, 45, 65],
+    [35, 45, 65],
+    [40, 50, 70],
   ],
   blocks: (minutes, { by }) => [
     easyRunning(

@@ -1,5 +1,5 @@
 import { family } from '../family';
-import { easyExtra, intervals, run, type Three } from '../notation';
+import { easyExtra, intervals, metres, run, type Three } from '../notation';
 
 export const fastKilometres = family<{ rounds: Three; restSec: number; finishM: number }>({
   id: 'fast-kilometres',
@@ -28,8 +28,8 @@ export const fastKilometres = family<{ rounds: Three; restSec: number; finishM: 
       [run(1000, 'interval')],
     ),
     intervals('Turnover', { rounds: by(3, 4, 4), restSec: 75, optional: true }, [
-      run(finishM, 'interval'),
+      metres('strides', finishM, { rpe: 8, note: 'Quicker than the kilometres, and relaxed.' }),
     ]),
-    easyExtra(by(15, 16, 30)),
+    easyExtra(by(10, 15, 20)),
   ],
 });

@@ -9,7 +9,7 @@ export const pairKilometres = family<{ rounds: Three; restSec: number }>({
   focus: 'endurance',
   hard: true,
   steps: [
-    { rounds: [5, 6, 8], restSec: 120 },
+    { rounds: [4, 6, 7], restSec: 120 },
     { rounds: [5, 7, 8], restSec: 105 },
     { rounds: [6, 8, 8], restSec: 90 },
   ],

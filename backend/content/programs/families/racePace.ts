@@ -9,9 +9,9 @@ export const racePace = family<{ rounds: Three; restSec: number }>({
   focus: 'endurance',
   hard: true,
   steps: [
-    { rounds: [5, 6, 8], restSec: 90 },
-    { rounds: [6, 7, 9], restSec: 75 },
-    { rounds: [6, 8, 10], restSec: 60 },
+    { rounds: [4, 6, 7], restSec: 90 },
+    { rounds: [5, 7, 8], restSec: 75 },
+    { rounds: [6, 8, 9], restSec: 60 },
   ],
   blocks: ({ rounds, restSec }, { by }) => [
     intervals(

@@ -14,7 +14,7 @@ export const relaySimulation = family<{ title: string; legShare: number; tourSha
   steps: [
     { title: 'First relay simulation', legShare: 0.4, tourShare: 0.15 },
     { title: 'Second relay simulation', legShare: 0.8, tourShare: 0.3 },
-    { title: 'Relay dress rehearsal', legShare: 1, tourShare: 0.45 },
+    { title: 'Relay dress rehearsal', legShare: 1, tourShare: 0.3 },
   ],
   // Two legs are a quarter of the course.
   heading: ({ title, legShare, tourShare }) => ({ title, raceShare: legShare / 4 + tourShare }),

@@ -4,7 +4,7 @@ import { forTime, run, station, type Three } from '../notation';
 export const runAndWork = family<{ runM: Three; share: number }>({
   id: 'run-and-work',
   title: 'Run, work, run',
-  purpose: 'A first taste of running after a station, at a pace that lets you notice how it feels.',
+  purpose: 'Running straight after a station, at a pace that lets you notice how it feels.',
   kind: 'station_run',
   focus: 'stamina',
   hard: false,

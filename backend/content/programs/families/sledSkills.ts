@@ -4,7 +4,8 @@ import { easyExtra, metres, reps, seconds, sets, type Three } from '../notation'
 export const sledSkills = family<{ distanceM: number; rounds: Three }>({
   id: 'sled-technique',
   title: 'Sled technique',
-  purpose: 'Finds your body position on both sleds while they are light.',
+  purpose:
+    'Grooves the push and the pull of the sled stations, at an effort that lets you think about them.',
   kind: 'sled',
   focus: 'strength',
   hard: false,

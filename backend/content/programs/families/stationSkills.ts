@@ -20,6 +20,6 @@ export const stationSkills = family<{ workSec: number }>({
       },
       STATION_IDS.map((id) => seconds(id, workSec, { rpe: 6 })),
     ),
-    easyExtra(by(0, 0, 10)),
+    easyExtra(by(10, 10, 15)),
   ],
 });

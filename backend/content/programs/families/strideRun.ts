@@ -20,7 +20,7 @@ export const strideRun = family<{ minutes: Three; strides: number }>({
       {
         rounds: strides,
         restSec: 45,
-        optional: true,
+        minRounds: 3,
         note: 'Quick and relaxed, never a sprint. Walk back.',
       },
       [metres('strides', 80, { rpe: 6 })],

@@ -10,8 +10,8 @@ export const transitions = family<{ runM: Three; share: number }>({
   focus: 'stamina',
   hard: true,
   steps: [
-    { runM: [300, 500, 600], share: 0.2 },
-    { runM: [400, 600, 800], share: 0.25 },
+    { runM: [300, 500, 500], share: 0.2 },
+    { runM: [400, 600, 600], share: 0.25 },
   ],
   blocks: ({ runM, share }, { by }) => [
     forTime(

@@ -5,6 +5,7 @@ import { cruise } from '../families/cruise';
 import { cutbackRun } from '../families/cutbackRun';
 import { deadliftDay } from '../families/deadliftDay';
 import { easyCircuit } from '../families/easyCircuit';
+import { easyErgs } from '../families/easyErgs';
 import { easyRun } from '../families/easyRun';
 import { engineAmrap } from '../families/engineAmrap';
 import { fartlek } from '../families/fartlek';
@@ -51,13 +52,13 @@ export const BEGINNER: WeekTable = {
   opening: [
     [fiveKmTrial,    kbStrength,    stationTest, longRun],
     [shortRepeats,   sledSkills,    kbPower,     longRun],
-    [runAndWork,     kbStrength,    easyRun,     longRun],
+    [runAndWork,     squatDay,      easyRun,     longRun],
     [cruise,         stationSkills, strideRun,   cutbackRun],
   ],
   build: [
     [fiveKmTrial,    squatDay,      engineAmrap, longRun],
     [shortRepeats,   sledPower,     wallBalls,   longRun],
-    [backHalf,       deadliftDay,   easyRun,     longRun],
+    [frontHalf,      deadliftDay,   easyRun,     longRun],
     [strideRun,      sledSkills,    kbPower,     cutbackRun],
   ],
   race: [
@@ -65,8 +66,8 @@ export const BEGINNER: WeekTable = {
     [kbPower,        simulation,    easyRun,     longRun],
     [cruise,         deadliftDay,   easyRun,     simulation],
     [stationSkills,  sledPower,     strideRun,   cutbackRun],
-    [racePace,       kbStrength,    wallBalls,   simulation],
-    [runAndWork,     frontHalf,     engineAmrap, longRun],
+    [racePace,       easyRun,       easyErgs,    simulation],
+    [kbStrength,     backHalf,      engineAmrap, longRun],
     [fiveKmTrial,    keepStrength,  transitions, cutbackRun],
     [taperRun,       sharpener,     openers,     shakeOut],
   ],

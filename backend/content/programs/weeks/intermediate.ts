@@ -72,7 +72,7 @@ export const INTERMEDIATE: WeekTable = {
     [fiveKmTrial,    kbStrength,   easyRun,      stationTest,   longRun],
     [cruise,         sledPower,    engineAmrap,  simulation,    longRun],
     [longRepeats,    squatDay,     wallBalls,    easyRun,       simulation],
-    [stationSkills,  kbPower,      strideRun,    sledPower,     cutbackRun],
+    [stationSkills,  strideRun,    kbPower,      sledPower,     cutbackRun],
     [racePace,       deadliftDay,  ergIntervals, easyRun,       simulation],
     [easyRun,        sledRun,      gripCarry,    backHalf,      longRun],
     [fiveKmTrial,    keepStrength, recoveryRun,  transitions,   cutbackRun],

@@ -5,6 +5,7 @@ import type { WorkoutSpec } from '../../model/workoutSpec';
 import {
   BIGGEST_SIMULATION_DAYS,
   FULL_PLAN_WEEKS,
+  HALF,
   isTest,
   isWithin,
 } from '../../program/coachingLimits';
@@ -28,6 +29,7 @@ export interface Course {
   runsEarly: boolean;
 }
 
+const JOINING_AIM = 'Find your starting point, and settle in.';
 const BASE_AIM = 'Build a base: easy distance, sound lifting and a little faster running.';
 const LIGHTER_BASE_AIM = 'A lighter base week. You get fitter while you recover.';
 
@@ -88,16 +90,31 @@ function baseWeeksOf(template: ProgramTemplate, count: number, division: Divisio
   });
 }
 
-/** The best training day 3 to 4 weeks out. Of equals the latest, since it drops no week. */
+/** An athlete who joins in the week of the half simulation has the benchmark to do, and a long run serves them better. */
+function joinedGently(weeks: readonly CourseWeek[]): readonly CourseWeek[] {
+  const [first, second] = weeks;
+  const longRun = second?.specs.find(({ long }) => long);
+  if (!first || !longRun || first.specs.some(({ long }) => long)) return weeks;
+  const specs = first.specs.map((spec) => (spec.raceShare === HALF ? longRun : spec));
+  if (!specs.includes(longRun)) return weeks;
+  return [{ ...first, specs, aim: JOINING_AIM }, ...weeks.slice(1)];
+}
+
+/**
+ * The best training day 3 to 4 weeks out. Of equals the latest, since it drops no week. A plan under
+ * way keeps the week that it has, because another would shift the program and skip a week of it.
+ */
 function simulationDay(
   days: readonly TrainingDay[],
   spec: WorkoutSpec | undefined,
+  settledWeek: number | undefined,
 ): TrainingDay | undefined {
+  const isSettled = ({ week }: TrainingDay): number => Number(week === settledWeek);
   const merit = (day: TrainingDay): number =>
     (spec ? 100 * kitFitScore(spec, day.kit) : 0) + Number(isWeekend(day));
   return days
     .filter(({ daysOut }) => isWithin(daysOut, BIGGEST_SIMULATION_DAYS))
-    .sort((a, b) => merit(b) - merit(a) || a.daysOut - b.daysOut)[0];
+    .sort((a, b) => isSettled(b) - isSettled(a) || merit(b) - merit(a) || a.daysOut - b.daysOut)[0];
 }
 
 export function courseOf(
@@ -105,6 +122,7 @@ export function courseOf(
   division: Division,
   days: readonly TrainingDay[],
   weekCount: number,
+  simulationWeek?: number,
 ): Course {
   const program = weeksOf(
     template.sessions,
@@ -115,7 +133,7 @@ export function courseOf(
   const simulation = program
     .at(SIMULATION_FROM_END)
     ?.specs.find(({ kind }) => kind === 'simulation');
-  const keyDay = simulationDay(days, simulation);
+  const keyDay = simulationDay(days, simulation, simulationWeek);
 
   // When race week is only a few days long, the day 3 to 4 weeks out falls in the fifth week from the end.
   const runsEarly =
@@ -126,11 +144,10 @@ export function courseOf(
   const baseWeeks = Math.max(0, spare);
   const dropped = program.slice(0, Math.max(0, -spare));
   const fitted = [...baseWeeksOf(template, baseWeeks, division), ...program.slice(dropped.length)];
-  const weeks = weekCount >= template.weeks ? withBenchmarks(fitted, program) : fitted;
+  const weeks = withBenchmarks(joinedGently(fitted), program, weekCount < template.weeks);
 
   const [first] = weeks;
-  if (first?.lighter)
-    weeks[0] = { ...first, lighter: false, aim: 'An easy first week, to settle in.' };
+  if (first?.lighter) weeks[0] = { ...first, lighter: false, aim: JOINING_AIM };
   const afterSimulation = weeks.at(SIMULATION_FROM_END + 1);
   if (runsEarly && afterSimulation)
     weeks.splice(SIMULATION_FROM_END + 1, 0, {

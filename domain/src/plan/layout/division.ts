@@ -50,11 +50,14 @@ const RACE_NOTES: Record<Division['raceCategory'], string> = {
   relay: 'These are your two legs. Stay warm between them.',
 };
 
+/** With only two legs to do, nothing is held back. */
+const RELAY_RPE = 9;
+
 export function raceSpec(division: Division): WorkoutSpec {
   const isRelay = division.raceCategory === 'relay';
   const items = (isRelay ? legsOf(division) : STATION_IDS).flatMap((id): ItemSpec[] => [
     { exerciseId: 'run', distanceM: RACE_RUN_M, paceZone: isRelay ? 'interval' : 'race' },
-    stationWork(id, 1, 1),
+    { ...stationWork(id, 1, 1), ...(isRelay && { rpe: RELAY_RPE }) },
   ]);
   return {
     family: 'race',

@@ -2,7 +2,7 @@ import type { Trainee } from '../../athlete/trainee';
 import { daysBetween } from '../../calendar/days';
 import type { Origin } from '../../model/origin';
 import type { Plan, PlanEnrollment, PlanSession } from '../../model/plan';
-import type { Workout, WorkoutBody } from '../../model/workout';
+import type { Block, Workout, WorkoutBody } from '../../model/workout';
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import { isHandEdited, sessionBody } from '../personalise';
 import { isOpen } from '../sessionStatus';
@@ -49,6 +49,10 @@ export class Draft {
     return this.fitted;
   }
 
+  get main(): Block[] {
+    return this.body.blocks.filter(({ role }) => role === 'main');
+  }
+
   get minutes(): number {
     return this.body.estDurationMin;
   }
@@ -60,6 +64,15 @@ export class Draft {
 
   rewrite(spec: WorkoutSpec): void {
     this.change(specFields(spec));
+  }
+
+  /** Gives a way to put the session back as it is now. */
+  remember(): () => void {
+    const { session, fitted } = this;
+    return () => {
+      this.session = session;
+      this.fitted = fitted;
+    };
   }
 
   limitTo(maxMin: number): void {
@@ -76,6 +89,16 @@ export function specFields(
 
 export const minutesOf = (drafts: readonly Draft[]): number =>
   drafts.reduce((total, draft) => total + draft.minutes, 0);
+
+export const counted = (drafts: readonly Draft[]): Draft[] => drafts.filter(({ counts }) => counts);
+
+/** Keeps a change to these drafts only if it says that it worked. */
+export function attempt(drafts: readonly Draft[], change: () => boolean): boolean {
+  const undos = drafts.map((draft) => draft.remember());
+  const worked = change();
+  if (!worked) for (const undo of undos) undo();
+  return worked;
+}
 
 export function draftsOf(
   sessions: readonly PlanSession[],

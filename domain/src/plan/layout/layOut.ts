@@ -1,8 +1,10 @@
+import { daysBetween } from '../../calendar/days';
 import type { Origin } from '../../model/origin';
 import type { Plan, PlanSession } from '../../model/plan';
 import type { ProgramTemplate } from '../../model/program';
 import type { Phase } from '../../model/vocabulary';
 import type { WorkoutSpec } from '../../model/workoutSpec';
+import { BIGGEST_SIMULATION_DAYS, isWithin } from '../../program/coachingLimits';
 import { lastWeekOf, weekOn } from '../weeks';
 import { adjust } from './adjustments';
 import { holdToBudgets } from './budgets';
@@ -11,8 +13,9 @@ import { raceSpec } from './division';
 import { type Context, Draft, draftsOf, planOf, specFields } from './draft';
 import { easeBack, easeIn, skipTimeOff } from './easing';
 import { noticesOf } from './notices';
-import { placeSessions } from './place';
-import { safeguard } from './safeguards';
+import { placeSessions, plannedDateOf } from './place';
+import { varyRepeats } from './repeats';
+import { safeguard, safeguardKeepingBenchmarks } from './safeguards';
 import { coverStations } from './stationCover';
 import { outlineOf, type Stretch, stretchAt, stretchesOf } from './stretches';
 import { trainingDaysOf } from './trainingDays';
@@ -24,6 +27,8 @@ interface Carried {
   replaced: readonly PlanSession[];
   workouts: Plan['workouts'];
 }
+
+const MAX_TURNS = 4;
 
 const NOTHING_CARRIED: Carried = { kept: [], replaced: [], workouts: {} };
 
@@ -93,6 +98,18 @@ function rephase(
   };
 }
 
+/** The week that a plan under way has given its biggest simulation, if that still suits the race date. */
+function settledSimulationWeek(
+  { kept, replaced }: Carried,
+  { enrollment, today }: Context,
+): number | undefined {
+  const date = [...kept, ...replaced]
+    .filter(({ kind }) => kind === 'simulation')
+    .map(plannedDateOf)
+    .find((day) => isWithin(daysBetween(day, enrollment.raceDate), BIGGEST_SIMULATION_DAYS));
+  return date && today > enrollment.startDate ? weekOn(enrollment, date) : undefined;
+}
+
 function arrange(
   template: ProgramTemplate,
   given: Context,
@@ -101,7 +118,13 @@ function arrange(
 ): Arrangement {
   const { division, raceDate } = given.enrollment;
   const days = trainingDaysOf(given);
-  const course = courseOf(template, division, days, lastWeekOf(given.enrollment));
+  const course = courseOf(
+    template,
+    division,
+    days,
+    lastWeekOf(given.enrollment),
+    settledSimulationWeek(carried, given),
+  );
   const stretches = stretchesOf(course, days, given.enrollment);
   const context = { ...given, enrollment: { ...given.enrollment, weeks: outlineOf(stretches) } };
   const draftOn = (date: string, spec: WorkoutSpec, phase: Phase): Draft =>
@@ -137,12 +160,14 @@ export function layOut(
 
   skipTimeOff(fresh, context);
   if (enrollment.weeks.length < template.weeks) easeIn(fresh, lighterWeeks);
-  safeguard(drafts, context);
-  // Practice adds minutes and a budget can cut a station, so each gets a second look.
-  for (let pass = 0; pass < 2; pass++) {
-    coverStations(drafts, context);
+  safeguardKeepingBenchmarks(drafts, context);
+  coverStations(drafts, context);
+  // Practice adds minutes and a budget can cut a station, so the two take turns until both hold.
+  for (let turn = 1; turn <= MAX_TURNS; turn++) {
     holdToBudgets(drafts, context, lighterWeeks);
+    if (turn === MAX_TURNS || !coverStations(drafts, context)) break;
   }
+  varyRepeats(drafts);
   for (const adjustment of enrollment.adjustedWeeks ?? []) adjust(drafts, adjustment, fresh);
   settle(drafts, context);
   const notices = noticesOf(course, template, drafts, context);

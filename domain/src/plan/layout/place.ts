@@ -4,7 +4,7 @@ import type { Phase } from '../../model/vocabulary';
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import { EASY_DAYS_AFTER_SIMULATION, isTest, isWithin } from '../../program/coachingLimits';
 import type { Context, Draft } from './draft';
-import { hardWeekdaysOf, type Placed, placeWeek, type Week } from './placement';
+import { hardWeekdaysOf, missesWindow, type Placed, placeWeek, type Week } from './placement';
 import type { Stretch } from './stretches';
 import type { TrainingDay } from './trainingDays';
 
@@ -43,10 +43,11 @@ function foreseen(
   keyWeekday: number,
 ): Placed[] {
   const spec = next?.week.specs.find(({ kind }) => kind === 'simulation');
-  const day =
-    next &&
-    days.find(({ weekday, daysOut }) => weekday === keyWeekday && isWithin(daysOut, next.daysOut));
-  return spec && day ? [{ daysOut: day.daysOut, spec }] : [];
+  if (!next || !spec) return [];
+  const week = days.filter(({ daysOut }) => isWithin(daysOut, next.daysOut));
+  const inTime = week.filter((day) => !missesWindow(spec, day, week));
+  const day = inTime.find(({ weekday }) => weekday === keyWeekday) ?? inTime.at(-1);
+  return day ? [{ daysOut: day.daysOut, spec }] : [];
 }
 
 /** Gives each stretch's sessions their days, around the sessions that stay. */
@@ -63,7 +64,7 @@ export function placeSessions(
   );
   const placed: Placed[] = kept
     .filter(({ counts }) => counts)
-    .map(({ daysOut, session }) => ({ daysOut, spec: { ...session, long: session.spec?.long } }));
+    .map(({ daysOut, session }) => ({ daysOut, spec: session.spec ?? session }));
   const keptDays = kept.map(({ session }) => ({
     session,
     daysOut: daysBetween(plannedDateOf(session), raceDate),

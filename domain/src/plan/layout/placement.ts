@@ -29,8 +29,9 @@ const COST = {
   testLeftOut: 50,
   testsTogether: 30,
   otherKit: 24,
+  sameAgain: 12,
+  longOnWeekday: 10,
   hardOffRhythm: 6,
-  longOnWeekday: 5,
   tiredStart: 4,
   countdownOrder: 4,
   weekOrder: 1,
@@ -39,7 +40,7 @@ const COST = {
 /** A session that already has its day. */
 export interface Placed {
   daysOut: number;
-  spec: Pick<WorkoutSpec, 'kind' | 'hard' | 'long' | 'raceShare'>;
+  spec: Pick<WorkoutSpec, 'kind' | 'hard' | 'long' | 'raceShare'> & { family?: string };
 }
 
 export interface Week {
@@ -83,7 +84,11 @@ function kitCost(spec: WorkoutSpec, kit: Kit): number {
   return weight * (1 - kitFitScore(spec, kit));
 }
 
-function missesWindow(spec: WorkoutSpec, day: TrainingDay, days: readonly TrainingDay[]): boolean {
+export function missesWindow(
+  spec: WorkoutSpec,
+  day: TrainingDay,
+  days: readonly TrainingDay[],
+): boolean {
   if (spec.kind !== 'simulation' || (spec.raceShare ?? 0) < HALF) return false;
   const window = isBigSimulation(spec) ? BIGGEST_SIMULATION_DAYS : HALF_SIMULATION_DAYS;
   return !isWithin(day.daysOut, window) && days.some(({ daysOut }) => isWithin(daysOut, window));
@@ -111,6 +116,7 @@ function dayCosts({ spec, rank }: Week['sessions'][number], week: Week): number[
 }
 
 function startsTired(yesterday: Placed['spec'], spec: Placed['spec']): boolean {
+  if (spec.long) return yesterday.hard;
   return yesterday.long ? spec.hard : tiresLegs(yesterday) && (isTest(spec) || tiresLegs(spec));
 }
 
@@ -126,6 +132,7 @@ function pairCost(first: Placed, second: Placed): number {
     (isTest(first.spec) && isTest(second.spec) ? testsCost : 0) +
     (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
     (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
+    (first.spec.family === second.spec.family && !isEasyKind(first.spec) ? COST.sameAgain : 0) +
     (gap === 1 && startsTired(first.spec, second.spec) ? COST.tiredStart : 0)
   );
 }

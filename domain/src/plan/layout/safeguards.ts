@@ -9,11 +9,12 @@ import {
   NO_STRENGTH_DAYS,
   PRE_TAPER,
   QUARTER,
+  TAPER,
   tiresLegs,
 } from '../../program/coachingLimits';
 import { eased, recoveryRun } from '../../program/rescale';
 import { specFor } from './division';
-import type { Context, Draft } from './draft';
+import { type Context, counted, type Draft } from './draft';
 import { isBigSimulation, isRestful } from './placement';
 
 const RECOVERY_MIN = 25;
@@ -52,21 +53,25 @@ function growSimulations(drafts: readonly Draft[], context: Context): void {
   }
 }
 
-function keepLegsFresh(drafts: readonly Draft[]): void {
-  const simulationDays = drafts
+/** Tells whether a session falls in the easy days after one of these drafts' big simulations. */
+export function afterSimulationOf(drafts: readonly Draft[]): (draft: Draft) => boolean {
+  const days = drafts
     .filter(({ session }) => isBigSimulation(session))
     .map(({ daysOut }) => daysOut);
+  return ({ daysOut }) =>
+    days.some((day) => day > daysOut && day - daysOut <= EASY_DAYS_AFTER_SIMULATION);
+}
+
+function keepLegsFresh(drafts: readonly Draft[]): void {
+  const followsSimulation = afterSimulationOf(drafts);
   for (const draft of drafts) {
     const { daysOut, openSpec: spec } = draft;
     if (!spec) continue;
-    const followsSimulation = simulationDays.some(
-      (day) => day > daysOut && day - daysOut <= EASY_DAYS_AFTER_SIMULATION,
-    );
     if (daysOut === 1 && (!isEasyKind(spec) || spec.hard))
       rest(draft, SHAKE_OUT_MIN, 'A short jog to stay loose for tomorrow.');
     else if (daysOut <= NO_STRENGTH_DAYS && tiresLegs(spec))
       rest(draft, RECOVERY_MIN, 'Keeps your legs fresh for the race.');
-    else if (followsSimulation && !isRestful(spec))
+    else if (followsSimulation(draft) && !isRestful(spec))
       rest(draft, RECOVERY_MIN, 'Loosens your legs after the simulation.');
     if (daysOut === 1) draft.limitTo(DAY_BEFORE_MAX_MIN);
   }
@@ -106,8 +111,49 @@ function spaceHardSessions(drafts: readonly Draft[], { trainee, enrollment }: Co
 
 /** Whatever the program, the days and the history, no open session is left breaking a rule of placement. */
 export function safeguard(drafts: readonly Draft[], context: Context): void {
-  const training = drafts.filter(({ counts }) => counts);
+  const training = counted(drafts);
   growSimulations(training, context);
   keepLegsFresh(training);
   spaceHardSessions(training, context);
+}
+
+/** How far a benchmark may move and still mark the same point of the plan. */
+const MAX_BENCHMARK_MOVE_DAYS = 8;
+
+/** The nearest ordinary session with no test on the day beside it, in the same week if there is one. */
+function dayForBenchmark(
+  lost: Draft,
+  drafts: readonly Draft[],
+  { enrollment }: Context,
+): Draft | undefined {
+  const followsSimulation = afterSimulationOf(drafts);
+  const apart = (a: Draft, b: Draft): number => Math.abs(a.daysOut - b.daysOut);
+  const weeksOff = ({ session }: Draft): number => Math.abs(session.week - lost.session.week);
+  return drafts
+    .filter(({ openSpec }) => openSpec && !isTest(openSpec) && !openSpec.long)
+    .filter((draft) => apart(draft, lost) <= MAX_BENCHMARK_MOVE_DAYS && draft.daysOut > TAPER.days)
+    .filter(
+      (draft) => !enrollment.weeks[draft.session.week - 1]?.lighter && !followsSimulation(draft),
+    )
+    .filter((draft) => !drafts.some((other) => isTest(other.session) && apart(draft, other) <= 1))
+    .sort((a, b) => weeksOff(a) - weeksOff(b) || apart(a, lost) - apart(b, lost))[0];
+}
+
+/** Safeguards a new layout. A week's only benchmark that has to give way to a simulation moves to another day. */
+export function safeguardKeepingBenchmarks(drafts: readonly Draft[], context: Context): void {
+  const training = counted(drafts);
+  const benchmarks = training.flatMap((draft) =>
+    draft.openSpec?.kind === 'benchmark' ? { draft, spec: draft.openSpec } : [],
+  );
+  safeguard(drafts, context);
+  for (const { draft, spec } of benchmarks) {
+    if (
+      training.some(
+        ({ session }) => session.week === draft.session.week && session.kind === 'benchmark',
+      )
+    )
+      continue;
+    dayForBenchmark(draft, training, context)?.rewrite(spec);
+    safeguard(drafts, context);
+  }
 }

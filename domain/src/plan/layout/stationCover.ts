@@ -2,27 +2,25 @@ import { canDo } from '../../athlete/loads';
 import { exerciseOf } from '../../catalog/exercises';
 import { MAX_BLOCKS } from '../../model/limits';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
-
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import { isEasyKind, isTest, STATION_GAP_DAYS, TAPER } from '../../program/coachingLimits';
 import { stationWork } from '../../program/stationWork';
 import { itemsOf } from '../../workout/items';
 import { sessionKit } from '../personalise';
-import type { Context, Draft } from './draft';
+import { type Context, counted, type Draft } from './draft';
+import { becomeCircuit, spareSession } from './stationCircuit';
+import { SHORTEST_STRUCTURED_MIN } from './trimming';
 
 const PRACTICE = { title: 'Station practice', share: 0.2, rpe: 6, rounds: 2, restSec: 60 } as const;
 const LIGHTEST_LOAD = 0.5;
 
 /** Read from the fitted workout, since a very short session loses some of what was written. */
-function partsTrained({ body }: Draft): string[] {
-  return itemsOf(body.blocks.filter(({ role }) => role === 'main')).map(
-    ({ exerciseId, standsInFor }) => standsInFor ?? exerciseId,
-  );
+function partsTrained({ main }: Draft): string[] {
+  return itemsOf(main).map(({ exerciseId, standsInFor }) => standsInFor ?? exerciseId);
 }
 
 /** A session that already cannot fit all of its exercises has no room for more. */
-function hasRoom({ body }: Draft, { blocks }: WorkoutSpec): boolean {
-  const fitted = body.blocks.filter(({ role }) => role === 'main');
+function hasRoom({ main: fitted }: Draft, { blocks }: WorkoutSpec): boolean {
   const needed = blocks.filter(({ optional }) => !optional);
   return (
     fitted.length >= needed.length &&
@@ -87,13 +85,27 @@ function addPractice(host: Draft, stations: readonly StationId[], load: number):
   });
 }
 
-/** From the build phase to race week, adds a little practice wherever a station would go a fortnight untouched. */
-export function coverStations(drafts: readonly Draft[], context: Context): void {
-  const training = drafts.filter(({ counts }) => counts);
+/**
+ * From the build phase to race week, adds a little practice wherever a station would go a fortnight
+ * untouched. Where no session has room for it, one becomes a circuit. Says whether it changed any.
+ */
+export function coverStations(drafts: readonly Draft[], context: Context): boolean {
+  const training = counted(drafts);
   const buildStart = training.find(({ session }) => session.phase !== 'base');
-  if (!buildStart) return;
+  if (!buildStart) return false;
   const trained = new Map(training.map((draft) => [draft, partsTrained(draft)]));
   const owed = new Map<Draft, StationId[]>();
+  const circuits = new Set<Draft>();
+  // In a very short session practice is only a token, so it goes there only if no session can be spared.
+  const cover = (station: StationId, window: Draft[], from: number): Draft | undefined => {
+    const roomy = window.filter(({ minutes }) => minutes > SHORTEST_STRUCTURED_MIN);
+    const best = bestHost(roomy, station, from, context);
+    const spare = best ? undefined : spareSession(window, training);
+    if (spare) circuits.add(spare);
+    const host = spare ? undefined : (best ?? bestHost(window, station, from, context));
+    if (host) owed.set(host, [...(owed.get(host) ?? []), station]);
+    return spare ?? host;
+  };
   for (const station of STATION_IDS) {
     let lastSeen = buildStart.daysOut + 7;
     while (lastSeen - STATION_GAP_DAYS > TAPER.days) {
@@ -101,11 +113,13 @@ export function coverStations(drafts: readonly Draft[], context: Context): void 
       const window = training.filter(
         ({ daysOut }) => daysOut < from && daysOut >= from - STATION_GAP_DAYS,
       );
-      const written = window.filter((draft) => trained.get(draft)?.includes(station)).at(-1);
-      const host = written ? undefined : bestHost(window, station, from, context);
-      if (host) owed.set(host, [...(owed.get(host) ?? []), station]);
-      lastSeen = (written ?? host)?.daysOut ?? from - 7;
+      const written = window
+        .filter((draft) => circuits.has(draft) || trained.get(draft)?.includes(station))
+        .at(-1);
+      lastSeen = (written ?? cover(station, window, from))?.daysOut ?? from - 7;
     }
   }
   for (const [host, stations] of owed) addPractice(host, stations, loadBy(host, training));
+  for (const draft of circuits) becomeCircuit(draft, loadBy(draft, training));
+  return owed.size + circuits.size > 0;
 }

@@ -11,13 +11,8 @@ import {
   type StationId,
 } from '../../model/vocabulary';
 import { FORMAT_LABELS, KIND_LABELS, RACE_PART_LABELS } from '../../text/labels';
-import {
-  isEasyKind,
-  MAX_OVER_RACE_LOAD,
-  MIN_VARIETY,
-  STATION_GAP_DAYS,
-  TAPER,
-} from '../coachingLimits';
+import { MAX_OVER_RACE_LOAD, MIN_VARIETY, STATION_GAP_DAYS, TAPER } from '../coachingLimits';
+import { shouldVary, workOf } from '../variety';
 import { type Judged, percent, type PlanView, type Rule } from './planView';
 
 // The rules on what a plan holds.
@@ -113,35 +108,13 @@ const raceLoads: Rule = (plan) =>
     ? STATION_IDS.flatMap((station) => stationLoads(plan, station))
     : [];
 
-/** The work itself. A new title, note or effort does not make a new session. */
-function workOf({ main }: Judged): string {
-  return JSON.stringify(
-    main.map(({ format, rounds, timeCapSec, workSec, restSec, items }) => [
-      format,
-      rounds,
-      timeCapSec,
-      workSec,
-      restSec,
-      items.map(({ exerciseId, reps, distanceM, durationSec, loadKg }) => [
-        exerciseId,
-        reps,
-        distanceM,
-        durationSec,
-        loadKg,
-      ]),
-    ]),
-  );
-}
-
 const variety: Rule = ({ training, trainee }) => {
   const hasFullGym = training.every(({ scheduledDate }) => {
     const { equipment, weightsKg } = kitOn(trainee, scheduledDate);
     return new Set(equipment).size === EQUIPMENT_IDS.length && Object.keys(weightsKg).length === 0;
   });
-  const counted = training.filter(
-    (session) => !isEasyKind(session) && session.kind !== 'benchmark',
-  );
-  const share = new Set(counted.map(workOf)).size / counted.length;
+  const counted = training.filter(shouldVary);
+  const share = new Set(counted.map(({ main }) => workOf(main))).size / counted.length;
   return hasFullGym && share < MIN_VARIETY
     ? [
         `Only ${percent(share)} of the sessions differ from every earlier one; the least is ${percent(MIN_VARIETY)}.`,

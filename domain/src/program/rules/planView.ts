@@ -5,6 +5,7 @@ import type { Plan, PlanEnrollment, PlanSession } from '../../model/plan';
 import type { Level } from '../../model/vocabulary';
 import type { Block, Item } from '../../model/workout';
 import { lastWeekOf } from '../../plan/weeks';
+import { itemsOf } from '../../workout/items';
 import { FULL_PLAN_WEEKS } from '../coachingLimits';
 
 /** A session with what the rules ask about its fitted workout. */
@@ -13,8 +14,7 @@ export interface Judged extends PlanSession {
   minutes: number;
   main: Block[];
   items: Item[];
-  /** Names it in a message: "Long run on Sat 6 Feb". */
-  label: string;
+  title: string;
   /** False for history, which no rule can change. */
   isAhead: boolean;
 }
@@ -41,6 +41,10 @@ export type Rule = (plan: PlanView) => string[];
 export const totalMin = (sessions: readonly Judged[]): number =>
   sessions.reduce((total, { minutes }) => total + minutes, 0);
 
+/** Names a session in a message: "Long run on Sat 6 Feb". */
+export const labelOf = ({ title, scheduledDate }: Judged): string =>
+  `${title} on ${shortDay(scheduledDate)}`;
+
 export const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
 export function viewOf(
@@ -54,13 +58,13 @@ export function viewOf(
       const workout = workouts[session.workoutId];
       const main = workout?.blocks.filter(({ role }) => role === 'main') ?? [];
       return {
-        ...session,
         daysOut: daysBetween(session.scheduledDate, enrollment.raceDate),
         minutes: workout?.estDurationMin ?? 0,
         main,
-        items: main.flatMap(({ items }) => items),
-        label: `${workout?.title} on ${shortDay(session.scheduledDate)}`,
+        items: itemsOf(main),
+        title: workout?.title ?? '',
         isAhead: session.status === 'upcoming' && session.scheduledDate >= today,
+        ...session,
       };
     });
   const training = judged.filter(({ status }) => status !== 'skipped');

@@ -13,7 +13,7 @@ import {
   TAPER,
   tiresLegs,
 } from '../coachingLimits';
-import { type Judged, percent, type Rule, totalMin } from './planView';
+import { type Judged, labelOf, percent, type Rule, totalMin } from './planView';
 
 // The rules against too much. They alone bind after time off or a changed date, and only on what is ahead.
 
@@ -31,11 +31,11 @@ function isOver(sessions: readonly Judged[], limitMin: number): boolean {
 
 const raceDay: Rule = ({ training }) =>
   training.filter(isAhead).flatMap((session) => {
-    const { daysOut, minutes, hard, label } = session;
-    if (daysOut <= 0) return `${label} is on or after race day.`;
+    const { daysOut, minutes, hard } = session;
+    if (daysOut <= 0) return `${labelOf(session)} is on or after race day.`;
     const isGentle = isEasyKind(session) && !hard && minutes <= DAY_BEFORE_MAX_MIN;
     return daysOut === 1 && !isGentle
-      ? `${label} is the day before the race, which allows only ${DAY_BEFORE_MAX_MIN} easy minutes.`
+      ? `${labelOf(session)} is the day before the race, which allows only ${DAY_BEFORE_MAX_MIN} easy minutes.`
       : [];
   });
 
@@ -52,11 +52,11 @@ const taper: Rule = ({ training, peakMin, isFull }) =>
 
 const freshLegs: Rule = ({ training }) =>
   training.filter(isAhead).flatMap((session) => {
-    const { daysOut, kind, raceShare = 0, label } = session;
+    const { daysOut, kind, raceShare = 0 } = session;
     if (daysOut <= NO_STRENGTH_DAYS && tiresLegs(session))
-      return `${label} is a ${kind} session in the last ${NO_STRENGTH_DAYS} days.`;
+      return `${labelOf(session)} is a ${kind} session in the last ${NO_STRENGTH_DAYS} days.`;
     return kind === 'simulation' && raceShare > HALF && daysOut <= PRE_TAPER.days
-      ? `${label} is over half distance in the last ${PRE_TAPER.days} days.`
+      ? `${labelOf(session)} is over half distance in the last ${PRE_TAPER.days} days.`
       : [];
   });
 
@@ -84,7 +84,7 @@ const hardSessions: Rule = ({ weeks, training, level }) => {
   const adjacent = hard.flatMap((session, index) => {
     const before = hard[index - 1];
     return before && before.daysOut - session.daysOut <= 1 && (before.isAhead || session.isAhead)
-      ? `${before.label} and ${session.label} are hard sessions on adjacent days.`
+      ? `${labelOf(before)} and ${labelOf(session)} are hard sessions on adjacent days.`
       : [];
   });
   return [...crowded, ...adjacent];
@@ -92,13 +92,14 @@ const hardSessions: Rule = ({ weeks, training, level }) => {
 
 const longRun: Rule = ({ training }) => {
   const runs = training.filter(({ kind }) => kind === 'endurance');
-  return runs.filter(isAhead).flatMap(({ daysOut, minutes, label }) => {
+  return runs.filter(isAhead).flatMap((session) => {
+    const { daysOut, minutes } = session;
     const recent = runs.filter(
       (run) => run.daysOut > daysOut && run.daysOut <= daysOut + LONG_RUN_MEMORY_DAYS,
     );
     const longestMin = Math.max(...recent.map((run) => run.minutes));
     return recent.length > 0 && minutes > longRunLimitMin(longestMin)
-      ? `${label} is ${minutes} min, and the longest of the ${LONG_RUN_MEMORY_DAYS} days before is ${longestMin}; the most is ${longRunLimitMin(longestMin)}.`
+      ? `${labelOf(session)} is ${minutes} min, and the longest of the ${LONG_RUN_MEMORY_DAYS} days before is ${longestMin}; the most is ${longRunLimitMin(longestMin)}.`
       : [];
   });
 };
