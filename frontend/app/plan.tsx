@@ -16,6 +16,7 @@ import { SessionOptionsSheet } from '@/components/plan/SessionOptionsSheet';
 import { WeekCard } from '@/components/plan/WeekCard';
 import { WeekReviewCard } from '@/components/plan/WeekReviewCard';
 import { WeeksChart } from '@/components/plan/WeeksChart';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -24,7 +25,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAbandonPlan } from '@/hooks/useAbandonPlan';
 import { useMoveSession } from '@/hooks/useMoveSession';
-import { usePainted } from '@/hooks/usePainted';
 import { usePlanProgress } from '@/hooks/usePlanProgress';
 import { useReminderSettings } from '@/hooks/useReminderSettings';
 import { useSessionActions } from '@/hooks/useSessionActions';
@@ -76,8 +76,6 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
     },
     [showWeek],
   );
-  // The week in front opens at once; what lies below the fold follows.
-  const settled = usePainted();
 
   const { enrollment } = plan;
   const active = enrollment.status === 'active';
@@ -106,23 +104,15 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
           onOptions={active ? choose : undefined}
         />
       )}
-      {settled && (
-        <>
-          <Section
-            title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}
-          >
-            <PlanGrid
-              {...{ plan, weeks, today }}
-              selectedWeek={shownWeek}
-              onSelect={showFromGrid}
-            />
-          </Section>
-          <Card>
-            <WeeksChart done={doneCount > 0} weeks={weeks} />
-          </Card>
-          {active && <Upkeep notices={enrollment.notices} />}
-        </>
-      )}
+      <BelowFold>
+        <Section title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}>
+          <PlanGrid {...{ plan, weeks, today }} selectedWeek={shownWeek} onSelect={showFromGrid} />
+        </Section>
+        <Card>
+          <WeeksChart done={doneCount > 0} weeks={weeks} />
+        </Card>
+        {active && <Upkeep notices={enrollment.notices} />}
+      </BelowFold>
       {chosen && (
         <SessionOptionsSheet
           {...{ plan, actions }}

@@ -7,6 +7,7 @@ import { type ReactElement } from 'react';
 import { EstimateCard } from '@/components/progress/EstimateCard';
 import { MeterRow } from '@/components/progress/MeterRow';
 import { RaceAimsSection } from '@/components/progress/RaceAimsSection';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Loading } from '@/components/ui/Loading';
@@ -34,17 +35,19 @@ export default function ReadinessScreen(): ReactElement {
             title="Rehearsed"
             hint={`Your best single session of the last ${READINESS_WEEKS} weeks, against the race. Stand-ins do not count.${shared}`}
           >
-            {parts.map((one) => (
-              <Card key={one.part} dense surface={one.share === 1 ? 'done' : 'card'}>
-                <MeterRow
-                  label={RACE_PART_LABELS[one.part]}
-                  figure={`Race: ${demandText(one, units)}`}
-                  share={one.share}
-                  color={one.share === 1 ? 'accent' : 'data'}
-                />
-                <Text variant="small">{rehearsalText(one, units)}</Text>
-              </Card>
-            ))}
+            <BelowFold>
+              {parts.map((one) => (
+                <Card key={one.part} dense surface={one.share === 1 ? 'done' : 'card'}>
+                  <MeterRow
+                    label={RACE_PART_LABELS[one.part]}
+                    figure={`Race: ${demandText(one, units)}`}
+                    share={one.share}
+                    color={one.share === 1 ? 'accent' : 'data'}
+                  />
+                  <Text variant="small">{rehearsalText(one, units)}</Text>
+                </Card>
+              ))}
+            </BelowFold>{' '}
           </Section>
           <Text variant="small">{SPLITS_CREDIT}</Text>
         </>

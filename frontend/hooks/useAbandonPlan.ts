@@ -1,8 +1,8 @@
 import { abandonPlan } from '@hyrox/domain/plan/sessionStatus';
 import { router } from 'expo-router';
 import { editPlan } from '@/store/plan';
+import { currentDay } from '@/utils/currentDay';
 import { askToDestroy, attempt } from '@/utils/feedback';
-import { currentDay } from './useCalendarDay';
 
 async function abandon(): Promise<void> {
   const agreed = await askToDestroy(

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { apiAddress } from '@/services/api/address';
 import { configureApi } from '@/services/api/client';
 import { watchConnection } from '@/services/api/connection';
+import { prefetchLists } from '@/services/api/queries';
 import { listenToOtherTabs } from '@/services/storage/otherTabs';
 import { findOpenAccount } from '@/services/sync/openAccount';
 import { resumeAccount, suspendAccount, useAccount } from '@/store/account';
@@ -38,7 +39,10 @@ export function useAccountLifecycle(): void {
   useEffect(() => {
     if (!userId) return;
     const delayMs = useAccount.getState().status === 'ready' ? FIRST_PAINT_MS : 0;
-    const timer = setTimeout(() => void syncNow(), delayMs);
+    const timer = setTimeout(
+      () => void syncNow().then(() => findOpenAccount() && prefetchLists()),
+      delayMs,
+    );
     return () => clearTimeout(timer);
   }, [userId]);
 }

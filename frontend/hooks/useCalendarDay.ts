@@ -1,13 +1,9 @@
-import { dayOfDate } from '@hyrox/domain/calendar/days';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { currentDay } from '@/utils/currentDay';
 
 /** Polled rather than timed for midnight, so that a changed time zone or clock is noticed too. */
 const CHECK_EVERY_MS = 30_000;
-
-export function currentDay(): string {
-  return dayOfDate(new Date());
-}
 
 function subscribe(onChange: () => void): () => void {
   const timer = setInterval(onChange, CHECK_EVERY_MS);

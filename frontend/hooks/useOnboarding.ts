@@ -6,8 +6,8 @@ import { categoriesOf } from '@hyrox/domain/plan/recommend';
 import { useState } from 'react';
 import { currentOrigin, useAccount } from '@/store/account';
 import { saveRecords } from '@/store/records';
+import { currentDay } from '@/utils/currentDay';
 import { attempt } from '@/utils/feedback';
-import { currentDay } from './useCalendarDay';
 import { NO_RACE, type RaceChoice, type RaceParams } from './useRaceChoice';
 import { useUpcomingEvents } from './useRaceData';
 

@@ -1,3 +1,4 @@
+import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
 import { type TemplateSummary } from '@hyrox/domain/model/program';
 import { type Level, LEVELS, type RaceCategory } from '@hyrox/domain/model/vocabulary';
@@ -12,6 +13,7 @@ import { useRecords } from '@/store/records';
 import { useActivePlan } from './useActivePlan';
 import { useCalendarDay } from './useCalendarDay';
 import { useProfile } from './useProfile';
+import { usePreparedOutline } from './useProgramOutline';
 import { type Fetched, usePrograms } from './usePrograms';
 import { type RaceChoice, type RaceParams, useRaceChoice } from './useRaceChoice';
 
@@ -58,13 +60,14 @@ export function usePlansTab(): PlansTab {
     raceDate: race.date,
     trainedDays: logs.map(({ localDate }) => localDate),
   });
+  usePreparedOutline(recommendation?.template.id);
 
   return {
     today,
     plan,
     finished: Object.values(enrollments)
       .filter(({ status }) => status === 'completed')
-      .sort((a, b) => b.raceDate.localeCompare(a.raceDate)),
+      .sort((a, b) => earliestFirst(b.raceDate, a.raceDate)),
     race,
     raceTooClose: race.date !== undefined && isTooClose(today, race.date),
     categories,

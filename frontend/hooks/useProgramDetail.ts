@@ -1,20 +1,19 @@
 import { weeklyKits } from '@hyrox/domain/athlete/kits';
-import { type Outcome, outcomeOf } from '@hyrox/domain/model/origin';
+import { type Outcome } from '@hyrox/domain/model/origin';
 import { type Profile } from '@hyrox/domain/model/profile';
-import { type ProgramTemplate } from '@hyrox/domain/model/program';
+import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
 import { type EquipmentId } from '@hyrox/domain/model/vocabulary';
-import { outlineProgram, type ProgramOutline } from '@hyrox/domain/plan/programOutline';
+import { type ProgramOutline } from '@hyrox/domain/plan/programOutline';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo } from 'react';
-import { currentOrigin } from '@/store/account';
-import { useCalendarDay } from './useCalendarDay';
 import { useProfile } from './useProfile';
-import { type Fetched, useProgram } from './usePrograms';
+import { useProgramOutline } from './useProgramOutline';
+import { type Fetched, useProgram, usePrograms } from './usePrograms';
 import { type RaceParams } from './useRaceChoice';
 
 interface ProgramDetail {
   program: Fetched<ProgramTemplate>;
-  /** Worked out after the screen has opened. */
+  /** From the catalogue until the whole program has come. */
+  summary: TemplateSummary | undefined;
   outline: Outcome<ProgramOutline> | undefined;
   profile: Profile;
   owned: EquipmentId[];
@@ -25,16 +24,10 @@ export function useProgramDetail(): ProgramDetail {
   const { id, ...race } = useLocalSearchParams<{ id: string } & RaceParams>();
   const program = useProgram(id);
   const profile = useProfile();
-  const today = useCalendarDay();
-  const template = useDeferredValue<ProgramTemplate | undefined | null>(program.data, null);
-  const outline = useMemo(
-    () =>
-      template
-        ? outcomeOf(() => outlineProgram(template, profile, today, currentOrigin()))
-        : undefined,
-    [template, profile, today],
-  );
+  const outline = useProgramOutline(program.data);
+  const listed = usePrograms().data?.find((each) => each.id === id);
   return {
+    summary: program.data ?? listed,
     program,
     outline,
     profile,

@@ -1,8 +1,7 @@
 import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
 import { useQuery } from '@tanstack/react-query';
-import { serverKeys } from '@/constants/queryKeys';
 import { isUnreachable } from '@/services/api/apiError';
-import { fetchTemplate, fetchTemplates } from '@/services/api/templatesApi';
+import { programQuery, programsQuery, type Query } from '@/services/api/queries';
 
 /** What was last fetched stays in `data` when a refresh fails. With neither field set, it is loading. */
 export interface Fetched<T> {
@@ -11,8 +10,8 @@ export interface Fetched<T> {
   retry: () => unknown;
 }
 
-function useFetched<T>(queryKey: readonly string[], queryFn: () => Promise<T>): Fetched<T> {
-  const { data, error, refetch } = useQuery({ queryKey, queryFn });
+function useFetched<T>(query: Query<T>): Fetched<T> {
+  const { data, error, refetch } = useQuery(query);
   return {
     data,
     problem: error ? { offline: isUnreachable(error), message: error.message } : undefined,
@@ -21,9 +20,9 @@ function useFetched<T>(queryKey: readonly string[], queryFn: () => Promise<T>): 
 }
 
 export function usePrograms(): Fetched<TemplateSummary[]> {
-  return useFetched(serverKeys.templates(), fetchTemplates);
+  return useFetched(programsQuery);
 }
 
 export function useProgram(id: string): Fetched<ProgramTemplate> {
-  return useFetched(serverKeys.template(id), () => fetchTemplate(id));
+  return useFetched(programQuery(id));
 }

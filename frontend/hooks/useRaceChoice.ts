@@ -1,12 +1,10 @@
 import { isDay } from '@hyrox/domain/calendar/days';
 import { type RaceEvent } from '@hyrox/domain/model/race';
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { serverKeys } from '@/constants/queryKeys';
-import { fetchEvents } from '@/services/api/racesApi';
 import { useActivePlan } from './useActivePlan';
 import { useCalendarDay } from './useCalendarDay';
 import { useProfile } from './useProfile';
+import { useUpcomingEvents } from './useRaceData';
 
 /** As `raceDate`, says that the athlete has no race, so that none is filled in for them. */
 export const NO_RACE = 'none';
@@ -27,7 +25,7 @@ export function useRaceChoice(): RaceChoice {
   const { targetRace } = useProfile();
   const planned = useActivePlan() !== undefined;
   const today = useCalendarDay();
-  const { data: events } = useQuery({ queryKey: serverKeys.events(), queryFn: fetchEvents });
+  const { data: events } = useUpcomingEvents();
 
   const stillToPlan = targetRace && targetRace.date > today && !planned;
   const aimedAt = stillToPlan ? { eventId: targetRace.eventId, raceDate: targetRace.date } : {};

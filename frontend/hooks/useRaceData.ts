@@ -3,7 +3,8 @@ import { type RaceEvent } from '@hyrox/domain/model/race';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { serverKeys } from '@/constants/queryKeys';
 import { isUnreachable } from '@/services/api/apiError';
-import { fetchAthlete, fetchEvent, fetchEvents } from '@/services/api/racesApi';
+import { eventsQuery } from '@/services/api/queries';
+import { fetchAthlete, fetchEvent } from '@/services/api/racesApi';
 import { useOnline } from './useOnline';
 
 /** Why race data on screen may be old or missing. */
@@ -32,7 +33,7 @@ function useRaceData<T>(query: UseQueryResult<T>): RaceData<T> {
 }
 
 export function useUpcomingEvents(): RaceData<RaceEvent[]> {
-  return useRaceData(useQuery({ queryKey: serverKeys.events(), queryFn: fetchEvents }));
+  return useRaceData(useQuery(eventsQuery));
 }
 
 /** An event from the upcoming list shows at once, and so opens offline too. */

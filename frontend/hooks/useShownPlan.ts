@@ -1,3 +1,4 @@
+import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { type Plan } from '@hyrox/domain/model/plan';
 import { useLocalSearchParams } from 'expo-router';
 import { type Records } from '@/services/storage/recordIndex';
@@ -7,7 +8,7 @@ import { useRecords } from '@/store/records';
 function lastCompletedId({ planEnrollment }: Records): string | undefined {
   return Object.values(planEnrollment)
     .filter(({ status }) => status === 'completed')
-    .sort((a, b) => (b.completedAt ?? '').localeCompare(a.completedAt ?? ''))[0]?.id;
+    .sort((a, b) => earliestFirst(b.completedAt ?? '', a.completedAt ?? ''))[0]?.id;
 }
 
 /** The plan that the route's `enrollmentId` names; else the active one; else the last that was finished. */

@@ -1,3 +1,4 @@
+import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { Refusal } from '@hyrox/domain/model/origin';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
 import { type Change } from '@hyrox/domain/model/records';
@@ -18,7 +19,7 @@ function assemble({ planSession, workout }: Records, enrollment: PlanEnrollment)
   if (held?.planSession === planSession && held.workout === workout) return held.plan;
   const sessions = Object.values(planSession)
     .filter(({ enrollmentId }) => enrollmentId === enrollment.id)
-    .sort((a, b) => a.scheduledDate.localeCompare(b.scheduledDate) || a.day - b.day);
+    .sort((a, b) => earliestFirst(a.scheduledDate, b.scheduledDate) || a.day - b.day);
   const used = sessions
     .flatMap(({ workoutId, plannedWorkoutId }) => [workoutId, plannedWorkoutId ?? workoutId])
     .flatMap((id) => workout[id] ?? []);

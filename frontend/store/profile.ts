@@ -1,7 +1,7 @@
-import { dayOfDate } from '@hyrox/domain/calendar/days';
 import type { Profile } from '@hyrox/domain/model/profile';
 import type { Change } from '@hyrox/domain/model/records';
 import { followProfile } from '@hyrox/domain/plan/followProfile';
+import { currentDay } from '@/utils/currentDay';
 import { createTurns } from '@/utils/inTurn';
 import { currentOrigin } from './account';
 import { activePlan, editPlan } from './plan';
@@ -18,7 +18,7 @@ export function editProfile(edit: (profile: Profile) => Profile): Promise<void> 
     const changes: Change[] = [{ type: 'profile', record: after }];
     if (!activePlan()) return saveRecords(changes);
     await editPlan(
-      (plan) => followProfile(plan, before, after, dayOfDate(new Date()), currentOrigin()),
+      (plan) => followProfile(plan, before, after, currentDay(), currentOrigin()),
       changes,
     );
   });

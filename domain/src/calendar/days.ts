@@ -42,3 +42,8 @@ export function mondayOf(day: string): string {
 export function isDay(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && dayOfDate(dateOfDay(text)) === text;
 }
+
+/** Orders days, or ISO instants, earliest first. `localeCompare` would first load a locale's collation. */
+export function earliestFirst(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}

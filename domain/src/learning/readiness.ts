@@ -1,3 +1,4 @@
+import { earliestFirst } from '../calendar/days';
 import { ownDivision, RACE_RUN_M, raceLoadKg, STATION_STANDARDS } from '../catalog/raceStandards';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type Division } from '../model/plan';
@@ -83,7 +84,7 @@ export function readinessOf(
     const [best] = logs
       .flatMap((log) => rehearsalsIn(log, demand))
       .filter((rehearsal) => rehearsal.amount > 0)
-      .sort((a, b) => shareOf(b) - shareOf(a) || b.day.localeCompare(a.day));
+      .sort((a, b) => shareOf(b) - shareOf(a) || earliestFirst(b.day, a.day));
     const standInsOnly =
       !best && logs.some((log) => log.splits.some((split) => split.standsInFor === demand.part));
     return { ...demand, best, share: best ? shareOf(best) : 0, standInsOnly };

@@ -1,3 +1,4 @@
+import { earliestFirst } from '../calendar/days';
 import { type Trainee } from '../athlete/trainee';
 import { raceTargets } from '../learning/raceTargets';
 import { type PacePlan, type Segment } from '../model/pacePlan';
@@ -106,7 +107,7 @@ export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePla
     race.raceEventId || raceEventId
       ? raceEventId === race.raceEventId
       : enrollmentId === race.enrollmentId;
-  return plans.filter(isFor).sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
+  return plans.filter(isFor).sort((a, b) => earliestFirst(b.updatedAt, a.updatedAt))[0];
 }
 
 /** One id a race, so that a double tap or a second device replaces its plan rather than adding another. */

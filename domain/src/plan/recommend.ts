@@ -1,4 +1,4 @@
-import { daysBetween } from '../calendar/days';
+import { daysBetween, shiftDay } from '../calendar/days';
 import { type TemplateSummary } from '../model/program';
 import { type RaceEvent } from '../model/race';
 import { type Level, LEVELS, RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
@@ -39,7 +39,8 @@ export function isTooClose(startDate: string, raceDate: string): boolean {
 }
 
 function weeklyHabit({ trainedDays, today }: Wish): number {
-  const recent = trainedDays.filter((day) => day <= today && daysBetween(day, today) < HABIT_DAYS);
+  const since = shiftDay(today, -HABIT_DAYS);
+  const recent = trainedDays.filter((day) => day > since && day <= today);
   return Math.round(new Set(recent).size / (HABIT_DAYS / 7));
 }
 

@@ -1,3 +1,4 @@
+import { earliestFirst } from '../calendar/days';
 import { type Plan } from '../model/plan';
 import { minutesText } from '../text/time';
 import { countOf } from '../text/words';
@@ -35,5 +36,5 @@ export function planReminders(plan: Plan, today: string): Reminder[] {
   }
   return [...byDay.values()]
     .filter(({ day }) => day >= today)
-    .sort((a, b) => a.day.localeCompare(b.day));
+    .sort((a, b) => earliestFirst(a.day, b.day));
 }

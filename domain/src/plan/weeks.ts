@@ -1,4 +1,4 @@
-import { daysBetween, shiftDay } from '../calendar/days';
+import { daysBetween, earliestFirst, shiftDay } from '../calendar/days';
 import { type PlanEnrollment, type PlanSession } from '../model/plan';
 
 type PlanDates = Pick<PlanEnrollment, 'startDate' | 'raceDate'>;
@@ -23,7 +23,7 @@ export function weekSpan(dates: PlanDates, week: number): { from: string; to: st
 export function inCalendarOrder(dates: PlanDates, sessions: readonly PlanSession[]): PlanSession[] {
   const counted = new Map<number, number>();
   return [...sessions]
-    .sort((a, b) => a.scheduledDate.localeCompare(b.scheduledDate))
+    .sort((a, b) => earliestFirst(a.scheduledDate, b.scheduledDate))
     .map((session) => {
       const week = weekOn(dates, session.scheduledDate);
       const day = (counted.get(week) ?? 0) + 1;

@@ -1,3 +1,4 @@
+import { earliestFirst } from '../calendar/days';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { type Split, type WorkoutLog } from '../model/log';
@@ -85,7 +86,7 @@ function testsIn(log: WorkoutLog): BenchmarkMove[] {
 /** The first and the latest time of each test in these benchmark logs. */
 export function benchmarkMoves(logs: readonly WorkoutLog[]): BenchmarkMove[] {
   const moves = new Map<string, BenchmarkMove>();
-  const oldestFirst = [...logs].sort((a, b) => a.startedAt.localeCompare(b.startedAt));
+  const oldestFirst = [...logs].sort((a, b) => earliestFirst(a.startedAt, b.startedAt));
   for (const test of oldestFirst.flatMap(testsIn)) {
     const first = moves.get(test.key);
     moves.set(test.key, first ? { ...first, lastSec: test.firstSec } : test);

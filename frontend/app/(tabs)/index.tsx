@@ -13,11 +13,11 @@ import { Countdown } from '@/components/today/Countdown';
 import { DayCard } from '@/components/today/DayCard';
 import { LiveCard } from '@/components/today/LiveCard';
 import { NoPlanCard } from '@/components/today/NoPlanCard';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
-import { usePainted } from '@/hooks/usePainted';
 import { useReadiness } from '@/hooks/useReadiness';
 import { useToday } from '@/hooks/useToday';
 import { useWeekReview } from '@/hooks/useWeekReview';
@@ -38,7 +38,6 @@ const Readiness = memo(function Readiness(): ReactElement {
 export default function TodayTab(): ReactElement {
   const { today, plan, state, view, live, daysToTarget, usualMin, otherLogs, resume, finishPlan } =
     useToday();
-  const painted = usePainted();
   const underWay = view !== undefined && live?.sessionId === view.session.id;
   const kind = underWay ? undefined : state?.day.kind;
   // In race week there is nothing left to adjust, and a poor week is best not dwelt on.
@@ -64,24 +63,16 @@ export default function TodayTab(): ReactElement {
       {plan && state && kind && (
         <DayCard plan={plan} state={state} view={view} today={today} onFinish={finishPlan} />
       )}
-      {painted && (
-        <>
-          {view?.tweaks && kind === 'training' && <TweakBar tweaks={view.tweaks} />}
-          {kind !== 'race_day' && <PaceOffer />}
-          {kind === 'training' && review}
-          {view && kind === 'training' && <SessionWork {...view} />}
-          {view && kind === 'race_day' && <RaceBrief {...view} />}
-          <AroundToday
-            plan={plan}
-            state={state}
-            logs={otherLogs}
-            today={today}
-            usualMin={usualMin}
-          />
-          {kind !== 'training' && review}
-          {state && state.daysToRace > 0 && <Readiness />}
-        </>
-      )}
+      <BelowFold>
+        {view?.tweaks && kind === 'training' && <TweakBar tweaks={view.tweaks} />}
+        {kind !== 'race_day' && <PaceOffer />}
+        {kind === 'training' && review}
+        {view && kind === 'training' && <SessionWork {...view} />}
+        {view && kind === 'race_day' && <RaceBrief {...view} />}
+        <AroundToday plan={plan} state={state} logs={otherLogs} today={today} usualMin={usualMin} />
+        {kind !== 'training' && review}
+        {state && state.daysToRace > 0 && <Readiness />}
+      </BelowFold>
     </Screen>
   );
 }

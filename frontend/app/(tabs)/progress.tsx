@@ -11,13 +11,13 @@ import { SplitsSection } from '@/components/progress/SplitsSection';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { VolumeCard } from '@/components/progress/VolumeCard';
 import { WeeklyCard } from '@/components/progress/WeeklyCard';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { usePaceOffer } from '@/hooks/usePaceOffer';
-import { usePainted } from '@/hooks/usePainted';
 import { useProgress } from '@/hooks/useProgress';
 import { useReadiness } from '@/hooks/useReadiness';
 import { useTrends } from '@/hooks/useTrends';
@@ -59,8 +59,6 @@ const ChartsAndHistory = memo(function ChartsAndHistory({
 export default function ProgressTab(): ReactElement {
   const { logs, loaded, streak, days, today, periodWeeks, setPeriodWeeks, totals, volume, units } =
     useProgress();
-  // What is off screen waits until the top has been drawn.
-  const topDrawn = usePainted();
   const offer = usePaceOffer();
   const hasLogs = logs.length > 0;
   return (
@@ -80,8 +78,10 @@ export default function ProgressTab(): ReactElement {
             totals={totals}
             units={units}
           />
-          {topDrawn && <VolumeCard volume={volume} />}
-          {topDrawn && <ChartsAndHistory logs={logs} today={today} units={units} />}
+          <BelowFold>
+            <VolumeCard volume={volume} />
+            <ChartsAndHistory logs={logs} today={today} units={units} />
+          </BelowFold>
         </>
       ) : (
         <NoLogs loaded={loaded} />

@@ -8,6 +8,7 @@ import { LogFacts } from '@/components/progress/LogFacts';
 import { LogUnavailable } from '@/components/progress/LogUnavailable';
 import { SeriesCard } from '@/components/progress/SeriesCard';
 import { SplitTable } from '@/components/progress/SplitTable';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -46,16 +47,18 @@ export default function LogDetail(): ReactElement {
         }
       />
       <LogFacts log={log} units={units} />
-      {series.length > 0 && (
-        <Section title="Across repeats">
-          <SeriesCard series={series} units={units} />
-        </Section>
-      )}
-      {log.splits.length > 0 && (
-        <Section title="Splits">
-          <SplitTable splits={log.splits} units={units} />
-        </Section>
-      )}
+      <BelowFold>
+        {series.length > 0 && (
+          <Section title="Across repeats">
+            <SeriesCard series={series} units={units} />
+          </Section>
+        )}
+        {log.splits.length > 0 && (
+          <Section title="Splits">
+            <SplitTable splits={log.splits} units={units} />
+          </Section>
+        )}
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,19 +4,18 @@ import { WeeksChart } from '@/components/plan/WeeksChart';
 import { CatalogueState } from '@/components/programs/CatalogueState';
 import { ProgramNeeds } from '@/components/programs/ProgramNeeds';
 import { ProgramWeeks } from '@/components/programs/ProgramWeeks';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureStrip } from '@/components/ui/Figures';
 import { Header } from '@/components/ui/Header';
-import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useProgramDetail } from '@/hooks/useProgramDetail';
 
 export default function ProgramScreen(): ReactElement {
-  const { program, outline, profile, owned, start } = useProgramDetail();
-  const template = program.data;
-  if (!template)
+  const { program, summary, outline, profile, owned, start } = useProgramDetail();
+  if (!summary)
     return (
       <Screen>
         <Header back label="Plans" title="Program" />
@@ -24,22 +23,22 @@ export default function ProgramScreen(): ReactElement {
       </Screen>
     );
   return (
-    <Screen dock={<Button label="Start plan" onPress={start} />}>
+    <Screen dock={outline && <Button label="Start plan" onPress={start} />}>
       <Header
         back
-        label={`${capitalised(template.raceCategory)} · ${capitalised(template.level)}`}
-        title={template.title}
-        subtitle={template.summary}
+        label={`${capitalised(summary.raceCategory)} · ${capitalised(summary.level)}`}
+        title={summary.title}
+        subtitle={summary.summary}
       />
-      {!outline && <Loading label="Laying out the weeks" />}
+      {!outline && <CatalogueState {...program} />}
       {outline?.refusal ? <Notice warning message={outline.refusal} /> : null}
       {outline?.value && (
         <>
           <Card>
             <FigureStrip
               figures={[
-                { value: String(template.weeks), caption: 'Weeks', tone: 'accent' },
-                { value: String(template.sessionsPerWeek), caption: 'Days a week' },
+                { value: String(summary.weeks), caption: 'Weeks', tone: 'accent' },
+                { value: String(summary.sessionsPerWeek), caption: 'Days a week' },
                 {
                   value: String(outline.value.plan.sessions.length),
                   caption: 'Sessions',
@@ -48,8 +47,10 @@ export default function ProgramScreen(): ReactElement {
             />
             <WeeksChart weeks={outline.value.weeks} />
           </Card>
-          <ProgramNeeds outline={outline.value} owned={owned} units={profile.units} />
-          <ProgramWeeks outline={outline.value} trainee={profile} />
+          <BelowFold>
+            <ProgramNeeds outline={outline.value} owned={owned} units={profile.units} />
+            <ProgramWeeks outline={outline.value} trainee={profile} />
+          </BelowFold>
         </>
       )}
     </Screen>

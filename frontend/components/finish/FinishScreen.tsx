@@ -3,6 +3,7 @@ import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { ReactElement } from 'react';
 import { UndoButton } from '@/components/player/UndoButton';
 import { SplitTable } from '@/components/progress/SplitTable';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
@@ -52,30 +53,32 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
         />
       ))}
       <EffortPicker rpe={form.rpe} onChange={(rpe) => change({ rpe })} />
-      <Section title="Splits">
-        <SplitTable splits={outcome.splits} units={units} first={FIRST_SPLITS} />
-      </Section>
-      <Field
-        multiline
-        label="Notes"
-        placeholder="How did it go?"
-        className="pt-2"
-        maxLength={MAX_TEXT_LENGTH}
-        value={form.notes ?? ''}
-        onChangeText={(notes) => change({ notes })}
-      />
-      <ShareToggles
-        choices={finish.sharing}
-        onChange={(id, on) => change({ share: { ...form.share, [id]: on } })}
-      />
-      <CorrectionFields {...finish} blocks={live.blocks} />
-      <Button
-        label="Discard workout"
-        variant="danger"
-        className="mt-3"
-        disabled={finish.saving}
-        onPress={finish.discard}
-      />
+      <BelowFold>
+        <Section title="Splits">
+          <SplitTable splits={outcome.splits} units={units} first={FIRST_SPLITS} />
+        </Section>
+        <Field
+          multiline
+          label="Notes"
+          placeholder="How did it go?"
+          className="pt-2"
+          maxLength={MAX_TEXT_LENGTH}
+          value={form.notes ?? ''}
+          onChangeText={(notes) => change({ notes })}
+        />
+        <ShareToggles
+          choices={finish.sharing}
+          onChange={(id, on) => change({ share: { ...form.share, [id]: on } })}
+        />
+        <CorrectionFields {...finish} blocks={live.blocks} />
+        <Button
+          label="Discard workout"
+          variant="danger"
+          className="mt-3"
+          disabled={finish.saving}
+          onPress={finish.discard}
+        />
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import DateTimePicker, { type DateTimePickerEvent } from '@react-native-communit
 import { type ReactElement, useState } from 'react';
 import { Platform, Pressable } from 'react-native';
 import { COLORS } from '@/constants/theme';
+import { currentDay } from '@/utils/currentDay';
 import { Icon } from './Icon';
 import { Labelled, type LabelledProps } from './Labelled';
 import { Text } from './Text';
@@ -54,7 +55,7 @@ export function DateField({
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           themeVariant="dark"
           accentColor={COLORS.accent}
-          value={dateOfDay(value ?? min ?? dayOfDate(new Date()))}
+          value={dateOfDay(value ?? min ?? currentDay())}
           minimumDate={min ? dateOfDay(min) : undefined}
           maximumDate={max ? dateOfDay(max) : undefined}
           onChange={pick}

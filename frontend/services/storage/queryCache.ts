@@ -6,6 +6,8 @@ import { type AccountFolder } from './accountFolder';
 export const QUERY_CACHE_KEY = 'queries';
 /** The cache is one entry, and Android refuses entries near 2 MB. */
 const MAX_CACHE_CHARS = 600_000;
+/** An answer is drawn before it is stored. */
+const STORE_AFTER_MS = 300;
 /** Programs and startlists change by the day, not by the minute. */
 const FRESH_MS = 5 * 60_000;
 
@@ -23,7 +25,8 @@ export const queryClient = new QueryClient({
 });
 
 /** The most recently fetched answers that fit. A failed refresh is forgotten; its data is kept. */
-function serialize(client: PersistedClient): string {
+async function serialize(client: PersistedClient): Promise<string> {
+  await new Promise((resolve) => setTimeout(resolve, STORE_AFTER_MS));
   let room = MAX_CACHE_CHARS;
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)

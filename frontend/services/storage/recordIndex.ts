@@ -1,3 +1,4 @@
+import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change, type RecordOf } from '@hyrox/domain/model/records';
 import { type RecordType } from '@hyrox/domain/model/vocabulary';
@@ -68,7 +69,7 @@ export class RecordIndex {
     this.copied.clear();
     this.sortedLogs ??= [...this.logs.values()]
       .flatMap(({ summary }) => summary ?? [])
-      .sort((a, b) => (a.startedAt < b.startedAt ? 1 : a.startedAt > b.startedAt ? -1 : 0));
+      .sort((a, b) => earliestFirst(b.startedAt, a.startedAt));
     const [profile] = Object.values(this.tables.profile).sort(
       (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
     );

@@ -1,4 +1,4 @@
-import { daysBetween, shiftDay } from '../../calendar/days';
+import { daysBetween, earliestFirst, shiftDay } from '../../calendar/days';
 import type { PlanEnrollment } from '../../model/plan';
 import type { WorkoutSpec } from '../../model/workoutSpec';
 import { isTest } from '../../program/coachingLimits';
@@ -44,7 +44,7 @@ export function skipTimeOff(drafts: readonly Draft[], { enrollment }: Context): 
 /** The last day of each long break. Ranges that touch are one break. */
 function longBreakEnds({ timeOff }: PlanEnrollment): string[] {
   const breaks: { from: string; to: string }[] = [];
-  for (const { from, to } of [...timeOff].sort((a, b) => a.from.localeCompare(b.from))) {
+  for (const { from, to } of [...timeOff].sort((a, b) => earliestFirst(a.from, b.from))) {
     const last = breaks.at(-1);
     if (!last || from > shiftDay(last.to, 1)) breaks.push({ from, to });
     else if (to > last.to) last.to = to;
