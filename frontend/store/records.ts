@@ -16,6 +16,16 @@ export async function saveRecords(changes: Change[]): Promise<void> {
   void loop.request();
 }
 
+/**
+ * For what the app notes on a record unasked. It is stamped just after the version that it was made
+ * from, so it never beats what the athlete did on another device.
+ */
+export async function saveBookkeeping(changes: Change[]): Promise<void> {
+  const { records, loop } = openAccount();
+  await records.repair([() => changes]);
+  void loop.request();
+}
+
 /** Whole logs, with their splits, in the order asked. Deleted and unknown ids are left out. */
 export async function loadLogs(ids: readonly string[]): Promise<WorkoutLog[]> {
   return openAccount().records.loadLogs(ids);

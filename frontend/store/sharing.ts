@@ -16,7 +16,7 @@ import { readSlot, writeSlot } from '@/services/storage/accountSlots';
 import { createTurns } from '@/utils/inTurn';
 import { useAccount } from './account';
 import { usePlayer } from './player';
-import { loadLogs, saveRecords } from './records';
+import { loadLogs, saveBookkeeping } from './records';
 
 /** Kept on this device alone: a log that syncs in from another is shared by that one, and so only once. */
 const QUEUE_SLOT = 'shareQueue';
@@ -67,7 +67,7 @@ async function share(logId: string): Promise<boolean> {
   if (!latest) return false;
   const record = { ...latest, ...shareFields(byTarget) };
   if (SHARE_TARGET_IDS.some((id) => byTarget[id] !== latest.shareStatusByTarget?.[id]))
-    await saveRecords([{ type: 'workoutLog', record }]);
+    await saveBookkeeping([{ type: 'workoutLog', record }]);
   return targetsOwed(record).length > 0;
 }
 
