@@ -88,7 +88,7 @@ export const CATEGORIES: Record<RaceCategory, Category> = {
       [wallBalls, legStations],
       [gripCarry, legStations],
       [deadliftDay, legStations],
-      [sledRun, fastKilometres],
+      [sledRun, deadliftDay],
       [sharpener, relaySharpener],
       [runAndWork, relayLegs],
       [frontHalf, relayLegs],

@@ -206,6 +206,22 @@ test.each([4, 5, 6, 7, 9, 10, 11])(
   },
 );
 
+test('a beginner who joins six weeks out meets race loads only in the third week', () => {
+  const plan = schedulePlan(
+    plainRequest('open-beginner-16w-3d', { raceDate: '2027-02-20' }),
+    ORIGIN,
+  );
+  const sledKg = (week) =>
+    Math.max(
+      0,
+      ...plan.sessions
+        .filter((each) => each.week === week)
+        .flatMap(({ workoutId }) => plan.workouts[workoutId].blocks.flatMap(({ items }) => items))
+        .flatMap(({ exerciseId, loadKg }) => (exerciseId === 'sled_push' ? loadKg : [])),
+    );
+  expect([1, 2, 3].map(sledKg)).toEqual([0, 90, 102]);
+});
+
 const everyItem = (change) => (_, workout) =>
   workout.blocks.forEach(({ items }) => items.forEach(change));
 

@@ -30,6 +30,6 @@ export const fastKilometres = family<{ rounds: Three; restSec: number; finishM: 
     intervals('Turnover', { rounds: by(3, 4, 4), restSec: 75, optional: true }, [
       metres('strides', finishM, { rpe: 8, note: 'Quicker than the kilometres, and relaxed.' }),
     ]),
-    easyExtra(by(10, 15, 20)),
+    easyExtra(by(15, 12, 25)),
   ],
 });

@@ -26,6 +26,6 @@ export const pairKilometres = family<{ rounds: Three; restSec: number }>({
       },
       [run(1000, by('race', 'threshold', 'threshold'))],
     ),
-    easyExtra(by(8, 15, 30)),
+    easyExtra(by(8, 10, 25)),
   ],
 });

@@ -33,6 +33,6 @@ export const relayLegs = family<{ runM: Three; share: number }>({
         station('wall_ball', share, { rpe: 8 }),
       ],
     ),
-    easyExtra(by(5, 10, 25)),
+    easyExtra(by(5, 5, 25)),
   ],
 });

@@ -5,7 +5,6 @@ import { cruise } from '../families/cruise';
 import { cutbackRun } from '../families/cutbackRun';
 import { deadliftDay } from '../families/deadliftDay';
 import { easyCircuit } from '../families/easyCircuit';
-import { easyErgs } from '../families/easyErgs';
 import { easyRun } from '../families/easyRun';
 import { engineAmrap } from '../families/engineAmrap';
 import { fartlek } from '../families/fartlek';
@@ -19,6 +18,7 @@ import { longRun } from '../families/longRun';
 import { openers } from '../families/openers';
 import { progressionRun } from '../families/progressionRun';
 import { racePace } from '../families/racePace';
+import { recoveryRun } from '../families/recoveryRun';
 import { runAndWork } from '../families/runAndWork';
 import { shakeOut } from '../families/shakeOut';
 import { sharpener } from '../families/sharpener';
@@ -66,7 +66,7 @@ export const BEGINNER: WeekTable = {
     [kbPower,        simulation,    easyRun,     longRun],
     [cruise,         deadliftDay,   easyRun,     simulation],
     [stationSkills,  sledPower,     strideRun,   cutbackRun],
-    [racePace,       easyRun,       easyErgs,    simulation],
+    [racePace,       strideRun,     recoveryRun, simulation],
     [kbStrength,     backHalf,      engineAmrap, longRun],
     [fiveKmTrial,    keepStrength,  transitions, cutbackRun],
     [taperRun,       sharpener,     openers,     shakeOut],

@@ -19,7 +19,7 @@ const AIM = {
   heavier: 'The stations get heavier and the intervals longer.',
   tired: 'Get used to running on tired legs.',
   quarter: 'Go through the whole race in miniature.',
-  half: 'Rehearse your pacing over a half simulation.',
+  half: 'Rehearse your pacing in a simulation of the race.',
   freshen: 'A lighter week, so that you are fresh for the big rehearsal.',
   biggest: 'Your biggest rehearsal. Treat it like race day.',
   lastHard: 'Your last hard race work, on what the rehearsal showed you.',
@@ -42,7 +42,7 @@ export const OUTLINES = {
   12: [
     { phase: 'base',     load: 0.6,  makeUpMin: 0,  aim: AIM.start },
     { phase: 'base',     load: 0.65, makeUpMin: 0,  aim: AIM.technique },
-    { phase: 'base',     load: 0.7,  makeUpMin: 5,  aim: AIM.routine },
+    { phase: 'base',     load: 0.7,  makeUpMin: 0,  aim: AIM.routine },
     { phase: 'base',     load: 0.7,  makeUpMin: 0,  aim: AIM.absorb, lighter: true },
     { phase: 'build',    load: 0.75, makeUpMin: 5,  aim: AIM.retest },
     { phase: 'build',    load: 0.85, makeUpMin: 5,  aim: AIM.quarter },
@@ -56,7 +56,7 @@ export const OUTLINES = {
   16: [
     { phase: 'base',     load: 0.6,  makeUpMin: 0,  aim: AIM.start },
     { phase: 'base',     load: 0.6,  makeUpMin: 0,  aim: AIM.technique },
-    { phase: 'base',     load: 0.65, makeUpMin: 5,  aim: AIM.routine },
+    { phase: 'base',     load: 0.65, makeUpMin: 0,  aim: AIM.routine },
     { phase: 'base',     load: 0.65, makeUpMin: 0,  aim: AIM.absorb, lighter: true },
     { phase: 'base',     load: 0.7,  makeUpMin: 5,  aim: AIM.retest },
     { phase: 'base',     load: 0.75, makeUpMin: 5,  aim: AIM.heavier },

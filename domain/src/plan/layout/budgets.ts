@@ -10,7 +10,7 @@ import { usualCeilingMin } from '../personalise';
 import { lastWeekOf } from '../weeks';
 import { type Context, counted, type Draft, minutesOf } from './draft';
 import { keepRhythm, lighten } from './lighterWeeks';
-import { limitLongRuns, trimTo } from './trimming';
+import { limitLongRuns, restBeyond, trimTo } from './trimming';
 
 /** Inside the rules' limits, so that a new pace or a swapped exercise does not tip a week over them. */
 const AIM = { preTaper: 0.82, taper: 0.55 };
@@ -30,18 +30,11 @@ function biggestMin(weeks: readonly Draft[][]): number {
 
 const TEST_STAND_IN_MIN = 20;
 
-function taper(weeks: readonly Draft[][]): void {
-  const peakMin = biggestMin(
-    weeks.map((week) => week.filter(({ daysOut }) => daysOut > PRE_TAPER.days)),
-  );
-  const lastDays = counted(weeks.flat()).filter(({ daysOut }) => daysOut <= PRE_TAPER.days);
-  trimTo(
-    lastDays.filter(({ daysOut }) => daysOut <= TAPER.days),
-    peakMin * AIM.taper,
-  );
-  if (weeks.length < FULL_PLAN_WEEKS) return;
-
-  const preTaper = lastDays.filter(({ daysOut }) => daysOut > TAPER.days);
+function holdPreTaper(
+  preTaper: readonly Draft[],
+  weeks: readonly Draft[][],
+  peakMin: number,
+): void {
   if (minutesOf(preTaper) <= biggestMin(weeks) * AIM.preTaper) return;
   trimTo(preTaper, peakMin * AIM.preTaper);
   if (minutesOf(preTaper) <= biggestMin(weeks) * PRE_TAPER.most) return;
@@ -51,6 +44,24 @@ function taper(weeks: readonly Draft[][]): void {
       recoveryRun(TEST_STAND_IN_MIN, 'Easy, because the taper has no room for a test.'),
     );
   trimTo(preTaper, peakMin * AIM.preTaper);
+  restBeyond(preTaper, biggestMin(weeks) * PRE_TAPER.most);
+}
+
+function taper(weeks: readonly Draft[][]): void {
+  // Without the last fortnight, whose own trimming would lower it.
+  const peakMin = biggestMin(
+    weeks.map((week) => week.filter(({ daysOut }) => daysOut > PRE_TAPER.days)),
+  );
+  const lastDays = counted(weeks.flat()).filter(({ daysOut }) => daysOut <= PRE_TAPER.days);
+  const raceWeek = lastDays.filter(({ daysOut }) => daysOut <= TAPER.days);
+  trimTo(raceWeek, peakMin * AIM.taper);
+  if (weeks.length >= FULL_PLAN_WEEKS)
+    holdPreTaper(
+      lastDays.filter(({ daysOut }) => daysOut > TAPER.days),
+      weeks,
+      peakMin,
+    );
+  restBeyond(raceWeek, biggestMin(weeks) * TAPER.most);
 }
 
 /**
@@ -74,7 +85,10 @@ export function holdToBudgets(
     if (!before) continue;
     const ordinary = counted(week).filter(({ session }) => !isTest(session));
     const mostMin = biggestMin(weeks.slice(0, index)) * MAX_GROWTH;
-    if (mostMin > 0) trimTo(ordinary, mostMin);
+    if (mostMin > 0) {
+      trimTo(ordinary, mostMin);
+      restBeyond(ordinary, mostMin);
+    }
     if (lighterWeeks?.includes(index + 1)) lighten(week, before, endurance);
     limitLongRuns(week, endurance);
   }

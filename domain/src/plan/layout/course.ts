@@ -95,8 +95,10 @@ function joinedGently(weeks: readonly CourseWeek[]): readonly CourseWeek[] {
   const [first, second] = weeks;
   const longRun = second?.specs.find(({ long }) => long);
   if (!first || !longRun || first.specs.some(({ long }) => long)) return weeks;
-  const specs = first.specs.map((spec) => (spec.raceShare === HALF ? longRun : spec));
-  if (!specs.includes(longRun)) return weeks;
+  if (!first.specs.some(({ raceShare }) => raceShare === HALF)) return weeks;
+  const specs = first.specs.map((spec) =>
+    spec.raceShare === HALF ? { ...longRun, title: 'Long run' } : spec,
+  );
   return [{ ...first, specs, aim: JOINING_AIM }, ...weeks.slice(1)];
 }
 

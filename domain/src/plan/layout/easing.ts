@@ -17,7 +17,7 @@ const RETURN_SHARES = [0.6, 0.6, 0.8];
 const LEAST_TOP_UP_MIN = 2;
 const RETURN_PURPOSE = 'An easy way back after time off. Stop if you do not feel right.';
 
-/** The athlete joins mid-program, without the weeks that led up to these. */
+/** The athlete joins mid-program, without the weeks that led up to these. A lighter week is short enough, but not light enough. */
 export function easeIn(drafts: readonly Draft[], lighterWeeks: readonly number[]): void {
   for (const draft of drafts) {
     const {
@@ -25,10 +25,10 @@ export function easeIn(drafts: readonly Draft[], lighterWeeks: readonly number[]
       session: { week },
     } = draft;
     const share = EASE_IN_SHARES[week - 1];
-    if (!spec || !share || isTest(spec) || lighterWeeks.includes(week)) continue;
+    if (!spec || !share || isTest(spec)) continue;
     const budgetMin = Math.round(draft.minutes * share);
     draft.rewrite(week === 1 ? eased(spec) : withLoads(spec, SECOND_WEEK_LOAD));
-    draft.limitTo(budgetMin);
+    if (!lighterWeeks.includes(week)) draft.limitTo(budgetMin);
   }
 }
 

@@ -47,3 +47,12 @@ export function limitLongRuns(week: readonly Draft[], endurance: readonly Draft[
     draft.limitTo(longRunLimitMin(Math.max(...measures.map(({ minutes }) => minutes))));
   }
 }
+
+/** Where what is already done leaves no room for even the shortest sessions, the last of them become rest days. */
+export function restBeyond(drafts: readonly Draft[], maxMin: number): void {
+  const open = drafts.filter(({ openSpec }) => openSpec && !isTest(openSpec));
+  if (minutesOf(drafts) - minutesOf(open) > maxMin) return;
+  for (const draft of open.reverse())
+    if (minutesOf(counted(drafts)) > maxMin)
+      draft.session = { ...draft.session, status: 'skipped' };
+}
