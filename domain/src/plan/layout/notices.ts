@@ -39,6 +39,9 @@ function loadGapNotice(
   return `This plan rehearses the stations at ${Math.round(share * 100)}% of Pro loads, so the race will be heavier than your training: its sled push is ${sledText}. Consider racing Open first.`;
 }
 
+/** A few minutes under the guide is not worth a warning. */
+const NEAR_THE_GUIDE = 0.95;
+
 function shortTimeNotice(
   drafts: readonly Draft[],
   { enrollment, trainee }: Context,
@@ -55,7 +58,7 @@ function shortTimeNotice(
   const isHeldBack = training.some(
     ({ session: { spec }, minutes }) => spec && !mayRunLong(spec) && minutes >= defaultDurationMin,
   );
-  if (peakMin >= least || !isHeldBack) return undefined;
+  if (peakMin >= least * NEAR_THE_GUIDE || !isHeldBack) return undefined;
   return `With ${defaultDurationMin}-minute sessions, your biggest week is ${minutesText(peakMin)}, short of the ${minutesText(least)} that is usual at this level. Train longer when you can, or set a gentler race goal.`;
 }
 
