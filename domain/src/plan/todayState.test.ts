@@ -45,6 +45,19 @@ describe('today', () => {
     });
   });
 
+  it('advises against a missed long run on the eve of a hard day', () => {
+    expect(todayState(doneThrough('2027-03-03'), '2027-03-07').day).toMatchObject({
+      session: { id: 'sat1' },
+      tooMuch: true,
+    });
+  });
+
+  it('lists nothing as missed during time off', () => {
+    const away = withTimeOff(smallPlan(), '2027-03-04', '2027-03-09');
+    expect(todayState(smallPlan(), '2027-03-08').missed).toHaveLength(3);
+    expect(todayState(away, '2027-03-08').missed).toEqual([]);
+  });
+
   it('is done once a missed session is caught up, and urges no second one', () => {
     const { plan } = trained(smallPlan(), { wed1: {} });
     expect(todayState(plan, '2027-03-04', ['log-wed1']).day).toMatchObject({

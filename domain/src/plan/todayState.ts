@@ -11,7 +11,7 @@ import { weekOn } from './weeks';
 export type DayState =
   | { kind: 'not_started' | 'rest' | 'over' }
   | { kind: 'training' | 'done' | 'skipped' | 'race_day'; session: PlanSession }
-  /** `tooMuch`: doing it today would put two hard days back to back. */
+  /** `tooMuch`: doing it today would put two hard or long days back to back. */
   | { kind: 'missed'; session: PlanSession; tooMuch: boolean }
   | { kind: 'time_off'; timeOff: PlanEnrollment['timeOff'][number] };
 
@@ -25,7 +25,7 @@ export interface TodayState {
   strip: ReturnType<typeof weekDays>;
   /** The next session to do after today's. */
   next?: PlanSession;
-  /** Other sessions left open in the last week, the latest first. Older ones are in the plan's grid. */
+  /** Other sessions left open in the last week, the latest first. None in time off. The rest are in the plan's grid. */
   missed: PlanSession[];
 }
 
@@ -37,14 +37,16 @@ const CATCH_UP_DAYS = 3;
 /** Fresh legs are worth more than any session this close to the race. */
 const NO_CATCH_UP_WITHIN_DAYS = 5;
 
+const isDemanding = ({ hard, spec }: PlanSession): boolean => hard || spec?.long === true;
+
 function catchUp({ sessions }: Plan, today: string, latest: PlanSession | undefined): DayState {
   if (!latest || daysBetween(latest.scheduledDate, today) > CATCH_UP_DAYS) return { kind: 'rest' };
   const [yesterday, tomorrow] = [shiftDay(today, -1), shiftDay(today, 1)];
   const isBeside = (other: PlanSession): boolean =>
     other.scheduledDate === (isDone(other) ? yesterday : tomorrow);
   const tooMuch =
-    latest.hard &&
-    sessions.some((other) => other.hard && other.status !== 'skipped' && isBeside(other));
+    isDemanding(latest) &&
+    sessions.some((other) => isDemanding(other) && other.status !== 'skipped' && isBeside(other));
   return { kind: 'missed', session: latest, tooMuch };
 }
 
@@ -90,7 +92,10 @@ export function todayState(plan: Plan, today: string, logIds: readonly string[] 
     next: plan.sessions.find(
       (session) => isOpen(session) && session.scheduledDate >= today && session !== shown,
     ),
-    missed: missed.filter((session) => session !== shown && session.scheduledDate >= weekAgo),
+    missed:
+      day.kind === 'time_off'
+        ? []
+        : missed.filter((session) => session !== shown && session.scheduledDate >= weekAgo),
   };
 }
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { mainItems, ONE_BELL, specOf } from '../../test/support/fitting';
+import { mainItems, once, ONE_BELL, specOf } from '../../test/support/fitting';
 import { NOW, smallPlan, TRAINEE } from '../../test/support/smallPlan';
 import { FULL_GYM } from '../athlete/kits';
 import { Refusal } from '../model/origin';
@@ -88,6 +88,16 @@ describe('one-tap changes', () => {
       'ski',
       'treadmill_incline_walk',
     ]);
+  });
+
+  it('swap a stand-in for another way to do the station’s job, not for a slow lift', () => {
+    const ski = specOf([once({ exerciseId: 'ski', distanceM: 1000 })]);
+    const skiing = withSession(plan, { ...sessionOf(plan, 'wed1'), spec: ski });
+    const home = tweaked({ kitId: 'kit' }, skiing);
+    const [item] = mainItems(workoutOf(home));
+    const { options } = swapChoices(home, sessionOf(home, 'wed1'), item, trainee);
+    expect([item.exerciseId, options[0].id]).toEqual(['kb_swing', 'shadow_boxing']);
+    expect(options.filter(({ uses }) => !uses.includes('circuit'))).toEqual([]);
   });
 
   it('let go of a swap that the new kit cannot do', () => {

@@ -103,7 +103,9 @@ function truthfulBlock(block: Block, misleads: (text?: string) => boolean): Bloc
     only && others.length === 0 && misleads(block.title)
       ? { ...block, title: exerciseOf(only.exerciseId).name }
       : block;
-  if (!misleads(block.note)) return named;
+  // A note may name a station as part of the race, but advice on running needs running.
+  const [runningWords] = RUNNING;
+  if (!misleads(block.note?.match(runningWords)?.[0])) return named;
   const { note: _note, ...unnoted } = named;
   return unnoted;
 }

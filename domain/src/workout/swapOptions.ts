@@ -5,7 +5,7 @@ import { itemSec } from './estimate';
 import { type Setting } from './prescribe';
 import { inPlaceOf } from './inPlaceOf';
 import { similarExercises } from './similar';
-import { standInsFor } from './standIns';
+import { racePartOf, standInsFor } from './standIns';
 import { isEasy } from './targets';
 
 const MAX_OPTIONS = 5;
@@ -16,6 +16,9 @@ const MAX_FLOOR_CARDIO_SEC = 150;
 const lasts = ({ uses, movement }: Exercise): boolean =>
   uses.includes('engine') || movement === 'walk';
 
+const isSafeWhenTired = ({ uses }: Exercise): boolean =>
+  !uses.includes('power') && (uses.includes('circuit') || uses.includes('easy'));
+
 /** What could do `planned`'s job in this item with this kit, best first. */
 export function swapOptions(
   item: Item,
@@ -25,12 +28,17 @@ export function swapOptions(
 ): Exercise[] {
   const sec = itemSec(item, setting.trainee);
   const isLongCardio = planned.uses.includes('engine') && sec > MAX_FLOOR_CARDIO_SEC;
-  const standIns = standInsFor(planned, isEasy(item), sec).map(([lead = '']) => exerciseOf(lead));
+  // A stand-in's job is still that of the station or run that it replaces.
+  const part = item.standsInFor ?? racePartOf(planned);
+  const standIns = standInsFor(part ? exerciseOf(part) : planned, isEasy(item), sec).map(
+    ([lead = '']) => exerciseOf(lead),
+  );
   // A sled push is filed with the presses, which would be no swap for it.
   const similar = planned.station && planned.category === 'sled' ? [] : similarExercises(planned);
   const suits = (exercise: Exercise): boolean =>
     exercise.id !== planned.id &&
     !inUse.has(exercise.id) &&
+    (!part || standIns.includes(exercise) || isSafeWhenTired(exercise)) &&
     (!isLongCardio || lasts(exercise)) &&
     inPlaceOf(item, exercise, sec, 'for_time', setting) !== undefined;
   return [...new Set([...standIns, ...similar])].filter(suits).slice(0, MAX_OPTIONS);

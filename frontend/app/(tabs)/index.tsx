@@ -42,6 +42,8 @@ export default function TodayTab(): ReactElement {
   const kind = underWay ? undefined : state?.day.kind;
   // In race week there is nothing left to adjust, and a poor week is best not dwelt on.
   const review = state && state.daysToRace > 0 && !state.raceWeek && <WeekReview />;
+  // It may offer to change the week, so it goes above any long list.
+  const reviewLeads = kind === 'training' || !!state?.missed.length;
   return (
     <Screen>
       <Header
@@ -66,11 +68,11 @@ export default function TodayTab(): ReactElement {
       <BelowFold>
         {view?.tweaks && kind === 'training' && <TweakBar tweaks={view.tweaks} />}
         {kind !== 'race_day' && <PaceOffer />}
-        {kind === 'training' && review}
+        {reviewLeads && review}
         {view && kind === 'training' && <SessionWork {...view} />}
         {view && kind === 'race_day' && <RaceBrief {...view} />}
         <AroundToday plan={plan} state={state} logs={otherLogs} today={today} usualMin={usualMin} />
-        {kind !== 'training' && review}
+        {!reviewLeads && review}
         {state && state.daysToRace > 0 && <Readiness />}
       </BelowFold>
     </Screen>

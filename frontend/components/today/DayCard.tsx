@@ -23,7 +23,7 @@ const TIME_OFF_ADVICE: Record<PlanEnrollment['timeOff'][number]['reason'], strin
 function MissedCard({ view, tooMuch }: { view: SessionView; tooMuch: boolean }): ReactElement {
   const { session, workout, start, skip } = view;
   const advice = tooMuch
-    ? 'Doing it today would make two hard days in a row, so it is best let go.'
+    ? 'Doing it today would make two big days in a row, so it is best let go.'
     : 'Today is free: do it now, or let it go.';
   return (
     <StateCard
