@@ -16,9 +16,14 @@ export interface Question<T = unknown> {
 
 export type OpenQuestion = Question & { answer: (value: unknown) => void };
 
-export const useFeedback = create<{ toast?: Toast; questions: OpenQuestion[] }>(() => ({
-  questions: [],
-}));
+interface Feedback {
+  toast?: Toast;
+  /** How far down the window a toast may reach. */
+  floorY?: number;
+  questions: OpenQuestion[];
+}
+
+export const useFeedback = create<Feedback>(() => ({ questions: [] }));
 
 export function toast(message: string, options: Omit<Toast, 'message'> = {}): void {
   useFeedback.setState({ toast: { message, ...options } });

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dock } from './Dock';
+import { ToastFloor } from './ToastFloor';
 
 /** True under the tab bar's navigator, where the bar keeps content clear of the home indicator. */
 export const InTabs = createContext(false);
@@ -13,8 +14,10 @@ export interface FrameProps {
   floating?: ReactNode;
 }
 
+const FAB_ROOM = 80;
+
 export function contentPadding(floating: ReactNode): { padding: number; paddingBottom: number } {
-  return { padding: 16, paddingBottom: floating ? 104 : 24 };
+  return { padding: 16, paddingBottom: 24 + (floating ? FAB_ROOM : 0) };
 }
 
 /** The page around a screen that lays out its own content. Most screens use Screen or ListScreen. */
@@ -33,6 +36,7 @@ export function Frame({
     >
       <KeyboardAvoidingView behavior="padding" className="w-full max-w-screen flex-1 self-center">
         {children}
+        <ToastFloor lift={floating ? FAB_ROOM : 0} />
         {dock ? <Dock>{dock}</Dock> : null}
       </KeyboardAvoidingView>
       {floating}

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useFeedback } from '@/utils/feedback';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -9,12 +8,10 @@ import { Text } from './Text';
 const BRIEF_MS = 3500;
 /** Long enough to read an error, or to reach for Undo. */
 const LONG_MS = 7000;
-/** Clear of the tab bar and of a dock's button. */
-const LIFT = 96;
 
 export function ToastHost(): ReactElement | null {
   const toast = useFeedback((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const floorY = useFeedback((state) => state.floorY);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -31,9 +28,9 @@ export function ToastHost(): ReactElement | null {
   const failed = toast.tone === 'error';
   return (
     <View
-      className="absolute inset-x-4 z-[10000] items-center"
+      className="absolute inset-x-4 top-0 z-[10000] items-center justify-end pb-2"
       pointerEvents="box-none"
-      style={{ bottom: bottom + LIFT }}
+      style={{ height: floorY ?? '80%' }}
     >
       <View
         role={failed ? 'alert' : 'status'}
