@@ -70,6 +70,11 @@ describe('Generate', () => {
   it('keeps a warm-up that was edited by hand when it regenerates round a locked block', async () => {
     await open();
     await press('Generate');
+    await press('Edit');
+    await type('Name', 'Mine');
+    await press('Save');
+    expect(useDraft.getState()).toMatchObject({ workout: { title: 'Mine' }, editedRoles: [] });
+
     const [warmUp, ...rest] = draft().blocks;
     const own = { ...warmUp, items: warmUp.items.toReversed() };
     act(() => setDraftWorkout({ ...draft(), blocks: [own, ...rest] }));
@@ -127,6 +132,20 @@ describe('Generate', () => {
     expect(screen).toHavePathname('/');
     expect(blocksOf(workoutId)).toEqual(draft().blocks);
     expect(blocksOf(plannedWorkoutId)).toEqual(plan.workouts[session.workoutId].blocks);
+  });
+
+  it('spares the legs after a leg day that was played without being saved', async () => {
+    const app = await open({ profile: { equipment: ['barbell'] } });
+    pick('Focus', 'strength');
+    await press('Generate');
+    await press('Start');
+    await lockFor(20 * 60_000);
+    await endWorkout();
+    await saveWorkout();
+    screen.unmount();
+    await app.relaunch('/generate');
+    expect(app.stored('workout')).toEqual([]);
+    expect(screen.getByText(/^Your legs worked hard today/)).toBeOnTheScreen();
   });
 
   it('logs a saved draft against its record', async () => {

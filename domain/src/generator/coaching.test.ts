@@ -115,6 +115,34 @@ describe('a coach’s sense', () => {
     for (const { note } of barLifts) expect(note).toMatch(/go lighter for the first set/);
   });
 
+  it('keeps power sets short: 6 reps of a bar, or 10 of anything else with both hands', () => {
+    const items = itemsOf(
+      many({ kit: GYM, focus: 'strength', durationMin: 45, trainee: woman('advanced') }, 150)
+        .flatMap(mainOf)
+        .filter(({ title }) => title === 'Power'),
+    ).filter(
+      ({ exerciseId }) =>
+        exerciseOf(exerciseId).uses.includes('power') && !exerciseOf(exerciseId).perSide,
+    );
+    const mostReps = (onBar) =>
+      Math.max(
+        ...items
+          .filter(({ exerciseId }) => (exerciseOf(exerciseId).equipment === 'barbell') === onBar)
+          .map(({ reps = 0 }) => reps),
+      );
+    expect([mostReps(true), mostReps(false)]).toEqual([6, 10]);
+  });
+
+  it('gives no hard bodyweight versions in race week', () => {
+    const ids = mainItems(
+      many({ focus: 'strength', durationMin: 20, trainee: woman('advanced'), ease: 'race_week' }),
+    ).map(({ exerciseId }) => exerciseId);
+    expect(ids).toContain('push_up');
+    expect(
+      ids.filter((id) => /archer|wall_walk|wall_feet|pull_through|hamstring|close_push/.test(id)),
+    ).toEqual([]);
+  });
+
   it('keeps the bar and the sled out of the second half', () => {
     const late = itemsOf(gymWorkouts.flatMap((workout) => mainOf(workout).slice(2)));
     expect(

@@ -68,6 +68,7 @@ function blockFor(
   index: number,
   layout: Layout,
   { request, pool, mainSec }: Brief,
+  mayMakeDo: boolean,
   random: Random,
 ): Block | undefined {
   const { trainee, durationMin } = request;
@@ -88,8 +89,19 @@ function blockFor(
     open.length > 1 ? targetSec * EARLY_TOLERANCE : durationMin * 60 * LAST_TOLERANCE,
   );
   const tally = tallyOf(chosen, request);
-  const { kind, effort } = withinEffortCaps(slot, targetSec + toleranceSec, tally, request);
   const [previous, next] = [layout[index - 1], layout[index + 1]];
+  // Once the conditioning has turned easy, it stays easy.
+  const hasWoundDown =
+    previous &&
+    !isSlot(previous) &&
+    previous.format !== 'straight' &&
+    effortOf(previous) === 'easy';
+  const { kind, effort } = withinEffortCaps(
+    hasWoundDown ? { ...slot, effort: 'easy' } : slot,
+    targetSec + toleranceSec,
+    tally,
+    request,
+  );
   return fillSlot(
     {
       request,
@@ -107,6 +119,7 @@ function blockFor(
       wantsKit:
         tally.equipment.length === 0 &&
         pool.some(({ exercise }) => exercise.equipment && suitsKind(exercise, kind, effort)),
+      mayMakeDo,
       late: index >= layout.length / 2,
     },
     random,
@@ -114,11 +127,16 @@ function blockFor(
 }
 
 /** Fills the slots from first to last. Undefined when one cannot be filled soundly. */
-export function composeMain(layout: Layout, brief: Brief, random: Random): Block[] | undefined {
+export function composeMain(
+  layout: Layout,
+  brief: Brief,
+  mayMakeDo: boolean,
+  random: Random,
+): Block[] | undefined {
   const filled = [...layout];
   const main: Block[] = [];
   for (const [index, part] of layout.entries()) {
-    const block = isSlot(part) ? blockFor(part, index, filled, brief, random) : part;
+    const block = isSlot(part) ? blockFor(part, index, filled, brief, mayMakeDo, random) : part;
     if (!block) return undefined;
     filled[index] = block;
     main.push(block);

@@ -45,7 +45,7 @@ const MIN_REPS_FACTOR = 0.7;
 /** A step with fewer is not worth getting set for. */
 const MIN_LADDER_REPS = 5;
 /** Speed is gone after this many reps. */
-const MAX_POWER_REPS = 10;
+const MAX_POWER_REPS = { barbell: 5, bothSides: 10, other: 8 };
 /** Below this share of its usual load, a lift needs a slower tempo to be strength work. */
 const LIGHT_LOAD_FIT = 0.75;
 const TEMPO_NOTE = 'Light for you: lower slowly and drive up fast.';
@@ -92,12 +92,17 @@ function withPiece(
 export const isForPower = ({ uses }: Exercise): boolean =>
   uses.includes('power') && !uses.includes('lift');
 
-function baseDose(exercise: Exercise, { format }: Recipe): number {
-  const { dose, secPerUnit: unitSec, measure } = exercise;
+function maxPowerReps({ equipment, perSide }: Exercise): number {
+  if (equipment === 'barbell') return MAX_POWER_REPS.barbell;
+  return perSide ? MAX_POWER_REPS.bothSides : MAX_POWER_REPS.other;
+}
+
+function baseDose(exercise: Exercise, { format, kind }: Recipe): number {
+  const { dose, secPerUnit: unitSec, measure, uses } = exercise;
   if (format === 'emom') return Math.min(dose, EMOM_BASE_SEC / unitSec);
-  return format === 'straight' && measure === 'reps' && isForPower(exercise)
-    ? Math.min(dose, MAX_POWER_REPS)
-    : dose;
+  const isFast =
+    kind === 'power' ? uses.includes('power') : kind === 'lift' && isForPower(exercise);
+  return isFast && measure === 'reps' ? Math.min(dose, maxPowerReps(exercise)) : dose;
 }
 
 /** `share` is of the usual dose, for a ladder's steps. The level scales it once, and only then is it rounded. */

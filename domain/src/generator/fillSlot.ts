@@ -8,14 +8,13 @@ import { type Recipe } from './recipes/recipe';
 import { shapesFor, timingsFor } from './shapes';
 import { roundsFor, withLength } from './sizing';
 import { type Casting, type SlotNeeds } from './slotNeeds';
-import { hasLimits } from './standards';
 import { capUsed, volumeOf } from './volume';
 
 const TRIES = 30;
 /** A block holds out for the athlete's kit for this many tries. */
 const KIT_TRIES = 15;
-/** Under limits, it holds out against makeshifts for this many. */
-const CHOOSY_TRIES = 12;
+/** Where it may make do, it holds out against makeshifts for this many. */
+const CHOOSY_TRIES = 8;
 /** A shape that has failed is less likely to work than one not yet tried. */
 const FAILED_ODDS = 0.5;
 
@@ -53,7 +52,6 @@ function sizedBlock(
 export function fillSlot(needs: SlotNeeds, random: Random): Block | undefined {
   const shapes = shapesFor(needs);
   const casters = new Map<Recipe, Caster>();
-  const mayMakeDo = hasLimits(needs.request);
   for (let tries = 0; tries < TRIES; tries++) {
     const shape = pickWeighted(shapes, ({ odds }) => odds, random);
     if (!shape) return undefined;
@@ -61,7 +59,7 @@ export function fillSlot(needs: SlotNeeds, random: Random): Block | undefined {
     const caster = casters.get(shape.recipe) ?? casterFor({ recipe: shape.recipe, ...needs });
     casters.set(shape.recipe, caster);
 
-    const cast = caster.cast(shape.roles, mayMakeDo && tries >= CHOOSY_TRIES, random);
+    const cast = caster.cast(shape.roles, needs.mayMakeDo && tries >= CHOOSY_TRIES, random);
     if (!cast) continue;
     if (needs.wantsKit && tries < KIT_TRIES && !cast.some(({ exercise }) => exercise.equipment))
       continue;

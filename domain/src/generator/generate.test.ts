@@ -189,6 +189,16 @@ describe('wishes and limits', () => {
       );
   });
 
+  it('gives most of the machine time to the one that was asked for', () => {
+    const main = many({ kit: GYM, focus: 'endurance', durationMin: 45, stations: ['ski'] }).flatMap(
+      mainOf,
+    );
+    const secOf = (counts) => secOn(main, counts, requestOf().trainee);
+    expect(
+      secOf(({ id }) => id === 'ski') / secOf(({ uses }) => uses.includes('engine')),
+    ).toBeGreaterThan(0.5);
+  });
+
   it('names what stands in for a station without its kit, and what was left out', () => {
     const noticesOf = (fields) => generateWorkout(requestOf(fields)).notices.join();
     expect(noticesOf({ stations: ['wall_ball'] })).toMatch(/^In place of Wall balls: \w/);
@@ -243,6 +253,13 @@ describe('wishes and limits', () => {
             jumps || movement === 'sled' || (baseKg && ['squat', 'lunge'].includes(movement)),
         ),
       ).toEqual([]);
+    }
+  });
+
+  it('never turns harder again once an eased workout has turned easy', () => {
+    for (const workout of many({ ease: 'key_session', focus: 'endurance', durationMin: 35 })) {
+      const isWorked = mainOf(workout).map(({ items }) => items.some(({ rpe }) => rpe > 5));
+      expect(isWorked).toEqual(isWorked.toSorted().toReversed());
     }
   });
 

@@ -8,12 +8,15 @@ import { outlinesFor } from './outline';
 import { poolFor } from './pool';
 import { type Random, seededRandom, shuffled } from './random';
 import { checkRequest, type GeneratorRequest, nearestDurationMin } from './request';
+import { hasLimits } from './standards';
 import { exercisesOf } from './tally';
 import { shortfall } from './wishes';
 
 const MAX_TRIES = 24;
 /** After this many sound workouts, the one that grants the most wishes is taken. */
 const MAX_SOUND_TRIES = 12;
+/** Under limits, makeshifts are allowed once this many tries have given nothing. */
+const CHOOSY_TRIES = 3;
 /** Tighter than the promised tenth, since real athletes differ from the estimate. */
 const TIME_TOLERANCE = 0.055;
 /** A workout that cannot be filled is tried again at this share of its length. */
@@ -36,7 +39,8 @@ export function bestOf(
   const { request, pool } = brief;
   let best: { workout: WorkoutBody; missed: number } | undefined;
   for (let tries = 0, sound = 0; tries < MAX_TRIES && sound < MAX_SOUND_TRIES; tries++) {
-    const main = composeMain(layouts[tries % layouts.length] ?? [], brief, random);
+    const mayMakeDo = tries - sound >= CHOOSY_TRIES && hasLimits(request);
+    const main = composeMain(layouts[tries % layouts.length] ?? [], brief, mayMakeDo, random);
     const workout = main && finish(main);
     if (!workout || !isOnTime(workout, request)) continue;
     const missed = shortfall(exercisesOf(main), request, pool);

@@ -17,6 +17,7 @@ const CLASHES: readonly (readonly string[])[] = [
   ['jog', 'run'],
   ['feet', 'line_hop', 'rope', 'skip'],
   ['thruster', 'throw'],
+  ['climber', 'wall_drive'],
   ['side_step', 'shuffle'],
   ['swing', 'ski_pull'],
   ['carry', 'hang'],
@@ -27,10 +28,15 @@ const CLASHES: readonly (readonly string[])[] = [
 const MAX_BLOCK_EQUIPMENT = 2;
 const HAND_WEIGHTS = ['kettlebell', 'dumbbell'];
 
-/** Whether two exercises back to back would load the same pattern, or jump, twice running. */
+/** A deadlift or swing, and a bent-over row with both hands, all hang a weight from the lower back. */
+const hangsOnBack = ({ pattern, stresses, baseKg }: Exercise): boolean =>
+  baseKg !== undefined && (pattern === 'hinge' || pattern === 'pull') && stresses.includes('back');
+
+/** Whether two exercises back to back would jump, or load one pattern or the lower back, twice running. */
 export function loadsSameAs(exercise: Exercise, other: Exercise | undefined): boolean {
-  if (exercise.jumps && other?.jumps) return true;
-  if (!other || exercise.pattern === 'cardio' || exercise.pattern === 'mobility') return false;
+  if (!other) return false;
+  if ((exercise.jumps && other.jumps) || (hangsOnBack(exercise) && hangsOnBack(other))) return true;
+  if (exercise.pattern === 'cardio' || exercise.pattern === 'mobility') return false;
   return exercise.pattern === other.pattern || groupOf(exercise) === groupOf(other);
 }
 

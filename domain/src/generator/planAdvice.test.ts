@@ -49,10 +49,10 @@ describe('knowing the plan', () => {
 
   it('goes by the work that a log holds, even for a draft that was never saved', () => {
     const origin = { now: '2027-01-12T12:00:00Z', userId: 'me', newId: () => 'new' };
-    const easeAfter = (blocks, blocksDone) => {
+    const easeAfter = (blocks, blocksDone, activeSec = 600) => {
       const live = beginWorkout({ workout: { title: 'Draft', blocks } }, origin);
       const splits = blocksDone.map((blockOrder) => ({ blockOrder, elapsedSec: 60 }));
-      const log = logOf(live, { splits, startedAt: origin.now }, {}, origin);
+      const log = logOf(live, { splits, activeSec, startedAt: origin.now }, {}, origin);
       return advice({ logs: [{ ...summariseLog(log), localDate: '2027-01-12' }] })?.ease;
     };
     const blocks = [workouts.arms, workouts.legs].map(({ blocks: [block] }, order) => ({
@@ -61,6 +61,7 @@ describe('knowing the plan', () => {
     }));
     expect(easeAfter(blocks, [0, 1])).toBe('tired_legs');
     expect(easeAfter(blocks, [0])).toBeUndefined();
+    expect(easeAfter(blocks, [], 1800)).toBe('tired_legs');
 
     const wallBalls = (rounds) => [
       {

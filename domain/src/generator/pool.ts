@@ -120,33 +120,38 @@ function candidateOf(exercise: Exercise, request: GeneratorRequest): Candidate |
 const WEIGHTED_ROWS = ['kb_row', 'db_row', 'band_row'];
 
 /** A stand-in is pointless beside any of the real things. */
-const SUPERSEDED_BY: Record<string, readonly string[]> = {
-  band_ski_pull: ['ski'],
-  fast_hinge: ['ski', 'row', 'kb_swing', 'band_ski_pull'],
-  squat_reach: ['wall_ball', 'kb_thruster', 'db_thruster', 'band_thruster'],
-  shadow_skipping: ['skipping'],
-  band_backward_walk: ['sled_pull'],
-  wall_drive: ['sled_push'],
-  ball_thruster: ['wall_ball'],
-  band_thruster: ['wall_ball'],
-  burpee_long_step: ['burpee_broad_jump'],
-  knee_push_up: ['push_up'],
-  negative_push_up: ['push_up'],
-  negative_pull_up: ['pull_up'],
-  prone_pull: WEIGHTED_ROWS,
-  elbow_bridge: WEIGHTED_ROWS,
-};
+const SUPERSEDED_BY = new Map(
+  Object.entries({
+    band_ski_pull: ['ski'],
+    fast_hinge: ['ski', 'row', 'kb_swing', 'band_ski_pull'],
+    squat_reach: ['wall_ball', 'kb_thruster', 'db_thruster', 'band_thruster'],
+    shadow_skipping: ['skipping'],
+    band_backward_walk: ['sled_pull'],
+    wall_drive: ['sled_push'],
+    ball_thruster: ['wall_ball'],
+    band_thruster: ['wall_ball'],
+    burpee_long_step: ['burpee_broad_jump'],
+    knee_push_up: ['push_up'],
+    negative_push_up: ['push_up'],
+    negative_pull_up: ['pull_up'],
+    prone_pull: WEIGHTED_ROWS,
+    elbow_bridge: WEIGHTED_ROWS,
+  }),
+);
 
 const isForMainWork = ({ uses }: Exercise): boolean =>
   uses.some((use) => use !== 'warmup' && use !== 'cooldown');
 
+let mainExercises: readonly Exercise[] | undefined;
+
 /** Every exercise that the main blocks may use. */
 export function poolFor(request: GeneratorRequest): Candidate[] {
-  const doable = EXERCISES.filter(
-    (exercise) => isForMainWork(exercise) && isAllowed(exercise, request),
-  )
-    .map((exercise) => candidateOf(exercise, request))
-    .filter((candidate) => candidate !== undefined);
+  mainExercises ??= EXERCISES.filter(isForMainWork);
+  const doable: Candidate[] = [];
+  for (const exercise of mainExercises) {
+    const candidate = isAllowed(exercise, request) && candidateOf(exercise, request);
+    if (candidate) doable.push(candidate);
+  }
   const ids = new Set(doable.map(({ exercise }) => exercise.id));
   // One way of running is enough: nobody moves between the road and the treadmill mid-workout.
   const runsOn = doable.find(({ exercise }) => isPacedRun(exercise))?.exercise.equipment;
@@ -156,7 +161,7 @@ export function poolFor(request: GeneratorRequest): Candidate[] {
     ({ exercise: { id, category, equipment }, group }) =>
       (category !== 'run' || !runsOn || equipment === runsOn) &&
       (walks || group !== 'walk') &&
-      !SUPERSEDED_BY[id]?.some((other) => ids.has(other)),
+      !SUPERSEDED_BY.get(id)?.some((other) => ids.has(other)),
   );
 }
 

@@ -5,7 +5,7 @@ import { type Recipe, type Timing } from './recipes/recipe';
 import { RECIPES } from './recipes/recipes';
 import { type Role, ROLES } from './roles';
 import { type Casting, type SlotNeeds } from './slotNeeds';
-import { hasLimits, MAKESHIFT_ODDS } from './standards';
+import { MAKESHIFT_ODDS } from './standards';
 import { capUsed } from './volume';
 
 /** A recipe with one of its line-ups, and the chance of trying it next. */
@@ -18,7 +18,7 @@ export interface Shape {
 /** A recipe that the workout already has is a last resort. */
 const REPEAT_ODDS = 0.01;
 /** One or two exercises allow few variations, so such a block is rarer in a workout of one block, or of two. */
-const FEW_EXERCISES_ODDS = [0.07, 0.4];
+const FEW_EXERCISES_ODDS = [0.05, 0.28];
 const FLOOR_BESIDE_ENGINE_ODDS = 0.03;
 /** With this much of its cap used, a run or machine cannot carry another block. */
 const ENGINE_SPENT = 0.6;
@@ -92,7 +92,7 @@ export function shapesFor(needs: SlotNeeds): Shape[] {
       if (!canCast(roles) || !hasTimeFor(recipe, roles, needs) || !canLast(recipe, roles, needs))
         continue;
       const isMakeshift = (opensOnEngine && onFloor) || liftsTooLittle(roles, needs);
-      if (isMakeshift && !hasLimits(request)) continue;
+      if (isMakeshift && !needs.mayMakeDo) continue;
       const sizeOdds = roles.length < 3 ? (FEW_EXERCISES_ODDS[blockCount - 1] ?? 1) : 1;
       shapes.push({
         recipe,

@@ -23,6 +23,8 @@ export interface SlotNeeds {
   late: boolean;
   /** How many main blocks the workout has. */
   blockCount: number;
+  /** The athlete's limits have left too little, so a makeshift is better than no workout. */
+  mayMakeDo: boolean;
   /** No other block of the workout lifts. */
   liftsAlone: boolean;
   /** No block uses the athlete's kit yet, and this one could. */

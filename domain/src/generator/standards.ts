@@ -36,9 +36,13 @@ function isTooLightToLift({ equipment, uses, minLevel }: Exercise, level: Level)
     : level !== 'beginner' && uses.includes('easy');
 }
 
+/** A slow or one-sided version has no lighter load, and leaves an eased athlete sore. */
+const isHardVersion = ({ equipment, uses, minLevel }: Exercise): boolean =>
+  !equipment && !uses.includes('circuit') && minLevel !== 'beginner';
+
 function isMakeshiftLift(exercise: Exercise, { request, pool }: Post): boolean {
   return (
-    (!request.ease && isTooLightToLift(exercise, request.trainee.level)) ||
+    (request.ease ? isHardVersion(exercise) : isTooLightToLift(exercise, request.trainee.level)) ||
     (isFloorPull(exercise) &&
       inGroup(pool, 'pull').some(
         ({ exercise: { equipment, uses } }) => equipment && uses.includes('lift'),

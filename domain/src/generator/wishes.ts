@@ -17,7 +17,7 @@ const STRENGTH_FINISHER_FROM_MIN = 25;
 /** From this length an endurance workout runs if it can, since half the race is running. */
 const ALWAYS_RUN_FROM_MIN = 25;
 
-const isItself = (exercise: Exercise, part: RacePart): boolean =>
+export const isItself = (exercise: Exercise, part: RacePart): boolean =>
   part === 'run' ? isPacedRun(exercise) : exercise.station === part;
 
 /** The work that can stand in for each part. A floor press helps the sled push a little, but is no stand-in for it. */

@@ -15,7 +15,8 @@ const WORDS_BY_MOVEMENT: Record<string, string> = {
   burpee: 'burpee', carry: 'carry', jump: 'jump', thruster: 'thruster', squat: 'squat',
   lunge: 'lunge', swing: 'swing', deadlift: 'deadlift', bridge: 'bridge', clean: 'clean',
   press: 'press', floor_press: 'press', push_up: 'push-up', pull_up: 'pull-up', row: 'pull',
-  clean_press: 'press', prone: 'pull', plank: 'plank', sit_up: 'core',
+  clean_press: 'press', prone: 'pull', plank: 'plank', sit_up: 'core', ski_pull: 'pull',
+  high_pull: 'pull', climber: 'climber', skip: 'skip', shuffle: 'shuffle',
 };
 
 /** Where the movement's word would mislead. */
@@ -24,7 +25,7 @@ const WORDS_BY_ID: Record<string, string> = {
   wall_ball: 'wall ball', kb_snatch: 'snatch', db_snatch: 'snatch', box_step_up: 'step-up',
   box_step_over: 'step-up', squat_reach: 'squat', single_leg_deadlift: 'hinge', good_morning: 'hinge',
   band_good_morning: 'hinge', paused_single_leg_deadlift: 'hinge',
-  band_backward_walk: 'band', pike_push_up: 'push-up',
+  band_backward_walk: 'band', pike_push_up: 'push-up', fast_hinge: 'hinge',
 };
 
 const FEELS: Record<TrainingFocus, Record<Effort, string>> = {
@@ -60,14 +61,18 @@ function leadBlocks(main: readonly Block[]): readonly Block[] {
   return [lifts, worked].find((blocks) => blocks.length > 0) ?? main;
 }
 
-/** Named after two of its exercises, those with kit first. */
+const rankInTitle = ({ uses, equipment }: Exercise): number =>
+  Number(uses.includes('engine')) + Number(equipment !== undefined);
+
+/** Named after two of its exercises, runs and machines first, then those with kit. */
 export function titleFor(main: readonly Block[], { focus }: GeneratorRequest): string {
   const blocks = leadBlocks(main);
   const isLifting = blocks.every((block) => recipeOf(block)?.kind === 'lift');
   const exercises = exercisesOf(blocks).filter(
     ({ uses }) => !isLifting || uses.includes('lift') || uses.includes('power'),
   );
-  const words = [...exercises.filter(({ equipment }) => equipment), ...exercises]
+  const words = exercises
+    .sort((a, b) => rankInTitle(b) - rankInTitle(a))
     .map(({ id, movement }) => WORDS_BY_ID[id] ?? WORDS_BY_MOVEMENT[movement])
     .filter((word) => word !== undefined);
   const lead = listOf([...new Set(words)].slice(0, 2)) || 'floor';

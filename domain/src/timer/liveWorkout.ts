@@ -71,6 +71,17 @@ function comparedAs(session: PlanSession): Pick<WorkoutLog, 'family' | 'raceShar
 export const awaitsKeepOrDiscard = (live: LiveWorkout): boolean =>
   live.timer.end?.by === 'abandoned' && !live.kept;
 
+/** After this long, an athlete who never pressed Lap is taken to have done the workout. */
+const UNLAPPED_WORKOUT_SEC = 15 * 60;
+
+function blocksReached(
+  blocks: LiveWorkout['blocks'],
+  { splits, activeSec }: Outcome,
+): LiveWorkout['blocks'] {
+  if (activeSec >= UNLAPPED_WORKOUT_SEC) return blocks;
+  return blocks.filter(({ order }) => splits.some(({ blockOrder }) => blockOrder === order));
+}
+
 export function logOf(
   { logFields, blocks, form = {} }: LiveWorkout,
   outcome: Outcome,
@@ -80,9 +91,7 @@ export function logOf(
   return {
     ...logFields,
     ...outcome,
-    legDay: isLegDay(
-      blocks.filter(({ order }) => outcome.splits.some(({ blockOrder }) => blockOrder === order)),
-    ),
+    legDay: isLegDay(blocksReached(blocks, outcome)),
     userId: origin.userId,
     updatedAt: origin.now,
     deleted: false,

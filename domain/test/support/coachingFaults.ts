@@ -28,9 +28,15 @@ const isWorked = ({ items }: Block): boolean => items.some(({ rpe = 0 }) => rpe 
 const isHeavyKit = ({ equipment }: Exercise): boolean =>
   equipment === 'barbell' || equipment === 'sled';
 
-function jumpsTwiceRunning(main: readonly Block[]): boolean {
+const isBentOverWithLoad = ({ id }: Exercise): boolean =>
+  /^(kb|db|sandbag|barbell)_.*(deadlift|swing)|two_hand_row|sandbag_row|barbell_row/.test(id);
+
+function twiceRunning(main: readonly Block[], counts: (exercise: Exercise) => unknown): boolean {
   const exercises = exercisesOf(main);
-  return exercises.some(({ jumps }, index) => jumps && exercises[index + 1]?.jumps);
+  return exercises.some((exercise, index) => {
+    const next = exercises[index + 1];
+    return next && counts(exercise) && counts(next);
+  });
 }
 
 function repeatsExercise(main: readonly Block[]): boolean {
@@ -75,7 +81,8 @@ export function coachingFaultsOf(workout: WorkoutBody, request: GeneratorRequest
       !kit.equipment.some((id) => ENGINE_KIT.includes(id)) ||
       secOn(main.slice(0, 1), ({ uses }) => uses.includes('engine'), trainee) >=
         secOn(main.slice(0, 1), () => true, trainee) / 3,
-    jumpsApart: !jumpsTwiceRunning(main),
+    jumpsApart: !twiceRunning(main, ({ jumps }) => jumps),
+    backRested: !twiceRunning(main, isBentOverWithLoad),
     noRepeats: !repeatsExercise(main.filter(isWorked)),
     rehearsed: rehearsesHeavyKit(workout),
   };

@@ -26,10 +26,16 @@ export default function WorkoutScreen(): ReactElement {
         <Header back label="My Workouts" title="Workout" />
         {loaded ? (
           <EmptyState
-            icon="trash-outline"
-            title="This workout is gone"
-            message="It was deleted. Its past results are still in your history."
-          />
+            icon="help-circle-outline"
+            title="This workout is not here"
+            message="It was deleted, or belongs to another account. Past results stay in your history."
+          >
+            <Button
+              label="Open My Workouts"
+              variant="secondary"
+              onPress={() => router.dismissTo('/workouts')}
+            />
+          </EmptyState>
         ) : (
           <Loading label="Loading the workout" />
         )}

@@ -62,7 +62,10 @@ export const STRENGTH_RECIPES: readonly Recipe[] = [
     lineUps: [
       ['lowerLift', 'upperLift', 'trunk'],
       ['lowerLift', 'upperLift', 'lowerLift'],
+      ['lowerLift', 'upperLift'],
       ['upperLift', 'lowerLift', 'upperLift'],
+      ['upperLift', 'lowerLift', 'trunk'],
+      ['lowerLift', 'upperLift', 'accessory'],
       ['power', 'upperLift', 'lowerLift'],
       ['power', 'lowerLift', 'trunk'],
       ['power', 'upperLift', 'lowerLift', 'trunk'],
