@@ -222,6 +222,17 @@ test('a beginner who joins six weeks out meets race loads only in the third week
   expect([1, 2, 3].map(sledKg)).toEqual([0, 90, 102]);
 });
 
+test('a benchmark with a simulation on either side moves to another week', () => {
+  const request = plainRequest('open-beginner-8w-3d', {
+    raceDate: '2027-03-14',
+    trainingDays: [1, 6, 7],
+  });
+  const { sessions } = schedulePlan(request, ORIGIN);
+  expect(sessions.filter(({ kind }) => kind === 'benchmark').map(({ week }) => week)).toEqual([
+    1, 6, 8,
+  ]);
+});
+
 const everyItem = (change) => (_, workout) =>
   workout.blocks.forEach(({ items }) => items.forEach(change));
 

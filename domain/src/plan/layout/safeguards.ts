@@ -9,7 +9,6 @@ import {
   NO_STRENGTH_DAYS,
   PRE_TAPER,
   QUARTER,
-  TAPER,
   tiresLegs,
 } from '../../program/coachingLimits';
 import { eased, recoveryRun } from '../../program/rescale';
@@ -115,45 +114,4 @@ export function safeguard(drafts: readonly Draft[], context: Context): void {
   growSimulations(training, context);
   keepLegsFresh(training);
   spaceHardSessions(training, context);
-}
-
-/** How far a benchmark may move and still mark the same point of the plan. */
-const MAX_BENCHMARK_MOVE_DAYS = 8;
-
-/** The nearest ordinary session with no test on the day beside it, in the same week if there is one. */
-function dayForBenchmark(
-  lost: Draft,
-  drafts: readonly Draft[],
-  { enrollment }: Context,
-): Draft | undefined {
-  const followsSimulation = afterSimulationOf(drafts);
-  const apart = (a: Draft, b: Draft): number => Math.abs(a.daysOut - b.daysOut);
-  const weeksOff = ({ session }: Draft): number => Math.abs(session.week - lost.session.week);
-  return drafts
-    .filter(({ openSpec }) => openSpec && !isTest(openSpec) && !openSpec.long)
-    .filter((draft) => apart(draft, lost) <= MAX_BENCHMARK_MOVE_DAYS && draft.daysOut > TAPER.days)
-    .filter(
-      (draft) => !enrollment.weeks[draft.session.week - 1]?.lighter && !followsSimulation(draft),
-    )
-    .filter((draft) => !drafts.some((other) => isTest(other.session) && apart(draft, other) <= 1))
-    .sort((a, b) => weeksOff(a) - weeksOff(b) || apart(a, lost) - apart(b, lost))[0];
-}
-
-/** Safeguards a new layout. A week's only benchmark that has to give way to a simulation moves to another day. */
-export function safeguardKeepingBenchmarks(drafts: readonly Draft[], context: Context): void {
-  const training = counted(drafts);
-  const benchmarks = training.flatMap((draft) =>
-    draft.openSpec?.kind === 'benchmark' ? { draft, spec: draft.openSpec } : [],
-  );
-  safeguard(drafts, context);
-  for (const { draft, spec } of benchmarks) {
-    if (
-      training.some(
-        ({ session }) => session.week === draft.session.week && session.kind === 'benchmark',
-      )
-    )
-      continue;
-    dayForBenchmark(draft, training, context)?.rewrite(spec);
-    safeguard(drafts, context);
-  }
 }
