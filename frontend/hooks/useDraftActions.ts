@@ -62,8 +62,9 @@ async function save({ workout }: Draft): Promise<void> {
   const record = savedWorkout(workout, 'generated', currentOrigin());
   await saveRecords([{ type: 'workout', record }]);
   if (useDraft.getState().workout === workout) amendDraft({ savedId: record.id });
-  // With an action, the toast would take the taps meant for Start beneath it.
-  toast('Saved to My Workouts');
+  toast('Saved to My Workouts', {
+    action: { label: 'View', onPress: () => router.navigate('/workouts') },
+  });
 }
 
 async function replaceSession(sessionId: string, { workout }: Draft): Promise<void> {

@@ -190,6 +190,16 @@ describe('a coach’s sense', () => {
     expect(Math.max(...rests(kitOf([]), () => true))).toBe(90);
   });
 
+  it('rests at least 90 s between hard sets with a full weight', () => {
+    const leads = many({ kit: kitOf(['kettlebell']), focus: 'strength' })
+      .flatMap(mainOf)
+      .filter(
+        ({ format, items }) =>
+          format === 'straight' && items.some(({ rpe, loadKg }) => rpe === 8 && loadKg),
+      );
+    expect(Math.min(...leads.map(({ restSec }) => restSec))).toBe(90);
+  });
+
   it('gives no stand-in beside the real station', () => {
     const ids = mainItems(gymWorkouts).map(({ exerciseId }) => exerciseId);
     expect(ids).toEqual(expect.arrayContaining(['ski', 'wall_ball', 'sled_push']));

@@ -214,6 +214,10 @@ describe('wishes and limits', () => {
       expect(notice).toMatch(/^In place of Sled push: [^.]*(squat|lunge|sit)/i);
     for (const notice of noticesFor('sled_push', { kit: kitOf(['kettlebell']), focus: 'strength' }))
       expect(notice).not.toMatch(/press|push-up|bridge/i);
+    for (const notice of noticesFor('ski', { trainee: woman('beginner') }))
+      expect(notice).toMatch(/^In place of SkiErg: (Ski hinge|Step jacks)/);
+    for (const notice of noticesFor('ski', { kit: kitOf(['rower']) }))
+      expect(notice).toMatch(/^In place of SkiErg: .*Row/);
     for (const notice of noticesFor('farmers_carry', { focus: 'endurance', durationMin: 60 }))
       expect(notice).toMatch(/^In place of Farmers carry: (Side plank|Bridge march)/);
   });

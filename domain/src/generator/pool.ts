@@ -41,7 +41,7 @@ const LIGHT_SHARE = 0.7;
 const BAND_LOAD_FIT = 0.5;
 
 /** These leave the legs sore for a day or two. */
-const POUNDING_MOVEMENTS = ['sled', 'burpee', 'hamstring', 'wall_sit'];
+const POUNDING_MOVEMENTS = ['sled', 'burpee', 'hamstring', 'wall_sit', 'wall_drive'];
 
 export function groupOf({ id, pattern, movement, uses }: Exercise): Group {
   if (uses.includes('engine')) return 'engine';

@@ -24,9 +24,16 @@ const FLOOR_BESIDE_ENGINE_ODDS = 0.03;
 const ENGINE_SPENT = 0.6;
 
 /** The rest between sets, by how much the heaviest lift takes out of the athlete. */
-const LIFT_REST_SEC = { barOrSled: [90, 150], loaded: [60, 120], light: [45, 90] } as const;
+const LIFT_REST_SEC = {
+  barOrSled: [90, 150],
+  heavy: [90, 120],
+  loaded: [60, 120],
+  light: [45, 90],
+} as const;
 /** With less, the next set is no longer fast. */
 const POWER_REST_SEC = 60;
+/** A shorter workout has so few sets that it can do with less rest. */
+const FULL_REST_FROM_MIN = 20;
 const FULL_LOAD_FIT = 0.75;
 
 function suits(recipe: Recipe, { kind, effort, request, tally }: SlotNeeds): boolean {
@@ -111,7 +118,9 @@ function liftRestSec(
   if (effort === 'easy' || request.trainee.level === 'beginner') return LIFT_REST_SEC.light;
   if (cast.some(({ exercise }) => isBarOrSled(exercise))) return LIFT_REST_SEC.barOrSled;
   const isLoaded = cast.some(({ load, loadFit }) => load && loadFit >= FULL_LOAD_FIT);
-  return isLoaded ? LIFT_REST_SEC.loaded : LIFT_REST_SEC.light;
+  if (!isLoaded) return LIFT_REST_SEC.light;
+  const isHeavy = effort === 'hard' && request.durationMin >= FULL_REST_FROM_MIN;
+  return isHeavy ? LIFT_REST_SEC.heavy : LIFT_REST_SEC.loaded;
 }
 
 /** The recipe's timings that suit this athlete and these exercises. */

@@ -34,12 +34,36 @@ const STAND_IN_GROUPS: Record<RacePart, readonly Group[]> = {
   wall_ball:         ['legs', 'push'],
 };
 
-export const trains = (exercise: Exercise, part: RacePart): boolean =>
+const isSimilarWork = (exercise: Exercise, part: RacePart): boolean =>
   exercise.serves.includes(part) && STAND_IN_GROUPS[part].includes(groupOf(exercise));
 
-function nearnessTo(part: RacePart, { id, serves }: Exercise): keyof typeof WISH_ODDS {
-  if (standInsFor(exerciseOf(part), false, 0).some((ids) => ids.includes(id))) return 'standIn';
-  return serves[0] === part ? 'aimed' : 'helps';
+const standInIds = new Map<RacePart, Set<string>>();
+
+/** The stand-ins that plans use, up to the first without kit, less those that only fill out another's time. */
+function usualStandInIds(part: RacePart): Set<string> {
+  const standIns = standInsFor(exerciseOf(part), false, 0).map((ids) => ids.map(exerciseOf));
+  const firstWithoutKit = standIns.findIndex(([lead]) => !lead?.equipment);
+  return new Set(
+    standIns
+      .slice(0, firstWithoutKit + 1)
+      .flat()
+      .filter((exercise) => isSimilarWork(exercise, part) || exercise.uses.includes('engine'))
+      .map(({ id }) => id),
+  );
+}
+
+function isUsualStandIn({ id }: Exercise, part: RacePart): boolean {
+  const ids = standInIds.get(part) ?? usualStandInIds(part);
+  standInIds.set(part, ids);
+  return ids.has(id);
+}
+
+export const trains = (exercise: Exercise, part: RacePart): boolean =>
+  isSimilarWork(exercise, part) || isUsualStandIn(exercise, part);
+
+function nearnessTo(part: RacePart, exercise: Exercise): keyof typeof WISH_ODDS {
+  if (isUsualStandIn(exercise, part)) return 'standIn';
+  return exercise.serves[0] === part ? 'aimed' : 'helps';
 }
 
 export function wishWeight(
@@ -73,21 +97,33 @@ function suitsFocus(exercise: Exercise, { focus, durationMin }: GeneratorRequest
   );
 }
 
-/** The parts asked for that `exercises` do not train. A stand-in counts only where the station itself cannot be done. */
+/** What would grant a wish: the station itself, else one of its usual stand-ins, else anything that trains it. */
+function granterOf(
+  part: RacePart,
+  { focus }: GeneratorRequest,
+  pool: readonly Candidate[],
+): (exercise: Exercise) => boolean {
+  const use = focus === 'strength' ? 'lift' : 'circuit';
+  const bestFirst = [
+    (exercise: Exercise) => isItself(exercise, part),
+    (exercise: Exercise) => isUsualStandIn(exercise, part),
+  ];
+  return (
+    bestFirst.find((grants) =>
+      pool.some(({ exercise }) => exercise.uses.includes(use) && grants(exercise)),
+    ) ?? ((exercise) => trains(exercise, part))
+  );
+}
+
+/** The parts asked for that `exercises` do not yet train as well as this kit allows. */
 export function openWishes(
   exercises: readonly Exercise[],
   request: GeneratorRequest,
   pool: readonly Candidate[],
 ): RacePart[] {
   return (request.stations ?? []).filter((part) => {
-    const canDoItself = pool.some(
-      ({ exercise }) =>
-        isItself(exercise, part) &&
-        (request.focus !== 'strength' || exercise.uses.includes('lift')),
-    );
-    return !exercises.some((exercise) =>
-      canDoItself ? isItself(exercise, part) : trains(exercise, part),
-    );
+    const grants = granterOf(part, request, pool);
+    return !exercises.some((exercise) => isItself(exercise, part) || grants(exercise));
   });
 }
 
@@ -114,9 +150,10 @@ export function shortfall(
   pool: readonly Candidate[],
 ): number {
   const wishCount = request.stations?.length ?? 0;
+  const open = openWishes(exercises, request, pool);
+  const halfMet = open.filter((part) => exercises.some((exercise) => trains(exercise, part)));
   return (
-    openWishes(exercises, request, pool).length +
-    (leavesKitIdle(exercises, request, pool) ? wishCount + 1 : 0)
+    open.length - halfMet.length / 2 + (leavesKitIdle(exercises, request, pool) ? wishCount + 1 : 0)
   );
 }
 
@@ -127,6 +164,9 @@ function whyKitIsIdle(request: GeneratorRequest, pool: readonly Candidate[]): st
     ? 'Your weights are too heavy for this level'
     : 'Today’s limits rule out your kit';
 }
+
+const namesOf = (exercises: readonly Exercise[]): string =>
+  listOf(exercises.slice(0, 2).map(({ name }) => name));
 
 /** What gave way, in the athlete's words. */
 export function wishNotices(
@@ -140,15 +180,12 @@ export function wishNotices(
   const missing: string[] = [];
   for (const part of request.stations ?? []) {
     if (exercises.some((exercise) => isItself(exercise, part))) continue;
-    const helpers = new Set(
-      exercises
-        .filter((exercise) => trains(exercise, part))
-        .sort((a, b) => WISH_ODDS[nearnessTo(part, b)] - WISH_ODDS[nearnessTo(part, a)])
-        .map(({ name }) => name),
-    );
-    if (helpers.size === 0) missing.push(RACE_PART_LABELS[part]);
-    else
-      notices.push(`In place of ${RACE_PART_LABELS[part]}: ${listOf([...helpers].slice(0, 2))}.`);
+    const helpers = [...new Set(exercises)].filter((exercise) => trains(exercise, part));
+    const standIns = helpers.filter((exercise) => isUsualStandIn(exercise, part));
+    const label = RACE_PART_LABELS[part];
+    if (standIns.length > 0) notices.push(`In place of ${label}: ${namesOf(standIns)}.`);
+    else if (helpers.length > 0) notices.push(`To help with ${label}: ${namesOf(helpers)}.`);
+    else missing.push(label);
   }
   if (missing.length > 0)
     notices.push(`Nothing for ${listOf(missing)} fits this length, kit and limits.`);
