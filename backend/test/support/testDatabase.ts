@@ -21,7 +21,7 @@ export async function embeddedDatabase(source?: string): Promise<TestDatabase> {
   };
 }
 
-async function administer(serverUrl: string, statement: string): Promise<void> {
+export async function administer(serverUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
