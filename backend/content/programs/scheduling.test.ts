@@ -9,7 +9,7 @@ import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
 import { offerEffect } from '@hyrox/domain/plan/weekReview';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
 import { afterEach, expect, test, vi } from 'vitest';
-import { ORIGIN, plainRequest } from '../../test/support/planCases';
+import { ORIGIN, plainRequest, program, seededRequest } from '../../test/support/planCases';
 
 const ID = 'open-intermediate-12w-4d';
 const { trainee } = plainRequest(ID);
@@ -231,6 +231,19 @@ test('a benchmark with a simulation on either side moves to another week', () =>
   expect(sessions.filter(({ kind }) => kind === 'benchmark').map(({ week }) => week)).toEqual([
     1, 6, 8,
   ]);
+});
+
+test('the carry reaches race load on the gym day when the rehearsal is at home with lighter bells', () => {
+  const request = seededRequest(55245, program('doubles-advanced-12w-5d'), {
+    startOffset: 6,
+    days: 92,
+  });
+  const plan = schedulePlan(request, ORIGIN);
+  const carriedKg = plan.sessions
+    .filter(({ phase }) => phase !== 'taper')
+    .flatMap(({ workoutId }) => plan.workouts[workoutId].blocks.flatMap(({ items }) => items))
+    .flatMap(({ exerciseId, loadKg }) => (exerciseId === 'farmers_carry' ? loadKg : []));
+  expect(Math.max(...carriedKg)).toBe(24);
 });
 
 const everyItem = (change) => (_, workout) =>

@@ -17,7 +17,7 @@ import { noticesOf } from './notices';
 import { placeSessions, plannedDateOf } from './place';
 import { varyRepeats } from './repeats';
 import { safeguard } from './safeguards';
-import { coverStations } from './stationCover';
+import { coverRaceLoads, coverStations } from './stationCover';
 import { outlineOf, type Stretch, stretchAt, stretchesOf } from './stretches';
 import { trainingDaysOf } from './trainingDays';
 
@@ -162,6 +162,7 @@ export function layOut(
   skipTimeOff(fresh, context);
   if (enrollment.weeks.length < template.weeks) easeIn(fresh, lighterWeeks);
   safeguardKeepingBenchmarks(drafts, context);
+  coverRaceLoads(drafts, context);
   coverStations(drafts, context);
   // Practice adds minutes and a budget can cut a station, so the two take turns until both hold.
   for (let turn = 1; turn <= MAX_TURNS; turn++) {

@@ -1,9 +1,17 @@
 import { canDo } from '../../athlete/loads';
+import { isRuledOut } from '../../athlete/ruledOut';
 import { exerciseOf } from '../../catalog/exercises';
 import { MAX_BLOCKS } from '../../model/limits';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
 import type { WorkoutSpec } from '../../model/workoutSpec';
-import { isEasyKind, isTest, STATION_GAP_DAYS, TAPER } from '../../program/coachingLimits';
+import {
+  FULL_PLAN_WEEKS,
+  isEasyKind,
+  isTest,
+  STATION_GAP_DAYS,
+  TAPER,
+} from '../../program/coachingLimits';
+import { holdsLoad, loadToReachKg, reachesLoad } from '../../program/raceLoads';
 import { stationWork } from '../../program/stationWork';
 import { itemsOf } from '../../workout/items';
 import { sessionKit } from '../personalise';
@@ -61,6 +69,14 @@ function loadBy(host: Draft, drafts: readonly Draft[]): number {
     .flatMap(({ session }) => session.spec?.blocks ?? [])
     .flatMap(({ items }) => items.flatMap((item) => item.raceLoadShare ?? []));
   return shares.length > 0 ? Math.min(1, ...shares.slice(-STATION_IDS.length)) : LIGHTEST_LOAD;
+}
+
+/** The share of race load that the program builds to, which its simulations rehearse. */
+function rehearsedLoad(drafts: readonly Draft[]): number {
+  const blocks = drafts.flatMap(
+    ({ session }) => (session.kind === 'simulation' && session.spec?.blocks) || [],
+  );
+  return Math.min(1, Math.max(0, ...itemsOf(blocks).map(({ raceLoadShare = 0 }) => raceLoadShare)));
 }
 
 function addPractice(host: Draft, stations: readonly StationId[], load: number): void {
@@ -122,4 +138,31 @@ export function coverStations(drafts: readonly Draft[], context: Context): boole
   for (const [host, stations] of owed) addPractice(host, stations, loadBy(host, training));
   for (const draft of circuits) becomeCircuit(draft, loadBy(draft, training));
   return owed.size + circuits.size > 0;
+}
+
+/**
+ * When the sessions at race load fell on days with lighter weights, adds practice at it on the last
+ * day before the taper that has the weight.
+ */
+export function coverRaceLoads(drafts: readonly Draft[], { enrollment, trainee }: Context): void {
+  const { weeks, division, template } = enrollment;
+  const training = counted(drafts).filter(({ session }) => session.phase !== 'taper');
+  const load = rehearsedLoad(training);
+  if (weeks.length < FULL_PLAN_WEEKS || load === 0) return;
+  const items = itemsOf(training.map(({ main }) => ({ items: itemsOf(main) })));
+  const owed = new Map<Draft, StationId[]>();
+  for (const station of STATION_IDS) {
+    const kg = loadToReachKg(station, division, template?.level ?? trainee.level, trainee.sex);
+    if (!kg || reachesLoad(items, station, kg) || isRuledOut(exerciseOf(station), trainee))
+      continue;
+    const host = training
+      .filter(({ session }) => session.phase !== 'base')
+      .filter(
+        (draft) =>
+          canHost(draft) && holdsLoad(sessionKit(draft.session, trainee), station, kg, trainee),
+      )
+      .at(-1);
+    if (host) owed.set(host, [...(owed.get(host) ?? []), station]);
+  }
+  for (const [host, stations] of owed) addPractice(host, stations, load);
 }

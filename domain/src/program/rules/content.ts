@@ -1,8 +1,6 @@
 import { kitOn } from '../../athlete/kits';
-import { canDo, chooseStationLoad } from '../../athlete/loads';
 import { loadText } from '../../athlete/units';
-import { exerciseOf } from '../../catalog/exercises';
-import { openDivision, raceLoadKg } from '../../catalog/raceStandards';
+import { raceLoadKg } from '../../catalog/raceStandards';
 import {
   EQUIPMENT_IDS,
   type Format,
@@ -11,7 +9,9 @@ import {
   type StationId,
 } from '../../model/vocabulary';
 import { FORMAT_LABELS, KIND_LABELS, RACE_PART_LABELS } from '../../text/labels';
+import { itemsOf } from '../../workout/items';
 import { MAX_OVER_RACE_LOAD, MIN_VARIETY, STATION_GAP_DAYS, TAPER } from '../coachingLimits';
+import { holdsLoad, loadToReachKg, reachesLoad } from '../raceLoads';
 import { shouldVary, workOf } from '../variety';
 import { type Judged, percent, type PlanView, type Rule } from './planView';
 
@@ -27,9 +27,6 @@ const NEEDED_KINDS: readonly SessionKind[] = [
   'simulation',
 ];
 const NEEDED_FORMATS: readonly Format[] = ['amrap', 'emom', 'for_time', 'interval'];
-
-/** Weights made in pounds come this near to their metric twins. */
-const SAME_WEIGHT = 0.97;
 
 const mix: Rule = ({ training, isFull }) => {
   if (!isFull) return [];
@@ -65,48 +62,31 @@ const stations: Rule = ({ training }) => {
   });
 };
 
-function stationLoads(plan: PlanView, station: StationId): string[] {
-  const {
-    training,
-    trainee,
-    level,
-    enrollment: { division },
-  } = plan;
+function stationLoads(
+  { training, trainee, level, enrollment: { division } }: PlanView,
+  station: StationId,
+): string[] {
   const raceKg = raceLoadKg(station, division);
-  const isProBeginner = division.raceCategory === 'pro' && level === 'beginner';
-  const neededKg = isProBeginner ? raceLoadKg(station, openDivision(trainee.sex)) : raceKg;
+  const neededKg = loadToReachKg(station, division, level, trainee.sex);
   if (!raceKg || !neededKg) return [];
-  const heaviestKg = (sessions: readonly Judged[]): number =>
-    Math.max(
-      0,
-      ...sessions.flatMap(({ items }) =>
-        items.flatMap((item) => (item.exerciseId === station && item.loadKg) || []),
-      ),
-    );
   const beforeTaper = training.filter(({ phase }) => phase !== 'taper');
-  const exercise = exerciseOf(station);
-  const kitHoldsIt = [
-    ...new Set(beforeTaper.map(({ scheduledDate }) => kitOn(trainee, scheduledDate))),
-  ].some(
-    (kit) =>
-      canDo(exercise, kit) &&
-      (chooseStationLoad(exercise, neededKg, 1, { kit, trainee })?.loadKg ?? 0) >=
-        neededKg * SAME_WEIGHT,
+  const fallsShort =
+    !reachesLoad(itemsOf(beforeTaper), station, neededKg) &&
+    beforeTaper.some(({ scheduledDate }) =>
+      holdsLoad(kitOn(trainee, scheduledDate), station, neededKg, trainee),
+    );
+  const goesOver = itemsOf(training).some(
+    ({ exerciseId, loadKg = 0 }) => exerciseId === station && loadKg > raceKg * MAX_OVER_RACE_LOAD,
   );
   const name = RACE_PART_LABELS[station];
   return [
-    kitHoldsIt &&
-      heaviestKg(beforeTaper) < neededKg * SAME_WEIGHT &&
-      `${name} does not reach ${loadText(neededKg, trainee.units)} before the taper.`,
-    heaviestKg(training) > raceKg * MAX_OVER_RACE_LOAD &&
-      `${name} passes its race load by more than ${percent(MAX_OVER_RACE_LOAD - 1)}.`,
+    fallsShort && `${name} does not reach ${loadText(neededKg, trainee.units)} before the taper.`,
+    goesOver && `${name} passes its race load by more than ${percent(MAX_OVER_RACE_LOAD - 1)}.`,
   ].filter((message) => message !== false);
 }
 
 const raceLoads: Rule = (plan) =>
-  plan.isFull && plan.enrollment.division.raceCategory !== 'relay'
-    ? STATION_IDS.flatMap((station) => stationLoads(plan, station))
-    : [];
+  plan.isFull ? STATION_IDS.flatMap((station) => stationLoads(plan, station)) : [];
 
 const variety: Rule = ({ training, trainee }) => {
   const hasFullGym = training.every(({ scheduledDate }) => {
