@@ -48,6 +48,8 @@ function canPlay({ exercise }: Candidate, role: Role, casting: Casting): boolean
     exercise.uses.includes(jobOf(role, casting)) &&
     (ROLES[role].takes?.(exercise) ?? true) &&
     fitsRecipe(exercise, recipe) &&
+    // Among lifts it would get a lift's load, which is too heavy to move fast.
+    !(role === 'power' && recipe.kind === 'lift' && exercise.uses.includes('lift')) &&
     !(late && recipe.kind !== 'lift' && isDemanding(exercise)) &&
     !(
       role === 'power' &&

@@ -133,6 +133,24 @@ describe('a coach’s sense', () => {
     expect([mostReps(true), mostReps(false)]).toEqual([6, 10]);
   });
 
+  it('opens “Power and lift” with a fast move, never a heavy lift', () => {
+    const openers = many({ kit: kitOf(['barbell']), focus: 'strength' }, 100)
+      .flatMap(mainOf)
+      .filter(({ title }) => title === 'Power and lift')
+      .map(({ items }) => items[0].exerciseId);
+    expect(openers).toContain('broad_jump');
+    expect(openers).not.toContain('barbell_push_press');
+  });
+
+  it('does not tire the grip with a hang beside pull-ups', () => {
+    for (const { items } of many({ kit: kitOf(['pull_up_bar']), focus: 'strength' }).flatMap(
+      mainOf,
+    )) {
+      const ids = items.map(({ exerciseId }) => exerciseId);
+      expect(ids.includes('chin_up') && ids.includes('dead_hang')).toBe(false);
+    }
+  });
+
   it('gives no hard bodyweight versions in race week', () => {
     const ids = mainItems(
       many({ focus: 'strength', durationMin: 20, trainee: woman('advanced'), ease: 'race_week' }),

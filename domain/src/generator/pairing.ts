@@ -21,6 +21,7 @@ const CLASHES: readonly (readonly string[])[] = [
   ['side_step', 'shuffle'],
   ['swing', 'ski_pull'],
   ['carry', 'hang'],
+  ['hang', 'pull_up'],
   ['march', 'knee_drive'],
 ];
 
