@@ -45,6 +45,22 @@ for (const [title, tour] of Object.entries(TOURS))
     expect([...origins]).toEqual([server.url]);
   });
 
+test('Space works a tab, a checkbox, a radio and a switch', async ({ page, newAccount }) => {
+  await (await newAccount()).open(page);
+  await page.getByRole('tab', { name: 'Generate' }).press('Space');
+  const sled = page.getByRole('checkbox', { name: 'Sled', exact: true });
+  await sled.press('Space');
+  await expect(sled).not.toBeChecked();
+  await page.goto('/settings');
+  for (const control of [
+    page.getByRole('radio', { name: 'Miles' }),
+    page.getByRole('switch').first(),
+  ]) {
+    await control.press('Space');
+    await expect(control).toBeChecked();
+  }
+});
+
 test('every route is on a tour', () => {
   const routes = readdirSync(join(ROOT, 'frontend/app'), { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))

@@ -51,6 +51,23 @@ test('acceptance 11: a name finds Events, Athletes and Results apart, and they s
   await expect(rowsIn('Athletes').first()).toContainText('Sledwick');
 });
 
+test('the last results are still there after a restart with the server out of reach', async ({
+  page,
+  newAccount,
+}) => {
+  await (await newAccount()).open(page, '/races');
+  await field(page, 'Search events, athletes and results').fill('zoe ruderstrom');
+  const athlete = button(page, /^Zoë Ruderström, /);
+  await expect(athlete).toBeVisible();
+  // The cache is written at most once a second.
+  await page.waitForTimeout(2500);
+  await page.route(/\/(search|events)\b/, (route) => route.abort());
+  await page.reload();
+  await field(page, 'Search events, athletes and results').fill('sledwick');
+  await expect(page.getByText('Race data needs a connection')).toBeVisible();
+  await expect(athlete).toBeVisible();
+});
+
 test('a target typed key by key becomes a pace plan that sums to it', async ({
   page,
   newAccount,

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { COLORS } from '../frontend/constants/theme';
 import { EXPO_ENV, ROOT } from '../scripts/run.js';
@@ -56,6 +56,34 @@ test('Android’s storage limit is raised', () => {
     key: 'AsyncStorage_db_size_in_MB',
     value: '256',
   });
+});
+
+test('neither platform asks a host for updates, and Android has no push project to call', () => {
+  expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  expect(manifest.application[0]['meta-data']).toContainEqual({
+    $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+  });
+  expect(config.android.googleServicesFile).toBeUndefined();
+});
+
+test('a timer cue has its own sound for each change, and may pass an iOS Focus', () => {
+  expect(notifications.sounds.map((file) => basename(file))).toEqual([
+    'cue_work.wav',
+    'cue_rest.wav',
+    'cue_finish.wav',
+  ]);
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+});
+
+test('the app icon is 1024 px and opaque, as Apple asks, and Android’s masks are transparent', () => {
+  const [RGB, RGBA] = [2, 6];
+  const header = (file) => {
+    const png = readFileSync(join(FRONTEND, file));
+    return [png.readUInt32BE(16), png.readUInt32BE(20), png[25]];
+  };
+  expect(header(config.icon)).toEqual([1024, 1024, RGB]);
+  expect(header(config.android.adaptiveIcon.foregroundImage)).toEqual([1024, 1024, RGBA]);
+  expect(header(notifications.icon)).toEqual([96, 96, RGBA]);
 });
 
 test('every icon and notification sound exists, in the theme’s colours', () => {

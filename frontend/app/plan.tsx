@@ -31,10 +31,12 @@ import { useSessionActions } from '@/hooks/useSessionActions';
 import { useShownPlan } from '@/hooks/useShownPlan';
 import { useWeekReview } from '@/hooks/useWeekReview';
 
-function Adjustments(): ReactElement {
+function Adjustments({ over }: { over: boolean }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Chip icon="pause" label="Time off" onPress={() => router.push('/plan-time-off')} />
+      {!over && (
+        <Chip icon="pause" label="Time off" onPress={() => router.push('/plan-time-off')} />
+      )}
       <Chip
         icon="calendar"
         label="Change date or days"
@@ -95,7 +97,7 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
         title="Plan progress"
         subtitle={`${raceText(enrollment)}${active && daysToGo > 0 ? ` · ${countOf(daysToGo, 'day')} to go` : ''}`}
       />
-      {active && <Adjustments />}
+      {active && <Adjustments over={over} />}
       {active && <Review />}
       {week && (
         <WeekCard

@@ -15,6 +15,7 @@ import { TeamQuestions } from '@/components/programs/TeamQuestions';
 import { TooCloseNotice } from '@/components/programs/TooCloseNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { ChipChoice } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
@@ -45,6 +46,7 @@ function Dates({
   errors,
   today,
   raceName,
+  fullLengthDate,
   spareWeeks,
   tooClose,
   preview,
@@ -61,6 +63,14 @@ function Dates({
         error={errors.raceDate}
         onChange={(raceDate) => set({ raceDate })}
       />
+      {!form.raceDate && (
+        <View className="-mt-3 flex-row">
+          <Chip
+            label={`No race yet: aim for ${shortDay(fullLengthDate)}`}
+            onPress={() => set({ raceDate: fullLengthDate })}
+          />
+        </View>
+      )}
       <DateField
         label="Start date"
         value={form.startDate}

@@ -1,4 +1,5 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { type Units } from '@hyrox/domain/model/vocabulary';
 import {
   type LogEdit,
   logEditProblems,
@@ -7,18 +8,21 @@ import {
 import { useState } from 'react';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLogActions } from './useLogActions';
+import { useProfile } from './useProfile';
 
 interface LogEditing {
   edit: LogEdit;
   change: (fields: Partial<LogEdit>) => void;
   /** Empty until a save has been tried. */
   problems: LogEditProblems;
+  units: Units;
   save: () => Promise<void>;
 }
 
 export function useLogEdit(log: WorkoutLog): LogEditing {
   const [changed, setChanged] = useState<Partial<LogEdit>>({});
   const [tried, setTried] = useState(false);
+  const { units } = useProfile();
   const actions = useLogActions();
   const leave = useLeaveGuard(Object.keys(changed).length > 0);
   const { activeSec, totalDistanceM, rpe, notes = '' } = log;
@@ -35,6 +39,7 @@ export function useLogEdit(log: WorkoutLog): LogEditing {
     edit,
     change: (fields) => setChanged({ ...changed, ...fields }),
     problems: tried ? problems : {},
+    units,
     save,
   };
 }

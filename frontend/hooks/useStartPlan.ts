@@ -1,5 +1,6 @@
-import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { fiveKmProblem } from '@hyrox/domain/athlete/profileForm';
+import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { withFiveKmSec } from '@hyrox/domain/learning/paceOffer';
 import { type Outcome, outcomeOf } from '@hyrox/domain/model/origin';
 import { type Division, type Plan } from '@hyrox/domain/model/plan';
@@ -39,6 +40,8 @@ export interface PlanStart {
   /** The profile with this form's answers. */
   trainee: Profile;
   raceName: string | undefined;
+  /** For an athlete with no race: the Saturday of the program's last week. */
+  fullLengthDate: string;
   /** By how many weeks the race is further off than the program is long. */
   spareWeeks: number;
   tooClose: boolean;
@@ -87,6 +90,8 @@ async function mayReplace(current: Plan | undefined): Promise<boolean> {
     'Abandon and start',
   );
 }
+
+const saturdayOnOrBefore = (day: string): string => shiftDay(mondayOf(shiftDay(day, 2)), -2);
 
 function announceStart({ sessions: [first] }: Plan, today: string): void {
   if (!first) return;
@@ -164,6 +169,7 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
     errors: tried ? errors : { startDate: errors.startDate, trainingDays: errors.trainingDays },
     trainee,
     raceName,
+    fullLengthDate: saturdayOnOrBefore(shiftDay(startDate, 7 * template.weeks - 1)),
     spareWeeks: raceDate ? lastWeekOf({ startDate, raceDate }) - template.weeks : 0,
     tooClose: raceDate !== undefined && isTooClose(startDate, raceDate),
     preview,

@@ -7,7 +7,7 @@ import { currentOrigin } from '@/store/account';
 import { loadLiveWorkout, setLiveWorkout, usePlayer } from '@/store/player';
 import { useRecords } from '@/store/records';
 import { updateDevices } from '@/store/timerOutputs';
-import { ask } from '@/utils/feedback';
+import { ask, dismissToast } from '@/utils/feedback';
 import { useResumeWorkout } from './useLiveWorkout';
 
 type Start = (workout: Workout | WorkoutBody, session?: PlanSession) => Promise<void>;
@@ -46,6 +46,8 @@ async function start(
     if (choice !== 'replace') return;
   }
   const stored = setLiveWorkout(beginWorkout({ workout, workoutId, session }, currentOrigin()));
+  // A toast from the screen before would lie over Lap, with its own button under the thumb.
+  dismissToast();
   router.navigate('/player');
   // The clock does not wait for the answer, and a refusal costs only the cues on a locked phone.
   askToNotify().then(updateDevices, console.warn);

@@ -77,6 +77,20 @@ describe('choosing', () => {
     expect(app.stored('planEnrollment')).toMatchObject([{ templateId: PROGRAM, status: 'active' }]);
   });
 
+  test('with no race, one tap aims at the last Saturday of the program, and the first session is named', async () => {
+    const app = await renderApp({
+      now: '2027-03-03T09:00:00',
+      path: '/start-plan?templateId=open-intermediate-8w-4d',
+    });
+    expect(screen.getByText('Each week of the plan will run Wed to Tue.')).toBeOnTheScreen();
+    await press('No race yet: aim for Sat 24 Apr');
+    await press('Start this plan');
+    expect(screen.getByText('Week 1 of 8')).toBeOnTheScreen();
+    expect(screen.getByText('Plan started. Your first session is on Thu 4 Mar.')).toBeOnTheScreen();
+    await passTime(2000);
+    expect(app.stored('planEnrollment')).toMatchObject([{ raceDate: '2027-04-24' }]);
+  });
+
   test('a race in 27 days is blocked before the form is filled in, with a way to Generate', async () => {
     await startPlan('', {
       path: '/start-plan?templateId=relay-beginner-8w-3d&raceDate=2027-03-28',

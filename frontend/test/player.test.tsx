@@ -2,10 +2,11 @@ import { act, screen, within } from 'expo-router/testing-library';
 import { setPending } from '@/services/notifications/scheduler';
 import { localWatch } from '@/services/watch/localWatch';
 import { signOut } from '@/store/account';
+import { toastWithUndo } from '@/utils/feedback';
 import { press } from './support/athlete';
 import { signals } from './support/phoneSignals';
 import { aWorkout } from './support/records';
-import { passTime } from './support/renderApp';
+import { passTime, renderApp } from './support/renderApp';
 import {
   endWorkout,
   lapAfter,
@@ -76,6 +77,14 @@ it('shows the last split at once, all of them in a sheet, and drops one that is 
   await tap('Close');
   await tap(/^Undo/);
   expect(screen.getByRole('button', { name: /^Last split: Run, 5:00/ })).toBeOnTheScreen();
+});
+
+it('leaves no toast from the screen before lying over Lap', async () => {
+  await renderApp({ path: '/workout/workout', records: [{ type: 'workout', record: aWorkout() }] });
+  act(() => toastWithUndo('Made shorter.', () => {}));
+  expect(screen.getByText('Made shorter.')).toBeOnTheScreen();
+  await tap('Start');
+  expect(screen.queryByText('Made shorter.')).toBeNull();
 });
 
 it('redraws only the clocks on a tick, and has not drifted after 90 minutes', async () => {

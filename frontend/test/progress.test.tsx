@@ -78,6 +78,19 @@ it('a log is edited, asking before its splits are cut, and then deleted', async 
   expect(app.stored('workoutLog')).toEqual([]);
 });
 
+it('with miles chosen, a log’s distance is shown and typed in miles', async () => {
+  const app = await renderApp({
+    path: '/log-edit?id=log',
+    profile: { units: 'imperial' },
+    records: [logChange()],
+  });
+  expect(screen.getByLabelText('Distance (mi)')).toHaveDisplayValue('1.86');
+  await type('Distance (mi)', '3,1');
+  await press('Save changes');
+  await passTime(2000);
+  expect(app.stored('workoutLog')[0].totalDistanceM).toBe(4989);
+});
+
 it('a faster 5 km offers new paces, and accepting them changes the sessions to come', async () => {
   const fiveKm = aWorkout({
     blocks: [

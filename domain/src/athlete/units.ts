@@ -30,6 +30,11 @@ export function loadText(kg: number, units: Units): string {
   return `${fromKg(kg, unit)} ${unit}`;
 }
 
+/** To two decimal places, as a watch shows them. */
+export const milesOf = (metres: number): number => Math.round((metres / METRES_PER.mi) * 100) / 100;
+
+export const metresOfMiles = (miles: number): number => Math.round(miles * METRES_PER.mi);
+
 /** "5:00/km" or "8:03/mi". */
 export function paceText(secPerKm: number, units: Units): string {
   const unit = distanceUnitOf(units);

@@ -25,7 +25,7 @@ export function logEditProblems({ activeSec = NaN, totalDistanceM = 0 }: LogEdit
       activeSec: 'Enter a time of up to 24 hours, like 45:00.',
     }),
     ...(!(totalDistanceM >= 0 && totalDistanceM <= MAX_TOTAL_METRES) && {
-      totalDistanceM: 'Enter whole metres, up to 300,000.',
+      totalDistanceM: 'Enter a distance of up to 300 km (186 mi).',
     }),
   };
 }

@@ -1,4 +1,5 @@
 import type { Trainee } from '../athlete/trainee';
+import { totalDistanceText } from '../athlete/units';
 import { MAX_DISTANCE_M, MAX_SPLITS } from '../model/limits';
 import type { Units } from '../model/vocabulary';
 import type { Block } from '../model/workout';
@@ -75,7 +76,7 @@ export function finishProblems(
       ? `The duration must be from 1 s to ${MAX_DURATION_HOURS} h.`
       : undefined,
     timedRunM: outside(form.timedRunM, 0, MAX_DISTANCE_M)
-      ? `The distance must be from 0 m to ${MAX_DISTANCE_M / 1000} km.`
+      ? `Enter a distance of up to ${totalDistanceText(MAX_DISTANCE_M, units)}.`
       : undefined,
     loadsKg: Object.fromEntries(
       Object.entries(form.loadsKg ?? {}).map(([key, kg]) => [key, loadProblem(kg, units)]),

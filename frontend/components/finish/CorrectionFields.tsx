@@ -4,6 +4,7 @@ import { blockName } from '@hyrox/domain/workout/describe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LoadField } from '@/components/editor/LoadField';
+import { DistanceField } from '@/components/progress/DistanceField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Section } from '@/components/ui/Section';
 import type { Finish } from '@/hooks/useFinish';
@@ -43,11 +44,11 @@ export function CorrectionFields({
           onChange={(value) => change({ activeSec: value })}
         />
         {timedRunM !== undefined && (
-          <NumberField
-            kind="whole"
-            label="Distance of timed runs (m)"
+          <DistanceField
+            units={units}
+            label="Distance of timed runs"
             hint="Estimated from your pace. Enter your watch’s figure if you have one."
-            value={form.timedRunM ?? timedRunM}
+            metres={form.timedRunM ?? timedRunM}
             error={problems.timedRunM}
             onChange={(value) => change({ timedRunM: value })}
           />

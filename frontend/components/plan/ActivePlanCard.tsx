@@ -12,13 +12,16 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { raceText } from './planText';
 
+function placeText({ enrollment }: Plan, today: string): string {
+  if (today < enrollment.startDate) return `Starts ${shortDay(enrollment.startDate)}`;
+  if (today > enrollment.raceDate) return 'Ready to finish';
+  return `Week ${weekOn(enrollment, today)} of ${lastWeekOf(enrollment)}`;
+}
+
 export function ActivePlanCard({ plan, today }: { plan: Plan; today: string }): ReactElement {
   const { enrollment } = plan;
   const { doneCount, sessionCount, percent } = completionOf(plan);
-  const place =
-    today < enrollment.startDate
-      ? `Starts ${shortDay(enrollment.startDate)}`
-      : `Week ${weekOn(enrollment, today)} of ${lastWeekOf(enrollment)}`;
+  const place = placeText(plan, today);
   const done = `${doneCount} of ${sessionCount} sessions done`;
   return (
     <Card

@@ -29,7 +29,7 @@ export function SplitsSoFar({ splits, units }: Props): ReactElement | null {
         dense
         label={`Last split: ${name}, ${time}. Show all`}
         onPress={() => setOpen(true)}
-        className="mt-auto flex-row flex-wrap items-center"
+        className="flex-row flex-wrap items-center"
       >
         <View className="max-w-full grow basis-[8rem]">
           <Text variant="label">Last split</Text>

@@ -8,9 +8,10 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
 import { useLogEdit } from '@/hooks/useLogEdit';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { DistanceField } from './DistanceField';
 
 export function LogEditForm({ log, title }: { log: WorkoutLog; title: string }): ReactElement {
-  const { edit, change, problems, save } = useLogEdit(log);
+  const { edit, change, problems, units, save } = useLogEdit(log);
   return (
     <Screen dock={<Button label="Save changes" onPress={save} />}>
       <Header back label="Edit log" title={title} />
@@ -22,10 +23,10 @@ export function LogEditForm({ log, title }: { log: WorkoutLog; title: string }):
         error={problems.activeSec}
         onChange={(activeSec) => change({ activeSec })}
       />
-      <NumberField
-        kind="whole"
-        label="Distance (m)"
-        value={edit.totalDistanceM}
+      <DistanceField
+        label="Distance"
+        units={units}
+        metres={edit.totalDistanceM}
         error={problems.totalDistanceM}
         onChange={(totalDistanceM) => change({ totalDistanceM })}
       />
