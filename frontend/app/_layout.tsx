@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
 import { Backstage, Gated } from '@/components/shell/Gated';
@@ -9,6 +9,9 @@ import { COLORS } from '@/constants/theme';
 import { useTypefaces } from '@/hooks/useTypefaces';
 import { AppProviders } from '@/providers/AppProviders';
 import '../global.css';
+
+// `useGateRedirect` hides it. That module runs only once the fonts have loaded, too late to hold it.
+void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
   const canDrawText = useTypefaces();

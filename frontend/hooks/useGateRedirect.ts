@@ -19,8 +19,6 @@ export function gateAllows(gate: Gate, routeName: string): boolean {
   return entrance !== undefined && routeName.startsWith(entrance.route);
 }
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Leads to sign-in or onboarding when they are due, and afterwards to the link that was asked for. */
 export function useGateRedirect(gate: Gate): void {
   const [routeName = ''] = useSegments();
