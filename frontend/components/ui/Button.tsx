@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { ACCENT_GLOW, COLORS } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +17,7 @@ interface Props {
   label: string;
   /** What a screen reader says, where the label alone is unclear. It should contain the label. */
   spokenLabel?: string;
+  /** While a promise that it returns is pending, further presses are ignored. */
   onPress: () => unknown;
   /** One primary button a screen. */
   variant?: keyof typeof VARIANTS;
@@ -39,13 +40,23 @@ export function Button({
   className = '',
 }: Props): ReactElement {
   const { surface, tone } = VARIANTS[variant];
+  const isPending = useRef(false);
+
+  function press(): void {
+    if (isPending.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    isPending.current = true;
+    void result.finally(() => (isPending.current = false));
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => void onPress()}
+      onPress={press}
       style={variant === 'primary' && !disabled ? { boxShadow: ACCENT_GLOW } : undefined}
       className={`min-w-11 flex-row items-center justify-center gap-2 rounded-md py-2 active:opacity-70 ${SIZES[size]} ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
