@@ -7,6 +7,7 @@ import {
 } from '@hyrox/domain/generator/request';
 import type { Kit, Profile } from '@hyrox/domain/model/profile';
 import { type Level, type RacePart, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
+import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { useMemo, useState } from 'react';
 import { useDraft } from '@/store/draft';
 import { editProfile } from '@/store/profile';
@@ -41,6 +42,15 @@ export interface GeneratorForm {
   request: Omit<GeneratorRequest, 'seed'>;
 }
 
+/** `savedKit` is the saved kit that `kit` was made from, as it was then. */
+type Changed = Partial<Choices> & { savedKit?: Kit };
+
+/** The tab outlives a visit to Settings, where the picked kit may be edited or removed. */
+function pickedKit({ kit, savedKit }: Changed, kits: readonly Kit[]): Kit | undefined {
+  const saved = kits.find(({ id }) => id === kit?.id);
+  return sameContent(saved, savedKit) ? kit : saved;
+}
+
 /** A field follows the profile, or else the last draft, until the athlete changes it. */
 export function useGeneratorForm(): GeneratorForm {
   const profile = useProfile();
@@ -49,7 +59,7 @@ export function useGeneratorForm(): GeneratorForm {
   const logs = useRecords((records) => records.logs);
   const workouts = useRecords((records) => records.workout);
   const lastRequest = useDraft((draft) => draft.request);
-  const [changed, setChanged] = useState<Partial<Choices>>({});
+  const [changed, setChanged] = useState<Changed>({});
   const raceDate = profile.targetRace?.date;
   const advice = useMemo(
     () => adviceFor({ plan, raceDate, logs, workouts }, today),
@@ -57,8 +67,8 @@ export function useGeneratorForm(): GeneratorForm {
   );
 
   const advisedMin = (changed.followsAdvice !== false && advice?.maxMin) || Infinity;
+  const kits = kitsOf(profile);
   const choices: Choices = {
-    kit: kitOn(profile, today),
     durationMin: nearestDurationMin(Math.min(profile.defaultDurationMin, advisedMin)),
     level: profile.level,
     focus: lastRequest?.focus ?? 'stamina',
@@ -66,15 +76,19 @@ export function useGeneratorForm(): GeneratorForm {
     stations: [],
     followsAdvice: true,
     ...changed,
+    kit: pickedKit(changed, kits) ?? kitOn(profile, today),
   };
   const { kit, durationMin, level, focus, quiet, stations, followsAdvice } = choices;
   const { sparedJoints, excludedExerciseIds } = profile;
   return {
     profile,
-    kits: kitsOf(profile),
+    kits,
     choices,
     advice,
-    choose: (next) => setChanged((before) => ({ ...before, ...next })),
+    choose: (next) => {
+      const savedKit = kits.find(({ id }) => id === next.kit?.id);
+      setChanged((before) => ({ ...before, ...next, ...(savedKit && { savedKit }) }));
+    },
     setLimits: (limits) => attempt(() => editProfile((stored) => ({ ...stored, ...limits }))),
     request: {
       trainee: traineeAt(profile, level),

@@ -1,18 +1,6 @@
 import { type Plan } from '../model/plan';
 import { type Change } from '../model/records';
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
-/** The store stamps `updatedAt` itself, and JSON keeps neither key order nor undefined fields. */
-function sameContent(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (!isObject(a) || !isObject(b)) return false;
-  return Object.keys({ ...a, ...b }).every(
-    (key) => key === 'updatedAt' || sameContent(a[key], b[key]),
-  );
-}
+import { sameContent } from '../sync/sameContent';
 
 function recordsOf(plan: Plan): Change[] {
   return [
