@@ -7,7 +7,7 @@ import { currentOrigin } from '@/store/account';
 import { loadLiveWorkout, setLiveWorkout, usePlayer } from '@/store/player';
 import { useRecords } from '@/store/records';
 import { updateDevices } from '@/store/timerOutputs';
-import { ask, dismissToast } from '@/utils/feedback';
+import { ask, attempt, dismissToast } from '@/utils/feedback';
 import { useResumeWorkout } from './useLiveWorkout';
 
 type Start = (workout: Workout | WorkoutBody, session?: PlanSession) => Promise<void>;
@@ -60,6 +60,7 @@ export function useStartWorkout(): Start {
   return async (workout, session) => {
     if (isStarting) return;
     isStarting = true;
-    await start(workout, session, resume).finally(() => (isStarting = false));
+    await attempt(() => start(workout, session, resume));
+    isStarting = false;
   };
 }
