@@ -14,11 +14,16 @@ export type Account = Awaited<ReturnType<typeof createAccount>>;
 
 export const freshEmail = () => `${randomUUID()}@example.test`;
 
-/** Signs in through the screens, as an athlete would. */
-export async function signInOnScreen(page: Page, server: AppServer, email: string) {
+/** Fills in the sign-in screens, up to the last tap. */
+export async function askForCode(page: Page, server: AppServer, email: string) {
   await page.getByRole('textbox', { name: /email/i }).fill(email);
   await page.getByRole('button', { name: /send.*code/i }).click();
   await page.getByRole('textbox', { name: /code/i }).fill(await server.codeFor(email));
+}
+
+/** Signs in through the screens, as an athlete would. */
+export async function signInOnScreen(page: Page, server: AppServer, email: string) {
+  await askForCode(page, server, email);
   await page.getByRole('button', { name: /^sign in$/i }).click();
 }
 
