@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { isUnreachable } from '@/services/api/apiError';
 import { deleteAccount, signOut, useAccount } from '@/store/account';
-import { useSync } from '@/store/sync';
+import { syncNow, useSync } from '@/store/sync';
 import { ask, askToDestroy, attempt, messageOf } from '@/utils/feedback';
 
 export interface AccountActions {
   email: string | undefined;
+  signingOut: boolean;
   deleting: boolean;
   deleteProblem: string | undefined;
   signOut(): Promise<void>;
@@ -13,6 +14,8 @@ export interface AccountActions {
 }
 
 async function confirmSignOut(): Promise<void> {
+  // Signing out clears the synced records, which a server restored from a backup may no longer have.
+  await syncNow();
   const agreed =
     useSync.getState().outbox.length === 0 ||
     (await ask({
@@ -26,6 +29,7 @@ async function confirmSignOut(): Promise<void> {
 
 export function useAccountActions(): AccountActions {
   const email = useAccount((account) => account.email);
+  const [signingOut, setSigningOut] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const [deleteProblem, setDeleteProblem] = useState<string>();
 
@@ -45,5 +49,15 @@ export function useAccountActions(): AccountActions {
     setDeleting(false);
   }
 
-  return { email, deleting, deleteProblem, signOut: confirmSignOut, deleteAccount: confirmDelete };
+  return {
+    email,
+    signingOut,
+    deleting,
+    deleteProblem,
+    signOut: () => {
+      setSigningOut(true);
+      return confirmSignOut().finally(() => setSigningOut(false));
+    },
+    deleteAccount: confirmDelete,
+  };
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { askToNotify } from '@/services/notifications/device';
+import { attempt } from '@/utils/feedback';
 import { useSettings } from './useSettings';
 
 /** Early enough for a session before work. */
@@ -9,7 +10,7 @@ export interface ReminderChoice {
   /** Minutes after midnight; undefined when reminders are off. */
   minute: number | undefined;
   denied: boolean;
-  turn: (on: boolean) => Promise<void>;
+  turn: (on: boolean) => Promise<unknown>;
   setMinute: (minute: number) => unknown;
 }
 
@@ -18,14 +19,22 @@ export function useReminderSettings(): ReminderChoice {
   const [denied, setDenied] = useState(false);
   const setMinute = (reminderMinute?: number): Promise<boolean> =>
     change(() => ({ reminderMinute }));
+
+  // Another device may have turned them on, and this one has never been asked.
+  const isOn = profile.reminderMinute !== undefined;
+  useEffect(() => {
+    if (isOn) void attempt(async () => setDenied(!(await askToNotify())));
+  }, [isOn]);
+
   return {
     minute: profile.reminderMinute,
     denied,
     setMinute,
-    turn: async (on) => {
-      const refused = on && !(await askToNotify());
-      setDenied(refused);
-      if (!refused) await setMinute(on ? FIRST_REMINDER_MINUTE : undefined);
-    },
+    turn: (on) =>
+      attempt(async () => {
+        const refused = on && !(await askToNotify());
+        setDenied(refused);
+        if (!refused) await setMinute(on ? FIRST_REMINDER_MINUTE : undefined);
+      }),
   };
 }

@@ -15,6 +15,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { currentOrigin } from '@/store/account';
 import { activePlan, replacePlan } from '@/store/plan';
+import { useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 import { useCalendarDay } from './useCalendarDay';
 import { useProfile } from './useProfile';
@@ -153,7 +154,9 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
     await attempt(async () => {
       const plan = schedulePlan(request, currentOrigin());
       if (!(await mayReplace(activePlan()))) return;
-      await replacePlan(plan, today, [{ type: 'profile', record: trainee }]);
+      // Another device's change may have arrived while the question was open.
+      const record = traineeOf(useRecords.getState().profile ?? profile, form);
+      await replacePlan(plan, today, [{ type: 'profile', record }]);
       router.dismissTo('/plans');
       router.push('/plan');
       announceStart(plan, today);

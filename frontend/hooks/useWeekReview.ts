@@ -18,6 +18,8 @@ export interface DueReview {
   review: WeekReview | undefined;
   /** What accepting the offer would do. Undefined if it would do nothing. */
   effect: string | undefined;
+  /** The offer is still being worked out, or saved. */
+  pending: boolean;
   accept: () => Promise<unknown>;
   decline: () => Promise<unknown>;
 }
@@ -45,6 +47,7 @@ export function useWeekReview(): DueReview {
   return {
     review,
     effect: plan && offer && preview?.value && offerEffect(offer, plan, preview.value),
+    pending: offer !== undefined && preview === undefined,
     accept: async () => offer && apply(`Week ${offer.week} adjusted.`),
     decline: async () =>
       review &&

@@ -2,6 +2,7 @@ import { Refusal } from '../model/origin';
 import { type BlockRole } from '../model/vocabulary';
 import type { Block, WorkoutBody } from '../model/workout';
 import { blockSec, estimateSec } from '../workout/estimate';
+import { askedOf } from '../workout/items';
 import { mainBlocksOf, withMain } from './assemble';
 import { isInProportion } from './compose';
 import { bestOf, isOnTime } from './generate';
@@ -28,13 +29,7 @@ function contentOf({ blocks }: WorkoutBody, role: BlockRole): string {
       .filter((block) => block.role === role)
       .map(({ title, format, rounds = 1, workSec, restSec, timeCapSec, items }) => [
         [title, format, rounds, workSec, restSec, timeCapSec].map((field) => field || null),
-        items.map((item) => [
-          item.exerciseId,
-          item.reps,
-          item.distanceM,
-          item.durationSec,
-          item.loadKg,
-        ]),
+        items.map(askedOf),
       ]),
   );
 }

@@ -1,5 +1,6 @@
 import type { SessionKind } from '../model/vocabulary';
 import type { Block } from '../model/workout';
+import { askedOf } from '../workout/items';
 import { isEasyKind } from './coachingLimits';
 
 /** Easy running is meant to repeat, and a benchmark must. */
@@ -8,14 +9,7 @@ export const shouldVary = (session: { kind: SessionKind }): boolean =>
 
 function blockWork({ format, rounds = 1, timeCapSec, workSec, restSec, items }: Block): string {
   const rests = rounds > 1 || (format === 'interval' && items.length > 1);
-  const doses = items.map((item) => [
-    item.exerciseId,
-    item.reps,
-    item.distanceM,
-    item.durationSec,
-    item.loadKg,
-  ]);
-  return [format, rounds, timeCapSec, workSec, rests && restSec, doses].join();
+  return [format, rounds, timeCapSec, workSec, rests && restSec, items.map(askedOf)].join();
 }
 
 /** The work itself. A new title, note or effort does not make a new session, nor does a rest that is never taken. */

@@ -1,6 +1,13 @@
+import type { Item } from '../model/workout';
+
 /** Every item of these blocks, in order. A loop, because `flatMap` is ten times slower and a plan asks thousands of times. */
 export function itemsOf<T>(blocks: readonly { items: readonly T[] }[]): T[] {
   const items: T[] = [];
   for (const block of blocks) items.push(...block.items);
   return items;
+}
+
+/** What an item asks for, without its wording, to tell whether two pieces of work are the same. */
+export function askedOf({ exerciseId, reps, distanceM, durationSec, loadKg }: Item): unknown[] {
+  return [exerciseId, reps, distanceM, durationSec, loadKg];
 }

@@ -19,7 +19,13 @@ export default function AccountScreen(): ReactElement {
       <Header back label="Settings" title="Account and sync" subtitle={account.email} />
       <SyncCard sync={sync} today={today} />
       <SetAsideList sync={sync} />
-      <Button variant="secondary" icon="log-out" label="Sign out" onPress={account.signOut} />
+      <Button
+        variant="secondary"
+        icon="log-out"
+        label="Sign out"
+        busy={account.signingOut}
+        onPress={account.signOut}
+      />
       <Section
         title="Leave for good"
         hint="Erases your plans, workouts and logs from the server and from every device."

@@ -16,6 +16,7 @@ const OFFERS: Record<WeekOffer['change'], (week: number) => string> = {
 export function WeekReviewCard({
   review,
   effect,
+  pending,
   accept,
   decline,
 }: DueReview): ReactElement | null {
@@ -52,7 +53,7 @@ export function WeekReviewCard({
           </View>
         </>
       ) : (
-        <Button label="Got it" variant="secondary" size="small" onPress={decline} />
+        !pending && <Button label="Got it" variant="secondary" size="small" onPress={decline} />
       )}
     </Card>
   );

@@ -27,8 +27,12 @@ async function createChannels(): Promise<void> {
   }
 }
 
-let channels: Promise<void> | undefined;
-const prepare = (): Promise<void> => (channels ??= createChannels());
+let hasChannels = false;
+
+async function prepare(): Promise<void> {
+  if (!hasChannels) await createChannels();
+  hasChannels = true;
+}
 
 /** The system asks the athlete only while it may; after that this just reports the answer. */
 export async function askToNotify(): Promise<boolean> {
