@@ -39,14 +39,14 @@ export function useUpcomingEvents(): RaceData<RaceEvent[]> {
 /** An event from the upcoming list shows at once, and so opens offline too. */
 export function useRaceEvent(id: string | undefined): RaceData<RaceEvent> {
   const listed = useUpcomingEvents().data?.find((event) => event.id === id);
-  const { data = listed, trouble } = useRaceData(
+  const { data, trouble } = useRaceData(
     useQuery({
       queryKey: serverKeys.event(id ?? ''),
       queryFn: () => fetchEvent(id ?? ''),
-      enabled: id !== undefined,
+      enabled: id !== undefined && !listed,
     }),
   );
-  return { data, trouble };
+  return { data: listed ?? data, trouble };
 }
 
 export function useAthlete(id: string): RaceData<AthleteDetail> {

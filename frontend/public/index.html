@@ -28,9 +28,9 @@
         outline: 2px solid #f5f5f5;
         outline-offset: -2px;
       }
-      /* Tabs stay mounted behind the open one; this takes them out of the keyboard's order too. */
+      /* Tabs stay mounted behind the open one; this spares their layout, and takes them out of the keyboard's order. */
       [aria-hidden='true'] main {
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

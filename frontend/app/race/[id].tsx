@@ -46,7 +46,7 @@ export default function RaceScreen(): ReactElement {
         </>
       }
       data={entries}
-      initialNumToRender={4}
+      initialNumToRender={3}
       windowSize={5}
       keyExtractor={keyOf}
       renderItem={rowOf}

@@ -21,8 +21,9 @@ interface Props {
   onBack: () => void;
 }
 
-/** The warm-up and the first main block. */
+/** The warm-up and the top of the first main block. */
 const BLOCKS_IN_VIEW = 2;
+const ROWS_IN_VIEW = 1;
 
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
@@ -91,8 +92,9 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
       >
         <BlockList
           blocks={blocks}
+          maxRows={isSettled ? undefined : ROWS_IN_VIEW}
           trainee={request.trainee}
-          blockAction={lockButton}
+          blockAction={isSettled ? lockButton : undefined}
           onSwap={isSettled ? setSwapping : undefined}
         />
       </Section>

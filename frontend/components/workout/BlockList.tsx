@@ -18,6 +18,8 @@ interface Props {
   trainee: Trainee;
   /** Sets the race standard that the exercise sheet shows; Open without it. */
   division?: Division;
+  /** For a first frame: how many of each block's rows to draw. */
+  maxRows?: number;
   /** A control for a main block's heading. */
   blockAction?: (block: Block, blockIndex: number) => ReactNode;
   /** Puts a swap button on each exercise of the main work. */
@@ -31,6 +33,7 @@ export function BlockList({
   blocks,
   trainee,
   division,
+  maxRows,
   blockAction,
   onSwap,
   sheetExtra,
@@ -48,7 +51,7 @@ export function BlockList({
           number={mainBlocks.indexOf(block) + 1}
           action={blockAction?.(block, blockIndex)}
         >
-          {block.items.map((item, itemIndex) => {
+          {block.items.slice(0, maxRows).map((item, itemIndex) => {
             const place = { item, blockIndex, itemIndex };
             const plain = block.role !== 'main';
             return (
