@@ -159,6 +159,18 @@ describe('leaving', () => {
     expect(await deviceHolds('Three kilometres')).toBe(false);
   });
 
+  test('signing out first gives a restored server back the log that it lost', async () => {
+    const app = await renderApp({ path: '/settings/account' });
+    const restore = app.api.account(EMAIL).backUp();
+    await act(() => saveRecords([logChange()]));
+    await passTime();
+    restore();
+    expect(app.stored('workoutLog')).toEqual([]);
+    await press('Sign out');
+    expect(screen).toHavePathname('/sign-in');
+    expect(app.stored('workoutLog')).toHaveLength(1);
+  });
+
   test('signing out with unsynced work asks first, and the work uploads at the next sign-in', async () => {
     const app = await logOffline();
     await open('/settings/account');
