@@ -46,7 +46,7 @@ export default function RaceScreen(): ReactElement {
         </>
       }
       data={entries}
-      initialNumToRender={3}
+      initialNumToRender={4}
       windowSize={5}
       keyExtractor={keyOf}
       renderItem={rowOf}
