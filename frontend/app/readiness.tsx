@@ -47,7 +47,7 @@ export default function ReadinessScreen(): ReactElement {
                   <Text variant="small">{rehearsalText(one, units)}</Text>
                 </Card>
               ))}
-            </BelowFold>{' '}
+            </BelowFold>
           </Section>
           <Text variant="small">{SPLITS_CREDIT}</Text>
         </>

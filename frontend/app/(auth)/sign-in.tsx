@@ -18,7 +18,7 @@ function SignInCard(): ReactElement {
   const { notice, problem, sent } = form;
   return (
     <Card className="gap-4">
-      {notice && !sent && <Notice message={notice} />}
+      {notice && !sent ? <Notice message={notice} /> : null}
       {problem && !problem.field && <Notice warning message={problem.message} />}
       {sent ? <CodeStep form={form} /> : <EmailStep form={form} />}
     </Card>

@@ -30,7 +30,7 @@ export default function AccountScreen(): ReactElement {
         title="Leave for good"
         hint="Erases your plans, workouts and logs from the server and from every device."
       >
-        {account.deleteProblem && <Notice warning message={account.deleteProblem} />}
+        {account.deleteProblem ? <Notice warning message={account.deleteProblem} /> : null}
         <Button
           variant="danger"
           label="Delete account"

@@ -28,7 +28,7 @@ export function SyncCard({ sync, today }: { sync: SyncStatus; today: string }): 
         <Text variant="label">Waiting to upload</Text>
         <Text variant="strong">{sync.waiting ?? 'Nothing'}</Text>
       </View>
-      {sync.problem && <Notice warning icon="cloud-offline" message={sync.problem} />}
+      {sync.problem ? <Notice warning icon="cloud-offline" message={sync.problem} /> : null}
       <Button
         variant="secondary"
         icon="sync"
