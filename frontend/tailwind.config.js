@@ -11,6 +11,9 @@ module.exports = {
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Without these two, a browser works out some fifty CSS variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
+  future: { disableColorOpacityUtilitiesByDefault: true },
   theme: {
     colors: { ...COLORS, transparent: 'transparent', black: '#000000' },
     // Spacing is in px and reading text in rem, so that larger text does not also widen the margins.
