@@ -24,6 +24,12 @@
       #root {
         display: flex;
       }
+      .bare-text {
+        position: relative;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
       :focus-visible {
         outline: 2px solid #f5f5f5;
         outline-offset: -2px;

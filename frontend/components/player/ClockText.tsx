@@ -1,7 +1,7 @@
 import { clockText } from '@hyrox/domain/text/time';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Text, type Tone } from '@/components/ui/Text';
+import { Text, useWindowDimensions } from 'react-native';
+import { lookOf, type Tone } from '@/components/ui/Text';
 
 /** Digits this tall can be read from two metres; shorter screens keep room for the exercise. */
 const LARGEST_PX = 132;
@@ -21,10 +21,11 @@ interface Props {
 const STEADY = { fontVariant: ['tabular-nums' as const] };
 
 export function SmallClock({ label, sec, tone }: Props): ReactElement {
+  const { classes, maxScale } = lookOf('figure', tone);
   return (
     <Text
-      variant="figure"
-      tone={tone}
+      className={classes}
+      maxFontSizeMultiplier={maxScale}
       role="timer"
       aria-label={`${label} ${clockText(sec)}`}
       style={STEADY}
@@ -43,8 +44,7 @@ export function LargeClock({ label, sec, tone }: Props): ReactElement {
   const fontSize = Math.floor(Math.min(LARGEST_PX, height * SHARE_OF_HEIGHT, fitting));
   return (
     <Text
-      variant="hero"
-      tone={tone}
+      className={lookOf('hero', tone).classes}
       role="timer"
       aria-label={`${label} ${text}`}
       allowFontScaling={false}

@@ -23,7 +23,7 @@ export function PlayerHeader({
           className="-ml-3"
           onPress={goBack}
         />
-        <Text variant="label" tone="accent" level={1} numberOfLines={1} className="flex-1">
+        <Text variant="label" tone="accent" level={1} oneLine className="flex-1">
           {title}
         </Text>
         <LiveClock name="totalSec" label="Total time" />

@@ -23,10 +23,10 @@ export function ResumeBar(): ReactElement | null {
       className="mx-4 mt-2 flex-row items-center"
     >
       <View className="flex-1">
-        <Text variant="tag" tone="accent" numberOfLines={1}>
+        <Text variant="tag" tone="accent" oneLine>
           {STATUS_WORDS[live.status]}
         </Text>
-        <Text variant="smallStrong" numberOfLines={1}>
+        <Text variant="smallStrong" oneLine>
           {live.title}
         </Text>
       </View>

@@ -4,13 +4,13 @@ import { type ColorName, COLORS } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface Props {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 20, color = 'muted' }: Props): ReactElement {
+export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={COLORS[color]} aria-hidden />;
 }

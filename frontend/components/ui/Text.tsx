@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { BareText, type BareTextProps } from './BareText';
 
 const VARIANTS = {
   hero: 'font-strong text-hero',
@@ -32,27 +32,21 @@ export type Tone = keyof typeof TONES;
 /** These are large already, or sit five abreast; doubling them would push words off the screen. */
 const BARELY_SCALED: readonly Variant[] = ['hero', 'display', 'title', 'figure', 'tab'];
 
-interface Props extends TextProps {
+interface Props extends Omit<BareTextProps, 'maxScale'> {
   variant?: Variant;
   tone?: Tone;
-  /** Makes it a heading of this level for screen readers. */
-  level?: 1 | 2 | 3;
 }
 
-export function Text({
-  variant = 'body',
-  tone,
-  level,
-  className = '',
-  ...props
-}: Props): ReactElement {
+/** A variant's classes and the limit of its scale, for text that `Text` cannot draw. */
+export function lookOf(variant: Variant, tone?: Tone): { classes: string; maxScale: number } {
   const color = TONES[tone ?? (variant === 'label' || variant === 'small' ? 'muted' : 'ink')];
-  return (
-    <NativeText
-      maxFontSizeMultiplier={BARELY_SCALED.includes(variant) ? 1.15 : 2}
-      className={`${VARIANTS[variant]} ${color} ${className}`}
-      {...(level && { role: 'heading', 'aria-level': level })}
-      {...props}
-    />
-  );
+  return {
+    classes: `${VARIANTS[variant]} ${color}`,
+    maxScale: BARELY_SCALED.includes(variant) ? 1.15 : 2,
+  };
+}
+
+export function Text({ variant = 'body', tone, className = '', ...props }: Props): ReactElement {
+  const { classes, maxScale } = lookOf(variant, tone);
+  return <BareText {...props} className={`${classes} ${className}`} maxScale={maxScale} />;
 }

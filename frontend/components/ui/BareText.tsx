@@ -1,0 +1,27 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { Text } from 'react-native';
+
+/** What both a phone's text and a browser's can do. */
+export interface BareTextProps {
+  children: ReactNode;
+  className?: string;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+  role?: 'alert';
+  'aria-hidden'?: boolean;
+  /** Cuts it short with an ellipsis, in place of wrapping. */
+  oneLine?: boolean;
+  /** How far a phone's text setting may enlarge it. */
+  maxScale?: number;
+}
+
+export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps): ReactElement {
+  return (
+    <Text
+      {...props}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      numberOfLines={oneLine ? 1 : undefined}
+      maxFontSizeMultiplier={maxScale}
+    />
+  );
+}
