@@ -36,8 +36,16 @@ export default defineConfig(
     },
   },
   {
-    files: ['frontend/{app,components}/**/*.tsx'],
+    files: ['frontend/{app,components,hooks}/**/*.{ts,tsx}'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-router',
+          importNames: ['useFocusEffect'],
+          message: 'Take it from @react-navigation/native. This one renders its screen twice.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -9,8 +9,13 @@ export function useLeaveGuard(dirty: boolean, onDiscard?: () => void): () => voi
   const released = useRef(false);
 
   useEffect(() => {
+    if (!dirty) return undefined;
     // The iOS swipe back cannot be held up by a question.
-    navigation.setOptions({ gestureEnabled: !dirty });
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [dirty, navigation]);
+
+  useEffect(() => {
     if (!dirty) return undefined;
     return navigation.addListener('beforeRemove', async (event) => {
       if (released.current) return;

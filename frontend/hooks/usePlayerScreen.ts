@@ -7,7 +7,7 @@ import { isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
 import { stepName } from '@hyrox/domain/timer/stepText';
 import type { TimerAction } from '@hyrox/domain/timer/timer';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';

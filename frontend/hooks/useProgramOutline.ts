@@ -3,7 +3,7 @@ import { type Profile } from '@hyrox/domain/model/profile';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
 import { outlineProgram, type ProgramOutline } from '@hyrox/domain/plan/programOutline';
 import { useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { programQuery } from '@/services/api/queries';
 import { currentOrigin } from '@/store/account';

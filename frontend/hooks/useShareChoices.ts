@@ -1,7 +1,7 @@
 import type { Profile } from '@hyrox/domain/model/profile';
 import type { FinishForm } from '@hyrox/domain/timer/finishForm';
 import type { ShareTargetId } from '@hyrox/domain/timer/shareStatus';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { shareTargets } from '@/services/sharing/localTargets';
 

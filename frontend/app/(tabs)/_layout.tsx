@@ -15,10 +15,7 @@ export default function TabsLayout(): ReactElement {
           <View role="navigation" className="w-full max-w-screen self-center bg-page">
             {/* Today has a card of its own for it. */}
             {state.routes[state.index]?.name !== 'index' && <ResumeBar />}
-            <TabBar
-              current={state.routes[state.index]?.name}
-              onOpen={(name) => navigation.navigate(name)}
-            />
+            <TabBar current={state.routes[state.index]?.name} onOpen={navigation.navigate} />
           </View>
         )}
       >

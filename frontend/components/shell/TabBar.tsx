@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,33 +12,44 @@ export const TABS: readonly { name: string; label: string; icon: IconName }[] = 
   { name: 'races', label: 'Races', icon: 'flag' },
 ];
 
+type Open = (name: string) => void;
+
+const Tab = memo(function Tab({
+  name,
+  label,
+  icon,
+  selected,
+  onOpen,
+}: (typeof TABS)[number] & { selected: boolean; onOpen: Open }): ReactElement {
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={selected}
+      onPress={() => onOpen(name)}
+      className="h-16 min-w-[18.5%] grow items-center justify-center gap-1 active:opacity-70"
+    >
+      <Icon name={icon} size={22} color={tone} />
+      <Text variant="tab" tone={tone}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
 interface Props {
   current: string | undefined;
-  onOpen: (name: string) => void;
+  onOpen: Open;
 }
 
 export function TabBar({ current, onOpen }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" className="flex-row" style={{ paddingBottom: bottom }}>
-      {TABS.map(({ name, label, icon }) => {
-        const tone = name === current ? 'accent' : 'muted';
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={name === current}
-            onPress={() => onOpen(name)}
-            className="h-16 min-w-[18.5%] grow items-center justify-center gap-1 active:opacity-70"
-          >
-            <Icon name={icon} size={22} color={tone} />
-            <Text variant="tab" tone={tone}>
-              {label}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab key={tab.name} {...tab} selected={tab.name === current} onOpen={onOpen} />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { useFeedback } from '@/utils/feedback';
