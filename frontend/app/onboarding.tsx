@@ -7,6 +7,7 @@ import {
   SessionLengthChoice,
 } from '@/components/profile/TrainingChoices';
 import { RacePicker } from '@/components/programs/RacePicker';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -56,22 +57,24 @@ export default function Onboarding(): ReactElement {
           onChange={(kit) => answer({ kits: { ...kits, [place]: kit } })}
         />
       </Section>
-      <SessionLengthChoice
-        value={answers.defaultDurationMin}
-        onChange={(defaultDurationMin) => answer({ defaultDurationMin })}
-      />
-      <Section title="Target race, if you have one">
-        <RacePicker race={race} today={today} onChange={chooseRace} />
-        {errors.raceDate ? <Notice warning message={errors.raceDate} /> : null}
-        {race.date ? (
-          <Segments
-            label="Race category"
-            options={optionsOf(categories)}
-            value={answers.raceCategory}
-            onChange={(raceCategory) => answer({ raceCategory })}
-          />
-        ) : null}
-      </Section>
+      <BelowFold>
+        <SessionLengthChoice
+          value={answers.defaultDurationMin}
+          onChange={(defaultDurationMin) => answer({ defaultDurationMin })}
+        />
+        <Section title="Target race, if you have one">
+          <RacePicker race={race} today={today} onChange={chooseRace} />
+          {errors.raceDate ? <Notice warning message={errors.raceDate} /> : null}
+          {race.date ? (
+            <Segments
+              label="Race category"
+              options={optionsOf(categories)}
+              value={answers.raceCategory}
+              onChange={(raceCategory) => answer({ raceCategory })}
+            />
+          ) : null}
+        </Section>
+      </BelowFold>
     </Screen>
   );
 }

@@ -8,10 +8,8 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAccountActions } from '@/hooks/useAccountActions';
 import { useGate } from '@/hooks/useGate';
 import { useSignIn } from '@/hooks/useSignIn';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 function SignInCard(): ReactElement {
   const form = useSignIn();
@@ -27,8 +25,6 @@ function SignInCard(): ReactElement {
 
 export default function SignInScreen(): ReactElement {
   const signedOut = useGate() === 'signed_out';
-  const sync = useSyncStatus();
-  const { signOut } = useAccountActions();
   return (
     <Screen>
       <View className="grow justify-center gap-3">
@@ -37,7 +33,7 @@ export default function SignInScreen(): ReactElement {
           title={'Train for race\u00a0day'}
           subtitle="Race programs week by week, and workouts for the kit you have."
         />
-        {signedOut ? <SignInCard /> : <FirstSync sync={sync} onSignOut={signOut} />}
+        {signedOut ? <SignInCard /> : <FirstSync />}
       </View>
       <Text variant="small" className="text-center">
         This app is not affiliated with or endorsed by HYROX.

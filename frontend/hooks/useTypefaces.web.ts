@@ -1,0 +1,13 @@
+import { TYPEFACES } from '@/constants/typefaces';
+
+// expo-font measures hidden text until each font arrives, and lays the page out again each time.
+for (const [family, address] of Object.entries(TYPEFACES)) {
+  const face = new FontFace(family, `url("${address}")`, { display: 'swap' });
+  document.fonts.add(face);
+  face.load().catch(console.warn);
+}
+
+/** A browser draws at once, and swaps the typeface in. */
+export function useTypefaces(): boolean {
+  return true;
+}
