@@ -21,16 +21,15 @@ interface Props {
   onBack: () => void;
 }
 
-/** The warm-up and the top of the first main block. */
+/** The warm-up and the first main block. */
 const BLOCKS_IN_VIEW = 2;
-const ROWS_IN_VIEW = 1;
 
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
   const [swapping, setSwapping] = useState<ItemPlace>();
   const main = mainBlocksOf(workout);
 
-  // The first frame needs only the text above the fold.
+  // The first frame needs only what is above the fold.
   const isSettled = usePainted();
   const blocks = isSettled ? workout.blocks : workout.blocks.slice(0, BLOCKS_IN_VIEW);
 
@@ -92,10 +91,9 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
       >
         <BlockList
           blocks={blocks}
-          maxRows={isSettled ? undefined : ROWS_IN_VIEW}
           trainee={request.trainee}
-          blockAction={isSettled ? lockButton : undefined}
-          onSwap={isSettled ? setSwapping : undefined}
+          blockAction={lockButton}
+          onSwap={setSwapping}
         />
       </Section>
       {isSettled && replaceToday && (

@@ -18,8 +18,6 @@ interface Props {
   trainee: Trainee;
   /** Sets the race standard that the exercise sheet shows; Open without it. */
   division?: Division;
-  /** For a first frame: how many of each block's rows to draw. */
-  maxRows?: number;
   /** A control for a main block's heading. */
   blockAction?: (block: Block, blockIndex: number) => ReactNode;
   /** Puts a swap button on each exercise of the main work. */
@@ -33,7 +31,6 @@ export function BlockList({
   blocks,
   trainee,
   division,
-  maxRows,
   blockAction,
   onSwap,
   sheetExtra,
@@ -51,7 +48,7 @@ export function BlockList({
           number={mainBlocks.indexOf(block) + 1}
           action={blockAction?.(block, blockIndex)}
         >
-          {block.items.slice(0, maxRows).map((item, itemIndex) => {
+          {block.items.map((item, itemIndex) => {
             const place = { item, blockIndex, itemIndex };
             const plain = block.role !== 'main';
             return (
