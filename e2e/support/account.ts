@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { type Profile, profileSchema } from '@hyrox/domain/model/profile';
+import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change } from '@hyrox/domain/model/records';
-import { EQUIPMENT_IDS } from '@hyrox/domain/model/vocabulary';
 import { planChanges } from '@hyrox/domain/plan/changes';
 import { expect, type Page } from '@playwright/test';
+import { aProfile, SEEDED_AT } from '../../frontend/test/support/records';
 import { type AppServer } from './appServer';
 
-/** Earlier than any clock that a test sets, so that what the app saves wins. */
-const SEEDED_AT = '2024-01-01T00:00:00.000Z';
 const BATCH = 50;
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
@@ -63,19 +61,7 @@ export async function createAccount(server: AppServer, profileFields: Partial<Pr
   await call('/auth/code/request', { email });
   const session = await call('/auth/code/verify', { email, code: await server.codeFor(email) });
   token = session.token;
-  const profile = profileSchema.parse({
-    id: session.userId,
-    displayName: 'Sam',
-    level: 'intermediate',
-    equipment: EQUIPMENT_IDS,
-    defaultDurationMin: 60,
-    units: 'metric',
-    shareHealthDefault: false,
-    shareActivityDefault: false,
-    createdAt: SEEDED_AT,
-    updatedAt: SEEDED_AT,
-    ...profileFields,
-  });
+  const profile = aProfile({ id: session.userId, ...profileFields });
   await push([{ type: 'profile', record: profile }]);
 
   return {

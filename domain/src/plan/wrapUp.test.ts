@@ -16,6 +16,12 @@ test('totals add the logs, and the planned work of sessions marked done by hand'
   });
 });
 
+test('a relay’s race time is the team’s, while a quarter of it counts as training', () => {
+  const scores = [{ blockOrder: 0, format: 'for_time', timeSec: 4800 }];
+  const { plan, logs } = trained(smallPlan(), { race: { activeSec: 1200, scores } });
+  expect(planTotals(plan, logs, TRAINEE)).toMatchObject({ raceSec: 4800, activeSec: 1200 });
+});
+
 describe('benchmarks', () => {
   const split = (exerciseId, distanceM, elapsedSec, more = {}) => ({
     blockOrder: 1,

@@ -38,12 +38,14 @@ export function planTotals(plan: Plan, logs: LogsById, trainee: Trainee): PlanTo
     distanceM += runMetres(plan.workouts[session.workoutId]?.blocks ?? [], trainee);
   }
   const race = done.find(({ kind }) => kind === 'race');
+  const result = race && logOf(race, logs);
   return {
     ...completionOf(plan),
     activeSec,
     distanceM,
     unloggedCount: unlogged.length,
-    raceSec: race && logOf(race, logs)?.activeSec,
+    // A relay's active time is this athlete's share, and its score the team's.
+    raceSec: result?.scores?.[0]?.timeSec ?? result?.activeSec,
   };
 }
 

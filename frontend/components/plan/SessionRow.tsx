@@ -1,8 +1,7 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
 import { dayStateOf } from '@hyrox/domain/plan/weekDays';
-import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
-import { minutesText } from '@hyrox/domain/text/time';
+import { titleOf } from '@hyrox/domain/plan/weekSummary';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { DAY_STATE_LABELS, DayMark } from './DayMark';
+import { workText } from './planText';
 
 interface Props {
   plan: Plan;
@@ -20,13 +20,14 @@ interface Props {
 }
 
 export function SessionRow({ plan, session, today, onOptions }: Props): ReactElement {
-  const { id, scheduledDate, kind, hard, logId } = session;
+  const { id, scheduledDate, logId } = session;
   const state = dayStateOf(plan, session, today);
   const title = titleOf(plan, session);
   const dropped = state === 'skipped' || state === 'time_off';
   const day = scheduledDate === today ? 'Today' : shortDay(scheduledDate);
-  const work = kind === 'race' ? [] : [minutesText(plannedMinOf(plan, session)), hard && 'Hard'];
-  const detail = [day, ...(dropped ? [DAY_STATE_LABELS[state]] : work)].filter(Boolean).join(' · ');
+  const detail = [day, ...(dropped ? [DAY_STATE_LABELS[state]] : workText(plan, session))].join(
+    ' · ',
+  );
 
   return (
     <View className={`flex-row items-center rounded ${state === 'done' ? 'bg-done' : 'bg-raised'}`}>

@@ -1,7 +1,8 @@
 import { dayAndMonth, fullDay } from '@hyrox/domain/calendar/dayLabels';
-import { type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { type Plan, type PlanEnrollment, type PlanSession } from '@hyrox/domain/model/plan';
 import { type Phase } from '@hyrox/domain/model/vocabulary';
-import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { plannedMinOf, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { minutesText } from '@hyrox/domain/text/time';
 import { capitalised } from '@hyrox/domain/text/words';
 import { type ColorName } from '@/constants/theme';
 
@@ -18,6 +19,12 @@ export function raceText({ raceName = 'Race', raceDate }: PlanEnrollment): strin
 
 export function spanText({ from, to }: { from: string; to: string }): string {
   return from === to ? dayAndMonth(from) : `${dayAndMonth(from)} – ${dayAndMonth(to)}`;
+}
+
+/** A session's length, and "Hard" if it is. The race has neither, since its time is the result. */
+export function workText(plan: Plan, session: PlanSession): string[] {
+  if (session.kind === 'race') return [];
+  return [minutesText(plannedMinOf(plan, session)), ...(session.hard ? ['Hard'] : [])];
 }
 
 /** "Build", "Build, lighter" or "Race week". */

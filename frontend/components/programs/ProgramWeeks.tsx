@@ -1,14 +1,14 @@
 import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { type Workout } from '@hyrox/domain/model/workout';
 import { type ProgramOutline } from '@hyrox/domain/plan/programOutline';
-import { byPhase, plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { byPhase, titleOf } from '@hyrox/domain/plan/weekSummary';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { PhaseMark } from '@/components/plan/PhaseMark';
-import { PHASE_LOOKS, weekKind } from '@/components/plan/planText';
+import { PHASE_LOOKS, weekKind, workText } from '@/components/plan/planText';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
@@ -44,7 +44,9 @@ export function ProgramWeeks({
               <View className="gap-1.5">
                 {week.sessions.map((session) => {
                   const title = titleOf(plan, session);
-                  const detail = `${KIND_LABELS[session.kind]} · ${minutesText(plannedMinOf(plan, session))}${session.hard ? ' · Hard' : ''}`;
+                  const detail = [KIND_LABELS[session.kind], ...workText(plan, session)].join(
+                    ' · ',
+                  );
                   return (
                     <Card
                       key={session.id}
