@@ -49,10 +49,21 @@ test('a new athlete’s link outlasts sign-in, a reload and onboarding, with its
   await expect(page.getByLabel('Race date')).toHaveValue('2099-05-02');
 });
 
-test('a link to something that does not exist says so', async ({ page, newAccount }) => {
+test('a link to something that does not exist says so, and leads on', async ({
+  page,
+  newAccount,
+}) => {
   await (await newAccount()).open(page);
   for (const path of ['/program/none', '/workout/none', '/race/none', '/log/none']) {
     await page.goto(path);
     await expect(page.getByRole('main'), path).toContainText(/not find|not found|is not here/i);
+  }
+  for (const [path, tab] of [
+    ['/program/none', 'Plans'],
+    ['/race/none', 'Races'],
+  ]) {
+    await page.goto(path);
+    await button(page, `Go to ${tab}`).click();
+    await expect(page.getByRole('heading', { name: tab, level: 1 })).toBeVisible();
   }
 });

@@ -3,7 +3,7 @@ import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change } from '@hyrox/domain/model/records';
 import { planChanges } from '@hyrox/domain/plan/changes';
 import { expect, type Page } from '@playwright/test';
-import { aProfile, SEEDED_AT } from '../../frontend/test/support/records';
+import { aProfile, SEEDED_AT } from '../../domain/test/support/profile';
 import { type AppServer } from './appServer';
 
 const BATCH = 50;

@@ -1,12 +1,12 @@
 import { type ProgramTemplate, type TemplateSummary } from '@hyrox/domain/model/program';
 import { useQuery } from '@tanstack/react-query';
-import { isUnreachable } from '@/services/api/apiError';
+import { isMissing, isUnreachable } from '@/services/api/apiError';
 import { programQuery, programsQuery, type Query } from '@/services/api/queries';
 
 /** What was last fetched stays in `data` when a refresh fails. With neither field set, it is loading. */
 export interface Fetched<T> {
   data: T | undefined;
-  problem: { offline: boolean; message: string } | undefined;
+  problem: { offline: boolean; missing: boolean; message: string } | undefined;
   retry: () => unknown;
 }
 
@@ -14,7 +14,9 @@ function useFetched<T>(query: Query<T>): Fetched<T> {
   const { data, error, refetch } = useQuery(query);
   return {
     data,
-    problem: error ? { offline: isUnreachable(error), message: error.message } : undefined,
+    problem: error
+      ? { offline: isUnreachable(error), missing: isMissing(error), message: error.message }
+      : undefined,
     retry: refetch,
   };
 }

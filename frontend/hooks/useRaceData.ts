@@ -2,7 +2,7 @@ import { type AthleteDetail } from '@hyrox/domain/model/api';
 import { type RaceEvent } from '@hyrox/domain/model/race';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { serverKeys } from '@/constants/queryKeys';
-import { isUnreachable } from '@/services/api/apiError';
+import { isMissing, isUnreachable } from '@/services/api/apiError';
 import { eventsQuery } from '@/services/api/queries';
 import { fetchAthlete, fetchEvent } from '@/services/api/racesApi';
 import { useOnline } from './useOnline';
@@ -10,6 +10,7 @@ import { useOnline } from './useOnline';
 /** Why race data on screen may be old or missing. */
 export interface RaceTrouble {
   offline: boolean;
+  missing: boolean;
   message: string;
   retry: () => unknown;
 }
@@ -25,7 +26,9 @@ export function useRaceTrouble(query: {
 }): RaceTrouble | undefined {
   const offline = !useOnline() || isUnreachable(query.error);
   const message = offline ? 'Race data needs a connection' : query.error?.message;
-  return message ? { offline, message, retry: () => query.refetch() } : undefined;
+  return message
+    ? { offline, missing: isMissing(query.error), message, retry: () => query.refetch() }
+    : undefined;
 }
 
 function useRaceData<T>(query: UseQueryResult<T>): RaceData<T> {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,6 +8,16 @@ import { type Fetched } from '@/hooks/usePrograms';
 /** Stands in for programs that have not been fetched. */
 export function CatalogueState({ problem, retry }: Omit<Fetched<unknown>, 'data'>): ReactElement {
   if (!problem) return <Loading label="Loading programs" />;
+  if (problem.missing)
+    return (
+      <EmptyState
+        icon="calendar-outline"
+        title="Program not found"
+        message="It may have been withdrawn."
+      >
+        <Button label="Go to Plans" onPress={() => router.dismissTo('/plans')} />
+      </EmptyState>
+    );
   return (
     <EmptyState
       icon={problem.offline ? 'cloud-offline-outline' : 'alert-circle-outline'}

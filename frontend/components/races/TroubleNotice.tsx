@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +12,12 @@ export function TroubleNotice({
   if (!trouble) return null;
   return (
     <Notice warning icon={trouble.offline ? 'cloud-offline' : undefined} message={trouble.message}>
-      <Button variant="secondary" size="small" label="Try again" onPress={trouble.retry} />
+      <Button
+        variant="secondary"
+        size="small"
+        label={trouble.missing ? 'Go to Races' : 'Try again'}
+        onPress={trouble.missing ? () => router.dismissTo('/races') : trouble.retry}
+      />
     </Notice>
   );
 }

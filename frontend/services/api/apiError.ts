@@ -16,3 +16,8 @@ export class ApiError extends Error {
 export function isUnreachable(error: unknown): boolean {
   return error instanceof ApiError && error.kind !== 'refused';
 }
+
+/** The server has no such thing, so asking again will not help. */
+export function isMissing(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}

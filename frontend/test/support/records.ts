@@ -1,29 +1,11 @@
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import { workoutLogSchema } from '@hyrox/domain/model/log';
 import { type Plan, planEnrollmentSchema, planSessionSchema } from '@hyrox/domain/model/plan';
-import { profileSchema } from '@hyrox/domain/model/profile';
 import type { Change } from '@hyrox/domain/model/records';
-import { EQUIPMENT_IDS } from '@hyrox/domain/model/vocabulary';
 import { workoutSchema } from '@hyrox/domain/model/workout';
+import { aProfile, SEEDED_AT } from '../../../domain/test/support/profile';
 
-/** Earlier than any clock that a test sets, so that what the app saves wins. */
-export const SEEDED_AT = '2024-01-01T00:00:00.000Z';
-
-/** Intermediate, women's loads, a full gym, an hour a session. */
-export const aProfile = (fields = {}) =>
-  profileSchema.parse({
-    id: 'profile',
-    displayName: 'Sam',
-    level: 'intermediate',
-    equipment: EQUIPMENT_IDS,
-    defaultDurationMin: 60,
-    units: 'metric',
-    shareHealthDefault: false,
-    shareActivityDefault: false,
-    createdAt: SEEDED_AT,
-    updatedAt: SEEDED_AT,
-    ...fields,
-  });
+export { aProfile, SEEDED_AT };
 
 /** Three rounds of a 1 km run, for time. */
 export const aWorkout = (fields = {}) =>
