@@ -1,9 +1,9 @@
 import { generateWorkout } from '@hyrox/domain/generator/generate';
 import { replaceableSession } from '@hyrox/domain/generator/planAdvice';
 import { regenerateAround } from '@hyrox/domain/generator/regenerate';
-import { type GeneratorRequest } from '@hyrox/domain/generator/request';
+import { type GeneratorRequest, traineeAt } from '@hyrox/domain/generator/request';
 import { type Place, type Swap, withSwap } from '@hyrox/domain/generator/swap';
-import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
+import { withOtherWorkout } from '@hyrox/domain/plan/personalise';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -69,7 +69,7 @@ async function save({ workout }: Draft): Promise<void> {
 
 async function replaceSession(sessionId: string, { workout }: Draft): Promise<void> {
   const { undo } = await editPlan((plan) =>
-    withOwnWorkout(plan, sessionId, workout, currentOrigin()),
+    withOtherWorkout(plan, sessionId, workout, currentOrigin()),
   );
   router.navigate('/');
   toastWithUndo('This is now today’s session', undo);
@@ -87,12 +87,13 @@ export function useDraftActions(): DraftActions | undefined {
   const stored = draftIn(state);
   if (!stored) return undefined;
 
-  // Limits set since the draft was made bind whatever is chosen next.
-  const limits = profile && {
+  // Limits, units and paces set since the draft was made bind whatever is chosen next.
+  const current = profile && {
+    trainee: traineeAt(profile, stored.request.trainee.level),
     sparedJoints: profile.sparedJoints,
     excludedExerciseIds: profile.excludedExerciseIds,
   };
-  const draft = { ...stored, request: { ...stored.request, ...limits } };
+  const draft = { ...stored, request: { ...stored.request, ...current } };
   const { workout, request, lockedOrders, editedRoles } = draft;
   return {
     ...draft,

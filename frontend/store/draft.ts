@@ -1,5 +1,6 @@
 import { editedRolesAfter } from '@hyrox/domain/generator/regenerate';
 import { type GeneratorRequest } from '@hyrox/domain/generator/request';
+import { reworded } from '@hyrox/domain/generator/wording';
 import { type BlockRole } from '@hyrox/domain/model/vocabulary';
 import type { WorkoutBody } from '@hyrox/domain/model/workout';
 import { create } from 'zustand';
@@ -71,7 +72,13 @@ export function setDraftWorkout(workout: WorkoutBody): void {
   const before = draftIn(useDraft.getState());
   if (!before) return;
   const editedRoles = editedRolesAfter(before.workout, workout, before.editedRoles);
-  pushDraft({ workout, request: before.request, lockedOrders: [], editedRoles });
+  const { request } = before;
+  pushDraft({
+    workout: reworded(before.workout, workout, request),
+    request,
+    lockedOrders: [],
+    editedRoles,
+  });
 }
 
 /** Brings back the draft that was open when the app last closed. */

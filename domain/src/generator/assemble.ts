@@ -2,6 +2,7 @@ import { type BlockRole } from '../model/vocabulary';
 import type { Block, WorkoutBody } from '../model/workout';
 import { type BookendSetting, coolDown, warmUp } from '../workout/bookends';
 import { BLOCK_CHANGE_SEC, blockSec, estimateMin, estimateSec } from '../workout/estimate';
+import { mainBlocksOf } from '../workout/items';
 import { bookendSec } from './outline';
 import { type Candidate, isAllowed } from './pool';
 import { type GeneratorRequest } from './request';
@@ -12,9 +13,6 @@ import { easeNotices, purposeFor, titleFor } from './wording';
 /** The warm-up takes up what the main blocks leave over, between these shares of its usual length. */
 const WARM_UP_RANGE = { min: 0.85, max: 1.25 };
 const WARM_UP_STEP_SEC = 30;
-
-export const mainBlocksOf = ({ blocks }: WorkoutBody): Block[] =>
-  blocks.filter(({ role }) => role === 'main');
 
 /** The time that a workout has for its main blocks. */
 export function mainSecOf(durationMin: number): number {
@@ -73,7 +71,7 @@ export function assemble(
 
 /**
  * The workout with other main blocks in their places. Its blocks of `staleRoles` are made again to
- * suit them, and a title or purpose that the athlete wrote is kept.
+ * suit them, and a title that the athlete wrote is kept.
  */
 export function withMain(
   workout: WorkoutBody,
@@ -96,7 +94,7 @@ export function withMain(
   return {
     ...workout,
     title: workout.title === before.title ? after.title : workout.title,
-    purpose: workout.purpose === before.purpose ? after.purpose : workout.purpose,
+    purpose: after.purpose,
     notices: [
       ...(workout.notices ?? []).filter((notice) => !before.notices.includes(notice)),
       ...after.notices,

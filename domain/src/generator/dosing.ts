@@ -2,6 +2,7 @@ import { isPacedRun, secPerUnit } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import type { Exercise } from '../model/exercise';
+import type { PaceZone } from '../model/vocabulary';
 import type { Item } from '../model/workout';
 import { EMOM_WORK_SEC } from '../workout/doses';
 import { itemSec } from '../workout/estimate';
@@ -88,6 +89,12 @@ function withPiece(
   return { ...item, distanceM: metres };
 }
 
+/** Intervals rehearse race pace unless they name another. In other formats, harder is also faster. */
+function zoneFor({ zone, kind }: Recipe, effort: Effort): PaceZone {
+  if (effort === 'easy') return 'easy';
+  return zone ?? (effort === 'hard' && kind !== 'intervals' ? 'threshold' : 'race');
+}
+
 /** In straight sets it is there for speed, not for strength. */
 export const isForPower = ({ uses }: Exercise): boolean =>
   uses.includes('power') && !uses.includes('lift');
@@ -124,7 +131,7 @@ export function itemFor(candidate: Candidate, dosing: Dosing, share = 1): Item {
   if (workSec && exercise.grip === 'one_hand') item.note = SIDES_NOTE;
 
   if (isPiece(candidate)) {
-    item.paceZone = effort === 'easy' ? 'easy' : (recipe.zone ?? 'race');
+    item.paceZone = zoneFor(recipe, effort);
     return withPace(workSec ? item : withPiece(item, exercise, share, dosing), trainee);
   }
   if (workSec) return item;

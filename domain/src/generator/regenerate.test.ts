@@ -5,12 +5,23 @@ import { requestOf } from '../../test/support/generatorSettings';
 import { generateWorkout } from './generate';
 import { editedRolesAfter, regenerateAround } from './regenerate';
 import { swapOptions, withSwap } from './swap';
+import { reworded } from './wording';
 
 const request = requestOf({ kit: GYM, durationMin: 60, focus: 'strength' });
 const draft = generateWorkout(request);
 const [warmUp, ...rest] = draft.blocks;
 const ownWarmUp = { ...warmUp, items: [{ exerciseId: 'bike', durationSec: 420 }] };
 const edited = { ...draft, title: 'Mine', blocks: [ownWarmUp, ...rest] };
+
+it('describes an edited draft by what is left in it, under the athlete’s title if they gave one', () => {
+  const rowing = { ...draft.blocks[1], items: [{ exerciseId: 'row', distanceM: 500 }] };
+  const changed = { ...draft, blocks: [rowing] };
+  expect(reworded(draft, changed, request)).toMatchObject({
+    title: 'Floor strength',
+    purpose: expect.stringMatching(/Helps in the race: Row/),
+  });
+  expect(reworded(draft, { ...changed, title: 'Mine' }, request).title).toBe('Mine');
+});
 
 describe('regenerating round a locked block', () => {
   it('keeps a locked block, changes the others, and stays sound', () => {

@@ -1,8 +1,9 @@
 import type { Exercise } from '../model/exercise';
 import { type RacePart, RACE_PARTS, type TrainingFocus } from '../model/vocabulary';
-import type { Block } from '../model/workout';
+import type { Block, WorkoutBody } from '../model/workout';
 import { RACE_PART_LABELS } from '../text/labels';
 import { capitalised, listOf } from '../text/words';
+import { mainBlocksOf } from '../workout/items';
 import { type Effort } from './recipes/recipe';
 import { effortOf, recipeOf } from './recipes/recipes';
 import { type Ease, type GeneratorRequest } from './request';
@@ -111,7 +112,23 @@ export function purposeFor(
   const efforts = main.map(effortOf);
   const peak = (['hard', 'steady'] as const).find((effort) => efforts.includes(effort)) ?? 'easy';
   const parts = partsHelped(main, stations).map((part) => RACE_PART_LABELS[part]);
-  return `${FEELS[focus][peak]} Helps in the race: ${listOf(parts)}.`;
+  const helps = parts.length > 0 ? ` Helps in the race: ${listOf(parts)}.` : '';
+  return FEELS[focus][peak] + helps;
+}
+
+/** A draft as edited, described again. A title that the athlete wrote is kept. */
+export function reworded(
+  before: WorkoutBody,
+  edited: WorkoutBody,
+  request: GeneratorRequest,
+): WorkoutBody {
+  const main = mainBlocksOf(edited);
+  const isOurs = edited.title === titleFor(mainBlocksOf(before), request);
+  return {
+    ...edited,
+    title: isOurs ? titleFor(main, request) : edited.title,
+    purpose: purposeFor(main, request),
+  };
 }
 
 export const easeNotices = ({ ease }: GeneratorRequest): string[] =>

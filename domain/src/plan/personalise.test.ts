@@ -12,7 +12,13 @@ import { NOW, smallPlan, TRAINEE, trained } from '../../test/support/smallPlan';
 import { FULL_GYM } from '../athlete/kits';
 import { itemTarget } from '../workout/describe';
 import { estimateSec } from '../workout/estimate';
-import { refitPlan, sessionBody, withOwnWorkout, withPlannedWorkout } from './personalise';
+import {
+  refitPlan,
+  sessionBody,
+  withOtherWorkout,
+  withOwnWorkout,
+  withPlannedWorkout,
+} from './personalise';
 import { sessionOf } from './sessionStatus';
 
 const OPEN = { division: { raceCategory: 'open', sex: 'women' } };
@@ -155,6 +161,29 @@ describe('refitting and editing', () => {
     expect(workoutOf(refitPlan(again, faster, '2027-03-01'), 'wed1')).toMatchObject({
       id: 'own',
       title: 'Mine again',
+    });
+  });
+
+  it('stops being the planned kind when another workout takes its place, until that is undone', () => {
+    const plan = smallPlan();
+    const spec = { ...FULL_SIMULATION, kind: 'simulation', hard: true, raceShare: 1 };
+    Object.assign(sessionOf(plan, 'wed1'), { spec, kind: 'simulation', hard: true, raceShare: 1 });
+    const easy = {
+      ...own,
+      focus: 'endurance',
+      blocks: [{ ...own.blocks[0], items: [{ exerciseId: 'run', durationSec: 600, rpe: 4 }] }],
+    };
+    const replaced = withOtherWorkout(plan, 'wed1', easy, ORIGIN);
+    expect(sessionOf(replaced, 'wed1')).toMatchObject({
+      kind: 'functional',
+      hard: false,
+      raceShare: undefined,
+    });
+    const restored = withPlannedWorkout(replaced, 'wed1', TRAINEE);
+    expect(sessionOf(restored, 'wed1')).toMatchObject({
+      kind: 'simulation',
+      hard: true,
+      raceShare: 1,
     });
   });
 

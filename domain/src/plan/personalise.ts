@@ -6,6 +6,7 @@ import { type Kit } from '../model/profile';
 import { type Workout, type WorkoutBody } from '../model/workout';
 import { type WorkoutSpec } from '../model/workoutSpec';
 import { fitWorkout } from '../workout/fit';
+import { HARD_RPE } from '../workout/targets';
 import { goalWorkOf, withSegmentTargets, withWeakStationWork } from './goalWork';
 import { isOpen, sessionOf } from './sessionStatus';
 
@@ -141,11 +142,32 @@ export function withOwnWorkout(
   return withSession({ ...plan, workouts }, { ...session, workoutId: id, plannedWorkoutId });
 }
 
+/**
+ * Puts another workout altogether in a session's place. The session stops being what was planned, so
+ * that its log is never read as a simulation or a benchmark.
+ */
+export function withOtherWorkout(
+  plan: Plan,
+  sessionId: string,
+  body: WorkoutBody,
+  origin: Origin,
+): Plan {
+  const own = withOwnWorkout(plan, sessionId, body, origin);
+  const efforts = body.blocks.flatMap(({ items }) => items.map(({ rpe = 0 }) => rpe));
+  return withSession(own, {
+    ...sessionOf(own, sessionId),
+    kind: body.focus === 'strength' ? 'strength' : 'functional',
+    hard: Math.max(...efforts) >= HARD_RPE,
+    raceShare: undefined,
+  });
+}
+
 /** Drops the athlete's own workout, and goes back to the plan's, freshly fitted. */
 export function withPlannedWorkout(plan: Plan, sessionId: string, trainee: Trainee): Plan {
   const { plannedWorkoutId, ...session } = sessionOf(plan, sessionId);
   if (!plannedWorkoutId) return plan;
   const { [session.workoutId]: _own, ...workouts } = plan.workouts;
-  const restored = { ...session, workoutId: plannedWorkoutId };
+  const { kind, hard, raceShare } = session.spec ?? session;
+  const restored = { ...session, workoutId: plannedWorkoutId, kind, hard, raceShare };
   return refitSessions(withSession({ ...plan, workouts }, restored), [restored], trainee);
 }

@@ -1,10 +1,10 @@
-import { type WorkoutLog } from '../model/log';
+import { type BlockScore, type WorkoutLog } from '../model/log';
 import { Refusal } from '../model/origin';
 import { type PlanSession } from '../model/plan';
 import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
 import { sumOf } from '../pacing/fieldSplits';
-import { fittedInto } from '../timer/outcome';
+import { fittedInto, retimed } from '../timer/outcome';
 
 const MAX_ACTIVE_SEC = 24 * 60 * 60;
 const MAX_TOTAL_METRES = 300_000;
@@ -41,14 +41,19 @@ export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
   const { activeSec = log.activeSec, totalDistanceM = 0, rpe } = edit;
   const edited = { ...log, totalDistanceM, rpe, notes: edit.notes.trim() || undefined };
   if (activeSec === log.activeSec) return edited;
-  const retimed = (timeSec: number): number =>
-    Math.round(timeSec) === log.activeSec ? activeSec : Math.min(timeSec, activeSec);
+  const splits = fittedInto(activeSec, log.splits);
+  const rescored = (score: BlockScore): BlockScore => {
+    const sec = Math.round(score.timeSec ?? 0);
+    if (sec === log.activeSec) return { ...score, timeSec: activeSec };
+    // Only a relay's score is longer than the athlete's own time, and it is the team's.
+    return sec > log.activeSec ? score : retimed(score, log.splits, splits, activeSec);
+  };
   return {
     ...edited,
     activeSec,
     endedAt: new Date(Date.parse(log.startedAt) + activeSec * 1000).toISOString(),
-    splits: fittedInto(activeSec, log.splits),
-    scores: log.scores.map((one) => ({ ...one, timeSec: one.timeSec && retimed(one.timeSec) })),
+    splits,
+    scores: log.scores.map(rescored),
   };
 }
 

@@ -5,7 +5,7 @@ import type { Units } from '../model/vocabulary';
 import type { Block } from '../model/workout';
 import { countOf } from '../text/words';
 import { loadProblem } from '../workout/validate';
-import { blocksPlayed, type Corrections, itemKey, outcomeOf, totalMetres } from './outcome';
+import { blocksPlayed, type Corrections, loadKey, outcomeOf, totalMetres } from './outcome';
 import { countedScore, repsPerRound, type RoundsAndReps } from './scores';
 import type { ShareTargetId } from './shareStatus';
 import type { Timer } from './timer';
@@ -19,7 +19,7 @@ export interface FinishForm {
   share?: Partial<Record<ShareTargetId, boolean>>;
   activeSec?: number;
   timedRunM?: number;
-  /** By `itemKey`. */
+  /** By `loadKey`. */
   loadsKg?: Record<string, number | undefined>;
   /** By block order. */
   scores?: Record<number, Partial<RoundsAndReps>>;
@@ -127,10 +127,10 @@ export function correctableOf(
   const recorded = outcomeOf(timer, blocks, trainee, { scores, activeSec });
   const timedRuns = recorded.splits.filter((split) => split.distanceIsEstimate);
   const loads = new Map<string, Correctable['loads'][number]>();
-  for (const { exerciseId = '', loadKg, ...split } of recorded.splits) {
-    const key = itemKey(split);
-    if (loadKg !== undefined)
-      loads.set(key, { key, exerciseId, blockOrder: split.blockOrder, loadKg });
+  for (const split of recorded.splits) {
+    const { exerciseId = '', blockOrder, loadKg } = split;
+    const key = loadKey(split);
+    if (loadKg !== undefined) loads.set(key, { key, exerciseId, blockOrder, loadKg });
   }
   return {
     activeSec: recorded.activeSec,

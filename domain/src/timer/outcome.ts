@@ -1,6 +1,6 @@
 import type { Trainee } from '../athlete/trainee';
 import { MAX_SPLITS } from '../model/limits';
-import type { Split, WorkoutLog } from '../model/log';
+import type { BlockScore, Split, WorkoutLog } from '../model/log';
 import type { Block } from '../model/workout';
 import type { PastStep } from './replay';
 import { effortsForScore, type RoundsAndReps, scoreOf } from './scores';
@@ -19,16 +19,15 @@ export interface Corrections {
   activeSec?: number;
   /** The distance really covered in runs that were set by time. */
   timedRunM?: number;
-  /** By `itemKey`. */
+  /** By `loadKey`. */
   loadsKg?: Record<string, number | undefined>;
   /** By block order. */
   scores?: Record<number, RoundsAndReps>;
 }
 
-export const itemKey = ({
-  blockOrder,
-  itemIndex,
-}: Pick<Split, 'blockOrder' | 'itemIndex'>): string => `${blockOrder}.${itemIndex}`;
+/** A block's sets of one exercise at one planned load, such as the steps of a ladder, are corrected together. */
+export const loadKey = ({ blockOrder, exerciseId, loadKg }: Split): string =>
+  `${blockOrder}.${exerciseId}.${loadKg}`;
 
 /** Each block with its steps up to the end, the one that End interrupted included. */
 export function blocksPlayed(
@@ -73,6 +72,20 @@ export function fittedInto(activeSec: number, splits: Split[]): Split[] {
   return splits.map((one) => lasting(one, (one.elapsedSec * activeSec) / recordedSec));
 }
 
+/** A block's time gives up what its splits did, and never outlasts the workout. */
+export function retimed(
+  score: BlockScore,
+  before: readonly Split[],
+  after: readonly Split[],
+  activeSec: number,
+): BlockScore {
+  if (!score.timeSec) return score;
+  const secIn = (splits: readonly Split[]): number =>
+    totalSec(splits.filter(({ blockOrder }) => blockOrder === score.blockOrder));
+  const sec = Math.min(score.timeSec - (secIn(before) - secIn(after)), activeSec);
+  return { ...score, timeSec: secOf(sec * MS_PER_SEC) };
+}
+
 function withTimedRunMetres(metres: number, splits: Split[]): Split[] {
   const estimatedM = totalMetres(splits.filter((split) => split.distanceIsEstimate));
   return splits.map((split) =>
@@ -87,7 +100,7 @@ function withTimedRunMetres(metres: number, splits: Split[]): Split[] {
 }
 
 function corrected(splits: Split[], { activeSec, timedRunM, loadsKg }: Corrections): Split[] {
-  const loaded = splits.map((one) => ({ ...one, loadKg: loadsKg?.[itemKey(one)] ?? one.loadKg }));
+  const loaded = splits.map((one) => ({ ...one, loadKg: loadsKg?.[loadKey(one)] ?? one.loadKg }));
   const fitted = activeSec === undefined ? loaded : fittedInto(activeSec, loaded);
   return timedRunM === undefined ? fitted : withTimedRunMetres(timedRunM, fitted);
 }
@@ -105,17 +118,15 @@ export function outcomeOf(
 ): Outcome {
   const perBlock = blocksPlayed(timer, blocks).map(({ block, past }) => {
     const confirmed = corrections.scores?.[block.order];
-    const recorded = effortsOf(past);
+    const lapped = effortsOf(past);
     return {
-      efforts: confirmed ? effortsForScore(block, past, recorded, confirmed) : recorded,
+      efforts: confirmed ? effortsForScore(block, past, lapped, confirmed, trainee) : lapped,
       score: scoreOf(block, past, confirmed),
     };
   });
   const efforts = perBlock.flatMap((block) => block.efforts).slice(0, MAX_SPLITS);
-  const splits = corrected(
-    efforts.map((effort) => splitOf(effort, trainee)),
-    corrections,
-  );
+  const recorded = efforts.map((effort) => splitOf(effort, trainee));
+  const splits = corrected(recorded, corrections);
   const activeMs =
     corrections.activeSec === undefined ? elapsedMs(timer) : corrections.activeSec * MS_PER_SEC;
   const activeSec = Math.round(activeMs / MS_PER_SEC);
@@ -126,9 +137,7 @@ export function outcomeOf(
     totalDistanceM: totalMetres(splits),
     splits,
     scores: perBlock.flatMap(({ score }) =>
-      score
-        ? [{ ...score, timeSec: score.timeSec && Math.min(score.timeSec, secOf(activeMs)) }]
-        : [],
+      score ? [retimed(score, recorded, splits, secOf(activeMs))] : [],
     ),
   };
 }

@@ -1,7 +1,11 @@
+import type { Trainee } from '../athlete/trainee';
 import type { BlockScore } from '../model/log';
 import type { Block, Item } from '../model/workout';
+import { sumOf } from '../pacing/fieldSplits';
+import { itemSec } from '../workout/estimate';
+import { isEasy } from '../workout/targets';
 import { isWorkDone, type PastStep } from './replay';
-import { setCount } from './sets';
+import { MS_PER_SEC, setCount } from './sets';
 import { type Effort, secOf } from './splits';
 
 export interface RoundsAndReps {
@@ -29,6 +33,10 @@ export function countedScore(block: Block, past: readonly PastStep[]): RoundsAnd
   return { rounds: Math.floor(total / perRound), reps: total % perRound };
 }
 
+/** Its rounds set its volume, and are no result to beat. */
+export const isEasyAmrap = ({ format, items }: Block): boolean =>
+  format === 'amrap' && items.every(isEasy);
+
 /** Only main work in a scored format has one, and only once some of it was done. */
 export function scoreOf(
   block: Block,
@@ -37,6 +45,7 @@ export function scoreOf(
 ): BlockScore | undefined {
   const { order: blockOrder, format, role } = block;
   if (role !== 'main' || (format !== 'amrap' && format !== 'for_time')) return undefined;
+  if (isEasyAmrap(block)) return undefined;
   if (past.filter(isWorkDone).length === setCount(block))
     return { blockOrder, format, timeSec: secOf(spanMs(past)) };
   const score = confirmed ?? countedScore(block, past);
@@ -57,6 +66,21 @@ function setsInScore(block: Block, { rounds, reps }: RoundsAndReps): Effort['set
   return sets;
 }
 
+/** Work that is set by time keeps it if there is room, and the rest shares `ms` by how long it usually takes. */
+function unlapped(block: Block, sets: Effort['set'][], ms: number, trainee: Trainee): Effort[] {
+  const usualMs = ({ item }: Effort['set']): number => itemSec(item, trainee) * MS_PER_SEC;
+  const timed = sets.filter(({ item }) => item.durationSec);
+  const fixed = new Set(sumOf(timed.map(usualMs)) < ms ? timed : []);
+  const fixedMs = sumOf([...fixed].map(usualMs));
+  const factor = (ms - fixedMs) / (sumOf(sets.map(usualMs)) - fixedMs);
+  return sets.map((set) => ({
+    block,
+    set,
+    ms: usualMs(set) * (fixed.has(set) ? 1 : factor),
+    lapped: false,
+  }));
+}
+
 /**
  * Few athletes press Lap all through an AMRAP, so the score that they give sets its volume.
  * Lapped work keeps its time, and the rest shares what is left of the block's. Where too little is
@@ -67,6 +91,7 @@ export function effortsForScore(
   past: readonly PastStep[],
   recorded: readonly Effort[],
   score: RoundsAndReps,
+  trainee: Trainee,
 ): Effort[] {
   const sets = setsInScore(block, score);
   const known = sets.map(({ item, itemIndex, round }) =>
@@ -74,10 +99,10 @@ export function effortsForScore(
       ({ set }) => set.item === item && set.itemIndex === itemIndex && set.round === round,
     ),
   );
-  const missing = known.filter((effort) => !effort).length;
-  const leftMs = spanMs(past) - known.reduce((sum, effort) => sum + (effort?.ms ?? 0), 0);
+  const missing = sets.filter((_, index) => !known[index]);
+  const leftMs = spanMs(past) - sumOf(known.map((effort) => effort?.ms ?? 0));
   const meanMs = spanMs(past) / sets.length;
-  const lapsFit = leftMs >= (missing * meanMs) / 2;
-  const ms = lapsFit ? leftMs / missing : meanMs;
-  return sets.map((set, index) => (lapsFit && known[index]) || { block, set, ms, lapped: false });
+  if (leftMs < (missing.length * meanMs) / 2) return unlapped(block, sets, spanMs(past), trainee);
+  const filled = unlapped(block, missing, leftMs, trainee);
+  return known.flatMap((effort) => effort ?? filled.shift() ?? []);
 }

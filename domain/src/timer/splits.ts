@@ -2,7 +2,7 @@ import type { Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import type { Split } from '../model/log';
 import type { Block, Item } from '../model/workout';
-import { runMetres } from '../workout/estimate';
+import { itemSec, overrunsClock, runMetres } from '../workout/estimate';
 import { isWorkDone, type PastStep } from './replay';
 import { MS_PER_SEC, type PlannedSet } from './sets';
 import { isRest } from './steps';
@@ -25,13 +25,24 @@ export interface Effort {
   lapped: boolean;
 }
 
+/** An interval that the clock cut off short of its target is credited with the share that its time allows. */
+function workDone({ block, set: { item }, ms, lapped }: Effort, trainee: Trainee): Item {
+  if (lapped || block.format !== 'interval' || !overrunsClock(item, block, trainee)) return item;
+  const share = ms / MS_PER_SEC / itemSec(item, trainee);
+  const part = (amount?: number): number | undefined => amount && Math.ceil(amount * share);
+  return { ...item, reps: part(item.reps), distanceM: part(item.distanceM) };
+}
+
 /** Carries its own copy of the work, so that no later edit of the workout changes history. */
-export function splitOf({ block, set, ms, lapped }: Effort, trainee: Trainee): Split {
-  const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone } = set.item;
+export function splitOf(effort: Effort, trainee: Trainee): Split {
+  const { block, set, ms, lapped } = effort;
+  const done = workDone(effort, trainee);
+  const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone } = done;
   const elapsedSec = secOf(ms);
-  const estimatedM = isTimeOnly(set.item)
-    ? timedRunMetres(block, set.item, elapsedSec, trainee)
-    : 0;
+  const estimatedM =
+    isTimeOnly(done) || done !== set.item
+      ? timedRunMetres(block, set.item, elapsedSec, trainee)
+      : 0;
   return {
     blockOrder: block.order,
     round: set.round,

@@ -3,15 +3,8 @@ import { EXERCISES, exerciseOf } from '../catalog/exercises';
 import { searchExercises } from '../catalog/searchExercises';
 import { FORMATS } from '../model/vocabulary';
 import { TRAINEE } from '../timer/testing';
-import {
-  dropIndex,
-  moved,
-  newBlock,
-  newItem,
-  overrunsMinute,
-  revisedItem,
-  withFormat,
-} from './edits';
+import { dropIndex, moved, newBlock, newItem, revisedItem, withFormat } from './edits';
+import { overrunsClock } from './estimate';
 import { validateItem } from './validate';
 
 describe('editing a block', () => {
@@ -100,8 +93,8 @@ describe('editing an item', () => {
 
   it('sees that 1 km does not fit in an EMOM minute', () => {
     const emom = withFormat(newBlock(0), 'emom');
-    expect(overrunsMinute({ exerciseId: 'run', distanceM: 1000 }, emom, TRAINEE)).toBe(true);
-    expect(overrunsMinute({ exerciseId: 'run', distanceM: 100 }, emom, TRAINEE)).toBe(false);
+    expect(overrunsClock({ exerciseId: 'run', distanceM: 1000 }, emom, TRAINEE)).toBe(true);
+    expect(overrunsClock({ exerciseId: 'run', distanceM: 100 }, emom, TRAINEE)).toBe(false);
   });
 });
 

@@ -2,11 +2,10 @@ import { kitsOf } from '../athlete/kits';
 import { availableWeightsKg, nearestKg } from '../athlete/loads';
 import type { Trainee } from '../athlete/trainee';
 import type { Exercise } from '../model/exercise';
-import { EMOM_MAX_WORK_SEC } from '../model/limits';
 import type { Format } from '../model/vocabulary';
 import type { Block, Item, WorkoutBody } from '../model/workout';
 import { withinEmomMinute } from './doses';
-import { estimateMin, itemSec } from './estimate';
+import { estimateMin } from './estimate';
 import { liftKg } from './prescribe';
 import type { BlockField } from './validate';
 
@@ -53,12 +52,6 @@ export function newItem(exercise: Exercise, block: Block, trainee: Trainee): Ite
   if (block.format === 'interval' && block.workSec) return loaded;
   const item = { ...loaded, [measure]: dose };
   return block.format === 'emom' ? withinEmomMinute(item, trainee) : item;
-}
-
-/** Only an estimate says so, which is why it is advice and does not block saving. */
-export function overrunsMinute(item: Item, block: Block, trainee: Trainee): boolean {
-  const isCounted = item.durationSec === undefined && (item.reps ?? item.distanceM) !== undefined;
-  return block.format === 'emom' && isCounted && itemSec(item, trainee) > EMOM_MAX_WORK_SEC;
 }
 
 /** An item as edited, without what the engine had worked out for the values that changed. */

@@ -16,6 +16,11 @@ describe('the estimator', () => {
       1020,
     ],
     [
+      'For Time by a cap that ends it',
+      { format: 'for_time', rounds: 10, timeCapSec: 1200, items: [km] },
+      1200,
+    ],
+    [
       'intervals with no rest after the last',
       { format: 'interval', rounds: 4, restSec: 90, items: [km] },
       1470,

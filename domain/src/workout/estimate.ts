@@ -1,6 +1,7 @@
 import { isPacedRun, secPerUnit } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
+import { EMOM_MAX_WORK_SEC } from '../model/limits';
 import { type Block, type Item } from '../model/workout';
 
 /** Putting one implement down and reaching the next. */
@@ -32,6 +33,13 @@ export function itemSec(item: Item, trainee: Trainee): number {
   return exercise.dose * secPerUnit(exercise, trainee, item);
 }
 
+/** Whether the block's clock will probably move on before the item's reps or distance are done. */
+export function overrunsClock(item: Item, { format, workSec }: Block, trainee: Trainee): boolean {
+  const isCounted = item.durationSec === undefined && (item.reps ?? item.distanceM) !== undefined;
+  const clockSec = format === 'emom' ? EMOM_MAX_WORK_SEC : format === 'interval' && workSec;
+  return isCounted && !!clockSec && itemSec(item, trainee) > clockSec;
+}
+
 function changeoverSec(from: Item, to: Item): number {
   // The clock starts a timed item the moment the one before it ends.
   if (to.durationSec || from.exerciseId === to.exerciseId) return 0;
@@ -56,6 +64,11 @@ function betweenPassesSec({ items, restSec }: Block): number {
   return restSec || (first && last ? changeoverSec(last, first) : 0);
 }
 
+function allPassesSec(block: Block, trainee: Trainee): number {
+  const { items, rounds = 1 } = block;
+  return rounds * passSec(items, trainee) + (rounds - 1) * betweenPassesSec(block);
+}
+
 export function blockSec(block: Block, trainee: Trainee): number {
   const { items, rounds = 1, restSec = 0, workSec } = block;
   if (items.length === 0) return 0;
@@ -69,8 +82,9 @@ export function blockSec(block: Block, trainee: Trainee): number {
       return rounds * (roundSec + items.length * restSec) - restSec;
     }
     case 'for_time':
+      return Math.min(block.timeCapSec ?? Infinity, allPassesSec(block, trainee));
     case 'straight':
-      return rounds * passSec(items, trainee) + (rounds - 1) * betweenPassesSec(block);
+      return allPassesSec(block, trainee);
   }
 }
 
@@ -84,10 +98,13 @@ export function estimateMin(blocks: readonly Block[], trainee: Trainee): number 
   return Math.round(estimateSec(blocks, trainee) / 60);
 }
 
-/** How many times the athlete goes through a block's items; for an AMRAP, how many they are likely to. */
+/** How many times the athlete goes through a block's items; against a time cap, how many they are likely to. */
 export function expectedRounds(block: Block, trainee: Trainee): number {
-  if (block.format !== 'amrap') return block.rounds ?? 1;
-  return (block.timeCapSec ?? 0) / (passSec(block.items, trainee) + betweenPassesSec(block));
+  const { format, rounds = 1, timeCapSec = 0 } = block;
+  const isCapped =
+    format === 'for_time' && timeCapSec > 0 && timeCapSec < allPassesSec(block, trainee);
+  if (format !== 'amrap' && !isCapped) return rounds;
+  return timeCapSec / (passSec(block.items, trainee) + betweenPassesSec(block));
 }
 
 function itemRunMetres(item: Item, block: Block, trainee: Trainee): number {

@@ -105,7 +105,7 @@ function swapped(item: Item, block: Block, setting: BlockSetting): Item {
 function withRoomyCap(block: Block, { trainee }: Setting): Block {
   const { timeCapSec, ...uncapped } = block;
   if (!timeCapSec) return block;
-  const neededSec = Math.ceil((blockSec(block, trainee) * CAP_OVER_ESTIMATE) / 60) * 60;
+  const neededSec = Math.ceil((blockSec(uncapped, trainee) * CAP_OVER_ESTIMATE) / 60) * 60;
   if (neededSec > TIME_CAP_SEC.max) return uncapped;
   return { ...block, timeCapSec: Math.max(timeCapSec, neededSec) };
 }

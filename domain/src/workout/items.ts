@@ -1,4 +1,7 @@
-import type { Item } from '../model/workout';
+import type { Block, Item, WorkoutBody } from '../model/workout';
+
+export const mainBlocksOf = ({ blocks }: WorkoutBody): Block[] =>
+  blocks.filter(({ role }) => role === 'main');
 
 /** Every item of these blocks, in order. A loop, because `flatMap` is ten times slower and a plan asks thousands of times. */
 export function itemsOf<T>(blocks: readonly { items: readonly T[] }[]): T[] {

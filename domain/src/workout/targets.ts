@@ -16,6 +16,9 @@ const RUN_WALK_NOTE = 'Run/walk if you need it: 4 min running, 1 min walking.';
 /** At this effort or below, the athlete can talk. */
 const EASY_RPE = 5;
 
+/** From this effort, work counts as hard. */
+export const HARD_RPE = 8;
+
 export function isEasy({ paceZone, rpe }: Pick<Item, 'paceZone' | 'rpe'>): boolean {
   return paceZone ? paceZone === 'easy' : rpe !== undefined && rpe <= EASY_RPE;
 }

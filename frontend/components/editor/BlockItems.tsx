@@ -2,7 +2,7 @@ import type { Trainee } from '@hyrox/domain/athlete/trainee';
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Block } from '@hyrox/domain/model/workout';
 import { itemTarget } from '@hyrox/domain/workout/describe';
-import { overrunsMinute } from '@hyrox/domain/workout/edits';
+import { overrunsClock } from '@hyrox/domain/workout/estimate';
 import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -45,9 +45,9 @@ export function BlockItems({ block, trainee, problems, onChange }: Props): React
             {editing === undefined && (
               <Problem message={problems.find(({ itemIndex }) => itemIndex === index)?.message} />
             )}
-            {overrunsMinute(item, block, trainee) && (
+            {overrunsClock(item, block, trainee) && (
               <Text variant="small" tone="data">
-                This will probably take you more than the minute.
+                {`This will probably take you more than the ${block.format === 'emom' ? 'minute' : 'work time'}.`}
               </Text>
             )}
           </View>

@@ -1,5 +1,5 @@
 import type { Amrap, FinishProblems } from '@hyrox/domain/timer/finishForm';
-import type { RoundsAndReps } from '@hyrox/domain/timer/scores';
+import { isEasyAmrap, type RoundsAndReps } from '@hyrox/domain/timer/scores';
 import { blockHeading } from '@hyrox/domain/workout/describe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ interface Props {
 export function AmrapScore({ amrap, entered, problems, onChange }: Props): ReactElement {
   return (
     <Section
-      title={`Your score · ${blockHeading(amrap.block)}`}
+      title={`${isEasyAmrap(amrap.block) ? 'Rounds done' : 'Your score'} · ${blockHeading(amrap.block)}`}
       hint="Counted from your laps. Put it right if you did more. A run or a hold is one rep."
     >
       <View className="flex-row gap-2">

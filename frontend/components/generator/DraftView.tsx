@@ -1,6 +1,6 @@
-import { mainBlocksOf } from '@hyrox/domain/generator/assemble';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockName } from '@hyrox/domain/workout/describe';
+import { mainBlocksOf } from '@hyrox/domain/workout/items';
 import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';

@@ -29,7 +29,7 @@ export interface Recipe {
   rounds: readonly [number, number];
   /** The line-up is repeated once for each of these shares of its usual dose. */
   ladder?: readonly number[];
-  /** For runs and machines; without it, race pace unless the block is easy. */
+  /** For runs and machines; without it, the block's effort sets the pace. */
   zone?: PaceZone;
   /** Only for a workout of at most this length, which has no time for more rounds. */
   maxWorkoutMin?: number;

@@ -1,4 +1,5 @@
 import type { Block } from '../../model/workout';
+import { HARD_RPE } from '../../workout/targets';
 import { ENDURANCE_RECIPES } from './endurance';
 import { FOR_TIME_RECIPES } from './forTime';
 import { type Effort, type Recipe } from './recipe';
@@ -12,9 +13,9 @@ export const RECIPES: readonly Recipe[] = [
   ...ENDURANCE_RECIPES,
 ];
 
-const CONDITIONING_RPE: Record<Effort, number> = { hard: 8, steady: 6, easy: 4 };
+const CONDITIONING_RPE: Record<Effort, number> = { hard: HARD_RPE, steady: 6, easy: 4 };
 /** A set is rated by the reps left in reserve, so it reads higher than breathing work that tires as much. */
-const LIFTING_RPE: Record<Effort, number> = { hard: 8, steady: 7, easy: 5 };
+const LIFTING_RPE: Record<Effort, number> = { hard: HARD_RPE, steady: 7, easy: 5 };
 
 export function rpeOf({ format }: Recipe, effort: Effort): number {
   return (format === 'straight' ? LIFTING_RPE : CONDITIONING_RPE)[effort];

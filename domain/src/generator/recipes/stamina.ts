@@ -28,6 +28,7 @@ export const STAMINA_RECIPES: readonly Recipe[] = [
     kind: 'mixed',
     format: 'amrap',
     efforts: ['hard', 'steady'],
+    zone: 'race',
     lineUps: [
       ['run', 'station', 'station'],
       ['run', 'station', 'upper', 'station'],
