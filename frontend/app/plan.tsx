@@ -117,7 +117,7 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
       </BelowFold>
       {chosen && (
         <SessionOptionsSheet
-          {...{ plan, actions }}
+          {...{ plan, today, actions }}
           session={chosen}
           onMove={move.open}
           onClose={() => choose(undefined)}

@@ -10,6 +10,7 @@ import { BenchmarkMoves } from '@/components/plan/BenchmarkMoves';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { raceText } from '@/components/plan/planText';
 import { WeeksChart } from '@/components/plan/WeeksChart';
+import { EnterResultButton } from '@/components/session/RaceDay';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,6 +28,10 @@ import { useWrapUp } from '@/hooks/useWrapUp';
 function Finished({ plan }: { plan: Plan }): ReactElement {
   const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);
   const { enrollment } = plan;
+  const today = useCalendarDay();
+  const unentered = plan.sessions.find(
+    ({ kind, scheduledDate }) => kind === 'race' && scheduledDate <= today && !totals.raceSec,
+  );
   const completion = { value: `${totals.percent}%`, caption: 'Completion' };
   const lead = totals.raceSec
     ? { value: clockText(totals.raceSec), caption: 'Race time' }
@@ -43,6 +48,7 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
         </View>
         <Icon name="trophy" size={44} color="accent" />
       </Card>
+      {unentered && <EnterResultButton sessionId={unentered.id} variant="secondary" />}
       <FigureTiles
         figures={[
           {

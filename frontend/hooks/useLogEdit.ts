@@ -1,10 +1,14 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type Units } from '@hyrox/domain/model/vocabulary';
+import { readFinishSec } from '@hyrox/domain/pacing/finishTime';
 import {
+  finishTimeEdit,
   type LogEdit,
   logEditProblems,
   type LogEditProblems,
 } from '@hyrox/domain/progress/logEdit';
+import { finishSecOf } from '@hyrox/domain/progress/logSummary';
+import { clockText } from '@hyrox/domain/text/time';
 import { useState } from 'react';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLogActions } from './useLogActions';
@@ -13,6 +17,9 @@ import { useProfile } from './useProfile';
 interface LogEditing {
   edit: LogEdit;
   change: (fields: Partial<LogEdit>) => void;
+  /** A race's result as typed. Other logs have none. */
+  finishText?: string;
+  changeFinish: (text: string) => void;
   /** Empty until a save has been tried. */
   problems: LogEditProblems;
   units: Units;
@@ -21,6 +28,10 @@ interface LogEditing {
 
 export function useLogEdit(log: WorkoutLog): LogEditing {
   const [changed, setChanged] = useState<Partial<LogEdit>>({});
+  const [finishText, setFinishText] = useState(() => {
+    const sec = finishSecOf(log);
+    return sec === undefined ? undefined : clockText(sec);
+  });
   const [tried, setTried] = useState(false);
   const { units } = useProfile();
   const actions = useLogActions();
@@ -38,6 +49,11 @@ export function useLogEdit(log: WorkoutLog): LogEditing {
   return {
     edit,
     change: (fields) => setChanged({ ...changed, ...fields }),
+    finishText,
+    changeFinish: (text) => {
+      setFinishText(text);
+      setChanged({ ...changed, ...finishTimeEdit(log, readFinishSec(text)) });
+    },
     problems: tried ? problems : {},
     units,
     save,

@@ -1,4 +1,4 @@
-import { afterRace, raceLog, readSplitsSec } from '@hyrox/domain/learning/raceResult';
+import { afterRace, meetsGoal, raceLog, readSplitsSec } from '@hyrox/domain/learning/raceResult';
 import { type PlanEnrollment } from '@hyrox/domain/model/plan';
 import { readFinishSec } from '@hyrox/domain/pacing/finishTime';
 import { useRef, useState } from 'react';
@@ -9,6 +9,7 @@ import { currentDay } from '@/utils/currentDay';
 import { attempt, toast } from '@/utils/feedback';
 import { useLearning } from './useLearning';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useProfile } from './useProfile';
 import { useSessionActions } from './useSessionActions';
 
 interface ResultForm {
@@ -40,6 +41,7 @@ export function useRaceResult(sessionId: string): RaceResultState {
     (records) => records.logs.find((log) => log.sessionId === sessionId)?.id,
   );
   const { markDone } = useSessionActions();
+  const profile = useProfile();
   const learnFrom = useLearning();
   const [form, setForm] = useState(BLANK);
   const [tried, setTried] = useState(false);
@@ -52,9 +54,10 @@ export function useRaceResult(sessionId: string): RaceResultState {
     if (!session || !enrollment) return;
     const entry = { finishSec, splitsSec: readSplitsSec(form.splitTexts), notes: form.notes };
     const log = raceLog(entry, session, enrollment, currentDay(), currentOrigin());
-    await editProfile((profile) => afterRace(profile, entry, enrollment.division));
+    const goalMet = meetsGoal(profile, finishSec, enrollment.division);
+    await editProfile((own) => afterRace(own, entry, enrollment.division));
     const wrappedUp = await markDone(sessionId, log);
-    toast('Result saved.');
+    toast(goalMet ? 'Result saved. You met your goal, so it is cleared.' : 'Result saved.');
     if (!wrappedUp) leave();
     await learnFrom(log);
   }

@@ -68,6 +68,9 @@ async function afterClosing(plan: Plan | undefined, sessionId: string): Promise<
 async function saveWithLog(sessionId: string, log: WorkoutLog): Promise<Plan | undefined> {
   const saved: Change[] = [{ type: 'workoutLog', record: log }];
   if (!activePlan()?.sessions.some(({ id }) => id === sessionId)) {
+    const session = useRecords.getState().planSession[sessionId];
+    if (session)
+      saved.push({ type: 'planSession', record: { ...session, status: 'done', logId: log.id } });
     await saveRecords(saved);
     return undefined;
   }

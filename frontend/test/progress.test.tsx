@@ -1,5 +1,6 @@
 import { planChanges } from '@hyrox/domain/plan/changes';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { smallPlan } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
 import { aWorkout, logChange } from './support/records';
@@ -146,6 +147,36 @@ it('a race result is logged once, finishes the plan and keeps its splits', async
   ]);
   expect(app.stored('planEnrollment')).toMatchObject([{ status: 'completed' }]);
   expect(app.stored('profile')).toMatchObject([{ lastRaceSplitsSec: Array(16).fill(300) }]);
+});
+
+it('a result can be entered after the plan has closed, and corrected as hours and minutes', async () => {
+  const { enrollment, sessions, workouts } = smallPlan();
+  const closed = {
+    enrollment: { ...enrollment, status: 'completed', completedAt: '2027-04-03T18:00:00.000Z' },
+    sessions: sessions.map((one) => ({ ...one, status: one.id === 'race' ? 'skipped' : 'done' })),
+    workouts,
+  };
+  const app = await renderApp({
+    path: '/wrap-up',
+    now: '2027-04-05T09:00:00',
+    records: planChanges(undefined, closed),
+  });
+  await press('Enter your result');
+  await type('Finish time', '1:23');
+  await press('Save result');
+  await passTime(3000);
+  expect(screen.getByText('1:23:00')).toBeOnTheScreen();
+  const [{ id }] = app.stored('workoutLog');
+  expect(app.stored('planSession')).toContainEqual(
+    expect.objectContaining({ id: 'race', status: 'done', logId: id }),
+  );
+
+  act(() => router.push(`/log-edit?id=${id}`));
+  await passTime();
+  await type('Finish time', '1:32');
+  await press('Save changes');
+  await passTime(3000);
+  expect(screen.getByText('1:32:00')).toBeOnTheScreen();
 });
 
 it('readiness shows what was rehearsed, and a goal names two stations to work on', async () => {

@@ -124,6 +124,28 @@ test('nine days ill skip six sessions, and the three back are easy, at 60%, 60% 
   }
 });
 
+test('time off that is shortened gives the later sessions back', () => {
+  const off = (plan, to) =>
+    takeTimeOff(plan, { from: '2027-02-08', to, reason: 'illness' }, trainee, '2027-02-08', ORIGIN);
+  const plan = off(off(planWith(), '2027-02-21'), '2027-02-10');
+  expect(plan.enrollment.timeOff.map(({ to }) => to)).toEqual(['2027-02-10']);
+  const skipped = plan.sessions.filter(({ status }) => status === 'skipped');
+  expect(datesOf({ sessions: skipped })).toEqual(['2027-02-08', '2027-02-09']);
+});
+
+test.each([
+  ['2027-03-13', /^Your race is now earlier/],
+  ['2027-05-01', /^Your race is now later/],
+])(
+  'a race moved to %s in week 6 says so, and leaves the past weeks as they were',
+  (raceDate, notice) => {
+    const before = planWith();
+    const { enrollment } = reschedulePlan(before, { raceDate }, trainee, '2027-02-15', ORIGIN);
+    expect(enrollment.notices).toEqual([expect.stringMatching(notice)]);
+    expect(enrollment.weeks.slice(0, 5)).toEqual(before.enrollment.weeks.slice(0, 5));
+  },
+);
+
 test('a rebuild with nothing changed writes no record', () => {
   const plan = planWith();
   expect(planChanges(plan, reschedulePlan(plan, {}, trainee, '2027-01-20', ORIGIN))).toEqual([]);

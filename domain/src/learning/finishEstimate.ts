@@ -90,22 +90,35 @@ function finishSecFor(times: readonly PartTime[], workedSec: number, division: D
 }
 
 function asTeamWork(split: Split): Split {
-  if (racePartOf(split) === 'run') return split;
-  const { reps, distanceM } = split;
-  return { ...split, reps: reps && 2 * reps, distanceM: distanceM && 2 * distanceM };
+  const { reps, distanceM, inTurns } = split;
+  return inTurns
+    ? { ...split, reps: reps && 2 * reps, distanceM: distanceM && 2 * distanceM }
+    : split;
 }
 
-/** Above this multiple of one athlete's usual time, a station's Lap held a partner's turns too. */
-const BOTH_PARTNERS_RATIO = 1.15;
+/** How long these splits took, as a multiple of one athlete's usual time for them. */
+function slowness(splits: readonly Split[], trainee: Trainee): number {
+  const usualSec = splits.map(({ exerciseId = '', reps, distanceM, loadKg, paceZone }) =>
+    itemSec({ exerciseId, reps, distanceM, loadKg, paceZone }, trainee),
+  );
+  return sumOf(splits.map(({ elapsedSec }) => elapsedSec)) / sumOf(usualSec);
+}
+
+/** Beside their running, the field's pairs are 1.3 to 1.9 times as slow over both halves of the stations, and half that over one. */
+const BOTH_HALVES_FROM = 1.1;
 
 /** A doubles simulation lists the athlete's half of each station, and a Lap may span that or both halves. */
-function doublesSplits(splits: Split[], trainee: Trainee): Split[] {
-  const stations = splits.filter((one) => isTimedWork(one) && racePartOf(one) !== 'run');
-  const usualSec = stations.map(({ exerciseId = '', reps, distanceM, loadKg }) =>
-    itemSec({ exerciseId, reps, distanceM, loadKg }, trainee),
+function teamSplits(splits: Split[], trainee: Trainee): Split[] {
+  const timed = splits.filter(isTimedWork);
+  const stations = slowness(
+    timed.filter(({ inTurns }) => inTurns),
+    trainee,
   );
-  const lappedSec = stations.map(({ elapsedSec }) => elapsedSec);
-  return sumOf(lappedSec) > BOTH_PARTNERS_RATIO * sumOf(usualSec) ? splits.map(asTeamWork) : splits;
+  const running = slowness(
+    timed.filter((one) => racePartOf(one) === 'run'),
+    trainee,
+  );
+  return stations > BOTH_HALVES_FROM * running ? splits.map(asTeamWork) : splits;
 }
 
 function estimateFrom(
@@ -113,8 +126,10 @@ function estimateFrom(
   trainee: Trainee,
   division: Division,
 ): FinishEstimate | undefined {
-  const splits =
-    division.raceCategory === 'doubles' ? doublesSplits(log.splits, trainee) : log.splits;
+  const isShared = log.splits.some(({ inTurns }) => inTurns);
+  // Stations shared with a partner say nothing of a race alone.
+  if (isShared && division.raceCategory !== 'doubles') return undefined;
+  const splits = isShared ? teamSplits(log.splits, trainee) : log.splits;
   const samples = samplesOf(splits, trainee);
   const parts = [...new Set(RACE_ORDER)];
   const times = parts.flatMap((part) => partTime(part, samples, trainee, division));

@@ -108,5 +108,8 @@ describe('a race result', () => {
       lastRaceDivision: OPEN,
     });
     expect(afterRace({ goalSec: 5400 }, entry, OPEN).goalSec).toBe(5400);
+    expect(afterRace({ goalSec: 5600 }, entry, { ...OPEN, raceCategory: 'relay' }).goalSec).toBe(
+      5600,
+    );
   });
 });

@@ -67,6 +67,8 @@ function raceSplits(division: Division, splitsSec: readonly number[] = []): Spli
   }));
 }
 
+export const raceFamily = (category: Division['raceCategory']): string => `race-${category}`;
+
 /** The log of a race. A relay's score is the team's time, and its volume this athlete's quarter. */
 export function raceLog(
   entry: RaceResultEntry,
@@ -93,7 +95,7 @@ export function raceLog(
     enrollmentId: enrollment.id,
     title: (enrollment.raceName ?? 'Race day').slice(0, MAX_TITLE_LENGTH),
     kind: 'race',
-    family: `race-${enrollment.division.raceCategory}`,
+    family: raceFamily(enrollment.division.raceCategory),
     localDate: enteredLater ? session.scheduledDate : today,
     startedAt: new Date(endedMs - finishSec * 1000).toISOString(),
     endedAt: new Date(endedMs).toISOString(),
@@ -120,8 +122,17 @@ export function withLastRace(
   };
 }
 
+/** A relay's time is the team's, and meets no athlete's goal. */
+export function meetsGoal(
+  { goalSec = 0 }: Profile,
+  finishSec: number,
+  { raceCategory }: Division,
+): boolean {
+  return raceCategory !== 'relay' && finishSec <= goalSec;
+}
+
 /** Keeps the splits for the next plan. A goal that was met is dropped, so that no plan aims slower. */
 export function afterRace(profile: Profile, entry: RaceResultEntry, division: Division): Profile {
   const kept = entry.splitsSec ? withLastRace(profile, entry.splitsSec, division) : profile;
-  return entry.finishSec <= (profile.goalSec ?? 0) ? { ...kept, goalSec: undefined } : kept;
+  return meetsGoal(profile, entry.finishSec, division) ? { ...kept, goalSec: undefined } : kept;
 }

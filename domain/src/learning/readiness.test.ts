@@ -120,9 +120,10 @@ describe('the finish estimate', () => {
   });
 
   it.each([
-    ['both partners’ work', 1],
-    ['one partner’s half', 0.5],
-  ])('reads a doubles Lap over %s', (_, lapped) => {
+    ['both partners’ work', 1, 1],
+    ['one partner’s half', 0.5, 1],
+    ['both halves of a pair who are far quicker than their level', 1, 0.7],
+  ])('reads a doubles Lap over %s', (_, lapped, pace) => {
     // Doubles women who finish in 1:22:30.
     const teamSec = {
       ski: 282,
@@ -136,10 +137,11 @@ describe('the finish estimate', () => {
     };
     const halved = (one) =>
       one.exerciseId === 'run'
-        ? { ...one, elapsedSec: 348 }
+        ? { ...one, elapsedSec: 348 * pace }
         : {
             ...one,
-            elapsedSec: (teamSec[one.exerciseId] + 28) * lapped,
+            elapsedSec: (teamSec[one.exerciseId] + 28) * lapped * pace,
+            inTurns: true,
             reps: one.reps && 50,
             distanceM: one.distanceM && one.distanceM / 2,
           };
@@ -147,8 +149,9 @@ describe('the finish estimate', () => {
       ...OPEN,
       raceCategory: 'doubles',
     });
-    expect(Math.abs(middle(doubles) / 4950 - 1)).toBeLessThan(0.02);
-    expect(doubles.assumed).toEqual([]);
+    expect(Math.abs(middle(doubles) / (4950 * pace) - 1)).toBeLessThan(0.02);
+    expect(estimate([simulation('2027-01-04', 1, halved)])).toBeUndefined();
+    if (pace === 1) expect(doubles.assumed).toEqual([]);
   });
 
   it('follows the latest simulation, unless that is a short one in the taper', () => {

@@ -6,6 +6,7 @@ import { type RacePart, type Sex, STATION_IDS } from '../model/vocabulary';
 import { sumOf } from '../pacing/fieldSplits';
 import { isMainWork, logDay } from '../progress/logSummary';
 import { racePartOf, SAME_LOAD } from './evidence';
+import { raceFamily } from './raceResult';
 
 /** Older rehearsals have faded, and a plan repeats each station well within this. */
 export const READINESS_WEEKS = 8;
@@ -59,9 +60,11 @@ function loadShareOf(loadKg: number, demand: RaceDemand): number {
 function rehearsalsIn(log: WorkoutLog, demand: RaceDemand): Rehearsal[] {
   const splits = log.splits.filter((one) => isMainWork(one) && racePartOf(one) === demand.part);
   const kgOf = (split: Split): number => split.loadKg ?? 0;
+  // A doubles result lists the team's work.
+  const ownShare = log.family === raceFamily('doubles') && demand.part !== 'run' ? 0.5 : 1;
   return [...new Set(splits.map(kgOf))].map((loadKg) => {
     const heavyEnough = splits.filter((split) => kgOf(split) >= loadKg);
-    const amount = sumOf(heavyEnough.map((split) => split[demand.measure] ?? 0));
+    const amount = ownShare * sumOf(heavyEnough.map((split) => split[demand.measure] ?? 0));
     return {
       day: logDay(log),
       amount,

@@ -37,6 +37,8 @@ const splitSchema = z.object({
   loadKg: z.number().min(0).optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
+  /** Doubles: the amount is this athlete's half of a station. */
+  inTurns: z.boolean().optional(),
   /** Not timed by a Lap over a known amount of work, so it says nothing of the athlete's speed. */
   byClock: z.boolean().optional(),
   /** A run set by time, whose `distanceM` was worked out from the athlete's pace. */

@@ -43,6 +43,7 @@ describe('the saved pace plan of a race', () => {
   it.each([
     [{ raceEventId: 'berlin', enrollmentId: 'third' }, 'new'],
     [{ enrollmentId: 'second' }, 'own'],
+    [{ enrollmentId: 'first' }, 'new'],
     [{}, 'loose'],
     [{ raceEventId: 'malaga', enrollmentId: 'first' }, undefined],
   ])('%j is %s', (race, id) => {

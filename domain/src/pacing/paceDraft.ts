@@ -104,9 +104,10 @@ export type RaceLink = Pick<PacePlan, 'raceEventId' | 'enrollmentId' | 'raceName
 /** The pace plan saved for a race. Of two, the later holds. */
 export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePlan | undefined {
   const isFor = ({ raceEventId, enrollmentId }: PacePlan): boolean =>
-    race.raceEventId || raceEventId
-      ? raceEventId === race.raceEventId
-      : enrollmentId === race.enrollmentId;
+    // A plan whose race has moved no longer names the event, and keeps its pace plan.
+    race.enrollmentId && !race.raceEventId
+      ? enrollmentId === race.enrollmentId
+      : raceEventId === race.raceEventId && (!!raceEventId || !enrollmentId);
   return plans.filter(isFor).sort((a, b) => earliestFirst(b.updatedAt, a.updatedAt))[0];
 }
 

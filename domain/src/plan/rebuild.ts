@@ -11,7 +11,7 @@ import { isHandEdited, refitPlan } from './personalise';
 import { MAX_PLAN_WEEKS, MIN_PLAN_DAYS } from './planLength';
 import { checkedTrainingDays, startWithin } from './schedule';
 import { isDone } from './sessionStatus';
-import { lastWeekOf } from './weeks';
+import { lastWeekOf, weekSpan } from './weeks';
 import { isExcused } from './weekSummary';
 
 export interface Rescheduling {
@@ -21,6 +21,21 @@ export interface Rescheduling {
 
 /** A plan whose race keeps moving ends somewhere: after a year, a new one serves better. */
 const MAX_TOTAL_WEEKS = 52;
+
+const EARLIER_NOTICE = 'Your race is now earlier, so the weeks ahead skip forward to finish on it.';
+const LATER_NOTICE = 'Your race is now later, so the weeks ahead step back and build to it again.';
+
+/** A week that has passed keeps the outline that it was trained under, unless that was a taper. */
+function withPastWeeks(
+  next: PlanEnrollment,
+  before: PlanEnrollment,
+  today: string,
+): PlanEnrollment['weeks'] {
+  const past = before.weeks.filter(
+    ({ week, phase }) => phase !== 'taper' && weekSpan(next, week).to < today,
+  );
+  return next.weeks.map((outline) => past.find(({ week }) => week === outline.week) ?? outline);
+}
 
 /** A plan that has not begun moves its start with the race, as far as today allows. */
 function startFor(plan: Plan, raceDate: string, today: string): string {
@@ -121,6 +136,11 @@ export function reschedulePlan(
     replaced,
     workouts,
   });
+
+  rebuilt.enrollment.weeks = withPastWeeks(rebuilt.enrollment, before, today);
+  const weeksMoved = lastWeekOf(enrollment) - lastWeekOf(before);
+  if (weeksMoved !== 0 && startDate < today)
+    rebuilt.enrollment.notices.unshift(weeksMoved < 0 ? EARLIER_NOTICE : LATER_NOTICE);
 
   const own = rescued(replaced, plan);
   for (const workout of own) rebuilt.workouts[workout.id] = workout;

@@ -1,6 +1,7 @@
 import type { Trainee } from '../athlete/trainee';
 import { type Origin, Refusal } from '../model/origin';
 import type { Plan, PlanEnrollment } from '../model/plan';
+import { withLessTimeOff } from './endTimeOff';
 import { draftsOf, planOf } from './layout/draft';
 import { skipTimeOff } from './layout/easing';
 import { settle } from './layout/layOut';
@@ -10,7 +11,10 @@ type TimeOff = PlanEnrollment['timeOff'][number];
 /** As many as an enrollment can store. */
 const MAX_BREAKS = 100;
 
-/** Skips the sessions in a range. Nothing is made up later, and a long break gets an easy way back. */
+/**
+ * Skips the sessions in a range. Nothing is made up later, and a long break gets an easy way back.
+ * A range inside one that is booked takes its place.
+ */
 export function takeTimeOff(
   plan: Plan,
   timeOff: TimeOff,
@@ -26,6 +30,12 @@ export function takeTimeOff(
   const others = plan.enrollment.timeOff.filter((other) => other.from < from || other.to > to);
   if (others.length >= MAX_BREAKS)
     throw new Refusal('This plan has no room for more time off. Skip the sessions instead.');
+
+  const longer = others.find((other) => other.from <= from && to <= other.to);
+  if (longer) {
+    const shortened = others.map((other) => (other === longer ? timeOff : other));
+    return withLessTimeOff(plan, shortened, trainee, today, origin);
+  }
 
   const enrollment = { ...plan.enrollment, timeOff: [...others, timeOff] };
   const context = { enrollment, trainee, today };

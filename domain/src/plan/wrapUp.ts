@@ -3,6 +3,7 @@ import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type Plan } from '../model/plan';
+import { finishSecOf } from '../progress/logSummary';
 import { totalsOf } from '../progress/totals';
 import { doseText } from '../workout/describe';
 import { runMetres } from '../workout/estimate';
@@ -44,8 +45,7 @@ export function planTotals(plan: Plan, logs: LogsById, trainee: Trainee): PlanTo
     activeSec,
     distanceM,
     unloggedCount: unlogged.length,
-    // A relay's active time is this athlete's share, and its score the team's.
-    raceSec: result?.scores?.[0]?.timeSec ?? result?.activeSec,
+    raceSec: result && finishSecOf(result),
   };
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { kilometre, logOn } from '../../test/support/logs';
-import { editedLog, logDeletion } from './logEdit';
+import { editedLog, finishTimeEdit, logDeletion } from './logEdit';
 import { logTitle } from './logTitle';
 
 const log = logOn('2027-01-04', [kilometre(300), kilometre(1500)], {
@@ -19,6 +19,13 @@ describe('editing a log', () => {
     expect(edited.splits.map((one) => one.elapsedSec)).toEqual([300, 310]);
     expect(edited.scores[0].timeSec).toBe(610);
     expect(edited.endedAt).toBe('2027-01-04T09:10:10.000Z');
+  });
+
+  it('takes a relay’s corrected result as the team’s, and a quarter of it as the athlete’s', () => {
+    const scores = [{ blockOrder: 0, format: 'for_time', timeSec: 4800 }];
+    const relay = { ...log, kind: 'race', activeSec: 1200, splits: [], scores };
+    const edited = editedLog(relay, { ...EDIT, ...finishTimeEdit(relay, 4921) });
+    expect(edited).toMatchObject({ activeSec: 1230, scores: [{ timeSec: 4921 }] });
   });
 
   it.each([undefined, NaN, 0, 90_000])('refuses a time of %s', (activeSec) => {

@@ -5,6 +5,7 @@ import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
 import { sumOf } from '../pacing/fieldSplits';
 import { fittedInto, retimed } from '../timer/outcome';
+import { finishSecOf } from './logSummary';
 
 const MAX_ACTIVE_SEC = 24 * 60 * 60;
 const MAX_TOTAL_METRES = 300_000;
@@ -12,12 +13,23 @@ const MAX_TOTAL_METRES = 300_000;
 /** As a form holds them: a number is undefined when empty, and NaN when unreadable. */
 export interface LogEdit {
   activeSec: number | undefined;
+  /** A race's new result. */
+  finishSec?: number;
   totalDistanceM: number | undefined;
   rpe: number | undefined;
   notes: string;
 }
 
 export type LogEditProblems = Partial<Record<keyof LogEdit, string>>;
+
+/** A race's active time keeps its share of the result. */
+export function finishTimeEdit(
+  log: WorkoutLog,
+  finishSec = NaN,
+): Pick<LogEdit, 'activeSec' | 'finishSec'> {
+  const share = log.activeSec / (finishSecOf(log) ?? log.activeSec);
+  return { finishSec, activeSec: Math.round(finishSec * share) };
+}
 
 export function logEditProblems({ activeSec = NaN, totalDistanceM = 0 }: LogEdit): LogEditProblems {
   return {
@@ -38,16 +50,14 @@ export function shortensSplits(log: WorkoutLog, { activeSec = log.activeSec }: L
 export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
   const [problem] = Object.values(logEditProblems(edit));
   if (problem) throw new Refusal(problem);
-  const { activeSec = log.activeSec, totalDistanceM = 0, rpe } = edit;
+  const { activeSec = log.activeSec, finishSec, totalDistanceM = 0, rpe } = edit;
   const edited = { ...log, totalDistanceM, rpe, notes: edit.notes.trim() || undefined };
-  if (activeSec === log.activeSec) return edited;
+  if (activeSec === log.activeSec && !finishSec) return edited;
   const splits = fittedInto(activeSec, log.splits);
-  const rescored = (score: BlockScore): BlockScore => {
-    const sec = Math.round(score.timeSec ?? 0);
-    if (sec === log.activeSec) return { ...score, timeSec: activeSec };
-    // Only a relay's score is longer than the athlete's own time, and it is the team's.
-    return sec > log.activeSec ? score : retimed(score, log.splits, splits, activeSec);
-  };
+  const rescored = (score: BlockScore): BlockScore =>
+    finishSec || Math.round(score.timeSec ?? 0) === log.activeSec
+      ? { ...score, timeSec: finishSec ?? activeSec }
+      : retimed(score, log.splits, splits, activeSec);
   return {
     ...edited,
     activeSec,

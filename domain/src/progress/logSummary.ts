@@ -34,6 +34,14 @@ export function isTimedWork(split: Split): boolean {
   return isMainWork(split) && !split.byClock && split.elapsedSec > 0;
 }
 
+/** A race's result. In a relay it is the team's time, and the log's active time this athlete's share. */
+export function finishSecOf({
+  kind,
+  scores,
+}: Pick<WorkoutLog, 'kind' | 'scores'>): number | undefined {
+  return kind === 'race' ? scores[0]?.timeSec : undefined;
+}
+
 export function logDay(log: WorkoutLog): string {
   return log.localDate ?? log.startedAt.slice(0, 10);
 }

@@ -37,7 +37,7 @@ function workDone({ block, set: { item }, ms, lapped }: Effort, trainee: Trainee
 export function splitOf(effort: Effort, trainee: Trainee): Split {
   const { block, set, ms, lapped } = effort;
   const done = workDone(effort, trainee);
-  const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone } = done;
+  const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone, inTurns } = done;
   const elapsedSec = secOf(ms);
   const estimatedM =
     isTimeOnly(done) || done !== set.item
@@ -56,6 +56,7 @@ export function splitOf(effort: Effort, trainee: Trainee): Split {
     loadKg,
     standsInFor,
     paceZone,
+    inTurns,
     byClock: !lapped || isTimeOnly(set.item) || undefined,
     distanceIsEstimate: estimatedM > 0 || undefined,
   };

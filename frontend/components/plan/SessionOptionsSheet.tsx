@@ -13,6 +13,7 @@ import { type SessionActions } from '@/hooks/useSessionActions';
 interface Props {
   plan: Plan;
   session: PlanSession;
+  today: string;
   actions: SessionActions;
   onMove: (sessionId: string) => void;
   onClose: () => void;
@@ -20,15 +21,16 @@ interface Props {
 
 type Choice = [label: string, icon: IconName, act: () => unknown];
 
-function choicesFor({ session, actions, onMove }: Props): Choice[] {
-  const { id, logId, kind } = session;
+function choicesFor({ session, today, actions, onMove }: Props): Choice[] {
+  const { id, logId, kind, scheduledDate } = session;
   if (isOpen(session)) {
     const first: Choice =
       kind === 'race'
         ? ['Enter your result', 'trophy', () => router.push(`/race-result?sessionId=${id}`)]
         : ['Move or swap', 'swap-horizontal', () => onMove(id)];
+    const isAhead = kind === 'race' && today < scheduledDate;
     return [
-      first,
+      ...(isAhead ? [] : [first]),
       ['Mark done', 'checkmark', () => actions.markDone(id)],
       ['Skip', 'play-skip-forward', () => actions.skip(id)],
     ];

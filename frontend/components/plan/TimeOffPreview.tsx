@@ -1,7 +1,7 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
 import { isOpen } from '@hyrox/domain/plan/sessionStatus';
-import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { plannedMinOf, timeOffOn, titleOf } from '@hyrox/domain/plan/weekSummary';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +24,12 @@ export function TimeOffPreview({ before, after, from, to, today }: Props): React
   const skipped = before.sessions.filter(
     (each) => isTraining(each) && from <= each.scheduledDate && each.scheduledDate <= to,
   );
+  const returned = after.sessions.filter(
+    (each) =>
+      isTraining(each) &&
+      !!timeOffOn(before.enrollment, each.scheduledDate) &&
+      !timeOffOn(after.enrollment, each.scheduledDate),
+  );
   const back = after.sessions
     .filter((each) => isTraining(each) && each.scheduledDate > to && each.scheduledDate >= today)
     .slice(0, SESSIONS_BACK);
@@ -37,7 +43,9 @@ export function TimeOffPreview({ before, after, from, to, today }: Props): React
         <Text variant="strong">
           {skipped.length > 0
             ? `Skips ${countOf(skipped.length, 'session')}`
-            : 'No session falls on these days'}
+            : returned.length > 0
+              ? `Gives back ${countOf(returned.length, 'session')}`
+              : 'No session falls on these days'}
         </Text>
         <Points lines={skipped.map((session) => line(before, session))} />
         {back.length > 0 && (

@@ -12,10 +12,17 @@ import { BlockList } from '@/components/workout/BlockList';
 import { type SessionView } from '@/hooks/useSession';
 import { PacePlanCard } from './PacePlanCard';
 
-export function EnterResultButton({ sessionId }: { sessionId: string }): ReactElement {
+export function EnterResultButton({
+  sessionId,
+  variant,
+}: {
+  sessionId: string;
+  variant?: 'secondary';
+}): ReactElement {
   return (
     <Button
       label="Enter your result"
+      variant={variant}
       icon="trophy"
       onPress={() => router.push({ pathname: '/race-result', params: { sessionId } })}
     />

@@ -1,6 +1,7 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { daysBetween } from '@hyrox/domain/calendar/days';
 import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { RACE_NOTES } from '@hyrox/domain/plan/layout/division';
 import { isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { type TodayState } from '@hyrox/domain/plan/todayState';
 import { countOf } from '@hyrox/domain/text/words';
@@ -89,7 +90,7 @@ interface Props {
 
 /** The one card that says what today is. */
 export function DayCard({ plan, state: { day }, view, today, onFinish }: Props): ReactElement {
-  const { startDate, title, raceName } = plan.enrollment;
+  const { startDate, title, raceName, division } = plan.enrollment;
   switch (day.kind) {
     case 'over':
       return <OverCard plan={plan} onFinish={onFinish} />;
@@ -150,7 +151,7 @@ export function DayCard({ plan, state: { day }, view, today, onFinish }: Props):
           icon="flag"
           color="accent"
           subject={raceName}
-          message="Start slower than feels right, keep moving through the stations, and race the last two runs."
+          message={RACE_NOTES[division.raceCategory]}
         >
           <EnterResultButton sessionId={day.session.id} />
         </StateCard>

@@ -43,11 +43,11 @@ export function specFor(
   };
 }
 
-const RACE_NOTES: Record<Division['raceCategory'], string> = {
+export const RACE_NOTES: Record<Division['raceCategory'], string> = {
   open: 'Run the first kilometre slower than you want to, and break the stations as you practised.',
   pro: 'Run the first kilometre slower than you want to, and stay patient on the sleds.',
   doubles: 'Run together. The station amounts are the team’s: swap before you slow down.',
-  relay: 'These are your two legs. Stay warm between them.',
+  relay: 'Hold nothing back on your two legs, and stay warm between them.',
 };
 
 /** With only two legs to do, nothing is held back. */

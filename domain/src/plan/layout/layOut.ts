@@ -172,7 +172,8 @@ export function layOut(
   varyRepeats(drafts);
   for (const adjustment of enrollment.adjustedWeeks ?? []) adjust(drafts, adjustment, fresh);
   settle(drafts, context);
-  const notices = noticesOf(course, template, drafts, context);
+  const isUnderWay = carried.kept.some(({ scheduledDate }) => scheduledDate < context.today);
+  const notices = noticesOf(course, template, drafts, context, isUnderWay);
   inheritTweaks(fresh, carried.replaced);
   return planOf(drafts, { ...enrollment, notices }, carried.workouts, origin);
 }

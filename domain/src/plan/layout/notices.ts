@@ -68,9 +68,10 @@ export function noticesOf(
   template: ProgramTemplate,
   drafts: readonly Draft[],
   context: Context,
+  isUnderWay: boolean,
 ): string[] {
   return [
-    lengthNotice(course, template),
+    isUnderWay ? undefined : lengthNotice(course, template),
     noRunningNotice(context.trainee),
     planLimitsNotice(context.trainee),
     loadGapNotice(drafts, context),
