@@ -22,7 +22,6 @@ module.exports = {
       ...Object.fromEntries(GRID_STEPS.map((step) => [step, `${step * 4}px`])),
     },
     borderRadius: { none: '0px', sm: '2px', DEFAULT: '4px', md: '6px', full: '9999px' },
-    fontFamily: { sans: [FONTS.regular, ...WEB_FALLBACKS], strong: [FONTS.bold, ...WEB_FALLBACKS] },
     fontSize: {
       tab: ['11px', { lineHeight: '14px' }],
       label: ['0.75rem', { lineHeight: '1rem', letterSpacing: '1.8px' }],
@@ -35,6 +34,13 @@ module.exports = {
       display: ['42px', { lineHeight: '44px', letterSpacing: '-1.8px' }],
       hero: ['64px', { lineHeight: '68px', letterSpacing: '-2.5px' }],
     },
-    extend: { maxWidth: { screen: '560px' } },
+    extend: {
+      // NativeWind's phone preset extends `sans` with the system font, and only an extension beats it.
+      fontFamily: {
+        sans: [FONTS.regular, ...WEB_FALLBACKS],
+        strong: [FONTS.bold, ...WEB_FALLBACKS],
+      },
+      maxWidth: { screen: '560px' },
+    },
   },
 };

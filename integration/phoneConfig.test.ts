@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { expect, test } from 'vitest';
-import { COLORS } from '../frontend/constants/theme';
+import { COLORS, FONTS } from '../frontend/constants/theme';
 import { EXPO_ENV, ROOT } from '../scripts/run.js';
 
 const FRONTEND = join(ROOT, 'frontend');
@@ -27,6 +27,18 @@ test('both platforms have an identifier and open the app’s links', () => {
   expect(JSON.stringify(manifest.application[0].activity)).toContain(
     '"android:scheme":"hyroxtraining"',
   );
+});
+
+test('a phone’s styles name the app’s own typefaces', () => {
+  const tailwind = [join(ROOT, 'node_modules/tailwindcss/lib/cli.js'), '--input', 'global.css'];
+  const css = execFileSync(process.execPath, tailwind, {
+    cwd: FRONTEND,
+    env: { ...process.env, NATIVEWIND_OS: 'ios' },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+  const families = [...css.matchAll(/\.font-(?:sans|strong) \{\s*font-family: (\w+)/g)];
+  expect(families.map(([, family]) => family)).toEqual([FONTS.regular, FONTS.bold]);
 });
 
 test('Android asks only for what the timer and sync need', () => {

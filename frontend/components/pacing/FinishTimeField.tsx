@@ -2,6 +2,7 @@ import { FINISH_PROBLEM, readFinishSec } from '@hyrox/domain/pacing/finishTime';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
 import { Field } from '@/components/ui/Field';
+import { DOT_HINT } from '@/components/ui/NumberField';
 
 interface Props {
   label: string;
@@ -23,7 +24,7 @@ export function FinishTimeField({ label, text, onChange, insist = false }: Props
       maxLength={10}
       selectTextOnFocus
       placeholder="h:mm:ss"
-      hint={readAs ?? 'Like 1:30:00. A dot works as a colon.'}
+      hint={readAs ?? `Like 1:30:00. ${DOT_HINT}`}
       error={wrong ? FINISH_PROBLEM : undefined}
       value={text}
       onChangeText={onChange}

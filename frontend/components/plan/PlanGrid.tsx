@@ -117,7 +117,10 @@ export function PlanGrid({ plan, weeks, today, selectedWeek, onSelect }: Props):
       ))}
       <View aria-hidden className="flex-row flex-wrap gap-y-2 px-2 py-1">
         {KEY.map((state) => (
-          <View key={state} className="min-w-[33%] flex-row items-center gap-1.5 pr-2">
+          <View
+            key={state}
+            className="native:basis-[33%] flex-row items-center gap-1.5 pr-2 web:min-w-[33%]"
+          >
             <DayMark state={state} />
             <Text variant="small">{DAY_STATE_LABELS[state]}</Text>
           </View>

@@ -13,11 +13,12 @@ interface Props {
 
 const MAX_SHOWN = 20;
 
-export function ExclusionSheet({ excluded, onToggle, onClose }: Props): ReactElement {
+/** The text is held inside the sheet, since a phone's sheet is given new children a frame late. */
+function Choices({ excluded, onToggle }: Omit<Props, 'onClose'>): ReactElement {
   const [query, setQuery] = useState('');
   const found = searchExercises(query);
   return (
-    <Sheet title="Never give me" onClose={onClose}>
+    <>
       <SearchField label="Search exercises" value={query} onChangeText={setQuery} />
       {found.slice(0, MAX_SHOWN).map(({ id, name }) => (
         <Toggle key={id} label={name} value={excluded.includes(id)} onChange={() => onToggle(id)} />
@@ -26,6 +27,14 @@ export function ExclusionSheet({ excluded, onToggle, onClose }: Props): ReactEle
       {found.length > MAX_SHOWN && (
         <Text variant="small">{`Search to find the other ${found.length - MAX_SHOWN}.`}</Text>
       )}
+    </>
+  );
+}
+
+export function ExclusionSheet({ onClose, ...choices }: Props): ReactElement {
+  return (
+    <Sheet title="Never give me" onClose={onClose}>
+      <Choices {...choices} />
     </Sheet>
   );
 }

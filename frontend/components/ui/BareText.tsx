@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Text } from 'react-native';
+import { UNSPOKEN } from './unspoken';
 
 /** What both a phone's text and a browser's can do. */
 export interface BareTextProps {
@@ -7,6 +8,7 @@ export interface BareTextProps {
   className?: string;
   /** Makes it a heading of this level for screen readers. */
   level?: 1 | 2 | 3;
+  /** Screen readers say it when it appears. */
   role?: 'alert';
   'aria-hidden'?: boolean;
   /** Cuts it short with an ellipsis, in place of wrapping. */
@@ -16,9 +18,14 @@ export interface BareTextProps {
 }
 
 export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps): ReactElement {
+  const alert = props.role === 'alert' && props.children;
+  useEffect(() => {
+    if (typeof alert === 'string') AccessibilityInfo.announceForAccessibility(alert);
+  }, [alert]);
   return (
     <Text
       {...props}
+      {...(props['aria-hidden'] && UNSPOKEN)}
       {...(level && { role: 'heading', 'aria-level': level })}
       numberOfLines={oneLine ? 1 : undefined}
       maxFontSizeMultiplier={maxScale}

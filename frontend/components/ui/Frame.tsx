@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAvoidsKeyboard } from '@/hooks/useAvoidsKeyboard';
 import { Dock } from './Dock';
 import { ToastFloor } from './ToastFloor';
 
@@ -27,6 +28,7 @@ export function Frame({
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const avoidsKeyboard = useAvoidsKeyboard();
   const inTabs = useContext(InTabs);
   return (
     <View
@@ -34,7 +36,11 @@ export function Frame({
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }}
     >
-      <KeyboardAvoidingView behavior="padding" className="w-full max-w-screen flex-1 self-center">
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={avoidsKeyboard}
+        className="w-full max-w-screen flex-1 self-center"
+      >
         {children}
         <ToastFloor lift={floating ? FAB_ROOM : 0} />
         {dock ? <Dock>{dock}</Dock> : null}

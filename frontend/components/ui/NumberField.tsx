@@ -4,6 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { Field } from './Field';
 import { type LabelledProps } from './Labelled';
 
+/** A number pad has no colon, so its dot or comma is read as one. */
+export const DOT_HINT = 'A dot works as a colon.';
+
 const KINDS = {
   whole: {
     parse: parseWhole,
@@ -17,12 +20,11 @@ const KINDS = {
     inputMode: 'decimal',
     problem: 'Enter a number, like 22.5.',
   },
-  // A number pad has no colon, so its dot or comma is read as one.
   clock: {
     parse: parseClock,
     show: clockText,
     inputMode: 'decimal',
-    problem: 'Enter a time, like 25:30 or 1:25:30.',
+    problem: `Enter a time, like 25:30 or 1:25:30. ${DOT_HINT}`,
   },
 } as const;
 
@@ -36,7 +38,7 @@ interface Props extends LabelledProps {
 }
 
 /** Keeps the text as it was typed, and reports the number that it reads as. */
-export function NumberField({ kind, value, onChange, error, ...field }: Props): ReactElement {
+export function NumberField({ kind, value, onChange, error, hint, ...field }: Props): ReactElement {
   const { parse, show, inputMode, problem } = KINDS[kind];
   const [typed, setTyped] = useState<{ text: string; value: number | undefined }>();
   const [focused, setFocused] = useState(false);
@@ -53,6 +55,7 @@ export function NumberField({ kind, value, onChange, error, ...field }: Props): 
   return (
     <Field
       {...field}
+      hint={kind === 'clock' && hint ? `${hint} ${DOT_HINT}` : hint}
       inputMode={inputMode}
       maxLength={12}
       value={typed && (focused || unreadable || typed.value === value) ? typed.text : stored}

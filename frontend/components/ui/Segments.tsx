@@ -3,6 +3,9 @@ import { Pressable, View } from 'react-native';
 import { type ChoiceProps } from './options';
 import { Text } from './Text';
 
+/** A phone measures a percent minimum against the row's parent, so that two would not fit. */
+const HALF = 'web:min-w-[49.9%] native:basis-[49.9%]';
+
 export function Segments<T extends string | number>({
   label,
   options,
@@ -24,7 +27,7 @@ export function Segments<T extends string | number>({
             aria-label={option.label}
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow items-center justify-center rounded px-2 active:opacity-70 ${options.length === 2 ? 'min-w-[49.9%]' : 'min-w-11'} ${selected ? 'bg-accent' : ''}`}
+            className={`min-h-11 max-w-full grow items-center justify-center rounded px-2 active:opacity-70 ${options.length === 2 ? HALF : 'min-w-11'} ${selected ? 'bg-accent' : ''}`}
           >
             <Text
               variant="tag"

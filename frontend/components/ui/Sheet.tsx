@@ -6,8 +6,8 @@ import {
   BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { BackHandler, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '@/constants/theme';
 import { Dock } from './Dock';
@@ -18,6 +18,15 @@ cssInterop(BottomSheetTextInput, { className: 'style' });
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.7} />;
+}
+
+/** Keeps VoiceOver from reaching the screen behind. */
+function Container({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
@@ -47,6 +56,7 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
       stackBehavior="push"
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: COLORS.page, borderRadius: 6 }}
       handleIndicatorStyle={{ backgroundColor: COLORS.outline }}
@@ -57,7 +67,7 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <InputKind value={BottomSheetTextInput}>
-          <View aria-modal>
+          <View>
             <SheetHeading title={title} onClose={onClose} />
             <View className="gap-3 px-4 pb-4">{children}</View>
             {dock ? <Dock>{dock}</Dock> : null}

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { ChangeCue } from '@hyrox/domain/timer/cues';
 import type { PendingAlert } from './alerts';
 
@@ -64,7 +65,8 @@ export async function schedule(alert: PendingAlert): Promise<void> {
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: atMs,
+      // iOS drops the milliseconds, which would make a cue early.
+      date: Platform.OS === 'ios' ? Math.ceil(atMs / 1000) * 1000 : atMs,
       channelId: cue ? `timer_${cue}` : 'reminders',
     },
   });
