@@ -133,6 +133,16 @@ test('time off that is shortened gives the later sessions back', () => {
   expect(datesOf({ sessions: skipped })).toEqual(['2027-02-08', '2027-02-09']);
 });
 
+test('time off inside a longer break keeps the days already taken', () => {
+  const off = (plan, from, to) =>
+    takeTimeOff(plan, { from, to, reason: 'illness' }, trainee, '2027-02-15', ORIGIN);
+  const ill = off(planWith(), '2027-02-08', '2027-02-28');
+  expect(off(ill, '2027-02-15', '2027-02-17').enrollment.timeOff).toMatchObject([
+    { from: '2027-02-08', to: '2027-02-17' },
+  ]);
+  expect(() => off(ill, '2027-02-20', '2027-02-21')).toThrow('already off');
+});
+
 test.each([
   ['2027-03-13', /^Your race is now earlier/],
   ['2027-05-01', /^Your race is now later/],

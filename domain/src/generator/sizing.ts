@@ -47,7 +47,9 @@ export function withLength(
   trainee: Trainee,
 ): Block | undefined {
   if (block.format === 'amrap') return amrapOfLength(block, targetSec, range, trainee);
-  const sized = { rounds: 1, ...block };
+  // An earlier cap would cut the time that the rounds are measured by.
+  const { timeCapSec: _cap, ...uncapped } = block;
+  const sized: Block = { rounds: 1, ...uncapped };
   const secAt = (rounds: number): number => {
     sized.rounds = rounds;
     return blockSec(sized, trainee);

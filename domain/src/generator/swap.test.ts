@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { generateWorkout } from './generate';
 import { swapOptions, withSwap } from './swap';
+import { blockSec } from '../workout/estimate';
+import { GYM } from '../../test/support/generatorSamples';
 import { faultsOf, itemsOf } from '../../test/support/generatorFaults';
 import {
   kitOf,
@@ -50,6 +52,19 @@ describe('swapping one exercise', () => {
     expect(optionCounts.filter((count) => count > 0).length / optionCounts.length).toBeGreaterThan(
       0.8,
     );
+  });
+
+  it('leaves a For Time room to be finished inside its cap', () => {
+    const shares = Array.from({ length: 40 }, (_, seed) => {
+      const request = { ...requestOf({ kit: GYM, durationMin: 45, focus: 'stamina' }), seed };
+      const workout = generateWorkout(request);
+      return placesIn(workout)
+        .filter(({ blockIndex }) => workout.blocks[blockIndex].format === 'for_time')
+        .flatMap((place) => swapOptions(workout, place, request))
+        .map(({ block: { timeCapSec, ...work } }) => blockSec(work, request.trainee) / timeCapSec);
+    }).flat();
+    expect(shares.length).toBeGreaterThan(100);
+    expect(Math.max(...shares)).toBeLessThan(0.84);
   });
 
   it('offers another leg lift first for a squat, and keeps the athlete’s title', () => {

@@ -104,8 +104,11 @@ function slowness(splits: readonly Split[], trainee: Trainee): number {
   return sumOf(splits.map(({ elapsedSec }) => elapsedSec)) / sumOf(usualSec);
 }
 
-/** Beside their running, the field's pairs are 1.3 to 1.9 times as slow over both halves of the stations, and half that over one. */
-const BOTH_HALVES_FROM = 1.1;
+/**
+ * Laps held both halves when stations took this multiple of one athlete's usual time, or were this
+ * much slower than the running. The second finds quick pairs: in the field it is 1.3 to 1.9.
+ */
+const BOTH_HALVES_FROM = { usual: 1.15, running: 1.25 };
 
 /** A doubles simulation lists the athlete's half of each station, and a Lap may span that or both halves. */
 function teamSplits(splits: Split[], trainee: Trainee): Split[] {
@@ -118,7 +121,8 @@ function teamSplits(splits: Split[], trainee: Trainee): Split[] {
     timed.filter((one) => racePartOf(one) === 'run'),
     trainee,
   );
-  return stations > BOTH_HALVES_FROM * running ? splits.map(asTeamWork) : splits;
+  const limit = Math.min(BOTH_HALVES_FROM.usual, BOTH_HALVES_FROM.running * running);
+  return stations > limit ? splits.map(asTeamWork) : splits;
 }
 
 function estimateFrom(

@@ -86,7 +86,8 @@ export function raceLog(
     ? dateOfDay(session.scheduledDate).getTime()
     : Date.parse(origin.now);
   return {
-    id: origin.newId(),
+    // One id a race, so that a result entered on two devices counts once.
+    id: `${session.id}-result`,
     userId: origin.userId,
     updatedAt: origin.now,
     deleted: false,

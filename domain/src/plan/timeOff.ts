@@ -13,7 +13,7 @@ const MAX_BREAKS = 100;
 
 /**
  * Skips the sessions in a range. Nothing is made up later, and a long break gets an easy way back.
- * A range inside one that is booked takes its place.
+ * A range inside one that is booked shortens it.
  */
 export function takeTimeOff(
   plan: Plan,
@@ -33,7 +33,11 @@ export function takeTimeOff(
 
   const longer = others.find((other) => other.from <= from && to <= other.to);
   if (longer) {
-    const shortened = others.map((other) => (other === longer ? timeOff : other));
+    if (today < from && longer.from < from && to < longer.to)
+      throw new Refusal('You are already off on those days. Cancel that time off to change it.');
+    // Days already taken stand.
+    const shorter = longer.from < today ? { ...timeOff, from: longer.from } : timeOff;
+    const shortened = others.map((other) => (other === longer ? shorter : other));
     return withLessTimeOff(plan, shortened, trainee, today, origin);
   }
 

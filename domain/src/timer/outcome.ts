@@ -62,7 +62,7 @@ export function fittedInto(activeSec: number, splits: Split[]): Split[] {
     ...split,
     elapsedSec: secOf(sec * MS_PER_SEC),
     distanceM: split.distanceIsEstimate
-      ? Math.round(((split.distanceM ?? 0) * sec) / split.elapsedSec)
+      ? Math.round(((split.distanceM ?? 0) * sec) / (split.elapsedSec || 1))
       : split.distanceM,
     byClock: true,
   });
@@ -83,7 +83,7 @@ export function retimed(
   const secIn = (splits: readonly Split[]): number =>
     totalSec(splits.filter(({ blockOrder }) => blockOrder === score.blockOrder));
   const sec = Math.min(score.timeSec - (secIn(before) - secIn(after)), activeSec);
-  return { ...score, timeSec: secOf(sec * MS_PER_SEC) };
+  return { ...score, timeSec: secOf(Math.max(1, sec) * MS_PER_SEC) };
 }
 
 function withTimedRunMetres(metres: number, splits: Split[]): Split[] {
