@@ -44,9 +44,18 @@ export function usePacing(params: RaceParams): Pacing {
   const { link, division = usualDivision } = choice.race;
   const saved = useSavedPacePlan(link);
   const ready = useRecords((records) => records.historyLoaded);
-  const [edited, setEdited] = useState<PaceDraft>();
+  const [edits, setEdits] = useState<{ race: string; draft: PaceDraft }[]>([]);
+  const race = choice.race.value;
+  // A race with no plan of its own takes over the latest edit.
+  const edit = edits.find((each) => each.race === race) ?? (saved ? undefined : edits.at(-1));
+  const edited = edit?.draft;
   const draft = edited ?? openingDraft(saved, profile, division);
-  useLeaveGuard(edited !== undefined);
+  useLeaveGuard(edits.length > 0);
+
+  function setEdited(next: PaceDraft | undefined): void {
+    const others = edits.filter((each) => each !== edit);
+    setEdits(next ? [...others, { race, draft: next }] : others);
+  }
 
   /** Sharing the time out afresh replaces what was set segment by segment, so it can be taken back. */
   function reshare(next: PaceDraft): void {

@@ -2,9 +2,10 @@ import { FULL_GYM } from '@hyrox/domain/athlete/kits';
 import { shiftDay, weekdayOf } from '@hyrox/domain/calendar/days';
 import { adjustWeek } from '@hyrox/domain/plan/adjustWeek';
 import { planChanges } from '@hyrox/domain/plan/changes';
-import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
+import { refitPlan, withOwnWorkout, withSession } from '@hyrox/domain/plan/personalise';
 import { reschedulePlan } from '@hyrox/domain/plan/rebuild';
 import { schedulePlan } from '@hyrox/domain/plan/schedule';
+import { markDone } from '@hyrox/domain/plan/sessionStatus';
 import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
 import { offerEffect } from '@hyrox/domain/plan/weekReview';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
@@ -155,6 +156,44 @@ test.each([
     expect(enrollment.weeks.slice(0, 5)).toEqual(before.enrollment.weeks.slice(0, 5));
   },
 );
+
+test('a gym on the day after a hard session that is done does not cost the simulation', () => {
+  const home = {
+    id: 'home',
+    name: 'Home',
+    equipment: ['kettlebell', 'running_space'],
+    weightsKg: {},
+  };
+  const athlete = { ...trainee, kits: [home, FULL_GYM] };
+  const before = planWith({ trainee: athlete });
+  const monday = on(before, '2027-03-08');
+  expect([monday.hard, on(before, '2027-03-13').kind]).toEqual([true, 'simulation']);
+  const trips = [{ from: '2027-03-09', to: '2027-03-10', kitId: FULL_GYM.id }];
+  const done = markDone(before, monday.id, ORIGIN.now);
+  const plan = reschedulePlan(done, {}, { ...athlete, trips }, '2027-03-08', ORIGIN);
+  expect(on(plan, '2027-03-13')).toMatchObject({ kind: 'simulation', raceShare: 1 });
+});
+
+test('easing a week does not make a one-tap change the session’s planned length', () => {
+  const plan = planWith();
+  const eased = (given) =>
+    on(adjustWeek(given, 3, 'easier', trainee, '2027-01-25', ORIGIN), '2027-01-25');
+  const session = { ...on(plan, '2027-01-25'), tweaks: { maxMin: 15 } };
+  const cut = refitPlan(withSession(plan, session), trainee, '2027-01-25');
+  expect(eased(cut)).toEqual({ ...eased(plan), tweaks: { maxMin: 15 } });
+});
+
+test('a session missed in the last week follows new units, and an older one does not', () => {
+  const plan = planWith();
+  const { workouts } = refitPlan(plan, { ...trainee, units: 'imperial' }, '2027-02-01');
+  const changed = plan.sessions.filter(
+    ({ workoutId, scheduledDate }) =>
+      scheduledDate < '2027-02-01' &&
+      JSON.stringify(workouts[workoutId].blocks) !==
+        JSON.stringify(plan.workouts[workoutId].blocks),
+  );
+  expect(new Set(changed.map(({ week }) => week))).toEqual(new Set([3]));
+});
 
 test('a rebuild with nothing changed writes no record', () => {
   const plan = planWith();

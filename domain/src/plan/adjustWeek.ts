@@ -2,7 +2,7 @@ import type { Trainee } from '../athlete/trainee';
 import { type Origin, Refusal } from '../model/origin';
 import type { Plan } from '../model/plan';
 import { adjust, adjustableIn, type Adjustment } from './layout/adjustments';
-import { draftsOf, planOf } from './layout/draft';
+import { beneathTweaks, draftsOf, planOf } from './layout/draft';
 import { settle } from './layout/layOut';
 
 /** Makes a week's open sessions easier or harder, or repeats the week before. The rules' upper limits still hold. */
@@ -22,7 +22,9 @@ export function adjustWeek(
     throw new Refusal(
       `Week ${week} has nothing left to adjust. Tests, the taper and your own edits stay as they are.`,
     );
-  adjust(drafts, { week, change });
-  settle(drafts, context);
+  beneathTweaks(drafts, () => {
+    adjust(drafts, { week, change });
+    settle(drafts, context);
+  });
   return planOf(drafts, enrollment, plan.workouts, origin);
 }

@@ -26,7 +26,7 @@ const SHAPES_SESSIONS = [
   'lastRaceDivision',
 ] as const;
 
-/** The plan after a change of profile. What is done, past or edited by hand stays as it is. */
+/** The plan after a change of profile. What is done, long past or edited by hand stays as it is. */
 export function followProfile(
   plan: Plan,
   before: Profile,

@@ -4,6 +4,7 @@ import { type LogSummary } from '../progress/logSummary';
 import { minutesText } from '../text/time';
 import { scoreText } from '../timer/scoreText';
 import { stepUps } from '../workout/stepUps';
+import { isHandEdited } from './personalise';
 import { isDone } from './sessionStatus';
 
 export interface LastTime {
@@ -44,6 +45,7 @@ export function lastTime(
     .filter(
       (other) =>
         isDone(other) &&
+        !isHandEdited(other) &&
         other.spec?.family === family &&
         other.scheduledDate < session.scheduledDate,
     )

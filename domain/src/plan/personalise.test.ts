@@ -141,11 +141,12 @@ describe('refitting and editing', () => {
   const faster = { ...TRAINEE, fiveKmSec: 1200 };
   const own = { ...body(SLEDS), title: 'My sleds' };
 
-  it('gives new paces to sessions still to come, and to no others', () => {
+  it('gives new paces to sessions to come or just missed, and not to one that is done', () => {
     const { plan } = trained(smallPlan(), { sat2: null });
     const after = refitPlan(plan, faster, '2027-03-08');
     expect(mainItems(workoutOf(after, 'mon2'))[0].paceSecPerKm).toBeOneOf([315, 316]);
-    for (const id of ['sat1', 'sat2']) expect(workoutOf(after, id)).toBe(workoutOf(plan, id));
+    expect(mainItems(workoutOf(after, 'sat1'))[0].paceSecPerKm).toBeDefined();
+    expect(workoutOf(after, 'sat2')).toBe(workoutOf(plan, 'sat2'));
   });
 
   it('copies first, edits the copy from then on, and never refits it', () => {

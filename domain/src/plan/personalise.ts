@@ -1,5 +1,6 @@
 import { kitOn, kitsOf } from '../athlete/kits';
 import { type Trainee } from '../athlete/trainee';
+import { shiftDay } from '../calendar/days';
 import { type Origin, Refusal } from '../model/origin';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Kit } from '../model/profile';
@@ -106,10 +107,14 @@ export function refitSessions(
   return { ...plan, workouts };
 }
 
-/** After new paces, speeds, units or weights: fits the sessions still to come. */
+/** A session missed this recently may still be done. */
+const CATCH_UP_DAYS = 7;
+
+/** After new paces, speeds, units or weights: fits the sessions that the athlete may still do. */
 export function refitPlan(plan: Plan, trainee: Trainee, today: string): Plan {
+  const from = shiftDay(today, -CATCH_UP_DAYS);
   const upcoming = plan.sessions.filter(
-    (session) => isOpen(session) && session.scheduledDate >= today,
+    (session) => isOpen(session) && session.scheduledDate >= from,
   );
   return refitSessions(plan, upcoming, trainee);
 }

@@ -20,7 +20,7 @@ export function planReminders(plan: Plan, today: string): Reminder[] {
     byDay.set(
       day,
       kind === 'race'
-        ? { day, title: 'Race day', body: 'Your warm-up, loads and pace plan are ready.' }
+        ? { day, title: 'Race day', body: 'Your warm-up and loads are ready.' }
         : { day, title: 'Training today', body: `${titleOf(plan, session)}, ${length}.` },
     );
   }

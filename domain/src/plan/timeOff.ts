@@ -2,7 +2,7 @@ import type { Trainee } from '../athlete/trainee';
 import { type Origin, Refusal } from '../model/origin';
 import type { Plan, PlanEnrollment } from '../model/plan';
 import { withLessTimeOff } from './endTimeOff';
-import { draftsOf, planOf } from './layout/draft';
+import { beneathTweaks, draftsOf, planOf } from './layout/draft';
 import { skipTimeOff } from './layout/easing';
 import { settle } from './layout/layOut';
 
@@ -46,6 +46,6 @@ export function takeTimeOff(
   const drafts = draftsOf(plan.sessions, plan.workouts, context);
   // Only the new range, so that a session reopened in an earlier one stays open.
   skipTimeOff(drafts, { ...context, enrollment: { ...enrollment, timeOff: [timeOff] } });
-  settle(drafts, context);
+  beneathTweaks(drafts, () => settle(drafts, context));
   return planOf(drafts, enrollment, plan.workouts, origin);
 }

@@ -130,6 +130,6 @@ test('reminders come once a day, for open sessions and new weeks from today on',
     { day: '2027-03-27', title: 'Training today', body: 'Long run, 75 min.' },
     { day: '2027-03-29', title: 'Week 5 starts today', body: 'Aim 5. Today: Intervals, 40 min.' },
     { day: '2027-03-31', title: 'Training today', body: 'Sleds, 50 min.' },
-    { day: '2027-04-03', title: 'Race day', body: 'Your warm-up, loads and pace plan are ready.' },
+    { day: '2027-04-03', title: 'Race day', body: 'Your warm-up and loads are ready.' },
   ]);
 });

@@ -100,6 +100,16 @@ export function attempt(drafts: readonly Draft[], change: () => boolean): boolea
   return worked;
 }
 
+/** Makes a change with the athlete's one-tap changes set aside, so that undoing one later gives the planned length. */
+export function beneathTweaks(drafts: readonly Draft[], change: () => void): void {
+  const tweaked = drafts
+    .filter(({ openSpec, session }) => openSpec && session.tweaks)
+    .map((draft) => ({ draft, tweaks: draft.session.tweaks }));
+  for (const { draft } of tweaked) draft.change({ tweaks: undefined });
+  change();
+  for (const { draft, tweaks } of tweaked) draft.change({ tweaks });
+}
+
 export function draftsOf(
   sessions: readonly PlanSession[],
   workouts: Plan['workouts'],

@@ -64,7 +64,7 @@ export function placeSessions(
   );
   const placed: Placed[] = kept
     .filter(({ counts }) => counts)
-    .map(({ daysOut, session }) => ({ daysOut, spec: session.spec ?? session }));
+    .map(({ daysOut, session }) => ({ daysOut, spec: session.spec ?? session, kept: true }));
   const keptDays = kept.map(({ session }) => ({
     session,
     daysOut: daysBetween(plannedDateOf(session), raceDate),

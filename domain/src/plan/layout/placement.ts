@@ -18,6 +18,7 @@ import { isWeekend, type TrainingDay } from './trainingDays';
 const COST = {
   simulationOutOfWindow: 5000,
   simulationsTogether: 2000,
+  simulationLost: 2000,
   simulationKit: 1000,
   workOnEve: 500,
   sledKit: 400,
@@ -41,6 +42,8 @@ const COST = {
 export interface Placed {
   daysOut: number;
   spec: Pick<WorkoutSpec, 'kind' | 'hard' | 'long' | 'raceShare'> & { family?: string };
+  /** It is history or the athlete's choice, so it cannot be softened. */
+  kept?: boolean;
 }
 
 export interface Week {
@@ -120,6 +123,12 @@ function startsTired(yesterday: Placed['spec'], spec: Placed['spec']): boolean {
   return yesterday.long ? spec.hard : tiresLegs(yesterday) && (isTest(spec) || tiresLegs(spec));
 }
 
+/** Of two hard days running, one is softened. Beside a kept session, that would be the other. */
+function hardPairCost(first: Placed, second: Placed): number {
+  const other = first.kept ? second : second.kept && first;
+  return other && other.spec.kind === 'simulation' ? COST.simulationLost : COST.hardAfterHard;
+}
+
 function pairCost(first: Placed, second: Placed): number {
   if (first.daysOut < second.daysOut) return pairCost(second, first);
   const gap = first.daysOut - second.daysOut;
@@ -130,7 +139,7 @@ function pairCost(first: Placed, second: Placed): number {
       ? COST.simulationsTogether
       : 0) +
     (isTest(first.spec) && isTest(second.spec) ? testsCost : 0) +
-    (gap === 1 && first.spec.hard && second.spec.hard ? COST.hardAfterHard : 0) +
+    (gap === 1 && first.spec.hard && second.spec.hard ? hardPairCost(first, second) : 0) +
     (isBigSimulation(first.spec) && !isRestful(second.spec) ? COST.workAfterSimulation : 0) +
     (first.spec.family === second.spec.family && !isEasyKind(first.spec) ? COST.sameAgain : 0) +
     (gap === 1 && startsTired(first.spec, second.spec) ? COST.tiredStart : 0)
