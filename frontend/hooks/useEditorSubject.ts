@@ -1,6 +1,8 @@
+import { purposeFor } from '@hyrox/domain/generator/wording';
 import type { Workout, WorkoutBody } from '@hyrox/domain/model/workout';
 import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
 import { newBlock } from '@hyrox/domain/workout/edits';
+import { mainBlocksOf } from '@hyrox/domain/workout/items';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -26,7 +28,13 @@ export interface EditorSubject {
 
 function storeAs(id: string, source: Workout['source']): EditorSubject['store'] {
   return (body) => {
-    const record = { ...savedWorkout(body, source, currentOrigin()), id };
+    const { focus } = body;
+    // A generated workout's purpose names the stations that it helps, which an edit can change.
+    const purpose =
+      source === 'generated' && focus !== 'mixed'
+        ? purposeFor(mainBlocksOf(body), { focus })
+        : body.purpose;
+    const record = { ...savedWorkout({ ...body, purpose }, source, currentOrigin()), id };
     return saveRecords([{ type: 'workout', record }]);
   };
 }

@@ -1,12 +1,14 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import {
   editedLog,
+  goalMissed,
   type LogEdit,
   logDeletion,
   offerWithdrawn,
   shortensSplits,
 } from '@hyrox/domain/progress/logEdit';
 import { clockText } from '@hyrox/domain/text/time';
+import { editProfile } from '@/store/profile';
 import { loadHistory, loadLogs, saveRecords, useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 
@@ -21,12 +23,15 @@ async function save(logId: string, edit: LogEdit): Promise<boolean> {
   let saved = false;
   await attempt(async () => {
     const log = await storedLog(logId);
-    const record = editedLog(log, edit);
+    const goalSec = goalMissed(log, edit);
+    const record = { ...editedLog(log, edit), ...(goalSec && { metGoalSec: undefined }) };
     const shortens = shortensSplits(log, edit);
     const message = `Its splits add up to more than ${clockText(record.activeSec)}, so they are shortened too. This cannot be undone.`;
     if (shortens && !(await askToDestroy('Shorten this workout?', message, 'Shorten'))) return;
     const withdrawn = shortens ? offerWithdrawn(log, useRecords.getState().profile) : [];
     await saveRecords([{ type: 'workoutLog', record }, ...withdrawn]);
+    if (goalSec)
+      await editProfile((profile) => ({ ...profile, goalSec: profile.goalSec ?? goalSec }));
     toast('Log saved');
     saved = true;
   });

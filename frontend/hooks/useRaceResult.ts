@@ -53,8 +53,11 @@ export function useRaceResult(sessionId: string): RaceResultState {
   async function store(finishSec: number): Promise<void> {
     if (!session || !enrollment) return;
     const entry = { finishSec, splitsSec: readSplitsSec(form.splitTexts), notes: form.notes };
-    const log = raceLog(entry, session, enrollment, currentDay(), currentOrigin());
     const goalMet = meetsGoal(profile, finishSec, enrollment.division);
+    const log = {
+      ...raceLog(entry, session, enrollment, currentDay(), currentOrigin()),
+      metGoalSec: goalMet ? profile.goalSec : undefined,
+    };
     await editProfile((own) => afterRace(own, entry, enrollment.division));
     const wrappedUp = await markDone(sessionId, log);
     toast(goalMet ? 'Result saved. You met your goal, so it is cleared.' : 'Result saved.');

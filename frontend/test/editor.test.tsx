@@ -26,6 +26,20 @@ async function save() {
   await passTime(2000);
 }
 
+it('a saved generated workout names the stations that it helps as edited', async () => {
+  const blocks = [
+    { order: 0, format: 'straight', rounds: 3, items: [{ exerciseId: 'ski', distanceM: 250 }] },
+  ];
+  const record = aWorkout({ source: 'generated', purpose: 'Helps in the race: Row.', blocks });
+  const app = await renderApp({
+    path: '/edit?workoutId=workout',
+    records: [{ type: 'workout', record }],
+  });
+  await type('Rounds', '4');
+  await save();
+  expect(app.stored('workout')[0].purpose).toMatch(/Helps in the race: SkiErg/);
+});
+
 it('acceptance 3: an EMOM block with 70 s of work is not saved, and 60 s is', async () => {
   const app = await renderApp({ path: '/edit' });
   fireEvent.press(screen.getByRole('radio', { name: 'EMOM' }));

@@ -159,6 +159,7 @@ it('a result can be entered after the plan has closed, and corrected as hours an
   const app = await renderApp({
     path: '/wrap-up',
     now: '2027-04-05T09:00:00',
+    profile: { goalSec: 5100 },
     records: planChanges(undefined, closed),
   });
   await press('Enter your result');
@@ -166,6 +167,7 @@ it('a result can be entered after the plan has closed, and corrected as hours an
   await press('Save result');
   await passTime(3000);
   expect(screen.getByText('1:23:00')).toBeOnTheScreen();
+  expect(app.stored('profile')[0].goalSec).toBeUndefined();
   const [{ id }] = app.stored('workoutLog');
   expect(app.stored('planSession')).toContainEqual(
     expect.objectContaining({ id: 'race', status: 'done', logId: id }),
@@ -177,6 +179,7 @@ it('a result can be entered after the plan has closed, and corrected as hours an
   await press('Save changes');
   await passTime(3000);
   expect(screen.getByText('1:32:00')).toBeOnTheScreen();
+  expect(app.stored('profile')).toMatchObject([{ goalSec: 5100 }]);
 });
 
 it('readiness shows what was rehearsed, and a goal names two stations to work on', async () => {

@@ -107,7 +107,7 @@ function partsHelped(main: readonly Block[], asked: readonly RacePart[]): RacePa
 /** The intended feel, and the parts of the race that it helps. */
 export function purposeFor(
   main: readonly Block[],
-  { focus, stations = [] }: GeneratorRequest,
+  { focus, stations = [] }: Pick<GeneratorRequest, 'focus' | 'stations'>,
 ): string {
   const efforts = main.map(effortOf);
   const peak = (['hard', 'steady'] as const).find((effort) => efforts.includes(effort)) ?? 'easy';

@@ -67,6 +67,14 @@ export function editedLog(log: WorkoutLog, edit: LogEdit): WorkoutLog {
   };
 }
 
+/** The goal that a race result cleared, if the corrected result misses it. */
+export function goalMissed(
+  { metGoalSec }: WorkoutLog,
+  { finishSec = 0 }: LogEdit,
+): number | undefined {
+  return metGoalSec && finishSec > metGoalSec ? metGoalSec : undefined;
+}
+
 /** Paces that a log offered go with the splits that they rested on. */
 export function offerWithdrawn(log: WorkoutLog, profile: Profile | undefined): Change[] {
   return profile?.paceOffer?.logId === log.id
