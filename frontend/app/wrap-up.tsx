@@ -1,6 +1,6 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { type Plan } from '@hyrox/domain/model/plan';
-import { hasNothingOpen } from '@hyrox/domain/plan/sessionStatus';
+import { hasNothingOpen, isRaceDue } from '@hyrox/domain/plan/sessionStatus';
 import { clockText, minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { Redirect, router } from 'expo-router';
@@ -29,9 +29,7 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
   const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);
   const { enrollment } = plan;
   const today = useCalendarDay();
-  const unentered = plan.sessions.find(
-    ({ kind, scheduledDate }) => kind === 'race' && scheduledDate <= today && !totals.raceSec,
-  );
+  const unentered = !totals.raceSec && plan.sessions.find((session) => isRaceDue(session, today));
   const completion = { value: `${totals.percent}%`, caption: 'Completion' };
   const lead = totals.raceSec
     ? { value: clockText(totals.raceSec), caption: 'Race time' }

@@ -3,7 +3,7 @@ import { planChanges } from '@hyrox/domain/plan/changes';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { setDraftWorkout, useDraft } from '@/store/draft';
 import { smallPlan } from '../../domain/test/support/smallPlan';
-import { press } from './support/athlete';
+import { pick, press } from './support/athlete';
 import { aWorkout, logChange, SEEDED_AT } from './support/records';
 import { passTime, renderApp } from './support/renderApp';
 import { endWorkout, lockFor, saveWorkout, type } from './support/training';
@@ -13,7 +13,6 @@ const open = (options = {}) =>
 const draft = () => useDraft.getState().workout;
 const exercisesOf = ({ blocks }) =>
   blocks.flatMap(({ items }) => items.map(({ exerciseId }) => exerciseOf(exerciseId)));
-const pick = (label, value) => fireEvent(screen.getAllByLabelText(label)[0], 'valueChange', value);
 
 async function toggle(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
-import { press } from './support/athlete';
+import { pick, press } from './support/athlete';
 import { passTime, renderApp } from './support/renderApp';
 import { type } from './support/training';
 
@@ -71,9 +71,6 @@ it('a slow old answer replaces no newer one, online or in the cache that offline
   expect(group('Athletes')).toEqual(['Ana Martín']);
 });
 
-const chooseRace = async (value) =>
-  fireEvent(screen.getAllByLabelText('Race').at(-1), 'valueChange', value);
-
 it('a pace plan opened from an event follows one edited segment, and is saved for that race', async () => {
   const app = await renderApp({ path: '/race/berlin' });
   await press('Plan my pacing');
@@ -89,9 +86,9 @@ it('a pace plan opened from an event follows one edited segment, and is saved fo
 
   await app.relaunch('/pacing?eventId=berlin');
   expect(screen.getByLabelText('Run 1 time')).toHaveDisplayValue('5:00');
-  await chooseRace('none');
+  pick('Race', 'none');
   await type('Target finish time', '1:45:00');
-  await chooseRace('berlin');
+  pick('Race', 'berlin');
   expect(screen.getByLabelText('Target finish time')).toHaveDisplayValue('1:32:04');
   await choose('Relay');
   expect(screen.getByText(/uses the Open shares/)).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import { type Candidate, isAllowed } from './pool';
 import { type GeneratorRequest } from './request';
 import { exercisesOf } from './tally';
 import { wishNotices } from './wishes';
-import { easeNotices, purposeFor, titleFor } from './wording';
+import { easeNotices, purposeFor, reworded, titleFor } from './wording';
 
 /** The warm-up takes up what the main blocks leave over, between these shares of its usual length. */
 const WARM_UP_RANGE = { min: 0.85, max: 1.25 };
@@ -35,16 +35,12 @@ function bookendSetting(request: GeneratorRequest): BookendSetting {
   return { trainee, kit, allows: (exercise) => isAllowed(exercise, request) };
 }
 
-function describeMain(
+function noticesFor(
   main: readonly Block[],
   request: GeneratorRequest,
   pool: readonly Candidate[],
-): { title: string; purpose: string; notices: string[] } {
-  return {
-    title: titleFor(main, request),
-    purpose: purposeFor(main, request),
-    notices: [...easeNotices(request), ...wishNotices(exercisesOf(main), request, pool)],
-  };
+): string[] {
+  return [...easeNotices(request), ...wishNotices(exercisesOf(main), request, pool)];
 }
 
 /** Puts a warm-up and a cool-down round the main blocks, and describes the whole. */
@@ -61,7 +57,9 @@ export function assemble(
     coolDown(main, setting, bookendSec(durationMin).coolDown),
   ].map((block, order) => ({ ...block, order }));
   return {
-    ...describeMain(main, request, pool),
+    title: titleFor(main, request),
+    purpose: purposeFor(main, request),
+    notices: noticesFor(main, request, pool),
     focus,
     level: trainee.level,
     estDurationMin: estimateMin(blocks, trainee),
@@ -89,17 +87,13 @@ export function withMain(
     return remake(main, bookendSetting(request), blockSec(block, trainee));
   };
   const blocks = workout.blocks.map((block) => ({ ...successorOf(block), order: block.order }));
-  const before = describeMain(mainBlocksOf(workout), request, pool);
-  const after = describeMain(main, request, pool);
+  const before = noticesFor(mainBlocksOf(workout), request, pool);
   return {
-    ...workout,
-    title: workout.title === before.title ? after.title : workout.title,
-    purpose: after.purpose,
+    ...reworded(workout, { ...workout, blocks }, request),
     notices: [
-      ...(workout.notices ?? []).filter((notice) => !before.notices.includes(notice)),
-      ...after.notices,
+      ...(workout.notices ?? []).filter((notice) => !before.includes(notice)),
+      ...noticesFor(main, request, pool),
     ],
     estDurationMin: estimateMin(blocks, trainee),
-    blocks,
   };
 }

@@ -103,11 +103,12 @@ export type RaceLink = Pick<PacePlan, 'raceEventId' | 'enrollmentId' | 'raceName
 
 /** The pace plan saved for a race. Of two, the later holds. */
 export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePlan | undefined {
-  const isFor = ({ raceEventId, enrollmentId }: PacePlan): boolean =>
+  const isFor = ({ raceEventId, enrollmentId }: PacePlan): boolean => {
+    if (race.raceEventId) return raceEventId === race.raceEventId;
     // A plan whose race has moved no longer names the event, and keeps its pace plan.
-    race.enrollmentId && !race.raceEventId
-      ? enrollmentId === race.enrollmentId
-      : raceEventId === race.raceEventId && (!!raceEventId || !enrollmentId);
+    if (race.enrollmentId) return enrollmentId === race.enrollmentId;
+    return !raceEventId && !enrollmentId;
+  };
   return plans.filter(isFor).sort((a, b) => earliestFirst(b.updatedAt, a.updatedAt))[0];
 }
 

@@ -1,15 +1,15 @@
 import { kitOn, kitsOf } from '../athlete/kits';
 import { type Trainee } from '../athlete/trainee';
-import { shiftDay } from '../calendar/days';
 import { type Origin, Refusal } from '../model/origin';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Kit } from '../model/profile';
 import { type Workout, type WorkoutBody } from '../model/workout';
 import { type WorkoutSpec } from '../model/workoutSpec';
 import { fitWorkout } from '../workout/fit';
+import { itemsOf } from '../workout/items';
 import { HARD_RPE } from '../workout/targets';
 import { goalWorkOf, withSegmentTargets, withWeakStationWork } from './goalWork';
-import { isOpen, sessionOf } from './sessionStatus';
+import { mayStillBeDone, sessionOf } from './sessionStatus';
 
 type Fittable = Pick<PlanSession, 'spec' | 'scheduledDate' | 'phase' | 'budgetMin' | 'tweaks'>;
 
@@ -107,16 +107,13 @@ export function refitSessions(
   return { ...plan, workouts };
 }
 
-/** A session missed this recently may still be done. */
-const CATCH_UP_DAYS = 7;
-
 /** After new paces, speeds, units or weights: fits the sessions that the athlete may still do. */
 export function refitPlan(plan: Plan, trainee: Trainee, today: string): Plan {
-  const from = shiftDay(today, -CATCH_UP_DAYS);
-  const upcoming = plan.sessions.filter(
-    (session) => isOpen(session) && session.scheduledDate >= from,
+  return refitSessions(
+    plan,
+    plan.sessions.filter((session) => mayStillBeDone(session, today)),
+    trainee,
   );
-  return refitSessions(plan, upcoming, trainee);
 }
 
 export function withSession(plan: Plan, next: PlanSession): Plan {
@@ -158,11 +155,10 @@ export function withOtherWorkout(
   origin: Origin,
 ): Plan {
   const own = withOwnWorkout(plan, sessionId, body, origin);
-  const efforts = body.blocks.flatMap(({ items }) => items.map(({ rpe = 0 }) => rpe));
   return withSession(own, {
     ...sessionOf(own, sessionId),
     kind: body.focus === 'strength' ? 'strength' : 'functional',
-    hard: Math.max(...efforts) >= HARD_RPE,
+    hard: itemsOf(body.blocks).some(({ rpe = 0 }) => rpe >= HARD_RPE),
     raceShare: undefined,
   });
 }

@@ -1,3 +1,4 @@
+import { shiftDay } from '../calendar/days';
 import { Refusal } from '../model/origin';
 import { type Plan, type PlanSession } from '../model/plan';
 
@@ -9,6 +10,18 @@ export const isDone = (session: PlanSession): boolean => session.status === 'don
 
 export function isMissed(session: PlanSession, today: string): boolean {
   return isOpen(session) && session.scheduledDate < today;
+}
+
+/** Today lists a missed session for this long. */
+const MISSED_SHOWN_DAYS = 7;
+
+export function mayStillBeDone(session: PlanSession, today: string): boolean {
+  return isOpen(session) && session.scheduledDate >= shiftDay(today, -MISSED_SHOWN_DAYS);
+}
+
+/** The race takes a result from its day on. */
+export function isRaceDue({ kind, scheduledDate }: PlanSession, today: string): boolean {
+  return kind === 'race' && scheduledDate <= today;
 }
 
 export function sessionState(session: PlanSession, today: string): SessionState {

@@ -2,7 +2,7 @@ import { shortDay } from '../calendar/dayLabels';
 import { daysBetween, shiftDay } from '../calendar/days';
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
 import { capitalised, countOf } from '../text/words';
-import { hasNothingOpen, isDone, isMissed, isOpen } from './sessionStatus';
+import { hasNothingOpen, isDone, isMissed, isOpen, mayStillBeDone } from './sessionStatus';
 import { weekDays } from './weekDays';
 import { summariseWeek, timeOffOn, type WeekSummary } from './weekSummary';
 import { weekOn } from './weeks';
@@ -81,7 +81,6 @@ export function todayState(plan: Plan, today: string, logIds: readonly string[] 
       ? plan.sessions.filter((session) => isMissed(session, today)).reverse()
       : [];
   const day = dayState(plan, today, missed, logIds);
-  const weekAgo = shiftDay(today, -7);
   const shown = 'session' in day ? day.session : undefined;
   return {
     day,
@@ -95,7 +94,7 @@ export function todayState(plan: Plan, today: string, logIds: readonly string[] 
     missed:
       day.kind === 'time_off'
         ? []
-        : missed.filter((session) => session !== shown && session.scheduledDate >= weekAgo),
+        : missed.filter((session) => session !== shown && mayStillBeDone(session, today)),
   };
 }
 

@@ -7,6 +7,7 @@ import { Refusal } from '../model/origin';
 import { type Plan, type PlanSession, type Tweaks } from '../model/plan';
 import { type Kit } from '../model/profile';
 import { type Item } from '../model/workout';
+import { mainBlocksOf } from '../workout/items';
 import { swapOptions } from '../workout/swapOptions';
 import {
   BARE_KITS,
@@ -86,8 +87,8 @@ export function swapChoices(
     ({ toExerciseId }) => toExerciseId === item.exerciseId,
   );
   const planned = exerciseOf(item.replaces && earlier ? earlier.fromExerciseId : item.exerciseId);
-  const main =
-    plan.workouts[session.workoutId]?.blocks.filter((block) => block.role === 'main') ?? [];
+  const workout = plan.workouts[session.workoutId];
+  const main = workout ? mainBlocksOf(workout) : [];
   const inUse = new Set(main.flatMap((block) => block.items.map(({ exerciseId }) => exerciseId)));
   for (const { fromExerciseId } of session.tweaks?.swaps ?? []) inUse.add(fromExerciseId);
   inUse.delete(item.exerciseId);

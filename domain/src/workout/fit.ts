@@ -18,6 +18,7 @@ import { truthfulWording } from './naming';
 import { canRunWith, sessionLimitsNotice } from './notices';
 import { type Setting } from './prescribe';
 import { type Trimmable } from './shorten';
+import { HARD_RPE } from './targets';
 
 export interface FitOptions extends Setting {
   /** A ceiling on `estDurationMin`. */
@@ -28,7 +29,7 @@ export interface FitOptions extends Setting {
 /** An estimate is rounded to the minute, so this much over still reads as the ceiling. */
 const ROUNDING_SEC = 29;
 
-const DEFAULT_RPE = { hard: 8, steady: 7, easy: 4 };
+const DEFAULT_RPE = { hard: HARD_RPE, steady: 7, easy: 4 };
 
 const RACING_KINDS: readonly SessionKind[] = ['station_run', 'simulation', 'race'];
 

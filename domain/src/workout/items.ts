@@ -1,6 +1,6 @@
-import type { Block, Item, WorkoutBody } from '../model/workout';
+import type { Block, Item } from '../model/workout';
 
-export const mainBlocksOf = ({ blocks }: WorkoutBody): Block[] =>
+export const mainBlocksOf = ({ blocks }: { blocks: readonly Block[] }): Block[] =>
   blocks.filter(({ role }) => role === 'main');
 
 /** Every item of these blocks, in order. A loop, because `flatMap` is ten times slower and a plan asks thousands of times. */

@@ -8,6 +8,7 @@ import { FORMAT_LABELS } from '../text/labels';
 import { clockText } from '../text/time';
 import { capitalised, searchForm } from '../text/words';
 import { scoreText } from '../timer/scoreText';
+import { mainBlocksOf } from './items';
 
 const COPY_SUFFIX = ' (copy)';
 
@@ -39,13 +40,11 @@ export function ownWorkouts(workouts: Record<string, Workout>): Workout[] {
 }
 
 function searchText({ title, focus, blocks }: Workout): string {
-  const formats = blocks
-    .filter(({ role }) => role === 'main')
-    .map(({ format, items }) =>
-      [FORMAT_LABELS[format], ...items.map(({ exerciseId }) => exerciseOf(exerciseId).name)].join(
-        ' ',
-      ),
-    );
+  const formats = mainBlocksOf({ blocks }).map(({ format, items }) =>
+    [FORMAT_LABELS[format], ...items.map(({ exerciseId }) => exerciseOf(exerciseId).name)].join(
+      ' ',
+    ),
+  );
   return searchForm([title, focus, ...formats].join(' '));
 }
 

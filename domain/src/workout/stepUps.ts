@@ -3,6 +3,7 @@ import { exerciseOf } from '../catalog/exercises';
 import { type Units } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { doseText, spanText } from './describe';
+import { mainBlocksOf } from './items';
 
 const MAX_LINES = 3;
 
@@ -44,13 +45,10 @@ function itemSteps(before: Item, now: Item, units: Units): (string | false)[] {
   ];
 }
 
-const mainOf = (blocks: readonly Block[]): Block[] =>
-  blocks.filter((block) => block.role === 'main');
-
 /** The ways in which a workout asks more than an earlier one of its family, in a few lines. */
 export function stepUps(before: readonly Block[], now: readonly Block[], units: Units): string[] {
-  const earlier = mainOf(before);
-  const lines = mainOf(now).flatMap((block, index) => {
+  const earlier = mainBlocksOf({ blocks: before });
+  const lines = mainBlocksOf({ blocks: now }).flatMap((block, index) => {
     const old = earlier.find(({ title }) => title && title === block.title) ?? earlier[index];
     if (!old) return [];
     const items = block.items.flatMap((item, place) => {

@@ -1,3 +1,4 @@
+import { isRaceDue } from '@hyrox/domain/plan/sessionStatus';
 import { sessionLabel, sessionTiming } from '@hyrox/domain/plan/todayState';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -38,7 +39,7 @@ export default function SessionScreen(): ReactElement {
   const isRace = session.kind === 'race';
   const small = { variant: 'secondary', size: 'small', className: 'grow' } as const;
   const main = isRace ? (
-    view.today >= session.scheduledDate && <EnterResultButton sessionId={session.id} />
+    isRaceDue(session, view.today) && <EnterResultButton sessionId={session.id} />
   ) : (
     <Button label="Start" icon="play" onPress={view.start} />
   );

@@ -1,6 +1,6 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
-import { isDone, isOpen } from '@hyrox/domain/plan/sessionStatus';
+import { isDone, isOpen, isRaceDue } from '@hyrox/domain/plan/sessionStatus';
 import { titleOf } from '@hyrox/domain/plan/weekSummary';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -22,15 +22,17 @@ interface Props {
 type Choice = [label: string, icon: IconName, act: () => unknown];
 
 function choicesFor({ session, today, actions, onMove }: Props): Choice[] {
-  const { id, logId, kind, scheduledDate } = session;
+  const { id, logId, kind } = session;
   if (isOpen(session)) {
-    const first: Choice =
-      kind === 'race'
-        ? ['Enter your result', 'trophy', () => router.push(`/race-result?sessionId=${id}`)]
-        : ['Move or swap', 'swap-horizontal', () => onMove(id)];
-    const isAhead = kind === 'race' && today < scheduledDate;
+    const enter: Choice = [
+      'Enter your result',
+      'trophy',
+      () => router.push(`/race-result?sessionId=${id}`),
+    ];
+    const move: Choice = ['Move or swap', 'swap-horizontal', () => onMove(id)];
     return [
-      ...(isAhead ? [] : [first]),
+      ...(isRaceDue(session, today) ? [enter] : []),
+      ...(kind === 'race' ? [] : [move]),
       ['Mark done', 'checkmark', () => actions.markDone(id)],
       ['Skip', 'play-skip-forward', () => actions.skip(id)],
     ];

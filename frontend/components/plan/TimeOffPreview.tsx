@@ -19,6 +19,12 @@ interface Props {
   today: string;
 }
 
+function headline(skipped: number, returned: number): string {
+  if (skipped > 0) return `Skips ${countOf(skipped, 'session')}`;
+  if (returned > 0) return `Gives back ${countOf(returned, 'session')}`;
+  return 'No session falls on these days';
+}
+
 export function TimeOffPreview({ before, after, from, to, today }: Props): ReactElement {
   const isTraining = (session: PlanSession): boolean => isOpen(session) && session.kind !== 'race';
   const skipped = before.sessions.filter(
@@ -40,13 +46,7 @@ export function TimeOffPreview({ before, after, from, to, today }: Props): React
   return (
     <Section title="What changes">
       <Card>
-        <Text variant="strong">
-          {skipped.length > 0
-            ? `Skips ${countOf(skipped.length, 'session')}`
-            : returned.length > 0
-              ? `Gives back ${countOf(returned.length, 'session')}`
-              : 'No session falls on these days'}
-        </Text>
+        <Text variant="strong">{headline(skipped.length, returned.length)}</Text>
         <Points lines={skipped.map((session) => line(before, session))} />
         {back.length > 0 && (
           <Text variant="strong">{eased ? 'Then you ease back in' : 'Then you carry on'}</Text>

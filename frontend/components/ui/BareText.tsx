@@ -17,18 +17,26 @@ export interface BareTextProps {
   maxScale?: number;
 }
 
-export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps): ReactElement {
-  const alert = props.role === 'alert' && props.children;
+/** Its own component, so that other text runs no effect. */
+function Announcement({ message }: { message: string }): null {
   useEffect(() => {
-    if (typeof alert === 'string') AccessibilityInfo.announceForAccessibility(alert);
-  }, [alert]);
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return null;
+}
+
+export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps): ReactElement {
+  const { role, children } = props;
   return (
-    <Text
-      {...props}
-      {...(props['aria-hidden'] && UNSPOKEN)}
-      {...(level && { role: 'heading', 'aria-level': level })}
-      numberOfLines={oneLine ? 1 : undefined}
-      maxFontSizeMultiplier={maxScale}
-    />
+    <>
+      <Text
+        {...props}
+        {...(props['aria-hidden'] && UNSPOKEN)}
+        {...(level && { role: 'heading', 'aria-level': level })}
+        numberOfLines={oneLine ? 1 : undefined}
+        maxFontSizeMultiplier={maxScale}
+      />
+      {role === 'alert' && typeof children === 'string' && <Announcement message={children} />}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { type Division } from '@hyrox/domain/model/plan';
 import { type Block, type Item } from '@hyrox/domain/model/workout';
+import { mainBlocksOf } from '@hyrox/domain/workout/items';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { BlockCard } from './BlockCard';
@@ -37,7 +38,7 @@ export function BlockList({
 }: Props): ReactElement {
   const [open, setOpen] = useState<ItemPlace>();
   const close = (): void => setOpen(undefined);
-  const mainBlocks = blocks.filter((block) => block.role === 'main');
+  const mainBlocks = mainBlocksOf({ blocks });
   return (
     <View className="gap-2">
       {blocks.map((block, blockIndex) => (

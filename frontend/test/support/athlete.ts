@@ -8,6 +8,10 @@ export async function press(name: string | RegExp) {
   await passTime();
 }
 
+/** Sets a picker or a slider by its label. */
+export const pick = (label, value) =>
+  fireEvent(screen.getAllByLabelText(label)[0], 'valueChange', value);
+
 export async function signInOnScreen(api: FakeApi, email: string) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
   await press('Send code');

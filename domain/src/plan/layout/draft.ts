@@ -4,6 +4,7 @@ import type { Origin } from '../../model/origin';
 import type { Plan, PlanEnrollment, PlanSession } from '../../model/plan';
 import type { Block, Workout, WorkoutBody } from '../../model/workout';
 import type { WorkoutSpec } from '../../model/workoutSpec';
+import { mainBlocksOf } from '../../workout/items';
 import { isHandEdited, sessionBody } from '../personalise';
 import { isOpen } from '../sessionStatus';
 import { inCalendarOrder } from '../weeks';
@@ -50,7 +51,7 @@ export class Draft {
   }
 
   get main(): Block[] {
-    return this.body.blocks.filter(({ role }) => role === 'main');
+    return mainBlocksOf(this.body);
   }
 
   get minutes(): number {

@@ -125,8 +125,10 @@ function startsTired(yesterday: Placed['spec'], spec: Placed['spec']): boolean {
 
 /** Of two hard days running, one is softened. Beside a kept session, that would be the other. */
 function hardPairCost(first: Placed, second: Placed): number {
-  const other = first.kept ? second : second.kept && first;
-  return other && other.spec.kind === 'simulation' ? COST.simulationLost : COST.hardAfterHard;
+  const losesSimulation =
+    (first.kept && second.spec.kind === 'simulation') ||
+    (second.kept && first.spec.kind === 'simulation');
+  return losesSimulation ? COST.simulationLost : COST.hardAfterHard;
 }
 
 function pairCost(first: Placed, second: Placed): number {

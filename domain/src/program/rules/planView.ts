@@ -5,7 +5,7 @@ import type { Plan, PlanEnrollment, PlanSession } from '../../model/plan';
 import type { Level } from '../../model/vocabulary';
 import type { Block, Item } from '../../model/workout';
 import { lastWeekOf } from '../../plan/weeks';
-import { itemsOf } from '../../workout/items';
+import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { FULL_PLAN_WEEKS } from '../coachingLimits';
 
 /** A session with what the rules ask about its fitted workout. */
@@ -56,7 +56,7 @@ export function viewOf(
     .filter(({ kind }) => kind !== 'race')
     .map((session): Judged => {
       const workout = workouts[session.workoutId];
-      const main = workout?.blocks.filter(({ role }) => role === 'main') ?? [];
+      const main = workout ? mainBlocksOf(workout) : [];
       return {
         daysOut: daysBetween(session.scheduledDate, enrollment.raceDate),
         minutes: workout?.estDurationMin ?? 0,
