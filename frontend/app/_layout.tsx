@@ -6,7 +6,7 @@ import { DialogHost } from '@/components/ui/DialogHost';
 import { Surfaces } from '@/components/ui/Surfaces';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { COLORS } from '@/constants/theme';
-import { useTypefaces } from '@/hooks/useTypefaces';
+import { useTypefaces } from '@/hooks/shell/useTypefaces';
 import { AppProviders } from '@/providers/AppProviders';
 import '../global.css';
 

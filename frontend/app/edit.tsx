@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
-import { useEditorSubject } from '@/hooks/useEditorSubject';
+import { useEditorSubject } from '@/hooks/editor/useEditorSubject';
 
 export default function EditRoute(): ReactElement {
   const { subject, loading } = useEditorSubject();

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FinishScreen } from '@/components/finish/FinishScreen';
 import { NoLiveWorkout } from '@/components/player/NoLiveWorkout';
-import { useEndedWorkout } from '@/hooks/useFinish';
+import { useEndedWorkout } from '@/hooks/player/useFinish';
 
 export default function FinishRoute(): ReactElement {
   const { loaded, running, ended } = useEndedWorkout();

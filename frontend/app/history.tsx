@@ -7,8 +7,8 @@ import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import { useHistoryList } from '@/hooks/useHistoryList';
-import { useLogActions } from '@/hooks/useLogActions';
+import { useHistoryList } from '@/hooks/progress/useHistoryList';
+import { useLogActions } from '@/hooks/progress/useLogActions';
 
 /** "Mar 2027" */
 const monthOf = (day: string): string => `${dayAndMonth(day).slice(-3)} ${day.slice(0, 4)}`;

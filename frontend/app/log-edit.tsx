@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { LogEditForm } from '@/components/progress/LogEditForm';
 import { LogUnavailable } from '@/components/progress/LogUnavailable';
-import { useLog } from '@/hooks/useLog';
+import { useLog } from '@/hooks/progress/useLog';
 
 export default function LogEditScreen(): ReactElement {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();

@@ -15,8 +15,8 @@ import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
-import { useCalendarDay } from '@/hooks/useCalendarDay';
-import { type Place, useOnboarding } from '@/hooks/useOnboarding';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { type Place, useOnboarding } from '@/hooks/profile/useOnboarding';
 
 const PLACES = optionsOf<Place>(['home', 'gym'], {
   home: 'Mostly at home',

@@ -16,7 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
-import { usePacing } from '@/hooks/usePacing';
+import { usePacing } from '@/hooks/raceDay/usePacing';
 
 export default function PacingScreen(): ReactElement {
   const pacing = usePacing(useLocalSearchParams<{ eventId?: string; enrollmentId?: string }>());

@@ -9,8 +9,8 @@ import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useActivePlan } from '@/hooks/useActivePlan';
-import { usePlanChange } from '@/hooks/usePlanChange';
+import { useActivePlan } from '@/hooks/plan/useActivePlan';
+import { usePlanChange } from '@/hooks/plan/usePlanChange';
 
 const TITLE = 'Change date or days';
 

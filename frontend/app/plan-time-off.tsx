@@ -12,8 +12,8 @@ import { Notice } from '@/components/ui/Notice';
 import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { useActivePlan } from '@/hooks/useActivePlan';
-import { useTimeOff } from '@/hooks/useTimeOff';
+import { useActivePlan } from '@/hooks/plan/useActivePlan';
+import { useTimeOff } from '@/hooks/plan/useTimeOff';
 
 const REASONS = optionsOf(['illness', 'travel', 'other'] as const);
 

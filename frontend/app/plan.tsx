@@ -23,13 +23,13 @@ import { Chip } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useAbandonPlan } from '@/hooks/useAbandonPlan';
-import { useMoveSession } from '@/hooks/useMoveSession';
-import { usePlanProgress } from '@/hooks/usePlanProgress';
-import { useReminderSettings } from '@/hooks/useReminderSettings';
-import { useSessionActions } from '@/hooks/useSessionActions';
-import { useShownPlan } from '@/hooks/useShownPlan';
-import { useWeekReview } from '@/hooks/useWeekReview';
+import { useAbandonPlan } from '@/hooks/plan/useAbandonPlan';
+import { useMoveSession } from '@/hooks/plan/useMoveSession';
+import { usePlanProgress } from '@/hooks/plan/usePlanProgress';
+import { useReminderSettings } from '@/hooks/plan/useReminderSettings';
+import { useSessionActions } from '@/hooks/session/useSessionActions';
+import { useShownPlan } from '@/hooks/plan/useShownPlan';
+import { useWeekReview } from '@/hooks/plan/useWeekReview';
 
 function Adjustments({ over }: { over: boolean }): ReactElement {
   return (

@@ -12,7 +12,7 @@ import { StepClocks } from '@/components/player/StepClocks';
 import { StepNotes } from '@/components/player/StepNotes';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { usePlayerScreen } from '@/hooks/usePlayerScreen';
+import { usePlayerScreen } from '@/hooks/player/usePlayerScreen';
 
 export default function PlayerRoute(): ReactElement {
   const {

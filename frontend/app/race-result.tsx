@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useRaceResult } from '@/hooks/useRaceResult';
+import { useRaceResult } from '@/hooks/raceDay/useRaceResult';
 
 export default function RaceResultScreen(): ReactElement {
   const { sessionId = '' } = useLocalSearchParams<{ sessionId?: string }>();

@@ -15,8 +15,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useRaceAims } from '@/hooks/useRaceAims';
-import { useReadiness } from '@/hooks/useReadiness';
+import { useRaceAims } from '@/hooks/raceDay/useRaceAims';
+import { useReadiness } from '@/hooks/raceDay/useReadiness';
 
 export default function ReadinessScreen(): ReactElement {
   const { parts, estimate, error, division, units } = useReadiness();

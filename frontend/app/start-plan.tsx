@@ -25,8 +25,8 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useProgram } from '@/hooks/usePrograms';
-import { type PlanStart, useStartPlan } from '@/hooks/useStartPlan';
+import { useProgram } from '@/hooks/programs/usePrograms';
+import { type PlanStart, useStartPlan } from '@/hooks/programs/useStartPlan';
 
 const WHEN_EARLY = [
   { value: 'base_weeks', label: 'Add base weeks' },

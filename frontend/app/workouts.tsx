@@ -8,7 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { Loading } from '@/components/ui/Loading';
 import { SearchField } from '@/components/ui/SearchField';
-import { useMyWorkouts } from '@/hooks/useMyWorkouts';
+import { useMyWorkouts } from '@/hooks/generator/useMyWorkouts';
 
 function NothingShown({ loaded, count }: { loaded: boolean; count: number }): ReactElement {
   if (!loaded) return <Loading label="Loading your workouts" />;

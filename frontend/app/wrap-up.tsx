@@ -20,10 +20,10 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAbandonPlan } from '@/hooks/useAbandonPlan';
-import { useCalendarDay } from '@/hooks/useCalendarDay';
-import { useShownPlan } from '@/hooks/useShownPlan';
-import { useWrapUp } from '@/hooks/useWrapUp';
+import { useAbandonPlan } from '@/hooks/plan/useAbandonPlan';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useShownPlan } from '@/hooks/plan/useShownPlan';
+import { useWrapUp } from '@/hooks/plan/useWrapUp';
 
 function Finished({ plan }: { plan: Plan }): ReactElement {
   const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);

@@ -8,8 +8,8 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useGate } from '@/hooks/useGate';
-import { useSignIn } from '@/hooks/useSignIn';
+import { useGate } from '@/hooks/shell/useGate';
+import { useSignIn } from '@/hooks/account/useSignIn';
 
 function SignInCard(): ReactElement {
   const form = useSignIn();

@@ -17,10 +17,10 @@ import { BelowFold } from '@/components/ui/BelowFold';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { usePaceOffer } from '@/hooks/usePaceOffer';
-import { useReadiness } from '@/hooks/useReadiness';
-import { useToday } from '@/hooks/useToday';
-import { useWeekReview } from '@/hooks/useWeekReview';
+import { usePaceOffer } from '@/hooks/raceDay/usePaceOffer';
+import { useReadiness } from '@/hooks/raceDay/useReadiness';
+import { useToday } from '@/hooks/today/useToday';
+import { useWeekReview } from '@/hooks/plan/useWeekReview';
 
 // These read logs or rebuild a week, so they are components of their own that mount after first paint.
 const PaceOffer = memo(function PaceOffer(): ReactElement {

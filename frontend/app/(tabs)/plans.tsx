@@ -15,7 +15,7 @@ import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
-import { type PlansTab, usePlansTab } from '@/hooks/usePlansTab';
+import { type PlansTab, usePlansTab } from '@/hooks/programs/usePlansTab';
 
 function Programs({ catalogue, recommendation, others, openProgram }: PlansTab): ReactElement {
   if (!catalogue.data) return <CatalogueState {...catalogue} />;

@@ -17,10 +17,10 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { usePaceOffer } from '@/hooks/usePaceOffer';
-import { useProgress } from '@/hooks/useProgress';
-import { useReadiness } from '@/hooks/useReadiness';
-import { useTrends } from '@/hooks/useTrends';
+import { usePaceOffer } from '@/hooks/raceDay/usePaceOffer';
+import { useProgress } from '@/hooks/progress/useProgress';
+import { useReadiness } from '@/hooks/raceDay/useReadiness';
+import { useTrends } from '@/hooks/progress/useTrends';
 
 const RECENT_LOGS = 3;
 

@@ -10,8 +10,8 @@ import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { useUpcomingEvents } from '@/hooks/useRaceData';
-import { useRaceSearch } from '@/hooks/useRaceSearch';
+import { useUpcomingEvents } from '@/hooks/races/useRaceData';
+import { useRaceSearch } from '@/hooks/races/useRaceSearch';
 
 const FIRST_EVENTS = 8;
 

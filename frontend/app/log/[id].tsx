@@ -13,8 +13,8 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useLog } from '@/hooks/useLog';
-import { useLogActions } from '@/hooks/useLogActions';
+import { useLog } from '@/hooks/progress/useLog';
+import { useLogActions } from '@/hooks/progress/useLogActions';
 import { goBack } from '@/utils/navigation';
 
 export default function LogDetail(): ReactElement {

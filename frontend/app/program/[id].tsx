@@ -11,7 +11,7 @@ import { FigureStrip } from '@/components/ui/Figures';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useProgramDetail } from '@/hooks/useProgramDetail';
+import { useProgramDetail } from '@/hooks/programs/useProgramDetail';
 
 export default function ProgramScreen(): ReactElement {
   const { program, summary, outline, profile, owned, start } = useProgramDetail();

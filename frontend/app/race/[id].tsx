@@ -11,9 +11,9 @@ import { Loading } from '@/components/ui/Loading';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useCalendarDay } from '@/hooks/useCalendarDay';
-import { useRaceEvent } from '@/hooks/useRaceData';
-import { useStartlist } from '@/hooks/useStartlist';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useRaceEvent } from '@/hooks/races/useRaceData';
+import { useStartlist } from '@/hooks/races/useStartlist';
 
 const SORTS = [
   { value: 'pb', label: 'Personal best' },

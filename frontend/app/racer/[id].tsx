@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useAthlete } from '@/hooks/useRaceData';
+import { useAthlete } from '@/hooks/races/useRaceData';
 
 const FIRST_RESULTS = 20;
 

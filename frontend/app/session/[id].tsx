@@ -15,8 +15,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useMoveSession } from '@/hooks/useMoveSession';
-import { useSession } from '@/hooks/useSession';
+import { useMoveSession } from '@/hooks/plan/useMoveSession';
+import { useSession } from '@/hooks/session/useSession';
 
 export default function SessionScreen(): ReactElement {
   const view = useSession(useLocalSearchParams<{ id: string }>().id);

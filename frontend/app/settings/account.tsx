@@ -6,9 +6,9 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useCalendarDay } from '@/hooks/useCalendarDay';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useSyncStatus } from '@/hooks/account/useSyncStatus';
 
 export default function AccountScreen(): ReactElement {
   const sync = useSyncStatus();

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useContactForm } from '@/hooks/useContactForm';
+import { useContactForm } from '@/hooks/account/useContactForm';
 
 export default function Contact(): ReactElement {
   const { message, set, errors, sending, send } = useContactForm();

@@ -21,8 +21,8 @@ import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import { useReminderSettings } from '@/hooks/useReminderSettings';
-import { useSettings } from '@/hooks/useSettings';
+import { useReminderSettings } from '@/hooks/plan/useReminderSettings';
+import { useSettings } from '@/hooks/profile/useSettings';
 
 const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 'Miles' });
 const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Pounds' });

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
-import { useKitForm } from '@/hooks/useKitForm';
+import { useKitForm } from '@/hooks/profile/useKitForm';
 
 /** A kit's name has to fit on a chip. */
 const MAX_NAME_LENGTH = 24;

@@ -18,8 +18,8 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCalendarDay } from '@/hooks/useCalendarDay';
-import { useSettings } from '@/hooks/useSettings';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useSettings } from '@/hooks/profile/useSettings';
 
 const NAMED_AT_MOST = 3;
 

@@ -10,7 +10,7 @@ import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
-import { useProfileForm } from '@/hooks/useProfileForm';
+import { useProfileForm } from '@/hooks/profile/useProfileForm';
 
 export default function ProfileSettings(): ReactElement {
   const { form, set, fiveKmError, save } = useProfileForm();

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useConnectedServices } from '@/hooks/useConnectedServices';
+import { useConnectedServices } from '@/hooks/player/useConnectedServices';
 
 export default function ConnectedServicesRoute(): ReactElement {
   const services = useConnectedServices();

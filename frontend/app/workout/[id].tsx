@@ -12,7 +12,7 @@ import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList } from '@/components/workout/BlockList';
-import { useWorkoutDetail } from '@/hooks/useMyWorkouts';
+import { useWorkoutDetail } from '@/hooks/generator/useMyWorkouts';
 import { goBack } from '@/utils/navigation';
 
 const RESULTS_SHOWN = 3;

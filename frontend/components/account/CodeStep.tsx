@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { type SignInForm } from '@/hooks/useSignIn';
+import { type SignInForm } from '@/hooks/account/useSignIn';
 
 export function CodeStep({ form }: { form: SignInForm }): ReactElement {
   const { problem, sent, busy } = form;

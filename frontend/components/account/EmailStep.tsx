@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { type SignInForm } from '@/hooks/useSignIn';
+import { type SignInForm } from '@/hooks/account/useSignIn';
 
 export function EmailStep({ form }: { form: SignInForm }): ReactElement {
   const { problem, options, busy } = form;

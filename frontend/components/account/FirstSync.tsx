@@ -2,8 +2,8 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
-import { useAccountActions } from '@/hooks/useAccountActions';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useAccountActions } from '@/hooks/account/useAccountActions';
+import { useSyncStatus } from '@/hooks/account/useSyncStatus';
 
 /** Until the first download ends, nobody knows whether this athlete has a plan, so nothing claims to. */
 export function FirstSync(): ReactElement {

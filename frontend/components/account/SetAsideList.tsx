@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { type SyncStatus } from '@/hooks/useSyncStatus';
+import { type SyncStatus } from '@/hooks/account/useSyncStatus';
 
 /** A long list has one cause, which the first few show. */
 const MAX_SHOWN = 20;

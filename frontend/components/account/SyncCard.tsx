@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { type SyncStatus } from '@/hooks/useSyncStatus';
+import { type SyncStatus } from '@/hooks/account/useSyncStatus';
 
 function momentText(instant: string, today: string): string {
   const date = new Date(instant);

@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { Editor } from '@/hooks/useEditor';
+import type { Editor } from '@/hooks/editor/useEditor';
 import { BlockItems } from './BlockItems';
 import { BlockSettings } from './BlockSettings';
 import { Problem } from './Problem';

@@ -7,7 +7,7 @@ import { LoadField } from '@/components/editor/LoadField';
 import { DistanceField } from '@/components/progress/DistanceField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Section } from '@/components/ui/Section';
-import type { Finish } from '@/hooks/useFinish';
+import type { Finish } from '@/hooks/player/useFinish';
 
 type Props = Pick<Finish, 'form' | 'correctable' | 'problems' | 'units' | 'change'> & {
   blocks: readonly Block[];

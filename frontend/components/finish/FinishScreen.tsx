@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useFinish } from '@/hooks/useFinish';
+import { useFinish } from '@/hooks/player/useFinish';
 import { AmrapScore } from './AmrapScore';
 import { CorrectionFields } from './CorrectionFields';
 import { EffortPicker } from './EffortPicker';

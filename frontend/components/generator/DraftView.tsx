@@ -10,8 +10,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
-import type { DraftActions } from '@/hooks/useDraftActions';
-import { usePainted } from '@/hooks/usePainted';
+import type { DraftActions } from '@/hooks/generator/useDraftActions';
+import { usePainted } from '@/hooks/shell/usePainted';
 import { SwapSheet } from './SwapSheet';
 import { WorkoutOverview } from './WorkoutOverview';
 

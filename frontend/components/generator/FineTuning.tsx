@@ -8,7 +8,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { optionsOf } from '@/components/ui/options';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
-import type { GeneratorForm } from '@/hooks/useGeneratorForm';
+import type { GeneratorForm } from '@/hooks/generator/useGeneratorForm';
 
 /** What is set, so that nothing shapes a workout unseen. */
 function summaryOf({ choices: { quiet, stations }, profile }: GeneratorForm): string {

@@ -14,7 +14,7 @@ import { Select } from '@/components/ui/Select';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Generate } from '@/hooks/useGenerate';
+import type { Generate } from '@/hooks/generator/useGenerate';
 import { FineTuning } from './FineTuning';
 import { KitChoice } from './KitChoice';
 

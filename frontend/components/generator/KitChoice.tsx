@@ -2,7 +2,7 @@ import { type ReactElement } from 'react';
 import { KitContents } from '@/components/kits/KitContents';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
-import type { GeneratorForm } from '@/hooks/useGeneratorForm';
+import type { GeneratorForm } from '@/hooks/generator/useGeneratorForm';
 
 /** A saved kit in one tap, then changes that hold for this workout only. */
 export function KitChoice({

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { type ItemPlace } from '@/components/workout/BlockList';
-import type { DraftActions } from '@/hooks/useDraftActions';
+import type { DraftActions } from '@/hooks/generator/useDraftActions';
 
 interface Props {
   draft: DraftActions;

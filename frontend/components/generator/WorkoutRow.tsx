@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import type { WorkoutActions } from '@/hooks/useMyWorkouts';
+import type { WorkoutActions } from '@/hooks/generator/useMyWorkouts';
 
 interface Props extends WorkoutActions {
   workout: Workout;

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { type SessionMove } from '@/hooks/useMoveSession';
+import { type SessionMove } from '@/hooks/plan/useMoveSession';
 
 function OptionRow({
   option,

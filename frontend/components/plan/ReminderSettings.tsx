@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Select } from '@/components/ui/Select';
 import { Toggle } from '@/components/ui/Toggle';
-import { type ReminderChoice } from '@/hooks/useReminderSettings';
+import { type ReminderChoice } from '@/hooks/plan/useReminderSettings';
 
 const FIRST_MINUTE = 4 * 60;
 const STEP_MIN = 30;

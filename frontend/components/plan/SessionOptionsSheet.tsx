@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { type IconName } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { type SessionActions } from '@/hooks/useSessionActions';
+import { type SessionActions } from '@/hooks/session/useSessionActions';
 
 interface Props {
   plan: Plan;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { type DueReview } from '@/hooks/useWeekReview';
+import { type DueReview } from '@/hooks/plan/useWeekReview';
 import { WeekFigures } from './WeekFigures';
 
 const OFFERS: Record<WeekOffer['change'], (week: number) => string> = {

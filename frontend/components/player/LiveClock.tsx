@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/components/ui/Text';
-import { useClock } from '@/hooks/useClock';
+import { useClock } from '@/hooks/player/useClock';
 import { LargeClock, SmallClock } from './ClockText';
 
 const WARNING_SEC = 10;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLiveWorkout, useResumeWorkout } from '@/hooks/useLiveWorkout';
+import { useLiveWorkout, useResumeWorkout } from '@/hooks/player/useLiveWorkout';
 import { LiveClock } from './LiveClock';
 
 const STATUS_WORDS = { running: 'In progress', paused: 'Paused', ended: 'Not saved yet' } as const;

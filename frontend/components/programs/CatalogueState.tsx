@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
-import { type Fetched } from '@/hooks/usePrograms';
+import { type Fetched } from '@/hooks/programs/usePrograms';
 
 /** Stands in for programs that have not been fetched. */
 export function CatalogueState({ problem, retry }: Omit<Fetched<unknown>, 'data'>): ReactElement {

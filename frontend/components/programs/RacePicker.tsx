@@ -6,7 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { NO_RACE, type RaceChoice, type RaceParams } from '@/hooks/useRaceChoice';
+import { NO_RACE, type RaceChoice, type RaceParams } from '@/hooks/programs/useRaceChoice';
 
 interface Props {
   race: Omit<RaceChoice, 'params'>;

@@ -6,7 +6,7 @@ import { ChipSet } from '@/components/ui/ChipGroup';
 import { Labelled } from '@/components/ui/Labelled';
 import { optionsOf } from '@/components/ui/options';
 import { Toggle } from '@/components/ui/Toggle';
-import { type PlanStart } from '@/hooks/useStartPlan';
+import { type PlanStart } from '@/hooks/programs/useStartPlan';
 
 type Props = Pick<PlanStart, 'form' | 'set' | 'errors'>;
 

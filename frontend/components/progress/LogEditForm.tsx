@@ -7,7 +7,7 @@ import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { NumberField } from '@/components/ui/NumberField';
 import { Screen } from '@/components/ui/Screen';
-import { useLogEdit } from '@/hooks/useLogEdit';
+import { useLogEdit } from '@/hooks/progress/useLogEdit';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { DistanceField } from './DistanceField';
 

@@ -6,7 +6,7 @@ import { minutesText } from '@hyrox/domain/text/time';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
-import { useLogTitles } from '@/hooks/useLogTitles';
+import { useLogTitles } from '@/hooks/progress/useLogTitles';
 
 /** Anything shorter would read as 0 km. */
 const MIN_DISTANCE_M = 100;

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { type PaceOfferState } from '@/hooks/usePaceOffer';
+import { type PaceOfferState } from '@/hooks/raceDay/usePaceOffer';
 
 export function PaceOfferCard({
   offer,

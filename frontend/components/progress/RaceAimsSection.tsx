@@ -7,7 +7,7 @@ import { SplitFields } from '@/components/pacing/SplitFields';
 import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Section } from '@/components/ui/Section';
-import { type RaceAims } from '@/hooks/useRaceAims';
+import { type RaceAims } from '@/hooks/raceDay/useRaceAims';
 
 /** A relay's splits are four people's. */
 const OWN_RACES = ['open', 'pro', 'doubles'] as const;

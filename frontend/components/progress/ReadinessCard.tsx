@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { type Readiness } from '@/hooks/useReadiness';
+import { type Readiness } from '@/hooks/raceDay/useReadiness';
 
 const TITLE = 'Race readiness';
 

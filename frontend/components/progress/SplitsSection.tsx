@@ -7,7 +7,7 @@ import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Select } from '@/components/ui/Select';
-import { useLogTitles } from '@/hooks/useLogTitles';
+import { useLogTitles } from '@/hooks/progress/useLogTitles';
 import { SeriesCard } from './SeriesCard';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { type Found } from '@/hooks/useRaceSearch';
+import { type Found } from '@/hooks/races/useRaceSearch';
 import { AthleteRow, EventRow, ResultRow } from './RaceRows';
 import { ResultGroup } from './ResultGroup';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { type RaceTrouble } from '@/hooks/useRaceData';
+import { type RaceTrouble } from '@/hooks/races/useRaceData';
 
 export function TroubleNotice({
   trouble,

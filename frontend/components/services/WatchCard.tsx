@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { ConnectedServices } from '@/hooks/useConnectedServices';
+import type { ConnectedServices } from '@/hooks/player/useConnectedServices';
 
 export function WatchCard({
   watch,

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 
 /** A session that is done or skipped, with its result and the way back. */
 export function ClosedSession({ plan, session, workout, log, reopen }: SessionView): ReactElement {

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { BlockList } from '@/components/workout/BlockList';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 import { PacePlanCard } from './PacePlanCard';
 
 export function EnterResultButton({

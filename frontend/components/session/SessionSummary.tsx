@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TimelineBar } from '@/components/workout/TimelineBar';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 
 /** Keeps a weight on one line with its unit. */
 const unbroken = (text: string): string => text.replace(/(\d|×) /g, '$1\u00a0');

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { BlockList } from '@/components/workout/BlockList';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 import { LastTimeCard } from './LastTimeCard';
 import { SwapList } from './SwapList';
 

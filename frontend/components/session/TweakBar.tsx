@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { type SessionTweaks } from '@/hooks/useSessionTweaks';
+import { type SessionTweaks } from '@/hooks/session/useSessionTweaks';
 
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import { type ReactNode } from 'react';
-import { useBackgroundDuties } from '@/hooks/useBackgroundDuties';
-import { useGate } from '@/hooks/useGate';
-import { gateAllows, useGateRedirect } from '@/hooks/useGateRedirect';
-import { useReminders } from '@/hooks/useReminders';
+import { useBackgroundDuties } from '@/hooks/shell/useBackgroundDuties';
+import { useGate } from '@/hooks/shell/useGate';
+import { gateAllows, useGateRedirect } from '@/hooks/shell/useGateRedirect';
+import { useReminders } from '@/hooks/plan/useReminders';
 
 /** Holds a route's screen back while the athlete may not see it. */
 export function Gated({

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { ClosedSession } from '@/components/session/ClosedSession';
 import { EnterResultButton } from '@/components/session/RaceDay';
 import { Button } from '@/components/ui/Button';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 import { StateCard } from './StateCard';
 import { TrainingCard } from './TrainingCard';
 

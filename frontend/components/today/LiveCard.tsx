@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { LiveClock } from '@/components/player/LiveClock';
 import { Button } from '@/components/ui/Button';
-import { type LiveSummary } from '@/hooks/useLiveWorkout';
+import { type LiveSummary } from '@/hooks/player/useLiveWorkout';
 import { StateCard } from './StateCard';
 
 const WORDS = {

@@ -4,7 +4,7 @@ import { SessionBadges, SessionSummary } from '@/components/session/SessionSumma
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { type SessionView } from '@/hooks/useSession';
+import { type SessionView } from '@/hooks/session/useSession';
 
 /** Today's session: what it is for, what it takes, and Start, Edit and Skip. */
 export function TrainingCard(view: SessionView): ReactElement {

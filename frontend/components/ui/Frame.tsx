@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAvoidsKeyboard } from '@/hooks/useAvoidsKeyboard';
+import { useAvoidsKeyboard } from '@/hooks/shell/useAvoidsKeyboard';
 import { Dock } from './Dock';
 import { ToastFloor } from './ToastFloor';
 

@@ -1,0 +1,82 @@
+import { earliestFirst } from '@hyrox/domain/calendar/days';
+import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { type TemplateSummary } from '@hyrox/domain/model/program';
+import { type Level, LEVELS, type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import {
+  categoriesOf,
+  isTooClose,
+  type Recommendation,
+  recommendProgram,
+} from '@hyrox/domain/plan/recommend';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRecords } from '@/store/records';
+import { useActivePlan } from '@/hooks/plan/useActivePlan';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useProfile } from '@/hooks/profile/useProfile';
+import { usePreparedOutline } from './useProgramOutline';
+import { type Fetched, usePrograms } from './usePrograms';
+import { type RaceChoice, type RaceParams, useRaceChoice } from './useRaceChoice';
+
+type Filters = { category?: string; level?: string };
+
+export interface PlansTab {
+  today: string;
+  plan: Plan | undefined;
+  finished: PlanEnrollment[];
+  race: RaceChoice;
+  raceTooClose: boolean;
+  categories: RaceCategory[];
+  category: RaceCategory;
+  level: Level;
+  catalogue: Fetched<TemplateSummary[]>;
+  recommendation: Recommendation | undefined;
+  others: TemplateSummary[];
+  filter: (filters: Filters & RaceParams) => void;
+  openProgram: (id: string) => void;
+}
+
+/** The filters live in the route, so that a link can set them and going back keeps them. */
+export function usePlansTab(): PlansTab {
+  const asked = useLocalSearchParams<Filters>();
+  const profile = useProfile();
+  const today = useCalendarDay();
+  const plan = useActivePlan();
+  const enrollments = useRecords((records) => records.planEnrollment);
+  const logs = useRecords((records) => records.logs);
+  const race = useRaceChoice();
+  const catalogue = usePrograms();
+
+  const categories = categoriesOf(race.event);
+  const wanted =
+    asked.category ?? plan?.enrollment.division.raceCategory ?? profile.targetRace?.raceCategory;
+  const category = categories.find((each) => each === wanted) ?? categories[0] ?? 'open';
+  const level = LEVELS.find((each) => each === asked.level) ?? profile.level;
+  const shown = (catalogue.data ?? [])
+    .filter((each) => each.raceCategory === category && each.level === level)
+    .sort((a, b) => a.weeks - b.weeks || a.sessionsPerWeek - b.sessionsPerWeek);
+  const recommendation = recommendProgram(shown, {
+    level: profile.level,
+    today,
+    raceDate: race.date,
+    trainedDays: logs.map(({ localDate }) => localDate),
+  });
+  usePreparedOutline(recommendation?.template.id);
+
+  return {
+    today,
+    plan,
+    finished: Object.values(enrollments)
+      .filter(({ status }) => status === 'completed')
+      .sort((a, b) => earliestFirst(b.raceDate, a.raceDate)),
+    race,
+    raceTooClose: race.date !== undefined && isTooClose(today, race.date),
+    categories,
+    category,
+    level,
+    catalogue,
+    recommendation,
+    others: shown.filter((each) => each !== recommendation?.template),
+    filter: (filters) => router.setParams(filters),
+    openProgram: (id) => router.push({ pathname: '/program/[id]', params: { id, ...race.params } }),
+  };
+}

@@ -1,0 +1,51 @@
+import { type Units } from '@hyrox/domain/model/vocabulary';
+import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { daysOfWeek, type TrainedDay, weekStreak } from '@hyrox/domain/progress/streak';
+import {
+  type CategoryVolume,
+  logsOfLastWeeks,
+  type Totals,
+  totalsOf,
+  volumeByCategory,
+} from '@hyrox/domain/progress/totals';
+import { useMemo, useState } from 'react';
+import { useRecords } from '@/store/records';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useProfile } from '@/hooks/profile/useProfile';
+
+interface Progress {
+  logs: LogSummary[];
+  /** False while an empty list may only mean that the device is still being read. */
+  loaded: boolean;
+  today: string;
+  units: Units;
+  streak: number;
+  days: TrainedDay[];
+  /** How many weeks `totals` and `volume` cover, this one included. */
+  periodWeeks: number;
+  setPeriodWeeks: (weeks: number) => void;
+  totals: Totals;
+  volume: CategoryVolume[];
+}
+
+export function useProgress(): Progress {
+  const logs = useRecords((records) => records.logs);
+  const loaded = useRecords((records) => records.historyLoaded);
+  const { units } = useProfile();
+  const today = useCalendarDay();
+  const [periodWeeks, setPeriodWeeks] = useState(1);
+
+  const overall = useMemo(
+    () => ({
+      streak: weekStreak(logs, today),
+      days: daysOfWeek(logs, today),
+    }),
+    [logs, today],
+  );
+  const period = useMemo(() => {
+    const recent = logsOfLastWeeks(logs, today, periodWeeks);
+    return { totals: totalsOf(recent), volume: volumeByCategory(recent) };
+  }, [logs, today, periodWeeks]);
+
+  return { logs, loaded, today, units, periodWeeks, setPeriodWeeks, ...overall, ...period };
+}
