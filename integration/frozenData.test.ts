@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { recordSchemas } from '@hyrox/domain/model/records';
 import { reschedulePlan } from '@hyrox/domain/plan/rebuild';
-import { summariseLog } from '@hyrox/domain/progress/logSummary';
+import { summariseLog } from '@hyrox/domain/log/logSummary';
 import { planOf } from '@hyrox/domain/sync/repairs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { STORE_VERSION } from '../frontend/services/storage/layout';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { summariseLog } from '../progress/logSummary';
+import { summariseLog } from '../log/logSummary';
 import { beginWorkout, logOf } from '../timer/liveWorkout';
 import { adviceFor, replaceableSession } from './planAdvice';
 

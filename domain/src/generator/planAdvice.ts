@@ -3,7 +3,7 @@ import type { Plan, PlanSession } from '../model/plan';
 import { type SessionKind } from '../model/vocabulary';
 import type { Workout } from '../model/workout';
 import { isDone, isOpen } from '../plan/sessionStatus';
-import { type LogSummary } from '../progress/logSummary';
+import { type LogSummary } from '../log/logSummary';
 import { countOf } from '../text/words';
 import { isLegDay } from '../workout/legDay';
 import { type Ease } from './request';

@@ -4,7 +4,7 @@ import { findExercise } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
 import { type Split } from '../model/log';
 import { type RacePart } from '../model/vocabulary';
-import { isTimedWork } from '../progress/logSummary';
+import { isTimedWork } from '../log/logSummary';
 
 /** Outside these multiples of the usual time, a Lap was missed or pressed twice. */
 const BELIEVABLE = { min: 0.5, max: 2 } as const;

@@ -6,7 +6,7 @@ import { type Division } from '../model/plan';
 import { type RacePart, STATION_IDS } from '../model/vocabulary';
 import { fieldSplits, sumOf } from '../pacing/fieldSplits';
 import { RACE_ORDER } from '../pacing/segments';
-import { isMainWork, isTimedWork, logDay } from '../progress/logSummary';
+import { isMainWork, isTimedWork, logDay } from '../log/logSummary';
 import { itemSec } from '../workout/estimate';
 import { FATIGUE_EXPONENT, racePartOf, SAME_LOAD, type Sample, samplesOf } from './evidence';
 

@@ -4,7 +4,7 @@ import { type Split, type WorkoutLog } from '../model/log';
 import { type Division } from '../model/plan';
 import { type RacePart, type Sex, STATION_IDS } from '../model/vocabulary';
 import { sumOf } from '../pacing/fieldSplits';
-import { isMainWork, logDay } from '../progress/logSummary';
+import { isMainWork, logDay } from '../log/logSummary';
 import { racePartOf, SAME_LOAD } from './evidence';
 import { raceFamily } from './raceResult';
 

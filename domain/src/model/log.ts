@@ -10,6 +10,8 @@ import {
   titleSchema,
 } from './fields';
 import { MAX_BLOCKS, MAX_SPLITS } from './limits';
+import { segmentSchema } from './pacePlan';
+import { divisionSchema } from './plan';
 import {
   BLOCK_ROLES,
   EXERCISE_CATEGORIES,
@@ -35,6 +37,11 @@ const splitSchema = z.object({
   role: z.enum(BLOCK_ROLES).optional(),
   reps: z.int().min(0).optional(),
   loadKg: z.number().min(0).optional(),
+  /** How many more reps the athlete says this set had in it. */
+  repsLeft: z.int().min(0).max(20).optional(),
+  /** A lift's target, beside the `reps` and `loadKg` that were done. */
+  plannedReps: z.int().min(0).optional(),
+  plannedLoadKg: z.number().min(0).optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
   /** Doubles: the amount is this athlete's half of a station. */
@@ -64,6 +71,19 @@ export const workoutLogSchema = z.object({
   title: titleSchema.default('Workout'),
   /** Played from a draft that was never saved, so no workout has `workoutId` and none was deleted. */
   oneOff: z.boolean().optional(),
+  /** A tick: its figures are the plan's estimates, so it counts for habit and volume and teaches nothing. */
+  asPlanned: z.boolean().optional(),
+  /** Training outside the plan that was hard, by its content or the athlete's word. */
+  hard: z.boolean().optional(),
+  /** The kind of outing, for one that is no workout of the app's. Only a run moves the paces. */
+  activity: z
+    .enum(['run', 'trail_run', 'walk', 'ride', 'row', 'class', 'sport', 'other'])
+    .optional(),
+  averageHeartRate: z.int().min(1).max(300).optional(),
+  /** The division of a race or simulation, as it was on the day. */
+  division: divisionSchema.optional(),
+  /** The 16 targets that a race or simulation was run against. */
+  targets: z.array(segmentSchema).max(16).optional(),
   /** The work that was done was heavy on the legs. */
   legDay: z.boolean().optional(),
   /** The day it began where the athlete was. */
@@ -80,6 +100,8 @@ export const workoutLogSchema = z.object({
   activeSec: z.int().min(0),
   totalDistanceM: z.int().min(0),
   rpe: rpeSchema.optional(),
+  /** The effort that the session asked for. */
+  plannedRpe: rpeSchema.optional(),
   notes: textSchema.optional(),
   sharedHealth: z.boolean(),
   sharedActivity: z.boolean(),

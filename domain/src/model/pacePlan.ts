@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, ownerSchema, syncedFields, titleSchema } from './fields';
 import { RACE_CATEGORIES, TEAM_SEXES } from './vocabulary';
 
-const segmentSchema = z.object({
+export const segmentSchema = z.object({
   kind: z.enum(['run', 'station']),
   label: titleSchema,
   targetSec: z.int().min(0),

@@ -8,13 +8,15 @@ import {
   titleSchema,
   weekdaySchema,
 } from './fields';
-import { LOAD_KG, MAX_KITS } from './limits';
+import { LOAD_KG, MAX_KITS, MAX_OWN_EXERCISES, MAX_REPS } from './limits';
 import {
   EQUIPMENT_IDS,
   JOINTS,
   LEVELS,
   RACE_CATEGORIES,
+  RACE_PARTS,
   SEXES,
+  STATION_IDS,
   TEAM_SEXES,
   UNITS,
 } from './vocabulary';
@@ -35,6 +37,50 @@ export const kitSchema = z.object({
 });
 export type Kit = z.infer<typeof kitSchema>;
 
+/** Training that the athlete does every week whatever the plan says. */
+export const commitmentSchema = z.object({
+  id: idSchema,
+  weekday: weekdaySchema,
+  title: titleSchema,
+  kind: z.enum(['sport', 'class', 'run']),
+  minutes: z.int().min(10).max(600),
+  hard: z.boolean(),
+});
+export type Commitment = z.infer<typeof commitmentSchema>;
+
+/** A recent best set. `id` is the exercise's. */
+export const bestSetSchema = z.object({
+  id: idSchema,
+  loadKg: z.number().positive().max(LOAD_KG.max),
+  reps: z.int().min(1).max(30),
+  answeredOn: dateSchema.optional(),
+});
+export type BestSet = z.infer<typeof bestSetSchema>;
+
+export const partnerSchema = z.object({
+  sex: z.enum(SEXES),
+  level: z.enum(LEVELS),
+  fiveKmSec: z.int().positive().optional(),
+});
+export type Partner = z.infer<typeof partnerSchema>;
+
+/** The athlete's own changes to a station's race plan. `id` is the station's. */
+const stationChoiceSchema = z.object({
+  id: z.enum(STATION_IDS),
+  /** Doubles: this athlete's share of the work. */
+  ownShare: z.number().min(0).max(1).optional(),
+  /** The reps or metres between rests, in order. */
+  sets: z.array(z.int().min(1).max(MAX_REPS)).max(40).optional(),
+});
+export type StationChoice = z.infer<typeof stationChoiceSchema>;
+
+const ownExerciseSchema = z.object({
+  id: idSchema,
+  name: titleSchema,
+  measure: z.enum(['reps', 'distanceM', 'durationSec']),
+});
+export type OwnExercise = z.infer<typeof ownExerciseSchema>;
+
 export const profileSchema = z.object({
   ...syncedFields,
   userId: ownerSchema,
@@ -54,18 +100,44 @@ export const profileSchema = z.object({
     .default([]),
   /** Date ranges, both ends included, whose kit overrides the weekday's. */
   trips: z
-    .array(z.object({ from: dateSchema, to: dateSchema, kitId: idSchema }))
+    .array(z.object({ id: idSchema.optional(), from: dateSchema, to: dateSchema, kitId: idSchema }))
     .max(100)
     .default([]),
   defaultDurationMin: z.int().min(1).max(240),
+  /** The weekdays whose minutes differ from `defaultDurationMin`. */
+  weekdayMinutes: z
+    .array(z.object({ weekday: weekdaySchema, minutes: z.int().min(10).max(240) }))
+    .max(7)
+    .optional(),
+  longRunDay: weekdaySchema.optional(),
+  commitments: z.array(commitmentSchema).max(14).optional(),
+  /** One length of the gym's sled lane. */
+  sledLaneM: z.number().min(5).max(50).optional(),
+  /** Home sessions make no noise. */
+  quiet: z.boolean().optional(),
   units: z.enum(UNITS),
   fiveKmSec: z.int().positive().optional(),
+  /** The day of an answer. Logs from before it no longer count against it. */
+  fiveKmAnsweredOn: dateSchema.optional(),
+  weeklyKm: z.number().min(0).max(300).optional(),
+  /** Without a break; 0 for a non-runner. */
+  longestRunMin: z.int().min(0).max(600).optional(),
+  volumeAnsweredOn: dateSchema.optional(),
+  lifts: z.array(bestSetSchema).max(40).optional(),
+  /** The most wall balls done without a break, with the race's ball. */
+  unbrokenWallBalls: z.int().min(1).max(MAX_REPS).optional(),
+  weakSpots: z.array(z.enum(RACE_PARTS)).max(3).optional(),
+  partner: partnerSchema.optional(),
+  stationChoices: z.array(stationChoiceSchema).max(STATION_IDS.length).optional(),
+  ownExercises: z.array(ownExerciseSchema).max(MAX_OWN_EXERCISES).optional(),
+  lastRaceSec: z.int().positive().optional(),
+  lastRaceAnsweredOn: dateSchema.optional(),
   /** Learned from splits: this athlete's time for an exercise, as a multiple of the level's usual time. */
   timeFactors: z.record(idSchema, z.number().positive()).default({}),
   /** A finish time to train for. */
   goalSec: z.int().positive().optional(),
   /** The 16 segments of the last race, in race order and without the roxzone: run 1, SkiErg and so on. */
-  lastRaceSplitsSec: z.array(z.int().positive()).length(16).optional(),
+  lastRaceSplitsSec: z.array(z.int().positive().nullable()).length(16).optional(),
   lastRaceDivision: z
     .object({ raceCategory: z.enum(RACE_CATEGORIES), sex: z.enum(TEAM_SEXES) })
     .optional(),

@@ -1,6 +1,6 @@
 import { type Plan, type PlanSession } from '../model/plan';
 import { type Units } from '../model/vocabulary';
-import { type LogSummary } from '../progress/logSummary';
+import { type LogSummary } from '../log/logSummary';
 import { minutesText } from '../text/time';
 import { scoreText } from '../timer/scoreText';
 import { stepUps } from '../workout/stepUps';

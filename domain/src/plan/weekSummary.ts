@@ -1,6 +1,6 @@
 import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Phase } from '../model/vocabulary';
-import { type LogSummary } from '../progress/logSummary';
+import { type LogSummary } from '../log/logSummary';
 import { isDone } from './sessionStatus';
 import { lastWeekOf, weekSpan } from './weeks';
 

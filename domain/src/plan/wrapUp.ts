@@ -3,7 +3,7 @@ import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type Plan } from '../model/plan';
-import { finishSecOf } from '../progress/logSummary';
+import { finishSecOf } from '../log/logSummary';
 import { totalsOf } from '../progress/totals';
 import { doseText } from '../workout/describe';
 import { runMetres } from '../workout/estimate';

@@ -5,7 +5,7 @@ import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
 import { sumOf } from '../pacing/fieldSplits';
 import { fittedInto, retimed } from '../timer/outcome';
-import { finishSecOf } from './logSummary';
+import { finishSecOf } from '../log/logSummary';
 
 const MAX_ACTIVE_SEC = 24 * 60 * 60;
 const MAX_TOTAL_METRES = 300_000;

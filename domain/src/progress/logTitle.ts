@@ -1,5 +1,5 @@
 import { type Workout } from '../model/workout';
-import { type LogSummary } from './logSummary';
+import { type LogSummary } from '../log/logSummary';
 
 export const DELETED_WORKOUT = '(deleted workout)';
 

@@ -3,7 +3,7 @@ import { type Split, type WorkoutLog } from '../model/log';
 import { dayAndMonth } from '../calendar/dayLabels';
 import { sumOf } from '../pacing/fieldSplits';
 import { clockText } from '../text/time';
-import { isTimedWork, logDay, type LogSummary } from './logSummary';
+import { isTimedWork, logDay, type LogSummary } from '../log/logSummary';
 
 const REPEATS_CHARTED = 5;
 

@@ -1,5 +1,5 @@
 import { mondayOf, shiftDay } from '../calendar/days';
-import { type LogSummary } from './logSummary';
+import { type LogSummary } from '../log/logSummary';
 
 /** Consecutive Monday-to-Sunday weeks with a log. This week breaks nothing until it is over. */
 export function weekStreak(logs: readonly LogSummary[], today: string): number {

@@ -1,6 +1,6 @@
 import { mondayOf, shiftDay } from '../calendar/days';
 import { EXERCISE_CATEGORIES, type ExerciseCategory } from '../model/vocabulary';
-import { hasSplits, type LogSummary } from './logSummary';
+import { hasSplits, type LogSummary } from '../log/logSummary';
 
 export interface Totals {
   sessions: number;

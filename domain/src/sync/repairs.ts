@@ -10,7 +10,7 @@ import {
   skipOpenSessions,
 } from '../plan/sessionStatus';
 import { weekOn } from '../plan/weeks';
-import { type LogSummary } from '../progress/logSummary';
+import { type LogSummary } from '../log/logSummary';
 
 // Records merge one by one, which can break the rules that span several. These repairs restore
 // them, and come out the same on every device.

@@ -3,7 +3,7 @@ import { exerciseOf } from '../catalog/exercises';
 import { MAX_TITLE_LENGTH } from '../model/limits';
 import { type Origin } from '../model/origin';
 import type { Workout, WorkoutBody } from '../model/workout';
-import { type LogSummary } from '../progress/logSummary';
+import { type LogSummary } from '../log/logSummary';
 import { FORMAT_LABELS } from '../text/labels';
 import { clockText } from '../text/time';
 import { capitalised, searchForm } from '../text/words';

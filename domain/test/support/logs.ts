@@ -1,5 +1,5 @@
 import { workoutLogSchema } from '../../src/model/log';
-import { summariseLog } from '../../src/progress/logSummary';
+import { summariseLog } from '../../src/log/logSummary';
 
 /** An intermediate woman with a 25:00 5 km: 5:16/km at threshold, and 5:45/km at race pace. */
 export const RUNNER = { level: 'intermediate', sex: 'women', units: 'metric', fiveKmSec: 1500 };

@@ -4,7 +4,7 @@ import { workoutLogSchema } from '../../src/model/log';
 import { type Plan, planEnrollmentSchema, planSessionSchema } from '../../src/model/plan';
 import { workoutSchema } from '../../src/model/workout';
 import { inCalendarOrder } from '../../src/plan/weeks';
-import { summariseLog } from '../../src/progress/logSummary';
+import { summariseLog } from '../../src/log/logSummary';
 
 export const NOW = '2027-03-01T08:00:00.000Z';
 export const TRAINEE = { level: 'intermediate', sex: 'women', units: 'metric', kits: [FULL_GYM] };

@@ -1,5 +1,5 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { LogRow } from '@/components/progress/LogRow';

@@ -1,5 +1,5 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
-import { logDay } from '@hyrox/domain/progress/logSummary';
+import { logDay } from '@hyrox/domain/log/logSummary';
 import { DELETED_WORKOUT } from '@hyrox/domain/progress/logTitle';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { router, useLocalSearchParams } from 'expo-router';

@@ -1,7 +1,7 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { minutesText } from '@hyrox/domain/text/time';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';

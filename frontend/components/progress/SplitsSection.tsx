@@ -1,6 +1,6 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { type SplitSeries } from '@hyrox/domain/progress/splitSeries';
 import { type ReactElement } from 'react';
 import { Loading } from '@/components/ui/Loading';

@@ -4,7 +4,7 @@ import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
 import { resultText } from '@hyrox/domain/plan/lastTime';
 import { type TodayState } from '@hyrox/domain/plan/todayState';
 import { plannedMinOf, titleOf } from '@hyrox/domain/plan/weekSummary';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { ListCard } from '@/components/ui/ListCard';

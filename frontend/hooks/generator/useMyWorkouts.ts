@@ -1,6 +1,6 @@
 import type { Profile } from '@hyrox/domain/model/profile';
 import type { Workout } from '@hyrox/domain/model/workout';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { copyOf, lastResults, ownWorkouts, searchWorkouts } from '@hyrox/domain/workout/myWorkouts';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';

@@ -1,5 +1,5 @@
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { useRecords } from '@/store/records';
 import { useProfile } from '@/hooks/profile/useProfile';
 

@@ -7,7 +7,7 @@ import {
   logEditProblems,
   type LogEditProblems,
 } from '@hyrox/domain/progress/logEdit';
-import { finishSecOf } from '@hyrox/domain/progress/logSummary';
+import { finishSecOf } from '@hyrox/domain/log/logSummary';
 import { clockText } from '@hyrox/domain/text/time';
 import { useState } from 'react';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';

@@ -1,4 +1,4 @@
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { logTitle } from '@hyrox/domain/progress/logTitle';
 import { useShallow } from 'zustand/react/shallow';
 import { useRecords } from '@/store/records';

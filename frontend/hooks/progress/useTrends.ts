@@ -1,4 +1,4 @@
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { latestOfEachWorkout, type SplitSeries } from '@hyrox/domain/progress/splitSeries';
 import { weeklyTotals, type WeekTotals } from '@hyrox/domain/progress/totals';
 import { useMemo, useState } from 'react';

@@ -1,5 +1,5 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { withWorkFilledIn } from '@hyrox/domain/progress/splitWork';
 import { startTransition, useEffect, useState } from 'react';
 import { loadLogs, useRecords } from '@/store/records';

@@ -6,7 +6,7 @@ import { type Workout } from '@hyrox/domain/model/workout';
 import { lastTime, type LastTime } from '@hyrox/domain/plan/lastTime';
 import { isHandEdited, withPlannedWorkout } from '@hyrox/domain/plan/personalise';
 import { isOpen } from '@hyrox/domain/plan/sessionStatus';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { estimateMin } from '@hyrox/domain/workout/estimate';
 import { router } from 'expo-router';
 import { useOptimistic } from 'react';

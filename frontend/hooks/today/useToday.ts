@@ -2,7 +2,7 @@ import { daysBetween } from '@hyrox/domain/calendar/days';
 import { type Plan } from '@hyrox/domain/model/plan';
 import { usualCeilingMin } from '@hyrox/domain/plan/personalise';
 import { todayState, type TodayState } from '@hyrox/domain/plan/todayState';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { useMemo } from 'react';
 import { useRecords } from '@/store/records';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';

@@ -1,5 +1,5 @@
 import { type Change } from '@hyrox/domain/model/records';
-import { type LogSummary } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { type StampClock } from '@hyrox/domain/sync/stamps';
 
 // The keys of an account's folder and what each holds. docs/sync.md describes the format.

@@ -2,7 +2,7 @@ import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change, type RecordOf } from '@hyrox/domain/model/records';
 import { type RecordType } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary, summariseLog } from '@hyrox/domain/progress/logSummary';
+import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
 import { isBefore } from '@hyrox/domain/sync/stamps';
 import { type Month, monthKeyOf, SYNCED } from './layout';
 

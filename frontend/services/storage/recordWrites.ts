@@ -1,5 +1,5 @@
 import { type Change } from '@hyrox/domain/model/records';
-import { summariseLog } from '@hyrox/domain/progress/logSummary';
+import { summariseLog } from '@hyrox/domain/log/logSummary';
 import { isBefore, nextStampMs } from '@hyrox/domain/sync/stamps';
 import { type AccountFolder } from './accountFolder';
 import { type Entry } from './keyValueStore';
