@@ -37,6 +37,21 @@ export const itemSchema = z.object({
   targetSec: z.int().positive().optional(),
   /** Doubles: the amount is this athlete's half of a station. Its time, and its Lap, hold the partner's half too. */
   inTurns: z.boolean().optional(),
+  /** In a partner workout, the other person's load. */
+  partnerLoadKg: z.number().min(LOAD_KG.min).max(LOAD_KG.max).optional(),
+  /** A main lift: it comes back week after week, and is logged set by set. */
+  anchor: z.boolean().optional(),
+  /** Why the load or reps differ from last time: "Up 2.5 kg: you had 3 reps left". */
+  reason: lineSchema.optional(),
+  /** Lighter sets before the first working set, lightest first. The block's time includes them. */
+  rampSets: z
+    .array(z.object({ loadKg: z.number().min(LOAD_KG.min).max(LOAD_KG.max), reps: z.int().min(1) }))
+    .max(6)
+    .optional(),
+  /** An easy run's fastest and slowest pace. */
+  paceRangeSecPerKm: z.tuple([z.number().positive(), z.number().positive()]).optional(),
+  /** A station's reps or metres between rests, in order. */
+  breaks: z.array(z.int().min(1).max(MAX_REPS)).max(40).optional(),
   /** A short instruction, such as a tempo. */
   note: lineSchema.optional(),
 });

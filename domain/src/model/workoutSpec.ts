@@ -15,11 +15,16 @@ const itemSpecSchema = itemSchema
     paceZone: true,
     rpe: true,
     inTurns: true,
+    anchor: true,
     note: true,
   })
   .extend({
-    /** For loaded work that is no race station: a share of the exercise's base load. */
+    /** For loaded work that is no race station: a share of the athlete's load for a usual set. */
     baseLoadShare: z.number().positive().max(2).optional(),
+    /** A lift at this share of the athlete's one-rep maximum. It wins over `baseLoadShare`. */
+    oneRepMaxShare: z.number().positive().max(1).optional(),
+    /** A timed run, alone in its block, done as bouts of running with walks between. */
+    runWalk: z.object({ runSec: z.int().min(15), walkSec: z.int().min(15) }).optional(),
   });
 export type ItemSpec = z.infer<typeof itemSpecSchema>;
 
@@ -46,7 +51,10 @@ export type BlockSpec = z.infer<typeof blockSpecSchema>;
 export const workoutSpecSchema = z.object({
   /** Sessions of one family are steps of one progression, and are compared with each other. */
   family: idSchema,
+  /** Kept while the work is as written. With stand-ins, the session is named for what is done. */
   title: titleSchema,
+  /** Follows either title after a comma, as in "Squat and sled, week 3". */
+  titleSuffix: titleSchema.optional(),
   purpose: lineSchema,
   kind: z.enum(SESSION_KINDS),
   focus: z.enum(FOCUSES),
@@ -58,3 +66,17 @@ export const workoutSpecSchema = z.object({
   blocks: z.array(blockSpecSchema).min(1).max(MAX_BLOCKS),
 });
 export type WorkoutSpec = z.infer<typeof workoutSpecSchema>;
+
+/** The athlete's one-tap changes to a session, applied when it is fitted. */
+export const tweaksSchema = z.object({
+  kitId: idSchema.optional(),
+  maxMin: z.int().positive().optional(),
+  easier: z.boolean().optional(),
+  /** Declines what the logs taught: each anchor lift keeps last time's load. */
+  keepLast: z.boolean().optional(),
+  swaps: z
+    .array(z.object({ fromExerciseId: idSchema, toExerciseId: idSchema }))
+    .max(60)
+    .optional(),
+});
+export type Tweaks = z.infer<typeof tweaksSchema>;

@@ -3,10 +3,10 @@ import { isRuledOut } from '../athlete/ruledOut';
 import { type Trainee } from '../athlete/trainee';
 import { ownDivision } from '../catalog/raceStandards';
 import { MAX_TITLE_LENGTH } from '../model/limits';
-import { type Tweaks } from '../model/plan';
+import { type Segment } from '../model/pacePlan';
 import { type SessionKind } from '../model/vocabulary';
 import { type Block, type WorkoutBody } from '../model/workout';
-import { type WorkoutSpec } from '../model/workoutSpec';
+import { type Tweaks, type WorkoutSpec } from '../model/workoutSpec';
 import { type BookendSetting, coolDown, warmUp } from './bookends';
 import { type BookendMin } from './bookendTime';
 import { easedBlocks, withLessWork } from './easier';
@@ -24,6 +24,10 @@ export interface FitOptions extends Setting {
   /** A ceiling on `estDurationMin`. */
   maxMin?: number;
   tweaks?: Tweaks;
+  /** The pace of runs in the race zone. Without it, the athlete's race pace of today. */
+  racePaceSecPerKm?: number;
+  /** The race's 16 targets. A simulation's runs and stations take their times from them. */
+  targets?: readonly Segment[];
 }
 
 /** An estimate is rounded to the minute, so this much over still reads as the ceiling. */

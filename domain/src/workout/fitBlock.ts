@@ -1,9 +1,8 @@
 import { isErg, isPacedRun } from '../athlete/speeds';
 import { exerciseOf } from '../catalog/exercises';
 import { MAX_ITEMS_PER_BLOCK, ROUNDS, TIME_CAP_SEC } from '../model/limits';
-import { type Tweaks } from '../model/plan';
 import { type Block, type Item } from '../model/workout';
-import { type BlockSpec } from '../model/workoutSpec';
+import { type BlockSpec, type Tweaks } from '../model/workoutSpec';
 import { EMOM_WORK_SEC, hasDose, withinEmomMinute } from './doses';
 import { blockSec, itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
