@@ -3,6 +3,8 @@ import { usualWeightsKg } from '../athlete/loads';
 import { exerciseSchema } from '../model/exercise';
 import { EQUIPMENT_IDS, STATION_IDS } from '../model/vocabulary';
 import { exerciseOf, EXERCISES, findExercise } from './exercises';
+import { isOwnExercise, ownExerciseId } from './ownExercises';
+import { searchExercises } from './searchExercises';
 
 describe('the exercise library', () => {
   it('holds at least 150 exercises, 45 with no kit and 25 with one kettlebell', () => {
@@ -36,6 +38,26 @@ describe('the exercise library', () => {
       );
       expect(perSide ? dose % 2 : 0, id).toBe(0);
     }
+  });
+
+  it('marks every jump, squat, lunge and kneeling exercise for the knees, but not running', () => {
+    const isHardOnKnees = ({ jumps, name, instructions }) =>
+      jumps || /squat|lunge|kneel|and knees,|knees down/i.test(`${name} ${instructions}`);
+    expect(
+      EXERCISES.filter((one) => isHardOnKnees(one) && !one.stresses.includes('knees')).map(
+        ({ id }) => id,
+      ),
+    ).toEqual([]);
+    expect(['run', 'treadmill_run', 'strides'].flatMap((id) => exerciseOf(id).stresses)).toEqual(
+      [],
+    );
+  });
+
+  it("reads an athlete's own exercise from its id alone, and finds it by name", () => {
+    const own = exerciseOf(ownExerciseId('  Stairs:  two at a time ', 'durationSec'));
+    expect(own).toMatchObject({ name: 'Stairs: two at a time', measure: 'durationSec', dose: 30 });
+    expect([own.id, 'run'].map(isOwnExercise)).toEqual([true, false]);
+    expect(searchExercises('stair', [own])).toEqual([own]);
   });
 
   it('stands in for an id from a newer release', () => {

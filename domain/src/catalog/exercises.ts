@@ -19,6 +19,7 @@ import { MOBILITY } from './library/mobility';
 import { RACE_STATIONS } from './library/raceStations';
 import { RUNNING } from './library/running';
 import { STRETCHES } from './library/stretches';
+import { unlistedExercise } from './ownExercises';
 
 export const EXERCISES: readonly Exercise[] = [
   ...RACE_STATIONS,
@@ -51,25 +52,5 @@ export function findExercise(id: string): Exercise | undefined {
 
 /** An id from a newer release gives a neutral exercise, so that a synced workout still opens and plays. */
 export function exerciseOf(id: string): Exercise {
-  return (
-    findExercise(id) ?? {
-      id,
-      name: 'Unknown exercise',
-      category: 'other',
-      pattern: 'core',
-      movement: 'brace',
-      uses: [],
-      serves: [],
-      quiet: true,
-      minLevel: 'beginner',
-      stresses: [],
-      measure: 'reps',
-      dose: 10,
-      secPerUnit: 3,
-      instructions: 'This exercise comes from a newer version of the app. Update to see it.',
-      cues: ['Move with control', 'Keep breathing'],
-      easier: 'Do fewer reps',
-      harder: 'Do more reps',
-    }
-  );
+  return findExercise(id) ?? unlistedExercise(id);
 }

@@ -35,7 +35,11 @@ export const exerciseSchema = z.object({
   minLevel: z.enum(LEVELS),
   /** An easy version, chosen for hard work past beginner level only when nothing better fits. */
   gentle: z.boolean().optional(),
-  /** The joints that it loads, for athletes who spare one. */
+  /**
+   * The joints that it loads, for athletes who spare one. Knees: jumps, kneeling, sharp turns and deep
+   * bends, but not plain running, which athletes are asked about apart. Shoulders: pressing, hanging,
+   * reaching overhead and weight on the arms. Back: hinging, curling, twisting and a load on the spine.
+   */
   stresses: z.array(z.enum(JOINTS)),
   /** What `dose` counts: the Item field that carries its target. */
   measure: z.enum(['reps', 'distanceM', 'durationSec']),

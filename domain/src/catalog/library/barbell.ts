@@ -169,7 +169,7 @@ export const BARBELL = entries('other', 'barbell', [
     movement: 'clean',
     uses: ['power'],
     serves: ['sled_pull', 'burpee_broad_jump'],
-    stresses: ['shoulders', 'back'],
+    stresses: ['knees', 'shoulders', 'back'],
     ...reps(5, 4),
     ...twoHands(30, 50),
     quiet: false,

@@ -41,7 +41,7 @@ export const BODYWEIGHT_FOOTWORK = entries('bodyweight', undefined, [
     movement: 'crawl',
     uses: ['circuit'],
     serves: ['burpee_broad_jump'],
-    stresses: ['shoulders'],
+    stresses: ['knees', 'shoulders'],
     ...reps(12, 2.3),
     perSide: true,
     minLevel: 'intermediate',

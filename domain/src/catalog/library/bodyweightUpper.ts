@@ -23,7 +23,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     movement: 'push_up',
     uses: ['lift', 'circuit', 'easy'],
     serves: ['burpee_broad_jump'],
-    stresses: ['shoulders'],
+    stresses: ['knees', 'shoulders'],
     ...reps(12, 2.2),
     gentle: true,
     instructions: 'With your knees down, lower your chest to the floor and press up.',
@@ -38,7 +38,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     movement: 'push_up',
     uses: ['lift'],
     serves: ['burpee_broad_jump'],
-    stresses: ['shoulders'],
+    stresses: ['knees', 'shoulders'],
     ...reps(8, 5.5),
     gentle: true,
     instructions:
@@ -133,7 +133,7 @@ export const BODYWEIGHT_UPPER = entries('bodyweight', undefined, [
     movement: 'push_up',
     uses: ['lift'],
     serves: ['burpee_broad_jump'],
-    stresses: ['shoulders'],
+    stresses: ['knees', 'shoulders'],
     ...reps(10, 4.5),
     gentle: true,
     instructions:

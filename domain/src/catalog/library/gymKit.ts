@@ -93,7 +93,7 @@ export const GYM_KIT = [
       movement: 'row',
       uses: ['lift'],
       serves: ['sled_pull'],
-      stresses: ['shoulders', 'back'],
+      stresses: ['knees', 'shoulders', 'back'],
       ...reps(10, 4),
       ...twoHands(50, 70),
       quiet: false,

@@ -261,7 +261,7 @@ export const KETTLEBELL_UPPER = entries('kettlebell', 'kettlebell', [
     movement: 'get_up',
     uses: ['accessory'],
     serves: ['burpee_broad_jump', 'sandbag_lunge'],
-    stresses: ['knees', 'shoulders'],
+    stresses: ['knees', 'shoulders', 'back'],
     ...reps(4, 25),
     ...oneHand(8, 16),
     perSide: true,

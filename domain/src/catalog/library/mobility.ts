@@ -111,7 +111,7 @@ export const MOBILITY = entries('bodyweight', undefined, [
     movement: 'spine',
     uses: ['warmup', 'easy'],
     serves: ['row', 'ski'],
-    stresses: [],
+    stresses: ['knees'],
     ...reps(8, 4),
     instructions: 'On hands and knees, round your back slowly, then let it arch.',
     cues: ['Move with your breath', 'Stay in a comfortable range'],
@@ -139,7 +139,7 @@ export const MOBILITY = entries('bodyweight', undefined, [
     movement: 'ankles',
     uses: ['warmup'],
     serves: ['run', 'sled_push'],
-    stresses: [],
+    stresses: ['knees'],
     ...reps(12, 2),
     perSide: true,
     instructions:
@@ -155,7 +155,7 @@ export const MOBILITY = entries('bodyweight', undefined, [
     movement: 'spine',
     uses: ['warmup', 'easy'],
     serves: ['ski', 'wall_ball'],
-    stresses: [],
+    stresses: ['shoulders'],
     ...reps(8, 4),
     perSide: true,
     instructions:

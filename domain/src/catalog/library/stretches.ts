@@ -71,7 +71,7 @@ export const STRETCHES = entries('bodyweight', undefined, [
     movement: 'stretch',
     uses: ['cooldown'],
     serves: ['sled_push', 'sandbag_lunge', 'wall_ball'],
-    stresses: [],
+    stresses: ['knees'],
     ...seconds(60),
     perSide: true,
     instructions:
