@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { serverKeys } from '@/constants/queryKeys';
 import { isMissing, isUnreachable } from '@/services/api/apiError';
 import { eventsQuery } from '@/services/api/queries';
-import { fetchAthlete, fetchEvent } from '@/services/api/racesApi';
+import { fetchAthlete, fetchEvent, fetchListing } from '@/services/api/racesApi';
 import { useOnline } from '@/hooks/shell/useOnline';
 
 /** Why race data on screen may be old or missing. */
@@ -56,4 +56,15 @@ export function useAthlete(id: string): RaceData<AthleteDetail> {
   return useRaceData(
     useQuery({ queryKey: serverKeys.athlete(id), queryFn: () => fetchAthlete(id) }),
   );
+}
+
+/** An event as the editor last listed it: null once it is removed, undefined until that is known. */
+export function useEventListing(id: string | undefined): RaceEvent | null | undefined {
+  const { data, isFetching } = useQuery({
+    queryKey: [...serverKeys.event(id ?? ''), 'listing'],
+    queryFn: () => fetchListing(id ?? ''),
+    enabled: id !== undefined,
+  });
+  // An old answer that is being replaced may tell of a move that has since been undone.
+  return isFetching ? undefined : data;
 }

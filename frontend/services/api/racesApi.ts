@@ -5,6 +5,7 @@ import {
   type StartlistSort,
 } from '@hyrox/domain/model/api';
 import { type RaceEvent } from '@hyrox/domain/model/race';
+import { isMissing } from './apiError';
 import { call } from './client';
 
 /** Upcoming events, soonest first. */
@@ -14,6 +15,13 @@ export async function fetchEvents(): Promise<RaceEvent[]> {
 
 export async function fetchEvent(id: string): Promise<RaceEvent> {
   return (await call<{ event: RaceEvent }>({ url: `/events/${encodeURIComponent(id)}` })).event;
+}
+
+/** Null for a removed event, so that the cache keeps that answer as it keeps any other. */
+export function fetchListing(id: string): Promise<RaceEvent | null> {
+  return fetchEvent(id).catch((error: unknown) =>
+    isMissing(error) ? null : Promise.reject(error),
+  );
 }
 
 export function fetchStartlist(

@@ -1,0 +1,6 @@
+import { openURL } from 'expo-linking';
+import { apiAddress } from './address';
+
+export async function openPrivacyPage(): Promise<void> {
+  await openURL(`${apiAddress()}/privacy`);
+}
