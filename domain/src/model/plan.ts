@@ -6,12 +6,13 @@ import {
   lineSchema,
   ownerSchema,
   syncedFields,
+  titleSchema,
   weekdaySchema,
 } from './fields';
 import { programTemplateSchema } from './program';
 import { PHASES, RACE_CATEGORIES, SESSION_KINDS, STATION_IDS, TEAM_SEXES } from './vocabulary';
 import { type Workout } from './workout';
-import { workoutSpecSchema } from './workoutSpec';
+import { tweaksSchema, workoutSpecSchema } from './workoutSpec';
 
 /** The race an athlete has entered, which sets every race load. */
 export const divisionSchema = z.object({
@@ -34,14 +35,48 @@ const planWeekSchema = z.object({
 });
 export type PlanWeek = z.infer<typeof planWeekSchema>;
 
+export const MAX_TIME_OFF = 100;
+export const MAX_TUNE_UPS = 6;
+
+/** Both ends included. */
+const timeOffSchema = z.object({
+  /** Absent in format version 1. */
+  id: idSchema.optional(),
+  from: dateSchema,
+  to: dateSchema,
+  reason: z.enum(['illness', 'travel', 'other']),
+});
+export type TimeOff = z.infer<typeof timeOffSchema>;
+
+/** A race on the way to the one that the plan is for. */
+const tuneUpSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  raceCategory: z.enum(RACE_CATEGORIES),
+  name: titleSchema.optional(),
+});
+export type TuneUp = z.infer<typeof tuneUpSchema>;
+
+/** Entries with an id merge one by one, so two devices can add to such a list at once. */
+const idListSchema = z.array(z.object({ id: idSchema })).max(200);
+
 export const planEnrollmentSchema = z.object({
   ...syncedFields,
   userId: ownerSchema,
   templateId: idSchema,
   raceEventId: idSchema.optional(),
+  /** The event's date as the athlete last saw it. `raceDate` unless given. */
+  raceEventDate: dateSchema.optional(),
   raceName: lineSchema.optional(),
   startDate: dateSchema,
   raceDate: dateSchema,
+  /** A base block: no race is booked, and `raceDate` is the day of its closing test. */
+  noRace: z.boolean().optional(),
+  /** The athlete's start on race day, in minutes after midnight. */
+  waveMinute: z.int().min(0).max(1439).optional(),
+  /** What is ticked on race week's checklist. */
+  checklist: idListSchema.optional(),
+  /** As stored, it says only whether the athlete ended the plan. `derivePlan` gives the rest. */
   status: z.enum(['active', 'completed', 'abandoned']),
   completedAt: instantSchema.optional(),
   /** When the athlete started it. Of two active plans, the later stays. */
@@ -51,68 +86,70 @@ export const planEnrollmentSchema = z.object({
   title: lineSchema.default('Race plan'),
   division: divisionSchema.default({ raceCategory: 'open', sex: 'women' }),
   trainingDays: z.array(weekdaySchema).max(7).default([]),
-  weeks: z.array(planWeekSchema).max(60).default([]),
-  /** What the athlete should know of this plan, such as dropped weeks. */
-  notices: z.array(lineSchema).max(20).default([]),
-  /** Both ends included. */
-  timeOff: z
-    .array(
-      z.object({
-        from: dateSchema,
-        to: dateSchema,
-        reason: z.enum(['illness', 'travel', 'other']),
-      }),
-    )
-    .max(100)
-    .default([]),
+  timeOff: z.array(timeOffSchema).max(MAX_TIME_OFF).default([]),
+  tuneUps: z.array(tuneUpSchema).max(MAX_TUNE_UPS).optional(),
+  /** The scheduler's changes that the athlete declined. */
+  declined: idListSchema.optional(),
   /** The weeks whose review the athlete has answered. */
   reviewedWeeks: z.array(z.int()).max(60).default([]),
+  /** The sessions before this day are stored, and the rest derived. Absent in format version 1, which stored all. */
+  settledUntil: dateSchema.optional(),
+  /** The outline of the weeks that have begun. */
+  weeks: z.array(planWeekSchema).max(60).default([]),
+  /** Format version 1 stored these. They are now derived. */
+  notices: z.array(lineSchema).max(20).default([]),
   /** The changes the athlete accepted, which a rebuild makes again. */
   adjustedWeeks: z
     .array(z.object({ week: z.int().min(1), change: z.enum(['easier', 'harder', 'repeat']) }))
     .max(60)
     .optional(),
-  /** The template as it stood at enrolment, kept while the plan is active so that it can be rebuilt offline. */
+  /** Format version 1 kept the program here. It is now a record of its own. */
   template: programTemplateSchema.optional(),
 });
 export type PlanEnrollment = z.infer<typeof planEnrollmentSchema>;
 
-/** The athlete's one-tap changes to a session. Refitting applies them again; removing one undoes it. */
-const tweaksSchema = z.object({
-  kitId: idSchema.optional(),
-  maxMin: z.int().positive().optional(),
-  easier: z.boolean().optional(),
-  swaps: z
-    .array(z.object({ fromExerciseId: idSchema, toExerciseId: idSchema }))
-    .max(60)
-    .optional(),
-});
-export type Tweaks = z.infer<typeof tweaksSchema>;
+/** The program as it stood at enrolment, so that the plan can be derived offline. `id` is the enrollment's. */
+export const planProgramSchema = z.object({ ...syncedFields, template: programTemplateSchema });
+export type PlanProgram = z.infer<typeof planProgramSchema>;
+
+export { type Tweaks } from './workoutSpec';
 
 export const planSessionSchema = z.object({
   ...syncedFields,
   enrollmentId: idSchema,
+  /** Names "this thread's session in week N", whatever its day. Absent in format version 1. */
+  key: idSchema.optional(),
+  thread: idSchema.optional(),
   week: z.int().min(1),
   /** Counts the week's sessions from 1. */
   day: z.int().min(1),
   /** Days from the week's first day. */
   dayOffset: z.int().min(0).max(7).default(0),
   scheduledDate: dateSchema,
+  /** Where the scheduler put it. A session on any other date was moved, and stays there. */
+  plannedDate: dateSchema.optional(),
   workoutId: idSchema,
+  /** As stored, it says only whether the athlete skipped it. A session is done while a log names it. */
   status: z.enum(['upcoming', 'done', 'skipped']),
   logId: idSchema.optional(),
   phase: z.enum(PHASES).default('base'),
   kind: z.enum(SESSION_KINDS).default('functional'),
   hard: z.boolean().default(false),
   raceShare: z.number().min(0).max(1).optional(),
-  /** The intent that the workout was fitted from. */
+  /** Why this session is on this day, in one line. */
+  why: lineSchema.optional(),
+  /** The intent that the workout is fitted from. */
   spec: workoutSpecSchema.optional(),
   /** The most minutes the plan allows this session, for taper, growth or a return from time off. */
   budgetMin: z.int().positive().optional(),
   /** Set on the first sessions after time off: the share of its planned minutes that this one keeps. */
   returnShare: z.number().positive().max(1).optional(),
-  /** Where the scheduler put it. A session on any other date was moved, and a rebuild leaves it there. */
-  plannedDate: dateSchema.optional(),
+  /** Its day has passed, so it is history and is never laid out again. */
+  settled: z.boolean().optional(),
+  /** The day it was last opened in the player. For that day it keeps its place. */
+  startedOn: dateSchema.optional(),
+  /** The athlete's verdict, on which its thread takes the next step early. */
+  tooEasy: z.boolean().optional(),
   tweaks: tweaksSchema.optional(),
   /** The fitted workout, set while `workoutId` names the athlete's own edit or choice. Nothing refits such a session. */
   plannedWorkoutId: idSchema.optional(),

@@ -103,6 +103,7 @@ export const SESSION_KINDS = [
   'simulation',
   'benchmark',
   'recovery',
+  'commitment',
   'race',
 ] as const;
 export type SessionKind = (typeof SESSION_KINDS)[number];
