@@ -3,13 +3,14 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  lineSchema,
   ownerSchema,
   rpeSchema,
   syncedFields,
   textSchema,
   titleSchema,
 } from './fields';
-import { MAX_BLOCKS, MAX_SPLITS } from './limits';
+import { MAX_BLOCKS, MAX_ITEMS_PER_BLOCK, MAX_SPLITS } from './limits';
 import { segmentSchema } from './pacePlan';
 import { divisionSchema } from './plan';
 import {
@@ -42,6 +43,12 @@ const splitSchema = z.object({
   /** A lift's target, beside the `reps` and `loadKg` that were done. */
   plannedReps: z.int().min(0).optional(),
   plannedLoadKg: z.number().min(0).optional(),
+  /** A set of a main lift. */
+  anchor: z.boolean().optional(),
+  /** The time that it aimed for, as in a simulation. */
+  targetSec: z.int().positive().optional(),
+  /** The effort that it asked for. From 9, a run or a station is a trial. */
+  plannedRpe: rpeSchema.optional(),
   standsInFor: z.enum(RACE_PARTS).optional(),
   paceZone: z.enum(PACE_ZONES).optional(),
   /** Doubles: the amount is this athlete's half of a station. */
@@ -61,8 +68,23 @@ const blockScoreSchema = z.object({
   reps: z.int().min(0).optional(),
   /** A finished For Time's score. */
   timeSec: z.number().min(0).optional(),
+  /** An EMOM's score: the minutes whose work was completed. */
+  minutes: z.int().min(0).optional(),
 });
 export type BlockScore = z.infer<typeof blockScoreSchema>;
+
+/** A block that takes a score, as it was on the day, so that a corrected score can set the work done. */
+const scoredBlockSchema = z.object({
+  blockOrder: z.int().min(0),
+  format: z.enum(FORMATS),
+  heading: lineSchema,
+  lengthSec: z.number().min(0),
+  /** Absent for an AMRAP. */
+  rounds: z.int().min(1).optional(),
+  /** The work of one round, at the athlete's usual speeds. */
+  round: z.array(splitSchema).max(MAX_ITEMS_PER_BLOCK),
+});
+export type ScoredBlock = z.infer<typeof scoredBlockSchema>;
 
 export const workoutLogSchema = z.object({
   ...syncedFields,
@@ -73,12 +95,14 @@ export const workoutLogSchema = z.object({
   oneOff: z.boolean().optional(),
   /** A tick: its figures are the plan's estimates, so it counts for habit and volume and teaches nothing. */
   asPlanned: z.boolean().optional(),
-  /** Training outside the plan that was hard, by its content or the athlete's word. */
+  /** It was hard, by its content or the athlete's word. */
   hard: z.boolean().optional(),
   /** The kind of outing, for one that is no workout of the app's. Only a run moves the paces. */
   activity: z
     .enum(['run', 'trail_run', 'walk', 'ride', 'row', 'class', 'sport', 'other'])
     .optional(),
+  /** What a class that varies worked on that day. */
+  classFocus: z.enum(['legs', 'engine', 'stations']).optional(),
   averageHeartRate: z.int().min(1).max(300).optional(),
   /** The division of a race or simulation, as it was on the day. */
   division: divisionSchema.optional(),
@@ -110,6 +134,7 @@ export const workoutLogSchema = z.object({
     .partialRecord(z.enum(['health', 'activity']), z.enum(SHARE_STATUSES))
     .optional(),
   scores: z.array(blockScoreSchema).max(MAX_BLOCKS).default([]),
+  scoredBlocks: z.array(scoredBlockSchema).max(MAX_BLOCKS).optional(),
   splits: z.array(splitSchema).max(MAX_SPLITS),
 });
 export type WorkoutLog = z.infer<typeof workoutLogSchema>;
