@@ -4,7 +4,6 @@ import { SPLITS_CREDIT } from '@hyrox/domain/pacing/fieldSplits';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { capitalised } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { EstimateCard } from '@/components/progress/EstimateCard';
 import { MeterRow } from '@/components/progress/MeterRow';
 import { RaceAimsSection } from '@/components/progress/RaceAimsSection';
 import { BelowFold } from '@/components/ui/BelowFold';
@@ -19,7 +18,7 @@ import { useRaceAims } from '@/hooks/raceDay/useRaceAims';
 import { useReadiness } from '@/hooks/raceDay/useReadiness';
 
 export default function ReadinessScreen(): ReactElement {
-  const { parts, estimate, error, division, units } = useReadiness();
+  const { parts, error, division, units } = useReadiness();
   const aims = useRaceAims();
   const { raceCategory, sex } = division;
   const shared = raceCategory === 'doubles' ? ' Stations show your half of the work.' : '';
@@ -29,7 +28,6 @@ export default function ReadinessScreen(): ReactElement {
       {error ? <Notice warning message={error} /> : !parts && <Loading label="Reading your logs" />}
       {parts && (
         <>
-          {raceCategory !== 'relay' && <EstimateCard estimate={estimate} />}
           <RaceAimsSection aims={aims} />
           <Section
             title="Rehearsed"

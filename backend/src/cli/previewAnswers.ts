@@ -1,48 +1,18 @@
-import type { Trainee } from '@hyrox/domain/athlete/trainee';
+import { kitsOf } from '@hyrox/domain/athlete/kits';
 import { EXERCISES } from '@hyrox/domain/catalog/exercises';
 import { generateWorkout } from '@hyrox/domain/generator/generate';
 import { type Origin, Refusal } from '@hyrox/domain/model/origin';
-import type { Division } from '@hyrox/domain/model/plan';
-import type { Kit } from '@hyrox/domain/model/profile';
 import { type ProgramTemplate, templateSummarySchema } from '@hyrox/domain/model/program';
-import type { RaceCategory } from '@hyrox/domain/model/vocabulary';
-import { raceSegments } from '@hyrox/domain/pacing/segments';
 import { schedulePlan } from '@hyrox/domain/plan/schedule';
 import { checkDraft } from '@hyrox/domain/program/checkDraft';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { builtInPrograms } from '../../content/programs/catalogue';
-import type { Athlete, Request } from './previewRequest';
+import { divisionOf, traineeIn } from './previewAthlete';
+import { debriefAnswer, forecastAnswer, pacingAnswer } from './previewRace';
+import type { Request } from './previewRequest';
 
 type Ask<Name extends Request['ask']> = Extract<Request, { ask: Name }>;
-
-function kitOf({ equipment, weightsKg = {} }: Athlete): Kit {
-  return { id: 'preview', name: 'Preview', equipment: [...new Set(equipment)], weightsKg };
-}
-
-/** A mixed team's member is shown with the lighter lifts. The stations follow the team. */
-function traineeOf(athlete: Athlete): Trainee {
-  const { level, sex, fiveKmSec, sessionMin } = athlete;
-  return {
-    level,
-    sex: sex === 'mixed' ? 'women' : sex,
-    units: 'metric',
-    fiveKmSec,
-    defaultDurationMin: sessionMin,
-    kits: [kitOf(athlete)],
-  };
-}
-
-function divisionOf(
-  { sex, proLoads, trainsAlone, relayLegs }: Athlete,
-  raceCategory: RaceCategory,
-): Division {
-  if (sex === 'mixed' && (raceCategory === 'open' || raceCategory === 'pro'))
-    throw new Refusal('Only doubles and relay teams can be mixed. Choose women or men.');
-  if (relayLegs && relayLegs[0] === relayLegs[1])
-    throw new Refusal('Choose two different relay legs.');
-  return { raceCategory, sex, proLoads, trainsAlone, relayLegs };
-}
 
 function builtIn(templateId: string): ProgramTemplate {
   const template = builtInPrograms().find(({ id }) => id === templateId);
@@ -60,7 +30,7 @@ function templateOf({ template, templateId }: Ask<'plan'>): ProgramTemplate {
 function planAnswer(request: Ask<'plan'>, origin: Origin): object {
   const { athlete, startDate, raceDate } = request;
   const template = templateOf(request);
-  const trainee = traineeOf(athlete);
+  const trainee = traineeIn({ athlete, logs: [] }, origin);
   const division = divisionOf(athlete, template.raceCategory);
   const plan = schedulePlan(
     { template, trainee, division, startDate, raceDate, trainingDays: athlete.trainingDays },
@@ -84,8 +54,8 @@ function workoutAnswer(
   origin: Origin,
 ): object {
   const body = generateWorkout({
-    trainee: traineeOf(athlete),
-    kit: kitOf(athlete),
+    trainee: traineeIn({ athlete, logs: [] }, origin),
+    kit: kitsOf(traineeIn({ athlete, logs: [] }, origin))[0],
     durationMin,
     focus,
     seed,
@@ -109,6 +79,10 @@ export function answerTo(request: Request, origin: Origin): object {
     case 'plan':
       return planAnswer(request, origin);
     case 'pacing':
-      return { segments: raceSegments(request.raceCategory, request.sex, request.targetSec) };
+      return pacingAnswer(request);
+    case 'forecast':
+      return forecastAnswer(request, origin);
+    case 'debrief':
+      return debriefAnswer(request);
   }
 }

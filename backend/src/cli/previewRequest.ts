@@ -1,41 +1,9 @@
-import { dateSchema, weekdaySchema } from '@hyrox/domain/model/fields';
-import { DURATION_MIN } from '@hyrox/domain/model/limits';
 import { Refusal } from '@hyrox/domain/model/origin';
-import { divisionSchema } from '@hyrox/domain/model/plan';
-import { weightsKgSchema } from '@hyrox/domain/model/profile';
 import { programTemplateSchema } from '@hyrox/domain/model/program';
-import {
-  EQUIPMENT_IDS,
-  LEVELS,
-  RACE_CATEGORIES,
-  TEAM_SEXES,
-  TRAINING_FOCUSES,
-} from '@hyrox/domain/model/vocabulary';
+import { TRAINING_FOCUSES } from '@hyrox/domain/model/vocabulary';
 import { z } from 'zod';
-
-/** From just under the world record to a slow walk. */
-const FIVE_KM_SEC = { min: 12 * 60, max: 75 * 60 };
-
-const daySchema = z
-  .string()
-  .refine(
-    (text) => dateSchema.safeParse(text).success,
-    'expected a real date, written as YYYY-MM-DD',
-  );
-
-// Strict, so that a misspelt optional field is not answered as if it were absent.
-const athleteSchema = z.strictObject({
-  level: z.enum(LEVELS),
-  sex: z.enum(TEAM_SEXES),
-  equipment: z.array(z.enum(EQUIPMENT_IDS)),
-  weightsKg: weightsKgSchema.optional(),
-  trainingDays: z.array(weekdaySchema).optional(),
-  sessionMin: z.int().min(DURATION_MIN.min).max(240).optional(),
-  fiveKmSec: z.number().min(FIVE_KM_SEC.min).max(FIVE_KM_SEC.max).transform(Math.round).optional(),
-  quiet: z.boolean().optional(),
-  ...divisionSchema.pick({ proLoads: true, trainsAlone: true, relayLegs: true }).shape,
-});
-export type Athlete = z.infer<typeof athleteSchema>;
+import { athleteSchema, daySchema } from './previewAthlete';
+import { debriefAskSchema, forecastAskSchema, pacingAskSchema } from './previewRace';
 
 const requestSchema = z.discriminatedUnion(
   'ask',
@@ -58,16 +26,13 @@ const requestSchema = z.discriminatedUnion(
       startDate: daySchema,
       raceDate: daySchema,
     }),
-    z.object({
-      ask: z.literal('pacing'),
-      raceCategory: z.enum(RACE_CATEGORIES),
-      sex: z.enum(TEAM_SEXES),
-      targetSec: z.number(),
-    }),
+    forecastAskSchema,
+    pacingAskSchema,
+    debriefAskSchema,
   ],
   {
     error:
-      'expected an object whose "ask" is exercises, programs, template, workout, plan or pacing',
+      'expected an object whose "ask" is exercises, programs, template, workout, plan, forecast, pacing or debrief',
   },
 );
 export type Request = z.infer<typeof requestSchema>;

@@ -43,3 +43,12 @@ export function weeklyKits(trainee: Trainee): Kit[] {
     (kit, index) => index === 0 || trainee.weekdayKits?.some(({ kitId }) => kitId === kit.id),
   );
 }
+
+/** For an athlete who has not said. */
+const USUAL_SESSION_MIN = 60;
+
+/** The minutes that the athlete has on a weekday. 1 is Monday. */
+export function minutesOn(trainee: Trainee, weekday: number): number {
+  const own = trainee.weekdayMinutes?.find((entry) => entry.weekday === weekday);
+  return own?.minutes ?? trainee.defaultDurationMin ?? USUAL_SESSION_MIN;
+}

@@ -1,4 +1,3 @@
-import { withFiveKmSec } from '../learning/paceOffer';
 import { FIVE_KM_SEC } from '../model/limits';
 import type { Profile } from '../model/profile';
 import { clockText } from '../text/time';
@@ -14,14 +13,5 @@ export function fiveKmProblem(sec: number | undefined): string | undefined {
 }
 
 export function withProfileForm(profile: Profile, form: ProfileForm): Profile {
-  const paced =
-    form.fiveKmSec === profile.fiveKmSec ? profile : withFiveKmSec(profile, form.fiveKmSec);
-  // Learned speeds are multiples of the usual time for a level and load set, so they do not carry over.
-  const sameStandard = form.level === profile.level && form.sex === profile.sex;
-  return {
-    ...paced,
-    ...form,
-    displayName: form.displayName.trim(),
-    timeFactors: sameStandard ? paced.timeFactors : {},
-  };
+  return { ...profile, ...form, displayName: form.displayName.trim() };
 }

@@ -2,10 +2,8 @@ import { loadText, targetDistanceText } from '../athlete/units';
 import { dayAndMonth } from '../calendar/dayLabels';
 import { type RacePart, type Units } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
-import { clockText } from '../text/time';
 import { countOf, listOf } from '../text/words';
 import { implementText } from '../workout/describe';
-import { type FinishEstimate } from './finishEstimate';
 import { type PartReadiness } from './readiness';
 
 export const partsText = (parts: readonly RacePart[]): string =>
@@ -38,19 +36,4 @@ export function rehearsalText(readiness: PartReadiness, units: Units): string {
   const load = best.loadKg ? ` at ${loadText(best.loadKg, units)}` : '';
   const gap = readiness.share < 1 ? ` (${shares})` : '';
   return `Best: ${amountText(readiness, best.amount)}${load} on ${dayAndMonth(best.day)}${gap}.`;
-}
-
-export function rangeText({ lowSec, highSec }: FinishEstimate): string {
-  return `${clockText(lowSec)} to ${clockText(highSec)}`;
-}
-
-/** What an estimate rests on, a sentence apiece. */
-export function basisOf({ day, coverage, timed, scaledUp, assumed }: FinishEstimate): string[] {
-  const what = assumed.length === 0 ? 'the runs and every station' : partsText(timed);
-  return [
-    `From your simulation on ${dayAndMonth(day)}, which timed ${what}: about ${Math.round(coverage * 20) * 5}% of a race.`,
-    scaledUp.length > 0 ? `Done lighter and scaled up to race load: ${partsText(scaledUp)}.` : '',
-    assumed.length > 0 ? `Taken from finishers of your speed: ${partsText(assumed)}.` : '',
-    'It allows for the roxzone and for tiring over a whole race. Floors and sleds vary, so treat it as a guide.',
-  ].filter(Boolean);
 }

@@ -1,37 +1,53 @@
+import { findExercise } from '../catalog/exercises';
+import { sumOf } from '../model/arithmetic';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type ExerciseCategory } from '../model/vocabulary';
+import { type Evidence, evidenceOf } from './evidence';
+import { isTimedWork, racePartOf } from './splits';
+import { asOneRun } from './timedWork';
 
-/** A log without its splits: what lists and totals need, small enough to hold years of in memory. */
-export type LogSummary = Pick<
-  WorkoutLog,
-  | 'id'
-  | 'workoutId'
-  | 'title'
-  | 'oneOff'
-  | 'legDay'
-  | 'sessionId'
-  | 'enrollmentId'
-  | 'family'
-  | 'kind'
-  | 'raceShare'
-  | 'startedAt'
-  | 'activeSec'
-  | 'totalDistanceM'
-  | 'rpe'
-  | 'shareStatus'
-  | 'scores'
-> & {
+export { isMainWork, isTimedWork } from './splits';
+
+const KEPT_FIELDS = [
+  'id',
+  'workoutId',
+  'title',
+  'oneOff',
+  'asPlanned',
+  'hard',
+  'activity',
+  'legDay',
+  'sessionId',
+  'enrollmentId',
+  'family',
+  'kind',
+  'division',
+  'raceShare',
+  'startedAt',
+  'activeSec',
+  'totalDistanceM',
+  'rpe',
+  'plannedRpe',
+  'notes',
+  'shareStatus',
+  'scores',
+] as const satisfies (keyof WorkoutLog)[];
+type KeptFields = Pick<WorkoutLog, (typeof KEPT_FIELDS)[number]>;
+
+interface Running {
+  runM?: number;
+  runSec?: number;
+  /** The longest stretch without a break. */
+  longestRunSec?: number;
+}
+
+/** A log without its splits: what lists, totals and ability need, small enough to hold years of in memory. */
+export interface LogSummary extends KeptFields, Running {
   localDate: string;
   secByCategory: Partial<Record<ExerciseCategory, number>>;
   /** It has splits that can be charted. */
   lapped?: boolean;
-};
-
-export const isMainWork = ({ role = 'main' }: Split): boolean => role === 'main';
-
-/** A Lap ended it after a known amount of main work, so its time shows the athlete's speed. */
-export function isTimedWork(split: Split): boolean {
-  return isMainWork(split) && !split.byClock && split.elapsedSec > 0;
+  evidence?: Evidence;
 }
 
 /** A race's result. In a relay it is the team's time, and the log's active time this athlete's share. */
@@ -46,48 +62,36 @@ export function logDay(log: WorkoutLog): string {
   return log.localDate ?? log.startedAt.slice(0, 10);
 }
 
+function runsIn(log: WorkoutLog): Split[] {
+  const whole = asOneRun(log.activity === 'trail_run' ? { ...log, activity: 'run' } : log);
+  if (whole) return [whole];
+  return log.activity ? [] : log.splits.filter((split) => racePartOf(split) === 'run');
+}
+
+function runningIn(log: WorkoutLog): Running {
+  const runs = runsIn(log);
+  const timesSec = runs.map(({ elapsedSec }) => Math.round(elapsedSec));
+  if (runs.length === 0) return {};
+  return {
+    runM: sumOf(runs.map(({ distanceM = 0 }) => distanceM)),
+    runSec: sumOf(timesSec),
+    longestRunSec: Math.max(...timesSec),
+  };
+}
+
 export function summariseLog(log: WorkoutLog): LogSummary {
   const secByCategory: LogSummary['secByCategory'] = {};
-  for (const { category = 'other', elapsedSec } of log.splits) {
-    secByCategory[category] = (secByCategory[category] ?? 0) + Math.round(elapsedSec);
+  for (const { category, exerciseId = '', elapsedSec } of log.splits) {
+    const key = category ?? findExercise(exerciseId)?.category ?? 'other';
+    secByCategory[key] = (secByCategory[key] ?? 0) + Math.round(elapsedSec);
   }
-  const {
-    id,
-    workoutId,
-    title,
-    oneOff,
-    sessionId,
-    enrollmentId,
-    family,
-    kind,
-    raceShare,
-    startedAt,
-    activeSec,
-    totalDistanceM,
-    rpe,
-    shareStatus,
-    scores,
-  } = log;
   return {
-    id,
-    workoutId,
-    title,
-    oneOff,
-    legDay: log.legDay,
-    sessionId,
-    enrollmentId,
-    family,
-    kind,
-    raceShare,
-    startedAt,
-    activeSec,
-    totalDistanceM,
-    rpe,
-    shareStatus,
-    scores,
+    ...(Object.fromEntries(KEPT_FIELDS.map((field) => [field, log[field]])) as KeptFields),
+    ...runningIn(log),
     localDate: logDay(log),
     secByCategory,
-    lapped: log.splits.some(isTimedWork) || undefined,
+    lapped: (!log.asPlanned && log.splits.some(isTimedWork)) || undefined,
+    evidence: evidenceOf(log),
   };
 }
 

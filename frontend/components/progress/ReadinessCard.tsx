@@ -1,4 +1,4 @@
-import { percentText, rangeText } from '@hyrox/domain/learning/readinessText';
+import { percentText } from '@hyrox/domain/learning/readinessText';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -15,11 +15,11 @@ const TITLE = 'Race readiness';
 const open = (): void => router.push('/readiness');
 
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement | null {
-  const { parts, estimate } = readiness;
+  const { parts } = readiness;
   if (!parts) return null;
   const tried = parts.filter(({ best }) => best);
   // One bar, or a column of zeros, would say nothing that helps in the first weeks.
-  if (tried.length < 2 && !estimate)
+  if (tried.length < 2)
     return (
       <ListCard
         icon="speedometer"
@@ -31,20 +31,14 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
   const full = parts.filter(({ share }) => share === 1).length;
   const untried = parts.length - tried.length;
   const summary = `${full} of ${parts.length} rehearsed at full race distance and load${untried > 0 ? `; ${untried} still to try` : ''}`;
-  const range = estimate && `Finish estimate ${rangeText(estimate)}`;
   return (
-    <Card onPress={open} label={[TITLE, summary, range].filter(Boolean).join(', ')}>
+    <Card onPress={open} label={`${TITLE}, ${summary}`}>
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="label" className="shrink">
           {TITLE}
         </Text>
         <Icon name="chevron-forward" size={18} color="outline" />
       </View>
-      {range ? (
-        <Text variant="heading" tone="accent">
-          {range}
-        </Text>
-      ) : null}
       <View aria-hidden className="gap-1.5">
         {tried.map(({ part, share }) => (
           <View key={part} className="flex-row flex-wrap items-center gap-x-3">

@@ -46,7 +46,7 @@ export function useRaceAims(): RaceAims {
     field:
       lastRaceDivision ??
       (division.raceCategory === 'relay' ? { raceCategory: 'open', sex } : division),
-    texts: lastRaceSplitsSec?.map(clockText) ?? [],
+    texts: lastRaceSplitsSec?.map((sec) => (sec ? clockText(sec) : '')) ?? [],
   };
 
   async function saveGoal(): Promise<void> {

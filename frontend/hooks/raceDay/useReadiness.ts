@@ -1,5 +1,4 @@
 import { shiftDay } from '@hyrox/domain/calendar/days';
-import { type FinishEstimate, finishEstimate } from '@hyrox/domain/learning/finishEstimate';
 import { type PartReadiness, READINESS_WEEKS, readinessOf } from '@hyrox/domain/learning/readiness';
 import { type Division } from '@hyrox/domain/model/plan';
 import { type Units } from '@hyrox/domain/model/vocabulary';
@@ -14,7 +13,6 @@ import { useWholeLogs } from '@/hooks/progress/useWholeLogs';
 export interface Readiness {
   /** Undefined while the logs are being read. */
   parts?: PartReadiness[];
-  estimate?: FinishEstimate;
   error?: string;
   division: Division;
   units: Units;
@@ -33,7 +31,6 @@ export function useReadiness(): Readiness {
   return useMemo(
     () => ({
       parts: logs && readinessOf(logs, division, profile.sex),
-      estimate: logs && finishEstimate(logs, profile, division),
       error,
       division,
       units: profile.units,

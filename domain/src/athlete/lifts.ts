@@ -1,0 +1,17 @@
+import { type Exercise } from '../model/exercise';
+import { type LearnedLift } from './learning/lifts';
+import { relatedOneRepMaxKg } from './relatedLifts';
+import { abilityOf, type Trainee } from './trainee';
+
+export { loadForReps } from '../log/liftOutings';
+
+export type Lift = Pick<LearnedLift, 'oneRepMaxKg' | 'known' | 'last'>;
+
+/** What the athlete can lift in an exercise, for one implement. Undefined for unloaded work. */
+export function liftOf(exercise: Exercise, trainee: Trainee): Lift | undefined {
+  const { lifts } = abilityOf(trainee);
+  const own = lifts[exercise.id];
+  if (own?.known || own?.doubtedKg) return own;
+  const related = relatedOneRepMaxKg(exercise, trainee, lifts);
+  return related && { ...related, last: own?.last };
+}

@@ -1,0 +1,165 @@
+import { zonesOf } from '../athlete/paces';
+import { abilityOf, type Trainee } from '../athlete/trainee';
+import { daysBetween } from '../calendar/days';
+import {
+  fieldParts,
+  finishOf,
+  partsOf,
+  RACE_RUNS,
+  type RaceParts,
+  scaledTo,
+  TIMED_PARTS,
+  type TimedPart,
+} from '../catalog/fieldSplits';
+import { type Segment } from '../model/pacePlan';
+import { type Division } from '../model/plan';
+import { type Level, type RacePart, STATION_IDS } from '../model/vocabulary';
+import { relayTargets } from './relayTargets';
+import { segmentsShaped } from './segments';
+import { partnerOf, partsToday } from './today';
+
+// The figures here summarise 8,434 people with two races, gathered by douxsh/hyrox-race-analysis.
+
+/** How much of an athlete's difference from the field is still there in their next race. */
+const PERSISTENCE: RaceParts = {
+  run: 0.47,
+  ski: 0.61,
+  sled_push: 0.39,
+  sled_pull: 0.47,
+  burpee_broad_jump: 0.59,
+  row: 0.42,
+  farmers_carry: 0.51,
+  sandbag_lunge: 0.45,
+  wall_ball: 0.5,
+  roxzone: 0.5,
+};
+
+/** Shares of the finish time gained over 12 weeks. */
+const GAIN = { realistic: 0.05, stretch: 0.1 };
+const EXPECTED_GAIN: Record<Level, number> = {
+  beginner: 0.045,
+  intermediate: 0.04,
+  advanced: 0.03,
+};
+const GAIN_WEEKS = 12;
+/** Gains slow with time, and stop growing at half a year. */
+const MOST_WEEKS = 26;
+const FIRST_TIMER_ALLOWANCE = 1.4;
+
+export type Verdict = 'realistic' | 'stretch' | 'out_of_reach';
+
+export interface Forecast {
+  todaySec: number;
+  raceDaySec: number;
+  /** Absent without a goal. */
+  verdict?: Verdict;
+  /** Where the time between today and the goal, or else race day, will come from. Largest first. */
+  gains: { part: TimedPart; sec: number }[];
+  /** For the goal, or else for `raceDaySec`. */
+  goalSegments: Segment[];
+}
+
+/** The athlete's race at another finish time: the field's there, with part of their own shape kept. */
+function partsAt(today: RaceParts, division: Division, finishSec: number): RaceParts {
+  const todaySec = finishOf(today);
+  const [peers, aimed] = [fieldParts(division, todaySec), fieldParts(division, finishSec)];
+  const ownSec = (part: TimedPart): number => ((today[part] - peers[part]) * finishSec) / todaySec;
+  return scaledTo(
+    partsOf((part) => aimed[part] + PERSISTENCE[part] * ownSec(part)),
+    finishSec,
+  );
+}
+
+function gainScale(trainee: Trainee, weeks: number): number {
+  const isFirstTimer = !abilityOf(trainee).form.lastRace;
+  const time = Math.sqrt(Math.min(MOST_WEEKS, Math.max(0, weeks)) / GAIN_WEEKS);
+  return time * (isFirstTimer ? FIRST_TIMER_ALLOWANCE : 1);
+}
+
+function verdictOn(gain: number, scale: number): Verdict {
+  if (gain <= GAIN.realistic * scale) return 'realistic';
+  return gain <= GAIN.stretch * scale ? 'stretch' : 'out_of_reach';
+}
+
+/** The 16 targets of this athlete's race at a finish time. */
+export function targetsFor(trainee: Trainee, division: Division, finishSec: number): Segment[] {
+  const today = partsToday(trainee, division);
+  const segments = segmentsShaped(partsAt(today, division, finishSec), finishSec);
+  const legs = division.raceCategory === 'relay' && division.relayLegs;
+  return legs ? relayTargets(segments, today, legs) : segments;
+}
+
+/** `weeks` is the training between what is known of the athlete and the race: see `trainingWeeks`. */
+export function forecast(trainee: Trainee, division: Division, weeks: number): Forecast {
+  const { goalSec } = trainee;
+  const today = partsToday(trainee, division);
+  const todaySec = Math.round(finishOf(today));
+  const scale = gainScale(trainee, weeks);
+  const raceDaySec = Math.round(todaySec * (1 - EXPECTED_GAIN[trainee.level] * scale));
+  const ahead = partsAt(today, division, goalSec && goalSec < todaySec ? goalSec : raceDaySec);
+  return {
+    todaySec,
+    raceDaySec,
+    verdict: goalSec ? verdictOn(1 - goalSec / todaySec, scale) : undefined,
+    gains: TIMED_PARTS.map((part) => ({ part, sec: Math.round(today[part] - ahead[part]) }))
+      .filter(({ sec }) => sec > 0)
+      .sort((a, b) => b.sec - a.sec),
+    goalSegments: targetsFor(trainee, division, goalSec ?? raceDaySec),
+  };
+}
+
+/**
+ * The weeks of a plan whose effect no test has shown yet. They do not count down by the day, or the
+ * forecast of an athlete who trains and only ticks would get worse.
+ */
+export function trainingWeeks(
+  trainee: Trainee,
+  { startDate, raceDate }: { startDate: string; raceDate: string },
+): number {
+  const { speed, form } = abilityOf(trainee);
+  const measuredOn = [
+    form.lastRace?.day,
+    form.simulation && form.simulation.raceShare >= 0.5 ? form.simulation.day : undefined,
+    speed?.change?.by === 'run' ? speed.day : undefined,
+  ].reduce<string>((latest, day = '') => (day > latest ? day : latest), startDate);
+  return Math.max(0, Math.round(daysBetween(measuredOn, raceDate) / 7));
+}
+
+/** The one set of 16 targets, for pacing, simulations, the race card and the debrief. */
+export function raceTargets(trainee: Trainee, division: Division, weeks: number): Segment[] {
+  return forecast(trainee, division, weeks).goalSegments;
+}
+
+export interface RacePaces {
+  todaySecPerKm: number;
+  raceDaySecPerKm: number;
+}
+
+/** Race-pace work moves from today's pace to the goal's, or to the forecast's when the goal is out of reach. */
+export function racePaces(trainee: Trainee, division: Division, weeks: number): RacePaces {
+  const { verdict, raceDaySec, goalSegments } = forecast(trainee, division, weeks);
+  const segments =
+    verdict === 'out_of_reach' ? targetsFor(trainee, division, raceDaySec) : goalSegments;
+  const partner = partnerOf(trainee, division);
+  // Eight kilometres between stations are never quicker than a runner's threshold, nor than a partner can hold.
+  const zones = zonesOf(trainee);
+  const ownLimit = division.raceCategory === 'relay' ? zones.interval : zones.threshold;
+  const quickest = Math.max(ownLimit, partner ? zonesOf(partner).race : 0);
+  const ownLeg = STATION_IDS.indexOf(division.relayLegs?.[0] ?? 'ski');
+  const aimSec = segments[2 * ownLeg]?.targetSec ?? 0;
+  const todaySec = Math.round(partsToday(trainee, division).run / RACE_RUNS);
+  return {
+    todaySecPerKm: Math.max(quickest, todaySec),
+    raceDaySecPerKm: Math.max(quickest, Math.min(todaySec, aimSec)),
+  };
+}
+
+/** The parts that get a thread of their own: those the athlete named, or else the one with most to gain. */
+export function weakSpots(trainee: Trainee, division: Division): RacePart[] {
+  if (trainee.weakSpots?.length) return trainee.weakSpots;
+  const legs = division.raceCategory === 'relay' ? division.relayLegs : undefined;
+  const [largest] = forecast(trainee, division, GAIN_WEEKS).gains.flatMap(({ part }) =>
+    part === 'roxzone' || (legs && part !== 'run' && !legs.includes(part)) ? [] : part,
+  );
+  return [largest ?? 'run'];
+}
