@@ -42,7 +42,7 @@ export const USUAL_RUNNING: Record<Level, { weeklyKm: number; longestRunMin: num
 };
 
 export const USUAL_UNBROKEN_WALL_BALLS: Record<Level, number> = {
-  beginner: 15,
+  beginner: 20,
   intermediate: 30,
   advanced: 50,
 };

@@ -1,11 +1,20 @@
+import { clamp } from '../model/arithmetic';
 import { type PaceZone } from '../model/vocabulary';
 
 // The oxygen cost of running and the share of it that can be held are from Daniels and Gilbert.
 const COST = { rest: -4.6, linear: 0.182258, square: 0.000104 };
 const ZONE_SHARE = { easySlowest: 0.63, easyFastest: 0.735, threshold: 0.88, interval: 0.974 };
 
-/** The race is commonly run 30 to 60 s/km slower than a 5 km. */
-export const RACE_SLOWER_SEC_PER_KM = 45;
+/** The race is commonly run 30 to 60 s/km slower than a 5 km, and quick runners lose the least. */
+const RACE_SLOWER = { share: 0.15, leastSec: 30, mostSec: 50 };
+
+const slowerSec = (fiveKmPace: number): number =>
+  clamp(fiveKmPace * RACE_SLOWER.share, RACE_SLOWER.leastSec, RACE_SLOWER.mostSec);
+
+/** The 5 km time of someone who runs the race's laps in this time. */
+export function fiveKmSecOfLap(lapSec: number): number {
+  return 5 * (lapSec - slowerSec(lapSec / (1 + RACE_SLOWER.share)));
+}
 
 /** Seconds a kilometre. `easy` is the middle of its range. */
 export interface PaceZones extends Record<PaceZone, number> {
@@ -41,6 +50,6 @@ export function paceZones(fiveKmSec: number): PaceZones {
     easy: Math.round((easyFastest + easySlowest) / 2),
     threshold: secPerKmAtCost(ZONE_SHARE.threshold * vdot),
     interval: secPerKmAtCost(ZONE_SHARE.interval * vdot),
-    race: Math.round(fiveKmSec / 5 + RACE_SLOWER_SEC_PER_KM),
+    race: Math.round(fiveKmSec / 5 + slowerSec(fiveKmSec / 5)),
   };
 }

@@ -154,12 +154,21 @@ export function racePaces(trainee: Trainee, division: Division, weeks: number): 
   };
 }
 
-/** The parts that get a thread of their own: those the athlete named, or else the one with most to gain. */
+/** A station this much slower than the field's at the same finish is a weakness in its own right. */
+const WEAK_STATION = 1.15;
+
+/**
+ * The parts that get a thread of their own: those the athlete named, or else the one with most to
+ * gain. That is often running, which must not hide a weak station.
+ */
 export function weakSpots(trainee: Trainee, division: Division): RacePart[] {
   if (trainee.weakSpots?.length) return trainee.weakSpots;
   const legs = division.raceCategory === 'relay' ? division.relayLegs : undefined;
-  const [largest] = forecast(trainee, division, GAIN_WEEKS).gains.flatMap(({ part }) =>
-    part === 'roxzone' || (legs && part !== 'run' && !legs.includes(part)) ? [] : part,
+  const [largest = 'run', next] = forecast(trainee, division, GAIN_WEEKS).gains.flatMap(
+    ({ part }) => (part === 'roxzone' || (legs && part !== 'run' && !legs.includes(part)) ? [] : part),
   );
-  return [largest ?? 'run'];
+  if (largest !== 'run' || !next) return [largest];
+  const today = partsToday(trainee, division);
+  const isWeak = today[next] >= WEAK_STATION * fieldParts(division, finishOf(today))[next];
+  return isWeak ? [largest, next] : [largest];
 }

@@ -9,7 +9,7 @@ import { openDivision, STATION_STANDARDS } from '../../catalog/raceStandards';
 import { type LogSummary } from '../../log/logSummary';
 import { FATIGUE_EXPONENT, type TimedStation } from '../../log/timedWork';
 import { clamp } from '../../model/arithmetic';
-import { type RacePart } from '../../model/vocabulary';
+import { type RacePart, STATION_IDS } from '../../model/vocabulary';
 import { type Answers } from '../answers';
 import { loadFactor, usualFiveKmSec, usualStationSec } from '../levels';
 import { paceZones } from '../zones';
@@ -80,6 +80,14 @@ function sightingsIn(log: LogSummary, answers: Answers): Sighting[] {
 /** One short piece moves a part by at most this. The longer the piece, the more it is believed. */
 const mostMove = (weight: number): number => (weight < 0.5 ? 1.1 : Infinity);
 
+/** A station that was never timed: halfway between the athlete's level and those who run as they do. */
+function untestedSec(part: RacePart, answers: Answers, lapSec: number): number {
+  const run = RACE_RUNS * lapSec;
+  if (part === 'run') return run;
+  const levelSec = usualStationSec(part, answers) * STATION_STANDARDS[part].amount;
+  return Math.sqrt(levelSec * fieldPartsLike(openDivision(answers.sex), { run })[part]);
+}
+
 export function learnRaceForm(
   answers: Answers,
   history: readonly LogSummary[],
@@ -109,11 +117,7 @@ export function learnRaceForm(
     if (sightings.length === 0) continue;
     followSpeed(lapSecOn(log.localDate));
     for (const { part, sec, weight } of sightings) {
-      const nowSec =
-        form.parts[part] ??
-        (part === 'run'
-          ? RACE_RUNS * lapSec
-          : usualStationSec(part, answers) * STATION_STANDARDS[part].amount);
+      const nowSec = form.parts[part] ?? untestedSec(part, answers, lapSec);
       const most = mostMove(weight);
       form.parts[part] = clamp(nowSec + weight * (sec - nowSec), nowSec / most, nowSec * most);
     }
@@ -122,5 +126,7 @@ export function learnRaceForm(
     else form.testedOn = log.localDate;
   }
   followSpeed(lapSecOf(speeds.at(-1)));
+  if (speeds.length > 0)
+    for (const station of STATION_IDS) form.parts[station] ??= untestedSec(station, answers, lapSec);
   return form;
 }

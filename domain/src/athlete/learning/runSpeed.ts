@@ -5,7 +5,7 @@ import { clamp } from '../../model/arithmetic';
 import { FIVE_KM_SEC } from '../../model/limits';
 import { type Answers } from '../answers';
 import { usualFiveKmSec } from '../levels';
-import { paceZones, RACE_SLOWER_SEC_PER_KM } from '../zones';
+import { fiveKmSecOfLap, paceZones } from '../zones';
 import { type PastRace } from './races';
 
 export interface RunSpeed {
@@ -57,8 +57,8 @@ function startingSpeed(answers: Answers, race: PastRace | undefined): RunSpeed |
   const { fiveKmSec, fiveKmAnsweredOn: day = '' } = answers;
   if (fiveKmSec !== undefined) return { fiveKmSec, source: 'answer', day };
   if (!race) return undefined;
-  const secPerKm = race.parts.run / RACE_RUNS - RACE_SLOWER_SEC_PER_KM;
-  return { fiveKmSec: possibleSec(5 * secPerKm), source: 'race', day: race.day };
+  const racedSec = fiveKmSecOfLap(race.parts.run / RACE_RUNS);
+  return { fiveKmSec: possibleSec(racedSec), source: 'race', day: race.day };
 }
 
 function withLogs(
