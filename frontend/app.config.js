@@ -12,7 +12,7 @@ module.exports = {
   version,
   scheme: 'hyroxtraining',
   orientation: 'portrait',
-  userInterfaceStyle: 'dark',
+  userInterfaceStyle: 'automatic',
   backgroundColor: PAGE,
   icon: './assets/images/icon.png',
   updates: { enabled: false },

@@ -1,11 +1,12 @@
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { SplashScreen, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement } from 'react';
 import { Backstage, Gated } from '@/components/shell/Gated';
-import { DialogHost } from '@/components/ui/DialogHost';
+import { Themed } from '@/components/shell/Themed';
+import { Dialogs } from '@/components/ui/Dialogs';
 import { Surfaces } from '@/components/ui/Surfaces';
-import { ToastHost } from '@/components/ui/ToastHost';
-import { COLORS } from '@/constants/theme';
+import { Toasts } from '@/components/ui/Toasts';
+import { useColors } from '@/hooks/shell/useTheme';
 import { useTypefaces } from '@/hooks/shell/useTypefaces';
 import { AppProviders } from '@/providers/AppProviders';
 import '../global.css';
@@ -13,22 +14,34 @@ import '../global.css';
 // `useGateRedirect` hides it. That module runs only once the fonts have loaded, too late to hold it.
 void SplashScreen.preventAutoHideAsync();
 
+function Screens(): ReactElement {
+  const { page } = useColors();
+  return (
+    <ThemeProvider
+      value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+    >
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <Gated routeName={route.name}>{children}</Gated>}
+      />
+    </ThemeProvider>
+  );
+}
+
 export default function RootLayout(): ReactElement {
   const canDrawText = useTypefaces();
   return (
     <AppProviders>
-      <StatusBar style="light" />
-      {canDrawText && (
-        <Surfaces>
-          <Stack
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: COLORS.page } }}
-            screenLayout={({ route, children }) => <Gated routeName={route.name}>{children}</Gated>}
-          />
-          <Backstage />
-        </Surfaces>
-      )}
-      <ToastHost />
-      <DialogHost />
+      <Themed>
+        {canDrawText && (
+          <Surfaces>
+            <Screens />
+            <Backstage />
+          </Surfaces>
+        )}
+        <Toasts />
+        <Dialogs />
+      </Themed>
     </AppProviders>
   );
 }

@@ -16,7 +16,7 @@
       }
       html {
         color-scheme: dark;
-        background: #0e0e0e;
+        background: var(--color-page, #0e0e0e);
       }
       body {
         overflow: hidden;
@@ -31,8 +31,26 @@
         overflow-wrap: break-word;
       }
       :focus-visible {
-        outline: 2px solid #f5f5f5;
+        outline: 2px solid var(--color-ink);
         outline-offset: -2px;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        .appear-rise {
+          animation: rise 180ms ease-out;
+        }
+        .appear-grow {
+          animation: grow 180ms ease-out;
+        }
+      }
+      @keyframes rise {
+        from {
+          translate: 0 24px;
+        }
+      }
+      @keyframes grow {
+        from {
+          scale: 0.6;
+        }
       }
       /* Tabs stay mounted behind the open one; this spares their layout, and takes them out of the keyboard's order. */
       [aria-hidden='true'] main {

@@ -21,9 +21,15 @@ export function unitsOf(distance: DistanceUnit, weight: WeightUnit): Units {
 export const toKg = (value: number, unit: WeightUnit): number =>
   unit === 'lb' ? value * KG_PER_LB : value;
 
-/** The figure to show, to one decimal place. */
-export const fromKg = (kg: number, unit: WeightUnit): number =>
-  Math.round((unit === 'lb' ? kg / KG_PER_LB : kg) * 10) / 10;
+/** What is left of a round trip through the other unit. */
+const FLOAT_NOISE = 1e-6;
+
+/** The figure to show: as it was typed in this unit, such as 62.75, or else to one decimal place. */
+export function fromKg(kg: number, unit: WeightUnit): number {
+  const exact = unit === 'lb' ? kg / KG_PER_LB : kg;
+  const hundredths = Math.round(exact * 100) / 100;
+  return Math.abs(exact - hundredths) < FLOAT_NOISE ? hundredths : Math.round(exact * 10) / 10;
+}
 
 export function loadText(kg: number, units: Units): string {
   const unit = weightUnitOf(units);

@@ -1,28 +1,42 @@
 import { Tabs } from 'expo-router';
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ResumeBar } from '@/components/player/ResumeBar';
-import { TabBar, TABS } from '@/components/shell/TabBar';
-import { InTabs } from '@/components/ui/Frame';
-import { COLORS } from '@/constants/theme';
+import { TAB_BAR_PX, TabBar, TABS } from '@/components/shell/TabBar';
+import { TabBarRoom } from '@/components/ui/Frame';
+
+const LEAST_GAP_PX = 10;
 
 export default function TabsLayout(): ReactElement {
+  const gapPx = Math.max(useSafeAreaInsets().bottom, LEAST_GAP_PX);
+  const [resumeBarPx, setResumeBarPx] = useState(0);
   return (
-    <InTabs value>
+    <TabBarRoom value={gapPx + TAB_BAR_PX + resumeBarPx}>
       <Tabs
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: COLORS.page } }}
-        tabBar={({ state, navigation }) => (
-          <View role="navigation" className="w-full max-w-screen self-center bg-page">
-            {/* Today has a card of its own for it. */}
-            {state.routes[state.index]?.name !== 'index' && <ResumeBar />}
-            <TabBar current={state.routes[state.index]?.name} onOpen={navigation.navigate} />
-          </View>
-        )}
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => {
+          const current = state.routes[state.index]?.name;
+          return (
+            <View
+              role="navigation"
+              pointerEvents="box-none"
+              className="absolute w-full max-w-screen self-center"
+              style={{ bottom: gapPx }}
+            >
+              <View onLayout={({ nativeEvent }) => setResumeBarPx(nativeEvent.layout.height)}>
+                {/* Today has a card of its own for it. */}
+                {current !== 'index' && <ResumeBar />}
+              </View>
+              <TabBar current={current} onOpen={navigation.navigate} />
+            </View>
+          );
+        }}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-    </InTabs>
+    </TabBarRoom>
   );
 }

@@ -23,12 +23,15 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useReminderSettings } from '@/hooks/plan/useReminderSettings';
 import { useSettings } from '@/hooks/profile/useSettings';
+import { chooseTheme, type ThemeChoice, useThemeChoice } from '@/hooks/shell/useTheme';
 
+const THEME_CHOICES = optionsOf<ThemeChoice>(['dark', 'light', 'system']);
 const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 'Miles' });
 const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Pounds' });
 
 export default function Settings(): ReactElement {
   const { profile, email, change } = useSettings();
+  const { choice: theme } = useThemeChoice();
   const reminders = useReminderSettings();
   const { displayName, level, sex, defaultDurationMin, units } = profile;
   return (
@@ -56,6 +59,9 @@ export default function Settings(): ReactElement {
       >
         <LimitChoices limits={profile} onChange={(limits) => change(() => limits)} />
       </Disclosure>
+      <Section title="Appearance" hint="Light is easier to read in the sun.">
+        <Segments label="Theme" options={THEME_CHOICES} value={theme} onChange={chooseTheme} />
+      </Section>
       <Section title="Units">
         <Segments
           label="Distance unit"

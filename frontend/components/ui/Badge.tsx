@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 const VARIANTS = {
-  solid: { surface: 'bg-accent', tone: 'page' },
+  solid: { surface: 'bg-lime', tone: 'on-lime' },
   accent: { surface: 'bg-accent-dim', tone: 'accent' },
   warning: { surface: 'bg-warning-dim', tone: 'warning' },
   muted: { surface: 'bg-raised', tone: 'muted' },
@@ -18,8 +18,8 @@ export function Badge({
 }): ReactElement {
   const { surface, tone } = VARIANTS[variant];
   return (
-    <View className={`max-w-full self-start rounded-sm px-2 py-1 ${surface}`}>
-      <Text variant="tag" tone={tone} className="tracking-[0.6px]">
+    <View className={`max-w-full self-start rounded px-2 py-1 ${surface}`}>
+      <Text variant="tag" tone={tone}>
         {label}
       </Text>
     </View>

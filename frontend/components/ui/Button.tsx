@@ -1,17 +1,13 @@
-import { type ReactElement, useRef } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
-import { ACCENT_GLOW, COLORS } from '@/constants/theme';
+import { type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useColors } from '@/hooks/shell/useTheme';
 import { Icon, type IconName } from './Icon';
+import { Key, TONE_ON } from './Key';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
-const VARIANTS = {
-  primary: { surface: 'bg-accent', tone: 'page' },
-  secondary: { surface: 'bg-raised', tone: 'ink' },
-  danger: { surface: 'bg-warning-dim', tone: 'warning' },
-  quiet: { surface: '', tone: 'accent' },
-} as const;
-
-const SIZES = { small: 'min-h-11 px-3', regular: 'min-h-14 px-4', large: 'min-h-18 px-4' } as const;
+const FACES = { primary: 'lime', secondary: 'raised', danger: 'warning' } as const;
+const HEIGHTS = { small: 'min-h-11', regular: 'min-h-14', large: 'min-h-18' } as const;
 
 interface Props {
   label: string;
@@ -19,9 +15,9 @@ interface Props {
   spokenLabel?: string;
   /** While a promise that it returns is pending, further presses are ignored. */
   onPress: () => unknown;
-  /** One primary button a screen. */
-  variant?: keyof typeof VARIANTS;
-  size?: keyof typeof SIZES;
+  /** One primary button a screen. A quiet one is only its words. */
+  variant?: keyof typeof FACES | 'quiet';
+  size?: keyof typeof HEIGHTS;
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
@@ -30,7 +26,7 @@ interface Props {
 
 export function Button({
   label,
-  spokenLabel,
+  spokenLabel = label,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -39,28 +35,12 @@ export function Button({
   disabled = false,
   className = '',
 }: Props): ReactElement {
-  const { surface, tone } = VARIANTS[variant];
-  const isPending = useRef(false);
-
-  function press(): void {
-    if (isPending.current) return;
-    const result = onPress();
-    if (!(result instanceof Promise)) return;
-    isPending.current = true;
-    void result.finally(() => (isPending.current = false));
-  }
-
-  return (
-    <Pressable
-      role="button"
-      aria-label={spokenLabel ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={press}
-      style={variant === 'primary' && !disabled ? { boxShadow: ACCENT_GLOW } : undefined}
-      className={`min-w-11 flex-row items-center justify-center gap-2 rounded-md py-2 active:opacity-70 ${SIZES[size]} ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
-    >
-      {busy && <ActivityIndicator size="small" color={COLORS[tone]} aria-label="Working" />}
+  const colors = useColors();
+  const tone = variant === 'quiet' ? 'accent' : TONE_ON[FACES[variant]];
+  const tap = { onPress, 'aria-busy': busy, disabled: disabled || busy };
+  const content = (
+    <>
+      {busy && <ActivityIndicator size="small" color={colors[tone]} aria-label="Working" />}
       {icon && !busy && <Icon name={icon} size={18} color={tone} />}
       <Text
         variant={size === 'small' ? 'tag' : 'action'}
@@ -69,6 +49,29 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </>
+  );
+
+  if (variant === 'quiet')
+    return (
+      <Tap
+        {...tap}
+        aria-label={spokenLabel}
+        className={`min-w-11 flex-row items-center justify-center gap-2 rounded px-3 py-2 active:opacity-60 ${HEIGHTS[size]} ${disabled ? 'opacity-40' : ''} ${className}`}
+      >
+        {content}
+      </Tap>
+    );
+  return (
+    <Key
+      {...tap}
+      label={spokenLabel}
+      face={FACES[variant]}
+      large={size !== 'small'}
+      className={`${HEIGHTS[size]} ${className}`}
+      faceClassName="flex-row gap-2 px-2.5 py-1"
+    >
+      {content}
+    </Key>
   );
 }

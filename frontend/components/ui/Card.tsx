@@ -1,12 +1,27 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tap } from './Tap';
 
-const SURFACES = { card: 'bg-card', raised: 'bg-raised', done: 'bg-done' } as const;
+const RIM = 'rounded-md border-2 border-b-6';
+
+export const SURFACES = {
+  card: `${RIM} border-rim bg-card`,
+  raised: `${RIM} border-rim bg-raised`,
+  /** What the athlete is on, or does next. One a screen. */
+  now: `${RIM} border-accent bg-card`,
+  done: `${RIM} border-done-rim bg-done`,
+  /** A well inside a card, for figures or controls. */
+  inset: 'rounded bg-page',
+  /** A target and its reason. */
+  tint: 'rounded bg-accent-dim',
+} as const;
+
+export type Surface = keyof typeof SURFACES;
 
 type Props = {
   children: ReactNode;
-  surface?: keyof typeof SURFACES;
-  /** The lime left edge of something active or done. */
+  surface?: Surface;
+  /** @deprecated Use `surface="now"`, or nothing. */
   stripe?: boolean;
   /** Less padding, for rows. */
   dense?: boolean;
@@ -22,16 +37,15 @@ export function Card({
   onPress,
   label,
 }: Props): ReactElement {
-  const classes = `gap-3 rounded-md ${dense ? 'px-4 py-3' : 'p-5'} ${SURFACES[surface]} ${stripe ? 'border-l-[3px] border-accent' : ''} ${className}`;
+  const classes = `gap-3 ${dense ? 'px-3.5 py-2.5' : 'p-4'} ${SURFACES[stripe && surface !== 'done' ? 'now' : surface]} ${className}`;
   if (!onPress) return <View className={classes}>{children}</View>;
   return (
-    <Pressable
-      role="button"
+    <Tap
       aria-label={label}
-      onPress={() => void onPress()}
-      className={`min-h-11 active:opacity-70 ${classes}`}
+      onPress={onPress}
+      className={`min-h-11 active:top-0.5 active:opacity-80 ${classes}`}
     >
       {children}
-    </Pressable>
+    </Tap>
   );
 }

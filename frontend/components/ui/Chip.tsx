@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Key } from './Key';
 import { Text } from './Text';
 
 interface Props {
@@ -24,21 +24,22 @@ export function Chip({
   icon,
   disabled = false,
 }: Props): ReactElement {
-  const tone = selected ? 'page' : 'ink';
   const choiceRole = exclusive ? 'radio' : 'checkbox';
   return (
-    <Pressable
+    <Key
       role={selected === undefined ? 'button' : choiceRole}
-      aria-label={spokenLabel ?? label}
+      label={spokenLabel ?? label}
       aria-checked={selected}
+      face={selected ? 'lime' : 'raised'}
       disabled={disabled}
-      onPress={() => void onPress()}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded px-3 py-1 active:opacity-70 ${selected ? 'bg-accent' : 'bg-raised'} ${disabled ? 'opacity-40' : ''}`}
+      onPress={onPress}
+      className="max-w-full"
+      faceClassName="flex-row gap-1.5 px-2.5 py-1"
     >
-      {icon && <Icon name={icon} size={16} color={selected ? 'page' : 'accent'} />}
-      <Text variant="smallStrong" tone={tone} className="shrink">
+      {icon && <Icon name={icon} size={16} color={selected ? 'on-lime' : 'accent'} />}
+      <Text variant="smallStrong" tone={selected ? 'on-lime' : 'ink'} className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Key>
   );
 }

@@ -11,12 +11,13 @@ export function ChipChoice<T extends string | number>({
   onChange,
 }: ChoiceProps<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {options.map((option) => (
         <Chip
           key={option.value}
           exclusive
           label={option.label}
+          spokenLabel={option.spokenLabel}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -44,11 +45,12 @@ export function ChipSet<T extends string | number>({
       values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
     );
   return (
-    <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="group" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {options.map((option) => (
         <Chip
           key={option.value}
           label={option.label}
+          spokenLabel={option.spokenLabel}
           selected={values.includes(option.value)}
           onPress={() => toggle(option.value)}
         />

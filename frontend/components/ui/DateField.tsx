@@ -2,11 +2,13 @@ import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { dateOfDay, dayOfDate } from '@hyrox/domain/calendar/days';
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { Platform, Pressable } from 'react-native';
-import { COLORS } from '@/constants/theme';
+import { Platform } from 'react-native';
+import { useColors, useThemeName } from '@/hooks/shell/useTheme';
 import { currentDay } from '@/utils/currentDay';
 import { Icon } from './Icon';
+import { fieldBox } from './Input';
 import { Labelled, type LabelledProps } from './Labelled';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
 export interface DateFieldProps extends LabelledProps {
@@ -25,6 +27,8 @@ export function DateField({
   ...labelled
 }: DateFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const theme = useThemeName();
+  const colors = useColors();
   const shown = value ? fullDay(value) : 'Choose a date';
 
   function pick(event: DateTimePickerEvent, date?: Date): void {
@@ -35,26 +39,25 @@ export function DateField({
 
   return (
     <Labelled {...labelled}>
-      <Pressable
-        role="button"
+      <Tap
         aria-label={labelled.label}
         aria-valuetext={shown}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        className="min-h-12 flex-row items-center justify-between rounded-md bg-raised px-4 py-3 active:opacity-70"
+        className={`flex-row items-center justify-between px-3.5 py-2.5 active:opacity-70 ${fieldBox(Boolean(labelled.error))}`}
       >
         <Text tone={value ? 'ink' : 'muted'} className="shrink">
           {shown}
         </Text>
         <Icon name={open ? 'checkmark' : 'calendar-outline'} color="accent" />
-      </Pressable>
+      </Tap>
       {open && (
         <DateTimePicker
           testID="date-picker"
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          themeVariant="dark"
-          accentColor={COLORS.accent}
+          themeVariant={theme}
+          accentColor={colors.accent}
           value={dateOfDay(value ?? min ?? currentDay())}
           minimumDate={min ? dateOfDay(min) : undefined}
           maximumDate={max ? dateOfDay(max) : undefined}

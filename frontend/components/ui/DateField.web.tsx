@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type DateFieldProps } from './DateField';
+import { fieldBox } from './Input';
 import { Labelled } from './Labelled';
 
 /** A year passes through 0002, 0020 and 0202 as it is typed; those are not reported. */
@@ -30,7 +31,7 @@ export function DateField({
         max={max}
         onChange={(event) => type(event.target.value)}
         onBlur={() => setPartial(undefined)}
-        className="min-h-12 w-full min-w-0 rounded-md bg-raised px-4 py-3 font-sans text-body text-ink"
+        className={`w-full min-w-0 px-3.5 py-2.5 font-sans text-body text-ink ${fieldBox(Boolean(labelled.error))}`}
       />
     </Labelled>
   );

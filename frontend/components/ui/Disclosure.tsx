@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { SURFACES } from './Card';
 import { Icon } from './Icon';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
 interface Props {
@@ -20,21 +22,20 @@ export function Disclosure({
 }: Props): ReactElement {
   const [open, setOpen] = useState(initiallyOpen);
   return (
-    <View className="rounded-md bg-card">
-      <Pressable
-        role="button"
+    <View className={SURFACES.card}>
+      <Tap
         aria-label={summary ? `${title}, ${summary}` : title}
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:opacity-70"
+        className="min-h-14 flex-row items-center gap-3 px-3.5 py-2.5 active:opacity-70"
       >
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{title}</Text>
           {summary ? <Text variant="small">{summary}</Text> : null}
         </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
-      </Pressable>
-      {open && <View className="gap-3 px-4 pb-4">{children}</View>}
+      </Tap>
+      {open && <View className="gap-3 px-3.5 pb-4">{children}</View>}
     </View>
   );
 }

@@ -17,8 +17,10 @@ interface Props {
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   return (
     <Card>
-      <View className="items-center gap-2 py-6">
-        <Icon name={icon} size={44} color="outline" />
+      <View className="items-center gap-2 py-4">
+        <View className="mb-1 h-16 w-16 items-center justify-center rounded-md bg-accent-dim">
+          <Icon name={icon} size={30} color="accent" />
+        </View>
         <Text variant="heading" level={2} className="text-center">
           {title}
         </Text>

@@ -8,14 +8,17 @@ export function Field({
   hint,
   error,
   className,
+  figures,
   ...input
-}: LabelledProps & TextInputProps): ReactElement {
+}: LabelledProps & TextInputProps & { figures?: boolean }): ReactElement {
   return (
     <Labelled label={label} hint={hint} error={error} className={className}>
       <Input
         aria-label={label}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`border bg-raised px-4 py-3 ${error ? 'border-warning' : 'border-transparent'} ${input.multiline ? 'h-32' : ''}`}
+        className={`px-3.5 ${input.multiline ? 'h-32' : ''}`}
+        invalid={Boolean(error)}
+        figures={figures}
         {...input}
       />
     </Labelled>

@@ -1,40 +1,45 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAvoidsKeyboard } from '@/hooks/shell/useAvoidsKeyboard';
 import { Dock } from './Dock';
 import { ToastFloor } from './ToastFloor';
 
-/** True under the tab bar's navigator, where the bar keeps content clear of the home indicator. */
-export const InTabs = createContext(false);
+/** How much of the screen's foot the tab bar floats over, home indicator included. Zero outside the tabs. */
+export const TabBarRoom = createContext(0);
 
 export interface FrameProps {
-  /** Buttons pinned at the bottom, above the keyboard. */
+  /** Buttons pinned at the bottom, above the keyboard and the tab bar. */
   dock?: ReactNode;
   /** A Fab. The content leaves room for it. */
   floating?: ReactNode;
 }
 
-const FAB_ROOM = 80;
+const FAB_ROOM = 88;
 
-export function contentPadding(floating: ReactNode): { padding: number; paddingBottom: number } {
-  return { padding: 16, paddingBottom: 24 + (floating ? FAB_ROOM : 0) };
+/** How much of the scrolling content's foot is under something that floats. */
+function useCoveredPx({ dock, floating }: FrameProps): number {
+  const tabBarRoom = useContext(TabBarRoom);
+  return (dock ? 0 : tabBarRoom) + (floating ? FAB_ROOM : 0);
+}
+
+export function useContentPadding(frame: FrameProps): ViewStyle {
+  return { padding: 16, paddingBottom: 24 + useCoveredPx(frame) };
 }
 
 /** The page around a screen that lays out its own content. Most screens use Screen or ListScreen. */
-export function Frame({
-  dock,
-  floating,
-  children,
-}: FrameProps & { children: ReactNode }): ReactElement {
+export function Frame({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
+  const { dock, floating } = frame;
   const insets = useSafeAreaInsets();
   const avoidsKeyboard = useAvoidsKeyboard();
-  const inTabs = useContext(InTabs);
+  const tabBarRoom = useContext(TabBarRoom);
+  const coveredPx = useCoveredPx(frame);
+  const underDockPx = dock ? tabBarRoom : 0;
   return (
     <View
       role="main"
       className="flex-1 bg-page"
-      style={{ paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }}
+      style={{ paddingTop: insets.top, paddingBottom: tabBarRoom ? underDockPx : insets.bottom }}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -42,7 +47,7 @@ export function Frame({
         className="w-full max-w-screen flex-1 self-center"
       >
         {children}
-        <ToastFloor lift={floating ? FAB_ROOM : 0} />
+        <ToastFloor lift={coveredPx} />
         {dock ? <Dock>{dock}</Dock> : null}
       </KeyboardAvoidingView>
       {floating}

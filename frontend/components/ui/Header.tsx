@@ -5,7 +5,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface Props {
-  /** The small lime line above the title. */
+  /** The small spaced line above the title. */
   label: string;
   title: string;
   subtitle?: string;
@@ -22,8 +22,10 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
     </Text>
   );
   return (
-    <View className="px-2 pb-2">
-      <View className="-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between">
+    <View className="px-1 pb-1">
+      <View
+        className={`-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between ${back ? '' : '-mb-2'}`}
+      >
         {back ? (
           <IconButton
             label="Back"
@@ -38,11 +40,11 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
         <View className="flex-row">{actions}</View>
       </View>
       {back && <View className="pb-1.5 pt-1">{labelText}</View>}
-      <Text variant={back ? 'title' : 'display'} level={1}>
+      <Text variant={back ? 'title' : 'display'} level={1} className="pointer-events-none">
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="small" className="pt-2">
+        <Text variant="small" className="pt-1">
           {subtitle}
         </Text>
       ) : null}

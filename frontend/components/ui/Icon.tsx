@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactElement } from 'react';
-import { type ColorName, COLORS } from '@/constants/theme';
+import { type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 import { UNSPOKEN } from './unspoken';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -13,5 +14,5 @@ export interface IconProps {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={COLORS[color]} {...UNSPOKEN} />;
+  return <Ionicons name={name} size={size} color={useColors()[color]} {...UNSPOKEN} />;
 }

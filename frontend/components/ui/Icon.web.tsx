@@ -1,6 +1,5 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactElement } from 'react';
-import { COLORS } from '@/constants/theme';
 import { type IconProps } from './Icon';
 
 /** One element, where the library's icon mounts seven components. */
@@ -9,9 +8,9 @@ export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElem
     <span
       aria-hidden
       className="relative select-none"
-      style={{ font: `${size}px ionicons`, color: COLORS[color] }}
+      style={{ font: `${size}px ionicons`, color: `var(--color-${color})` }}
     >
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </span>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { type ColorName } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
 
 interface Props {
   label: string;
@@ -9,6 +9,8 @@ interface Props {
   onPress: () => unknown;
   color?: ColorName;
   disabled?: boolean;
+  /** Every press counts, however quick. */
+  repeats?: boolean;
   className?: string;
 }
 
@@ -18,17 +20,18 @@ export function IconButton({
   onPress,
   color = 'muted',
   disabled = false,
+  repeats,
   className = '',
 }: Props): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tap
+      repeats={repeats}
       aria-label={label}
       disabled={disabled}
-      onPress={() => void onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-md active:opacity-60 ${disabled ? 'opacity-30' : ''} ${className}`}
+      onPress={onPress}
+      className={`h-11 w-11 items-center justify-center rounded active:opacity-60 ${disabled ? 'opacity-30' : ''} ${className}`}
     >
       <Icon name={icon} size={22} color={color} />
-    </Pressable>
+    </Tap>
   );
 }

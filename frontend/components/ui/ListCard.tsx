@@ -7,12 +7,16 @@ import { Text } from './Text';
 interface Props {
   title: string;
   detail?: string;
-  /** Shown as two faint digits. */
+  /** Shown as two digits. */
   number?: number;
   icon?: IconName;
+  /** A drawing, in the icon's place. */
+  leading?: ReactNode;
   /** A Badge or a figure, before the chevron. */
   trailing?: ReactNode;
+  /** Marks it as the one for now. */
   active?: boolean;
+  done?: boolean;
   onPress: () => unknown;
 }
 
@@ -21,25 +25,32 @@ export function ListCard({
   detail,
   number,
   icon,
+  leading,
   trailing,
   active = false,
+  done = false,
   onPress,
 }: Props): ReactElement {
+  const restingSurface = done ? 'done' : 'card';
   return (
     <Card
       dense
-      stripe={active}
-      surface={active ? 'raised' : 'card'}
+      surface={active ? 'now' : restingSurface}
       label={detail ? `${title}, ${detail}` : title}
       onPress={onPress}
       className="min-h-18 flex-row items-center"
     >
       {number !== undefined && (
-        <Text variant="figure" aria-hidden className="min-w-8 opacity-40">
+        <Text variant="figureSmall" tone="muted" aria-hidden>
           {String(number).padStart(2, '0')}
         </Text>
       )}
-      {icon && <Icon name={icon} size={22} color="accent" />}
+      {icon && (
+        <View className="h-10 w-10 items-center justify-center rounded bg-accent-dim">
+          <Icon name={icon} color="accent" />
+        </View>
+      )}
+      {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="min-w-[60%] flex-1 gap-0.5">
           <Text variant="strong">{title}</Text>

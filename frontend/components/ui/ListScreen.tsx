@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { FlatList, type FlatListProps, View } from 'react-native';
-import { contentPadding, Frame, type FrameProps } from './Frame';
+import { Frame, type FrameProps, useContentPadding } from './Frame';
 
 interface Props<T> extends FrameProps, FlatListProps<T> {
   /** A Header and whatever else scrolls away above the rows. */
@@ -16,7 +16,7 @@ export function ListScreen<T>({ top, dock, floating, ...list }: Props<T>): React
         initialNumToRender={7}
         windowSize={7}
         ListHeaderComponent={<View className="gap-3 pb-1">{top}</View>}
-        contentContainerStyle={[contentPadding(floating), { gap: 8 }]}
+        contentContainerStyle={[useContentPadding({ dock, floating }), { gap: 8 }]}
         {...list}
       />
     </Frame>

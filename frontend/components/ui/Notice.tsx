@@ -14,7 +14,7 @@ interface Props {
 
 export function Notice({ message, warning = false, icon, children }: Props): ReactElement {
   return (
-    <View className={`gap-2 rounded-md p-3 ${warning ? 'bg-warning-dim' : 'bg-raised'}`}>
+    <View className={`gap-2 rounded p-3 ${warning ? 'bg-warning-dim' : 'bg-raised'}`}>
       <View className="flex-row gap-2">
         <Icon
           name={icon ?? (warning ? 'alert-circle' : 'information-circle')}

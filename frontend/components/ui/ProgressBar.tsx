@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ColorName, COLORS } from '@/constants/theme';
+import { type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 
 interface Props {
   label: string;
@@ -19,9 +20,12 @@ export function ProgressBar({ label, share, color = 'accent' }: Props): ReactEle
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-1 overflow-hidden rounded-sm bg-line"
+      className="h-1.5 overflow-hidden rounded-full bg-line"
     >
-      <View className="h-1" style={{ width: `${percent}%`, backgroundColor: COLORS[color] }} />
+      <View
+        className="h-1.5 rounded-full"
+        style={{ width: `${percent}%`, backgroundColor: useColors()[color] }}
+      />
     </View>
   );
 }

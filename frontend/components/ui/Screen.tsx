@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView } from 'react-native';
-import { contentPadding, Frame, type FrameProps } from './Frame';
+import { Frame, type FrameProps, useContentPadding } from './Frame';
 
 interface Props extends FrameProps {
   /** A Header, then cards; they are spaced 12 px apart. */
@@ -14,7 +14,7 @@ export function Screen({ children, scrollRef, ...frame }: Props): ReactElement {
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentPadding(frame.floating), { gap: 12, flexGrow: 1 }]}
+        contentContainerStyle={[useContentPadding(frame), { gap: 12, flexGrow: 1 }]}
       >
         {children}
       </ScrollView>

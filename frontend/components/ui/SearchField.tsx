@@ -30,7 +30,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="bg-raised px-11 py-3"
+        className="px-11"
       />
       <View className="pointer-events-none absolute left-4">
         <Icon name="search" size={18} />

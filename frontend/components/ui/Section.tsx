@@ -14,10 +14,14 @@ export function Section({
 }): ReactElement {
   return (
     <View className="gap-2 pt-2">
-      <Text variant="label" level={2}>
+      <Text variant="label" level={2} className="px-1">
         {title}
       </Text>
-      {hint ? <Text variant="small">{hint}</Text> : null}
+      {hint ? (
+        <Text variant="small" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
       {children}
     </View>
   );

@@ -1,11 +1,13 @@
 import { type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Key } from './Key';
 import { type ChoiceProps } from './options';
 import { Text } from './Text';
 
 /** A phone measures a percent minimum against the row's parent, so that two would not fit. */
-const HALF = 'web:min-w-[49.9%] native:basis-[49.9%]';
+const HALF = 'web:min-w-[45%] native:basis-[45%]';
 
+/** A few words side by side, of which one is chosen. */
 export function Segments<T extends string | number>({
   label,
   options,
@@ -13,30 +15,24 @@ export function Segments<T extends string | number>({
   onChange,
 }: ChoiceProps<T>): ReactElement {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row flex-wrap rounded-md bg-card p-1"
-    >
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {options.map((option) => {
-        const selected = option.value === value;
+        const chosen = option.value === value;
         return (
-          <Pressable
+          <Key
             key={option.value}
             role="radio"
-            aria-label={option.label}
-            aria-checked={selected}
+            label={option.spokenLabel ?? option.label}
+            aria-checked={chosen}
+            face={chosen ? 'lime' : 'raised'}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow items-center justify-center rounded px-2 active:opacity-70 ${options.length === 2 ? HALF : 'min-w-11'} ${selected ? 'bg-accent' : ''}`}
+            className={`max-w-full grow ${options.length === 2 ? HALF : ''}`}
+            faceClassName="px-1.5 py-1"
           >
-            <Text
-              variant="tag"
-              tone={selected ? 'page' : 'muted'}
-              className="text-center tracking-[0.8px]"
-            >
+            <Text variant="tag" tone={chosen ? 'on-lime' : 'muted'} className="text-center">
               {option.label}
             </Text>
-          </Pressable>
+          </Key>
         );
       })}
     </View>

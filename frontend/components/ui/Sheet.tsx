@@ -9,7 +9,7 @@ import { cssInterop } from 'nativewind';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 import { Dock } from './Dock';
 import { InputKind } from './inputKind';
 import { SheetHeading, type SheetProps } from './SheetHeading';
@@ -34,6 +34,7 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
   const sheet = useRef<BottomSheetModal>(null);
   // Unmounting dismisses the sheet too, which must not close whichever sheet came next.
   const mounted = useRef(false);
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -58,8 +59,8 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
       keyboardBlurBehavior="restore"
       containerComponent={Container}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: COLORS.page, borderRadius: 6 }}
-      handleIndicatorStyle={{ backgroundColor: COLORS.outline }}
+      backgroundStyle={{ backgroundColor: colors.page, borderRadius: 24 }}
+      handleIndicatorStyle={{ backgroundColor: colors.outline }}
       onDismiss={() => mounted.current && onClose()}
     >
       <BottomSheetScrollView

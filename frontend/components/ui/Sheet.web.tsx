@@ -1,5 +1,6 @@
 import { type ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { Appear } from './Appear';
 import { Dock } from './Dock';
 import { SheetHeading, type SheetProps } from './SheetHeading';
 
@@ -7,15 +8,20 @@ import { SheetHeading, type SheetProps } from './SheetHeading';
 export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElement {
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View className="flex-1 justify-end bg-black/70">
+      <View className="flex-1 justify-end bg-scrim">
         <div className="absolute inset-0" onClick={onClose} />
-        <View className="max-h-[92%] w-full max-w-screen self-center rounded-t-md border-t border-line bg-page">
-          <SheetHeading title={title} onClose={onClose} />
-          <ScrollView tabIndex={0} contentContainerStyle={{ gap: 12, padding: 16, paddingTop: 0 }}>
-            {children}
-          </ScrollView>
-          {dock ? <Dock>{dock}</Dock> : null}
-        </View>
+        <Appear motion="rise" style={{ maxHeight: '92%' }}>
+          <View className="w-full max-w-screen shrink self-center rounded-t-lg border-2 border-b-0 border-rim bg-page">
+            <SheetHeading title={title} onClose={onClose} />
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={{ gap: 12, padding: 16, paddingTop: 0 }}
+            >
+              {children}
+            </ScrollView>
+            {dock ? <Dock>{dock}</Dock> : null}
+          </View>
+        </Appear>
       </View>
     </Modal>
   );

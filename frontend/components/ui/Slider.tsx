@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { type ReactElement } from 'react';
-import { COLORS } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 
 export interface SliderProps {
   label: string;
@@ -22,6 +22,7 @@ export function Slider({
   step,
   onChange,
 }: SliderProps): ReactElement {
+  const colors = useColors();
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -32,9 +33,9 @@ export function Slider({
       step={step}
       onValueChange={onChange}
       tapToSeek
-      minimumTrackTintColor={COLORS.accent}
-      maximumTrackTintColor={COLORS.outline}
-      thumbTintColor={COLORS.accent}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={colors.accent}
       style={{ height: 44 }}
     />
   );

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
 export interface SwipeRowProps {
@@ -17,21 +18,21 @@ export interface SwipeRowProps {
 
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
   const buttons = (_progress: unknown, _drag: unknown, row: SwipeableMethods): ReactElement => (
-    <View aria-hidden className="flex-row">
+    <View aria-hidden className="flex-row gap-1.5 pl-1.5">
       {actions.map(({ label, icon, destructive, onPress }) => (
-        <Pressable
+        <Tap
           key={label}
           onPress={() => {
             row.close();
-            void onPress();
+            return onPress();
           }}
-          className={`w-18 items-center justify-center gap-1 active:opacity-70 ${destructive ? 'bg-warning-dim' : 'bg-accent-dim'}`}
+          className={`w-20 items-center justify-center gap-1 rounded-md active:opacity-70 ${destructive ? 'bg-warning-dim' : 'bg-accent-dim'}`}
         >
           <Icon name={icon} color={destructive ? 'warning' : 'accent'} />
-          <Text variant="tab" tone={destructive ? 'warning' : 'accent'}>
+          <Text variant="tag" tone={destructive ? 'warning' : 'accent'}>
             {label}
           </Text>
-        </Pressable>
+        </Tap>
       ))}
     </View>
   );

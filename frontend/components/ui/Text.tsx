@@ -2,10 +2,12 @@ import { type ReactElement } from 'react';
 import { BareText, type BareTextProps } from './BareText';
 
 const VARIANTS = {
-  hero: 'font-strong text-hero',
-  display: 'font-strong text-display uppercase',
+  hero: 'font-mono text-hero',
+  display: 'font-strong text-display',
   title: 'font-strong text-title',
-  figure: 'font-strong text-figure',
+  figure: 'font-mono text-figure',
+  figureSmall: 'font-mono text-figure-small',
+  mono: 'font-mono text-small',
   heading: 'font-strong text-heading',
   strong: 'font-strong text-body',
   body: 'font-sans text-body',
@@ -13,7 +15,8 @@ const VARIANTS = {
   smallStrong: 'font-strong text-small',
   action: 'font-strong text-action uppercase',
   label: 'font-sans text-label uppercase',
-  tag: 'font-strong text-label uppercase',
+  caption: 'font-sans text-caption uppercase',
+  tag: 'font-strong text-caption uppercase',
   tab: 'font-strong text-tab uppercase',
 } as const;
 
@@ -24,13 +27,22 @@ const TONES = {
   warning: 'text-warning',
   data: 'text-data',
   page: 'text-page',
+  'on-lime': 'text-on-lime',
 } as const;
 
 type Variant = keyof typeof VARIANTS;
 export type Tone = keyof typeof TONES;
 
 /** These are large already, or sit five abreast; doubling them would push words off the screen. */
-const BARELY_SCALED: readonly Variant[] = ['hero', 'display', 'title', 'figure', 'tab'];
+const BARELY_SCALED: readonly Variant[] = [
+  'hero',
+  'display',
+  'title',
+  'figure',
+  'figureSmall',
+  'tab',
+];
+const QUIET: readonly Variant[] = ['label', 'caption', 'small'];
 
 interface Props extends Omit<BareTextProps, 'maxScale'> {
   variant?: Variant;
@@ -39,7 +51,7 @@ interface Props extends Omit<BareTextProps, 'maxScale'> {
 
 /** A variant's classes and the limit of its scale, for text that `Text` cannot draw. */
 export function lookOf(variant: Variant, tone?: Tone): { classes: string; maxScale: number } {
-  const color = TONES[tone ?? (variant === 'label' || variant === 'small' ? 'muted' : 'ink')];
+  const color = TONES[tone ?? (QUIET.includes(variant) ? 'muted' : 'ink')];
   return {
     classes: `${VARIANTS[variant]} ${color}`,
     maxScale: BARELY_SCALED.includes(variant) ? 1.15 : 2,

@@ -1,5 +1,7 @@
 import { type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { feelTap } from '@/utils/taps';
+import { Tap } from './Tap';
 import { Text } from './Text';
 
 interface Props {
@@ -12,12 +14,15 @@ interface Props {
 /** The whole row is the switch, since the platform's own is under 44 px tall. */
 export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
   return (
-    <Pressable
+    <Tap
       role="switch"
       aria-label={label}
       accessibilityHint={hint}
       aria-checked={value}
-      onPress={() => void onChange(!value)}
+      onPress={() => {
+        feelTap();
+        void onChange(!value);
+      }}
       className="min-h-11 flex-row items-center gap-3 active:opacity-70"
     >
       <View className="flex-1 gap-0.5">
@@ -27,6 +32,6 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactElement {
       <View className={`h-7 w-12 rounded-full p-1 ${value ? 'items-end bg-accent' : 'bg-outline'}`}>
         <View className="h-5 w-5 rounded-full bg-page" />
       </View>
-    </Pressable>
+    </Tap>
   );
 }

@@ -3,6 +3,8 @@ import { capitalised } from '@hyrox/domain/text/words';
 export interface Option<T> {
   value: T;
   label: string;
+  /** What a screen reader says, where the label alone is unclear. */
+  spokenLabel?: string;
 }
 
 /** A control that picks one of a few values. Its label is for screen readers unless it says otherwise. */

@@ -24,6 +24,9 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-av', () => require('./phoneSignals').expoAv);
-jest.mock('expo-haptics', () => require('./phoneSignals').expoHaptics);
+jest.mock('expo-haptics', () => ({
+  selectionAsync: jest.fn(),
+  ...require('./phoneSignals').expoHaptics,
+}));
 jest.mock('expo-keep-awake', () => require('./phoneSignals').expoKeepAwake);
 jest.mock('expo-notifications', () => require('./phoneSignals').expoNotifications);

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { dismissToast, useFeedback } from '@/utils/feedback';
+import { Appear } from './Appear';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ const BRIEF_MS = 3500;
 /** Long enough to read an error, or to reach for Undo. */
 const LONG_MS = 7000;
 
-export function ToastHost(): ReactElement | null {
+export function Toasts(): ReactElement | null {
   const toast = useFeedback((state) => state.toast);
   const floorY = useFeedback((state) => state.floorY);
 
@@ -32,30 +33,33 @@ export function ToastHost(): ReactElement | null {
       pointerEvents="box-none"
       style={{ height: floorY ?? '80%' }}
     >
-      <View
-        role={failed ? 'alert' : 'status'}
-        pointerEvents={action ? 'auto' : 'none'}
-        className="min-h-14 w-full max-w-[528px] flex-row items-center gap-3 rounded-md border border-outline bg-raised py-1 pl-4 pr-2"
-      >
-        <Icon
-          name={failed ? 'alert-circle' : 'checkmark-circle'}
-          color={failed ? 'warning' : 'accent'}
-        />
-        <Text variant="small" tone="ink" className="flex-1 py-2">
-          {message}
-        </Text>
-        {action && (
-          <Button
-            label={action.label}
-            variant="quiet"
-            size="small"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
+      <Appear key={message} motion="rise" style={{ width: '100%', maxWidth: 528 }}>
+        {' '}
+        <View
+          role={failed ? 'alert' : 'status'}
+          pointerEvents={action ? 'auto' : 'none'}
+          className="min-h-14 flex-row items-center gap-3 rounded-md border-2 border-b-4 border-outline bg-card py-1 pl-4 pr-2"
+        >
+          <Icon
+            name={failed ? 'alert-circle' : 'checkmark-circle'}
+            color={failed ? 'warning' : 'accent'}
           />
-        )}
-      </View>
+          <Text variant="small" tone="ink" className="flex-1 py-2">
+            {message}
+          </Text>
+          {action && (
+            <Button
+              label={action.label}
+              variant="quiet"
+              size="small"
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </Appear>
     </View>
   );
 }
