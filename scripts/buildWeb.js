@@ -9,7 +9,7 @@ const DIST = join(ROOT, 'frontend/dist');
 
 /** The first segments of the API's routes, which the service worker must leave to the server. */
 const API_PATHS =
-  /^\/(auth|sync|templates|events|athletes|search|support|me|health|openapi\.json)([/?]|$)/;
+  /^\/(auth|sync|templates|events|athletes|search|support|privacy|me|health|openapi\.json)([/?]|$)/;
 
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');

@@ -66,4 +66,5 @@ export const KIND_LABELS: Record<SessionKind, string> = {
   benchmark: 'Benchmark',
   recovery: 'Recovery',
   race: 'Race',
+  commitment: 'Commitment',
 };

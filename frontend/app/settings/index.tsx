@@ -30,7 +30,7 @@ const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 
 const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Pounds' });
 
 export default function Settings(): ReactElement {
-  const { profile, email, change } = useSettings();
+  const { profile, email, change, openPrivacy } = useSettings();
   const { choice: theme } = useThemeChoice();
   const reminders = useReminderSettings();
   const { displayName, level, sex, defaultDurationMin, units } = profile;
@@ -118,6 +118,12 @@ export default function Settings(): ReactElement {
           title="Account and sync"
           detail={email}
           onPress={() => router.push('/settings/account')}
+        />
+        <ListCard
+          icon="shield-checkmark"
+          title="Privacy"
+          detail="What is kept, and why"
+          onPress={openPrivacy}
         />
       </Section>
       <Text variant="small" className="px-2 pt-2 text-center">

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 import { Icon, type IconName } from './Icon';
-import { Key } from './Key';
+import { Key, TONE_ON } from './Key';
 import { Text } from './Text';
 
 interface Props {
@@ -25,19 +25,22 @@ export function Chip({
   disabled = false,
 }: Props): ReactElement {
   const choiceRole = exclusive ? 'radio' : 'checkbox';
+  // A screenful of ticked chips in lime would drown the main action.
+  const chosenFace = exclusive ? 'lime' : 'tint';
+  const face = selected ? chosenFace : 'raised';
   return (
     <Key
       role={selected === undefined ? 'button' : choiceRole}
       label={spokenLabel ?? label}
       aria-checked={selected}
-      face={selected ? 'lime' : 'raised'}
+      face={face}
       disabled={disabled}
       onPress={onPress}
       className="max-w-full"
-      faceClassName="flex-row gap-1.5 px-2.5 py-1"
+      faceClassName="flex-row gap-1 px-2.5 py-1"
     >
-      {icon && <Icon name={icon} size={16} color={selected ? 'on-lime' : 'accent'} />}
-      <Text variant="smallStrong" tone={selected ? 'on-lime' : 'ink'} className="shrink">
+      {icon && <Icon name={icon} size={16} color={selected ? TONE_ON[face] : 'accent'} />}
+      <Text variant="smallStrong" tone={TONE_ON[face]} className="shrink">
         {label}
       </Text>
     </Key>

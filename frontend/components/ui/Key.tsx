@@ -7,13 +7,19 @@ import { type Tone } from './Text';
 const FACES = {
   lime: 'bg-lime border-lime-rim border-b-lime-lip',
   raised: 'bg-raised border-rim',
+  tint: 'bg-accent-dim border-accent',
   warning: 'bg-warning-dim border-warning-rim',
 } as const;
 
 export type Face = keyof typeof FACES;
 
 /** What can be read on each face. */
-export const TONE_ON: Record<Face, Tone> = { lime: 'on-lime', raised: 'ink', warning: 'warning' };
+export const TONE_ON: Record<Face, Tone> = {
+  lime: 'on-lime',
+  raised: 'ink',
+  tint: 'accent',
+  warning: 'warning',
+};
 
 interface Props extends Omit<TapProps, 'children' | 'aria-label'> {
   label: string;

@@ -1,4 +1,5 @@
 import type { Profile } from '@hyrox/domain/model/profile';
+import { openPrivacyPage } from '@/services/api/privacyPage';
 import { useAccount } from '@/store/account';
 import { editProfile } from '@/store/profile';
 import { attempt } from '@/utils/feedback';
@@ -9,6 +10,7 @@ interface Settings {
   email: string | undefined;
   /** Saves at once, and shows a failure. Resolves with whether it was saved. */
   change: (edit: (profile: Profile) => Partial<Profile>) => Promise<boolean>;
+  openPrivacy: () => Promise<boolean>;
 }
 
 export function useSettings(): Settings {
@@ -16,5 +18,6 @@ export function useSettings(): Settings {
     profile: useProfile(),
     email: useAccount((account) => account.email),
     change: (edit) => attempt(() => editProfile((profile) => ({ ...profile, ...edit(profile) }))),
+    openPrivacy: () => attempt(openPrivacyPage),
   };
 }
