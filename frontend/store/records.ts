@@ -7,23 +7,20 @@ import { openAccount } from '@/services/sync/openAccount';
 export const useRecords = create<Records>(() => new RecordIndex().snapshot());
 
 /**
- * Stamps the records, writes them to the device, shows them and queues them for the server. Rejects
- * with a message for the athlete if the device refuses, and then nothing has changed on screen.
+ * Stamps what the athlete changed in these records, writes them to the device, shows them and queues
+ * them for the server. `bookkeeping` goes first in the same write, so an act can change a record that
+ * it creates. Rejects with a message for the athlete if the device refuses, and then nothing has
+ * changed on screen.
  */
-export async function saveRecords(changes: Change[]): Promise<void> {
+export async function saveRecords(changes: Change[], bookkeeping?: Change[]): Promise<void> {
   const { records, loop } = openAccount();
-  await records.save(changes);
+  await records.save(changes, bookkeeping);
   void loop.request();
 }
 
-/**
- * For what the app notes on a record unasked. It is stamped just after the version that it was made
- * from, so it never beats what the athlete did on another device.
- */
-export async function saveBookkeeping(changes: Change[]): Promise<void> {
-  const { records, loop } = openAccount();
-  await records.repair([() => changes]);
-  void loop.request();
+/** For what the app notes unasked. It never beats an act on another device, even in a record that it creates. */
+export function saveBookkeeping(changes: Change[]): Promise<void> {
+  return saveRecords([], changes);
 }
 
 /** Whole logs, with their splits, in the order asked. Deleted and unknown ids are left out. */

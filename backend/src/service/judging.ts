@@ -1,7 +1,8 @@
 import { type PushResult } from '@hyrox/domain/model/api';
 import { type Change } from '@hyrox/domain/model/records';
-import { compareVersions, isTooFarAhead } from '@hyrox/domain/sync/latest';
-import { type Version } from './recordFormat';
+import { receive } from '@hyrox/domain/sync/merge';
+import { mapInSlices } from './inSlices';
+import { readMerged, type Version } from './recordFormat';
 
 /** An athlete whose account is full can still write to support about it. */
 const SUPPORT_RESERVE_BYTES = 1_000_000;
@@ -36,7 +37,7 @@ function storageFull(id: string, maxBytes: number): PushResult {
 }
 
 /** Goes through a batch in order, as if each change had been sent alone. */
-export function judge(batch: (Version | PushResult)[], account: Account): Verdict {
+export async function judge(batch: (Version | PushResult)[], account: Account): Promise<Verdict> {
   const latest = new Map(account.stored.map((version) => [keyOf(version.change), version]));
   const winners = new Map<string, Version>();
   let { storedBytes } = account;
@@ -45,21 +46,25 @@ export function judge(batch: (Version | PushResult)[], account: Account): Verdic
     const { type, record } = sent.change;
     const key = keyOf(sent.change);
     const rival = latest.get(key);
-    const order = rival ? compareVersions(record, rival.change.record) : 1;
-    if (order <= 0) return { id: record.id, status: order < 0 ? 'superseded' : 'stored' };
-    if (isTooFarAhead(record, rival?.change.record, account.nowMs)) return clockAhead(record.id);
+    const received = receive(sent.change, rival?.change, account.nowMs);
+    if (received.outcome === 'clock_ahead') return clockAhead(record.id);
+    if (received.outcome !== 'changed') {
+      return { id: record.id, status: received.outcome === 'repeated' ? 'stored' : 'superseded' };
+    }
+    const version = received.change === sent.change ? sent : readMerged(received.change);
+    if ('status' in version) return version;
 
-    const growth = sent.bytes - (rival?.bytes ?? 0);
+    const growth = version.bytes - (rival?.bytes ?? 0);
     const maxBytes = account.maxBytes + (type === 'supportMessage' ? SUPPORT_RESERVE_BYTES : 0);
     if (growth > 0 && storedBytes + growth > maxBytes) {
       return storageFull(record.id, account.maxBytes);
     }
     storedBytes += growth;
-    latest.set(key, sent);
-    winners.set(key, sent);
+    latest.set(key, version);
+    winners.set(key, version);
     return { id: record.id, status: 'stored' };
   }
 
-  const results = batch.map((each) => ('status' in each ? each : resultOf(each)));
+  const results = await mapInSlices(batch, (each) => ('status' in each ? each : resultOf(each)));
   return { results, winners: [...winners.values()], storedBytes };
 }

@@ -11,6 +11,7 @@ import { randomSecret } from '../security/secrets';
 import { type Session } from './accountService';
 import { type Context } from './context';
 import { accountDeleted } from './failure';
+import { mapInSlices } from './inSlices';
 import { storableText } from './input';
 import { judge, type Verdict } from './judging';
 import { readIncoming, readStored, RECORD_FORMAT, type Version } from './recordFormat';
@@ -55,8 +56,8 @@ async function store(
   const keys = batch
     .filter((each) => 'change' in each)
     .map(({ change: { type, record } }) => ({ id: record.id, type }));
-  const verdict = judge(batch, {
-    stored: (await findRecords(db, userId, keys)).map(readStored),
+  const verdict = await judge(batch, {
+    stored: await mapInSlices(await findRecords(db, userId, keys), readStored),
     storedBytes: head.storedBytes,
     maxBytes: settings.storageBytesPerAccount,
     nowMs: Date.now(),
@@ -78,7 +79,7 @@ export async function push(
   { user, head }: Session,
   sent: unknown[],
 ): Promise<PushAnswer> {
-  const batch = sent.map((change) => readIncoming(change, user.id));
+  const batch = await mapInSlices(sent, (change) => readIncoming(change, user.id));
   const results = await store(context, { userId: user.id, head }, batch);
   return { results, serverTime: new Date().toISOString() };
 }

@@ -3,7 +3,8 @@ import { type Change, recordSchemas } from '@hyrox/domain/model/records';
 import { RECORD_TYPES } from '@hyrox/domain/model/vocabulary';
 import { z } from 'zod';
 import { type StoredRecord } from '../repository/recordRepository';
-import { firstIssue, storableText, withoutNulls } from './input';
+import { firstIssue, storableText } from './input';
+import { checkRecord, tidy } from './recordCheck';
 
 /** Stored with each record. Raise it when a field gains a default or changes its meaning. */
 export const RECORD_FORMAT = 1;
@@ -29,39 +30,33 @@ function withOwner({ type, record }: Change, userId: string): Change {
   return { type, record: { ...record, ...owner } } as Change;
 }
 
-/** Looks for nulls only after a failure, since the app sends none and the search copies the record. */
-function parseRecord(
-  type: Change['type'],
-  record: unknown,
-): z.ZodSafeParseResult<Change['record']> {
-  const parsed = recordSchemas[type].safeParse(record);
-  return parsed.success ? parsed : recordSchemas[type].safeParse(withoutNulls(record));
+function invalid(id: string, reason: string): PushResult {
+  return { id, status: 'rejected', code: 'invalid', reason };
+}
+
+function versionOf(change: Change): Version | PushResult {
+  const body = JSON.stringify(change.record);
+  const bytes = Buffer.byteLength(body);
+  if (bytes <= MAX_RECORD_BYTES) return { change, body, bytes };
+  return invalid(change.record.id, `A record can be at most ${MAX_RECORD_BYTES / 1_000_000} MB.`);
 }
 
 /** Checks one change from a device, and gives either what to store or why it is rejected. */
 export function readIncoming(sent: unknown, userId: string): Version | PushResult {
   const id = idOnlySchema.safeParse(sent).data?.record.id ?? '';
-  const reject = (reason: string): PushResult => ({
-    id,
-    status: 'rejected',
-    code: 'invalid',
-    reason,
-  });
-
   const envelope = envelopeSchema.safeParse(sent);
-  if (!envelope.success) return reject(firstIssue(envelope.error));
-  const { type, record } = envelope.data;
-  const parsed = parseRecord(type, record);
-  if (!parsed.success) return reject(firstIssue(parsed.error));
-  if (storableText(id) !== id) return reject('id: It holds a character that cannot be stored.');
+  if (!envelope.success) return invalid(id, firstIssue(envelope.error));
+  const { type } = envelope.data;
+  const { record, fault } = checkRecord(recordSchemas[type], envelope.data.record);
+  if (fault) return invalid(id, fault);
+  if (storableText(id) !== id) return invalid(id, 'id: It holds a character that cannot be stored.');
+  return versionOf(withOwner({ type, record } as Change, userId));
+}
 
-  const change = withOwner({ type, record: parsed.data } as Change, userId);
-  const body = JSON.stringify(change.record);
-  const bytes = Buffer.byteLength(body);
-  if (bytes > MAX_RECORD_BYTES) {
-    return reject(`A record can be at most ${MAX_RECORD_BYTES / 1_000_000} MB.`);
-  }
-  return { change, body, bytes };
+/** Two versions that are each within the limits can pass them together. */
+export function readMerged(change: Change): Version | PushResult {
+  const excess = tidy(change.record);
+  return excess ? invalid(change.record.id, excess) : versionOf(change);
 }
 
 type Stored = Omit<StoredRecord, 'id'>;
@@ -69,7 +64,7 @@ type Stored = Omit<StoredRecord, 'id'>;
 /** An older record gains the defaults of fields added since. Any other is given as it was stored. */
 function currentBody({ type, format, body }: Stored): string {
   if (format >= RECORD_FORMAT) return body;
-  const upgraded = recordSchemas[type].safeParse(JSON.parse(body)).data;
+  const upgraded = checkRecord(recordSchemas[type], JSON.parse(body)).record;
   return upgraded ? JSON.stringify(upgraded) : body;
 }
 

@@ -28,6 +28,32 @@ const PLAIN_RECORDS: Record<RecordType, Fields> = {
     raceDate: '2025-05-24',
     status: 'active',
   },
+  planProgram: {
+    template: {
+      id: 'club',
+      title: 'Club plan',
+      raceCategory: 'open',
+      level: 'beginner',
+      weeks: 4,
+      sessionsPerWeek: 1,
+      sessions: [
+        {
+          week: 1,
+          day: 1,
+          phase: 'base',
+          workoutSpec: {
+            family: 'run',
+            title: 'Run',
+            purpose: 'Time on your feet.',
+            kind: 'endurance',
+            focus: 'endurance',
+            hard: false,
+            blocks: [{ format: 'for_time', items: [{ exerciseId: 'run', distanceM: 3000 }] }],
+          },
+        },
+      ],
+    },
+  },
   planSession: {
     enrollmentId: 'plan',
     week: 1,

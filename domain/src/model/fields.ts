@@ -12,10 +12,19 @@ export const titleSchema = z.string().max(MAX_TITLE_LENGTH);
 export const lineSchema = z.string().max(MAX_LINE_LENGTH);
 export const textSchema = z.string().max(MAX_TEXT_LENGTH);
 
-/** What every synced record carries. The local store stamps `updatedAt` on each save. */
+/** Removed list entries keep their stamps, so this is far above what a record holds at one time. */
+const MAX_STAMPS = 5000;
+
+const stampsSchema = z
+  .record(lineSchema, instantSchema)
+  .refine((stamps) => Object.keys(stamps).length <= MAX_STAMPS, `At most ${MAX_STAMPS} stamps.`);
+
+/** What every synced record carries. The local store sets `updatedAt` and `stamps` on each save. */
 export const syncedFields = {
   id: idSchema,
   updatedAt: instantSchema,
+  /** When each fact last changed. Without it, all date from `updatedAt`. */
+  stamps: stampsSchema.optional(),
   deleted: z.boolean().default(false),
 };
 

@@ -1,7 +1,7 @@
 import { type z } from 'zod';
 import { workoutLogSchema } from './log';
 import { pacePlanSchema } from './pacePlan';
-import { planEnrollmentSchema, planSessionSchema } from './plan';
+import { planEnrollmentSchema, planProgramSchema, planSessionSchema } from './plan';
 import { profileSchema } from './profile';
 import { supportMessageSchema } from './support';
 import { type RecordType } from './vocabulary';
@@ -10,6 +10,7 @@ import { workoutSchema } from './workout';
 export const recordSchemas = {
   profile: profileSchema,
   planEnrollment: planEnrollmentSchema,
+  planProgram: planProgramSchema,
   planSession: planSessionSchema,
   workout: workoutSchema,
   workoutLog: workoutLogSchema,

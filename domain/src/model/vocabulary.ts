@@ -118,6 +118,7 @@ export type ShareStatus = (typeof SHARE_STATUSES)[number];
 export const RECORD_TYPES = [
   'profile',
   'planEnrollment',
+  'planProgram',
   'planSession',
   'workout',
   'workoutLog',

@@ -8,6 +8,7 @@ const NOUNS: Record<RecordType, string> = {
   workout: 'workout',
   planSession: 'plan session',
   planEnrollment: 'plan',
+  planProgram: 'program',
   pacePlan: 'pace plan',
   profile: 'settings change',
   supportMessage: 'message',
@@ -33,6 +34,8 @@ export function describeRecord({ type, record }: Change): string {
       return `Plan session, week ${record.week}, day ${record.day}`;
     case 'planEnrollment':
       return `Plan “${record.title}”`;
+    case 'planProgram':
+      return `Program “${record.template.title}”`;
     case 'pacePlan':
       return record.raceName ? `Pace plan for ${record.raceName}` : 'Pace plan';
     case 'profile':

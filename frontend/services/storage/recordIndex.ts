@@ -1,14 +1,15 @@
-import { earliestFirst } from '@hyrox/domain/calendar/days';
+import { earliestFirst, shiftDay } from '@hyrox/domain/calendar/days';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change, type RecordOf } from '@hyrox/domain/model/records';
 import { type RecordType } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
 import { isBefore } from '@hyrox/domain/sync/stamps';
-import { type Month, monthKeyOf, SYNCED } from './layout';
+import { type Month, monthKeyOf, refOf, SYNCED } from './layout';
 
 export const TABLE_TYPES = [
   'profile',
   'planEnrollment',
+  'planProgram',
   'planSession',
   'workout',
   'pacePlan',
@@ -90,24 +91,38 @@ export class RecordIndex {
   }
 }
 
-/** The keys that Today needs at the next start: the profile, the active plan and recent logs. */
+/** By ref, the versions of these records that `records` holds whole. */
+export function versionsIn(records: Records, changes: Change[]): Map<string, Change> {
+  const versions = changes.flatMap(({ type, record: { id } }) => {
+    if (type === 'workoutLog') return [];
+    const record = type === 'profile' ? records.profile : records[type][id];
+    return record?.id === id ? [{ type, record } as Change] : [];
+  });
+  return new Map(versions.map((change) => [refOf(change), change]));
+}
+
+/** The keys that Today needs at the next start: the profile, the active plan, its logs and recent ones. */
 export function startKeysOf(records: Records): string[] {
-  const enrollments = Object.values(records.planEnrollment);
-  const active = new Set(
-    enrollments.filter((each) => each.status === 'active').map(({ id }) => id),
-  );
-  const sessions = Object.values(records.planSession).filter((each) =>
-    active.has(each.enrollmentId),
+  const active = Object.values(records.planEnrollment).filter(({ status }) => status === 'active');
+  const sessions = Object.values(records.planSession).filter(({ enrollmentId }) =>
+    active.some(({ id }) => id === enrollmentId),
   );
   const refs = [
     ...(records.profile ? [`profile/${records.profile.id}`] : []),
-    ...[...active].map((id) => `planEnrollment/${id}`),
+    ...active.flatMap(({ id }) => [`planEnrollment/${id}`, `planProgram/${id}`]),
     ...sessions.flatMap(({ id, workoutId, plannedWorkoutId }) => [
       `planSession/${id}`,
       `workout/${workoutId}`,
       ...(plannedWorkoutId ? [`workout/${plannedWorkoutId}`] : []),
     ]),
   ];
-  const months = [...new Set(records.logs.map(monthKeyOf))].slice(0, START_MONTHS);
+  // A log's month is that of UTC, where the plan's first day may not yet have begun.
+  const [planFrom] = active.map(({ startDate }) => shiftDay(startDate, -1)).sort();
+  const months = new Set<string>();
+  for (const log of records.logs) {
+    const isInPlan = planFrom !== undefined && log.startedAt >= planFrom;
+    if (!isInPlan && months.size >= START_MONTHS) break;
+    months.add(monthKeyOf(log));
+  }
   return [...refs.map((ref) => SYNCED + ref), ...months].sort();
 }

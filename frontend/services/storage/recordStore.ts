@@ -1,5 +1,6 @@
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type Change } from '@hyrox/domain/model/records';
+import { mergeAny } from '@hyrox/domain/sync/merge';
 import { isBefore } from '@hyrox/domain/sync/stamps';
 import { createTurns } from '../../utils/inTurn';
 import { type AccountFolder, StorageError } from './accountFolder';
@@ -16,20 +17,18 @@ import {
   STORE_VERSION,
   SYNCED,
 } from './layout';
-import { RecordIndex, type Records, startKeysOf, TABLE_TYPES } from './recordIndex';
+import { RecordIndex, type Records, startKeysOf, TABLE_TYPES, versionsIn } from './recordIndex';
 import {
   commit,
   type Draft,
-  laterOf,
   monthKeys,
   versionKeys,
   writePulled,
   writeRefusals,
   writeRenewed,
-  writeRepairs,
   writeRequeued,
   writeRestamped,
-  writeSaves,
+  writeSave,
 } from './recordWrites';
 
 export interface StoreView {
@@ -58,6 +57,7 @@ export class RecordStore {
   // Disk and memory change together, so no read may overtake a write.
   private readonly inTurn = createTurns();
   private index = new RecordIndex();
+  private shown = this.index.snapshot();
   private outbox = new Map<string, OutboxEntry>();
   private meta = NEW_META;
   private startKeys: string[] = [];
@@ -109,8 +109,11 @@ export class RecordStore {
     });
   }
 
-  save(changes: Change[]): Promise<void> {
-    return this.edit(changes, (draft) => writeSaves(draft, changes, this.host.nowMs()));
+  /** One write, with the bookkeeping first. */
+  save(acts: Change[], bookkeeping: Change[] = []): Promise<void> {
+    const changes = [...bookkeeping, ...acts];
+    const save = { acts, bookkeeping, seen: versionsIn(this.shown, changes) };
+    return this.edit(changes, (draft) => writeSave(draft, save, this.host.nowMs()));
   }
 
   /** In the order asked, leaving out logs that are deleted or unknown. */
@@ -141,7 +144,9 @@ export class RecordStore {
       for (const repair of repairs) {
         const changes = await repair(this.index.snapshot(), (refs) => this.readStored(refs));
         if (changes.length === 0) continue;
-        await this.write(versionKeys(changes), (draft) => writeRepairs(draft, changes));
+        const held = await this.readStored(changes.map(refOf));
+        const save = { acts: [], bookkeeping: changes, seen: new Map(held.map((c) => [refOf(c), c])) };
+        await this.write(versionKeys(changes), (draft) => writeSave(draft, save, this.host.nowMs()));
       }
       await this.publish();
     });
@@ -195,7 +200,7 @@ export class RecordStore {
 
   private async readStored(refs: string[]): Promise<Change[]> {
     const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
-    return refs.flatMap((ref, at) => laterOf(this.outbox.get(ref)?.change, synced[at]) ?? []);
+    return refs.flatMap((ref, at) => mergeAny(synced[at], this.outbox.get(ref)?.change) ?? []);
   }
 
   private async readEverything(index = this.index): Promise<void> {
@@ -225,6 +230,7 @@ export class RecordStore {
 
   private async publish(): Promise<void> {
     const records = this.index.snapshot();
+    this.shown = records;
     this.host.show({ records, outbox: this.waiting, lastSyncAt: this.meta.lastSyncAt });
     if (this.unannounced) this.host.announce();
     this.unannounced = false;

@@ -1,5 +1,7 @@
 import { type Change } from '@hyrox/domain/model/records';
 import { summariseLog } from '@hyrox/domain/log/logSummary';
+import { merge, mergeAny } from '@hyrox/domain/sync/merge';
+import { renewed, restamped, stampAct, stampBookkeeping } from '@hyrox/domain/sync/stamping';
 import { isBefore, nextStampMs } from '@hyrox/domain/sync/stamps';
 import { type AccountFolder } from './accountFolder';
 import { type Entry } from './keyValueStore';
@@ -16,15 +18,6 @@ import {
 } from './layout';
 
 const stampOf = (change: Change): string => change.record.updatedAt;
-
-/** The waiting version is the later, unless the app was killed just before taking it off the outbox. */
-export function laterOf(
-  waiting: Change | undefined,
-  synced: Change | undefined,
-): Change | undefined {
-  if (!waiting || !synced) return waiting ?? synced;
-  return isBefore(stampOf(synced), stampOf(waiting)) ? waiting : synced;
-}
 
 /** What is on disk, and the writes that one update makes to it. Reads see the update's own writes. */
 export class Draft {
@@ -56,7 +49,7 @@ export class Draft {
   }
 
   latest(change: Change): Change | undefined {
-    return laterOf(this.waiting(change)?.change, this.synced(change));
+    return mergeAny(this.synced(change), this.waiting(change)?.change);
   }
 
   setWaiting(change: Change, entry: OutboxEntry | undefined): void {
@@ -108,45 +101,60 @@ export const versionKeys = (changes: Change[]): string[] =>
 export const monthKeys = (changes: Change[]): string[] =>
   changes.flatMap((change) => (change.type === 'workoutLog' ? monthKeyOf(change.record) : []));
 
-function queue(draft: Draft, { type, record }: Change, stampMs: number): void {
-  const updatedAt = new Date(stampMs).toISOString();
-  const change = { type, record: { ...record, updatedAt } } as Change;
+function queue(draft: Draft, change: Change): void {
   draft.setWaiting(change, { change });
   draft.shown.push(change);
 }
 
-export function writeSaves(draft: Draft, changes: Change[], nowMs: number): void {
-  const replaced = changes.flatMap((each) => draft.latest(each) ?? []);
+function mergeIn(draft: Draft, stamped: Change | undefined): void {
+  if (!stamped) return;
+  const held = draft.latest(stamped);
+  const merged = held ? merge(held, stamped) : stamped;
+  if (merged !== held) queue(draft, merged);
+}
+
+export interface Save {
+  acts: Change[];
+  bookkeeping: Change[];
+  /**
+   * By ref, what screens showed of these records. A download or another tab may have stored a later
+   * version, and only what differs from the one shown is the caller's change.
+   */
+  seen: ReadonlyMap<string, Change>;
+}
+
+export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs: number): void {
+  const bases = new Map(seen);
+  for (const change of bookkeeping) {
+    // Logs are read from the disk. Any other record that was not shown is being created.
+    const base = change.type === 'workoutLog' ? draft.latest(change) : seen.get(refOf(change));
+    const stamped = stampBookkeeping(change, base, nowMs + draft.meta.offsetMs);
+    if (stamped) bases.set(refOf(change), stamped);
+    mergeIn(draft, stamped);
+  }
+  if (acts.length === 0) return;
+  const replaced = acts.flatMap((each) => draft.latest(each) ?? []);
   const lastStampMs = nextStampMs(draft.meta, nowMs, replaced.map(stampOf));
-  for (const change of changes) queue(draft, change, lastStampMs);
+  for (const change of acts) {
+    const held = draft.latest(change);
+    const base = held?.record.deleted ? held : (bases.get(refOf(change)) ?? held);
+    mergeIn(draft, stampAct(change, base, lastStampMs));
+  }
   draft.setMeta({ lastStampMs });
 }
 
 /**
- * A repair is stamped 1 ms after the version it mends, so it never beats an edit by the athlete.
- * It is dropped if another browser tab has replaced that version.
- */
-export function writeRepairs(draft: Draft, changes: Change[]): void {
-  for (const change of changes) {
-    const latest = draft.latest(change);
-    if (latest && stampOf(latest) === stampOf(change)) {
-      queue(draft, change, Date.parse(stampOf(change)) + 1);
-    }
-  }
-}
-
-/**
- * A record leaves the outbox only here, when the server shows it back or shows a later one. So an
- * edit made during an upload stays queued, and so does an upload that a server restore undid.
+ * A record leaves the outbox only here, when the server shows all its facts back, or later ones. So
+ * an edit made during an upload stays queued, and so does an upload that a server restore undid.
  */
 export function writePulled(draft: Draft, changes: Change[]): void {
-  for (const change of changes) {
-    const synced = draft.synced(change);
-    if (synced && isBefore(stampOf(change), stampOf(synced))) continue;
-    draft.setSynced(change);
-    const waiting = draft.waiting(change);
-    if (waiting && isBefore(stampOf(change), stampOf(waiting.change))) continue;
-    if (waiting) draft.setWaiting(change, undefined);
+  for (const pulled of changes) {
+    const [held, waiting] = [draft.synced(pulled), draft.waiting(pulled)];
+    const synced = held ? merge(pulled, held) : pulled;
+    const change = waiting ? merge(synced, waiting.change) : synced;
+    // The outbox goes first: it is what the next start shows, if the app is killed in between.
+    if (waiting) draft.setWaiting(pulled, change === pulled ? undefined : { ...waiting, change });
+    if (synced !== held) draft.setSynced(synced);
     draft.shown.push(change);
   }
 }
@@ -161,7 +169,8 @@ export function writeRestamped(draft: Draft, refused: Change[], nowMs: number): 
   // Each on its own, so that one record stored with a stamp in the future holds back no other.
   for (const change of stillAhead) {
     const synced = draft.synced(change);
-    queue(draft, change, nextStampMs(clock, nowMs, synced ? [stampOf(synced)] : []));
+    const stampMs = nextStampMs(clock, nowMs, synced ? [stampOf(synced)] : []);
+    queue(draft, restamped(change, synced, stampMs));
   }
   draft.setMeta({ lastStampMs: nextStampMs(clock, nowMs, []) });
 }
@@ -174,7 +183,7 @@ export function writeRenewed(draft: Draft, changes: Change[]): void {
   for (const change of changes) {
     const synced = draft.synced(change);
     if (synced && draft.waiting(change) && draft.latest(change) === synced) {
-      writeRepairs(draft, [synced]);
+      queue(draft, renewed(synced));
     }
   }
 }

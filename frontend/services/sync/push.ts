@@ -13,6 +13,7 @@ const UPLOAD_ORDER: RecordType[] = [
   'workoutLog',
   'profile',
   'workout',
+  'planProgram',
   'planSession',
   'planEnrollment',
   'pacePlan',

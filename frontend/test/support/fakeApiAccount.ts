@@ -1,5 +1,5 @@
 import { type Change, recordSchemas } from '@hyrox/domain/model/records';
-import { compareVersions, isTooFarAhead } from '@hyrox/domain/sync/latest';
+import { receive } from '@hyrox/domain/sync/merge';
 
 const PAGE_SIZE = 500;
 let lastMark = 0;
@@ -33,15 +33,16 @@ export class FakeAccount {
       const reason = issue ? `${issue.path.join('.')}: ${issue.message}` : 'Unknown type.';
       return { id, status: 'rejected', code: 'invalid', reason };
     }
-    const held = this.latest(type, id);
-    if (isTooFarAhead(parsed.data, held?.record, Date.now())) {
+    const owned = { ...record, ...parsed.data };
+    for (const field of ['userId', 'ownerId']) if (field in owned) owned[field] = this.userId;
+    const received = receive({ type, record: owned }, this.latest(type, id), Date.now());
+    if (received.outcome === 'clock_ahead') {
       return { id, status: 'rejected', code: 'clock_ahead', reason: 'Stamped in the future.' };
     }
-    const owned = { ...parsed.data };
-    for (const field of ['userId', 'ownerId']) if (field in owned) owned[field] = this.userId;
-    const order = held ? compareVersions(owned, held.record) : 1;
-    if (order > 0) this.commits.push({ mark: `m${++lastMark}`, change: { type, record: owned } });
-    return { id, status: order < 0 ? 'superseded' : 'stored' };
+    if (received.outcome === 'changed') {
+      this.commits.push({ mark: `m${++lastMark}`, change: received.change });
+    }
+    return { id, status: received.outcome === 'superseded' ? 'superseded' : 'stored' };
   }
 
   pull(since: string) {

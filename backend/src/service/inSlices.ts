@@ -1,0 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+
+/** The longest that one athlete's batch keeps the others' requests waiting, plus one record. */
+const SLICE_MS = 2;
+
+/** `items.map(work)`, which lets other requests run in between. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let since = performance.now();
+  for (const item of items) {
+    if (performance.now() - since > SLICE_MS) {
+      await setImmediate();
+      since = performance.now();
+    }
+    results.push(work(item));
+  }
+  return results;
+}
