@@ -5,11 +5,12 @@ import { type Api } from './controller/api';
 import { addRoutes, createApp } from './controller/app';
 import { openDatabase } from './database';
 import { type Connection } from './repository/connection/connection';
+import { eraseAgain } from './service/accountService';
 import { startChores } from './service/chores';
 import { type Context } from './service/context';
 import { createMailer } from './service/mailer';
 
-/** How long requests in progress get to finish. Hosts commonly kill a process 10 s after asking. */
+/** How long requests in progress get to finish. */
 const SHUTDOWN_GRACE_MS = 8000;
 const IDLE_SWEEP_MS = 50;
 
@@ -53,7 +54,7 @@ export async function startServer(
   const mailer = settings.smtpUrl ? createMailer(settings.smtpUrl, settings.mailFrom) : undefined;
   const connection = await openDatabase(settings, { samples: !settings.production });
   const context: Context = {
-    db: connection.db,
+    db: connection.accounts.db,
     settings,
     log: app.log,
     mailer,
@@ -69,7 +70,9 @@ export async function startServer(
   }
 
   try {
-    await addRoutes(app, context);
+    await eraseAgain({ db: connection.db, settings });
+    chores.wake();
+    await addRoutes(app, context, connection);
     return { url: await listen(app, settings), runScript: connection.runScript, close };
   } catch (error) {
     await close();

@@ -79,7 +79,7 @@ describe('every route', () => {
       (route) => operations[route].security?.length === 0,
     );
     expect(open.sort()).toEqual(OPEN_ROUTES);
-    expect(guardedRoutes).toHaveLength(13);
+    expect(guardedRoutes).toHaveLength(14);
     expect(JSON.stringify(operations['GET /sync'].responses[200])).toContain('totalDistanceM');
     const { schema } = operations['POST /support'].requestBody.content['application/json'];
     expect(schema.properties.body.maxLength).toBe(5000);
@@ -102,7 +102,7 @@ describe('every route', () => {
     const tablet = await server.signIn(phone.email);
     expect((await phone.call('POST /auth/sign-out')).status).toBe(204);
     await expectShutOut(phone.call, 'unauthorized');
-    expect((await tablet.pull()).changes).toHaveLength(7);
+    expect((await tablet.pull()).changes).toHaveLength(RECORD_TYPES.length);
   });
 
   it('reads and changes nothing with a session left unused for over a year', async () => {
@@ -200,7 +200,29 @@ describe('deleting an account', () => {
   });
 });
 
+describe('the privacy page', () => {
+  it('is served to anyone, and says how to delete an account', async () => {
+    const { status, headers, body } = await server.call('GET /privacy');
+    expect([status, headers.get('content-type')]).toEqual([200, 'text/html; charset=utf-8']);
+    expect(body).toContain('<h2>Deleting your account</h2>');
+  });
+});
+
 describe('a restore from backup', () => {
+  it('brings back no deleted account and no ended session', async () => {
+    const [ada, phone] = [await athleteWithData(), await server.signIn()];
+    const tablet = await server.signIn(phone.email);
+    const restore = await server.backUp();
+    await ada.call('DELETE /me');
+    await phone.call('POST /auth/sign-out');
+
+    await restore();
+    expect((await ada.call('GET /sync')).body.error.code).toBe('account_deleted');
+    expect((await everyRow()).filter((row) => row.includes(ada.userId))).toEqual([]);
+    expect((await phone.call('GET /me')).status).toBe(401);
+    expect((await tablet.call('GET /me')).status).toBe(200);
+  });
+
   it('is noticed even after the restored server has stored more than it lost', async () => {
     const ada = await server.signIn();
     await ada.push(logs(2));

@@ -52,9 +52,9 @@ describe('the sql command, with the server stopped', () => {
     expect(answer.problems).toBeInstanceOf(Array);
   }, 120_000);
 
-  it('names the line at fault, and keeps nothing of the file', async () => {
+  it('names the line at fault, and keeps nothing of the file, despite its own commit', async () => {
     const { status, stderr } = await sqlCommand(
-      `delete from program_templates;\n\nselect colour from athletes;`,
+      `begin; delete from program_templates;\ncommit;\nselect colour from athletes;`,
     );
     expect(status).toBe(1);
     expect(stderr).toContain('work.sql, line 3: column "colour" does not exist');
@@ -105,6 +105,10 @@ describe('with the server running', () => {
       ['Noor Voorbeeld', null],
     ]);
     expect((await get('/search?q=ines')).results).toMatchObject([{ rank: 1, sample: false }]);
+    await server.sql(
+      `insert into event_import values (null, 'York', 'York', '2099-03-04', '{pro}')`,
+    );
+    expect((await get('/search?q=york')).events).toMatchObject([{ date: '2099-03-04' }]);
     expect((await get('/search?q=sledwick')).athletes).toEqual([]);
   });
 
@@ -134,8 +138,25 @@ describe('with the server running', () => {
     [result(`'a-1003', 'relay', 5000, 3`), 'has no category "relay". It has: open, pro.'],
     [result(`'a-1003', 'open', 5000, 0`), 'rank must be 1 or more'],
     [result(`'a-1003', 'open', 5000, 3, '{300,290}'`), 'splits must be empty, or 16 positive'],
+    [result(`'a-1003', 'open', 5040, 3, array_fill(600, '{16}')`), 'add up to 9600 s'],
+    [`update race_events set date = '04/03/2027'`, '"04/03/2027"'],
+    [`insert into event_import values ('x', 'X', 'X', '04/03/27', '{open}')`, 'date "04/03/27" as'],
   ])('%s is refused with its reason', async (script, reason) => {
     await expect(server.sql(script)).rejects.toThrow(reason);
+  });
+
+  it.each([
+    [session('workoutSpec,blocks,0,items,0,raceLoadShare', 75), 'raceLoadShare'],
+    [session('workoutSpec,blocks,0,items,0,exerciseId', '"sledge"'), 'no exercise \\"sledge'],
+    [program('weeks = 12'), 'Week 9 has 0 sessions'],
+  ])('after %s the program is hidden, with the reason', async (script, reason) => {
+    await server.sql(
+      `create table mended as select sessions, weeks from program_templates where id = 'club-open-8w'; ${script}`,
+    );
+    expect(await listedIds()).not.toContain('club-open-8w');
+    expect((await ada.call('GET /templates/club-open-8w')).status).toBe(404);
+    expect(server.lines.at(-1)).toContain(reason);
+    await server.sql(`${program('(sessions, weeks) = (table mended)')}; drop table mended`);
   });
 
   it('a program that the app cannot read hides only itself, until it is mended', async () => {

@@ -46,6 +46,34 @@ describe('sign-in by mail', () => {
     mail.refusing = false;
     expect([answer.status, answer.body.error.code]).toEqual([503, 'mail_failed']);
   });
+
+  it('counts no failed send against an address, and spoils no code that arrived', async () => {
+    const email = newEmail();
+    const ask = async () => (await server.call('POST /auth/code/request', { email })).status;
+    await ask();
+    mail.refusing = true;
+    for (let tries = 0; tries < 11; tries++) expect(await ask()).toBe(503);
+    mail.refusing = false;
+    const verified = await server.call('POST /auth/code/verify', {
+      email,
+      code: mailedCode(email),
+    });
+    expect([verified.status, await ask()]).toEqual([200, 200]);
+  });
+
+  it("gives up on a mail server that hangs after its greeting, inside the app's 15 s", async () => {
+    mail.hanging = true;
+    const answer = await server.call('POST /auth/code/request', { email: newEmail() });
+    mail.hanging = false;
+    expect([answer.status, answer.body.error.code]).toEqual([503, 'mail_failed']);
+  }, 15_000);
+
+  it('takes the whole mail, pasted, as its code', async () => {
+    const email = newEmail();
+    await server.call('POST /auth/code/request', { email });
+    const code = mail.mailsTo(email)[0].text;
+    expect((await server.call('POST /auth/code/verify', { email, code })).status).toBe(200);
+  });
 });
 
 describe('contact', () => {

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { signedIn } from './support/caller';
+import { startMailServer } from './support/mailServer';
 import { idsOf, logs } from './support/records';
 import { runCommand, startServerProcess } from './support/serverProcess';
 import { createReadyDatabase, readyEmbeddedDatabase } from './support/readyDatabase';
@@ -59,6 +61,19 @@ describe('the server process', () => {
     expect(await stopped).toBe(0);
     server = await startServerProcess(database.environment);
     expect((await ada.pull()).changes).toHaveLength(1);
+  });
+
+  it('ends within 10 s of SIGTERM while a mail hangs', async () => {
+    const [ada, mail] = [await signIn(), await startMailServer()];
+    mail.hanging = true;
+    await server.stop();
+    const settings = { SMTP_URL: mail.url, SUPPORT_INBOX: 'support@example.org' };
+    server = await startServerProcess({ ...database.environment, ...settings });
+    await ada.call('POST /support', { id: 'm', subject: 'Hello', body: 'Anyone there?' });
+    await sleep(500);
+    expect(await Promise.race([server.stop(), sleep(10_000, 'still running')])).toBe(0);
+    await mail.close();
+    server = await startServerProcess(database.environment);
   });
 
   it('keeps a second process off an embedded database, and names a port in use', async () => {

@@ -2,9 +2,11 @@ import { dayOfDate } from '@hyrox/domain/calendar/days';
 import {
   athleteDetailSchema,
   eventListSchema,
+  resultsPageSchema,
   searchAnswerSchema,
   startlistPageSchema,
 } from '@hyrox/domain/model/api';
+import { sortedStartlist } from '@hyrox/domain/race/startlistOrder';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { bodyOf } from './support/caller';
 import { startTestServer } from './support/testServer';
@@ -87,9 +89,10 @@ describe('race data', () => {
     ['pb', ['bo', 'zoe', 'emile', 'al', 'anne']],
     ['name', ['al', 'anne', 'bo', 'emile', 'zoe']],
     ['wave', ['emile', 'zoe', 'al', 'bo', 'anne']],
-  ])('sorts a startlist by %s', async (sort, order) => {
+  ])('sorts a startlist by %s, as a device does offline', async (sort, order) => {
     const page = startlistPageSchema.parse(await get(`/events/next/startlist?sort=${sort}`));
     expect([ids(page.entries), page.total, page.nextOffset]).toEqual([order, 5, null]);
+    expect(ids(sortedStartlist(page.entries.toReversed(), sort))).toEqual(order);
   });
 
   it.each(['pb', 'name', 'wave'])('pages by %s without losing or repeating a tie', async (sort) => {
@@ -179,6 +182,18 @@ describe('race data', () => {
   it('puts an exact name before hundreds that start with it', async () => {
     const { athletes } = await search('runner');
     expect([athletes[0].id, athletes.length]).toEqual(['exact', 20]);
+  });
+
+  it('says when more athletes match than it gives', async () => {
+    expect((await search('runner')).cutShort).toEqual(['athletes']);
+    expect((await search('zoe')).cutShort).toBeUndefined();
+  });
+
+  it("gives one category's results in finishing order, a page at a time", async () => {
+    const page = resultsPageSchema.parse(await get('/events/past/results'));
+    expect([ids(page.entries), page.total]).toEqual([['bo', 'zoe', 'luk'], 3]);
+    expect(ids((await get('/events/past/results?offset=2')).entries)).toEqual(['luk']);
+    expect((await get('/events/past/results?category=pro')).entries).toEqual([]);
   });
 
   it('refuses a search of over 100 characters', async () => {

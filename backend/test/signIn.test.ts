@@ -63,6 +63,46 @@ describe('signing in with a code', () => {
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
   });
 
+  it('takes a code that arrived before two more were asked for, and then none of them', async () => {
+    const ada = visitor();
+    await ada.ask();
+    const first = ada.code();
+    await repeat(2, ada.ask);
+    expect((await ada.verify(first)).status).toBe(200);
+    expect((await ada.verify(ada.code())).status).toBe(400);
+  });
+
+  it('counts a wrong guess at three codes as three of the 30 a day', async () => {
+    const ada = visitor();
+    for (let round = 0; round < 2; round++) {
+      await repeat(4, ada.ask);
+      await repeat(5, ada.guessWrong);
+    }
+    await passTime('rate_limits', '1 hour');
+    expect((await ada.guessWrong()).status).toBe(429);
+  });
+
+  it('lets the attempt whose reply was lost send its code again, and no other', async () => {
+    const { email, call, ask, code } = visitor();
+    await ask();
+    const statusAs = async (attempt) =>
+      (await call('POST /auth/code/verify', { email, code: code(), attempt })).status;
+    const [mine, other] = ['m'.repeat(36), 'o'.repeat(36)];
+    const statuses = [];
+    for (const attempt of [mine, other, undefined, mine]) statuses.push(await statusAs(attempt));
+    expect(statuses).toEqual([200, 400, 400, 200]);
+  });
+
+  it.each(['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '０１２３４５６７８９'])(
+    'reads the digits %s',
+    async (digits) => {
+      const ada = visitor();
+      await ada.ask();
+      const typed = ada.code().replace(/\d/g, (digit) => digits[digit]);
+      expect((await ada.verify(typed)).status).toBe(200);
+    },
+  );
+
   it("does not take one address's code for another", async () => {
     const [ada, bo] = [visitor(), visitor()];
     await ada.ask();

@@ -1,6 +1,7 @@
 import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { decodeJwt, jwtVerify, SignJWT, UnsecuredJWT } from 'jose';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { signedIn } from './support/caller';
 import { startOpenIdProvider } from './support/openIdProvider';
 import { newEmail, startTestServer } from './support/testServer';
 
@@ -136,6 +137,33 @@ describe('social sign-in', () => {
       protectedHeader: { kid: 'KEY' },
       payload: { iss: 'TEAM', sub: 'our.service', aud: provider.issuer.url },
     });
+  });
+
+  it("revokes Apple's token when the account is deleted, trying again if Apple is down", async () => {
+    signsAs();
+    provider.service.once('beforeResponse', ({ body }) => (body.refresh_token = 'from-apple'));
+    const back = await follow(await reachCallback('apple'));
+    const ada = signedIn(() => server.url, (await redeem(back.searchParams.get('ticket'))).body);
+    const queued = () => server.sql('select refresh_token from token_revocations');
+    provider.service.once('beforeRevoke', (answer) => (answer.statusCode = 503));
+
+    expect((await ada.call('DELETE /me')).status).toBe(204);
+    await expect.poll(() => server.lines.join()).toContain('could not be revoked');
+    expect(await queued()).toEqual([{ refresh_token: 'from-apple' }]);
+
+    const sent = vi.spyOn(globalThis, 'fetch');
+    await server.sql('update token_revocations set next_try_at = now()');
+    await server.restart();
+    await expect.poll(queued).toEqual([]);
+    const [, { body }] = sent.mock.calls.find(([url]) => String(url).endsWith('/revoke'));
+    sent.mockRestore();
+    expect(String(body)).toBe('token=from-apple&token_type_hint=refresh_token');
+  });
+
+  it("keeps no other provider's token", async () => {
+    await signIn();
+    const kept = `select * from social_identities where provider = 'google' and refresh_token is not null`;
+    expect(await server.sql(kept)).toEqual([]);
   });
 
   it('gives a ticket once, for two minutes, to the holder of the verifier', async () => {

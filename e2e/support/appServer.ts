@@ -34,6 +34,7 @@ export async function startAppServer(env = {}, [command, ...args] = BUILT, cwd =
     lines.length = 0;
     const settings = {
       DATA_DIR: dataDir,
+      ERASURE_FILE: join(dataDir, 'erased.txt'),
       DATABASE_URL: undefined,
       PORT: port,
       SIGN_IN_LIMIT_PER_CLIENT: '100000',

@@ -1,6 +1,9 @@
 import { readSettings } from '../config/settings';
 import { startServer } from '../server';
 
+/** Hosts commonly kill a process 10 s after asking it to stop. */
+const STOP_DEADLINE_MS = 9000;
+
 function stopRequested(): Promise<void> {
   // The listeners stay, because npm and the terminal both pass on one Ctrl-C.
   return new Promise((resolve) => {
@@ -18,5 +21,7 @@ export async function serve(): Promise<void> {
   if (!settings.smtpUrl) console.log('No mail is set up, so sign-in codes are printed here.');
   console.log(`Ready at ${server.url}`);
   await stop;
+  // A silent database or mail server must not keep the process. Nothing acknowledged is lost.
+  setTimeout(() => process.exit(), STOP_DEADLINE_MS).unref();
   await server.close();
 }

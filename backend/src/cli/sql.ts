@@ -2,13 +2,15 @@ import { readFile } from 'node:fs/promises';
 import { readSettings } from '../config/settings';
 import { SetupError } from '../config/setupError';
 import { openDatabase } from '../database';
+import { type Row } from '../repository/connection/connection';
 import { listTemplates } from '../service/templateService';
+import { asOneTransaction } from './sqlScript';
 
 interface DatabaseError extends Error {
   detail?: string;
   hint?: string;
   /** Of the character at fault, from 1. */
-  position?: string;
+  position?: string | number;
 }
 
 /** A refused program would otherwise be quoted whole. */
@@ -30,7 +32,7 @@ function explain(file: string, script: string, error: DatabaseError): SetupError
     `${place}: ${error.message}`,
     error.detail?.slice(0, MAX_DETAIL_LENGTH),
     error.hint,
-    'The transaction was rolled back.',
+    'Nothing of the file was kept.',
   ];
   return new SetupError(lines.filter(Boolean).join('\n'));
 }
@@ -42,10 +44,13 @@ export async function runSqlFile(file: string): Promise<void> {
   // An editor's shell seldom has NODE_ENV set, and the PostgreSQL that it names may be the live one.
   const { db, runScript, close } = await openDatabase(settings, { samples: !settings.databaseUrl });
   try {
-    const rows = await runScript(script).catch((error: DatabaseError) => {
+    const run = async (): Promise<Row[]> => runScript(asOneTransaction(script));
+    const rows = await run().catch((error: DatabaseError) => {
       throw explain(file, script, error);
     });
     for (const row of rows) console.log(JSON.stringify(row));
+    // Running servers plan their queries again, for the tables' new sizes.
+    await runScript('analyze race_events, athletes, startlist_entries, race_results');
     const programs = await listTemplates({ db, log: console });
     console.error(`Ran ${file}. Programs that athletes can see: ${programs.length}.`);
   } finally {

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { listOf } from '@hyrox/domain/text/words';
 import envPaths from 'env-paths';
 import { z } from 'zod';
@@ -17,6 +17,8 @@ export interface Settings {
   trustedProxies?: string;
   webDir: string;
   dataDir: string;
+  /** Lists deleted accounts and ended sessions, so that a restore does not bring them back. */
+  erasureFile: string;
   databaseUrl?: string;
   databasePoolSize: number;
   smtpUrl?: string;
@@ -35,6 +37,7 @@ function wholeNumber(min: number, max: number, usual: number): z.ZodType<number>
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error).default(usual);
 }
 
+const USER_FOLDERS = envPaths('hyrox-training', { suffix: '' });
 const LARGEST_LIMIT = 1_000_000_000;
 
 const variables = z.object({
@@ -44,7 +47,8 @@ const variables = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https://' }).optional(),
   TRUSTED_PROXIES: z.string().optional(),
   WEB_DIR: z.string().default(DEFAULT_WEB_DIR),
-  DATA_DIR: z.string().default(envPaths('hyrox-training', { suffix: '' }).data),
+  DATA_DIR: z.string().default(USER_FOLDERS.data),
+  ERASURE_FILE: z.string().default(join(USER_FOLDERS.config, 'erased.txt')),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -89,6 +93,7 @@ export function readSettings(environment: Environment): Settings {
     trustedProxies: given.TRUSTED_PROXIES,
     webDir: resolve(given.WEB_DIR),
     dataDir: resolve(given.DATA_DIR),
+    erasureFile: resolve(given.ERASURE_FILE),
     databaseUrl: given.DATABASE_URL,
     databasePoolSize: given.DATABASE_POOL_SIZE,
     smtpUrl: given.SMTP_URL,

@@ -3,49 +3,57 @@ import { errorAnswerSchema } from '@hyrox/domain/model/api';
 import { type FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { authenticate, type Session } from '../service/accountService';
-import { type Context } from '../service/context';
+import { type Context, type Pools } from '../service/context';
 import { checkHealth } from '../service/healthService';
 import { tooManyTries } from '../service/limitService';
 import { type Api, clientOf, PUBLIC } from './api';
 import { authRoutes } from './authController';
+import { privacyRoutes } from './privacyController';
 import { raceRoutes } from './raceController';
 import { socialRoutes } from './socialController';
 import { syncRoutes } from './syncController';
 import { templateRoutes } from './templateController';
+import { limitEach, limitLargeUploads, refuseWhenBehind } from './workLimits';
+
+/** Load balancers commonly wait 3 s for a health check. */
+const HEALTH_TIMEOUT_MS = 2000;
 
 function bearerToken({ headers }: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
 }
 
+function accountOf(request: FastifyRequest): string | undefined {
+  return request.getDecorator<Session | null>('session')?.user.id;
+}
+
 async function guardRoutes(api: Api, context: Context): Promise<void> {
   api.decorateRequest('session', null);
-  api.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  // By token first, so that one device's flood does not even queue for its session.
+  limitEach(api, bearerToken);
+  api.addHook('onRequest', async (request) => {
     if (request.routeOptions.schema?.security?.length === 0) return;
     request.setDecorator('session', await authenticate(context, bearerToken(request)));
   });
+
+  limitEach(api, accountOf);
+  limitLargeUploads(api);
 
   // Counted by account where there is one, because a whole gym shares one network address.
   await api.register(rateLimit, {
     hook: 'preParsing',
     max: context.settings.requestsPerMinute,
     timeWindow: 60_000,
-    keyGenerator: (request) =>
-      request.getDecorator<Session | null>('session')?.user.id ?? clientOf(request),
+    keyGenerator: (request) => accountOf(request) ?? clientOf(request),
     errorResponseBuilder: (_request, { ttl }) => tooManyTries(Math.ceil(ttl / 1000)),
   });
 }
 
-export async function apiRoutes(api: Api, context: Context): Promise<void> {
-  await guardRoutes(api, context);
-  api.addHook('onRoute', ({ schema = {} }) => {
-    schema.response = { ...(schema.response as object | undefined), default: errorAnswerSchema };
-  });
-
+function serviceRoutes(api: Api, context: Context): void {
   api.get(
     '/health',
     {
       logLevel: 'warn',
+      handlerTimeout: HEALTH_TIMEOUT_MS,
       schema: {
         ...PUBLIC,
         summary: 'Whether the server and its database answer',
@@ -58,8 +66,30 @@ export async function apiRoutes(api: Api, context: Context): Promise<void> {
     },
   );
   api.get('/openapi.json', { schema: { ...PUBLIC, hide: true } }, () => api.swagger());
+}
 
-  for (const routes of [authRoutes, socialRoutes, syncRoutes, templateRoutes, raceRoutes]) {
-    routes(api, context);
-  }
+export async function apiRoutes(api: Api, context: Context, pools: Pools): Promise<void> {
+  const { accounts, content } = pools;
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  api.addHook('onRoute', ({ schema = {} }) => {
+    schema.response = { ...(schema.response as object | undefined), default: errorAnswerSchema };
+  });
+  // A busy server is still healthy, so these stand outside the limits.
+  for (const routes of [serviceRoutes, privacyRoutes]) routes(api, context);
+  await api.register(async (scope) => {
+    const guarded: Api = scope.withTypeProvider();
+    refuseWhenBehind(guarded, accounts.waiting);
+    await guardRoutes(guarded, context);
+    for (const routes of [authRoutes, socialRoutes, syncRoutes]) routes(guarded, context);
+    await guarded.register(async (inner) => {
+      const reading: Api = inner.withTypeProvider();
+      refuseWhenBehind(reading, content.waiting);
+      for (const routes of [templateRoutes, raceRoutes]) {
+        routes(reading, { ...context, db: content.db });
+      }
+    });
+  });
 }

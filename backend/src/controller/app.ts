@@ -6,10 +6,11 @@ import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { type Settings } from '../config/settings';
-import { type Context } from '../service/context';
+import { type Context, type Pools } from '../service/context';
 import { type Api } from './api';
 import { apiRoutes } from './apiRoutes';
 import { sendError } from './errors';
+import { readJsonBodies } from './jsonBodies';
 import { loggingOptions } from './logging';
 import { webRoutes } from './webController';
 
@@ -28,16 +29,6 @@ export function createApp(settings: Settings, print: (line: string) => void): Ap
     // A request already on its way when shutdown starts is answered in full.
     return503OnClosing: false,
   }).withTypeProvider();
-}
-
-/** Many clients name JSON as the type of every request, also of one with no body. */
-function allowEmptyJson(app: Api): void {
-  const parse = app.getDefaultJsonParser('remove', 'remove');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null) : parse(request, body, done)),
-  );
 }
 
 async function addSecurityHeaders(app: Api, { production }: Settings): Promise<void> {
@@ -70,12 +61,12 @@ async function addSecurityHeaders(app: Api, { production }: Settings): Promise<v
   });
 }
 
-export async function addRoutes(app: Api, context: Context): Promise<void> {
+export async function addRoutes(app: Api, context: Context, pools: Pools): Promise<void> {
   app.setErrorHandler(sendError);
   app.setValidatorCompiler(validatorCompiler);
   // Answers are checked against their schemas by the compiler and the tests, not on each request.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
-  allowEmptyJson(app);
+  readJsonBodies(app);
   await addSecurityHeaders(app, context.settings);
   await app.register(formBody);
   await app.register(compress, {
@@ -96,6 +87,6 @@ export async function addRoutes(app: Api, context: Context): Promise<void> {
     },
     transform: jsonSchemaTransform,
   });
-  await app.register((api) => apiRoutes(api.withTypeProvider(), context));
+  await app.register((api) => apiRoutes(api.withTypeProvider(), context, pools));
   await webRoutes(app, context.settings.webDir);
 }

@@ -4,10 +4,14 @@ import {
   codeVerifySchema,
   signInAnswerSchema,
 } from '@hyrox/domain/model/api';
+import { typedCodeSchema } from '@hyrox/domain/text/signInCode';
 import { deleteAccount, signOut } from '../service/accountService';
 import { sendCode, signInOptions, verifyCode } from '../service/codeSignInService';
 import { type Context } from '../service/context';
 import { type Api, clientOf, PUBLIC, sessionOf } from './api';
+
+/** A mail server can be slow at every step and time out at none. The app gives up at 15 s. */
+const CODE_REQUEST_TIMEOUT_MS = 12_000;
 
 export function authRoutes(api: Api, context: Context): void {
   api.get(
@@ -19,6 +23,7 @@ export function authRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/code/request',
     {
+      handlerTimeout: CODE_REQUEST_TIMEOUT_MS,
       schema: {
         ...PUBLIC,
         summary: 'Send a sign-in code',
@@ -38,7 +43,7 @@ export function authRoutes(api: Api, context: Context): void {
       schema: {
         ...PUBLIC,
         summary: 'Exchange a code for a session',
-        body: codeVerifySchema,
+        body: codeVerifySchema.extend({ code: typedCodeSchema }),
         response: { 200: signInAnswerSchema },
       },
     },

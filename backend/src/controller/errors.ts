@@ -1,5 +1,6 @@
 import { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
-import { Failure, type FailureCode } from '../service/failure';
+import { Failure, type FailureCode, serverBusy } from '../service/failure';
+import { isDatabaseOutage } from '../service/healthService';
 
 const STATUS: Record<FailureCode, number> = {
   invalid_request: 400,
@@ -24,6 +25,10 @@ function validationMessage({ validation, message }: FastifyError): string {
 
 function failureOf(error: FastifyError, request: FastifyRequest): Failure | undefined {
   if (error instanceof Failure) return error;
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT' || isDatabaseOutage(error)) {
+    request.log.error({ err: error }, 'The database or the mail server did not answer.');
+    return serverBusy();
+  }
   const status = error.statusCode ?? 500;
   if (status === 413) {
     const limitKb = Math.round(request.routeOptions.bodyLimit / 1024);

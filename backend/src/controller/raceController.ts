@@ -2,21 +2,28 @@ import {
   athleteDetailSchema,
   eventDetailSchema,
   eventListSchema,
+  resultsPageSchema,
   searchAnswerSchema,
   startlistPageSchema,
   startlistSortSchema,
 } from '@hyrox/domain/model/api';
 import { MAX_SEARCH_LENGTH } from '@hyrox/domain/model/limits';
+import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { z } from 'zod';
 import { type Context } from '../service/context';
-import { getAthlete, getEvent, getStartlist, upcomingEvents } from '../service/raceService';
+import {
+  getAthlete,
+  getEvent,
+  getEventResults,
+  getStartlist,
+  upcomingEvents,
+} from '../service/raceService';
 import { search } from '../service/searchService';
 import { type Api, idParamsSchema } from './api';
 
-const startlistQuerySchema = z.object({
-  sort: startlistSortSchema.default('pb'),
-  offset: z.coerce.number().int().min(0).default(0),
-});
+const offset = z.coerce.number().int().min(0).default(0);
+const startlistQuerySchema = z.object({ sort: startlistSortSchema.default('pb'), offset });
+const resultsQuerySchema = z.object({ category: z.enum(RACE_CATEGORIES).default('open'), offset });
 
 const searchQuerySchema = z.object({
   q: z
@@ -52,6 +59,19 @@ export function raceRoutes(api: Api, context: Context): void {
       },
     },
     (request) => getStartlist(context, { eventId: request.params.id, ...request.query }),
+  );
+
+  api.get(
+    '/events/:id/results',
+    {
+      schema: {
+        summary: "A page of one category's results, in finishing order",
+        params: idParamsSchema,
+        querystring: resultsQuerySchema,
+        response: { 200: resultsPageSchema },
+      },
+    },
+    (request) => getEventResults(context, { eventId: request.params.id, ...request.query }),
   );
 
   api.get(

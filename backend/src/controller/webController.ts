@@ -5,7 +5,7 @@ import { type FastifyRequest } from 'fastify';
 import { Failure } from '../service/failure';
 import { type Api } from './api';
 
-const API_PATH = /^\/(auth|sync|templates|events|athletes|search|support|me|health)(\/|$)/;
+const API_PATH = /^\/(auth|sync|templates|events|athletes|search|support|me|health|privacy)(\/|$)/;
 /** Expo and Workbox put a hash of the content in these names, so their content never changes. */
 const HASHED_FILE = /([.-][0-9a-f]{32}|workbox-[0-9a-f]{8})[.@][^/\\]*$/;
 

@@ -32,10 +32,16 @@ export async function findUser(db: Db, id: string): Promise<User | undefined> {
   return user;
 }
 
-/** Every table that names a user cascades from this row. */
-export async function deleteUser(db: Db, id: string): Promise<void> {
-  await db.update(sessions).set({ lastUsedOn: null }).where(eq(sessions.userId, id));
-  await db.delete(users).where(eq(users.id, id));
+/** Every table that names a user cascades from its row. A provider's token stays until it is revoked. */
+export async function deleteUsers(db: Db, ids: string[]): Promise<void> {
+  await db.execute(sql`with gone as (
+      delete from users where id = any (${sql.param(ids)}::uuid[]) returning id
+    ), blanked as (
+      update sessions set user_id = null, last_used_on = null where user_id in (select id from gone)
+    )
+    insert into token_revocations (refresh_token, provider)
+    select refresh_token, provider from social_identities
+    where user_id in (select id from gone) and refresh_token is not null`);
 }
 
 export async function insertSession(db: Db, tokenHash: string, userId: string): Promise<void> {
@@ -75,8 +81,8 @@ export async function markSessionUsed(db: Db, tokenHash: string): Promise<void> 
     .where(and(eq(sessions.tokenHash, tokenHash), isNotNull(sessions.userId)));
 }
 
-export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+export async function deleteSessions(db: Db, tokenHashes: string[]): Promise<void> {
+  await db.delete(sessions).where(sql`${sessions.tokenHash} = any (${sql.param(tokenHashes)})`);
 }
 
 export async function findLinkedUserId(db: Db, identity: Identity): Promise<string | undefined> {
@@ -88,9 +94,14 @@ export async function findLinkedUserId(db: Db, identity: Identity): Promise<stri
   return link?.userId;
 }
 
-export async function linkIdentity(db: Db, identity: Identity, userId: string): Promise<void> {
+export async function linkIdentity(
+  db: Db,
+  link: typeof socialIdentities.$inferInsert & { provider: string },
+): Promise<void> {
+  const { issuer, subject } = socialIdentities;
+  const { provider, refreshToken } = link;
   await db
     .insert(socialIdentities)
-    .values({ ...identity, userId })
-    .onConflictDoNothing();
+    .values(link)
+    .onConflictDoUpdate({ target: [issuer, subject], set: { provider, refreshToken } });
 }

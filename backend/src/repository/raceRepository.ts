@@ -5,7 +5,7 @@ import {
   type RaceResult,
   type StartlistEntry,
 } from '@hyrox/domain/model/race';
-import { desc, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 import { type PgColumn } from 'drizzle-orm/pg-core';
 import { type Db } from './connection/connection';
 import { oncePerDb, preparedSql } from './prepared';
@@ -102,7 +102,9 @@ export function readStartlist(
 type Lookup<Row> = (db: Db, ids: string[], limit: number) => Promise<Row[]>;
 export const IDS = sql`${given('ids')}::text[]`;
 
-function resultsQuery(name: string, condition: SQL, order: (SQL | PgColumn)[]): Lookup<RaceResult> {
+type ResultReader = (db: Db, values: Record<string, unknown>) => Promise<RaceResult[]>;
+
+function resultsQuery(name: string, condition: SQL, order: (SQL | PgColumn)[]): ResultReader {
   const { eventId, athleteId, category, totalSec, rank, splits } = raceResults;
   const query = oncePerDb((db) =>
     db
@@ -126,19 +128,42 @@ function resultsQuery(name: string, condition: SQL, order: (SQL | PgColumn)[]): 
       .limit(given('limit'))
       .prepare(name),
   );
-  return (db, ids, limit) => query(db).execute({ ids, limit });
+  return (db, values) => query(db).execute(values);
+}
+
+function byIds(read: ResultReader): Lookup<RaceResult> {
+  return (db, ids, limit) => read(db, { ids, limit });
+}
+
+const IN_CATEGORY = sql`event_id = ${given('eventId')} and category = ${given('category')}`;
+
+/** The page is cut before the join, as a startlist's is. */
+export const readEventResults = resultsQuery(
+  'event_results',
+  sql`${IN_CATEGORY} and athlete_id = any (array(
+    select athlete_id from race_results where ${IN_CATEGORY}
+    order by rank, athlete_id offset ${given('offset')} limit ${given('limit')}))`,
+  [raceResults.rank, raceResults.athleteId],
+);
+
+export function countEventResults(db: Db, eventId: string, category: string): Promise<number> {
+  const inCategory = and(eq(raceResults.eventId, eventId), eq(raceResults.category, category));
+  return db.$count(raceResults, inCategory);
 }
 
 /** In the order of the athletes' ids, and newest first for each. */
-export const listAthleteResults = resultsQuery(
-  'athlete_results',
-  sql`${raceResults.athleteId} = any(${IDS})`,
-  [sql`array_position(${IDS}, ${raceResults.athleteId})`, desc(raceEvents.date)],
+export const listAthleteResults = byIds(
+  resultsQuery('athlete_results', sql`${raceResults.athleteId} = any(${IDS})`, [
+    sql`array_position(${IDS}, ${raceResults.athleteId})`,
+    desc(raceEvents.date),
+  ]),
 );
 
 /** The first three of each category of these events, newest event first. */
-export const listPodiums = resultsQuery(
-  'podiums',
-  sql`${raceResults.eventId} = any(${IDS}) and ${raceResults.rank} <= 3`,
-  [desc(raceEvents.date), raceResults.eventId, raceResults.rank],
+export const listPodiums = byIds(
+  resultsQuery('podiums', sql`${raceResults.eventId} = any(${IDS}) and ${raceResults.rank} <= 3`, [
+    desc(raceEvents.date),
+    raceResults.eventId,
+    raceResults.rank,
+  ]),
 );

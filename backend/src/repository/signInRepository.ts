@@ -1,7 +1,7 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lt, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { NOW, secondsFromNow } from './clock';
 import { type Db } from './connection/connection';
-import { rateLimits, signInCodes, socialFlows, socialTickets } from './tables';
+import { rateLimits, signInCodes, socialFlows, socialTickets, tokenRevocations } from './tables';
 
 interface HashedCode {
   email: string;
@@ -12,40 +12,53 @@ interface HashedCode {
 export type SocialFlow = Omit<typeof socialFlows.$inferSelect, 'expiresAt'>;
 type SocialTicket = Omit<typeof socialTickets.$inferSelect, 'expiresAt'>;
 
-export async function replaceCode(db: Db, code: HashedCode, lifeSec: number): Promise<void> {
-  const row = { ...code, tries: 0, expiresAt: secondsFromNow(lifeSec) };
-  await db
-    .insert(signInCodes)
-    .values(row)
-    .onConflictDoUpdate({ target: signInCodes.email, set: row });
+const { email, salt, tries, usedBy, expiresAt } = signInCodes;
+
+/** The address's newest `kept` codes stay. */
+export async function addCode(
+  db: Db,
+  code: HashedCode,
+  { lifeSec, kept }: { lifeSec: number; kept: number },
+): Promise<void> {
+  await db.insert(signInCodes).values({ ...code, tries: 0, expiresAt: secondsFromNow(lifeSec) });
+  const own = eq(email, code.email);
+  const newest = db.select({ salt }).from(signInCodes).where(own).orderBy(desc(expiresAt));
+  await db.delete(signInCodes).where(and(own, notInArray(salt, newest.limit(kept))));
+}
+
+function openTo(attemptHash: string): SQL | undefined {
+  return or(isNull(usedBy), eq(usedBy, attemptHash));
 }
 
 /** Counts the try before the guess is looked at, so that guesses sent at once gain no extra tries. */
-export async function spendTry(
+export function spendTry(
   db: Db,
-  email: string,
+  guess: { email: string; attemptHash: string },
   maxTries: number,
-): Promise<HashedCode | undefined> {
-  const { tries, expiresAt } = signInCodes;
-  const [code] = await db
+): Promise<HashedCode[]> {
+  const live = and(lt(tries, maxTries), gt(expiresAt, NOW));
+  return db
     .update(signInCodes)
     .set({ tries: sql`${tries} + 1` })
-    .where(and(eq(signInCodes.email, email), lt(tries, maxTries), gt(expiresAt, NOW)))
+    .where(and(eq(email, guess.email), live, openTo(guess.attemptHash)))
     .returning();
-  return code;
 }
 
-/** True for one caller only, however many hold the right code. */
-export async function consumeCode(db: Db, code: HashedCode): Promise<boolean> {
-  const consumed = await db
-    .delete(signInCodes)
-    .where(and(eq(signInCodes.email, code.email), eq(signInCodes.codeHash, code.codeHash)))
+/** True for one attempt only, however many hold the right code. The address's other codes go. */
+export async function claimCode(db: Db, code: HashedCode, attemptHash: string): Promise<boolean> {
+  const own = eq(email, code.email);
+  const claimed = await db
+    .update(signInCodes)
+    .set({ usedBy: attemptHash, tries: sql`${tries} - 1` })
+    .where(and(own, eq(salt, code.salt), openTo(attemptHash)))
     .returning();
-  return consumed.length > 0;
+  if (claimed.length === 0) return false;
+  await db.delete(signInCodes).where(and(own, ne(salt, code.salt)));
+  return true;
 }
 
-export async function deleteCode(db: Db, email: string): Promise<void> {
-  await db.delete(signInCodes).where(eq(signInCodes.email, email));
+export async function deleteCodes(db: Db, address: string): Promise<void> {
+  await db.delete(signInCodes).where(eq(email, address));
 }
 
 export async function insertFlow(db: Db, flow: SocialFlow, lifeSec: number): Promise<void> {
@@ -73,7 +86,7 @@ export async function consumeTicket(db: Db, ticketHash: string): Promise<SocialT
 }
 
 export async function deleteExpired(db: Db): Promise<void> {
-  for (const table of [signInCodes, socialFlows, socialTickets, rateLimits]) {
+  for (const table of [signInCodes, socialFlows, socialTickets, rateLimits, tokenRevocations]) {
     await db.delete(table).where(lt(table.expiresAt, NOW));
   }
 }

@@ -39,6 +39,7 @@ export const signInCodes = pgTable('sign_in_codes', {
   salt: text().notNull(),
   codeHash: text().notNull(),
   tries: integer().notNull(),
+  usedBy: text(),
   expiresAt: timestamp(ZONED).notNull(),
 });
 
@@ -53,6 +54,15 @@ export const socialIdentities = pgTable('social_identities', {
   issuer: text().notNull(),
   subject: text().notNull(),
   userId: uuid().notNull(),
+  provider: text(),
+  refreshToken: text(),
+});
+
+export const tokenRevocations = pgTable('token_revocations', {
+  refreshToken: text().notNull(),
+  provider: text().notNull(),
+  nextTryAt: timestamp(ZONED).notNull(),
+  expiresAt: timestamp(ZONED).notNull(),
 });
 
 export const socialFlows = pgTable('social_flows', {

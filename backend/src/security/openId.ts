@@ -11,9 +11,12 @@ const discoverySchema = z.object({
   authorization_endpoint: z.url(),
   token_endpoint: z.url(),
   jwks_uri: z.url(),
+  revocation_endpoint: z.url().optional(),
   token_endpoint_auth_methods_supported: z.array(z.string()).default([]),
 });
 type Discovery = z.infer<typeof discoverySchema> & { keys: JWTVerifyGetKey };
+
+const tokensSchema = z.object({ id_token: z.string(), refresh_token: z.string().optional() });
 
 interface Attempt {
   redirectUri: string;
@@ -26,12 +29,14 @@ export interface Claims {
   subject: string;
   /** Present only when the provider has verified it. */
   verifiedEmail?: string;
+  /** Only Apple's is kept, because Apple requires that it is revoked with the account. */
+  refreshToken?: string;
 }
 
-async function fetchJson(url: string, init?: RequestInit): Promise<unknown> {
+async function fetchOk(url: string, init?: RequestInit): Promise<Response> {
   const answer = await fetch(url, { ...init, signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS) });
   if (!answer.ok) throw new Error(`${url} answered ${answer.status}.`);
-  return answer.json();
+  return answer;
 }
 
 const discoveries = new WeakMap<Provider, Discovery>();
@@ -40,7 +45,8 @@ async function discover(provider: Provider): Promise<Discovery> {
   const known = discoveries.get(provider);
   if (known) return known;
   const base = provider.issuer.replace(/\/$/, '');
-  const found = discoverySchema.parse(await fetchJson(`${base}/.well-known/openid-configuration`));
+  const answer = await fetchOk(`${base}/.well-known/openid-configuration`);
+  const found = discoverySchema.parse(await answer.json());
   if (found.issuer.replace(/\/$/, '') !== base) {
     throw new Error(`${provider.issuer} calls itself ${found.issuer}.`);
   }
@@ -80,23 +86,29 @@ export async function authorizationUrl(
   return url.href;
 }
 
-async function exchangeCode(provider: Provider, code: string, attempt: Attempt): Promise<string> {
+async function postAsClient(
+  provider: Provider,
+  url: string,
+  fields: Record<string, string>,
+): Promise<Response> {
   const discovery = await discover(provider);
   const secret = await clientSecret(provider);
   const inBody = discovery.token_endpoint_auth_methods_supported.includes('client_secret_post');
   const basic = btoa([provider.clientId, secret].map(encodeURIComponent).join(':'));
-  const answer = await fetchJson(discovery.token_endpoint, {
+  return fetchOk(url, {
     method: 'POST',
     headers: inBody ? {} : { authorization: `Basic ${basic}` },
     body: new URLSearchParams({
-      grant_type: 'authorization_code',
-      code,
-      redirect_uri: attempt.redirectUri,
-      code_verifier: attempt.providerVerifier,
+      ...fields,
       ...(inBody && { client_id: provider.clientId, client_secret: secret }),
     }),
   });
-  return z.object({ id_token: z.string() }).parse(answer).id_token;
+}
+
+export async function revokeRefreshToken(provider: Provider, token: string): Promise<void> {
+  const { revocation_endpoint: url } = await discover(provider);
+  if (!url) throw new Error(`${provider.issuer} names no revocation endpoint.`);
+  await postAsClient(provider, url, { token, token_type_hint: 'refresh_token' });
 }
 
 /** Throws unless the ID token's signature, issuer, audience, expiry and nonce all hold. */
@@ -105,8 +117,15 @@ export async function redeemCode(
   code: string,
   attempt: Attempt,
 ): Promise<Claims> {
-  const { issuer, keys } = await discover(provider);
-  const { payload } = await jwtVerify(await exchangeCode(provider, code, attempt), keys, {
+  const { issuer, keys, token_endpoint: tokenUrl } = await discover(provider);
+  const answer = await postAsClient(provider, tokenUrl, {
+    grant_type: 'authorization_code',
+    code,
+    redirect_uri: attempt.redirectUri,
+    code_verifier: attempt.providerVerifier,
+  });
+  const tokens = tokensSchema.parse(await answer.json());
+  const { payload } = await jwtVerify(tokens.id_token, keys, {
     // Google documents its issuer both with and without the scheme.
     issuer: provider.id === 'google' ? [issuer, new URL(issuer).host] : issuer,
     audience: provider.clientId,
@@ -118,5 +137,11 @@ export async function redeemCode(
   // Apple sends this flag as a string.
   const verified = payload.email_verified === true || payload.email_verified === 'true';
   const email = typeof payload.email === 'string' ? payload.email : undefined;
-  return { issuer, subject: payload.sub, verifiedEmail: verified ? email : undefined };
+  const refreshToken = provider.id === 'apple' ? tokens.refresh_token : undefined;
+  return {
+    issuer,
+    subject: payload.sub,
+    verifiedEmail: verified ? email : undefined,
+    refreshToken,
+  };
 }

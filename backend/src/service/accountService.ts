@@ -1,16 +1,18 @@
 import { type SignInAnswer } from '@hyrox/domain/model/api';
+import { SetupError } from '../config/setupError';
 import {
-  deleteSession,
-  deleteUser,
+  deleteSessions,
+  deleteUsers,
   findSession,
   insertSession,
   markSessionUsed,
   type User,
 } from '../repository/accountRepository';
 import { type Db } from '../repository/connection/connection';
+import { noteErased, readErased } from '../repository/erasureFile';
 import { deleteCounters } from '../repository/limitRepository';
 import { type Head } from '../repository/recordRepository';
-import { deleteCode } from '../repository/signInRepository';
+import { deleteCodes } from '../repository/signInRepository';
 import { randomSecret, sha256 } from '../security/secrets';
 import { type Context } from './context';
 import { accountDeleted, Failure } from './failure';
@@ -46,14 +48,29 @@ export async function authenticate(
   return { tokenHash, user, head };
 }
 
-export function signOut({ db }: Context, session: Session): Promise<void> {
-  return deleteSession(db, session.tokenHash);
+export async function signOut({ db, settings }: Context, { tokenHash }: Session): Promise<void> {
+  await deleteSessions(db, [tokenHash]);
+  await noteErased(settings.erasureFile, 'session', tokenHash);
 }
 
-export function deleteAccount({ db }: Context, { user }: Session): Promise<void> {
-  return db.transaction(async (tx) => {
-    await deleteCode(tx, user.email);
-    await deleteCounters(tx, [user.email, user.id].map(limitSubject));
-    await deleteUser(tx, user.id);
+export async function deleteAccount(context: Context, { user }: Session): Promise<void> {
+  const { db, settings } = context;
+  await deleteCodes(db, user.email);
+  await deleteCounters(db, [user.email, user.id].map(limitSubject));
+  await deleteUsers(db, [user.id]);
+  // Noted only now, or a deletion that the athlete saw fail would happen at the next start.
+  await noteErased(settings.erasureFile, 'account', user.id);
+  context.wakeChores();
+}
+
+/** Takes back out what a restored backup has brought in. */
+export async function eraseAgain({
+  db,
+  settings,
+}: Pick<Context, 'db' | 'settings'>): Promise<void> {
+  const erased = await readErased(settings.erasureFile).catch(({ message }: Error) => {
+    throw new SetupError(`ERASURE_FILE must be a file that the server can write: ${message}`);
   });
+  await deleteUsers(db, erased.account);
+  await deleteSessions(db, erased.session);
 }

@@ -1,5 +1,6 @@
 import { deleteExpired } from '../repository/signInRepository';
 import { type Context } from './context';
+import { revokeNextToken } from './revocationService';
 import { mailNextMessage } from './supportService';
 
 const INTERVAL_MS = 60_000;
@@ -10,7 +11,7 @@ export interface Chores {
   stop: () => Promise<void>;
 }
 
-/** Mails support messages and clears expired rows. Any number of servers can do this at once. */
+/** Revokes tokens, mails support messages and clears expired rows. Any number of servers can do this at once. */
 export function startChores(context: Context): Chores {
   let stopped = false;
   let waiting = false;
@@ -18,8 +19,10 @@ export function startChores(context: Context): Chores {
 
   async function round(): Promise<void> {
     waiting = false;
-    let more = true;
-    while (more && !stopped) more = await mailNextMessage(context);
+    for (const doNext of [revokeNextToken, mailNextMessage]) {
+      let more = true;
+      while (more && !stopped) more = await doNext(context);
+    }
     if (!stopped) await deleteExpired(context.db);
   }
 
@@ -32,7 +35,6 @@ export function startChores(context: Context): Chores {
   }
 
   const timer = setInterval(wake, INTERVAL_MS).unref();
-  wake();
   return {
     wake,
     stop: () => {

@@ -1,11 +1,13 @@
 import { type Settings } from '../config/settings';
-import { type Db } from '../repository/connection/connection';
+import { type Connection, type Db } from '../repository/connection/connection';
 import { type Mailer } from './mailer';
 
 export interface Log {
   warn: (message: string) => void;
   error: (details: { err: unknown }, message: string) => void;
 }
+
+export type Pools = Pick<Connection, 'accounts' | 'content'>;
 
 /** What every service works with. */
 export interface Context {

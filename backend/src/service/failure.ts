@@ -29,3 +29,9 @@ export function found<T>(value: T | undefined, noun: string): T {
   if (value === undefined) throw new Failure('not_found', `We could not find that ${noun}.`);
   return value;
 }
+
+const BUSY_RETRY_SEC = 2;
+
+export function serverBusy(): Failure {
+  return new Failure('unavailable', 'The server is busy. Try again in a moment.', BUSY_RETRY_SEC);
+}

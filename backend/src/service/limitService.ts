@@ -32,11 +32,15 @@ export function codeRequestLimits(settings: Settings, email: string, client: str
   ];
 }
 
+export function dailyGuessLimit(email: string): Limit {
+  return limit('wrong codes in a day', email, WRONG_CODES_PER_DAY, DAY_SEC);
+}
+
 export function wrongCodeLimits(settings: Settings, email: string, client: string): Limit[] {
   return [
     limit('wrong codes from a client', client, settings.signInsPerClientPerHour),
     limit('wrong codes in an hour', email, WRONG_CODES_PER_HOUR),
-    limit('wrong codes in a day', email, WRONG_CODES_PER_DAY, DAY_SEC),
+    dailyGuessLimit(email),
   ];
 }
 
@@ -55,13 +59,13 @@ export function tooManyTries(waitSec: number): Failure {
 }
 
 /** Counts one use of every limit, or counts none and throws `rate_limited`. */
-export function spend(db: Db, limits: Limit[]): Promise<void> {
-  return db.transaction(async (tx) => {
-    for (const each of limits) {
-      const { used, secondsLeft } = await countUse(tx, each);
-      if (used > each.max) throw tooManyTries(secondsLeft);
-    }
-  });
+export async function spend(db: Db, limits: Limit[]): Promise<void> {
+  for (const [index, each] of limits.entries()) {
+    const { used, secondsLeft } = await countUse(db, each);
+    if (used <= each.max) continue;
+    await refund(db, limits.slice(0, index + 1));
+    throw tooManyTries(secondsLeft);
+  }
 }
 
 export async function refund(db: Db, limits: Limit[]): Promise<void> {

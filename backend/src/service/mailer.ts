@@ -9,22 +9,32 @@ interface Mail {
   messageId?: string;
 }
 
-export type Mailer = (mail: Mail) => Promise<void>;
+type Send = (mail: Mail) => Promise<void>;
+
+export interface Mailer {
+  /** For a mail that an athlete is waiting for. */
+  sendPromptly: Send;
+  /** For one that is retried, where giving up on a mail that then arrives would send it twice. */
+  sendPatiently: Send;
+}
 
 /** A dead mail server is reported before the app's own 15 s run out. */
 const STEP_TIMEOUT_MS = 6000;
-/** Long, because giving up on a mail that then arrives would send it twice. */
-const TRANSFER_TIMEOUT_MS = 60_000;
+const PATIENT_TIMEOUT_MS = 60_000;
 
 export function createMailer(url: string, from: string): Mailer {
-  const transport = createTransport(
-    {
-      url,
-      connectionTimeout: STEP_TIMEOUT_MS,
-      greetingTimeout: STEP_TIMEOUT_MS,
-      socketTimeout: TRANSFER_TIMEOUT_MS,
-    },
-    { from },
-  );
-  return async (mail) => void (await transport.sendMail(mail));
+  function sender(socketTimeout: number): Send {
+    const transport = createTransport(
+      {
+        url,
+        dnsTimeout: STEP_TIMEOUT_MS,
+        connectionTimeout: STEP_TIMEOUT_MS,
+        greetingTimeout: STEP_TIMEOUT_MS,
+        socketTimeout,
+      },
+      { from },
+    );
+    return async (mail) => void (await transport.sendMail(mail));
+  }
+  return { sendPromptly: sender(STEP_TIMEOUT_MS), sendPatiently: sender(PATIENT_TIMEOUT_MS) };
 }

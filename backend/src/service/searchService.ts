@@ -14,6 +14,8 @@ import { type Context } from './context';
 import { storableText } from './input';
 
 const GROUP_SIZE = 20;
+/** The one over shows that there are more. */
+const FETCHED = GROUP_SIZE + 1;
 
 /** The trigram index can look inside names only for a run of three letters. */
 const HAS_TRIGRAM = /[\p{L}\p{N}]{3}/u;
@@ -23,9 +25,9 @@ const HAS_TRIGRAM = /[\p{L}\p{N}]{3}/u;
  * and then begun. Only when there are none of these, names that have the words anywhere inside.
  */
 async function searchAthletes(db: Db, query: string, words: string[]): Promise<Athlete[]> {
-  const athletes = await athletesStartingWith(db, query, GROUP_SIZE);
+  const athletes = await athletesStartingWith(db, query, FETCHED);
   async function add(match: WordMatch): Promise<void> {
-    const limit = GROUP_SIZE - athletes.length;
+    const limit = FETCHED - athletes.length;
     if (limit === 0) return;
     athletes.push(
       ...(await athletesWithWords(db, { words, match, exceptIds: idsOf(athletes), limit })),
@@ -42,20 +44,29 @@ function idsOf(rows: { id: string }[]): string[] {
 }
 
 /** A search for an athlete also gives their events and results; one for an event gives its podiums. */
-export async function search({ db }: Context, typed: string): Promise<SearchAnswer> {
+async function findMatches(db: Db, typed: string): Promise<SearchAnswer> {
   const query = await toSearchForm(db, storableText(typed).normalize());
   if (query === '') return { events: [], athletes: [], results: [] };
   const words = [...new Set(query.split(/(?<=\S), | /))];
   const [named, athletes] = await Promise.all([
-    eventsWithWords(db, words, GROUP_SIZE),
+    eventsWithWords(db, words, FETCHED),
     searchAthletes(db, query, words),
   ]);
   if (athletes.length === 0) {
-    return { events: named, athletes, results: await listPodiums(db, idsOf(named), GROUP_SIZE) };
+    return { events: named, athletes, results: await listPodiums(db, idsOf(named), FETCHED) };
   }
+  const shownIds = idsOf(athletes.slice(0, GROUP_SIZE));
   const [events, results] = await Promise.all([
-    named.length > 0 ? named : eventsOfAthletes(db, idsOf(athletes), GROUP_SIZE),
-    listAthleteResults(db, idsOf(athletes), GROUP_SIZE),
+    named.length > 0 ? named : eventsOfAthletes(db, shownIds, FETCHED),
+    listAthleteResults(db, shownIds, FETCHED),
   ]);
   return { events, athletes, results };
+}
+
+export async function search({ db }: Context, typed: string): Promise<SearchAnswer> {
+  const matches = await findMatches(db, typed);
+  const groups = ['events', 'athletes', 'results'] as const;
+  const cutShort = groups.filter((group) => matches[group].length > GROUP_SIZE);
+  for (const group of cutShort) matches[group].length = GROUP_SIZE;
+  return cutShort.length > 0 ? { ...matches, cutShort } : matches;
 }

@@ -12,6 +12,7 @@ import {
   consumeTicket,
   insertFlow,
   insertTicket,
+  type SocialFlow,
 } from '../repository/signInRepository';
 import { authorizationUrl, type Claims, redeemCode } from '../security/openId';
 import { isOwnAddress } from '../security/returnAddress';
@@ -82,19 +83,21 @@ export async function startSocialSignIn(
 
 /** An address that the provider has not verified could be anyone's, so it neither finds nor makes an account. */
 async function accountFor(db: Db, claims: Claims): Promise<string | undefined> {
-  const identity = { issuer: claims.issuer, subject: claims.subject };
-  const linked = await findLinkedUserId(db, identity);
+  const linked = await findLinkedUserId(db, claims);
   if (linked) return linked;
   const email = codeRequestSchema.safeParse({ email: claims.verifiedEmail }).data?.email;
-  if (!email) return undefined;
-  const { id } = await findOrCreateUser(db, email);
-  await linkIdentity(db, identity, id);
-  return id;
+  return email && (await findOrCreateUser(db, email)).id;
 }
 
-async function issueTicket(db: Db, claims: Claims, appChallenge: string): Promise<Outcome> {
+async function issueTicket(
+  db: Db,
+  claims: Claims,
+  { provider, appChallenge }: SocialFlow,
+): Promise<Outcome> {
   const userId = await accountFor(db, claims);
   if (!userId) return { error: 'email_unverified' };
+  const { issuer, subject, refreshToken } = claims;
+  await linkIdentity(db, { issuer, subject, userId, provider, refreshToken });
   const ticket = randomSecret();
   await insertTicket(db, { ticketHash: sha256(ticket), appChallenge, userId }, TICKET_LIFE_SEC);
   return { ticket };
@@ -111,7 +114,7 @@ export async function finishSocialSignIn(
   if (!visit.code) return backToApp(flow.returnTo, { error: 'cancelled' });
   const attempt = { ...flow, redirectUri: callbackUrl(visit) };
   const outcome = await redeemCode(provider, visit.code, attempt).then(
-    (claims) => issueTicket(context.db, claims, flow.appChallenge),
+    (claims) => issueTicket(context.db, claims, flow),
     (error: unknown) => providerFailed(context, provider, error),
   );
   return backToApp(flow.returnTo, outcome);

@@ -36,7 +36,7 @@ export async function mailNextMessage({ db, mailer, settings, log }: Context): P
   const limits = supportMailLimits(sender.id);
   try {
     await spend(db, limits);
-    await mailer({
+    await mailer.sendPatiently({
       to: settings.supportInbox,
       replyTo: sender.email,
       subject: message.subject,

@@ -5,6 +5,7 @@ import {
   templateSummarySchema,
 } from '@hyrox/domain/model/program';
 import { LEVELS, RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
+import { templateFaults } from '@hyrox/domain/program/templateFaults';
 import { type Db } from '../repository/connection/connection';
 import {
   catalogueRevision,
@@ -22,9 +23,12 @@ type Source = Pick<Context, 'db'> & { log: Pick<Context['log'], 'warn'> };
 interface Catalogue {
   revision: string;
   summaries?: TemplateSummary[];
-  /** Undefined for a program that the app cannot read. */
+  /** Undefined for a program that is hidden for its faults. */
   templates: Map<string, ProgramTemplate | undefined>;
 }
+
+/** One mistake copied through a program would otherwise fill the screen. */
+const MAX_FAULTS_TOLD = 5;
 
 const catalogues = new WeakMap<Db, Catalogue>();
 
@@ -40,10 +44,13 @@ async function currentCatalogue(db: Db): Promise<Catalogue> {
 
 function readTemplate({ log }: Source, row: TemplateRow): ProgramTemplate | undefined {
   const parsed = programTemplateSchema.safeParse(withoutNulls(row));
-  if (!parsed.success) {
-    log.warn(`Program ${row.id} is hidden from athletes. ${firstIssue(parsed.error)}`);
-  }
-  return parsed.data;
+  const faults = parsed.success ? templateFaults(parsed.data) : [firstIssue(parsed.error)];
+  if (faults.length === 0) return parsed.data;
+  const more = faults.length > MAX_FAULTS_TOLD ? ` There are ${faults.length} faults in all.` : '';
+  log.warn(
+    `Program ${row.id} is hidden from athletes. ${faults.slice(0, MAX_FAULTS_TOLD).join(' ')}${more}`,
+  );
+  return undefined;
 }
 
 function inCatalogueOrder(a: TemplateSummary, b: TemplateSummary): number {

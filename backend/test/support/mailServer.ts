@@ -9,6 +9,8 @@ export interface MailServer {
   mailsTo: (address: string) => ParsedMail[];
   /** While set, every mail is turned away. */
   refusing: boolean;
+  /** While set, the server greets and then never answers a recipient. */
+  hanging: boolean;
   close: () => Promise<void>;
 }
 
@@ -16,9 +18,12 @@ export async function startMailServer(): Promise<MailServer> {
   const received: { recipients: string[]; mail: ParsedMail }[] = [];
   const smtp = new SMTPServer({
     authOptional: true,
+    closeTimeout: 100,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo: (_address, _session, done) => done(server.refusing ? new Error('Not now') : null),
+    onRcptTo: (_address, _session, done) => {
+      if (!server.hanging) done(server.refusing ? new Error('Not now') : null);
+    },
     onData: (stream, { envelope }, done) => {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((mail) => {
@@ -33,6 +38,7 @@ export async function startMailServer(): Promise<MailServer> {
     mailsTo: (address) =>
       received.filter(({ recipients }) => recipients.includes(address)).map(({ mail }) => mail),
     refusing: false,
+    hanging: false,
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
   return server;

@@ -11,13 +11,23 @@ export interface TestDatabase {
   remove: () => Promise<void>;
 }
 
-export async function embeddedDatabase(source?: string): Promise<TestDatabase> {
+/** A database shares one with its copies, as it does with its backups. */
+function newErasureFile(): string {
+  return join(tmpdir(), `hyrox-test-${randomUUID()}.txt`);
+}
+
+export async function embeddedDatabase(
+  source?: string,
+  erasureFile = newErasureFile(),
+): Promise<TestDatabase> {
   const folder = await mkdtemp(join(tmpdir(), 'hyrox-test-'));
   if (source) await cp(source, folder, { recursive: true });
   return {
-    environment: { DATA_DIR: folder },
-    copy: () => embeddedDatabase(folder),
-    remove: () => rm(folder, { recursive: true, force: true }),
+    environment: { DATA_DIR: folder, ERASURE_FILE: erasureFile },
+    copy: () => embeddedDatabase(folder, erasureFile),
+    remove: async () => {
+      for (const path of [folder, erasureFile]) await rm(path, { recursive: true, force: true });
+    },
   };
 }
 
@@ -30,15 +40,19 @@ export async function administer(serverUrl: string, statement: string): Promise<
 export async function postgresDatabase(
   serverUrl: string,
   source = 'template0',
+  erasureFile = newErasureFile(),
 ): Promise<TestDatabase> {
   const name = `hyrox_test_${randomUUID().replaceAll('-', '')}`;
   await administer(serverUrl, `create database ${name} template ${source}`);
   const url = new URL(serverUrl);
   url.pathname = name;
   return {
-    environment: { DATABASE_URL: url.href },
-    copy: () => postgresDatabase(serverUrl, name),
-    remove: () => administer(serverUrl, `drop database if exists ${name} with (force)`),
+    environment: { DATABASE_URL: url.href, ERASURE_FILE: erasureFile },
+    copy: () => postgresDatabase(serverUrl, name, erasureFile),
+    remove: async () => {
+      await rm(erasureFile, { force: true });
+      await administer(serverUrl, `drop database if exists ${name} with (force)`);
+    },
   };
 }
 

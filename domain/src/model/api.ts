@@ -31,12 +31,11 @@ export const codeRequestSchema = z.object({ email: emailSchema });
 /** `POST /auth/code/verify` */
 export const codeVerifySchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
-    .max(40)
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'Enter the 6-digit code.'),
+  code: z.string(),
+  /** A secret of the device's making. With the same one, a request whose reply was lost can be repeated. */
+  attempt: z.string().min(32).max(128).optional(),
 });
+export type CodeGuess = z.infer<typeof codeVerifySchema>;
 
 /**
  * `GET /auth/social/:provider/start`, opened in a browser. After the provider, the API redirects to
@@ -117,6 +116,10 @@ export const startlistPageSchema = z.object({
 });
 export type StartlistPage = z.infer<typeof startlistPageSchema>;
 
+/** `GET /events/:id/results?category=&offset=`, in finishing order. */
+export const resultsPageSchema = startlistPageSchema.extend({ entries: z.array(raceResultSchema) });
+export type ResultsPage = z.infer<typeof resultsPageSchema>;
+
 /** `GET /athletes/:id` */
 export const athleteDetailSchema = z.object({
   athlete: athleteSchema,
@@ -129,5 +132,7 @@ export const searchAnswerSchema = z.object({
   events: z.array(raceEventSchema),
   athletes: z.array(athleteSchema),
   results: z.array(raceResultSchema),
+  /** The groups that have more matches than are given. */
+  cutShort: z.array(z.enum(['events', 'athletes', 'results'])).optional(),
 });
 export type SearchAnswer = z.infer<typeof searchAnswerSchema>;

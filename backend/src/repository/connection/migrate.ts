@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { MIGRATION_DIR } from '../../config/paths';
 import { SetupError } from '../../config/setupError';
 import { migrations } from '../tables';
-import { type Db } from './connection';
+import { type Db, YEAR_FIRST } from './connection';
 
 /** Any number serves, as long as every copy of the server uses the same one. */
 const SETUP_LOCK_KEY = 8_100_001;
@@ -34,5 +34,8 @@ export async function migrate(db: Db): Promise<void> {
       await tx.execute(sql.raw(`do $run$ begin execute $file$${script}$file$; end $run$`));
       await tx.insert(migrations).values({ name });
     }
+    // For editors' own connections. It is set at each start, because a dump leaves it out.
+    const alter = `format($sql$alter database %I ${YEAR_FIRST}$sql$, current_database())`;
+    await tx.execute(sql.raw(`do $run$ begin execute ${alter}; end $run$`));
   });
 }
