@@ -40,6 +40,34 @@ it('acceptance 10: sorted by personal best, a startlist ascends with blanks last
   ]);
 });
 
+it('offline, a startlist that is held whole can still be sorted', async () => {
+  const app = await renderApp({ path: '/race/berlin' });
+  await app.setOnline(false);
+  await choose('Wave');
+  expect(namesIn(screen, /, .*Wave/)).toEqual([
+    'Ben Novak',
+    'Zoë Berling',
+    "Liam O'Neill",
+    'Ana Martín',
+  ]);
+});
+
+it('a past event opens on its results, in finishing order', async () => {
+  await renderApp({ path: '/race/hamburg' });
+  await passTime();
+  expect(namesIn(screen, /Rank/)).toEqual(["Liam O'Neill", 'Zoë Berling', 'Ana Martín']);
+  await choose('Pro');
+  expect(screen.getByText(/^No results have been published/)).toBeOnTheScreen();
+});
+
+it('a search says when more athletes match than it lists', async () => {
+  const { api } = await renderApp({ path: '/races' });
+  const [zoe] = api.races.athletes;
+  api.races.athletes = Array.from({ length: 650 }, (_, index) => ({ ...zoe, id: `zoe-${index}` }));
+  await search('zoe');
+  expect(screen.getByText(/^More than 20 match/)).toBeOnTheScreen();
+});
+
 it('acceptance 11: a name finds Events, Athletes and Results in separate groups', async () => {
   await renderApp({ path: '/races' });
   await search('berlin');

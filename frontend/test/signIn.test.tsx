@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { press, signInOnScreen } from './support/athlete';
 import { EMAIL, passTime, renderApp } from './support/renderApp';
 
@@ -78,4 +79,42 @@ test('a signed-in athlete starts on Today with no connection', async () => {
   await app.relaunch();
   expect(screen).toHavePathname('/');
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
+
+async function askForCode() {
+  const app = await renderApp({ signedIn: false });
+  typeEmail(EMAIL);
+  await press('Send code');
+  return { ...app, code: app.api.codes.get(EMAIL) };
+}
+
+async function expectSignInWith(typed: string) {
+  typeCode(typed);
+  await press(/^(Sign in|Try again)$/);
+  await passTime();
+  expect(screen).toHavePathname('/');
+}
+
+test('the code step outlasts the app being closed, and takes the pasted mail', async () => {
+  const { code, relaunch } = await askForCode();
+  await relaunch();
+  await expectSignInWith(`Your sign-in code is ${code}\n\nIt works once, for 10 minutes.`);
+});
+
+test('a code in Persian digits works again after its reply was lost', async () => {
+  const { api, code } = await askForCode();
+  const typed = code.replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]);
+  api.network = 'losing_replies';
+  typeCode(typed);
+  await press('Sign in');
+  expect(screen.getByText(/Can’t reach the server/)).toBeOnTheScreen();
+  api.network = 'up';
+  await expectSignInWith(typed);
+});
+
+test('the privacy page opens before signing in', async () => {
+  const opened = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ signedIn: false });
+  await press('Privacy');
+  expect(opened).toHaveBeenCalledWith(expect.stringMatching(/^http.*\/privacy$/));
 });

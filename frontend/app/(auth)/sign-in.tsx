@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 import { FirstSync } from '@/components/account/FirstSync';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
@@ -19,6 +20,7 @@ function SignInCard(): ReactElement {
       {notice && !sent ? <Notice message={notice} /> : null}
       {problem && !problem.field && <Notice warning message={problem.message} />}
       {sent ? <CodeStep form={form} /> : <EmailStep form={form} />}
+      <Button variant="quiet" size="small" label="Privacy" onPress={form.openPrivacy} />
     </Card>
   );
 }

@@ -14,9 +14,11 @@ interface Props {
   /** Shown when there are no rows. */
   none: string;
   rows: readonly ReactElement[];
+  /** More match than are in `rows`. */
+  cutShort?: boolean;
 }
 
-export function ResultGroup({ title, first, none, rows }: Props): ReactElement {
+export function ResultGroup({ title, first, none, rows, cutShort }: Props): ReactElement {
   const [count, setCount] = useState(first);
   return (
     <View role="group" aria-label={title}>
@@ -29,6 +31,11 @@ export function ResultGroup({ title, first, none, rows }: Props): ReactElement {
             label={`More ${title.toLowerCase()}`}
             onPress={() => setCount(count + STEP)}
           />
+        )}
+        {cutShort && (
+          <Text variant="small">
+            More than {rows.length} match. Type more to narrow the search.
+          </Text>
         )}
       </Section>
     </View>

@@ -10,7 +10,7 @@ const FIRST = 4;
 const FIRST_EVENTS_BESIDE_ATHLETES = 2;
 
 export function SearchGroups({ found }: { found: Found }): ReactElement {
-  const { text, events, athletes, results } = found;
+  const { text, events, athletes, results, cutShort = [] } = found;
   if (events.length + athletes.length + results.length === 0)
     return (
       <EmptyState
@@ -25,6 +25,7 @@ export function SearchGroups({ found }: { found: Found }): ReactElement {
         title="Events"
         first={athletes.length > 0 ? FIRST_EVENTS_BESIDE_ATHLETES : FIRST}
         none="No events match."
+        cutShort={cutShort.includes('events')}
         rows={events.map((event) => (
           <EventRow key={event.id} event={event} />
         ))}
@@ -33,6 +34,7 @@ export function SearchGroups({ found }: { found: Found }): ReactElement {
         title="Athletes"
         first={FIRST}
         none="No athletes match."
+        cutShort={cutShort.includes('athletes')}
         rows={athletes.map((athlete) => (
           <AthleteRow key={athlete.id} athlete={athlete} />
         ))}
@@ -41,6 +43,7 @@ export function SearchGroups({ found }: { found: Found }): ReactElement {
         title="Results"
         first={FIRST}
         none="No results match."
+        cutShort={cutShort.includes('results')}
         rows={results.map((result, index) => (
           <ResultRow key={index} result={result} />
         ))}

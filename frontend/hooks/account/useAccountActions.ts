@@ -13,15 +13,34 @@ export interface AccountActions {
   deleteAccount(): Promise<void>;
 }
 
+/** A sync with nothing new takes well under a second. Past this, the server counts as out of reach. */
+const LAST_SYNC_WAIT_MS = 4000;
+
+const NO_WAY_BACK =
+  'The server cannot be reached. You cannot sign in again, or see your training, until it can.';
+const UNSYNCED =
+  'Some of your training has not reached the server. It stays on this device, hidden from other accounts, and uploads when you sign in here again.';
+
+/** Signing out clears the synced records, which a server restored from a backup may no longer have. */
+function lastSyncWorks(): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), LAST_SYNC_WAIT_MS);
+    void syncNow().then(() => {
+      clearTimeout(timer);
+      resolve(useSync.getState().error === undefined);
+    });
+  });
+}
+
 async function confirmSignOut(): Promise<void> {
-  // Signing out clears the synced records, which a server restored from a backup may no longer have.
-  await syncNow();
+  const reached = await lastSyncWorks();
+  const unsynced = useSync.getState().outbox.length > 0;
+  const warnings = [!reached && NO_WAY_BACK, unsynced && UNSYNCED].filter(Boolean);
   const agreed =
-    useSync.getState().outbox.length === 0 ||
+    warnings.length === 0 ||
     (await ask({
-      title: 'Sign out before syncing?',
-      message:
-        'Some of your training has not reached the server. It stays on this device, hidden from other accounts, and uploads when you sign in here again.',
+      title: reached ? 'Sign out before syncing?' : 'Sign out without a connection?',
+      message: warnings.join(' '),
       choices: [{ label: 'Sign out anyway', value: true }],
     }));
   if (agreed) await attempt(signOut);
@@ -54,9 +73,10 @@ export function useAccountActions(): AccountActions {
     signingOut,
     deleting,
     deleteProblem,
-    signOut: () => {
+    signOut: async () => {
+      if (deleting) return;
       setSigningOut(true);
-      return confirmSignOut().finally(() => setSigningOut(false));
+      await confirmSignOut().finally(() => setSigningOut(false));
     },
     deleteAccount: confirmDelete,
   };

@@ -1,6 +1,7 @@
 import { supportRequestSchema } from '@hyrox/domain/model/api';
 import { useState } from 'react';
-import { sendSupportMessage } from '@/store/support';
+import { ApiError } from '@/services/api/apiError';
+import { queueSupportMessage, sendQueuedMessage } from '@/store/support';
 import { attempt, toast } from '@/utils/feedback';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 
@@ -17,10 +18,11 @@ interface ContactForm {
   send: () => Promise<void>;
 }
 
-const CONFIRMATIONS = {
-  sent: 'Message sent. Thank you.',
-  queued: 'Message queued. It will be sent when you are back online.',
-};
+function delayText(error: unknown): string {
+  return error instanceof ApiError && error.kind === 'offline'
+    ? 'Message queued. It will be sent when you are back online.'
+    : 'Message queued. The server is not taking it just now, so the app will keep trying.';
+}
 
 function problemsOf(message: Message): Partial<Message> {
   const issues = supportRequestSchema.omit({ id: true }).safeParse(message).error?.issues ?? [];
@@ -41,9 +43,17 @@ export function useContactForm(): ContactForm {
       setTried(true);
       if (Object.keys(problemsOf(message)).length > 0) return;
       setSending(true);
-      if (await attempt(async () => toast(CONFIRMATIONS[await sendSupportMessage(message)])))
+      const saved = await attempt(async () => {
+        const queued = await queueSupportMessage(message);
+        // It can no longer be discarded, so the form closes without waiting for the server.
         leave();
-      else setSending(false);
+        toast('Sending your message…');
+        void sendQueuedMessage(queued).then(
+          () => toast('Message sent. Thank you.'),
+          (error: unknown) => toast(delayText(error)),
+        );
+      });
+      setSending(saved);
     },
   };
 }

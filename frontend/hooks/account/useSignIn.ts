@@ -1,14 +1,18 @@
-import { type AuthOptions, codeRequestSchema, codeVerifySchema } from '@hyrox/domain/model/api';
+import { type AuthOptions, codeRequestSchema } from '@hyrox/domain/model/api';
+import { typedCodeSchema } from '@hyrox/domain/text/signInCode';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { serverKeys } from '@/constants/queryKeys';
 import { ApiError, isUnreachable } from '@/services/api/apiError';
 import { fetchAuthOptions, requestCode, verifyCode } from '@/services/api/authApi';
+import { openPrivacyPage } from '@/services/api/privacyPage';
+import { type CodeWait, readCodeWait, writeCodeWait } from '@/services/api/codeWait';
 import { type ProviderReply } from '@/services/api/providerBrowser';
 import { finishSocialSignIn, startSocialSignIn } from '@/services/api/socialSignIn';
 import { completeSignIn, useAccount } from '@/store/account';
-import { messageOf, toast } from '@/utils/feedback';
+import { attempt, messageOf, toast } from '@/utils/feedback';
+import { newId } from '@/utils/origin';
 
 type Step = 'send' | 'verify' | 'social';
 
@@ -26,7 +30,7 @@ export interface SignInForm {
   code: string;
   setCode(code: string): void;
   /** Set once a code is on its way. */
-  sent: { email: string; codeDelivery: AuthOptions['codeDelivery'] } | undefined;
+  sent: CodeWait | undefined;
   options: AuthOptions | undefined;
   notice: string | undefined;
   busy: Step | undefined;
@@ -35,6 +39,7 @@ export interface SignInForm {
   verify(): Promise<void>;
   changeEmail(): void;
   continueWith(providerId: string): Promise<void>;
+  openPrivacy(): void;
 }
 
 function problemOf(error: unknown, step: Step): Problem {
@@ -51,7 +56,7 @@ async function finishSocial(reply: ProviderReply | undefined): Promise<void> {
 export function useSignIn(): SignInForm {
   const [email, setEmail] = useState(() => useAccount.getState().email ?? '');
   const [code, setCode] = useState('');
-  const [sent, setSent] = useState<SignInForm['sent']>();
+  const [sent, setSent] = useState<CodeWait>();
   const [busy, setBusy] = useState<Step>();
   const [problem, setProblem] = useState<Problem>();
   const notice = useAccount((account) => account.notice);
@@ -62,6 +67,14 @@ export function useSignIn(): SignInForm {
     setProblem(undefined);
     await work().catch((error: unknown) => setProblem(problemOf(error, step)));
     setBusy(undefined);
+  }, []);
+
+  useEffect(() => {
+    void readCodeWait().then((wait) => {
+      if (!wait) return;
+      setEmail(wait.email);
+      setSent(wait);
+    });
   }, []);
 
   const { ticket, error } = useLocalSearchParams<ProviderReply>();
@@ -77,17 +90,30 @@ export function useSignIn(): SignInForm {
       const { codeDelivery } = await requestCode(typed.data.email);
       if (sent) toast('A new code is on its way.');
       setCode('');
-      setSent({ email: typed.data.email, codeDelivery });
+      const wait = {
+        ...typed.data,
+        codeDelivery,
+        attempt: sent?.attempt ?? newId(),
+        sentAtMs: Date.now(),
+      };
+      await writeCodeWait(wait);
+      setSent(wait);
     });
   }
 
   async function verify(): Promise<void> {
-    if (busy) return;
-    const typed = codeVerifySchema.safeParse({ email, code });
+    if (busy || !sent) return;
+    const typed = typedCodeSchema.safeParse(code);
     if (typed.error) return setProblem({ field: 'code', message: typed.error.issues[0]!.message });
-    await run('verify', async () =>
-      completeSignIn(await verifyCode(typed.data.email, typed.data.code)),
-    );
+    await run('verify', async () => {
+      const signIn = await verifyCode({
+        email: sent.email,
+        code: typed.data,
+        attempt: sent.attempt,
+      });
+      await writeCodeWait(undefined);
+      await completeSignIn(signIn);
+    });
   }
 
   return {
@@ -105,7 +131,9 @@ export function useSignIn(): SignInForm {
     changeEmail: () => {
       setSent(undefined);
       setProblem(undefined);
+      void attempt(() => writeCodeWait(undefined));
     },
+    openPrivacy: () => void attempt(openPrivacyPage),
     continueWith: (providerId) =>
       run('social', async () => finishSocial(await startSocialSignIn(providerId))),
   };

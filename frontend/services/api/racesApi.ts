@@ -1,5 +1,6 @@
 import {
   type AthleteDetail,
+  type ResultsPage,
   type SearchAnswer,
   type StartlistPage,
   type StartlistSort,
@@ -31,6 +32,11 @@ export function fetchStartlist(
 ): Promise<StartlistPage> {
   const url = `/events/${encodeURIComponent(eventId)}/startlist`;
   return call({ url, params: { sort, offset } });
+}
+
+export function fetchResults(eventId: string, category: string, offset = 0): Promise<ResultsPage> {
+  const url = `/events/${encodeURIComponent(eventId)}/results`;
+  return call({ url, params: { category, offset } });
 }
 
 export function fetchAthlete(id: string): Promise<AthleteDetail> {

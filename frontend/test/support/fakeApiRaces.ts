@@ -1,5 +1,7 @@
 import { shiftDay } from '@hyrox/domain/calendar/days';
+import type { StartlistSort } from '@hyrox/domain/model/api';
 import type { Athlete, RaceEvent, RaceResult } from '@hyrox/domain/model/race';
+import { sortedStartlist } from '@hyrox/domain/race/startlistOrder';
 import { searchForm } from '@hyrox/domain/text/words';
 
 /** A few invented races, dated from `today`: two to come, and one run with results. */
@@ -57,28 +59,32 @@ export function sampleRaces(today: string) {
 
 export type Races = ReturnType<typeof sampleRaces>;
 
-const ORDERS = {
-  pb: (a, b) => (a.pbSec ?? Number.MAX_SAFE_INTEGER) - (b.pbSec ?? Number.MAX_SAFE_INTEGER),
-  name: () => 0,
-  wave: (a, b) => a.wave.localeCompare(b.wave),
-};
-
 const PAGE_SIZE = 200;
 
-export function startlistPage(races: Races, eventId: string, sort: string, offset: number) {
-  const all = races.entries
-    .filter((entry) => entry.eventId === eventId)
-    .map((entry) => {
-      const { name, country, pbSec } = races.athletes.find(({ id }) => id === entry.athleteId);
-      return { ...entry, name, country, pbSec };
-    })
-    .sort((a, b) => ORDERS[sort](a, b) || searchForm(a.name).localeCompare(searchForm(b.name)));
+function pageOf(all: unknown[], offset: number) {
   const end = offset + PAGE_SIZE;
   return {
     entries: all.slice(offset, end),
     total: all.length,
     nextOffset: end < all.length ? end : null,
   };
+}
+
+export function startlistPage(races: Races, eventId: string, sort: StartlistSort, offset: number) {
+  const all = races.entries
+    .filter((entry) => entry.eventId === eventId)
+    .map((entry) => {
+      const { name, country, pbSec } = races.athletes.find(({ id }) => id === entry.athleteId);
+      return { ...entry, name, country, pbSec };
+    });
+  return pageOf(sortedStartlist(all, sort), offset);
+}
+
+export function resultsPage(races: Races, eventId: string, { category = 'open', offset = 0 }) {
+  const all = races.results.filter(
+    (each) => each.eventId === eventId && each.category === category,
+  );
+  return pageOf(all, Number(offset));
 }
 
 export function search(races: Races, text: string) {
@@ -98,7 +104,8 @@ export function search(races: Races, text: string) {
   const entered = races.events.filter(({ id }) => theirs.some(({ eventId }) => eventId === id));
   return {
     events: named.length > 0 ? named : entered,
-    athletes,
+    athletes: athletes.slice(0, 20),
+    ...(athletes.length > 20 && { cutShort: ['athletes'] }),
     results: races.results.filter(({ athleteId }) => among(athletes, athleteId)),
   };
 }

@@ -9,7 +9,7 @@ import {
 import { MAX_SYNC_CHANGES } from '@hyrox/domain/model/limits';
 import { templateSummarySchema } from '@hyrox/domain/model/program';
 import type { FakeApi } from './fakeApi';
-import { search, startlistPage } from './fakeApiRaces';
+import { resultsPage, search, startlistPage } from './fakeApiRaces';
 
 export class Refused extends Error {
   constructor(
@@ -44,11 +44,11 @@ export const openRoutes = (api: FakeApi) => ({
     return { codeDelivery: api.authOptions.codeDelivery };
   },
   'POST /auth/code/verify': ({ body }) => {
-    const { email, code } = valid(codeVerifySchema, body);
-    if (api.codes.get(email) !== code) {
+    const { email, code, attempt } = valid(codeVerifySchema, body);
+    if (![code, `${code} used by ${attempt}`].includes(api.codes.get(email))) {
       throw new Refused(400, 'invalid_code', 'That code is wrong or has expired.');
     }
-    api.codes.delete(email);
+    api.codes.set(email, `${code} used by ${attempt ?? 'no attempt'}`);
     return api.signIn(email);
   },
   'POST /auth/social/verify': ({ body }) => {
@@ -94,6 +94,8 @@ export const signedInRoutes = (api: FakeApi) => ({
       Number(query.offset ?? 0),
     );
   },
+  'GET /events/:id/results': ({ id, query }) =>
+    resultsPage(api.races, found(api.races.events, id).id, query),
   'GET /athletes/:id': ({ id }) => ({
     athlete: found(api.races.athletes, id),
     results: api.races.results.filter(({ athleteId }) => athleteId === id),
