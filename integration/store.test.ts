@@ -2,6 +2,7 @@ import { planChanges } from '@hyrox/domain/plan/changes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { configureApi } from '../frontend/services/api/client';
 import { AccountFolder } from '../frontend/services/storage/accountFolder';
+import { STORE_VERSION } from '../frontend/services/storage/layout';
 import { FakeApi } from '../frontend/test/support/fakeApi';
 import {
   aProfile,
@@ -60,7 +61,7 @@ test('a damaged entry costs only itself, and a lost start list costs nothing', a
 });
 
 test('data from a newer version of the app is refused and left as it is', async () => {
-  phone.disk.entries.set(keyEnding('/meta'), JSON.stringify({ version: 2 }));
+  phone.disk.entries.set(keyEnding('/meta'), JSON.stringify({ version: STORE_VERSION + 1 }));
   const before = new Map(phone.disk.entries);
   await expect(phone.launch()).rejects.toThrow('Update the app');
   expect(phone.disk.entries).toEqual(before);
@@ -90,7 +91,7 @@ describe('two browser tabs over one store', () => {
     await phone.save(...manyLogs(3));
     await phone.sync();
     phone.network = async (send) => {
-      await new AccountFolder(phone.disk, phone.signIn.userId).erase();
+      await new AccountFolder(phone.disk, phone.signIn.userId).erase('');
       return send();
     };
     await phone.sync();

@@ -1,7 +1,7 @@
 import { type SignInAnswer } from '@hyrox/domain/model/api';
 import { type Origin } from '@hyrox/domain/model/origin';
 import { create } from 'zustand';
-import { deleteMe, revokeToken } from '@/services/api/authApi';
+import { deleteMe } from '@/services/api/authApi';
 import { AccountFolder } from '@/services/storage/accountFolder';
 import { deviceStore } from '@/services/storage/deviceStore';
 import {
@@ -10,7 +10,6 @@ import {
   forgetAccount,
   rememberAccount,
 } from '@/services/storage/earlierAccount';
-import { META_KEY, MONTHS, START_KEY, SYNCED } from '@/services/storage/layout';
 import { QUERY_CACHE_KEY } from '@/services/storage/queryCache';
 import { type StoreView } from '@/services/storage/recordStore';
 import { readSignIn, writeSignIn } from '@/services/storage/signInStore';
@@ -21,6 +20,7 @@ import {
   openAccount,
   switchToAccount,
 } from '@/services/sync/openAccount';
+import { beginSignOut, finishSignOuts, keepSignIn } from '@/services/sync/signOuts';
 import { ask, dismissFeedback } from '@/utils/feedback';
 import { newId } from '@/utils/origin';
 import { useRecords } from './records';
@@ -61,7 +61,7 @@ function leave(account: Omit<Account, 'userId'>): void {
 /** The token goes last: if the app is killed before that, the next 401 finishes the job. */
 async function wipe({ folder, signIn }: OpenAccount): Promise<void> {
   leave({ status: 'signed_out', notice: 'Your account and its data have been deleted.' });
-  await folder.erase();
+  await folder.erase('');
   await forgetAccount(deviceStore, signIn.email);
   await writeSignIn(undefined);
 }
@@ -78,13 +78,14 @@ async function onTokenRefused(code: string): Promise<void> {
 }
 
 async function enter(signIn: SignInAnswer): Promise<void> {
-  const { records } = switchToAccount(signIn, {
+  const { records, loop } = switchToAccount(signIn, {
     onView: showView,
     onActivity: (activity) => useSync.setState(activity),
     onTokenRefused: (code) => void onTokenRefused(code),
   });
   try {
     await records.open();
+    if (!records.hasSynced) void loop.request();
   } catch (error) {
     const notice = `Your data on this device could not be opened. ${(error as Error).message}`;
     leave({ status: 'signed_out', email: signIn.email, notice });
@@ -95,7 +96,11 @@ async function enter(signIn: SignInAnswer): Promise<void> {
 export async function resumeAccount(): Promise<void> {
   const signIn = await readSignIn().catch(() => undefined);
   if (signIn && signIn.token === findOpenAccount()?.signIn.token) return;
-  if (!signIn) return leave({ status: 'signed_out' });
+  if (!signIn) {
+    // A browser makes its database at the first use, which would otherwise hold up signing in.
+    deviceStore.read([]).catch(() => undefined);
+    return leave({ status: 'signed_out' });
+  }
   leave({ status: 'loading' });
   await enter(signIn);
 }
@@ -120,27 +125,22 @@ async function settleEarlierAccount(signIn: SignInAnswer): Promise<void> {
   });
   if (!choice) throw new Error('Signing in was interrupted. Get a new code and try again.');
   if (choice === 'keep') await copyFolder(earlier, new AccountFolder(deviceStore, signIn.userId));
-  await earlier.erase();
+  await earlier.erase('');
 }
 
 export async function completeSignIn(signIn: SignInAnswer): Promise<void> {
   await settleEarlierAccount(signIn);
-  await rememberAccount(deviceStore, signIn);
-  await writeSignIn(signIn);
-  await enter(signIn);
+  await keepSignIn(signIn);
+  await Promise.all([enter(signIn), rememberAccount(deviceStore, signIn)]);
 }
 
-/** Clears what the server also has. Unsynced work stays on the device, for this account alone. */
+/** The account's records stay on the device, for it alone, until the server is known to have them. */
 export async function signOut(): Promise<void> {
   const { signIn, folder } = openAccount();
-  await writeSignIn(undefined);
+  await beginSignOut(signIn);
   leave({ status: 'signed_out' });
-  // Offline, the token cannot be revoked, but this device no longer holds it.
-  revokeToken(signIn.token).catch(() => undefined);
-  // The cursor goes first, so that an interrupted clearing is downloaded again in full.
-  for (const prefix of [META_KEY, START_KEY, SYNCED, MONTHS, QUERY_CACHE_KEY]) {
-    await folder.erase(prefix);
-  }
+  await folder.erase(QUERY_CACHE_KEY);
+  void finishSignOuts();
 }
 
 /** Needs a connection, and rejects with an `ApiError` without one. */

@@ -8,11 +8,26 @@ export const useSync = create<SyncActivity & Omit<StoreView, 'records'>>(() => (
   error: undefined,
   outbox: [],
   lastSyncAt: undefined,
+  logsFrom: undefined,
 }));
 
 /** Never rejects: the outcome is in `useSync`. Does nothing when signed out. */
 export async function syncNow(): Promise<void> {
   await findOpenAccount()?.loop.request();
+}
+
+/** The present by the server's clock, as last measured. */
+export function serverNowMs(): number {
+  return findOpenAccount()?.records.serverNowMs() ?? Date.now();
+}
+
+/** For a device that left out older logs, once it has room. Only a sync shows that nothing is lost by starting over. */
+export async function downloadEverything(): Promise<void> {
+  await syncNow();
+  const { error } = useSync.getState();
+  if (error) throw error;
+  await openAccount().records.startOver();
+  await syncNow();
 }
 
 export async function resendSetAside(): Promise<void> {

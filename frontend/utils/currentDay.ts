@@ -1,6 +1,6 @@
-import { dayOfDate } from '@hyrox/domain/calendar/days';
+import { wallTimeAt } from './wallClock';
 
 /** Today as `YYYY-MM-DD`, where this device is. */
 export function currentDay(): string {
-  return dayOfDate(new Date());
+  return wallTimeAt(Date.now()).slice(0, 10);
 }

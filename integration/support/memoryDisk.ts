@@ -7,14 +7,16 @@ export class MemoryDisk implements KeyValueStore {
   readonly entries: Map<string, string>;
   /** How many more entries are written or removed before every write fails. */
   writesLeft = Infinity;
+  /** An update that would leave more than this is refused whole, as in a browser. */
+  maxChars = Infinity;
   charsRead = 0;
 
   constructor(entries: Record<string, string> = {}) {
     this.entries = new Map(Object.entries(entries));
   }
 
-  async keys(prefix: string) {
-    return [...this.entries.keys()].filter((key) => key.startsWith(prefix));
+  async keys(...prefixes: string[]) {
+    return [...this.entries.keys()].filter((key) => prefixes.some((each) => key.startsWith(each)));
   }
 
   async read(keys: string[]) {
@@ -23,8 +25,12 @@ export class MemoryDisk implements KeyValueStore {
 
   async update(keys, decide) {
     const entries = decide(this.readNow(keys));
-    const removalsLast = [...entries].sort((a, b) => Number(!a[1]) - Number(!b[1]));
-    for (const [key, value] of removalsLast) {
+    if (this.maxChars < Infinity) {
+      const after = new Map([...this.entries, ...entries]);
+      if ([...after.values()].join('').length > this.maxChars) throw new Error('The disk is full.');
+    }
+    const removalsLast = entries.slice(0, -1).sort((a, b) => Number(!a[1]) - Number(!b[1]));
+    for (const [key, value] of [...removalsLast, ...entries.slice(-1)]) {
       if (this.writesLeft-- <= 0) throw new Error('The disk is gone.');
       if (value === undefined) this.entries.delete(key);
       else if (Buffer.byteLength(value) > MAX_ENTRY_BYTES) throw new Error('Row too big.');

@@ -1,5 +1,4 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
-import { dayOfDate } from '@hyrox/domain/calendar/days';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -7,11 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { type SyncStatus } from '@/hooks/account/useSyncStatus';
+import { wallTimeAt } from '@/utils/wallClock';
 
 function momentText(instant: string, today: string): string {
-  const date = new Date(instant);
-  const day = dayOfDate(date);
-  const time = date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  const [day = '', time] = wallTimeAt(Date.parse(instant)).split('T');
   return `${day === today ? 'Today' : fullDay(day)} at ${time}`;
 }
 
@@ -29,6 +27,13 @@ export function SyncCard({ sync, today }: { sync: SyncStatus; today: string }): 
         <Text variant="strong">{sync.waiting ?? 'Nothing'}</Text>
       </View>
       {sync.problem ? <Notice warning icon="cloud-offline" message={sync.problem} /> : null}
+      {sync.logsFrom ? (
+        <Notice
+          message={`This device was short of space, so History and Progress start on ${fullDay(sync.logsFrom)}. Your older logs are safe on the server. Free some space to get them.`}
+        >
+          <Button variant="secondary" label="Download all logs" onPress={sync.downloadEverything} />
+        </Notice>
+      ) : null}
       <Button
         variant="secondary"
         icon="sync"

@@ -5,27 +5,41 @@ import { apiAddress } from '@/services/api/address';
 import { configureApi } from '@/services/api/client';
 import { watchConnection } from '@/services/api/connection';
 import { prefetchLists } from '@/services/api/queries';
+import { askToKeepStorage } from '@/services/storage/deviceStore';
 import { listenToOtherTabs } from '@/services/storage/otherTabs';
 import { findOpenAccount } from '@/services/sync/openAccount';
+import { finishSignOuts } from '@/services/sync/signOuts';
 import { resumeAccount, suspendAccount, useAccount } from '@/store/account';
-import { syncNow } from '@/store/sync';
+import { syncNow, useSync } from '@/store/sync';
+import { toast } from '@/utils/feedback';
 
 /** Long enough for Today to paint before the history is read and the network is asked. */
 const FIRST_PAINT_MS = 150;
+
+function catchUp(): void {
+  void syncNow();
+  void finishSignOuts();
+}
+
+async function afterFirstPaint(): Promise<void> {
+  askToKeepStorage();
+  await syncNow();
+  if (findOpenAccount()) await prefetchLists();
+}
 
 /** Opens the stored account, and syncs it at the start, on reconnecting and on returning to the app. */
 export function useAccountLifecycle(): void {
   useEffect(() => {
     configureApi({ baseURL: apiAddress() });
-    void resumeAccount();
+    void resumeAccount().then(finishSignOuts);
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active') void syncNow();
+      if (state === 'active') catchUp();
     });
     const stops = [
       () => appState.remove(),
       watchConnection(),
-      onlineManager.subscribe((online) => online && void syncNow()),
+      onlineManager.subscribe((online) => online && catchUp()),
       listenToOtherTabs({
         onRecords: () => void findOpenAccount()?.records.reload(),
         onSignInOrOut: () => void resumeAccount(),
@@ -38,11 +52,12 @@ export function useAccountLifecycle(): void {
   const userId = useAccount((account) => account.userId);
   useEffect(() => {
     if (!userId) return;
-    const delayMs = useAccount.getState().status === 'ready' ? FIRST_PAINT_MS : 0;
-    const timer = setTimeout(
-      () => void syncNow().then(() => findOpenAccount() && prefetchLists()),
-      delayMs,
-    );
+    const timer = setTimeout(() => void afterFirstPaint(), FIRST_PAINT_MS);
     return () => clearTimeout(timer);
   }, [userId]);
+
+  const isShortOfSpace = useSync(({ logsFrom, lastSyncAt }) => !!logsFrom && !!lastSyncAt);
+  useEffect(() => {
+    if (isShortOfSpace) toast('Older logs did not fit on this device. See Settings › Account and sync.');
+  }, [isShortOfSpace]);
 }

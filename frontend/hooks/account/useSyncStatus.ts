@@ -2,7 +2,7 @@ import { type RecordType } from '@hyrox/domain/model/vocabulary';
 import { describeRecord, describeWaiting } from '@hyrox/domain/sync/describe';
 import { isUnreachable } from '@/services/api/apiError';
 import { refOf } from '@/services/storage/layout';
-import { resendSetAside, syncNow, useSync } from '@/store/sync';
+import { downloadEverything, resendSetAside, syncNow, useSync } from '@/store/sync';
 import { attempt } from '@/utils/feedback';
 
 export interface SyncStatus {
@@ -14,12 +14,15 @@ export interface SyncStatus {
   waiting: string | undefined;
   /** Records that the server refused. They stay on this device. */
   setAside: { key: string; name: string; reason: string }[];
+  /** The first day of the logs that fitted on this device, when not all did. */
+  logsFrom: string | undefined;
+  downloadEverything(): Promise<unknown>;
   syncNow(): Promise<void>;
   resendSetAside(): Promise<unknown>;
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { syncing, lastSyncAt, error, outbox } = useSync();
+  const { syncing, lastSyncAt, logsFrom, error, outbox } = useSync();
   const waitingTypes: RecordType[] = outbox
     .filter(({ refusal }) => refusal === undefined)
     .map(({ change }) => change.type);
@@ -33,6 +36,8 @@ export function useSyncStatus(): SyncStatus {
     setAside: outbox.flatMap(({ change, refusal: reason }) =>
       reason === undefined ? [] : [{ key: refOf(change), name: describeRecord(change), reason }],
     ),
+    logsFrom: logsFrom && `${logsFrom}-01`,
+    downloadEverything: () => attempt(downloadEverything),
     syncNow,
     resendSetAside: () => attempt(resendSetAside),
   };

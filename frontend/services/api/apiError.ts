@@ -3,6 +3,8 @@ export class ApiError extends Error {
   readonly kind: 'offline' | 'timeout' | 'refused';
   readonly code: string;
   readonly status: number | undefined;
+  /** How long the server asked to be left alone. */
+  retryAfterMs: number | undefined;
 
   constructor(kind: ApiError['kind'], code: string, message: string, status?: number) {
     super(message);

@@ -25,6 +25,12 @@ export function setBearer(next: Bearer | undefined): void {
   bearer = next;
 }
 
+/** Our API gives seconds. A proxy may give a date. */
+function waitMsOf(retryAfter: unknown): number | undefined {
+  const waitMs = Number(retryAfter) * 1000 || Date.parse(String(retryAfter)) - Date.now();
+  return Number(retryAfter) !== 0 && waitMs > 0 ? waitMs : undefined;
+}
+
 function toApiError({ response, code }: AxiosError): ApiError {
   if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
     return new ApiError('timeout', 'timeout', 'The server took too long to answer. Try again.');
@@ -35,7 +41,9 @@ function toApiError({ response, code }: AxiosError): ApiError {
   }
   const { error } = (response.data ?? {}) as { error?: { code?: string; message?: string } };
   const message = error?.message ?? 'The server had a problem. Try again in a moment.';
-  return new ApiError('refused', error?.code ?? 'unknown', message, response.status);
+  const refusal = new ApiError('refused', error?.code ?? 'unknown', message, response.status);
+  refusal.retryAfterMs = waitMsOf(response.headers?.['retry-after']);
+  return refusal;
 }
 
 /** Every request of the app goes through here. Rejects with an `ApiError`. */

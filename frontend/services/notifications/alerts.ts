@@ -4,6 +4,8 @@ export type AlertGroup = 'timer' | 'reminders';
 
 export interface Alert {
   atMs: number;
+  /** A reminder is for a time of day, wherever the athlete then is. `atMs` is that time here. */
+  wallTime?: { day: string; minute: number };
   title: string;
   body: string;
   /** A timer alert sounds like the cue that it stands in for. */

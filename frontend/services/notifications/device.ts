@@ -1,7 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 import type { ChangeCue } from '@hyrox/domain/timer/cues';
 import type { PendingAlert } from './alerts';
+
+// Importing expo-notifications subscribes to push tokens, which Expo Go on Android reports as an
+// error. This app uses only local notifications, and those work there.
+LogBox.ignoreLogs([/^expo-notifications: Android Push/, /^`expo-notifications` functionality/]);
 
 const CUE_CHANNEL_NAMES: Record<ChangeCue, string> = {
   work: 'Timer: next exercise',
@@ -11,6 +15,7 @@ const CUE_CHANNEL_NAMES: Record<ChangeCue, string> = {
 const VIBRATION_MS = [0, 400, 150, 400];
 
 const soundOf = (cue: ChangeCue): string => `cue_${cue}.wav`;
+const channelOf = (cue: ChangeCue): string => `cue_${cue}`;
 
 /** Android fixes a sound to its channel, so each cue has its own. iOS ignores channels. */
 async function createChannels(): Promise<void> {
@@ -19,11 +24,17 @@ async function createChannels(): Promise<void> {
     importance: Notifications.AndroidImportance.DEFAULT,
   });
   for (const [cue, name] of Object.entries(CUE_CHANNEL_NAMES) as [ChangeCue, string][]) {
-    await Notifications.setNotificationChannelAsync(`timer_${cue}`, {
+    // The first release's channels played at the ringer's volume, and a channel cannot be changed.
+    await Notifications.deleteNotificationChannelAsync(`timer_${cue}`);
+    await Notifications.setNotificationChannelAsync(channelOf(cue), {
       name,
       importance: Notifications.AndroidImportance.HIGH,
       sound: soundOf(cue),
       vibrationPattern: VIBRATION_MS,
+      audioAttributes: {
+        usage: Notifications.AndroidAudioUsage.ALARM,
+        contentType: Notifications.AndroidAudioContentType.SONIFICATION,
+      },
     });
   }
 }
@@ -50,9 +61,22 @@ export async function listPending(): Promise<PendingAlert[] | undefined> {
   );
 }
 
+function triggerOf({ atMs, wallTime, cue }: PendingAlert): Notifications.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'android') {
+    return { type: DATE, date: atMs, channelId: cue ? channelOf(cue) : 'reminders' };
+  }
+  // iOS drops the milliseconds, which would make a cue early.
+  if (!wallTime) return { type: DATE, date: Math.ceil(atMs / 1000) * 1000 };
+  // A calendar trigger follows the time zone while the app is closed. Android has none.
+  const [year, month, day] = wallTime.day.split('-').map(Number);
+  const [hour, minute] = [Math.floor(wallTime.minute / 60), wallTime.minute % 60];
+  return { type: CALENDAR, year, month, day, hour, minute };
+}
+
 /** No foreground handler is set, so an alert is silent while the app is open and gives its own cue. */
 export async function schedule(alert: PendingAlert): Promise<void> {
-  const { id, atMs, title, body, cue } = alert;
+  const { id, title, body, cue } = alert;
   await prepare();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -63,12 +87,7 @@ export async function schedule(alert: PendingAlert): Promise<void> {
       sound: cue ? soundOf(cue) : true,
       interruptionLevel: cue ? 'timeSensitive' : 'active',
     },
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      // iOS drops the milliseconds, which would make a cue early.
-      date: Platform.OS === 'ios' ? Math.ceil(atMs / 1000) * 1000 : atMs,
-      channelId: cue ? `timer_${cue}` : 'reminders',
-    },
+    trigger: triggerOf(alert),
   });
 }
 
@@ -76,11 +95,7 @@ export function cancel(id: string): Promise<void> {
   return Notifications.cancelScheduledNotificationAsync(id);
 }
 
-/** A cue is stale once the athlete is back in the app, and dozens would bury their other notifications. */
-export async function clearDeliveredCues(): Promise<void> {
-  const delivered = await Notifications.getPresentedNotificationsAsync();
-  const cues = delivered.filter(({ request }) => request.content.data?.cue !== undefined);
-  await Promise.all(
-    cues.map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
-  );
+/** Cues and reminders are stale once the athlete is back in the app, and they count toward Android's 50. */
+export function clearDeliveredCues(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
 }

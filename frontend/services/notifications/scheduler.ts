@@ -1,12 +1,15 @@
+import { Platform } from 'react-native';
 import type { Alert, AlertGroup, PendingAlert } from './alerts';
 import { cancel, listPending, schedule } from './device';
 
-/** iOS keeps this many pending notifications for an app, and drops the rest. */
-export const MAX_PENDING = 64;
+/** iOS keeps 64 pending. Android shows 50, its own summary among them, and drops any later one. */
+export const MAX_PENDING = Platform.OS === 'android' ? 48 : 64;
 
 const wanted: Partial<Record<AlertGroup, PendingAlert[]>> = {};
 let lastRun = Promise.resolve();
 let isRunWaiting = false;
+/** A force-stop on Android cancels the app's alarms, but expo-notifications goes on listing them. */
+let isArmed = false;
 
 /** A group that has not been set since launch keeps what the device already holds for it. */
 function soonest(onDevice: readonly PendingAlert[], nowMs: number): PendingAlert[] {
@@ -25,7 +28,8 @@ async function reconcile(): Promise<void> {
   const notIn = (alerts: readonly PendingAlert[]) => (alert: PendingAlert) =>
     !alerts.some(({ id }) => id === alert.id);
   await Promise.all(onDevice.filter(notIn(due)).map(({ id }) => cancel(id)));
-  await Promise.all(due.filter(notIn(onDevice)).map(schedule));
+  await Promise.all(due.filter(notIn(isArmed ? onDevice : [])).map(schedule));
+  isArmed = true;
 }
 
 /**

@@ -10,19 +10,20 @@ const SCAN_SIZE = 200;
 export class AccountFolder implements KeyValueStore<unknown> {
   private readonly device: KeyValueStore;
   private readonly root: string;
-  private closed = false;
+  isClosed = false;
 
   constructor(device: KeyValueStore, userId: string) {
     this.device = device;
     this.root = `account/${encodeURIComponent(userId)}/`;
   }
 
-  async keys(prefix: string): Promise<string[]> {
-    const keys = await this.device.keys(this.root + prefix);
+  async keys(...prefixes: string[]): Promise<string[]> {
+    const keys = await this.device.keys(...prefixes.map((prefix) => this.root + prefix));
     return keys.map((key) => key.slice(this.root.length));
   }
 
   async read<T = unknown>(keys: string[]): Promise<(T | undefined)[]> {
+    if (keys.length === 0) return [];
     const texts = await this.device.read(keys.map((key) => this.root + key));
     return texts.map((text) => parse(text) as T | undefined);
   }
@@ -39,7 +40,7 @@ export class AccountFolder implements KeyValueStore<unknown> {
   }
 
   async update(keys: string[], decide: (values: unknown[]) => Entry<unknown>[]): Promise<void> {
-    if (this.closed) throw new StorageError('Not saved: you are signed out. Sign in again.');
+    if (this.isClosed) throw new StorageError('Not saved: you are signed out. Sign in again.');
     try {
       await this.device.update(
         keys.map((key) => this.root + key),
@@ -60,12 +61,13 @@ export class AccountFolder implements KeyValueStore<unknown> {
 
   /** Refuses further writes, so that work still in flight cannot bring back what was erased. */
   close(): void {
-    this.closed = true;
+    this.isClosed = true;
   }
 
-  async erase(prefix = ''): Promise<void> {
-    const keys = await this.device.keys(this.root + prefix);
-    await this.device.update([], () => keys.map((key) => [key, undefined]));
+  /** The empty prefix erases everything. */
+  async erase(...prefixes: [string, ...string[]]): Promise<void> {
+    const keys = await this.keys(...prefixes);
+    await this.device.update([], () => keys.map((key) => [this.root + key, undefined]));
   }
 }
 

@@ -5,10 +5,11 @@ import { type KeyValueStore } from './keyValueStore';
 const database = createStore('hyrox-training', 'entries');
 
 export const deviceStore: KeyValueStore = {
-  keys: (prefix) =>
+  keys: (...prefixes) =>
     database('readonly', async (table) => {
-      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      return (await promisifyRequest(table.getAllKeys(range))) as string[];
+      const ranges = prefixes.map((prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+      const keys = await Promise.all(ranges.map((range) => promisifyRequest(table.getAllKeys(range))));
+      return keys.flat() as string[];
     }),
   read: (keys) => getMany(keys, database),
   update: (keys, decide) =>
@@ -21,3 +22,9 @@ export const deviceStore: KeyValueStore = {
       await promisifyRequest(table.transaction);
     }),
 };
+
+/** Otherwise a browser that runs short of space may clear the site's data, unsynced logs included. */
+export function askToKeepStorage(): void {
+  // Absent on a page served without HTTPS.
+  navigator.storage?.persist().catch(() => undefined);
+}

@@ -26,7 +26,7 @@ export async function findEarlierFolder(
   const [earlierId] = await device.read([keyOf(email)]);
   if (!earlierId || earlierId === userId) return undefined;
   const folder = new AccountFolder(device, earlierId);
-  const keys = [...(await folder.keys(SYNCED)), ...(await folder.keys(OUTBOX))];
+  const keys = await folder.keys(SYNCED, OUTBOX);
   return keys.length > 0 ? folder : undefined;
 }
 

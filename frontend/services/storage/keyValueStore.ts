@@ -1,10 +1,13 @@
 /** An undefined value removes its key. */
 export type Entry<Value> = readonly [key: string, value: Value | undefined];
 
-/** What the app needs of a device's storage. */
+/** What the app needs of a device's storage. Each call is a round trip, so each takes many keys. */
 export interface KeyValueStore<Value = string> {
-  keys(prefix: string): Promise<string[]>;
+  keys(...prefixes: string[]): Promise<string[]>;
   read(keys: string[]): Promise<(Value | undefined)[]>;
-  /** Reads `keys` and writes what `decide` returns, with no other update in between. */
+  /**
+   * Reads `keys` and writes what `decide` returns, with no other update in between. A phone can be
+   * killed part-way, but the last entry is written only once all the others are.
+   */
   update(keys: string[], decide: (values: (Value | undefined)[]) => Entry<Value>[]): Promise<void>;
 }

@@ -1,16 +1,18 @@
 import { type Change } from '@hyrox/domain/model/records';
-import { type LogSummary } from '@hyrox/domain/log/logSummary';
+import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
 import { type StampClock } from '@hyrox/domain/sync/stamps';
 
 // The keys of an account's folder and what each holds. docs/sync.md describes the format.
 
-export const STORE_VERSION = 1;
+export const STORE_VERSION = 2;
 
 export const META_KEY = 'meta';
 export const START_KEY = 'start';
 export const SYNCED = 'synced/';
 export const OUTBOX = 'outbox/';
-export const MONTHS = 'months/';
+export const MONTHS = 'summaries/';
+export const VERSION_1_MONTHS = 'months/';
 export const SLOTS = 'slots/';
 
 export interface Meta extends StampClock {
@@ -18,6 +20,8 @@ export interface Meta extends StampClock {
   cursor: string;
   /** By the device's clock. Absent until the first full download. */
   lastSyncAt?: string;
+  /** Set when the account's logs did not all fit: the first month, `YYYY-MM`, that the device holds. */
+  logsFrom?: string;
 }
 
 export const NEW_META: Meta = { version: STORE_VERSION, cursor: '', offsetMs: 0, lastStampMs: 0 };
@@ -31,6 +35,10 @@ export interface OutboxEntry {
 
 /** The summaries of one month's synced logs, by id. A deleted log has a stamp and no summary. */
 export type Month = Record<string, { updatedAt: string; summary?: LogSummary }>;
+
+export function monthEntryOf(log: WorkoutLog): Month[string] {
+  return { updatedAt: log.updatedAt, summary: log.deleted ? undefined : summariseLog(log) };
+}
 
 export const refOf = ({ type, record }: Change): string => `${type}/${record.id}`;
 export const monthKeyOf = (log: { startedAt: string }): string =>

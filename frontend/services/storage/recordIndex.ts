@@ -2,9 +2,9 @@ import { earliestFirst, shiftDay } from '@hyrox/domain/calendar/days';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change, type RecordOf } from '@hyrox/domain/model/records';
 import { type RecordType } from '@hyrox/domain/model/vocabulary';
-import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { isBefore } from '@hyrox/domain/sync/stamps';
-import { type Month, monthKeyOf, refOf, SYNCED } from './layout';
+import { type Month, monthEntryOf, monthKeyOf, refOf, SYNCED } from './layout';
 
 export const TABLE_TYPES = [
   'profile',
@@ -41,8 +41,7 @@ export class RecordIndex {
 
   put({ type, record }: Change): void {
     if (type === 'workoutLog') {
-      const summary = record.deleted ? undefined : summariseLog(record);
-      this.putLog(record.id, { updatedAt: record.updatedAt, summary });
+      this.putLog(record.id, monthEntryOf(record));
     } else if (TABLE_TYPES.includes(type)) {
       const table = this.writable(type);
       if (record.deleted) delete table[record.id];

@@ -4,6 +4,7 @@ import { mergeAny } from '@hyrox/domain/sync/merge';
 import { isBefore } from '@hyrox/domain/sync/stamps';
 import { createTurns } from '../../utils/inTurn';
 import { type AccountFolder, StorageError } from './accountFolder';
+import { clearSynced } from './clearSynced';
 import {
   type Meta,
   META_KEY,
@@ -16,6 +17,7 @@ import {
   START_KEY,
   STORE_VERSION,
   SYNCED,
+  VERSION_1_MONTHS,
 } from './layout';
 import { RecordIndex, type Records, startKeysOf, TABLE_TYPES, versionsIn } from './recordIndex';
 import {
@@ -30,11 +32,13 @@ import {
   writeRestamped,
   writeSave,
 } from './recordWrites';
+import { raiseVersion, upgradeMonths } from './upgrade';
 
 export interface StoreView {
   records: Records;
   outbox: OutboxEntry[];
   lastSyncAt: string | undefined;
+  logsFrom: string | undefined;
 }
 
 export interface StoreHost {
@@ -50,6 +54,12 @@ export type Repair = (
   readStored: (refs: string[]) => Promise<Change[]>,
 ) => Change[] | Promise<Change[]>;
 
+function readable(stored: unknown): Meta {
+  const meta = (stored as Meta | undefined) ?? NEW_META;
+  if (meta.version <= STORE_VERSION) return meta;
+  throw new StorageError('Your data was saved by a newer version of the app. Update the app.');
+}
+
 /** One account's records on this device: on disk, mirrored in memory, with the outbox. */
 export class RecordStore {
   private readonly folder: AccountFolder;
@@ -62,6 +72,7 @@ export class RecordStore {
   private meta = NEW_META;
   private startKeys: string[] = [];
   private unannounced = false;
+  private wasVersion1 = false;
 
   constructor(folder: AccountFolder, host: StoreHost) {
     this.folder = folder;
@@ -70,6 +81,19 @@ export class RecordStore {
 
   get cursor(): string {
     return this.meta.cursor;
+  }
+
+  get hasSynced(): boolean {
+    return this.meta.lastSyncAt !== undefined;
+  }
+
+  get logsFrom(): string | undefined {
+    return this.meta.logsFrom;
+  }
+
+  /** The device's own time, until it has synced. */
+  serverNowMs(): number {
+    return this.host.nowMs() + this.meta.offsetMs;
   }
 
   get waiting(): OutboxEntry[] {
@@ -84,20 +108,29 @@ export class RecordStore {
   /** Reads only what Today needs. `loadHistory` reads the rest. */
   open(): Promise<void> {
     return this.inTurn(async () => {
-      const [startKeys = []] = await this.folder.read<string[]>([START_KEY]);
-      this.startKeys = startKeys;
-      await this.readIntoMemory(startKeys);
+      const [[meta, start], outboxKeys] = await Promise.all([
+        this.folder.read([META_KEY, START_KEY]),
+        this.folder.keys(OUTBOX),
+      ]);
+      this.wasVersion1 = readable(meta).version === 1;
+      if (this.wasVersion1) await raiseVersion(this.folder);
+      this.startKeys = (start as string[] | undefined) ?? [];
+      const keys = await upgradeMonths(this.folder, this.startKeys);
+      if (start) await this.readIntoMemory([...outboxKeys, ...keys]);
       // Without this, a lost start list would send a returning athlete to onboarding.
       if (!this.index.snapshot().profile) await this.readEverything();
-      await this.publish();
+      this.publish();
     });
   }
 
-  loadHistory(): Promise<void> {
+  async loadHistory(): Promise<void> {
+    if (this.index.historyLoaded) return;
+    // Out of turn, so that saves go on while a long history is upgraded.
+    if (this.wasVersion1) await this.everyKey();
     return this.inTurn(async () => {
       if (this.index.historyLoaded) return;
       await this.readEverything();
-      await this.publish();
+      this.publish();
     });
   }
 
@@ -105,8 +138,20 @@ export class RecordStore {
   reload(): Promise<void> {
     return this.inTurn(async () => {
       await this.readEverything(new RecordIndex());
-      await this.publish();
+      this.publish();
     });
+  }
+
+  /** Forgets what was downloaded, so that the next sync downloads it again, without logs before `logsFrom`. */
+  async startOver(logsFrom?: string): Promise<void> {
+    await this.inTurn(async () => {
+      const { offsetMs, lastStampMs } = this.meta;
+      await clearSynced(this.folder);
+      this.startKeys = [];
+      await this.folder.write([[META_KEY, { ...NEW_META, offsetMs, lastStampMs, logsFrom }]]);
+      this.unannounced = true;
+    });
+    await this.reload();
   }
 
   /** One write, with the bookkeeping first. */
@@ -148,7 +193,7 @@ export class RecordStore {
         const save = { acts: [], bookkeeping: changes, seen: new Map(held.map((c) => [refOf(c), c])) };
         await this.write(versionKeys(changes), (draft) => writeSave(draft, save, this.host.nowMs()));
       }
-      await this.publish();
+      this.publish();
     });
   }
 
@@ -183,7 +228,7 @@ export class RecordStore {
     if (changes.length === 0) return;
     await this.inTurn(async () => {
       await this.write(versionKeys(changes), edit);
-      await this.publish();
+      this.publish();
     });
   }
 
@@ -203,24 +248,26 @@ export class RecordStore {
     return refs.flatMap((ref, at) => mergeAny(synced[at], this.outbox.get(ref)?.change) ?? []);
   }
 
+  /** All but those of whole logs. */
+  private async everyKey(): Promise<string[]> {
+    const tables = TABLE_TYPES.map((type) => `${SYNCED}${type}/`);
+    const keys = await this.folder.keys(OUTBOX, MONTHS, VERSION_1_MONTHS, ...tables);
+    return upgradeMonths(this.folder, keys);
+  }
+
   private async readEverything(index = this.index): Promise<void> {
-    const prefixes = [MONTHS, ...TABLE_TYPES.map((type) => `${SYNCED}${type}/`)];
-    const keys = await Promise.all(prefixes.map((prefix) => this.folder.keys(prefix)));
-    await this.readIntoMemory(keys.flat(), index);
+    await this.readIntoMemory(await this.everyKey(), index);
     index.historyLoaded = true;
   }
 
   private async readIntoMemory(keys: string[], index = this.index): Promise<void> {
-    const outboxKeys = await this.folder.keys(OUTBOX);
-    const [meta, ...values] = await this.folder.read([META_KEY, ...outboxKeys, ...keys]);
-    this.meta = (meta as Meta | undefined) ?? NEW_META;
-    if (this.meta.version > STORE_VERSION) {
-      throw new StorageError('Your data was saved by a newer version of the app. Update the app.');
-    }
-    const entries = values.splice(0, outboxKeys.length).filter(Boolean) as OutboxEntry[];
+    const [meta, ...values] = await this.folder.read([META_KEY, ...keys]);
+    this.meta = readable(meta);
+    const entries: OutboxEntry[] = [];
     keys.forEach((key, at) => {
       if (!values[at]) return;
-      if (key.startsWith(MONTHS)) index.mergeMonth(values[at] as Month);
+      if (key.startsWith(OUTBOX)) entries.push(values[at] as OutboxEntry);
+      else if (key.startsWith(MONTHS)) index.mergeMonth(values[at] as Month);
       else index.merge(values[at] as Change);
     });
     for (const { change } of entries) index.merge(change);
@@ -228,21 +275,20 @@ export class RecordStore {
     this.index = index;
   }
 
-  private async publish(): Promise<void> {
+  private publish(): void {
     const records = this.index.snapshot();
     this.shown = records;
-    this.host.show({ records, outbox: this.waiting, lastSyncAt: this.meta.lastSyncAt });
+    const { lastSyncAt, logsFrom } = this.meta;
+    this.host.show({ records, outbox: this.waiting, lastSyncAt, logsFrom });
     if (this.unannounced) this.host.announce();
     this.unannounced = false;
-    if (records.historyLoaded) await this.keepStartKeys(startKeysOf(records));
+    if (records.historyLoaded) this.keepStartKeys(startKeysOf(records));
   }
 
-  /** The list only speeds up the next start, so failing to write it must not fail a save. */
-  private async keepStartKeys(keys: string[]): Promise<void> {
+  /** The list only speeds up the next start, so a save neither waits for it nor fails with it. */
+  private keepStartKeys(keys: string[]): void {
     if (keys.join() === this.startKeys.join()) return;
-    await this.folder.write([[START_KEY, keys]]).then(
-      () => (this.startKeys = keys),
-      () => undefined,
-    );
+    this.startKeys = keys;
+    this.folder.write([[START_KEY, keys]]).catch(() => (this.startKeys = []));
   }
 }

@@ -1,5 +1,4 @@
 import { type Change } from '@hyrox/domain/model/records';
-import { summariseLog } from '@hyrox/domain/log/logSummary';
 import { merge, mergeAny } from '@hyrox/domain/sync/merge';
 import { renewed, restamped, stampAct, stampBookkeeping } from '@hyrox/domain/sync/stamping';
 import { isBefore, nextStampMs } from '@hyrox/domain/sync/stamps';
@@ -9,6 +8,7 @@ import {
   type Meta,
   META_KEY,
   type Month,
+  monthEntryOf,
   monthKeyOf,
   NEW_META,
   OUTBOX,
@@ -62,10 +62,7 @@ export class Draft {
     if (change.type !== 'workoutLog') return;
     const log = change.record;
     const month = this.get<Month>(monthKeyOf(log)) ?? {};
-    month[log.id] = {
-      updatedAt: log.updatedAt,
-      summary: log.deleted ? undefined : summariseLog(log),
-    };
+    month[log.id] = monthEntryOf(log);
     this.written.set(monthKeyOf(log), month);
   }
 
@@ -143,6 +140,10 @@ export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs
   draft.setMeta({ lastStampMs });
 }
 
+function isTooOld({ type, record }: Change, { logsFrom = '' }: Meta): boolean {
+  return type === 'workoutLog' && record.startedAt < logsFrom;
+}
+
 /**
  * A record leaves the outbox only here, when the server shows all its facts back, or later ones. So
  * an edit made during an upload stays queued, and so does an upload that a server restore undid.
@@ -150,6 +151,7 @@ export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs
 export function writePulled(draft: Draft, changes: Change[]): void {
   for (const pulled of changes) {
     const [held, waiting] = [draft.synced(pulled), draft.waiting(pulled)];
+    if (!held && !waiting && isTooOld(pulled, draft.meta)) continue;
     const synced = held ? merge(pulled, held) : pulled;
     const change = waiting ? merge(synced, waiting.change) : synced;
     // The outbox goes first: it is what the next start shows, if the app is killed in between.

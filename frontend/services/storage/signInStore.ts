@@ -1,13 +1,27 @@
 import { type SignInAnswer } from '@hyrox/domain/model/api';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { readSecret, writeSecret } from './secrets';
 
-const KEY = 'signIn';
+const SIGN_IN = 'signIn';
+const SIGN_OUTS = 'signOuts';
 
-export async function readSignIn(): Promise<SignInAnswer | undefined> {
-  const text = await getItemAsync(KEY);
-  return text ? (JSON.parse(text) as SignInAnswer) : undefined;
+async function read<T>(key: string): Promise<T | undefined> {
+  const text = await readSecret(key);
+  return text ? (JSON.parse(text) as T) : undefined;
+}
+
+export function readSignIn(): Promise<SignInAnswer | undefined> {
+  return read(SIGN_IN);
 }
 
 export function writeSignIn(signIn: SignInAnswer | undefined): Promise<void> {
-  return signIn ? setItemAsync(KEY, JSON.stringify(signIn)) : deleteItemAsync(KEY);
+  return writeSecret(SIGN_IN, JSON.stringify(signIn));
+}
+
+/** The sessions that the athlete has left, and that the server has yet to hear of. */
+export async function readSignOuts(): Promise<SignInAnswer[]> {
+  return (await read<SignInAnswer[]>(SIGN_OUTS)) ?? [];
+}
+
+export function writeSignOuts(signOuts: SignInAnswer[]): Promise<void> {
+  return writeSecret(SIGN_OUTS, signOuts.length > 0 ? JSON.stringify(signOuts) : undefined);
 }

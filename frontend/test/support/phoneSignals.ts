@@ -1,10 +1,12 @@
+import { Platform } from 'react-native';
+
 // Stand-ins for the phone's speaker, vibration and notifications, written from the libraries' types and source.
 
 type Status = { isLoaded: true; isMuted: boolean; didJustFinish: boolean };
 type Request = {
   identifier: string;
   content: { title: string; body: string; data: object };
-  trigger: { date: number };
+  trigger: { type: string; date: number; channelId?: string };
 };
 
 export const signals = {
@@ -14,8 +16,14 @@ export const signals = {
   audioMode: {} as Record<string, unknown>,
   /** expo-av ducks other audio for an audible sound, and lets go only for a muted one. */
   musicIsDucked: false,
+  /** On Android, expo-av turns the speakerphone on whenever it sets an audio mode without the earpiece. */
+  speakerIsForced: false,
   notificationsAllowed: true,
+  /** What the library lists. A calendar trigger also gets the `date` that it means in the test's time zone. */
   pending: new Map<string, Request>(),
+  /** The ids among those that the system will fire. */
+  armed: new Set<string>(),
+  channels: new Map<string, object>(),
   screenIsKeptAwake: false,
 };
 
@@ -24,9 +32,11 @@ export function resetSignals() {
     sounds: 0,
     vibrations: 0,
     musicIsDucked: false,
+    speakerIsForced: false,
     notificationsAllowed: true,
   });
   signals.pending.clear();
+  signals.armed.clear();
 }
 
 const SOUND_MS = 400;
@@ -35,7 +45,10 @@ export const expoAv = {
   InterruptionModeIOS: { DuckOthers: 2 },
   InterruptionModeAndroid: { DuckOthers: 2 },
   Audio: {
-    setAudioModeAsync: async (mode: Record<string, unknown>) => void (signals.audioMode = mode),
+    async setAudioModeAsync(mode: Record<string, unknown>) {
+      signals.audioMode = mode;
+      signals.speakerIsForced = Platform.OS === 'android' && !mode.playThroughEarpieceAndroid;
+    },
     Sound: {
       createAsync: async (
         _file: unknown,
@@ -65,22 +78,39 @@ export const expoHaptics = {
 
 const permission = async () => ({ granted: signals.notificationsAllowed });
 
+function dateOf({ type, date, year, month, day, hour, minute }) {
+  if (type === 'date') return date;
+  if (Platform.OS === 'android') throw new Error('Trigger of type: calendar is not supported.');
+  return new Date(year, month - 1, day, hour, minute).getTime();
+}
+
+async function forget(id: string) {
+  signals.pending.delete(id);
+  signals.armed.delete(id);
+}
+
 export const expoNotifications = {
   AndroidImportance: {},
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationChannelAsync: async () => null,
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  SchedulableTriggerInputTypes: { DATE: 'date', CALENDAR: 'calendar' },
+  // Android keeps a channel's first sound settings for good.
+  setNotificationChannelAsync: async (id: string, channel: object) =>
+    void signals.channels.set(id, signals.channels.get(id) ?? channel),
+  deleteNotificationChannelAsync: async (id: string) => void signals.channels.delete(id),
   getPermissionsAsync: permission,
   requestPermissionsAsync: permission,
   getAllScheduledNotificationsAsync: async () =>
     [...signals.pending.values()].filter(({ trigger }) => trigger.date > Date.now()),
-  scheduleNotificationAsync: async (request: Request) =>
-    void signals.pending.set(request.identifier, request),
-  getPresentedNotificationsAsync: async () =>
-    [...signals.pending.values()]
-      .filter(({ trigger }) => trigger.date <= Date.now())
-      .map((request) => ({ request })),
-  dismissNotificationAsync: async (id: string) => void signals.pending.delete(id),
-  cancelScheduledNotificationAsync: async (id: string) => void signals.pending.delete(id),
+  async scheduleNotificationAsync({ trigger, ...request }) {
+    const dated = { ...request, trigger: { ...trigger, date: dateOf(trigger) } };
+    signals.pending.set(request.identifier, dated as Request);
+    signals.armed.add(request.identifier);
+  },
+  async dismissAllNotificationsAsync() {
+    for (const [id, { trigger }] of signals.pending) if (trigger.date <= Date.now()) forget(id);
+  },
+  cancelScheduledNotificationAsync: forget,
 };
 
 export const expoKeepAwake = {
