@@ -11,6 +11,7 @@ import { BODYWEIGHT_PULLS } from './library/bodyweightPulls';
 import { BODYWEIGHT_UPPER } from './library/bodyweightUpper';
 import { CORE } from './library/core';
 import { DUMBBELL } from './library/dumbbell';
+import { DUMBBELL_LEGS } from './library/dumbbellLegs';
 import { GYM_KIT } from './library/gymKit';
 import { KETTLEBELL_HINGES } from './library/kettlebellHinges';
 import { KETTLEBELL_SQUATS } from './library/kettlebellSquats';
@@ -29,6 +30,7 @@ export const EXERCISES: readonly Exercise[] = [
   ...KETTLEBELL_SQUATS,
   ...KETTLEBELL_UPPER,
   ...DUMBBELL,
+  ...DUMBBELL_LEGS,
   ...BARBELL,
   ...BALL_AND_BAG,
   ...BAND,

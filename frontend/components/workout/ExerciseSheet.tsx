@@ -7,10 +7,13 @@ import { itemTarget, standInText } from '@hyrox/domain/workout/describe';
 import { paceAdvice, standardText } from '@hyrox/domain/workout/guidance';
 import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
+import { Fact } from '@/components/figures/Fact';
+import { StationGuide } from '@/components/figures/StationGuide';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text, type Tone } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 
 interface Props {
   item: Item;
@@ -20,25 +23,18 @@ interface Props {
   children?: ReactNode;
 }
 
-function Fact({ label, text, tone }: { label: string; text: string; tone?: Tone }): ReactElement {
-  return (
-    <View className="gap-1">
-      <Text variant="label" tone={tone}>
-        {label}
-      </Text>
-      <Text>{text}</Text>
-    </View>
-  );
-}
+const FIGURE_SIZE = 176;
 
 /** How to do an exercise, its cues, the race's standard, and how to scale it. */
 export function ExerciseSheet({ item, trainee, division, onClose, children }: Props): ReactElement {
   const exercise = exerciseOf(item.exerciseId);
-  const station = exercise.station ?? (item.standsInFor === 'run' ? undefined : item.standsInFor);
+  const raced = division ?? openDivision(trainee.sex);
+  const replaced = exercise.station || item.standsInFor === 'run' ? undefined : item.standsInFor;
   const standIn = standInText(item);
   const advice = paceAdvice(item, trainee);
   return (
     <Sheet title={exercise.name} onClose={onClose}>
+      <ExerciseFigure exerciseId={exercise.id} size={FIGURE_SIZE} moving />
       <View className="gap-1">
         <Text variant="strong" tone="accent">
           {itemTarget(item, trainee.units)}
@@ -58,12 +54,15 @@ export function ExerciseSheet({ item, trainee, division, onClose, children }: Pr
           </Text>
         </View>
       ))}
-      <Card dense className="py-4">
-        {station && (
+      {exercise.station && (
+        <StationGuide station={exercise.station} trainee={trainee} division={raced} />
+      )}
+      <Card>
+        {replaced && (
           <Fact
             label={`Race standard ${RACE_SEASON}`}
             tone="data"
-            text={standardText(station, division ?? openDivision(trainee.sex), trainee)}
+            text={standardText(replaced, raced, trainee)}
           />
         )}
         {advice ? <Fact label="Your pace" tone="data" text={advice} /> : null}

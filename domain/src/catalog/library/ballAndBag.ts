@@ -166,6 +166,22 @@ export const BALL_AND_BAG = [
       harder: 'Pause at the top',
     },
     {
+      id: 'sandbag_push_press',
+      name: 'Sandbag push press',
+      pattern: 'push',
+      movement: 'press',
+      uses: ['lift', 'circuit'],
+      serves: ['wall_ball'],
+      stresses: ['shoulders'],
+      ...reps(10, 2.5),
+      ...twoHands(10, 20),
+      instructions:
+        'With the bag on your hands at your collarbones, dip your knees and drive it overhead.',
+      cues: ['Short, fast dip', 'Ribs down'],
+      easier: 'Use a lighter bag',
+      harder: 'Press without using your legs',
+    },
+    {
       id: 'sandbag_carry',
       name: 'Bear-hug carry',
       pattern: 'carry',

@@ -93,7 +93,6 @@ export const BARBELL = entries('other', 'barbell', [
     ...reps(12, 3.5),
     ...twoHands(25, 40),
     perSide: true,
-    minLevel: 'intermediate',
     instructions:
       'With the bar on your upper back, step back until the knee brushes the floor. Change legs each rep.',
     cues: ['Feet on two tracks', 'Drive through the front foot'],

@@ -76,7 +76,6 @@ export const KETTLEBELL_HINGES = entries('kettlebell', 'kettlebell', [
     ...reps(12, 3.5),
     ...oneHand(12, 16),
     perSide: true,
-    minLevel: 'intermediate',
     instructions:
       'Hold the bell opposite your standing leg and tip forward as the free leg reaches back. Do half the reps on each leg.',
     cues: ['Hips level', 'Reach long through the heel'],
