@@ -1,21 +1,47 @@
 import { type Trainee, traineeOf } from '@hyrox/domain/athlete/trainee';
-import { type LogSummary } from '@hyrox/domain/log/logSummary';
+import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { Refusal } from '@hyrox/domain/model/origin';
+import { type PacePlan } from '@hyrox/domain/model/pacePlan';
 import { type Profile } from '@hyrox/domain/model/profile';
+import { pacePlanFor, type RaceLink } from '@hyrox/domain/race/pacePlans';
+import { type Records } from '@/services/storage/recordIndex';
 import { currentDay } from '@/utils/currentDay';
 import { useRecords } from './records';
 
-let latest: { profile: Profile; logs: LogSummary[]; today: string; trainee: Trainee } | undefined;
+/** The race of the plan that was started last, or else the profile's, while it is still to come. */
+export function nextRaceIn(records: Records, today: string): RaceLink | undefined {
+  const [plan] = Object.values(records.planEnrollment)
+    .filter(({ status, noRace, raceDate }) => status === 'active' && !noRace && raceDate >= today)
+    .sort((a, b) => earliestFirst(b.createdAt ?? '', a.createdAt ?? ''));
+  if (plan) {
+    const { id: enrollmentId, raceEventId, raceName, raceDate } = plan;
+    return { enrollmentId, raceEventId, raceName, raceDate };
+  }
+  const target = records.profile?.targetRace;
+  const isAhead = target && target.date >= today;
+  return isAhead ? { raceEventId: target.eventId, raceDate: target.date } : undefined;
+}
 
-/** The same object until the profile, the logs or the day change, so that what follows from it can be kept. */
-export function traineeFrom(profile: Profile, logs: LogSummary[], today: string): Trainee {
-  if (latest?.profile !== profile || latest.logs !== logs || latest.today !== today)
-    latest = { profile, logs, today, trainee: traineeOf(profile, logs, today) };
+export function nextPacePlanIn(records: Records, today: string): PacePlan | undefined {
+  const race = nextRaceIn(records, today);
+  return race && pacePlanFor(Object.values(records.pacePlan), race);
+}
+
+let latest: { sources: unknown[]; trainee: Trainee } | undefined;
+
+/** The same object until what it rests on changes, so that what follows from it can be kept too. */
+export function traineeIn(records: Records, profile: Profile, today: string): Trainee {
+  const paced = nextPacePlanIn(records, today);
+  const sources = [profile, records.logs, today, paced];
+  if (!latest?.sources.every((source, at) => source === sources[at])) {
+    const own = paced && { goalSec: paced.targetSec, ownTargets: paced.segments };
+    latest = { sources, trainee: { ...traineeOf(profile, records.logs, today), ...own } };
+  }
   return latest.trainee;
 }
 
 export function currentTrainee(): Trainee {
-  const { profile, logs } = useRecords.getState();
-  if (!profile) throw new Refusal('Sign in again to go on.');
-  return traineeFrom(profile, logs, currentDay());
+  const records = useRecords.getState();
+  if (!records.profile) throw new Refusal('Sign in again to go on.');
+  return traineeIn(records, records.profile, currentDay());
 }

@@ -14,5 +14,4 @@ export type Answers = Pick<
   | 'lastRaceSec'
   | 'lastRaceSplitsSec'
   | 'lastRaceDivision'
-  | 'lastRaceAnsweredOn'
 >;

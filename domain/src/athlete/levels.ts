@@ -1,5 +1,5 @@
 import { raceLoadKg, openDivision } from '../catalog/raceStandards';
-import { oneRepMaxOf } from '../log/liftOutings';
+import { oneRepMaxOf, repsPerSide } from '../log/liftOutings';
 import { type Exercise } from '../model/exercise';
 import { type Level, type Sex, type StationId } from '../model/vocabulary';
 import { type Answers } from './answers';
@@ -17,8 +17,8 @@ const BASE_REPS_LEFT = 3;
 const UNCOUNTED_REPS = 10;
 
 export function usualOneRepMaxKg(exercise: Exercise, { level, sex }: Person): number | undefined {
-  const { baseKg, measure, dose, perSide } = exercise;
-  const reps = measure === 'reps' ? dose / (perSide ? 2 : 1) : UNCOUNTED_REPS;
+  const { baseKg, measure, dose } = exercise;
+  const reps = measure === 'reps' ? repsPerSide(exercise, dose) : UNCOUNTED_REPS;
   return baseKg && oneRepMaxOf(baseKg[sex] * LEVEL_SCALE[level], reps, BASE_REPS_LEFT);
 }
 

@@ -1,4 +1,5 @@
 import { type LogSummary } from '../log/logSummary';
+import { type Segment } from '../model/pacePlan';
 import { type Profile } from '../model/profile';
 import { type Ability, ability } from './ability';
 import { type Answers } from './answers';
@@ -18,6 +19,7 @@ export interface Trainee
         | 'sledLaneM'
         | 'quiet'
         | 'goalSec'
+        | 'goalAnsweredOn'
         | 'timeFactors'
         | 'weakSpots'
         | 'partner'
@@ -32,7 +34,18 @@ export interface Trainee
         | 'excludedExerciseIds'
       >
     > {
+  /** The athlete's own split of the goal, from the pace plan saved for their next race. */
+  ownTargets?: Segment[];
   ability?: Ability;
+}
+
+/** A goal that a race has met no longer stands, so that no plan aims slower than the athlete has been. */
+function standingGoalSec(
+  { goalSec, goalAnsweredOn = '' }: Pick<Trainee, 'goalSec' | 'goalAnsweredOn'>,
+  { form: { lastRace } }: Ability,
+): number | undefined {
+  const racedSince = lastRace?.day && lastRace.day >= goalAnsweredOn;
+  return racedSince && Math.round(lastRace.finishSec) <= (goalSec ?? 0) ? undefined : goalSec;
 }
 
 export function traineeOf(
@@ -40,7 +53,8 @@ export function traineeOf(
   logs: readonly LogSummary[],
   today: string,
 ): Trainee {
-  return { ...profile, ability: ability(profile, logs, today) };
+  const own = ability(profile, logs, today);
+  return { ...profile, goalSec: standingGoalSec(profile, own), ability: own };
 }
 
 const bare = new WeakMap<Trainee, Ability>();

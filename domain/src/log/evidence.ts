@@ -1,6 +1,7 @@
 import { type WorkoutLog } from '../model/log';
 import { STATION_IDS } from '../model/vocabulary';
 import { type LiftOuting, liftOutings } from './liftOutings';
+import { isTimedWork } from './splits';
 import {
   bestRun,
   type TimedLaps,
@@ -25,7 +26,7 @@ const orNone = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : unde
 
 function raceSplitsSec({ splits }: WorkoutLog): Evidence['raceSplitsSec'] {
   if (splits.length !== 2 * STATION_IDS.length) return undefined;
-  return splits.map(({ elapsedSec }) => Math.round(elapsedSec) || null);
+  return splits.map((split) => (isTimedWork(split) ? Math.round(split.elapsedSec) : null));
 }
 
 export function evidenceOf(log: WorkoutLog): Evidence | undefined {

@@ -1,4 +1,5 @@
 import { findExercise } from '../catalog/exercises';
+import { type Exercise } from '../model/exercise';
 import { type Split } from '../model/log';
 import { isMainWork } from './splits';
 
@@ -23,6 +24,10 @@ const REPS_PER_LOAD = 30;
 
 export const oneRepMaxOf = (loadKg: number, reps: number, repsLeft = 0): number =>
   loadKg * (1 + (reps + repsLeft) / REPS_PER_LOAD);
+
+/** Reps count both sides together, and each side does its own set. */
+export const repsPerSide = ({ perSide }: Exercise, reps: number): number =>
+  perSide ? reps / 2 : reps;
 
 export const loadForReps = (oneRepMaxKg: number, reps: number, repsLeft: number): number =>
   oneRepMaxKg / oneRepMaxOf(1, reps, repsLeft);

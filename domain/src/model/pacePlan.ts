@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, ownerSchema, syncedFields, titleSchema } from './fields';
+import { dateSchema, idSchema, ownerSchema, syncedFields, titleSchema } from './fields';
 import { RACE_CATEGORIES, TEAM_SEXES } from './vocabulary';
 
 export const segmentSchema = z.object({
@@ -17,6 +17,7 @@ export const pacePlanSchema = z.object({
   raceEventId: idSchema.optional(),
   /** The plan whose race this paces, for a race that is no listed event. */
   enrollmentId: idSchema.optional(),
+  raceDate: dateSchema.optional(),
   raceName: titleSchema.optional(),
   raceCategory: z.enum(RACE_CATEGORIES).optional(),
   sex: z.enum(TEAM_SEXES).optional(),

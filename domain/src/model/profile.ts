@@ -130,12 +130,14 @@ export const profileSchema = z.object({
   partner: partnerSchema.optional(),
   stationChoices: z.array(stationChoiceSchema).max(STATION_IDS.length).optional(),
   ownExercises: z.array(ownExerciseSchema).max(MAX_OWN_EXERCISES).optional(),
+  /** A race whose day the athlete did not give. One with a day is a log. */
   lastRaceSec: z.int().positive().optional(),
-  lastRaceAnsweredOn: dateSchema.optional(),
   /** Learned from splits: this athlete's time for an exercise, as a multiple of the level's usual time. */
   timeFactors: z.record(idSchema, z.number().positive()).default({}),
   /** A finish time to train for. */
   goalSec: z.int().positive().optional(),
+  /** A race from this day on that meets the goal ends it. */
+  goalAnsweredOn: dateSchema.optional(),
   /** The 16 segments of the last race, in race order and without the roxzone: run 1, SkiErg and so on. */
   lastRaceSplitsSec: z.array(z.int().positive().nullable()).length(16).optional(),
   lastRaceDivision: z

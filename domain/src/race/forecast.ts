@@ -104,7 +104,7 @@ export function forecast(trainee: Trainee, division: Division, weeks: number): F
     gains: TIMED_PARTS.map((part) => ({ part, sec: Math.round(today[part] - ahead[part]) }))
       .filter(({ sec }) => sec > 0)
       .sort((a, b) => b.sec - a.sec),
-    goalSegments: targetsFor(trainee, division, goalSec ?? raceDaySec),
+    goalSegments: trainee.ownTargets ?? targetsFor(trainee, division, goalSec ?? raceDaySec),
   };
 }
 
@@ -165,7 +165,8 @@ export function weakSpots(trainee: Trainee, division: Division): RacePart[] {
   if (trainee.weakSpots?.length) return trainee.weakSpots;
   const legs = division.raceCategory === 'relay' ? division.relayLegs : undefined;
   const [largest = 'run', next] = forecast(trainee, division, GAIN_WEEKS).gains.flatMap(
-    ({ part }) => (part === 'roxzone' || (legs && part !== 'run' && !legs.includes(part)) ? [] : part),
+    ({ part }) =>
+      part === 'roxzone' || (legs && part !== 'run' && !legs.includes(part)) ? [] : part,
   );
   if (largest !== 'run' || !next) return [largest];
   const today = partsToday(trainee, division);

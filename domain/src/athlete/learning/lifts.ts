@@ -1,6 +1,6 @@
 import { daysBetween } from '../../calendar/days';
 import { exerciseOf } from '../../catalog/exercises';
-import { type LiftOuting, oneRepMaxOf } from '../../log/liftOutings';
+import { type LiftOuting, oneRepMaxOf, repsPerSide } from '../../log/liftOutings';
 import { type LogSummary } from '../../log/logSummary';
 import { clamp } from '../../model/arithmetic';
 import { type Answers } from '../answers';
@@ -46,7 +46,8 @@ function chosenWeightKg(nowKg: number, outing: LiftOuting): number | undefined {
 /** The 1RM that an outing points to, or undefined when it only agrees with the estimate. */
 function shownKg(lift: LearnedLift, outing: LiftOuting): number | undefined {
   const { oneRepMaxKg: nowKg, known, last } = lift;
-  const { loadKg, reps, repsLeft, missedReps, plannedLoadKg } = outing;
+  const { loadKg, repsLeft, missedReps, plannedLoadKg } = outing;
+  const reps = repsPerSide(exerciseOf(outing.exerciseId), outing.reps);
   if (missedReps > 0) {
     const failedKg = oneRepMaxOf(loadKg, reps, repsLeft);
     const wasReaching = plannedLoadKg !== undefined && loadKg > plannedLoadKg;
@@ -94,7 +95,8 @@ export function learnLifts(
   const lifts: Record<string, LearnedLift> = {};
   const answeredOn: Record<string, string | undefined> = {};
   for (const best of answers.lifts ?? []) {
-    const oneRepMaxKg = best.reps === 1 ? best.loadKg : oneRepMaxOf(best.loadKg, best.reps);
+    const reps = repsPerSide(exerciseOf(best.id), best.reps);
+    const oneRepMaxKg = reps <= 1 ? best.loadKg : oneRepMaxOf(best.loadKg, reps);
     lifts[best.id] = { oneRepMaxKg, known: true };
     answeredOn[best.id] = best.answeredOn;
   }

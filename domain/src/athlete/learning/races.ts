@@ -55,7 +55,7 @@ function knownParts(splitsSec: Splits, finishSec: number | undefined): Partial<R
 }
 
 /** A result as its parts. What was not given is the field's, and together they take the finish time. */
-function partsOfResult(
+export function partsOfResult(
   field: RaceField,
   finishSec: number | undefined,
   splitsSec: Splits,
@@ -81,7 +81,7 @@ function fieldOfLog({ division, family }: LogSummary, { sex }: Answers): RaceFie
 /** The athlete's own races, oldest first. A relay's time is mostly other people's, and is left out. */
 export function pastRaces(answers: Answers, history: readonly LogSummary[]): PastRace[] {
   const answered: Result = {
-    day: answers.lastRaceAnsweredOn ?? '',
+    day: '',
     field: answers.lastRaceDivision,
     finishSec: answers.lastRaceSec,
     splitsSec: answers.lastRaceSplitsSec,
@@ -94,12 +94,7 @@ export function pastRaces(answers: Answers, history: readonly LogSummary[]): Pas
       finishSec: finishSecOf(log) ?? log.activeSec,
       splitsSec: log.evidence?.raceSplitsSec,
     }));
-  const results: Result[] = [
-    ...logged.filter(({ day }) => day < answered.day),
-    answered,
-    ...logged.filter(({ day }) => day >= answered.day),
-  ];
-  return results.flatMap(({ day, field, finishSec, splitsSec = [] }) => {
+  return [answered, ...logged].flatMap(({ day, field, finishSec, splitsSec = [] }) => {
     if (field?.raceCategory === 'relay') return [];
     const parts = partsOfResult(field ?? openDivision(answers.sex), finishSec, splitsSec);
     if (!parts) return [];

@@ -1,0 +1,28 @@
+import { earliestFirst } from '../calendar/days';
+import { type PacePlan } from '../model/pacePlan';
+
+/** A listed event, or a race on the athlete's own date, or neither. */
+export type RaceLink = Pick<PacePlan, 'raceEventId' | 'raceDate' | 'enrollmentId' | 'raceName'>;
+
+function belongsTo(plan: PacePlan, race: RaceLink): boolean {
+  if (race.raceEventId ?? plan.raceEventId) return plan.raceEventId === race.raceEventId;
+  if (!race.raceDate) return !plan.raceDate && !plan.enrollmentId;
+  // The day finds it after a change of program, and the training plan after a change of day.
+  const samePlan = !!race.enrollmentId && plan.enrollmentId === race.enrollmentId;
+  return plan.raceDate === race.raceDate || samePlan;
+}
+
+/** The pace plan saved for a race. Of two, the later holds. */
+export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePlan | undefined {
+  return plans
+    .filter((plan) => belongsTo(plan, race))
+    .sort((a, b) => earliestFirst(b.updatedAt, a.updatedAt))[0];
+}
+
+/** With its prefix, as long as an id may be. */
+const MAX_KEY_LENGTH = 95;
+
+/** One id a race, so that a double tap or a second device replaces its plan rather than adding another. */
+export function pacePlanId({ raceEventId, raceDate }: RaceLink): string {
+  return `pace-${(raceEventId ?? raceDate ?? 'no-race').slice(-MAX_KEY_LENGTH)}`;
+}
