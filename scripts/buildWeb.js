@@ -7,24 +7,24 @@ import { whenChanged } from './whenChanged.js';
 
 const DIST = join(ROOT, 'frontend/dist');
 
-/** The first segments of the API's routes, which the service worker must leave to the server. */
-const API_PATHS =
-  /^\/(auth|sync|templates|events|athletes|search|support|privacy|me|health|openapi\.json)([/?]|$)/;
-
 async function writeServiceWorker() {
-  const { generateSW } = await import('workbox-build');
-  await generateSW({
+  const [{ getManifest }, { build }] = await Promise.all([
+    import('workbox-build'),
+    import('esbuild'),
+  ]);
+  const { manifestEntries } = await getManifest({
     globDirectory: DIST,
     globPatterns: ['**/*.{html,js,css,ttf,wav,ico}'],
     // The fonts are exported under assets/node_modules, which Workbox skips by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10_000_000,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [API_PATHS],
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    swDest: join(DIST, 'sw.js'),
+  });
+  await build({
+    entryPoints: [join(ROOT, 'scripts/serviceWorker.js')],
+    outfile: join(DIST, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { 'self.PRECACHED_FILES': JSON.stringify(manifestEntries) },
   });
 }
 

@@ -4,20 +4,36 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   BottomSheetTextInput,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/hooks/shell/useTheme';
+import { Coverable, useListedAsOpen } from './Coverable';
 import { Dock } from './Dock';
 import { InputKind } from './inputKind';
 import { SheetHeading, type SheetProps } from './SheetHeading';
+import { Tap } from './Tap';
 
 cssInterop(BottomSheetTextInput, { className: 'style' });
 
+/** Closed by our own Tap, so that the second half of the double tap that opened the sheet does not. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.7} />;
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      pressBehavior="none"
+      accessible={false}
+    >
+      <Tap aria-hidden className="flex-1" onPress={() => close()} />
+    </BottomSheetBackdrop>
+  );
 }
 
 /** Keeps VoiceOver from reaching the screen behind. */
@@ -36,6 +52,8 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
   const mounted = useRef(false);
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const id = useId();
+  useListedAsOpen(id);
 
   useEffect(() => {
     mounted.current = true;
@@ -68,11 +86,11 @@ export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElem
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <InputKind value={BottomSheetTextInput}>
-          <View>
+          <Coverable sheetId={id}>
             <SheetHeading title={title} onClose={onClose} />
             <View className="gap-3 px-4 pb-4">{children}</View>
             {dock ? <Dock>{dock}</Dock> : null}
-          </View>
+          </Coverable>
         </InputKind>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -10,11 +10,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  ...require('./fakeSheets'),
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: require('react-native').View,
-}));
+jest.mock('@react-native-community/datetimepicker', () => require('./fakeDatePicker'));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
