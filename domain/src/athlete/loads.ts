@@ -17,6 +17,9 @@ const MAX_OVER_RACE_LOAD = 1.2;
 /** Sandbags come in big steps: short of race load, the next one up beats one far too light. */
 const MAX_STEP_TO_RACE_LOAD = 1.3;
 
+/** From 12 to 16 kg, or from 24 to 32. */
+const NEXT_BELL = 4 / 3;
+
 /** From, to and step. */
 type Run = readonly [number, number, number];
 
@@ -27,7 +30,8 @@ const RACKS: Partial<Record<EquipmentId, Record<WeightUnit, readonly Run[]>>> = 
   barbell:    { kg: [[15, 15, 1], [20, 250, 2.5]],      lb: [[35, 35, 1], [45, 550, 5]] },
   wall_ball:  { kg: [[2, 4, 1], [6, 12, 3]],            lb: [[6, 10, 2], [14, 20, 6]] },
   sandbag:    { kg: [[5, 50, 5]],                       lb: [[10, 110, 10]] },
-  sled:       { kg: [[25, LOAD_KG.max, 5]],             lb: [[60, 660, 10]] },
+  // From the empty sled.
+  sled:       { kg: [[40, LOAD_KG.max, 5]],             lb: [[90, 660, 10]] },
 };
 
 const usualWeights = new Map<string, readonly number[]>();
@@ -91,8 +95,21 @@ interface Lifter {
   trainee: Trainee;
 }
 
-function weightsFor({ equipment, grip }: Exercise, { kit, trainee }: Lifter): readonly number[] {
+export function weightsFor(
+  { equipment, grip }: Exercise,
+  { kit, trainee }: Lifter,
+): readonly number[] {
   return equipment ? availableWeightsKg(equipment, kit, trainee.units, grip === 'pair') : [];
+}
+
+/** Two hands on one weight, or a carry, forgive a heavier load, so that an athlete's only bell gets used. */
+export function forgivenKg(
+  { grip, pattern, baseKg, equipment }: Exercise,
+  { sex, level }: Trainee,
+): number {
+  const forgives = (grip === 'two_hands' && equipment !== 'barbell') || pattern === 'carry';
+  if (!forgives || !baseKg) return 0;
+  return (baseKg[sex] / SAME_WEIGHT) * (level === 'beginner' ? 1 : NEXT_BELL);
 }
 
 /** The weight to use for a target, or undefined when all at hand are too heavy for this exercise. */
@@ -105,11 +122,7 @@ export function chooseLoad(
   const nearKg = nearestKg(targetKg, weightsKg, targetKg * MAX_OVERSHOOT);
   if (nearKg !== undefined) return { loadKg: nearKg, repsFactor: 1 };
 
-  // Two hands on one weight, or a carry, forgive a heavier load, so a beginner's only bell gets used.
-  const forgiving = exercise.grip === 'two_hands' || exercise.pattern === 'carry';
-  const baseKg = exercise.baseKg?.[lifter.trainee.sex];
-  if (!forgiving || baseKg === undefined) return undefined;
-  const heavyKg = nearestKg(targetKg, weightsKg, baseKg / SAME_WEIGHT);
+  const heavyKg = nearestKg(targetKg, weightsKg, forgivenKg(exercise, lifter.trainee));
   return heavyKg === undefined ? undefined : { loadKg: heavyKg, repsFactor: targetKg / heavyKg };
 }
 
@@ -137,5 +150,7 @@ export function chooseStationLoad(
     Math.min(raceKg, targetKg * MAX_STEP_TO_RACE_LOAD),
   );
   const loadKg = nearestKg(targetKg, weightsFor(exercise, lifter), maxKg);
-  return loadKg === undefined ? chooseLoad(exercise, targetKg, lifter) : { loadKg, repsFactor: 1 };
+  if (loadKg !== undefined) return { loadKg, repsFactor: 1 };
+  if (isSled) return { loadKg: Math.min(...weightsFor(exercise, lifter)), repsFactor: 1 };
+  return chooseLoad(exercise, targetKg, lifter);
 }

@@ -1,6 +1,11 @@
 import { type BlockRole } from '../model/vocabulary';
 import type { Block, WorkoutBody } from '../model/workout';
-import { type BookendSetting, coolDown, warmUp } from '../workout/bookends';
+import { bookend } from '../workout/bookends';
+import { type Setting as BookendSetting } from '../workout/setting';
+const warmUp = (main: readonly Block[], setting: BookendSetting, sec: number): Block =>
+  bookend('warmup', main, Math.round(sec / 60), setting);
+const coolDown = (main: readonly Block[], setting: BookendSetting, sec: number): Block =>
+  bookend('cooldown', main, Math.round(sec / 60), setting);
 import { BLOCK_CHANGE_SEC, blockSec, estimateMin, estimateSec } from '../workout/estimate';
 import { mainBlocksOf } from '../workout/items';
 import { bookendSec } from './outline';
@@ -32,7 +37,12 @@ function warmUpSecFor(main: readonly Block[], { durationMin, trainee }: Generato
 
 function bookendSetting(request: GeneratorRequest): BookendSetting {
   const { trainee, kit } = request;
-  return { trainee, kit, allows: (exercise) => isAllowed(exercise, request) };
+  return {
+    trainee,
+    kit,
+    division: { raceCategory: 'open', sex: trainee.sex },
+    allows: (exercise) => isAllowed(exercise, request),
+  };
 }
 
 function noticesFor(

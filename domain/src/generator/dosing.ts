@@ -6,7 +6,8 @@ import type { PaceZone } from '../model/vocabulary';
 import type { Item } from '../model/workout';
 import { EMOM_WORK_SEC } from '../workout/doses';
 import { itemSec } from '../workout/estimate';
-import { isBarOrSled } from '../workout/primers';
+const isBarOrSled = ({ equipment }: { equipment?: string }): boolean =>
+  equipment === 'barbell' || equipment === 'sled';
 import { withPace } from '../workout/targets';
 import { type Candidate, isPiece } from './pool';
 import { type Effort, type Recipe } from './recipes/recipe';

@@ -1,4 +1,5 @@
-import { isBarOrSled } from '../workout/primers';
+const isBarOrSled = ({ equipment }: { equipment?: string }): boolean =>
+  equipment === 'barbell' || equipment === 'sled';
 import { isForPower } from './dosing';
 import { type Candidate, inGroup } from './pool';
 import { type Recipe, type Timing } from './recipes/recipe';

@@ -35,7 +35,7 @@ export const itemSchema = z.object({
   rpe: rpeSchema.optional(),
   /** The time to aim for on self-paced work, as in a simulation. */
   targetSec: z.int().positive().optional(),
-  /** Doubles: the amount is this athlete's half of a station. Its time, and its Lap, hold the partner's half too. */
+  /** Doubles: the amount is this athlete's turn at a station. Its time, and its Lap, hold the partner's turn too. */
   inTurns: z.boolean().optional(),
   /** In a partner workout, the other person's load. */
   partnerLoadKg: z.number().min(LOAD_KG.min).max(LOAD_KG.max).optional(),
@@ -68,6 +68,8 @@ export const blockSchema = z.object({
   timeCapSec: z.int().min(TIME_CAP_SEC.min).max(TIME_CAP_SEC.max).optional(),
   workSec: z.int().min(1).max(MAX_ITEM_SEC).optional(),
   restSec: z.int().min(0).max(MAX_ITEM_SEC).optional(),
+  /** The rest before the next block, where it is more than the usual changeover. */
+  restAfterSec: z.int().min(0).max(MAX_ITEM_SEC).optional(),
   items: z.array(itemSchema).min(1).max(MAX_ITEMS_PER_BLOCK),
 });
 export type Block = z.infer<typeof blockSchema>;

@@ -16,6 +16,7 @@ const itemSpecSchema = itemSchema
     rpe: true,
     inTurns: true,
     anchor: true,
+    breaks: true,
     note: true,
   })
   .extend({
@@ -37,6 +38,7 @@ const blockSpecSchema = blockSchema
     timeCapSec: true,
     workSec: true,
     restSec: true,
+    restAfterSec: true,
   })
   .extend({
     /** The fewest rounds that keep the block's purpose when time is short. */

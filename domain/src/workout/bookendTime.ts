@@ -1,8 +1,9 @@
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import { type Block, type Item } from '../model/workout';
-import { BLOCK_CHANGE_SEC, itemSec } from './estimate';
+import { BLOCK_CHANGE_SEC, estimateSec, itemSec } from './estimate';
 import { itemsOf } from './items';
+import { shorten, type Trimmable } from './shorten';
 import { isEasy } from './targets';
 
 export interface BookendMin {
@@ -23,18 +24,19 @@ const BOOKEND_SHARE = { warmUp: 0.18, coolDown: 0.07 };
 /** Main work that opens or closes with this much easy effort has done most of the job itself. */
 const EASY_END_SEC = 5 * 60;
 
-const isEasyRun = (item: Item): boolean =>
-  item.paceZone === 'easy' && exerciseOf(item.exerciseId).category === 'run';
+const isEasyRunOrWalk = (item: Item): boolean => {
+  const { category, movement } = exerciseOf(item.exerciseId);
+  return isEasy(item) && (category === 'run' || movement === 'walk');
+};
 
-/** The minutes to give each end with time to spare. None for an easy continuous run, which is its own. */
-export function fullBookends(
+/** The minutes to give each end with time to spare. None for easy running or run/walk, which is its own. */
+function fullBookends(
   main: readonly Block[],
   hard: boolean,
   trainee: Trainee,
 ): BookendMin | undefined {
-  if (main.every(({ items, rounds = 1 }) => rounds === 1 && items.every(isEasyRun)))
-    return undefined;
   const items = itemsOf(main);
+  if (items.every(isEasyRunOrWalk)) return undefined;
   if (!hard && items.every((item) => isEasy(item) && !item.raceLoadShare)) return BOOKEND_MIN.easy;
   const minutesBeside = (item: Item | undefined): BookendMin =>
     item && isEasy(item) && !item.loadKg && itemSec(item, trainee) >= EASY_END_SEC
@@ -43,12 +45,13 @@ export function fullBookends(
   return { warmUp: minutesBeside(items[0]).warmUp, coolDown: minutesBeside(items.at(-1)).coolDown };
 }
 
-/** The least that a session of at most `maxSec` keeps of them. */
-export function leanBookends(full: BookendMin, maxSec: number): BookendMin {
-  const lean = (end: keyof BookendMin): number => {
-    const shareMin = Math.round((maxSec * BOOKEND_SHARE[end]) / 60);
-    return Math.min(full[end], Math.max(BOOKEND_MIN.least[end], shareMin));
-  };
+/** The least that a session of `sec` keeps of them. */
+export function leanBookends(sec: number, full: BookendMin = BOOKEND_MIN.hard): BookendMin {
+  const lean = (end: keyof BookendMin): number =>
+    Math.min(
+      full[end],
+      Math.max(BOOKEND_MIN.least[end], Math.round((sec * BOOKEND_SHARE[end]) / 60)),
+    );
   return { warmUp: lean('warmUp'), coolDown: lean('coolDown') };
 }
 
@@ -63,5 +66,37 @@ export function toppedUp(lean: BookendMin, full: BookendMin, spareSec: number): 
   return {
     warmUp: Math.min(full.warmUp, lean.warmUp + spareMin - cooler),
     coolDown: lean.coolDown + cooler,
+  };
+}
+
+interface TimeShare {
+  main: Block[];
+  /** The most that the main work was allowed. */
+  mainSec: number;
+  ends?: BookendMin;
+}
+
+/** The main work and the minutes of its warm-up and cool-down, within `maxSec` between them. */
+export function shareTime(
+  parts: readonly Trimmable[],
+  hard: boolean,
+  maxSec: number,
+  trainee: Trainee,
+): TimeShare {
+  const planned = parts.map(({ block }) => block);
+  const plannedSec = estimateSec(planned, trainee);
+  const roomy = fullBookends(planned, hard, trainee);
+  if (plannedSec + (roomy ? bookendSec(roomy) : 0) <= maxSec)
+    return { main: planned, mainSec: plannedSec, ends: roomy };
+  // An optional easy run may go, so it cannot stand in for a cool-down.
+  const essential = parts.filter(({ optional }) => !optional).map(({ block }) => block);
+  const full = roomy && (fullBookends(essential, hard, trainee) ?? roomy);
+  const lean = full && leanBookends(maxSec, full);
+  const mainSec = maxSec - (lean ? bookendSec(lean) : 0);
+  const main = mainSec < plannedSec ? shorten(parts, mainSec, trainee) : planned;
+  return {
+    main,
+    mainSec,
+    ends: full && lean && toppedUp(lean, full, mainSec - estimateSec(main, trainee)),
   };
 }

@@ -1,21 +1,14 @@
-import { canDo } from '../athlete/loads';
-import { isPacedRun } from '../athlete/speeds';
-import { type Trainee } from '../athlete/trainee';
+import { runningOf } from '../athlete/running';
 import { exerciseOf, EXERCISES } from '../catalog/exercises';
-import { type Exercise, type Use } from '../model/exercise';
-import { type Kit } from '../model/profile';
-import { type Pattern } from '../model/vocabulary';
+import { isPacedRun } from '../log/splits';
+import { type Exercise } from '../model/exercise';
+import { type BlockRole, type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
+import { type BookendMin } from './bookendTime';
+import { roundSec } from './doses';
 import { itemsOf } from './items';
-import { primersFor } from './primers';
-import { withPace } from './targets';
-
-export interface BookendSetting {
-  trainee: Trainee;
-  kit: Kit;
-  /** Rules out exercises, as for a quiet room or a spared joint. */
-  allows?: (exercise: Exercise) => boolean;
-}
+import { isWithinReach, type Setting } from './setting';
+import { isEasy, withPace } from './targets';
 
 /** What the main work asks of the body: running, or a movement pattern. */
 type Demand = Pattern | 'run';
@@ -48,24 +41,21 @@ const STRETCHES: Record<Demand, readonly string[]> = {
   mobility: ['childs_pose', 'supine_twist', 'slow_breathing'],
 };
 
-const FLOOR_PULSE_RAISERS = {
-  beginner: ['step_jack', 'march_on_spot'],
-  trained: ['jog_on_spot', 'step_jack', 'march_on_spot'],
-};
-const DRILL_SEC = 30;
-/** Where drills are most of a long warm-up, they are longer rather than many. */
-const LONG_DRILL = { fromSec: 4 * 60, sec: 45 };
-const STRETCH_SEC = 60;
-const MAX_DRILLS = 10;
-/** With a run or a machine to warm up on, the drills need no longer than this. */
-const MAX_DRILLS_SEC = 180;
-const MAX_STRETCHES = 4;
+const MACHINES = ['row', 'bike', 'ski'];
+const WALKS = ['brisk_walk', 'treadmill_incline_walk'];
+const FLOOR_PULSE_RAISERS = ['jog_on_spot', 'step_jack', 'march_on_spot'];
 
+/** Each drill takes half a minute. With a run or a machine to warm up on, fewer are needed. */
+const MOST_DRILL_MIN = { withEngine: 3, onFloor: 4 };
 /** Marching on the spot is a warm-up for this long, and a chore after it. */
-const MAX_FLOOR_PULSE_SEC = 120;
-/** Shorter than this, the time is better spent on drills than on setting off. */
-const MIN_ENGINE_PULSE_SEC = 90;
-const RPE = { pulse: 4, drill: 3, cooling: 2 };
+const MOST_FLOOR_PULSE_MIN = 2;
+/** A shorter warm-up has no room to rehearse fast running. */
+const STRIDES_FROM_MIN = 4;
+const STRIDES_NOTE = 'Twice: build to today’s pace over 15 s, then ease off.';
+/** Someone whose longest run is shorter walks to warm up, and saves their running for the work. */
+const JOGS_FROM_LONGEST_MIN = 15;
+const MOST_STRETCHES = 4;
+const RPE = { pulse: 4, drill: 3, strides: 7, cooling: 2 };
 
 function demandOf({ category, pattern, id }: Exercise): Demand {
   if (category === 'run') return 'run';
@@ -73,22 +63,20 @@ function demandOf({ category, pattern, id }: Exercise): Demand {
   return id === 'sled_push' ? 'lunge' : pattern;
 }
 
-function isUsable(id: string, { kit, allows }: BookendSetting): boolean {
-  const exercise = exerciseOf(id);
-  return canDo(exercise, kit) && (allows?.(exercise) ?? true);
-}
+const firstUsable = (ids: readonly string[], setting: Setting): string | undefined =>
+  ids.find((id) => isWithinReach(exerciseOf(id), setting));
 
 /** Each demand's first choice, then each one's second, so that a short list still covers the main work. */
 function pick(
   table: Record<Demand, readonly string[]>,
-  main: readonly Block[],
+  work: readonly Item[],
   count: number,
-  setting: BookendSetting,
+  setting: Setting,
 ): string[] {
-  const demands = new Set(itemsOf(main).map((item) => demandOf(exerciseOf(item.exerciseId))));
+  const demands = new Set(work.map((item) => demandOf(exerciseOf(item.exerciseId))));
   const picked = new Set<string>();
   const add = (id: string | undefined): void => {
-    if (id && picked.size < count && isUsable(id, setting)) picked.add(id);
+    if (id && picked.size < count && isWithinReach(exerciseOf(id), setting)) picked.add(id);
   };
   for (let choice = 0; choice < 4; choice++)
     for (const demand of demands) add(table[demand][choice]);
@@ -96,79 +84,92 @@ function pick(
   return [...picked];
 }
 
-const isEngine = ({ exerciseId }: Item): boolean => exerciseOf(exerciseId).uses.includes('engine');
-
-/** The run or machine that the main work opens on, else any at hand. */
-function engineOf(main: readonly Block[], setting: BookendSetting): string | undefined {
-  const opening = main.find(({ items }) => items.some(isEngine));
-  const inMain = (opening?.items ?? []).filter(isEngine).map((item) => item.exerciseId);
-  const runsFirst = inMain.filter((id) => isPacedRun(exerciseOf(id)));
-  return [...runsFirst, ...inMain, 'row', 'bike', 'ski'].find((id) => isUsable(id, setting));
-}
-
-function timed(exerciseId: string, durationSec: number, rpe: number, trainee: Trainee): Item {
-  return withPace({ exerciseId, durationSec, rpe }, trainee);
-}
-
-/** When the athlete has ruled out every usual choice: any other easy move, or else the main work done gently. */
-function lastResort(use: Use, main: readonly Block[], sec: number, setting: BookendSetting): Item {
-  const open = EXERCISES.filter(({ id, baseKg }) => !baseKg && isUsable(id, setting));
-  const other =
-    open.find(({ uses }) => uses.includes(use)) ?? open.find(({ uses }) => uses.includes('easy'));
-  const rpe = use === 'warmup' ? RPE.drill : RPE.cooling;
-  const [first] = itemsOf(main);
-  if (other || !first) return timed(other?.id ?? 'walk', sec, rpe, setting.trainee);
-  const gently = timed(first.exerciseId, sec, rpe, setting.trainee);
-  return { ...gently, ...(first.loadKg && { loadKg: first.loadKg }), note: 'Slowly, with breaks.' };
-}
-
-/** Whole multiples of 5 s that come as near as they can to `sec` between them. */
-const eachSec = (sec: number, count: number): number =>
-  Math.max(5, Math.floor(sec / count / 5) * 5);
-
-/** Raises the pulse, moves the joints that `main` will use, then rehearses it. Every item runs by the clock. */
-export function warmUp(main: readonly Block[], setting: BookendSetting, sec: number): Block {
-  const { trainee, kit } = setting;
-  const canStride = isUsable('strides', setting);
-  const primers = primersFor(itemsOf(main), sec, { trainee, kit, canStride });
-  const leftSec = primers.reduce((left, { durationSec = 0 }) => left - durationSec, sec);
-  const engine = leftSec / 2 >= MIN_ENGINE_PULSE_SEC ? engineOf(main, setting) : undefined;
-  const drillsSec = engine
-    ? Math.min(leftSec / 2, MAX_DRILLS_SEC)
-    : Math.max(leftSec / 2, leftSec - MAX_FLOOR_PULSE_SEC);
-  const drillCount = Math.min(
-    MAX_DRILLS,
-    Math.max(
-      1,
-      Math.floor(drillsSec / (engine || leftSec < LONG_DRILL.fromSec ? DRILL_SEC : LONG_DRILL.sec)),
-    ),
+/** These exercises, sharing the minutes between them. */
+function timed(
+  ids: readonly (string | undefined)[],
+  minutes: number,
+  rpe: number,
+  { trainee }: Setting,
+): Item[] {
+  const durationSec = roundSec((minutes * 60) / ids.length, Math.floor);
+  return ids.flatMap((exerciseId) =>
+    exerciseId && minutes > 0 ? withPace({ exerciseId, durationSec, rpe }, trainee) : [],
   );
-  const drills = pick(DRILLS, main, drillCount, setting);
-  const spareSec = leftSec - drills.length * DRILL_SEC;
-  const floorRaisers = FLOOR_PULSE_RAISERS[trainee.level === 'beginner' ? 'beginner' : 'trained'];
-  const raiser = engine ?? floorRaisers.find((id) => isUsable(id, setting));
-  const pulseSec = eachSec(engine ? spareSec : Math.min(spareSec, MAX_FLOOR_PULSE_SEC), 1);
-  const drillSec = eachSec(leftSec - (raiser ? pulseSec : 0), drills.length);
-  const items = [
-    ...(raiser ? [timed(raiser, pulseSec, RPE.pulse, trainee)] : []),
-    ...drills.map((id) => timed(id, drillSec, RPE.drill, trainee)),
-  ];
-  if (items.length === 0) items.push(lastResort('warmup', main, leftSec, setting));
-  items.push(...primers);
-  return { order: 0, role: 'warmup', format: 'straight', rounds: 1, items };
 }
 
-/** Brings the pulse down, then stretches what `main` worked. */
-export function coolDown(main: readonly Block[], setting: BookendSetting, sec: number): Block {
-  const count = Math.min(MAX_STRETCHES, Math.max(1, Math.floor(sec / STRETCH_SEC) - 1));
-  const stretches = pick(STRETCHES, main, count, setting);
-  const walkSec = sec - stretches.length * STRETCH_SEC;
-  const walks = walkSec >= DRILL_SEC && isUsable('walk', setting);
-  const stretchSec = walks ? STRETCH_SEC : eachSec(sec, stretches.length);
-  const items = [
-    ...(walks ? [timed('walk', eachSec(walkSec, 1), RPE.cooling, setting.trainee)] : []),
-    ...stretches.map((id) => timed(id, stretchSec, RPE.cooling, setting.trainee)),
+/** Raises the pulse, moves the joints that the work will use, and rehearses any fast running. Lifts have their own ramp sets. */
+function warmUp(work: readonly Item[], minutes: number, setting: Setting): Item[] {
+  const jogs = runningOf(setting.trainee).longestRunMin >= JOGS_FROM_LONGEST_MIN;
+  const run = work.find(({ exerciseId }) => isPacedRun(exerciseOf(exerciseId)));
+  const onFoot = run ? (jogs ? [run.exerciseId] : WALKS) : [];
+  const inWork = work.map(({ exerciseId }) => exerciseId).filter((id) => MACHINES.includes(id));
+  const engine = firstUsable([...onFoot, ...inWork, ...MACHINES], setting);
+  const isFast = jogs && work.some((item) => item.exerciseId === run?.exerciseId && !isEasy(item));
+  const stridesMin = isFast && minutes >= STRIDES_FROM_MIN ? 1 : 0;
+  const leftMin = minutes - stridesMin;
+  const half = Math.ceil(leftMin / 2);
+  const pulseMin = engine
+    ? Math.max(half, leftMin - MOST_DRILL_MIN.withEngine)
+    : Math.min(half, MOST_FLOOR_PULSE_MIN);
+  const drillMin = leftMin - pulseMin;
+  const drillCount = drillMin > MOST_DRILL_MIN.onFloor ? drillMin : 2 * drillMin;
+  const strides = firstUsable(['strides', run?.exerciseId ?? ''], setting);
+  return [
+    ...timed([engine ?? firstUsable(FLOOR_PULSE_RAISERS, setting)], pulseMin, RPE.pulse, setting),
+    ...timed(pick(DRILLS, work, drillCount, setting), drillMin, RPE.drill, setting),
+    ...timed([strides], stridesMin, RPE.strides, setting).map((item) => ({
+      ...item,
+      note: STRIDES_NOTE,
+    })),
   ];
-  if (items.length === 0) items.push(lastResort('cooldown', main, sec, setting));
-  return { order: main.length + 1, role: 'cooldown', format: 'straight', rounds: 1, items };
+}
+
+/** Brings the pulse down, then stretches what was worked. */
+function coolDown(work: readonly Item[], minutes: number, setting: Setting): Item[] {
+  const stretches = pick(
+    STRETCHES,
+    work,
+    Math.min(MOST_STRETCHES, Math.max(1, minutes - 1)),
+    setting,
+  );
+  const walk = firstUsable(['walk'], setting);
+  const stretchMin = walk ? stretches.length : minutes;
+  return [
+    ...timed([walk], minutes - stretchMin, RPE.cooling, setting),
+    ...timed(stretches, stretchMin, RPE.cooling, setting),
+  ];
+}
+
+/** A warm-up or cool-down for this main work, all by the clock. Empty for an athlete who has ruled out every easy move. */
+export function bookend(
+  role: Exclude<BlockRole, 'main'>,
+  main: readonly Block[],
+  minutes: number,
+  setting: Setting,
+): Block {
+  const items = (role === 'warmup' ? warmUp : coolDown)(itemsOf(main), minutes, setting);
+  if (items.length === 0) {
+    const easyIds = EXERCISES.filter(({ uses, baseKg }) => !baseKg && uses.includes('easy')).map(
+      ({ id }) => id,
+    );
+    items.push(...timed([firstUsable(easyIds, setting)], minutes, RPE.drill, setting));
+  }
+  return { order: 0, role, format: 'straight', rounds: 1, items };
+}
+
+export const inOrder = (blocks: readonly Block[]): Block[] =>
+  blocks.filter(({ items }) => items.length > 0).map((block, order) => ({ ...block, order }));
+
+/** The whole workout's blocks, numbered. */
+export function withBookends(
+  main: readonly Block[],
+  ends: BookendMin | undefined,
+  setting: Setting,
+): Block[] {
+  if (!ends) return inOrder(main);
+  return inOrder([
+    bookend('warmup', main, ends.warmUp, setting),
+    ...main,
+    bookend('cooldown', main, ends.coolDown, setting),
+  ]);
 }

@@ -46,6 +46,10 @@ function loadPart({ exerciseId, loadKg, raceLoadShare }: Item, units: Units): st
 
 function pacePart(item: Item, units: Units): string | undefined {
   if (item.splitSecPer500M) return `about ${clockText(item.splitSecPer500M)}/500 m`;
+  if (item.paceRangeSecPerKm) {
+    const [fastest, slowest] = item.paceRangeSecPerKm.map((sec) => paceText(sec, units));
+    return `${item.effortLeads ? 'about ' : ''}${fastest?.split('/')[0]}–${slowest} easy pace`;
+  }
   if (!item.paceSecPerKm) return undefined;
   const pace = paceText(item.paceSecPerKm, units);
   if (item.effortLeads) return `about ${pace}`;
@@ -56,10 +60,12 @@ function pacePart(item: Item, units: Units): string | undefined {
 export function intensityText(item: Item, units: Units): string {
   const exactPace = item.paceSecPerKm !== undefined && !item.effortLeads;
   const effort = item.rpe && !exactPace && !item.targetSec ? `effort ${item.rpe}/10` : undefined;
-  const half = item.inTurns && 'your half';
-  const aim =
-    item.targetSec && `aim for ${clockText(item.targetSec)}${half ? ' for both halves' : ''}`;
-  return [loadPart(item, units), half, effort, pacePart(item, units), aim]
+  const { exerciseId, inTurns, partnerLoadKg, breaks, targetSec } = item;
+  const partner = partnerLoadKg && `partner ${implementText(exerciseId, partnerLoadKg, units)}`;
+  const sets = breaks && `in sets of ${breaks.join('-')}`;
+  const aim = targetSec && `aim for ${clockText(targetSec)}${inTurns ? ' for both turns' : ''}`;
+  const turn = inTurns && 'your turn';
+  return [loadPart(item, units), partner, turn, sets, effort, pacePart(item, units), aim]
     .filter(Boolean)
     .join(' · ');
 }
@@ -67,6 +73,14 @@ export function intensityText(item: Item, units: Units): string {
 /** "25 m · 120 kg (79% of race load) · effort 8/10". */
 export function itemTarget(item: Item, units: Units): string {
   return capitalised([doseText(item), intensityText(item, units)].filter(Boolean).join(' · '));
+}
+
+/** "Ramp up: 20 kg × 8, 40 kg × 5". */
+export function rampText({ exerciseId, rampSets }: Item, units: Units): string | undefined {
+  const sets = rampSets?.map(
+    ({ reps, loadKg }) => `${implementText(exerciseId, loadKg, units)} × ${reps}`,
+  );
+  return sets && `Ramp up: ${sets.join(', ')}`;
 }
 
 /** "In place of Sled push", for a stand-in. */
@@ -115,7 +129,8 @@ function structureParts(block: Block): (string | false)[] {
 
 /** How a block runs: "AMRAP 12 min", "4 sets · 90 s rest". */
 export function blockHeading(block: Block): string {
-  return structureParts(block).filter(Boolean).join(' · ');
+  const after = block.restAfterSec && `then rest ${spanText(block.restAfterSec)}`;
+  return [...structureParts(block), after].filter(Boolean).join(' · ');
 }
 
 /** What a block is called: its title, else its role or format. */

@@ -3,30 +3,44 @@ import { exerciseOf } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
 import { MAX_REPS } from '../model/limits';
 import { type Item } from '../model/workout';
+import { RACE_SLED_LANE_M } from '../race/stationPlan';
 import { itemSec } from './estimate';
 
 type Measure = Exercise['measure'];
+type Lane = Pick<Trainee, 'sledLaneM'>;
 type Rounding = (steps: number) => number;
 
-/** Below each amount, the step that reads as a round number. */
-type Steps = readonly (readonly [below: number, step: number])[];
+/** Below each amount, the steps whose multiples a coach would write. */
+type Steps = readonly (readonly [below: number, ...steps: number[]])[];
 
 // prettier-ignore
 const STEPS = {
-  reps:      [[12, 1], [20, 2], [100, 5], [Infinity, 10]],
-  sidedReps: [[24, 2], [40, 4], [Infinity, 10]],
-  lane:      [[10, 2], [60, 5], [Infinity, 10]],
-  track:     [[200, 10], [400, 25], [1500, 50], [Infinity, 100]],
-  seconds:   [[60, 5], [180, 15], [600, 30], [Infinity, 60]],
+  reps:      [[6, 1], [12, 2], [20, 4, 5], [100, 5], [Infinity, 10]],
+  sidedReps: [[12, 2], [24, 4, 10], [Infinity, 10]],
+  lane:      [[30, 5], [Infinity, 10, 25]],
+  track:     [[100, 10], [200, 50], [Infinity, 100, 250]],
+  seconds:   [[50, 5], [180, 15], [Infinity, 60]],
 } as const satisfies Record<string, Steps>;
 
-/** Running and machines cover a metre in less than this; sleds, lunges and carries take longer. */
+/** Running and machines cover a metre in less than this; lunges and carries take longer. */
 const TRACK_SEC_PER_METRE = 0.5;
 
-function stepsOf(exercise: Exercise, measure: Measure): Steps {
-  if (measure === 'durationSec') return STEPS.seconds;
-  if (measure === 'reps') return exercise.perSide ? STEPS.sidedReps : STEPS.reps;
-  return exercise.secPerUnit < TRACK_SEC_PER_METRE ? STEPS.track : STEPS.lane;
+function toSteps(table: Steps, amount: number, round: Rounding): number {
+  const [, ...steps] = table.find(([below]) => amount < below) ?? [];
+  let best = Infinity;
+  for (const step of steps) {
+    const rounded = Math.max(1, round(amount / step)) * step;
+    if (Math.abs(rounded - amount) < Math.abs(best - amount)) best = rounded;
+  }
+  return best;
+}
+
+export const roundSec = (sec: number, round: Rounding = Math.round): number =>
+  toSteps(STEPS.seconds, sec, round);
+
+/** Distances are whole metres, so a lane of 12.5 m goes there and back. */
+function sledSteps({ sledLaneM = RACE_SLED_LANE_M }: Lane): Steps {
+  return [[Infinity, Number.isInteger(sledLaneM) ? sledLaneM : 2 * sledLaneM]];
 }
 
 /** An amount that a coach would write down: never zero, and even for work done on each side. */
@@ -34,11 +48,21 @@ export function roundDose(
   exercise: Exercise,
   measure: Measure,
   amount: number,
+  lane: Lane,
   round: Rounding = Math.round,
 ): number {
-  const step = stepsOf(exercise, measure).find(([below]) => amount < below)?.[1] ?? 1;
-  const rounded = Math.max(1, round(amount / step)) * step;
-  return measure === 'reps' ? Math.min(rounded, MAX_REPS) : rounded;
+  if (measure === 'durationSec') return roundSec(amount, round);
+  if (measure === 'reps')
+    return Math.min(
+      MAX_REPS,
+      toSteps(exercise.perSide ? STEPS.sidedReps : STEPS.reps, amount, round),
+    );
+  if (exercise.equipment === 'sled') return Math.round(toSteps(sledSteps(lane), amount, round));
+  return toSteps(
+    exercise.secPerUnit < TRACK_SEC_PER_METRE ? STEPS.track : STEPS.lane,
+    amount,
+    round,
+  );
 }
 
 export function hasDose({ reps, distanceM, durationSec }: Item): boolean {
@@ -46,15 +70,22 @@ export function hasDose({ reps, distanceM, durationSec }: Item): boolean {
 }
 
 /** The same item with more or less work. */
-export function scaleDose(item: Item, factor: number, round: Rounding = Math.round): Item {
+export function scaleDose<T extends Item>(
+  item: T,
+  factor: number,
+  lane: Lane = {},
+  round: Rounding = Math.round,
+): T {
   const exercise = exerciseOf(item.exerciseId);
-  const scaled = { ...item };
+  const scaled: T = { ...item };
   for (const measure of ['reps', 'distanceM', 'durationSec'] as const) {
     const amount = item[measure];
     if (!amount) continue;
-    const rounded = roundDose(exercise, measure, amount * factor, round);
-    scaled[measure] = factor < 1 ? Math.min(amount, rounded) : rounded;
+    const rounded = roundDose(exercise, measure, amount * factor, lane, round);
+    (scaled as Item)[measure] = factor < 1 ? Math.min(amount, rounded) : rounded;
   }
+  // Its sets added up to the old amount.
+  if (item.breaks && factor !== 1) delete scaled.breaks;
   return scaled;
 }
 
@@ -63,14 +94,20 @@ export function withDoseForSec(item: Item, sec: number, trainee: Trainee): Item 
   const exercise = exerciseOf(item.exerciseId);
   const { measure } = exercise;
   const unitSec = itemSec({ ...item, [measure]: 1 }, trainee);
-  return { ...item, [measure]: roundDose(exercise, measure, sec / unitSec) };
+  return { ...item, [measure]: roundDose(exercise, measure, sec / unitSec, trainee) };
 }
 
 /** What is left of each minute is the rest that makes an EMOM repeatable. */
 export const EMOM_WORK_SEC = 50;
+const EMOM_TIMED_SEC = 40;
 
 /** The item, cut if need be so that this athlete finishes it with rest left in the minute. */
 export function withinEmomMinute(item: Item, trainee: Trainee): Item {
   const sec = itemSec(item, trainee);
-  return sec > EMOM_WORK_SEC ? scaleDose(item, EMOM_WORK_SEC / sec, Math.floor) : item;
+  if (sec <= EMOM_WORK_SEC) return item;
+  const cut = scaleDose(item, EMOM_WORK_SEC / sec, trainee, Math.floor);
+  if (itemSec(cut, trainee) <= EMOM_WORK_SEC) return cut;
+  // Even the least amount, such as a sled's lane, takes too long.
+  const { reps: _reps, distanceM: _distanceM, ...open } = item;
+  return { ...open, durationSec: EMOM_TIMED_SEC };
 }

@@ -6,7 +6,7 @@ import type { Format } from '../model/vocabulary';
 import type { Block, Item, WorkoutBody } from '../model/workout';
 import { withinEmomMinute } from './doses';
 import { estimateMin } from './estimate';
-import { liftKg } from './prescribe';
+import { usualLoadKg } from './lifting';
 import type { BlockField } from './validate';
 
 /** The settings that mean something in each format. */
@@ -44,7 +44,7 @@ export function withFormat(block: Block, format: Format): Block {
 /** A usual set, with the nearest weight that the athlete has. */
 export function newItem(exercise: Exercise, block: Block, trainee: Trainee): Item {
   const { id, equipment, measure, dose } = exercise;
-  const targetKg = liftKg(exercise, trainee);
+  const targetKg = usualLoadKg(exercise, trainee);
   const weightsKg = equipment
     ? availableWeightsKg(equipment, kitsOf(trainee)[0], trainee.units)
     : [];
@@ -61,6 +61,9 @@ export function revisedItem(before: Item, after: Item): Item {
   return {
     ...after,
     raceLoadShare: same('loadKg') ? after.raceLoadShare : undefined,
+    reason: same('loadKg') ? after.reason : undefined,
+    rampSets: same('loadKg') ? after.rampSets : undefined,
+    breaks: same('reps', 'distanceM') ? after.breaks : undefined,
     targetSec: same('reps', 'distanceM', 'durationSec', 'loadKg') ? after.targetSec : undefined,
   };
 }

@@ -1,16 +1,14 @@
 import { exerciseOf } from '../catalog/exercises';
+import { isPacedRun } from '../log/splits';
 import { type Block, type Item, type WorkoutBody } from '../model/workout';
 import { mainBlocksOf } from './items';
 import { isLegDay } from './legDay';
-import { HARD_RPE } from './targets';
+import { HARD_RPE, UNSTATED_RPE } from './targets';
 
 type Work = Pick<WorkoutBody, 'blocks'>;
 
-/** The effort of an item that names none, as in a workout written in the editor. */
-const UNSTATED_RPE = 7;
-
-/** Strides, or one short finisher, do not make a day hard. */
-const HARD_FROM_SEC = 8 * 60;
+/** Strides or one short finisher do not make a day hard, and nor do a few short runs at race pace. */
+const HARD_FROM_SEC = { hard: 8 * 60, racePace: 15 * 60 };
 
 /** Without the athlete's speeds: close enough to weigh one item against another. */
 function roughSec({ exerciseId, durationSec, reps, distanceM }: Item, block: Block): number {
@@ -21,9 +19,13 @@ function roughSec({ exerciseId, durationSec, reps, distanceM }: Item, block: Blo
   return sec * (block.rounds ?? 1);
 }
 
-/** Quicker than easy running is hard on the legs, whatever it feels like. */
-const isHardItem = ({ paceZone, rpe = UNSTATED_RPE }: Item): boolean =>
-  rpe >= HARD_RPE || (paceZone !== undefined && paceZone !== 'easy');
+/** How far this item goes toward a hard day, where 1 is the whole way. */
+function hardShare({ exerciseId, paceZone, rpe = UNSTATED_RPE }: Item, sec: number): number {
+  const runZone = isPacedRun(exerciseOf(exerciseId)) ? paceZone : undefined;
+  if (rpe >= HARD_RPE || runZone === 'threshold' || runZone === 'interval')
+    return sec / HARD_FROM_SEC.hard;
+  return runZone === 'race' ? sec / HARD_FROM_SEC.racePace : 0;
+}
 
 function sumOver(workout: Work, valueOf: (item: Item, sec: number) => number): number {
   let sum = 0;
@@ -34,8 +36,7 @@ function sumOver(workout: Work, valueOf: (item: Item, sec: number) => number): n
 
 /** By its content: heavy legs, or more than a few minutes of intervals, race pace or hard effort. */
 export function isHard(workout: Work): boolean {
-  const hardSec = sumOver(workout, (item, sec) => (isHardItem(item) ? sec : 0));
-  return hardSec >= HARD_FROM_SEC || isLegDay(workout.blocks);
+  return sumOver(workout, hardShare) >= 1 || isLegDay(workout.blocks);
 }
 
 /** The effort that the main work asks for, weighted by time. */

@@ -1,6 +1,7 @@
-import { isPacedRun, secPerUnit } from '../athlete/speeds';
+import { secPerUnit } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
+import { isPacedRun } from '../log/splits';
 import { EMOM_MAX_WORK_SEC } from '../model/limits';
 import { type Block, type Item } from '../model/workout';
 
@@ -8,8 +9,11 @@ import { type Block, type Item } from '../model/workout';
 const KIT_CHANGE_SEC = 15;
 /** Getting set for another self-paced exercise with the same kit. */
 const EXERCISE_CHANGE_SEC = 5;
-/** Fetching the next block’s kit. The player counts it down. */
+/** Fetching the next block’s kit. */
 export const BLOCK_CHANGE_SEC = 30;
+
+/** Loading the bar, a few reps and a breather. */
+const RAMP_SET_SEC = 60;
 
 /** Doubles partners rest in each other's turns, so each half goes about a fifth faster than alone. */
 const BOTH_HALVES_FACTOR = 1.6;
@@ -47,12 +51,15 @@ function changeoverSec(from: Item, to: Item): number {
   return sameKit ? EXERCISE_CHANGE_SEC : KIT_CHANGE_SEC;
 }
 
+const withPartnerSec = (item: Item, trainee: Trainee): number =>
+  itemSec(item, trainee) * (item.inTurns ? BOTH_HALVES_FACTOR : 1);
+
 /** One self-paced pass through the items, with the changeovers between them. */
 function passSec(items: readonly Item[], trainee: Trainee): number {
   let sec = 0;
   let previous: Item | undefined;
   for (const item of items) {
-    sec += itemSec(item, trainee) * (item.inTurns ? BOTH_HALVES_FACTOR : 1);
+    sec += withPartnerSec(item, trainee);
     sec += previous ? changeoverSec(previous, item) : 0;
     previous = item;
   }
@@ -78,20 +85,33 @@ export function blockSec(block: Block, trainee: Trainee): number {
     case 'emom':
       return rounds * items.length * 60;
     case 'interval': {
-      const roundSec = items.reduce((sec, item) => sec + (workSec ?? itemSec(item, trainee)), 0);
+      const roundSec = items.reduce(
+        (sec, item) => sec + (workSec ?? withPartnerSec(item, trainee)),
+        0,
+      );
       return rounds * (roundSec + items.length * restSec) - restSec;
     }
     case 'for_time':
       return Math.min(block.timeCapSec ?? Infinity, allPassesSec(block, trainee));
     case 'straight':
-      return allPassesSec(block, trainee);
+      return items.reduce(
+        (sec, { rampSets }) => sec + (rampSets?.length ?? 0) * RAMP_SET_SEC,
+        allPassesSec(block, trainee),
+      );
   }
 }
 
+/** From the end of a block to the start of the next. The player counts it down. */
+export const changeoverSecAfter = ({ restAfterSec = 0 }: Block): number =>
+  Math.max(BLOCK_CHANGE_SEC, restAfterSec);
+
 /** Work, rests and changeovers. Plans, the generator and the editor all take their time from here. */
 export function estimateSec(blocks: readonly Block[], trainee: Trainee): number {
-  const changeovers = Math.max(0, blocks.length - 1) * BLOCK_CHANGE_SEC;
-  return blocks.reduce((sec, block) => sec + blockSec(block, trainee), changeovers);
+  return blocks.reduce(
+    (sec, block, index) =>
+      sec + blockSec(block, trainee) + (index < blocks.length - 1 ? changeoverSecAfter(block) : 0),
+    0,
+  );
 }
 
 export function estimateMin(blocks: readonly Block[], trainee: Trainee): number {

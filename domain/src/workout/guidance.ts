@@ -1,6 +1,6 @@
-import { zonesOf } from '../athlete/paces';
+import { runningOf } from '../athlete/running';
 import { type Trainee } from '../athlete/trainee';
-import { paceText, weightUnitOf } from '../athlete/units';
+import { weightUnitOf } from '../athlete/units';
 import { ownDivision, raceLoadKg, raceWork, WALL_BALL_TARGET_M } from '../catalog/raceStandards';
 import { type Division } from '../model/plan';
 import { type PaceZone, type StationId } from '../model/vocabulary';
@@ -47,11 +47,10 @@ export function standardText(station: StationId, division: Division, trainee: Tr
 /** How a run's zone should feel, and where its pace comes from. */
 export function paceAdvice({ paceZone, paceSecPerKm }: Item, trainee: Trainee): string | undefined {
   if (!paceZone || !paceSecPerKm) return undefined;
-  const { easyFastest, easySlowest } = zonesOf(trainee);
-  const { units, fiveKmSec } = trainee;
-  const range = `Anything from ${paceText(easyFastest, units)} to ${paceText(easySlowest, units)} counts.`;
-  const source = fiveKmSec
-    ? `Your zones come from your 5 km time of ${clockText(fiveKmSec)}.`
-    : 'This pace is a guess from your level. Add a 5 km time in Settings for your own.';
-  return [ZONE_FEEL[paceZone], paceZone === 'easy' && range, source].filter(Boolean).join(' ');
+  const { fiveKmSec, source } = runningOf(trainee);
+  const basis =
+    source === 'level'
+      ? 'This pace is a guess from your level. Add a 5 km time in Settings for your own.'
+      : `Your zones come from a 5 km time of ${clockText(Math.round(fiveKmSec))}.`;
+  return `${ZONE_FEEL[paceZone]} ${basis}`;
 }

@@ -1,34 +1,31 @@
-import { isPacedRun } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
+import { isPacedRun } from '../log/splits';
+import { clamp } from '../model/arithmetic';
 import { type Exercise } from '../model/exercise';
 import { type Format } from '../model/vocabulary';
 import { type Item } from '../model/workout';
-import { roundDose, withDoseForSec } from './doses';
-import { isWithinReach, liftKg, prescribe, type Setting } from './prescribe';
-import { racePartOf } from './standIns';
+import { roundDose, roundSec, withDoseForSec } from './doses';
+import { usualLoadKg } from './lifting';
+import { cappedForFormat, prescribe } from './prescribe';
+import { isWithinReach, type Setting } from './setting';
+import { partTrainedBy } from './standIns';
 
-/** Past this many usual sets in a row, reps are too many to count, and the weight is too heavy to keep. */
+/** Past this many usual sets in a row, reps are too many to count, so the work goes by the clock. */
 const LONG_FROM_SETS = 2.2;
-const LONG_LOAD_FACTOR = 0.75;
+const LONG_LOAD_SHARE = 0.75;
+
+/** A sled's stand-in gets heavier as the sled would, within these shares of a usual set's load. */
+const SLED_LOAD_SHARE = { least: 0.8, most: 1.1 };
 
 /** A weight held in the hands cannot match one that the race puts on the shoulders. */
-const MAX_OVER_BASE = 1.35;
+const MAX_HELD_SHARE = 1.35;
 
 /** A carry or the lunge station, done as the same walk with another weight. */
 const isSameWalk = (exercise: Exercise, { station, movement }: Exercise): boolean =>
   (station === 'farmers_carry' || station === 'sandbag_lunge') &&
   exercise.movement === movement &&
   exercise.baseKg !== undefined;
-
-function targetKg(planned: Item, exercise: Exercise, trainee: Trainee): number | undefined {
-  const original = exerciseOf(planned.exerciseId);
-  const usualKg = liftKg(exercise, trainee);
-  if (!usualKg || !planned.loadKg) return usualKg;
-  if (isSameWalk(exercise, original)) return Math.min(planned.loadKg, usualKg * MAX_OVER_BASE);
-  const originalKg = original.station ? undefined : liftKg(original, trainee);
-  return originalKg ? (usualKg * planned.loadKg) / originalKg : usualKg;
-}
 
 function isLong(exercise: Exercise, original: Exercise, sec: number): boolean {
   const setSec = exercise.dose * exercise.secPerUnit;
@@ -37,17 +34,36 @@ function isLong(exercise: Exercise, original: Exercise, sec: number): boolean {
   );
 }
 
+function targetKg(item: Item, planned: Item, trainee: Trainee): number | undefined {
+  const [exercise, original] = [exerciseOf(item.exerciseId), exerciseOf(planned.exerciseId)];
+  const usualKg = usualLoadKg(exercise, trainee);
+  if (!usualKg) return undefined;
+  if (planned.loadKg && isSameWalk(exercise, original)) {
+    const hands = exercise.grip === 'pair' && original.grip !== 'pair' ? 2 : 1;
+    return Math.min(planned.loadKg / hands, usualKg * MAX_HELD_SHARE);
+  }
+  if (item.durationSec && isLong(exercise, original, item.durationSec))
+    return usualKg * LONG_LOAD_SHARE;
+  if (!original.station && planned.loadKg)
+    return (usualKg * planned.loadKg) / (usualLoadKg(original, trainee) ?? planned.loadKg);
+  const { least, most } = SLED_LOAD_SHARE;
+  const share = original.equipment === 'sled' ? clamp(planned.raceLoadShare ?? 1, least, most) : 1;
+  return (
+    share * (usualLoadKg(exercise, trainee, Math.max(exercise.dose, item.reps ?? 0)) ?? usualKg)
+  );
+}
+
 function dosed(item: Item, planned: Item, sec: number, format: Format, trainee: Trainee): Item {
   const [exercise, original] = [exerciseOf(item.exerciseId), exerciseOf(planned.exerciseId)];
-  const durationSec = roundDose(exercise, 'durationSec', sec);
   // Five heavy squats are matched by a full set of a lighter kind, not by five of it.
   if (format === 'straight' && planned.reps && !original.station && exercise.measure === 'reps') {
     const sets = Math.max(
       planned.reps / original.dose,
       original.baseKg && !exercise.baseKg ? 1 : 0,
     );
-    return { ...item, reps: roundDose(exercise, 'reps', exercise.dose * sets) };
+    return { ...item, reps: roundDose(exercise, 'reps', exercise.dose * sets, trainee) };
   }
+  const durationSec = roundSec(sec);
   if (isLong(exercise, original, sec))
     return {
       ...item,
@@ -57,7 +73,9 @@ function dosed(item: Item, planned: Item, sec: number, format: Format, trainee: 
   if (planned.durationSec) return { ...item, durationSec };
   const sameWork =
     (isPacedRun(exercise) && isPacedRun(original)) ||
-    (exercise.pattern === 'carry' && exercise.measure === original.measure);
+    (exercise.pattern === 'carry' &&
+      original.pattern === 'carry' &&
+      exercise.measure === original.measure);
   if (planned.distanceM && sameWork) return { ...item, distanceM: planned.distanceM };
   return withDoseForSec(item, sec, trainee);
 }
@@ -73,16 +91,15 @@ export function inPlaceOf(
   if (!isWithinReach(exercise, setting)) return undefined;
   const original = exerciseOf(planned.exerciseId);
   const item: Item = { exerciseId: exercise.id, replaces: planned.replaces ?? original.id };
-  const part = planned.standsInFor ?? racePartOf(original);
+  const part = planned.standsInFor ?? partTrainedBy(original);
   if (part && part !== exercise.id) item.standsInFor = part;
   if (planned.rpe) item.rpe = planned.rpe;
   if (planned.paceZone) item.paceZone = planned.paceZone;
+  if (planned.anchor) item.anchor = true;
   const ideal = dosed(item, planned, sec, format, setting.trainee);
-  const loadKg = targetKg(planned, exercise, setting.trainee);
-  if (!loadKg) return prescribe(ideal, setting);
-  const lighter =
-    ideal.durationSec &&
-    isLong(exercise, original, sec) &&
-    prescribe({ ...ideal, loadKg: loadKg * LONG_LOAD_FACTOR }, setting);
-  return lighter || prescribe({ ...ideal, loadKg }, setting);
+  // Partners take turns at what can be counted, and do timed work side by side.
+  if (planned.inTurns && !ideal.durationSec) ideal.inTurns = true;
+  const loadKg = targetKg(ideal, planned, setting.trainee);
+  if (loadKg) ideal.loadKg = cappedForFormat(loadKg, exercise, format, setting);
+  return prescribe(ideal, format, setting);
 }

@@ -14,3 +14,10 @@ export function itemsOf<T>(blocks: readonly { items: readonly T[] }[]): T[] {
 export function askedOf({ exerciseId, reps, distanceM, durationSec, loadKg }: Item): unknown[] {
   return [exerciseId, reps, distanceM, durationSec, loadKg];
 }
+
+/** An interval's work time is every item's time, so that is the one to show. */
+export function asPlayed(item: Item, { format, workSec }: Block): Item {
+  return format === 'interval' && workSec && item.durationSec
+    ? { ...item, durationSec: workSec }
+    : item;
+}

@@ -7,15 +7,13 @@ import { EQUIPMENT_LABELS } from '../text/labels';
 /** What to fetch before starting, in order of use: "Kettlebell 12 kg, 2 × 16 kg". */
 export function kitToGather(blocks: readonly Block[], units: Units): string[] {
   const needed = new Map<EquipmentId, Map<number, number>>();
-  for (const { items, role } of blocks) {
+  for (const { items } of blocks) {
     for (const { exerciseId, loadKg } of items) {
       const { equipment, grip } = exerciseOf(exerciseId);
       if (!equipment || equipment === 'running_space') continue;
       const counts = needed.get(equipment) ?? new Map<number, number>();
       needed.set(equipment, counts);
-      // The warm-up's lighter set is a convenience, not something to fetch.
-      if (loadKg && role === 'main')
-        counts.set(loadKg, grip === 'pair' ? 2 : (counts.get(loadKg) ?? 1));
+      if (loadKg) counts.set(loadKg, grip === 'pair' ? 2 : (counts.get(loadKg) ?? 1));
     }
   }
   return [...needed].map(([equipment, counts]) => {

@@ -31,10 +31,28 @@ describe('an athlete’s limits', () => {
     expect(exerciseOf(item.exerciseId)).toMatchObject({ pattern: 'hinge', equipment: 'barbell' });
   });
 
+  it('keep running when only the knees are spared', () => {
+    const [item] = mainItems(fitted([once({ exerciseId: 'run' })], { trainee: KNEES }));
+    expect(item.exerciseId).toBe('run');
+  });
+
+  it('keep a quiet home free of jumps, but not of its door or of the gym', () => {
+    const blocks = [once({ exerciseId: 'run' }, { exerciseId: 'burpee' })];
+    const home = kitOf(['running_space']);
+    const idsWith = (kit) =>
+      mainItems(fitted(blocks, { kit, trainee: { quiet: true, kits: [home, FULL_GYM] } })).map(
+        ({ exerciseId }) => exerciseId,
+      );
+    expect([idsWith(home), idsWith(FULL_GYM)]).toEqual([
+      ['run', 'step_back_burpee'],
+      ['run', 'burpee'],
+    ]);
+  });
+
   it('name the parts of the race that a session no longer rehearses', () => {
     const blocks = [once({ exerciseId: 'wall_ball', reps: 20 }, { exerciseId: 'run' })];
     expect(fitted(blocks, { trainee: KNEES }).notices).toEqual([
-      'Changed to spare your knees. Stand-ins do not rehearse the race’s running and wall balls. Your limits are in Settings.',
+      'Changed to spare your knees. Stand-ins do not rehearse the race’s wall balls. Your limits are in Settings.',
     ]);
   });
 

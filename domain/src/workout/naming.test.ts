@@ -34,23 +34,17 @@ describe('a session’s words', () => {
     expect(fitted(LONG_RUN, { tweaks: { swaps } }).title).toBe('Long ride');
   });
 
-  it('name the weights that are really lifted', () => {
-    const bells = lift('Kettlebell strength', 'kb_goblet_squat');
-    const titleWith = (equipment) => fitted(bells, { kit: kitOf(equipment) }).title;
-    expect([['dumbbell'], []].map(titleWith)).toEqual(['Dumbbell strength', 'Bodyweight strength']);
-  });
-
-  it('stay when the stand-in is the same lift, and change when it is not', () => {
-    const titles = (options) => {
-      const workout = fitted(lift('Deadlift strength', 'deadlift'), options);
-      return [workout.title, mainOf(workout)[0].title, workout.purpose];
+  it('name the lift that is really done, whatever the title says', () => {
+    const titles = (title, options) => {
+      const workout = fitted({ ...lift(title, 'deadlift'), titleSuffix: 'week 3' }, options);
+      return [workout.title, mainOf(workout)[0].title];
     };
-    expect(titles({ kit: ONE_BELL })).toEqual(['Deadlift strength', 'Deadlift', 'A purpose.']);
-    expect(titles({ kit: ONE_BELL, trainee: { sparedJoints: ['back'] } })).toEqual([
-      'Kettlebell strength',
-      'Kettlebell glute bridge',
-      'A purpose.',
-    ]);
+    expect(titles('Pull day', {})).toEqual(['Pull day, week 3', 'Deadlift']);
+    for (const title of ['Pull day', 'Deadlift strength'])
+      expect(titles(title, { kit: ONE_BELL })).toEqual([
+        'Kettlebell deadlift, week 3',
+        'Kettlebell deadlift',
+      ]);
   });
 
   it('stop promising strides that were cut for time', () => {

@@ -8,7 +8,8 @@ import { JOINTS, type RacePart, RACE_PARTS, STATION_IDS } from '../model/vocabul
 import { type Item } from '../model/workout';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
-import { racePartOf } from './standIns';
+import { type Setting } from './setting';
+import { partTrainedBy } from './standIns';
 
 export const canRunWith = ({ equipment }: Kit): boolean =>
   equipment.includes('running_space') || equipment.includes('treadmill');
@@ -42,7 +43,7 @@ const partsText = (parts: readonly RacePart[]): string =>
   );
 
 /** What the athlete's limits changed in a session's main work, and what that costs. */
-export function sessionLimitsNotice(items: readonly Item[], trainee: Trainee): string | undefined {
+function sessionLimitsNotice(items: readonly Item[], trainee: Trainee): string | undefined {
   if (!trainee.sparedJoints?.length && !trainee.excludedExerciseIds?.length) return undefined;
   const standIns = items.filter(
     ({ replaces }) => replaces && isRuledOut(exerciseOf(replaces), trainee),
@@ -50,11 +51,21 @@ export function sessionLimitsNotice(items: readonly Item[], trainee: Trainee): s
   if (standIns.length === 0) return undefined;
   const left = standIns.map(({ replaces = '' }) => exerciseOf(replaces));
   const missed = standIns.flatMap(({ exerciseId, standsInFor }) =>
-    standsInFor && standsInFor !== racePartOf(exerciseOf(exerciseId)) ? standsInFor : [],
+    standsInFor && standsInFor !== partTrainedBy(exerciseOf(exerciseId)) ? standsInFor : [],
   );
   const cost =
     missed.length > 0 ? ` Stand-ins do not rehearse the race’s ${partsText(missed)}.` : '';
   return `Changed ${reasonText(left, trainee)}.${cost} Your limits are in Settings.`;
+}
+
+/** What an athlete should know about the stand-ins in a session's main work. */
+export function standInNotices(items: readonly Item[], { trainee, kit }: Setting): string[] {
+  return [
+    items.some(({ standsInFor }) => standsInFor === 'run') &&
+      !canRunWith(kit) &&
+      'There is nowhere to run with this kit. This trains your engine, but does not prepare your legs for 8 km of running.',
+    sessionLimitsNotice(items, trainee),
+  ].filter((notice) => typeof notice === 'string');
 }
 
 function isLeftOut(part: RacePart, trainee: Trainee): boolean {

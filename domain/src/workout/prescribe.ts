@@ -1,80 +1,90 @@
-import { canDo, chooseLoad, chooseStationLoad } from '../athlete/loads';
-import { isRuledOut } from '../athlete/ruledOut';
-import { type Trainee } from '../athlete/trainee';
+import { liftOf } from '../athlete/lifts';
+import { chooseLoad, chooseStationLoad } from '../athlete/loads';
 import { exerciseOf } from '../catalog/exercises';
 import { raceLoadKg } from '../catalog/raceStandards';
 import { type Exercise } from '../model/exercise';
 import { type Division } from '../model/plan';
-import { type Kit } from '../model/profile';
-import { type Level, LEVELS } from '../model/vocabulary';
+import { type Format } from '../model/vocabulary';
 import { type Item } from '../model/workout';
 import { type ItemSpec } from '../model/workoutSpec';
-import { scaleDose } from './doses';
+import { roundDose, scaleDose } from './doses';
+import { repsToFailure, sidesOf, usualLoadKg } from './lifting';
+import { isWithinReach, type Setting } from './setting';
 import { withPace } from './targets';
-
-/** Who trains, with what, for which race. */
-export interface Setting {
-  trainee: Trainee;
-  kit: Kit;
-  division: Division;
-}
-
-/** A program's lifts by level. Stations are shares of the race load, which is the same for every level. */
-const LIFT_FACTOR: Record<Level, number> = { beginner: 0.75, intermediate: 1, advanced: 1.15 };
 
 /** A weight under this share of the target needs a full set and a slower tempo to do the same job. */
 const LIGHT_SHARE = 0.7;
 const LIGHT_NOTE = 'Your weight is light for this, so take 3 s to lower it.';
 
+/** However strong the athlete, a weight moved when out of breath is at most this much over its base. */
+const MAX_CONDITIONING_LOAD = 1.35;
+
 const stationRaceKg = ({ station }: Exercise, division: Division): number | undefined =>
   station && raceLoadKg(station, division);
 
-export function liftKg(exercise: Exercise, trainee: Trainee, share = 1): number | undefined {
-  return exercise.baseKg && exercise.baseKg[trainee.sex] * LIFT_FACTOR[trainee.level] * share;
+export function cappedForFormat(
+  loadKg: number,
+  exercise: Exercise,
+  format: Format,
+  { trainee }: Setting,
+): number {
+  const baseKg = exercise.baseKg?.[trainee.sex] ?? Infinity;
+  return format === 'straight' ? loadKg : Math.min(loadKg, baseKg * MAX_CONDITIONING_LOAD);
 }
 
-/** The item as the program means it, with a load that may exist in no gym. */
-export function idealItem(spec: ItemSpec, { trainee, division }: Setting): Item {
-  const { baseLoadShare, raceLoadShare = 1, ...item } = spec;
+/** The item as it is meant, in amounts that a coach would write, but with a load that may exist in no gym. */
+export function idealItem(spec: ItemSpec, format: Format, setting: Setting): Item {
+  const { trainee, division } = setting;
+  const { baseLoadShare = 1, oneRepMaxShare, raceLoadShare = 1, runWalk: _runWalk, ...rest } = spec;
+  const item: Item = rest;
   const exercise = exerciseOf(spec.exerciseId);
+  for (const measure of ['distanceM', 'durationSec'] as const)
+    if (item[measure]) item[measure] = roundDose(exercise, measure, item[measure], trainee);
   const raceKg = stationRaceKg(exercise, division);
   if (raceKg) return Object.assign(item, { raceLoadShare, loadKg: raceKg * raceLoadShare });
-  const loadKg = liftKg(exercise, trainee, baseLoadShare);
-  return loadKg ? Object.assign(item, { loadKg }) : item;
+  const loadKg = oneRepMaxShare
+    ? (liftOf(exercise, trainee)?.oneRepMaxKg ?? 0) * oneRepMaxShare
+    : (usualLoadKg(exercise, trainee) ?? 0) * baseLoadShare;
+  if (loadKg) item.loadKg = cappedForFormat(loadKg, exercise, format, setting);
+  return item;
 }
 
-/** Whether this athlete can and will do the exercise with this kit, loads aside. */
-export function isWithinReach(exercise: Exercise, { trainee, kit }: Setting): boolean {
-  return (
-    canDo(exercise, kit) &&
-    LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
-    !isRuledOut(exercise, trainee)
-  );
+/** A set with the weight that was found: slower if that is light, and short of failure if it is heavy. */
+function asStrengthSet(
+  item: Item,
+  targetKg: number,
+  exercise: Exercise,
+  { trainee }: Setting,
+): Item {
+  const { loadKg = 0, reps = 0 } = item;
+  const lift = liftOf(exercise, trainee);
+  if (loadKg < targetKg * LIGHT_SHARE)
+    return { ...item, reps: Math.max(reps, exercise.dose), note: item.note ?? LIGHT_NOTE };
+  if (!lift?.known) return item;
+  const mostReps = Math.max(1, Math.floor(repsToFailure(lift.oneRepMaxKg, loadKg)) - 1);
+  return { ...item, reps: Math.min(reps, mostReps * sidesOf(exercise)) };
 }
-
-/** A station's stand-in is already sized to the station's time, which a slower tempo would stretch. */
-const isStrengthSet = ({ reps, standsInFor }: Item, { uses }: Exercise): boolean =>
-  uses[0] === 'lift' && !!reps && !standsInFor;
 
 /** An ideal item with a weight that exists and this athlete's pace; undefined when it cannot be done. */
-export function prescribe(ideal: Item, setting: Setting): Item | undefined {
+export function prescribe(ideal: Item, format: Format, setting: Setting): Item | undefined {
+  const { trainee, division, racePaceSecPerKm } = setting;
   const exercise = exerciseOf(ideal.exerciseId);
   if (!isWithinReach(exercise, setting)) return undefined;
-  if (!ideal.loadKg) return withPace(ideal, setting.trainee);
+  const paced = withPace(ideal, trainee, racePaceSecPerKm);
+  if (!ideal.loadKg) return paced;
 
-  const raceKg = stationRaceKg(exercise, setting.division);
+  const raceKg = stationRaceKg(exercise, division);
   const choice = raceKg
     ? chooseStationLoad(exercise, raceKg, ideal.raceLoadShare ?? 1, setting)
     : chooseLoad(exercise, ideal.loadKg, setting);
   if (!choice) return undefined;
   const { loadKg, repsFactor } = choice;
-  const item = withPace({ ...ideal, loadKg }, setting.trainee);
+  const item = { ...paced, loadKg };
   if (raceKg) item.raceLoadShare = Math.round((loadKg / raceKg) * 100) / 100;
-  else if (loadKg < ideal.loadKg * LIGHT_SHARE && isStrengthSet(item, exercise))
-    return {
-      ...item,
-      reps: Math.max(item.reps ?? 0, exercise.dose),
-      note: item.note ?? LIGHT_NOTE,
-    };
-  return repsFactor < 1 && !item.durationSec ? scaleDose(item, repsFactor) : item;
+  if (repsFactor < 1) return item.durationSec ? item : scaleDose(item, repsFactor, trainee);
+  // A station's stand-in is already sized to the station's time, which a slower tempo would stretch.
+  const isLift = format === 'straight' && !!item.reps && !raceKg && !item.standsInFor;
+  return isLift && exercise.uses.includes('lift')
+    ? asStrengthSet(item, ideal.loadKg, exercise, setting)
+    : item;
 }

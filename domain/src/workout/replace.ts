@@ -4,10 +4,10 @@ import { type Format } from '../model/vocabulary';
 import { type Item } from '../model/workout';
 import { listOf } from '../text/words';
 import { implementText } from './describe';
-import { roundDose } from './doses';
+import { roundSec } from './doses';
 import { itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
-import { isWithinReach, type Setting } from './prescribe';
+import { isWithinReach, type Setting } from './setting';
 import { neighbouringExercises, similarExercises } from './similar';
 import { standInsFor } from './standIns';
 import { isEasy } from './targets';
@@ -22,8 +22,9 @@ export interface Slot {
 }
 
 /** Stand-ins take turns of about this long, so that no one muscle gives out before the heart has worked. */
-const PART_SEC = 60;
+const PART_SEC = 55;
 const MAX_PART_SEC = 150;
+const MAX_HOLD_SEC = 45;
 /** Where a block has no room for turns, one exercise may go on for this long. */
 const MAX_LONE_SEC = 75;
 
@@ -32,21 +33,26 @@ const MAX_EXERCISES = 5;
 
 const isHold = ({ movement }: Exercise): boolean => movement === 'wall_sit' || movement === 'plank';
 
-/** The exercises of the best stand-in that the kit allows; empty when the table has none for this item. */
+/** All the weight that is moved: 0 without any, and undefined when the exercise cannot stand in here. */
+function movedKg(planned: Item, exercise: Exercise, setting: Setting): number | undefined {
+  if (exercise.id === planned.exerciseId || !isWithinReach(exercise, setting)) return undefined;
+  if (!exercise.baseKg) return 0;
+  const loadKg = inPlaceOf(planned, exercise, PART_SEC / 2, 'for_time', setting)?.loadKg;
+  return loadKg && loadKg * (exercise.grip === 'pair' ? 2 : 1);
+}
+
+/** The exercises of the best stand-in that the kit allows; for a sled, the heaviest. Empty when the table has none. */
 export function standInExercises(planned: Item, setting: Setting): Exercise[] {
-  const works = (exercise: Exercise): boolean =>
-    exercise.id !== planned.exerciseId &&
-    isWithinReach(exercise, setting) &&
-    // Only a weight can still rule it out.
-    (!exercise.baseKg ||
-      inPlaceOf(planned, exercise, PART_SEC / 2, 'for_time', setting) !== undefined);
-  const sec = itemSec(planned, setting.trainee);
-  const standIn = standInsFor(exerciseOf(planned.exerciseId), isEasy(planned), sec).find(
-    ([lead = '']) => works(exerciseOf(lead)),
-  );
-  return (standIn ?? [])
-    .map(exerciseOf)
-    .filter((exercise, index) => index === 0 || works(exercise))
+  const original = exerciseOf(planned.exerciseId);
+  let best: { exercises: Exercise[]; kg: number } | undefined;
+  for (const ids of standInsFor(original, isEasy(planned), itemSec(planned, setting.trainee))) {
+    const kg = movedKg(planned, exerciseOf(ids[0] ?? ''), setting);
+    if (kg !== undefined && (!best || kg > best.kg)) best = { exercises: ids.map(exerciseOf), kg };
+    // Each list ends with what needs no weight, and what follows that only spares a joint.
+    if (best && (original.equipment !== 'sled' || kg === 0)) break;
+  }
+  return (best?.exercises ?? [])
+    .filter((exercise, index) => index === 0 || movedKg(planned, exercise, setting) !== undefined)
     .slice(0, MAX_EXERCISES);
 }
 
@@ -65,7 +71,7 @@ function shared(
 ): Item[] {
   const count = Math.max(1, Math.min(exercises.length, slot.room, Math.round(sec / PART_SEC)));
   const parts = exercises.slice(0, count);
-  const holdSec = Math.min(PART_SEC, sec / count);
+  const holdSec = Math.min(MAX_HOLD_SEC, sec / count);
   const holds = parts.filter(isHold).length;
   const partSec = (sec - holds * holdSec) / (count - holds);
   return parts.flatMap(
@@ -96,7 +102,7 @@ function alternating(planned: Item, exercises: Exercise[], sec: number, setting:
   return [
     {
       ...item,
-      durationSec: roundDose(lead, 'durationSec', sec),
+      durationSec: roundSec(sec),
       note: `Alternate every 30 s with ${listOf(names)}.${breaks}`,
     },
   ];
@@ -120,9 +126,7 @@ function firstOf(
 
 /** For an athlete whose limits leave nothing at all, so that the session still opens. */
 function restInPlaceOf({ exerciseId }: Item, sec: number): Item {
-  const rest = exerciseOf('slow_breathing');
-  const durationSec = roundDose(rest, 'durationSec', sec);
-  return { exerciseId: rest.id, replaces: exerciseId, durationSec, rpe: 1 };
+  return { exerciseId: 'slow_breathing', replaces: exerciseId, durationSec: roundSec(sec), rpe: 1 };
 }
 
 function mostSimilar(planned: Item, sec: number, slot: Slot, setting: Setting): Item {

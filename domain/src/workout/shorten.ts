@@ -1,7 +1,7 @@
 import { type Trainee } from '../athlete/trainee';
 import { type Block } from '../model/workout';
-import { scaleDose } from './doses';
-import { BLOCK_CHANGE_SEC, blockSec } from './estimate';
+import { roundSec, scaleDose } from './doses';
+import { blockSec, changeoverSecAfter } from './estimate';
 
 export interface Trimmable {
   block: Block;
@@ -71,12 +71,11 @@ function resized(part: Trimmable, count: number, doseShare: number, trainee: Tra
     else trimmed.rounds = count;
   }
   if (doseShare < 1) {
-    trimmed.items = trimmed.items.map((item) => scaleDose(item, doseShare, Math.floor));
+    trimmed.items = trimmed.items.map(({ rampSets: _rampSets, ...item }) =>
+      scaleDose(item, doseShare, trainee, Math.floor),
+    );
     if (trimmed.restSec) trimmed.restSec = restFor(trimmed.restSec, doseShare);
-    if (trimmed.workSec) {
-      const clock = { exerciseId: 'run', durationSec: trimmed.workSec };
-      trimmed.workSec = scaleDose(clock, doseShare, Math.floor).durationSec;
-    }
+    if (trimmed.workSec) trimmed.workSec = roundSec(trimmed.workSec * doseShare, Math.floor);
   }
   const { block, minRounds, optional } = part;
   return { block, minRounds, optional, count, doseShare, trimmed, sec: blockSec(trimmed, trainee) };
@@ -106,8 +105,11 @@ class Trimmer {
   }
 
   get overSec(): number {
-    const sec = this.parts.reduce((sum, part) => sum + part.sec + BLOCK_CHANGE_SEC, 0);
-    return sec - BLOCK_CHANGE_SEC - this.maxSec;
+    const last = this.parts.at(-1);
+    return this.parts.reduce(
+      (sum, part) => sum + part.sec + (part === last ? 0 : changeoverSecAfter(part.block)),
+      -this.maxSec,
+    );
   }
 
   /** Cuts the longest part that can still give, until the session fits or none can. */

@@ -97,6 +97,22 @@ describe('stand-ins', () => {
     expect([block.restSec, block.note]).toEqual([90, undefined]);
   });
 
+  it('for a sled use the heaviest kit at hand', () => {
+    const sleds = [
+      once({ exerciseId: 'sled_push', distanceM: 25 }, { exerciseId: 'sled_pull', distanceM: 25 }),
+    ];
+    const loaded = (kit) =>
+      new Set(
+        mainItems(fitted(sleds, { kit })).flatMap(
+          (item) => findExercise(item.exerciseId).equipment ?? [],
+        ),
+      );
+    expect(loaded(kitOf(['kettlebell', 'barbell']))).toEqual(new Set(['barbell']));
+    expect(loaded(kitOf(['kettlebell', 'sandbag'], { kettlebell: [6], sandbag: [15] }))).toEqual(
+      new Set(['sandbag']),
+    );
+  });
+
   it('go by time rather than ask for a hundred and fifty squats', () => {
     const [item] = mainItems(
       fitted([once({ exerciseId: 'wall_ball', reps: 100 })], { kit: kitOf() }),

@@ -2,10 +2,10 @@ import { exerciseOf } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
 import { type Item } from '../model/workout';
 import { itemSec } from './estimate';
-import { type Setting } from './prescribe';
 import { inPlaceOf } from './inPlaceOf';
+import { type Setting } from './setting';
 import { similarExercises } from './similar';
-import { racePartOf, standInsFor } from './standIns';
+import { partTrainedBy, standInsFor } from './standIns';
 import { isEasy } from './targets';
 
 const MAX_OPTIONS = 5;
@@ -29,7 +29,7 @@ export function swapOptions(
   const sec = itemSec(item, setting.trainee);
   const isLongCardio = planned.uses.includes('engine') && sec > MAX_FLOOR_CARDIO_SEC;
   // A stand-in's job is still that of the station or run that it replaces.
-  const part = item.standsInFor ?? racePartOf(planned);
+  const part = item.standsInFor ?? partTrainedBy(planned);
   const standIns = standInsFor(part ? exerciseOf(part) : planned, isEasy(item), sec).map(
     ([lead = '']) => exerciseOf(lead),
   );

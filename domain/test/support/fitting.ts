@@ -1,4 +1,5 @@
 import { FULL_GYM } from '../../src/athlete/kits';
+import { traineeOf as traineeFrom } from '../../src/athlete/trainee';
 import { STATION_IDS } from '../../src/model/vocabulary';
 import { fitWorkout } from '../../src/workout/fit';
 
@@ -11,12 +12,10 @@ export const kitOf = (equipment = [], weightsKg = {}) => ({
 
 export const ONE_BELL = kitOf(['kettlebell'], { kettlebell: [12] });
 
-export const traineeOf = (fields = {}) => ({
-  level: 'intermediate',
-  sex: 'women',
-  units: 'metric',
-  ...fields,
-});
+export const TODAY = '2027-01-11';
+
+export const traineeOf = (fields = {}, logs = []) =>
+  traineeFrom({ level: 'intermediate', sex: 'women', units: 'metric', ...fields }, logs, TODAY);
 
 export const specOf = (blocks, fields = {}) => ({
   ...{
@@ -32,8 +31,8 @@ export const specOf = (blocks, fields = {}) => ({
 });
 
 /** An intermediate woman in the Open race with a full gym, unless told otherwise. */
-export function fitted(spec, { trainee = {}, ...options } = {}) {
-  const who = traineeOf(trainee);
+export function fitted(spec, { trainee = {}, logs = [], ...options } = {}) {
+  const who = traineeOf(trainee, logs);
   const division = { raceCategory: 'open', sex: who.sex };
   return fitWorkout(Array.isArray(spec) ? specOf(spec) : spec, {
     trainee: who,
