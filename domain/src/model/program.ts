@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, lineSchema, titleSchema } from './fields';
 import { LEVELS, PHASES, RACE_CATEGORIES } from './vocabulary';
+import { threadsSchema } from './threads';
 import { workoutSpecSchema } from './workoutSpec';
 
 export const templateSummarySchema = z.object({
@@ -36,5 +37,7 @@ export const programTemplateSchema = templateSummarySchema.extend({
   weekAims: z.array(lineSchema).max(26).optional(),
   /** Weeks to put in front when the race is further off. Without them, the base phase repeats. */
   baseSessions: sessionsSchema.optional(),
+  /** With these, each athlete's weeks are built from the step tables, and `sessions` shows a usual athlete's. */
+  threads: threadsSchema.optional(),
 });
 export type ProgramTemplate = z.infer<typeof programTemplateSchema>;

@@ -77,3 +77,6 @@ export function unrelievedWeeks(minutes: readonly number[]): number[] {
     return loading === MAX_LOADING_WEEKS + 1;
   });
 }
+
+/** Nothing is hard from `daysBefore` to `daysAfter`. The week before holds `most` of the two before it. */
+export const TUNE_UP = { daysBefore: 3, daysAfter: 4, most: 0.8, replacesWithinDays: 14 } as const;

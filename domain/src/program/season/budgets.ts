@@ -1,0 +1,99 @@
+import { daysBetween } from '../../calendar/days';
+import { sumOf } from '../../model/arithmetic';
+import { LIGHTER_WEEK, PRE_TAPER, TAPER } from '../coachingLimits';
+import { type Bookings } from './bookSeason';
+import { daysOfWeek } from './calendar';
+import { type Booking } from './course';
+import { type SeasonRequest } from './types';
+
+/** The most minutes that the program's sessions may take from day `first` to day `last`. */
+export interface Budget {
+  first: number;
+  last: number;
+  /** Simulations and benchmarks are left out of the count. */
+  sparesTests?: boolean;
+  /** Asked for once the days before `first` are fitted. */
+  maxMin: () => number;
+}
+
+/** Inside the coaching limits, by enough that rounding keeps a week clear of both ends. */
+const AIM = { growth: 1.13, lighter: 0.8, preTaper: 0.8, taper: 0.54, beforeTuneUp: 0.74 };
+
+/** However much the athlete's own commitments take, a lighter week keeps this much of the program. */
+const LEAST_LIGHTER = LIGHTER_WEEK.least + 0.08;
+
+interface Load {
+  ownMin: number;
+  committedMin: number;
+}
+
+export function budgetsOf(
+  { days, course, bookings }: Bookings,
+  request: SeasonRequest,
+  minutesOf: (booking: Booking) => number,
+): Budget[] {
+  function sumIn(first: number, last: number, roles: readonly Booking['role'][]): number {
+    const within = bookings.filter(
+      ({ day, role }) => first <= day.offset && day.offset <= last && roles.includes(role),
+    );
+    return sumOf(within.map(minutesOf));
+  }
+  const loadFrom = (first: number): Load => ({
+    ownMin: sumIn(first, first + 6, ['session', 'simulation']),
+    committedMin: sumIn(first, first + 6, ['commitment']),
+  });
+
+  /** A week cut short by time off or recovery says nothing of what the athlete can take. */
+  const usualWeeks = course.weeks
+    .filter(({ week }) => daysOfWeek(days, week).every(({ isOff, share }) => !isOff && share === 1))
+    .map(({ week }) => 7 * (week - 1));
+  const knownLoads = new Map<number, Load>();
+  function biggestBefore(day: number): Load | undefined {
+    let biggest: Load | undefined;
+    for (const first of usualWeeks.filter((offset) => offset + 7 <= day)) {
+      const load = knownLoads.get(first) ?? loadFrom(first);
+      knownLoads.set(first, load);
+      if (load.ownMin > (biggest?.ownMin ?? 0)) biggest = load;
+    }
+    return biggest;
+  }
+
+  /** Seven days at a share of another load, both with the athlete's commitments and without. */
+  const weekAt = (first: number, share: number, loadOf: () => Load | undefined, least = 0): Budget => ({
+    first,
+    last: first + 6,
+    maxMin: () => {
+      const load = loadOf();
+      if (!load?.ownMin) return Infinity;
+      const { ownMin, committedMin } = load;
+      const leftMin = share * (ownMin + committedMin) - sumIn(first, first + 6, ['commitment']);
+      return Math.max(least * ownMin, Math.min(share * ownMin, leftMin));
+    },
+  });
+
+  const weekly = course.weeks.flatMap(({ week, lighter }): Budget[] => {
+    const first = 7 * (week - 1);
+    const maxMin = (): number => AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity);
+    const growth = { first, last: first + 6, sparesTests: true, maxMin };
+    const before = (): Load | undefined =>
+      usualWeeks.includes(first - 7) ? loadFrom(first - 7) : biggestBefore(first);
+    return lighter ? [growth, weekAt(first, AIM.lighter, before, LEAST_LIGHTER)] : [growth];
+  });
+  const beforeTuneUps = request.tuneUps.map(({ date }) => {
+    const first = daysBetween(request.startDate, date) - 7;
+    return weekAt(first, AIM.beforeTuneUp, () => {
+      if (first < 14) return undefined;
+      const [one, two] = [loadFrom(first - 14), loadFrom(first - 7)];
+      return {
+        ownMin: (one.ownMin + two.ownMin) / 2,
+        committedMin: (one.committedMin + two.committedMin) / 2,
+      };
+    });
+  });
+  const [preTaper, taper] = [days.length - PRE_TAPER.days, days.length - TAPER.days];
+  const tapers = [
+    weekAt(preTaper, AIM.preTaper, () => biggestBefore(preTaper)),
+    weekAt(taper, AIM.taper, () => biggestBefore(taper)),
+  ];
+  return [...weekly, ...beforeTuneUps, ...(request.hasRace ? tapers : [])];
+}

@@ -1,0 +1,80 @@
+import { type PlanWeek } from '../../model/plan';
+import { type Commitment } from '../../model/profile';
+import { type WorkoutSpec } from '../../model/workoutSpec';
+import { type Day, type Effort } from './calendar';
+import { type KeptSession } from './types';
+
+// What a program asks of the scheduler, whether it is made of threads or written out.
+
+/** What is known of a session once it has its day. */
+export interface Occasion {
+  day: Day;
+  effort: Effort;
+  maxMin: number;
+  /** The stations that it leaves out would go untrained for too long. */
+  needsAllStations: boolean;
+}
+
+/** A session that a week wants, before it has a day. */
+export interface Slot {
+  /** Unique in its week. */
+  thread: string;
+  /** The efforts that it can be done at, best first. On a day that allows none, an easy session takes its place. */
+  efforts: readonly Effort[];
+  /** The exercises that need kit. One that is listed twice matters twice as much. */
+  needs: readonly string[];
+  wishMin: number;
+  /** A week that cannot hold it has lost its purpose. */
+  isKey?: boolean;
+  isLongRun?: boolean;
+  /** The long-run rule limits it. */
+  isEndurance?: boolean;
+  tiresLegs?: boolean;
+  /** It carries the week's stations. */
+  hasStations?: boolean;
+  why: string;
+  spec: (occasion: Occasion) => WorkoutSpec;
+}
+
+/** A simulation, and the days on which it may fall. */
+export interface SimulationWish {
+  /** Best first, where nothing else decides. */
+  days: readonly Day[];
+  spec: (mostShare: number, week?: number) => WorkoutSpec;
+}
+
+export interface WeekSetting {
+  week: number;
+  /** The week's training days, and how many of them no commitment or race has taken. */
+  dayCount: number;
+  freeCount: number;
+  commitments: readonly Commitment[];
+  /** A simulation or a tune-up race is its race-specific session. */
+  rehearses: boolean;
+  /** The steps by which the logs have moved a thread on or back. */
+  shiftOf: (thread: string) => number;
+}
+
+export interface Course {
+  weeks: PlanWeek[];
+  /** In order of worth, at most one for each free day. */
+  slotsOf: (setting: WeekSetting) => Slot[];
+  /** What stands in for a session that its day cannot hold. */
+  easySlot: (setting: WeekSetting) => Slot;
+  /** Whether a step is still to come after this week, which a lesson could move. */
+  takesStepsAfter: (week: number) => boolean;
+}
+
+/** Something on a day: a slot that was given it, or a session that was kept. */
+export interface Booking {
+  key: string;
+  day: Day;
+  effort: Effort;
+  /** A session of the program is cut to its week's budget. The others keep their length. */
+  role: 'session' | 'simulation' | 'commitment' | 'race';
+  /** For a kept session, the slot that it has used up, if the week still has it. */
+  slot?: Slot;
+  kept?: KeptSession;
+}
+
+export const keyOf = (week: number, thread: string): string => `w${week}-${thread}`;

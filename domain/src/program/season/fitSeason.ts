@@ -1,0 +1,150 @@
+import { sumOf } from '../../model/arithmetic';
+import { type WorkoutBody } from '../../model/workout';
+import { type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
+import { LONG_RUN_MEMORY_DAYS, longRunLimitMin, STATION_GAP_DAYS } from '../coachingLimits';
+import { fitSession } from '../fitSession';
+import { withItems } from '../notation';
+import { startingVolume } from '../threads/runningVolume';
+import { type Bookings } from './bookSeason';
+import { type Budget, budgetsOf } from './budgets';
+import { type Booking, type Slot } from './course';
+import { isMissed } from './lessons';
+import { type SeasonRequest } from './types';
+
+export interface Fitted {
+  spec: WorkoutSpec;
+  workout: WorkoutBody;
+  budgetMin?: number;
+}
+
+/** A session that its week leaves less than this for is better as a rest day. */
+const LEAST_SESSION_MIN = 8;
+
+/** With no run in the last 30 days to go by, a runner starts again from this at most. */
+const RESTART_RUN_MIN = 30;
+/** Anyone can run and walk for this long. */
+const RUN_WALK_MIN = 20;
+
+const MODERATE = { rpe: 6, liftShareLess: 0.08, mostRaceLoadShare: 1 };
+
+/** The same work with more left in reserve, for a day that cannot be hard. */
+function moderateItem(item: ItemSpec): ItemSpec {
+  const { paceZone, rpe = MODERATE.rpe, oneRepMaxShare, raceLoadShare } = item;
+  if (paceZone === 'easy') return item;
+  return {
+    ...item,
+    rpe: Math.min(rpe, MODERATE.rpe),
+    ...(oneRepMaxShare && { oneRepMaxShare: oneRepMaxShare - MODERATE.liftShareLess }),
+    ...(raceLoadShare && { raceLoadShare: Math.min(raceLoadShare, MODERATE.mostRaceLoadShare) }),
+  };
+}
+
+/** A booking's intent within `maxMin`. `bookings` are the season's, in date order. */
+export function specOf(
+  booking: Booking,
+  slot: Slot,
+  maxMin: number,
+  bookings: readonly Booking[],
+): WorkoutSpec {
+  const { day, effort, role } = booking;
+  const withStations = slot.hasStations ? bookings.filter(carriesStations) : [];
+  const index = withStations.indexOf(booking);
+  const [before, after] = [withStations[index - 1]?.day ?? day, withStations[index + 1]?.day];
+  const needsAllStations =
+    !after || after.week - before.week > 2 || after.offset - before.offset > STATION_GAP_DAYS;
+  const spec = slot.spec({ day, effort, maxMin, needsAllStations });
+  const isEased = role === 'session' && effort !== slot.efforts[0];
+  return isEased ? { ...withItems(spec, moderateItem), hard: false } : spec;
+}
+
+/** Race week's sharpener has only light stations, so it does not count. */
+const carriesStations = ({ slot, kept, day }: Booking): boolean =>
+  day.daysOut > 7 && (kept ? kept.thread === 'stations' || kept.kind === 'simulation' : !!slot?.hasStations);
+
+/** Fits the sessions in date order, each to its share of the budgets that it falls in. */
+export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking, Fitted> {
+  const { bookings, diary } = season;
+  const fitted = new Map<Booking, Fitted>();
+  const wishes = new Map<Booking, Fitted>();
+  const settled = new Set<Booking>();
+  const ownLongestMin = Math.max(RUN_WALK_MIN, startingVolume(request).longestRunMin);
+  const runs: { offset: number; minutes: number; isLong: boolean }[] = [];
+
+  function longRunLimitOn(offset: number): number {
+    const recent = runs.filter((run) => offset - run.offset <= LONG_RUN_MEMORY_DAYS);
+    const startsFromOwn = offset < LONG_RUN_MEMORY_DAYS && !runs.some(({ isLong }) => isLong);
+    const longestMin = Math.max(startsFromOwn ? ownLongestMin : 0, ...recent.map((run) => run.minutes));
+    return longRunLimitMin(longestMin || Math.min(ownLongestMin, RESTART_RUN_MIN));
+  }
+
+  function fit(booking: Booking, slot: Slot, budgetMin?: number): Fitted {
+    const { date, week, minutes } = booking.day;
+    const spec = specOf(booking, slot, budgetMin ?? minutes, bookings);
+    return { spec, budgetMin, workout: fitSession({ spec, scheduledDate: date, week, budgetMin }, request) };
+  }
+
+  const dayLimitOf = ({ day, slot }: Booking): number =>
+    Math.min(day.minutes, slot?.isEndurance ? longRunLimitOn(day.offset) : Infinity);
+
+  /** The minutes that a booking would take with no budget to keep to. */
+  function wishMinOf(booking: Booking): number {
+    const { slot, kept, role } = booking;
+    if (!slot || (kept && role !== 'session')) return kept?.workout.estDurationMin ?? 0;
+    const wish = wishes.get(booking) ?? fit(booking, slot, role === 'session' ? dayLimitOf(booking) : undefined);
+    wishes.set(booking, wish);
+    return wish.workout.estDurationMin;
+  }
+
+  const minutesOf = (booking: Booking): number =>
+    booking.kept?.workout.estDurationMin ??
+    (settled.has(booking) ? (fitted.get(booking)?.workout.estDurationMin ?? 0) : wishMinOf(booking));
+
+  function isTest(booking: Booking): boolean {
+    if (!booking.kept) wishMinOf(booking);
+    const { kind } = booking.kept ?? wishes.get(booking)?.spec ?? {};
+    return kind === 'simulation' || kind === 'benchmark';
+  }
+
+  /** The sessions still to fit share what is left, in proportion to their wishes. */
+  function shareOfBudget(booking: Booking, { first, last, sparesTests, maxMin }: Budget): number {
+    if (sparesTests && isTest(booking)) return Infinity;
+    const members = bookings.filter(
+      (each) =>
+        first <= each.day.offset &&
+        each.day.offset <= last &&
+        (each.role === 'session' || each.role === 'simulation') &&
+        !(sparesTests && isTest(each)),
+    );
+    const gives = (each: Booking): boolean =>
+      each === booking || (!settled.has(each) && each.role === 'session');
+    const open = members.filter(gives);
+    const roomMin = maxMin() - sumOf(members.filter((each) => !gives(each)).map(minutesOf));
+    // A later session that was kept has a share like any other, so keeping it changes nothing else.
+    const keptMin = sumOf(open.map(({ kept }) => kept?.workout.estDurationMin ?? 0));
+    return Math.min(roomMin - keptMin, (roomMin * wishMinOf(booking)) / sumOf(open.map(wishMinOf)));
+  }
+
+  const budgets = budgetsOf(season, request, minutesOf);
+  function fitWithinBudgets(booking: Booking, slot: Slot): Fitted | undefined {
+    const { day, role } = booking;
+    const wishMin = wishMinOf(booking);
+    if (role !== 'session') return wishes.get(booking);
+    const shares = budgets
+      .filter(({ first, last }) => first <= day.offset && day.offset <= last)
+      .map((budget) => shareOfBudget(booking, budget));
+    const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
+    const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));
+    if (budgetMin >= wishMin) return wishes.get(booking);
+    return budgetMin < LEAST_SESSION_MIN ? undefined : fit(booking, slot, budgetMin);
+  }
+
+  for (const booking of bookings) {
+    const { slot, kept, day } = booking;
+    const result = !kept && slot ? fitWithinBudgets(booking, slot) : undefined;
+    if (result) fitted.set(booking, result);
+    settled.add(booking);
+    if ((kept ?? result?.spec)?.kind === 'endurance' && !isMissed(booking, diary, request.today))
+      runs.push({ offset: day.offset, minutes: minutesOf(booking), isLong: !!(kept?.spec ?? result?.spec)?.long });
+  }
+  return fitted;
+}

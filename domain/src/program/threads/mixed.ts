@@ -1,0 +1,104 @@
+import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
+import { RACE_PART_LABELS } from '../../text/labels';
+import { itemsOf } from '../../workout/items';
+import { TAPER } from '../coachingLimits';
+import { emom, intervals, isStation, metres, reps, station } from '../notation';
+import { type Occasion, type Slot } from '../season/course';
+import { isLight, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
+
+const THREAD = 'mixed';
+/** Station practice is about rhythm, and leaves the legs fit for tomorrow. */
+const PRACTICE_RPE = 6;
+const REST_SEC = 60;
+
+const raceLoadShareOf = (week: ThreadWeek): number =>
+  stepOf(week.threads.stationRun, 'stations', week).raceLoadShare;
+
+/** Up to three weak stations share the thread, a week each. */
+export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
+  if (week.focusStations.length === 0) return [];
+  const id = turnOf(week.focusStations, week.week);
+  const step = stepOf(week.threads.weakSpot, THREAD, week);
+  const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
+  const isRelay = week.plan.division.raceCategory === 'relay';
+  const note = `${isRelay ? 'One of your two legs' : 'You have time to gain here'}. Smooth, even sets at race rhythm.`;
+  const item = station(id, step.stationShare, { raceLoadShare: raceLoadShareOf(week), rpe: PRACTICE_RPE });
+  return [intervals(RACE_PART_LABELS[id], { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC, note }, [item])];
+}
+
+export function wallBallBlock(week: ThreadWeek): BlockSpec {
+  const step = stepOf(week.threads.wallBalls, THREAD, week);
+  const note = 'Unbroken sets, to full depth. Drop your arms while the ball is in the air.';
+  const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
+  return intervals('Wall balls', { rounds, minRounds: 1, restSec: REST_SEC, note }, [
+    reps('wall_ball', step.reps, { raceLoadShare: raceLoadShareOf(week), rpe: PRACTICE_RPE }),
+  ]);
+}
+
+/** The week's circuit, in at most `mostMin`. */
+export function circuitBlock(week: ThreadWeek, mostMin: number): BlockSpec {
+  const block = turnOf(week.threads.circuits, week.week);
+  const practised = (item: ItemSpec): ItemSpec => ({
+    ...item,
+    rpe: PRACTICE_RPE,
+    ...(isStation(item.exerciseId) && { raceLoadShare: raceLoadShareOf(week) }),
+  });
+  const { timeCapSec, rounds, items } = block;
+  return {
+    ...block,
+    ...(timeCapSec && { timeCapSec: Math.min(timeCapSec, 60 * mostMin) }),
+    ...(rounds && { rounds: Math.max(1, Math.min(rounds, Math.floor(mostMin / items.length))) }),
+    items: items.map(practised),
+  };
+}
+
+const PRIMER: WorkoutSpec = {
+  family: 'race-week-primer',
+  title: 'Station primer',
+  purpose: 'A light touch of the stations, so that they feel familiar on the day.',
+  kind: 'functional',
+  focus: 'stamina',
+  hard: false,
+  blocks: [
+    emom('Primer', { rounds: 5, minRounds: 2, note: 'Crisp and easy, with plenty of rest in each minute.' }, [
+      metres('ski', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
+      metres('farmers_carry', 25, { rpe: PRACTICE_RPE }),
+      metres('row', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
+      reps('wall_ball', 8, { rpe: PRACTICE_RPE }),
+    ]),
+  ],
+};
+
+function mixedSpec(week: ThreadWeek, { day }: Occasion): WorkoutSpec {
+  if (day.daysOut <= TAPER.days) return PRIMER;
+  const weakSpots = weakSpotBlocks(week);
+  const hasWallBalls = itemsOf(weakSpots).some(({ exerciseId }) => exerciseId === 'wall_ball');
+  const lead = weakSpots[0]?.title ?? 'Wall balls';
+  return {
+    family: 'station-practice',
+    title: `${lead} and a circuit`,
+    titleSuffix: suffixOf(week),
+    purpose: 'Steady station work builds the rhythm that saves minutes in the race.',
+    kind: 'functional',
+    focus: 'stamina',
+    hard: false,
+    blocks: [
+      ...weakSpots,
+      ...(hasWallBalls ? [] : [{ ...wallBallBlock(week), optional: weakSpots.length > 0 }]),
+      circuitBlock(week, Infinity),
+      { ...turnOf(week.threads.accessories, week.week + 1), optional: true },
+    ],
+  };
+}
+
+export function mixedSlot(week: ThreadWeek): Slot {
+  const circuit = turnOf(week.threads.circuits, week.week);
+  return {
+    thread: THREAD,
+    efforts: ['moderate'],
+    needs: ['wall_ball', ...week.focusStations, ...circuit.items.map(({ exerciseId }) => exerciseId)],
+    wishMin: 45,
+    why: 'Steady practice today: skill at the stations, without tiring you for the hard days.',
+    spec: (occasion) => mixedSpec(week, occasion),
+  };
+}

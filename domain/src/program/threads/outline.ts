@@ -1,0 +1,109 @@
+import { type PlanWeek } from '../../model/plan';
+import { type Phase } from '../../model/vocabulary';
+import { BIGGEST_SIMULATION_DAYS, HALF, isWithin, PRE_TAPER } from '../coachingLimits';
+import { type Day, daysOfWeek } from '../season/calendar';
+import { type Booking } from '../season/course';
+import { shareOf } from '../season/simulations';
+
+export interface OutlineWeek extends PlanWeek {
+  /** The loading weeks before it. A lighter week and the taper stay at the last one's. */
+  position: number;
+  /** It has the benchmarks. */
+  tests: boolean;
+}
+
+export interface Outline {
+  weeks: OutlineWeek[];
+  /** The position at which every thread reaches its last step. */
+  lastPosition: number;
+}
+
+export const BASE_AIM = 'Build a base: easy distance, sound lifting and good station technique.';
+export const LIGHTER_AIM = 'A lighter week. You get fitter while you recover.';
+const AIMS = {
+  first: 'Find your starting point, and hold a little back.',
+  base: BASE_AIM,
+  build: 'The lifts and stations get heavier, and the runs between them longer.',
+  specific: 'Race pace and race loads, on what the rehearsal showed you.',
+  taper: 'Volume comes down and speed stays.',
+  race: 'Race week. Short, sharp sessions and plenty of sleep.',
+  quarter: 'Go through the whole race in miniature.',
+  half: 'Rehearse your pacing over half the race.',
+  biggest: 'Your biggest rehearsal. Treat it like race day.',
+  tuneUp: 'Freshen up for your tune-up race, and learn from it.',
+  closing: 'A lighter week, so that you are fresh for the closing test.',
+};
+
+/** Three loading weeks, then a lighter one. */
+const WAVE_WEEKS = 4;
+/** A base block stops this many steps short, since the hardest belong near a race. */
+const RACE_ONLY_STEPS = 5;
+/** The weeks from one benchmark to the next, best first. */
+const BENCHMARK_GAPS = [5, 4, 6];
+
+/** The week of the biggest simulation, or of the day that would have held it. */
+function peakWeekOf(days: readonly Day[], booked: readonly Booking[]): number {
+  const isPeak = ({ daysOut }: Day): boolean => isWithin(daysOut, BIGGEST_SIMULATION_DAYS);
+  const simulation = booked.find(({ role, day }) => role === 'simulation' && isPeak(day));
+  return (simulation?.day ?? days.filter(isPeak).at(-1))?.week ?? 1;
+}
+
+/** Counted back from `last`. A plan's second week is too early for a rest, so that one comes later. */
+function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): number[] {
+  const weeks: number[] = [];
+  for (let week = last; week > 2; week -= WAVE_WEEKS) weeks.push(week);
+  if (last % WAVE_WEEKS === 2) weeks.push(rehearsalWeeks.includes(3) ? 4 : 3);
+  return weeks;
+}
+
+function benchmarkWeeks(days: readonly Day[], isBusy: (week: number) => boolean): number[] {
+  const hasRoom = (week: number): boolean =>
+    daysOfWeek(days, week + 1).length > 0 &&
+    daysOfWeek(days, week).every(({ trains, daysOut }) => !trains || daysOut > 7 || week === 1) ;
+  const weeks = [1];
+  const lastWeek = Math.ceil(days.length / 7);
+  for (let last = 1; lastWeek - last > 6; weeks.push(last)) {
+    const options = BENCHMARK_GAPS.map((gap) => last + gap).filter(hasRoom);
+    last = options.find((week) => !isBusy(week)) ?? options[0] ?? lastWeek;
+  }
+  return weeks;
+}
+
+function rehearsalAim(booking: Booking): string {
+  if (booking.role === 'race') return AIMS.tuneUp;
+  const share = shareOf(booking);
+  return share > HALF ? AIMS.biggest : share === HALF ? AIMS.half : AIMS.quarter;
+}
+
+/** Lighter weeks are counted back from the biggest simulation, so that the athlete comes to it fresh. */
+export function outlineOf(days: readonly Day[], booked: readonly Booking[], hasRace: boolean): Outline {
+  const count = Math.ceil(days.length / 7);
+  const rehearsals = booked.filter(({ role }) => role === 'simulation' || role === 'race');
+  const rehearsalWeeks = rehearsals.map(({ day }) => day.week);
+  const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
+  const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
+  const tested = benchmarkWeeks(days, (week) => lighterWeeks.includes(week) || rehearsalWeeks.includes(week));
+
+  function phaseOf(week: number): Phase {
+    if (!hasRace) return 'base';
+    if (week > peakWeek + 1 && (days[7 * week - 5]?.daysOut ?? 0) <= PRE_TAPER.days) return 'taper';
+    if (week >= peakWeek) return 'specific';
+    return week <= Math.max(peakWeek / 2, peakWeek - 7) ? 'base' : 'build';
+  }
+  function aimOf(week: number, phase: Phase, lighter: boolean): string {
+    const rehearsal = rehearsals.find(({ day }) => day.week === week);
+    if (week === count) return hasRace ? AIMS.race : AIMS.closing;
+    if (rehearsal) return rehearsalAim(rehearsal);
+    if (lighter) return LIGHTER_AIM;
+    return week === 1 ? AIMS.first : AIMS[phase];
+  }
+
+  let position = -1;
+  const weeks = Array.from({ length: count }, (_, index): OutlineWeek => {
+    const week = index + 1;
+    const [phase, lighter] = [phaseOf(week), lighterWeeks.includes(week)];
+    if (!lighter && week <= peakWeek + 1) position++;
+    return { week, phase, lighter, aim: aimOf(week, phase, lighter), position, tests: tested.includes(week) };
+  });
+  return { weeks, lastPosition: position + (hasRace ? 0 : RACE_ONLY_STEPS) };
+}

@@ -1,0 +1,104 @@
+import { learnRunVolume, type RunVolume } from '../../athlete/learning/runVolume';
+import { USUAL_RUNNING } from '../../athlete/levels';
+import { zonesOf } from '../../athlete/paces';
+import { earliestFirst } from '../../calendar/days';
+import { clamp } from '../../model/arithmetic';
+import { type SeasonRequest } from '../season/types';
+import { positionOf, type ThreadWeek } from './week';
+
+export interface StartingVolume extends RunVolume {
+  /** It is the athlete's own, not their level's. */
+  isKnown: boolean;
+}
+
+/** The athlete's running when the plan began. What the plan adds is never counted as usual, or growth would compound. */
+export function startingVolume({ trainee, logs, startDate }: SeasonRequest): StartingVolume {
+  const runs = logs
+    .filter(({ runSec, localDate }) => runSec && localDate < startDate)
+    .sort((a, b) => earliestFirst(a.localDate, b.localDate));
+  const own = learnRunVolume(trainee, runs, startDate);
+  return { ...(own ?? USUAL_RUNNING[trainee.level]), isKnown: own !== undefined };
+}
+
+/** From no running to 20 minutes without a break. Each row is a week's. */
+// prettier-ignore
+const RUN_WALK = [
+  { bouts: 8, runMin: 1,  walkMin: 1.5 },
+  { bouts: 6, runMin: 2,  walkMin: 2 },
+  { bouts: 5, runMin: 4,  walkMin: 1.5 },
+  { bouts: 4, runMin: 6,  walkMin: 1 },
+  { bouts: 3, runMin: 8,  walkMin: 2 },
+  { bouts: 2, runMin: 12, walkMin: 2 },
+  { bouts: 2, runMin: 15, walkMin: 2 },
+];
+export type RunWalk = (typeof RUN_WALK)[number];
+
+/** Whoever can run this long without a break needs no walks, and may run a time trial. */
+export const RUNNER_FROM_MIN = 20;
+
+/** The run/walk step after so many weeks, or nothing once the athlete is past them all. */
+export function runWalkAfter(weeks: number, longestRunMin: number): RunWalk | undefined {
+  const first = RUN_WALK.findIndex(({ runMin }) => runMin >= longestRunMin);
+  return first < 0 ? undefined : RUN_WALK[first + Math.max(0, weeks)];
+}
+
+/** A loading week adds this share of the kilometres, or this many for someone who runs little. */
+const GROWTH = { share: 0.07, km: 1.5 };
+const LONG_RUN_STEP_MIN = 5;
+/** A longer run than this costs a racer more than it gives. */
+const LONGEST_USEFUL_MIN = 120;
+/** When running is the weak spot, it grows this much further. */
+const WEAK_RUNNER_PEAK = 1.4;
+
+export interface RunningAims {
+  km: number;
+  longRunMin: number;
+}
+
+/** `fromPosition` is where the plan stood when the athlete last said how much they run. */
+export function runningAimsOf(start: RunVolume, fromPosition: number, week: ThreadWeek): RunningAims {
+  const steps = Math.max(0, positionOf('long', week) - fromPosition);
+  const reach = week.isWeakRunner ? WEAK_RUNNER_PEAK : 1;
+  const grownKm = Math.max(start.weeklyKm * (1 + GROWTH.share) ** steps, start.weeklyKm + GROWTH.km * steps);
+  const ownMin = clamp(start.longestRunMin, RUNNER_FROM_MIN, LONGEST_USEFUL_MIN);
+  const peakMin = Math.max(ownMin, Math.min(LONGEST_USEFUL_MIN, reach * week.threads.peakLongRunMin));
+  return {
+    km: Math.min(grownKm, Math.max(start.weeklyKm, reach * week.threads.peakWeeklyKm)),
+    longRunMin: Math.min(peakMin, ownMin + LONG_RUN_STEP_MIN * steps),
+  };
+}
+
+export const inFives = (minutes: number): number =>
+  minutes < 10 ? Math.floor(minutes) : 5 * Math.floor(minutes / 5);
+
+/** An easy run is worth changing for from the first figure, and is no second long run. */
+const EASY_RUN_MIN = { least: 20, most: 60, ofLongRun: 0.8 };
+const MOST_SPARE_MIN = 30;
+
+export interface EasyRunning {
+  longRunMin: number;
+  /** One for each easy day that the kilometres reach to. */
+  easyRunMins: number[];
+  /** What neither could hold. */
+  spareMin: number;
+}
+
+/** Shares out the kilometres that the harder sessions leave: to the long run first. */
+export function shareEasyRunning(
+  leftKm: number,
+  longRunMin: number,
+  easyDays: number,
+  week: ThreadWeek,
+): EasyRunning {
+  let leftMin = (leftKm * zonesOf(week.plan.trainee).easy) / 60;
+  const longMin = longRunMin && inFives(clamp(leftMin + LONG_RUN_STEP_MIN / 2, RUNNER_FROM_MIN, longRunMin));
+  leftMin -= longMin;
+  const { least, most, ofLongRun } = EASY_RUN_MIN;
+  const count = clamp(Math.round(leftMin / least), 0, easyDays);
+  const eachMin = inFives(clamp(leftMin / Math.max(1, count), least, Math.max(least, Math.min(most, ofLongRun * (longMin || most)))));
+  return {
+    longRunMin: longMin,
+    easyRunMins: Array.from({ length: count }, () => eachMin),
+    spareMin: inFives(clamp(leftMin - count * eachMin, 0, MOST_SPARE_MIN)),
+  };
+}

@@ -1,0 +1,179 @@
+import { secPerUnit } from '../../athlete/speeds';
+import { exerciseOf } from '../../catalog/exercises';
+import { raceLoadKg } from '../../catalog/raceStandards';
+import { sumOf } from '../../model/arithmetic';
+import { type StationRunStep } from '../../model/threads';
+import { STATION_IDS, type StationId } from '../../model/vocabulary';
+import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
+import { stationPlan } from '../../race/stationPlan';
+import { TAPER } from '../coachingLimits';
+import { racePaceIn } from '../fitSession';
+import { forTime, isStation, run, seconds } from '../notation';
+import { raceStation, turnsNote } from '../raceWork';
+import { type Occasion, type Slot } from '../season/course';
+import { MAIN_SHARE, STATION_TEST, stationTest } from './benchmarks';
+import { pickUps, RUN_NEEDS } from './easySessions';
+import { usualKilometres } from './qualityRun';
+import { anchorBlocks } from './strength';
+import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
+
+const LEAST_RUN_M = 400;
+/** A new runner's first two weeks. */
+const FIRST_RUN_M = 200;
+const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
+/** The runs take at most this share of the week's kilometres. */
+const MOST_OF_WEEK = 0.4;
+/** More race-pace running than this makes a day hard. */
+const MODERATE_RUN_SEC = 14 * 60;
+/** A station with its own thread comes every week, at this many times the work. */
+const FOCUS_WORK = 1.5;
+/** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
+const TEAM_WORK = 1.5;
+const CHANGEOVER_SEC = 15;
+const MOST_BOOKEND_MIN = 17;
+
+const HALVES = [STATION_IDS.slice(0, 4), STATION_IDS.slice(4)];
+/** Nothing here leaves the legs sore. */
+const RACE_WEEK_STATIONS: readonly StationId[] = ['ski', 'row', 'farmers_carry', 'wall_ball'];
+const RACE_WEEK_STEP = { runs: 4, runM: 800, stationShare: 0.25 };
+
+/** The next smaller session: fewer runs, then shorter ones, then less at the stations. */
+function smaller(step: StationRunStep): StationRunStep | undefined {
+  const { runs, runM, stationShare } = step;
+  const shorterM = RUN_STEPS_M.find((metres) => metres < runM);
+  if (runs > 4) return { ...step, runs: runs - 1 };
+  if (shorterM) return { ...step, runM: shorterM, stationShare: Math.max(0.15, 0.85 * stationShare) };
+  if (stationShare > 0.15) return { ...step, stationShare: 0.75 * stationShare };
+  if (runs > 2) return { ...step, runs: runs - 1 };
+  return stationShare > 0.1 || step.restSec ? { ...step, stationShare: 0.1, restSec: 0 } : undefined;
+}
+
+function largestThat(fits: (step: StationRunStep) => boolean, step: StationRunStep): StationRunStep {
+  const next = fits(step) ? undefined : smaller(step);
+  return next ? largestThat(fits, next) : step;
+}
+
+/** The week's step, within what the athlete can run. */
+export function stationRunStepOf(week: ThreadWeek, weeklyKm: number): StationRunStep {
+  const step = stepOf(week.threads.stationRun, 'stations', week);
+  const { boutMin = Infinity } = week;
+  const boutM = (60_000 * boutMin) / racePaceIn(week.week, week.plan);
+  if (boutM < LEAST_RUN_M && week.week < 3) return { ...step, runs: 4, runM: FIRST_RUN_M, restSec: 60 };
+  const mostM = Math.max(4 * LEAST_RUN_M, MOST_OF_WEEK * 1000 * weeklyKm);
+  const { runs, runM } = largestThat(
+    (each) => each.runs * each.runM <= mostM && each.runM <= Math.max(LEAST_RUN_M, boutM),
+    step,
+  );
+  return { ...step, runs: isLight(week) ? Math.min(runs, 4) : runs, runM };
+}
+
+function stationsOf(week: ThreadWeek, { day, needsAllStations }: Occasion): readonly StationId[] {
+  const { focusStations, plan } = week;
+  if (day.daysOut <= TAPER.days) return RACE_WEEK_STATIONS;
+  const half = needsAllStations ? STATION_IDS : (HALVES[(week.week + 1) % 2] ?? []);
+  const stations = STATION_IDS.filter((id) => half.includes(id) || focusStations.includes(id));
+  const isFocus = (id: StationId): number => Number(focusStations.includes(id));
+  // A relay athlete meets their own legs fresh.
+  return plan.division.raceCategory === 'relay' ? stations.sort((a, b) => isFocus(b) - isFocus(a)) : stations;
+}
+
+/** Each run leads into a station. With more stations than runs some share one, and with fewer some come again. */
+function itemsFor(step: StationRunStep, stations: readonly StationId[], week: ThreadWeek, rehearses: boolean): ItemSpec[] {
+  const { runs, runM, stationShare, raceLoadShare, restSec } = step;
+  const { division, trainee } = week.plan;
+  const count = Math.max(runs, stations.length);
+  const crowding = Math.min(1, (runs + 1) / count);
+  const work = Array.from({ length: count }, (_, index) => {
+    const id = stations[index % stations.length] ?? 'wall_ball';
+    const focus = week.focusStations.includes(id) ? FOCUS_WORK : 1;
+    const share = stationShare * crowding * focus * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
+    const item = raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
+    return rehearses ? { ...item, note: `On race day: ${stationPlan(id, trainee, division).text}` } : item;
+  });
+  return Array.from({ length: runs }, (_, index) => [
+    run(runM, 'race'),
+    ...work.slice(Math.floor((index * count) / runs), Math.floor(((index + 1) * count) / runs)),
+    ...(restSec && index < runs - 1 ? [seconds('walk', restSec, { rpe: 2 })] : []),
+  ]).flat();
+}
+
+/** Close to the fitter's estimate, so that the fitter need not shorten a run. */
+function roughSec(items: readonly ItemSpec[], week: ThreadWeek): number {
+  const { trainee, division } = week.plan;
+  const paceSecPerKm = racePaceIn(week.week, week.plan);
+  return sumOf(
+    items.map(({ exerciseId, distanceM, reps, durationSec, raceLoadShare = 1, inTurns }) => {
+      const raceKg = isStation(exerciseId) ? raceLoadKg(exerciseId, division) : undefined;
+      const intensity = { paceSecPerKm, loadKg: raceKg && raceKg * raceLoadShare };
+      const unitSec = secPerUnit(exerciseOf(exerciseId), trainee, intensity) * (inTurns ? 2 : 1);
+      return CHANGEOVER_SEC + (durationSec ?? (distanceM ?? reps ?? 0) * unitSec);
+    }),
+  );
+}
+
+/** What the session takes on besides, when the week has no other day for it. */
+export interface Extras {
+  lifts: boolean;
+  test: boolean;
+  pickUps: boolean;
+  spareMin: number;
+}
+
+/** Roughly what each extra takes, as a share of the main work's time and at most. */
+const EXTRA = { share: 0.45, mostMin: 18 };
+
+function stationRunSpec(wished: StationRunStep, extras: Extras, week: ThreadWeek, occasion: Occasion): WorkoutSpec {
+  const { day, effort, maxMin } = occasion;
+  const isRaceWeek = day.daysOut <= TAPER.days;
+  const tests = extras.test && !isRaceWeek;
+  const before: BlockSpec[] = [
+    ...(tests ? [stationTest(week.boutMin !== undefined, day.minutes)] : []),
+    ...(extras.lifts && !tests && !day.sparesLegs ? anchorBlocks(week, 2) : []),
+    ...(extras.pickUps && !isRaceWeek && effort === 'hard' ? [pickUps()] : []),
+  ];
+  const mainMin = Math.max(MAIN_SHARE * maxMin - 1, maxMin - MOST_BOOKEND_MIN);
+  const roomSec = 60 * (mainMin - (before.length > 0 ? Math.min(EXTRA.mostMin, EXTRA.share * mainMin) : 0));
+  const runSec = (each: StationRunStep): number => (each.runs * each.runM * racePaceIn(week.week, week.plan)) / 1000;
+  const stations = stationsOf(week, occasion);
+  const step = largestThat(
+    (each) =>
+      (effort === 'hard' || runSec(each) <= MODERATE_RUN_SEC) &&
+      roughSec(itemsFor(each, stations, week, false), week) <= roomSec,
+    isRaceWeek ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) } : wished,
+  );
+  const rehearses = week.phase === 'specific' || week.phase === 'taper';
+  const note =
+    (isRaceWeek
+      ? 'Race pace and no faster, even if you feel wonderful.'
+      : 'Jog straight out of each station, and be back at race pace within 200 m.') + turnsNote(week.plan.division);
+  const block = forTime('Run into stations', { rounds: 1, note }, itemsFor(step, stations, week, rehearses));
+  const blocks = [...before, block, ...usualKilometres(isRaceWeek ? 0 : extras.spareMin)];
+  if (tests) return { ...STATION_TEST, title: 'Test, then run into stations', titleSuffix: suffixOf(week), blocks };
+  return {
+    family: 'station-run',
+    title: isRaceWeek ? 'Race-pace reminder' : 'Run into stations',
+    titleSuffix: isRaceWeek ? undefined : suffixOf(week),
+    purpose: isRaceWeek
+      ? 'A little race pace keeps you sharp while the volume drops. Stop while it feels good.'
+      : 'Running at race pace on legs that have just worked is what the race asks of you.',
+    kind: 'station_run',
+    focus: 'stamina',
+    hard: true,
+    blocks,
+  };
+}
+
+export function stationRunSlot(step: StationRunStep, extras: Extras, week: ThreadWeek): Slot {
+  return {
+    thread: 'stations',
+    efforts: ['hard', 'moderate'],
+    needs: [...RUN_NEEDS, ...STATION_IDS],
+    wishMin: 70,
+    isKey: true,
+    hasStations: true,
+    why: extras.test
+      ? 'The same test comes back every few weeks, so that you can see your progress.'
+      : 'The week’s key session: it is the race’s own demand.',
+    spec: (occasion) => stationRunSpec(step, extras, week, occasion),
+  };
+}

@@ -1,0 +1,189 @@
+import { zonesOf } from '../../athlete/paces';
+import { sumOf } from '../../model/arithmetic';
+import { type Commitment } from '../../model/profile';
+import { type Threads } from '../../model/threads';
+import { weakSpots } from '../../race/forecast';
+import { BIGGEST_SIMULATION_DAYS, HALF_SIMULATION_DAYS, isWithin, maxHardPerWeek } from '../coachingLimits';
+import { isStation, withEffortAtMost } from '../notation';
+import { weekOn } from '../planDates';
+import { relayLegsOf, simulationSpec } from '../raceWork';
+import { type Day } from '../season/calendar';
+import { type Booking, type Course, type SimulationWish, type Slot, type WeekSetting } from '../season/course';
+import { type SeasonRequest } from '../season/types';
+import { NEW_RUNNER_RPE, TRIAL_M, trialSlot } from './benchmarks';
+import { easyRunSlot, longRunSlot, offFeetSlot } from './easySessions';
+import { mixedSlot } from './mixed';
+import { outlineOf, type OutlineWeek } from './outline';
+import { qualitySlot, qualityStepOf } from './qualityRun';
+import { inFives, RUNNER_FROM_MIN, type RunWalk, runningAimsOf, type RunningAims, runWalkAfter, shareEasyRunning, startingVolume, type StartingVolume } from './runningVolume';
+import { stationRunSlot, stationRunStepOf } from './stationRun';
+import { strengthSlot } from './strength';
+import { suffixOf, type ThreadWeek } from './week';
+
+/** Days before the race: the first simulation comes a fortnight before the half, where the plan is long enough. */
+const FIRST_SIMULATION_DAYS = { least: 43, most: 56 };
+/** A plan too short for the others has one rehearsal here. */
+const LATE_SIMULATION_DAYS = { least: 10, most: 20 };
+
+export function simulationWishes(threads: Threads, days: readonly Day[], request: SeasonRequest): SimulationWish[] {
+  if (!request.hasRace) return [];
+  const { longestRunMin } = startingVolume(request);
+  const within = (span: { least: number; most: number }): Day[] =>
+    days.filter(({ daysOut }) => isWithin(daysOut, span)).reverse();
+  const pastFirstWeek = (options: readonly Day[]): Day[] => options.filter(({ week }) => week > 1);
+  const biggest = pastFirstWeek(within(BIGGEST_SIMULATION_DAYS));
+  const isShort = days.length <= 49;
+  const half = within(HALF_SIMULATION_DAYS);
+  const windows = [
+    isShort ? [] : firstDays(within(FIRST_SIMULATION_DAYS), half),
+    isShort ? pastFirstWeek(half) : half,
+    biggest.length >= 7 ? biggest : within(LATE_SIMULATION_DAYS),
+  ];
+  return threads.simulations.map((rehearsal, index) => ({
+    days: windows[index] ?? [],
+    spec: (mostShare, week = Infinity) => {
+      const spec = simulationSpec({ ...rehearsal, raceShare: Math.min(rehearsal.raceShare, mostShare) }, request.division);
+      return runWalkAfter(week - 1, longestRunMin) ? withEffortAtMost(spec, NEW_RUNNER_RPE) : spec;
+    },
+  }));
+}
+
+/** The seven days that keep the first simulation out of week 1 if they can, and out of the half's week. */
+function firstDays(options: readonly Day[], half: readonly Day[]): Day[] {
+  const halfWeek = half[0]?.week ?? 0;
+  const week = Math.min(halfWeek - 1, Math.max(2, halfWeek - 2));
+  return options.filter((day) => day.week === week);
+}
+
+type Name = 'stations' | 'strength' | 'long' | 'quality' | 'mixed' | 'easy' | 'easy-2' | 'easy-3' | 'easy-4' | 'rest';
+
+/** What a short week keeps first. */
+const BY_WORTH = {
+  running: ['stations', 'strength', 'long', 'quality', 'mixed', 'easy', 'easy-2', 'easy-3'],
+  stations: ['stations', 'strength', 'long', 'mixed', 'quality', 'easy', 'easy-2', 'easy-3'],
+  /** For an athlete whose kilometres, or whose first weeks of running, need the days. */
+  distance: ['stations', 'strength', 'long', 'quality', 'easy', 'mixed', 'easy-2', 'easy-3'],
+  raceWeek: ['stations', 'easy', 'mixed', 'easy-2', 'rest', 'easy-3', 'easy-4'],
+} satisfies Record<string, Name[]>;
+
+/** Weekly kilometres from which an athlete is ready for a second fast session, and needs a fourth run. */
+const KM_FOR = { quality: 15, distance: 40 };
+/** The running in a session's warm-up. */
+const WARM_UP_KM = 1;
+/** A known runner's week keeps at least this share of their kilometres, however few its days. */
+const KEPT_KM_SHARE = 0.7;
+const CLUB_LONG_RUN_MIN = 60;
+
+/** A class varies, so it replaces nothing. */
+function resembled({ kind, hard, minutes }: Commitment, hasPinnedLongRun: boolean): Name | undefined {
+  if (kind === 'class') return undefined;
+  if (hard) return 'quality';
+  return kind === 'run' && minutes >= CLUB_LONG_RUN_MIN && !hasPinnedLongRun ? 'long' : 'easy';
+}
+
+interface Runner {
+  start: StartingVolume;
+  aims: RunningAims;
+  runWalk: RunWalk | undefined;
+}
+
+function namesOf(week: ThreadWeek, setting: WeekSetting, { start, aims, runWalk }: Runner, request: SeasonRequest): Name[] {
+  const isRaceWeek = request.hasRace && setting.week === weekOn(request, request.raceDate);
+  const needsDays = runWalk !== undefined || start.weeklyKm >= KM_FOR.distance;
+  const leaning = needsDays ? 'distance' : week.focusStations.length > 0 && !week.isWeakRunner ? 'stations' : 'running';
+  const hasQuality = maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
+  const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
+  const usual: readonly Name[] = BY_WORTH[isRaceWeek ? 'raceWeek' : leaning];
+  return usual
+    .filter((name) => name !== 'quality' || hasQuality)
+    .slice(0, setting.dayCount)
+    .filter((name) => !replaced.includes(name) && !(name === 'stations' && setting.rehearses))
+    .slice(0, setting.freeCount);
+}
+
+function slotsFor(names: readonly Name[], week: ThreadWeek, setting: WeekSetting, runner: Runner): Slot[] {
+  const { start, aims, runWalk } = runner;
+  const { trainee } = week.plan;
+  const has = (name: Name): boolean => names.includes(name);
+  const stationStep = stationRunStepOf(week, aims.km);
+  const qualityStep = qualityStepOf(week, aims.km);
+  const committedMin = sumOf(setting.commitments.map(({ kind, minutes }) => (kind === 'run' ? minutes : 0)));
+  const fixedKm =
+    WARM_UP_KM + (stationStep.runs * stationStep.runM) / 1000 +
+    (has('quality') ? WARM_UP_KM + (week.tests ? TRIAL_M : qualityStep.repeats * qualityStep.distanceM) / 1000 : 0) +
+    (60 * committedMin) / zonesOf(trainee).easy;
+  const easyNames = names.filter((name) => name.startsWith('easy'));
+  const share = (km: number): ReturnType<typeof shareEasyRunning> =>
+    shareEasyRunning(km - fixedKm, has('long') ? aims.longRunMin : 0, easyNames.length, week);
+  const { longRunMin, easyRunMins, spareMin } = share(aims.km);
+
+  function slotOf(name: Name): Slot {
+    switch (name) {
+      case 'stations':
+        return stationRunSlot(stationStep, {
+          lifts: !has('strength') && week.phase !== 'taper',
+          test: week.tests && !has('quality'),
+          pickUps: week.lighter && !has('quality'),
+          spareMin: start.isKnown && !has('quality') ? share(KEPT_KM_SHARE * start.weeklyKm).spareMin : 0,
+        }, week);
+      case 'strength':
+        return strengthSlot({ stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk }, week);
+      case 'long':
+        return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
+      case 'quality':
+        return week.tests ? trialSlot(trainee, spareMin) : qualitySlot(qualityStep, spareMin, week);
+      case 'mixed':
+        return mixedSlot(week);
+      default: {
+        const index = easyNames.indexOf(name);
+        const runMin = runWalk && index === 0 ? RUNNER_FROM_MIN : runWalk ? undefined : easyRunMins[index];
+        return runMin ? easyRunSlot(name, { runMin, runWalk }) : offFeetSlot(name, trainee);
+      }
+    }
+  }
+  return names.map(slotOf).map((slot) =>
+    runWalk ? { ...slot, spec: (occasion) => withEffortAtMost(slot.spec(occasion), NEW_RUNNER_RPE) } : slot,
+  );
+}
+
+/** An easy run in another session's place is this share of the long run. */
+const STAND_IN_RUN_SHARE = 0.6;
+
+/** A program's threads, as the sessions that each of this athlete's weeks wants. */
+export function threadCourse(threads: Threads, days: readonly Day[], booked: readonly Booking[], request: SeasonRequest): Course {
+  const { trainee, division } = request;
+  const { weeks, lastPosition } = outlineOf(days, booked, request.hasRace);
+  const weakParts = weakSpots(trainee, division);
+  const focusStations = division.raceCategory === 'relay' ? relayLegsOf(division) : weakParts.filter(isStation);
+  const start = startingVolume(request);
+  const answeredWeek = weekOn(request, trainee.volumeAnsweredOn ?? request.startDate);
+
+  function weekOf({ week: number, shiftOf }: WeekSetting): [ThreadWeek, Runner] {
+    const runWalk = runWalkAfter(number - answeredWeek + shiftOf('long'), start.longestRunMin);
+    const week: ThreadWeek = {
+      ...(weeks[number - 1] as OutlineWeek),
+      lastPosition,
+      threads,
+      plan: request,
+      shiftOf,
+      focusStations,
+      isWeakRunner: weakParts.includes('run'),
+      boutMin: runWalk?.runMin,
+    };
+    return [week, { start, runWalk, aims: runningAimsOf(start, weeks[answeredWeek - 1]?.position ?? 0, week) }];
+  }
+
+  return {
+    weeks: weeks.map(({ week, phase, lighter, aim }) => ({ week, phase, lighter, aim })),
+    slotsOf: (setting) => {
+      const [week, runner] = weekOf(setting);
+      return slotsFor(namesOf(week, setting, runner, request), week, setting, runner);
+    },
+    easySlot: (setting) => {
+      const [, { aims, runWalk }] = weekOf(setting);
+      const runMin = Math.max(RUNNER_FROM_MIN, inFives(STAND_IN_RUN_SHARE * aims.longRunMin));
+      return easyRunSlot('easy', { runMin, runWalk });
+    },
+    takesStepsAfter: (week) => (weeks[week - 1]?.position ?? 0) < (weeks.at(-1)?.position ?? 0),
+  };
+}

@@ -1,0 +1,47 @@
+import { clamp } from '../../model/arithmetic';
+import { type Threads } from '../../model/threads';
+import { type StationId } from '../../model/vocabulary';
+import { type PlanSetting } from '../fitSession';
+import { type Outline, type OutlineWeek } from './outline';
+
+/** What a week's sessions are built from. */
+export interface ThreadWeek extends OutlineWeek, Pick<Outline, 'lastPosition'> {
+  threads: Threads;
+  plan: PlanSetting;
+  shiftOf: (thread: string) => number;
+  /** The stations with a thread of their own: the weak spots, or a relay athlete's legs. */
+  focusStations: readonly StationId[];
+  isWeakRunner: boolean;
+  /** The longest that the athlete can run without a break by now, while that is under 20 minutes. */
+  boutMin: number | undefined;
+}
+
+function rowAt<Row>(rows: readonly Row[], index: number): Row {
+  return rows[clamp(Math.round(index), 0, rows.length - 1)] as Row;
+}
+
+export const positionOf = (thread: string, week: ThreadWeek): number =>
+  Math.max(0, week.position + week.shiftOf(thread));
+
+/** A short plan skips at most this share of a table's first steps, and then takes at most two at a time. */
+const MOST_SKIPPED = 1 / 3;
+const MOST_STRIDE = 2;
+
+/** A week's row of a table. A long plan stays on some steps, and a short one passes over some. */
+export function stepOf<Row>(rows: readonly Row[], thread: string, week: ThreadWeek): Row {
+  const [last, weeks] = [rows.length - 1, Math.max(1, week.lastPosition)];
+  const first = clamp(last - MOST_STRIDE * weeks, 0, last * MOST_SKIPPED);
+  return rowAt(rows, first + positionOf(thread, week) * Math.min(MOST_STRIDE, (last - first) / weeks));
+}
+
+/** A lift takes every step, counted back from the last, so that its waves end at the lighter weeks. */
+export function liftStepOf<Row>(rows: readonly Row[], thread: string, week: ThreadWeek): Row {
+  return rowAt(rows, rows.length - 1 - week.lastPosition + positionOf(thread, week));
+}
+
+/** Rows that take turns, week by week. */
+export const turnOf = <Row>(rows: readonly Row[], week: number): Row => rowAt(rows, (week - 1) % rows.length);
+
+export const isLight = ({ lighter, phase }: OutlineWeek): boolean => lighter || phase === 'taper';
+
+export const suffixOf = ({ week }: OutlineWeek): string => `week ${week}`;

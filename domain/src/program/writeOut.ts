@@ -1,0 +1,56 @@
+import { FULL_GYM } from '../athlete/kits';
+import { traineeOf } from '../athlete/trainee';
+import { shiftDay } from '../calendar/days';
+import { type ProgramTemplate } from '../model/program';
+import { defaultTrainingDays } from './planDates';
+import { bookSeason } from './season/bookSeason';
+import { specOf } from './season/fitSeason';
+import { type SeasonRequest } from './season/types';
+
+/** Any Monday would do. */
+const START_DATE = '2027-01-04';
+/** Long enough for any session but a simulation. */
+const OPEN_SESSION_MIN = 120;
+
+/** A program whole, for a usual athlete of its level with a full gym and all the time that it asks for. */
+export function usualRequest(template: ProgramTemplate): SeasonRequest {
+  const { level, raceCategory, weeks, sessionsPerWeek } = template;
+  const athlete = { level, sex: 'women', units: 'metric', defaultDurationMin: OPEN_SESSION_MIN } as const;
+  return {
+    template,
+    trainee: traineeOf({ ...athlete, kits: [FULL_GYM] }, [], START_DATE),
+    division: { raceCategory, sex: athlete.sex },
+    startDate: START_DATE,
+    raceDate: shiftDay(START_DATE, 7 * weeks),
+    hasRace: true,
+    trainingDays: defaultTrainingDays(sessionsPerWeek),
+    tuneUps: [],
+    timeOff: [],
+    from: START_DATE,
+    today: START_DATE,
+    kept: [],
+    logs: [],
+    declined: [],
+  };
+}
+
+/** A program of threads, with the sessions and aims that a usual athlete gets from them. */
+export function writtenOut(program: Omit<ProgramTemplate, 'sessions'>): ProgramTemplate {
+  const { course, bookings } = bookSeason(usualRequest({ ...program, sessions: [] }));
+  const sessions = course.weeks.flatMap(({ week, phase, lighter }) =>
+    bookings
+      .filter(({ day }) => day.week === week)
+      .flatMap((booking, index) =>
+        booking.slot
+          ? {
+              week,
+              day: index + 1,
+              phase,
+              ...(lighter && { lighter }),
+              workoutSpec: specOf(booking, booking.slot, booking.day.minutes, bookings),
+            }
+          : [],
+      ),
+  );
+  return { ...program, sessions, weekAims: course.weeks.map(({ aim }) => aim) };
+}
