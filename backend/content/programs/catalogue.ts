@@ -1,5 +1,10 @@
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
-import { type Level, LEVELS, RACE_CATEGORIES, type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import {
+  type Level,
+  LEVELS,
+  RACE_CATEGORIES,
+  type RaceCategory,
+} from '@hyrox/domain/model/vocabulary';
 import { writtenOut } from '@hyrox/domain/program/writeOut';
 import { liftsOf } from './threads/lifts';
 import { runningOf } from './threads/running';
@@ -16,7 +21,8 @@ interface Category {
 const CATEGORIES: Record<RaceCategory, Category> = {
   open: {
     name: 'Open',
-    summary: 'Running, strength and all eight stations, building to Open loads and a race rehearsal.',
+    summary:
+      'Running, strength and all eight stations, building to Open loads and a race rehearsal.',
   },
   pro: {
     name: 'Pro',
@@ -26,7 +32,8 @@ const CATEGORIES: Record<RaceCategory, Category> = {
   },
   doubles: {
     name: 'Doubles',
-    summary: 'All 8 km of running, with short, hard turns at the stations. Train together or alone.',
+    summary:
+      'All 8 km of running, with short, hard turns at the stations. Train together or alone.',
   },
   relay: {
     name: 'Relay',
@@ -75,6 +82,8 @@ let programs: ProgramTemplate[] | undefined;
 
 /** Every category at every level, in three lengths and at two frequencies. */
 export function builtInPrograms(): ProgramTemplate[] {
-  programs ??= RACE_CATEGORIES.flatMap((category) => LEVELS.flatMap((level) => programsOf(category, level)));
+  programs ??= RACE_CATEGORIES.flatMap((category) =>
+    LEVELS.flatMap((level) => programsOf(category, level)),
+  );
   return programs;
 }

@@ -117,6 +117,7 @@ export const programTemplates = pgTable('program_templates', {
   sessions: jsonb().notNull(),
   weekAims: jsonb(),
   baseSessions: jsonb(),
+  threads: jsonb(),
   published: boolean().notNull().default(true),
   revision: text().notNull().generatedAlwaysAs(COMPUTED),
 });

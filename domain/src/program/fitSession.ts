@@ -66,8 +66,10 @@ export function racePaceIn(week: number, setting: PlanSetting): number {
   return Math.round(todaySecPerKm + (raceDaySecPerKm - todaySecPerKm) * progress);
 }
 
-export interface FittableSession
-  extends Pick<PlanSession, 'scheduledDate' | 'week' | 'budgetMin' | 'tweaks'> {
+export interface FittableSession extends Pick<
+  PlanSession,
+  'scheduledDate' | 'week' | 'budgetMin' | 'tweaks'
+> {
   spec: WorkoutSpec;
 }
 
@@ -93,13 +95,18 @@ export function fitSession(session: FittableSession, setting: PlanSetting): Work
 }
 
 /** The athlete's own class, run or game is theirs to shape, so nothing is added or replaced. */
-function commitmentBody({ title, purpose, focus, blocks }: WorkoutSpec, { level }: Trainee): WorkoutBody {
+function commitmentBody(
+  { title, purpose, focus, blocks }: WorkoutSpec,
+  { level }: Trainee,
+): WorkoutBody {
   return {
     title,
     purpose,
     focus,
     level,
-    estDurationMin: Math.round(sumOf(itemsOf(blocks).map(({ durationSec = 0 }) => durationSec)) / 60),
+    estDurationMin: Math.round(
+      sumOf(itemsOf(blocks).map(({ durationSec = 0 }) => durationSec)) / 60,
+    ),
     blocks: blocks.map((block, order) => ({ ...block, order, role: 'main' })),
   };
 }

@@ -78,7 +78,10 @@ export const amrap = blockOf('amrap');
 export const easyRunning = (title: string, minutes: number, layout: Layout = {}): BlockSpec =>
   sets(title, { rounds: 1, ...layout }, [seconds('run', minutes * 60, { paceZone: 'easy' })]);
 
-export const withItems = (spec: WorkoutSpec, change: (item: ItemSpec) => ItemSpec): WorkoutSpec => ({
+export const withItems = (
+  spec: WorkoutSpec,
+  change: (item: ItemSpec) => ItemSpec,
+): WorkoutSpec => ({
   ...spec,
   blocks: spec.blocks.map((block) => ({ ...block, items: block.items.map(change) })),
 });

@@ -71,7 +71,8 @@ const NAMES = new Map([
   [1, 'Full'],
 ]);
 const FIRST_NOTE = 'Learn the order and the standards. Press Lap after each part.';
-const HALF_NOTE = 'Go at the pace that you could hold for the whole race. Press Lap after each part.';
+const HALF_NOTE =
+  'Go at the pace that you could hold for the whole race. Press Lap after each part.';
 const BIGGEST_NOTE =
   'Your dress rehearsal. Eat your race-day meal three hours before, wear your race kit, and take the drink and gel that you will race with.';
 

@@ -15,7 +15,12 @@ const OPEN_SESSION_MIN = 120;
 /** A program whole, for a usual athlete of its level with a full gym and all the time that it asks for. */
 export function usualRequest(template: ProgramTemplate): SeasonRequest {
   const { level, raceCategory, weeks, sessionsPerWeek } = template;
-  const athlete = { level, sex: 'women', units: 'metric', defaultDurationMin: OPEN_SESSION_MIN } as const;
+  const athlete = {
+    level,
+    sex: 'women',
+    units: 'metric',
+    defaultDurationMin: OPEN_SESSION_MIN,
+  } as const;
   return {
     template,
     trainee: traineeOf({ ...athlete, kits: [FULL_GYM] }, [], START_DATE),

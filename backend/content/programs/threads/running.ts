@@ -60,7 +60,12 @@ export function runningOf(
   const rows = isRelay ? RELAY_QUALITY_RUN : QUALITY_RUN[level];
   const share = isRelay ? RELAY_PEAK_SHARE : 1;
   return {
-    qualityRun: rows.map(([repeats, distanceM, paceZone, restSec]) => ({ repeats, distanceM, paceZone, restSec })),
+    qualityRun: rows.map(([repeats, distanceM, paceZone, restSec]) => ({
+      repeats,
+      distanceM,
+      paceZone,
+      restSec,
+    })),
     peakWeeklyKm: Math.round(share * PEAKS[level].peakWeeklyKm),
     peakLongRunMin: Math.round(share * PEAKS[level].peakLongRunMin),
   };

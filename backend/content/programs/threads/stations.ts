@@ -92,7 +92,11 @@ export function stationsOf(
       raceLoadShare: shareOf(load),
       ...(restSec && { restSec }),
     })),
-    sled: SLED[level].map(([sets, distanceM, load]) => ({ sets, distanceM, raceLoadShare: shareOf(load) })),
+    sled: SLED[level].map(([sets, distanceM, load]) => ({
+      sets,
+      distanceM,
+      raceLoadShare: shareOf(load),
+    })),
     wallBalls: WALL_BALLS[level].map(([sets, reps]) => ({ sets, reps })),
     weakSpot: WEAK_SPOT[level].map(([sets, work]) => ({ sets, stationShare: work / 100 })),
     simulations: SIMULATIONS[level].map(([race, load]) => ({

@@ -38,9 +38,18 @@ export function varietyOf(level: Level): Pick<Threads, 'circuits' | 'accessories
       ]),
     ],
     accessories: [
-      sets('Pull and press', pair, [reps('db_row', 16, { rpe: 6 }), reps('db_push_press', 10, { rpe: 6 })]),
-      sets('Push and trunk', pair, [reps('push_up', by(6, 10, 15), { rpe: 6 }), seconds('side_plank', 60, { rpe: 6 })]),
-      sets('Pull and calves', pair, [reps('db_row', 20, { rpe: 6 }), reps('calf_raise', 20, { rpe: 6 })]),
+      sets('Pull and press', pair, [
+        reps('db_row', 16, { rpe: 6 }),
+        reps('db_push_press', 10, { rpe: 6 }),
+      ]),
+      sets('Push and trunk', pair, [
+        reps('push_up', by(6, 10, 15), { rpe: 6 }),
+        seconds('side_plank', 60, { rpe: 6 }),
+      ]),
+      sets('Pull and calves', pair, [
+        reps('db_row', 20, { rpe: 6 }),
+        reps('calf_raise', 20, { rpe: 6 }),
+      ]),
     ],
   };
 }

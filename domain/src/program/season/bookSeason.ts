@@ -5,7 +5,14 @@ import { simulationWishes, threadCourse } from '../threads/threadCourse';
 import { calendarOf, type Day, daysOfWeek } from './calendar';
 import { type Booking, type Course, keyOf, type Slot, type WeekSetting } from './course';
 import { commitmentBookings, keptBookings, tuneUpBookings } from './fixtures';
-import { type Diary, diaryOf, easeBackFromBreaks, type Lesson, lessonsOf, outsideLoadOf } from './lessons';
+import {
+  type Diary,
+  diaryOf,
+  easeBackFromBreaks,
+  type Lesson,
+  lessonsOf,
+  outsideLoadOf,
+} from './lessons';
 import { placeWeek } from './placeWeek';
 import { bookSimulations } from './simulations';
 import { type SeasonChange, type SeasonRequest } from './types';
@@ -55,7 +62,11 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
     commitments: commitments.map(({ commitment }) => commitment),
     rehearses: rehearsals.length > 0,
     shiftOf: (thread) =>
-      sumOf(lessons.map((each) => (!each.declined && (each.thread ?? thread) === thread ? each.steps : 0))),
+      sumOf(
+        lessons.map((each) =>
+          !each.declined && (each.thread ?? thread) === thread ? each.steps : 0,
+        ),
+      ),
   };
 
   const keptKeys = new Set(request.kept.map(({ key }) => key));
@@ -66,7 +77,9 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   for (const booking of own)
     booking.slot ??= slots.find(({ thread }) => keyOf(number, thread) === booking.key);
 
-  const fresh = commitments.filter(({ key, day }) => !keptKeys.has(key) && day.date >= request.from);
+  const fresh = commitments.filter(
+    ({ key, day }) => !keptKeys.has(key) && day.date >= request.from,
+  );
   const days = freeOf([...own, ...fresh]).filter(({ date }) => date >= request.from);
   const nextWeek = commitmentBookings(context.nextWeek, booked, request);
   const hardDays = [...booked, ...fresh, ...nextWeek]
@@ -103,7 +116,9 @@ export function bookSeason(request: SeasonRequest): Bookings {
     ...keptBookings(days, request),
     ...tuneUpBookings(days, request).filter(({ key }) => !keptKeys.has(key)),
   ];
-  const wishes = threads ? simulationWishes(threads, days, request) : writtenSimulations(days, request);
+  const wishes = threads
+    ? simulationWishes(threads, days, request)
+    : writtenSimulations(days, request);
   booked.push(...bookSimulations(wishes, days, booked, request));
   const course = threads ? threadCourse(threads, days, booked, request) : writtenCourse(request);
 
@@ -111,12 +126,27 @@ export function bookSeason(request: SeasonRequest): Bookings {
   const outsideHardDays = outside.flatMap(({ declined, offset }) => (declined ? [] : offset));
   for (const { week } of course.weeks) {
     const [own, nextWeek] = [daysOfWeek(days, week), daysOfWeek(days, week + 1)];
-    booked.push(...bookWeek(own, week, { request, course, booked, outsideHardDays, lessons, nextWeek }));
+    booked.push(
+      ...bookWeek(own, week, { request, course, booked, outsideHardDays, lessons, nextWeek }),
+    );
     if (course.takesStepsAfter(week))
-      lessons.push(...lessonsOf(own, booked.filter(({ day }) => day.week === week), diary, request));
+      lessons.push(
+        ...lessonsOf(
+          own,
+          booked.filter(({ day }) => day.week === week),
+          diary,
+          request,
+        ),
+      );
   }
   const changes = [...waysBack, ...outside, ...lessons]
     .map(({ id, week, text, declined }) => ({ id, week, text, ...(declined && { declined }) }))
     .sort((a, b) => a.week - b.week);
-  return { days, course, diary, changes, bookings: booked.sort((a, b) => a.day.offset - b.day.offset) };
+  return {
+    days,
+    course,
+    diary,
+    changes,
+    bookings: booked.sort((a, b) => a.day.offset - b.day.offset),
+  };
 }

@@ -59,7 +59,12 @@ export function budgetsOf(
   }
 
   /** Seven days at a share of another load, both with the athlete's commitments and without. */
-  const weekAt = (first: number, share: number, loadOf: () => Load | undefined, least = 0): Budget => ({
+  const weekAt = (
+    first: number,
+    share: number,
+    loadOf: () => Load | undefined,
+    least = 0,
+  ): Budget => ({
     first,
     last: first + 6,
     maxMin: () => {

@@ -59,7 +59,8 @@ export function specOf(
 
 /** Race week's sharpener has only light stations, so it does not count. */
 const carriesStations = ({ slot, kept, day }: Booking): boolean =>
-  day.daysOut > 7 && (kept ? kept.thread === 'stations' || kept.kind === 'simulation' : !!slot?.hasStations);
+  day.daysOut > 7 &&
+  (kept ? kept.thread === 'stations' || kept.kind === 'simulation' : !!slot?.hasStations);
 
 /** Fits the sessions in date order, each to its share of the budgets that it falls in. */
 export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking, Fitted> {
@@ -73,14 +74,21 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
   function longRunLimitOn(offset: number): number {
     const recent = runs.filter((run) => offset - run.offset <= LONG_RUN_MEMORY_DAYS);
     const startsFromOwn = offset < LONG_RUN_MEMORY_DAYS && !runs.some(({ isLong }) => isLong);
-    const longestMin = Math.max(startsFromOwn ? ownLongestMin : 0, ...recent.map((run) => run.minutes));
+    const longestMin = Math.max(
+      startsFromOwn ? ownLongestMin : 0,
+      ...recent.map((run) => run.minutes),
+    );
     return longRunLimitMin(longestMin || Math.min(ownLongestMin, RESTART_RUN_MIN));
   }
 
   function fit(booking: Booking, slot: Slot, budgetMin?: number): Fitted {
     const { date, week, minutes } = booking.day;
     const spec = specOf(booking, slot, budgetMin ?? minutes, bookings);
-    return { spec, budgetMin, workout: fitSession({ spec, scheduledDate: date, week, budgetMin }, request) };
+    return {
+      spec,
+      budgetMin,
+      workout: fitSession({ spec, scheduledDate: date, week, budgetMin }, request),
+    };
   }
 
   const dayLimitOf = ({ day, slot }: Booking): number =>
@@ -90,14 +98,18 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
   function wishMinOf(booking: Booking): number {
     const { slot, kept, role } = booking;
     if (!slot || (kept && role !== 'session')) return kept?.workout.estDurationMin ?? 0;
-    const wish = wishes.get(booking) ?? fit(booking, slot, role === 'session' ? dayLimitOf(booking) : undefined);
+    const wish =
+      wishes.get(booking) ??
+      fit(booking, slot, role === 'session' ? dayLimitOf(booking) : undefined);
     wishes.set(booking, wish);
     return wish.workout.estDurationMin;
   }
 
   const minutesOf = (booking: Booking): number =>
     booking.kept?.workout.estDurationMin ??
-    (settled.has(booking) ? (fitted.get(booking)?.workout.estDurationMin ?? 0) : wishMinOf(booking));
+    (settled.has(booking)
+      ? (fitted.get(booking)?.workout.estDurationMin ?? 0)
+      : wishMinOf(booking));
 
   function isTest(booking: Booking): boolean {
     if (!booking.kept) wishMinOf(booking);
@@ -144,7 +156,11 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     if (result) fitted.set(booking, result);
     settled.add(booking);
     if ((kept ?? result?.spec)?.kind === 'endurance' && !isMissed(booking, diary, request.today))
-      runs.push({ offset: day.offset, minutes: minutesOf(booking), isLong: !!(kept?.spec ?? result?.spec)?.long });
+      runs.push({
+        offset: day.offset,
+        minutes: minutesOf(booking),
+        isLong: !!(kept?.spec ?? result?.spec)?.long,
+      });
   }
   return fitted;
 }

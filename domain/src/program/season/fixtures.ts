@@ -57,7 +57,8 @@ export function tuneUpBookings(days: readonly Day[], request: SeasonRequest): Bo
 const MAX_NAME_LENGTH = 60;
 
 function commitmentSpec({ title, kind, minutes, hard }: Commitment): WorkoutSpec {
-  const exerciseId = kind === 'run' ? 'run' : ownExerciseId(title.slice(0, MAX_NAME_LENGTH) || kind, 'durationSec');
+  const exerciseId =
+    kind === 'run' ? 'run' : ownExerciseId(title.slice(0, MAX_NAME_LENGTH) || kind, 'durationSec');
   const item = seconds(exerciseId, Math.min(60 * minutes, MAX_ITEM_SEC), {
     rpe: hard ? 8 : 5,
     ...(kind === 'run' && !hard && { paceZone: 'easy' }),

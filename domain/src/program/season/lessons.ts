@@ -48,7 +48,9 @@ export function easeBackFromBreaks(
   request: SeasonRequest,
 ): SeasonChange[] {
   const { today, timeOff, kept } = request;
-  const doneOn = new Set(kept.flatMap((each) => (each.status === 'done' ? each.scheduledDate : [])));
+  const doneOn = new Set(
+    kept.flatMap((each) => (each.status === 'done' ? each.scheduledDate : [])),
+  );
   const isIll = ({ date }: Day): boolean =>
     timeOff.some(({ from, to, reason }) => reason === 'illness' && from <= date && date <= to);
   const changes = new Map<string, SeasonChange>();
@@ -65,7 +67,11 @@ export function easeBackFromBreaks(
     }
     idle = isActive
       ? { days: 0, off: 0, ill: 0 }
-      : { days: idle.days + 1, off: idle.off + Number(day.isOff), ill: idle.ill + Number(isIll(day)) };
+      : {
+          days: idle.days + 1,
+          off: idle.off + Number(day.isOff),
+          ill: idle.ill + Number(isIll(day)),
+        };
   }
   return [...changes.values()];
 }
@@ -76,7 +82,8 @@ function easeFrom(days: readonly Day[], first: number, breakDays: number): void 
   restrict(days, first, first, { ceiling: 'easy', reason });
   const last = first + (breakDays > 0 ? 6 : 2);
   restrict(days, first, last, { ceiling: 'moderate', share: WAY_BACK.firstWeek, reason });
-  if (breakDays >= BREAK_DAYS.long) restrict(days, first, first + 13, { share: WAY_BACK.secondWeek });
+  if (breakDays >= BREAK_DAYS.long)
+    restrict(days, first, first + 13, { share: WAY_BACK.secondWeek });
 }
 
 /** Points of effort, out of 10, by which a week must differ from its plan on average. */
@@ -96,7 +103,9 @@ function holdReason(
   diary: Diary,
   { today, trainingDays }: SeasonRequest,
 ): string | undefined {
-  const offCount = week.filter(({ isOff, weekday }) => isOff && trainingDays.includes(weekday)).length;
+  const offCount = week.filter(
+    ({ isOff, weekday }) => isOff && trainingDays.includes(weekday),
+  ).length;
   if (offCount * 2 >= trainingDays.length) return 'You had time off';
   if (week.some(({ date }) => date >= today)) return undefined;
   const missed = sessions.filter((session) => isMissed(session, diary, today)).length;
@@ -123,7 +132,13 @@ export function lessonsOf(
   if (reason) return [lesson('hold', -1, `${reason} in week ${number}, so the steps are held.`)];
   const isOver = week.every(({ date }) => date < request.today);
   if (isOver && effortGapOf(week, diary) <= -EFFORT_GAP)
-    return [lesson('early', 1, `Week ${number} felt easier than planned, so you take the next step early.`)];
+    return [
+      lesson(
+        'early',
+        1,
+        `Week ${number} felt easier than planned, so you take the next step early.`,
+      ),
+    ];
   return sessions.flatMap(({ kept, role }) => {
     if (role !== 'session' || !kept?.tooEasy || !kept.thread) return [];
     const text = `You found “${kept.workout.title}” too easy, so it takes its next step early.`;
@@ -139,7 +154,9 @@ export function outsideLoadOf(
 ): (SeasonChange & { offset: number })[] {
   return days.flatMap(({ offset, week, weekday, date }) => {
     const log = diary.get(offset)?.find(({ hard, sessionId }) => hard && !sessionId);
-    const isPlanned = request.kept.some((kept) => kept.scheduledDate === date && kept.hard && kept.status === 'done');
+    const isPlanned = request.kept.some(
+      (kept) => kept.scheduledDate === date && kept.hard && kept.status === 'done',
+    );
     if (!log || isPlanned) return [];
     const text = `${weekdayName(weekday)}’s “${log.title}” was hard, so it counts as one of the week’s hard days.`;
     return { ...changeOf({ id: `load-${date}`, week, text }, request), offset };

@@ -26,19 +26,30 @@ function lengthNotice(request: SeasonRequest): string | undefined {
     : `The first ${extra === -1 ? 'week' : `${-extra} weeks`} of the program had to go, so that it ends on your race.`;
 }
 
-function loadGapNotice(sessions: readonly AnySession[], { division, trainee }: SeasonRequest): string | undefined {
+function loadGapNotice(
+  sessions: readonly AnySession[],
+  { division, trainee }: SeasonRequest,
+): string | undefined {
   const shares = sessions
     .filter(({ kind }) => kind === 'simulation')
-    .flatMap(({ spec }) => itemsOf(spec?.blocks ?? []).map(({ raceLoadShare = 0 }) => raceLoadShare));
+    .flatMap(({ spec }) =>
+      itemsOf(spec?.blocks ?? []).map(({ raceLoadShare = 0 }) => raceLoadShare),
+    );
   const share = Math.max(0, ...shares);
   if (division.raceCategory !== 'pro' || share === 0 || share >= 1) return undefined;
   const sledText = loadText(raceLoadKg('sled_push', division) ?? 0, trainee.units);
   return `This plan rehearses the stations at ${Math.round(share * 100)}% of Pro loads, so the race will be heavier than your training: its sled push is ${sledText}. Consider racing Open first.`;
 }
 
-function sledNotice(sessions: readonly AnySession[], { trainee }: SeasonRequest): string | undefined {
+function sledNotice(
+  sessions: readonly AnySession[],
+  { trainee }: SeasonRequest,
+): string | undefined {
   const training = sessions.filter(({ kind }) => kind !== 'race');
-  if (training.some(({ scheduledDate }) => kitOn(trainee, scheduledDate).equipment.includes('sled'))) return undefined;
+  if (
+    training.some(({ scheduledDate }) => kitOn(trainee, scheduledDate).equipment.includes('sled'))
+  )
+    return undefined;
   const week = training.filter(({ kind }) => kind === 'simulation').at(-2)?.week;
   return week
     ? `You have no sled, so your heaviest kit stands in. One gym visit by week ${week}, to push and pull race weight, would pay.`
@@ -50,21 +61,35 @@ const LONG_DAY_MIN = 60;
 const LONGER_BY_MIN = 15;
 
 /** When the athlete's week is too small for their race, says so, and names the one change that would help most. */
-export function smallWeekNotice(trainee: Trainee, trainingDays: readonly number[], level: Level): string | undefined {
+export function smallWeekNotice(
+  trainee: Trainee,
+  trainingDays: readonly number[],
+  level: Level,
+): string | undefined {
   const commitments = trainee.commitments ?? [];
   const free = trainingDays.filter((day) => !commitments.some(({ weekday }) => weekday === day));
-  const weekMin = sumOf([...free.map((day) => minutesOn(trainee, day)), ...commitments.map(({ minutes }) => minutes)]);
+  const weekMin = sumOf([
+    ...free.map((day) => minutesOn(trainee, day)),
+    ...commitments.map(({ minutes }) => minutes),
+  ]);
   const { least } = PEAK_GUIDE_MIN[level];
   if (free.length >= 3 && weekMin >= 0.85 * least) return undefined;
-  const [longest = 6] = [...free].sort((a, b) => minutesOn(trainee, b) - minutesOn(trainee, a) || b - a);
+  const [longest = 6] = [...free].sort(
+    (a, b) => minutesOn(trainee, b) - minutesOn(trainee, a) || b - a,
+  );
   const longestMin = minutesOn(trainee, longest);
   const longDayMin = Math.max(LONG_DAY_MIN, runningOf(trainee).longestRunMin + LONGER_BY_MIN);
   let change = `${LONGER_BY_MIN} more minutes on each day`;
-  if (free.length < 3) change = free.length === 2 ? 'a third day, for the long run' : 'one more day of your own';
-  else if (longestMin < LONG_DAY_MIN) change = `${longDayMin} minutes on ${weekdayName(longest)}, for the long run`;
+  if (free.length < 3)
+    change = free.length === 2 ? 'a third day, for the long run' : 'one more day of your own';
+  else if (longestMin < LONG_DAY_MIN)
+    change = `${longDayMin} minutes on ${weekdayName(longest)}, for the long run`;
   else if (free.length < 5) change = 'one more day a week';
   const aim = trainee.goalSec ? 'your goal' : 'this race';
-  const size = weekMin < least ? `${minutesText(weekMin)}, where ${minutesText(least)} is usual at this level` : countOf(free.length, 'training day');
+  const size =
+    weekMin < least
+      ? `${minutesText(weekMin)}, where ${minutesText(least)} is usual at this level`
+      : countOf(free.length, 'training day');
   return `Your week is small for ${aim}: ${size}. The one change that would help most is ${change}.`;
 }
 

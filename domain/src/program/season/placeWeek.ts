@@ -74,7 +74,12 @@ function optionsOf(slot: Slot, days: readonly Day[], longRunDay: number | undefi
       const options = allowed.map((effort): Option => {
         const eased = effort === slot.efforts[0] ? 0 : COST.moderate;
         const weight = slot.hasStations ? STATIONS_WEIGHT : 1;
-        return { slot, day, effort, cost: kitCost + dayCost(slot, day, longRunDay) + eased * weight };
+        return {
+          slot,
+          day,
+          effort,
+          cost: kitCost + dayCost(slot, day, longRunDay) + eased * weight,
+        };
       });
       const needsWayOut = allowed.every((effort) => effort === 'hard');
       return needsWayOut

@@ -43,14 +43,20 @@ function bestDay(days: readonly Day[], raceShare: number, request: SeasonRequest
 
 function mostShareOn(day: Day, booked: readonly Booking[], request: SeasonRequest): number {
   const done = booked
-    .filter(({ role, day: { offset } }) => offset < day.offset && (role === THREAD || role === 'race'))
+    .filter(
+      ({ role, day: { offset } }) => offset < day.offset && (role === THREAD || role === 'race'),
+    )
     .filter(({ kept, day: { date } }) => wasOrWillBeDone(kept?.status, date, request))
     .map((booking) => (booking.role === 'race' ? 1 : shareOf(booking)));
   const isCapped = day.share < 1 || day.daysOut <= PRE_TAPER.days;
   return Math.min(isCapped ? HALF : 1, Math.max(0, ...done) + MOST_STEP_UP);
 }
 
-function wasOrWillBeDone(status: string | undefined, date: string, request: SeasonRequest): boolean {
+function wasOrWillBeDone(
+  status: string | undefined,
+  date: string,
+  request: SeasonRequest,
+): boolean {
   if (status === 'done' || status === 'skipped') return status === 'done';
   return date >= request.today || request.logs.some(({ localDate }) => localDate === date);
 }

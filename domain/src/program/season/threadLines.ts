@@ -23,23 +23,39 @@ const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exe
 const anchorOf = (main: readonly Block[], index: number): Block | undefined =>
   main.filter(({ items }) => items[0]?.anchor)[index];
 
-const readLift = (index: number, units: Units): Reading => (main) => {
-  const block = anchorOf(main, index);
-  const { reps = 0, loadKg } = block?.items[0] ?? {};
-  const load = loadKg ? ` at ${loadText(loadKg, units)}` : '';
-  // Weight counts before reps, as it does for the athlete.
-  return block && { text: `${block.rounds ?? 1} × ${reps}${load}`, value: loadKg ? loadKg + reps / 100 : reps };
-};
+const readLift =
+  (index: number, units: Units): Reading =>
+  (main) => {
+    const block = anchorOf(main, index);
+    const { reps = 0, loadKg } = block?.items[0] ?? {};
+    const load = loadKg ? ` at ${loadText(loadKg, units)}` : '';
+    // Weight counts before reps, as it does for the athlete.
+    return (
+      block && {
+        text: `${block.rounds ?? 1} × ${reps}${load}`,
+        value: loadKg ? loadKg + reps / 100 : reps,
+      }
+    );
+  };
 
-const readRuns = (thread: string, units: Units): Reading => (main, session) => {
-  const block = main.find(({ items }) => items.some(({ paceZone }) => paceZone && paceZone !== 'easy') && (thread === 'quality' || items.length > 3));
-  const runs = block?.items.filter((item) => exerciseOf(item.exerciseId).category === 'run' && item.distanceM) ?? [];
-  const { distanceM, paceSecPerKm } = runs[0] ?? {};
-  if (session.thread !== thread || !distanceM) return undefined;
-  const count = runs.length * (block?.rounds ?? 1);
-  const pace = paceSecPerKm ? ` at ${paceText(paceSecPerKm, units)}` : '';
-  return { text: `${count} × ${targetDistanceText(distanceM)}${pace}`, value: count * distanceM };
-};
+const readRuns =
+  (thread: string, units: Units): Reading =>
+  (main, session) => {
+    const block = main.find(
+      ({ items }) =>
+        items.some(({ paceZone }) => paceZone && paceZone !== 'easy') &&
+        (thread === 'quality' || items.length > 3),
+    );
+    const runs =
+      block?.items.filter(
+        (item) => exerciseOf(item.exerciseId).category === 'run' && item.distanceM,
+      ) ?? [];
+    const { distanceM, paceSecPerKm } = runs[0] ?? {};
+    if (session.thread !== thread || !distanceM) return undefined;
+    const count = runs.length * (block?.rounds ?? 1);
+    const pace = paceSecPerKm ? ` at ${paceText(paceSecPerKm, units)}` : '';
+    return { text: `${count} × ${targetDistanceText(distanceM)}${pace}`, value: count * distanceM };
+  };
 
 const readLongRun: Reading = (main, { thread, workout }) => {
   if (thread !== 'long') return undefined;
@@ -51,19 +67,30 @@ const readLongRun: Reading = (main, { thread, workout }) => {
     : { text: `${workout.estDurationMin} min`, value: workout.estDurationMin };
 };
 
-const readSled = (units: Units): Reading => (main, { thread }) => {
-  const loadKg = itemsOf(main).find(({ exerciseId }) => exerciseId === 'sled_push')?.loadKg;
-  return thread === 'strength' && loadKg ? { text: loadText(loadKg, units), value: loadKg } : undefined;
-};
+const readSled =
+  (units: Units): Reading =>
+  (main, { thread }) => {
+    const loadKg = itemsOf(main).find(({ exerciseId }) => exerciseId === 'sled_push')?.loadKg;
+    return thread === 'strength' && loadKg
+      ? { text: loadText(loadKg, units), value: loadKg }
+      : undefined;
+  };
 
-const readStation = (part: RacePart): Reading => (main) => {
-  const block = main.find(({ format, items }) => format === 'interval' && items.every((item) => partOf(item) === part));
-  const { reps, distanceM, durationSec } = block?.items[0] ?? {};
-  const amount = reps ?? distanceM ?? durationSec;
-  if (!block || !amount) return undefined;
-  const { rounds = 1 } = block;
-  return { text: `${rounds} × ${amount}${reps ? '' : distanceM ? ' m' : ' s'}`, value: rounds * amount };
-};
+const readStation =
+  (part: RacePart): Reading =>
+  (main) => {
+    const block = main.find(
+      ({ format, items }) => format === 'interval' && items.every((item) => partOf(item) === part),
+    );
+    const { reps, distanceM, durationSec } = block?.items[0] ?? {};
+    const amount = reps ?? distanceM ?? durationSec;
+    if (!block || !amount) return undefined;
+    const { rounds = 1 } = block;
+    return {
+      text: `${rounds} × ${amount}${reps ? '' : distanceM ? ' m' : ' s'}`,
+      value: rounds * amount,
+    };
+  };
 
 function liftSource(exerciseId: string, { trainee }: SeasonRequest): string {
   const lift = liftOf(exerciseOf(exerciseId), trainee);
@@ -81,7 +108,10 @@ function longRunSource(request: SeasonRequest): string {
     : `From your longest run of ${longestRunMin} min, and your ${totalDistanceText(1000 * weeklyKm, request.trainee.units)} a week.`;
 }
 
-export function threadLinesOf(sessions: readonly AnySession[], request: SeasonRequest): ThreadLine[] {
+export function threadLinesOf(
+  sessions: readonly AnySession[],
+  request: SeasonRequest,
+): ThreadLine[] {
   const { trainee, division } = request;
   const { units, goalSec } = trainee;
   const training = sessions.map((session) => ({ session, main: mainBlocksOf(session.workout) }));
@@ -98,28 +128,51 @@ export function threadLinesOf(sessions: readonly AnySession[], request: SeasonRe
   }
 
   const lifts = ['squat', 'hinge'].flatMap((id, index) => {
-    const exerciseId = training.flatMap(({ main }) => anchorOf(main, index)?.items[0]?.exerciseId ?? []).at(-1);
+    const exerciseId = training
+      .flatMap(({ main }) => anchorOf(main, index)?.items[0]?.exerciseId ?? [])
+      .at(-1);
     if (!exerciseId) return [];
     const read = readLift(index, units);
-    return lineOf(id, exerciseOf(exerciseId).name, liftSource(exerciseId, request), (main, session) =>
-      anchorOf(main, index)?.items[0]?.exerciseId === exerciseId ? read(main, session) : undefined,
+    return lineOf(
+      id,
+      exerciseOf(exerciseId).name,
+      liftSource(exerciseId, request),
+      (main, session) =>
+        anchorOf(main, index)?.items[0]?.exerciseId === exerciseId
+          ? read(main, session)
+          : undefined,
     );
   });
   const { source, fiveKmSec } = runningOf(trainee);
   const paceSource = source === 'level' ? 'your level' : `a 5 km time of ${clockText(fiveKmSec)}`;
-  const toward = goalSec ? `your goal of ${clockText(goalSec)}, as far as it is in reach` : 'your forecast';
+  const toward = goalSec
+    ? `your goal of ${clockText(goalSec)}, as far as it is in reach`
+    : 'your forecast';
   const weakParts = weakSpots(trainee, division);
-  const weakSource = trainee.weakSpots?.length ? 'You named it as a weak spot.' : 'You have most time to gain here.';
+  const weakSource = trainee.weakSpots?.length
+    ? 'You named it as a weak spot.'
+    : 'You have most time to gain here.';
   const qualitySource = `Paces from ${paceSource}.${weakParts.includes('run') ? ` ${weakSource}` : ''}`;
-  const stations = new Set<RacePart>([...weakParts.filter(isStation), ...(division.relayLegs ?? []), 'wall_ball']);
+  const stations = new Set<RacePart>([
+    ...weakParts.filter(isStation),
+    ...(division.relayLegs ?? []),
+    'wall_ball',
+  ]);
   const stationSource = (part: RacePart): string =>
     weakParts.includes(part) ? weakSource : 'Sets grow toward the race’s amount.';
   return [
     ...lifts,
-    ...lineOf('stations', 'Run into stations', `Race pace moves from today’s toward ${toward}.`, readRuns('stations', units)),
+    ...lineOf(
+      'stations',
+      'Run into stations',
+      `Race pace moves from today’s toward ${toward}.`,
+      readRuns('stations', units),
+    ),
     ...lineOf('long', 'Long run', longRunSource(request), readLongRun),
     ...lineOf('quality', 'Quality run', qualitySource, readRuns('quality', units)),
     ...lineOf('sled', 'Sled push', 'From your division’s race load.', readSled(units)),
-    ...[...stations].flatMap((part) => lineOf(part, RACE_PART_LABELS[part], stationSource(part), readStation(part))),
+    ...[...stations].flatMap((part) =>
+      lineOf(part, RACE_PART_LABELS[part], stationSource(part), readStation(part)),
+    ),
   ];
 }

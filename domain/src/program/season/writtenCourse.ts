@@ -25,20 +25,32 @@ function withLegs(block: BlockSpec, division: Division): BlockSpec {
     if (!isStation(exerciseId)) return item;
     const leg = relayLegsOf(division)[written.indexOf(exerciseId)] ?? exerciseId;
     const work = reps ?? distanceM;
-    return work ? station(leg, work / STATION_STANDARDS[exerciseId].amount, detail) : { ...item, exerciseId: leg };
+    return work
+      ? station(leg, work / STATION_STANDARDS[exerciseId].amount, detail)
+      : { ...item, exerciseId: leg };
   });
   return { ...block, items };
 }
 
-function specFor({ workoutSpec, aloneSpec, legBlock }: TemplateSession, division: Division): WorkoutSpec {
+function specFor(
+  { workoutSpec, aloneSpec, legBlock }: TemplateSession,
+  division: Division,
+): WorkoutSpec {
   const spec = (division.trainsAlone && aloneSpec) || workoutSpec;
-  const blocks = spec.blocks.map((block, index) => (index === legBlock ? withLegs(block, division) : block));
+  const blocks = spec.blocks.map((block, index) =>
+    index === legBlock ? withLegs(block, division) : block,
+  );
   return { ...spec, blocks };
 }
 
 /** Weeks in front of the program, counted back from its first so that the lighter ones keep their rhythm. */
-function baseSessionsOf({ baseSessions, sessions }: ProgramTemplate, weeksBefore: number): TemplateSession[] {
-  const pool = baseSessions?.length ? baseSessions : sessions.filter(({ phase, week }) => phase === 'base' || week === 1);
+function baseSessionsOf(
+  { baseSessions, sessions }: ProgramTemplate,
+  weeksBefore: number,
+): TemplateSession[] {
+  const pool = baseSessions?.length
+    ? baseSessions
+    : sessions.filter(({ phase, week }) => phase === 'base' || week === 1);
   const length = Math.max(...pool.map(({ week }) => week));
   const own = length - ((weeksBefore - 1) % length);
   return pool.filter(({ week, workoutSpec }) => week === own && workoutSpec.kind !== 'simulation');
@@ -67,7 +79,9 @@ export function writtenSimulations(days: readonly Day[], request: SeasonRequest)
       .map((spec) => ({
         days: daysOfWeek(days, week).reverse(),
         spec: (raceShare: number) =>
-          (spec.raceShare ?? 0) <= raceShare ? spec : simulationSpec({ raceShare, raceLoadShare: 0.9 }, request.division),
+          (spec.raceShare ?? 0) <= raceShare
+            ? spec
+            : simulationSpec({ raceShare, raceLoadShare: 0.9 }, request.division),
       })),
   );
 }
@@ -89,7 +103,9 @@ function slotOf(session: TemplateSession, { division }: SeasonRequest): Slot {
   const { kind, purpose, long } = spec;
   const items = itemsOf(spec.blocks);
   const isEasy = kind === 'endurance' || kind === 'recovery';
-  const hasFastRuns = items.some(({ paceZone }) => paceZone === 'threshold' || paceZone === 'interval');
+  const hasFastRuns = items.some(
+    ({ paceZone }) => paceZone === 'threshold' || paceZone === 'interval',
+  );
   const canEase = !hasFastRuns && kind !== 'benchmark' && kind !== 'run_intervals';
   return {
     thread: `day-${session.day}`,
@@ -109,7 +125,12 @@ function outlineOf(week: number, request: SeasonRequest): PlanWeek {
   const sessions = sessionsIn(week, request);
   const lighter = week > 1 && sessions.some((session) => session.lighter);
   if (own < 1) return { week, phase: 'base', lighter, aim: lighter ? LIGHTER_AIM : BASE_AIM };
-  return { week, phase: sessions[0]?.phase ?? 'base', lighter, aim: request.template.weekAims?.[own - 1] ?? '' };
+  return {
+    week,
+    phase: sessions[0]?.phase ?? 'base',
+    lighter,
+    aim: request.template.weekAims?.[own - 1] ?? '',
+  };
 }
 
 const EASY_RUN_MIN = 30;
@@ -127,7 +148,9 @@ export function writtenCourse(request: SeasonRequest): Course {
         .filter(({ workoutSpec }) => workoutSpec.kind !== 'simulation')
         .sort((a, b) => worthOf(a) - worthOf(b))
         .map((session) => slotOf(session, request));
-      const extra = Array.from({ length: freeCount }, (_, index) => easy(`easy-${index + 1}`, week));
+      const extra = Array.from({ length: freeCount }, (_, index) =>
+        easy(`easy-${index + 1}`, week),
+      );
       return [...written, ...extra].slice(0, freeCount);
     },
     easySlot: ({ week }) => easy('easy', week),

@@ -11,7 +11,8 @@ const EASY = { focus: 'endurance', hard: false } as const;
 
 export function runWalkBlock({ bouts, runMin, walkMin }: RunWalk, maxMin: number): BlockSpec {
   const fitting = Math.min(bouts, Math.floor((maxMin + walkMin) / (runMin + walkMin)));
-  if (fitting < 2) return easyRunning('Easy run', Math.max(1, Math.min(runMin, Math.floor(maxMin))));
+  if (fitting < 2)
+    return easyRunning('Easy run', Math.max(1, Math.min(runMin, Math.floor(maxMin))));
   const runWalk = { runSec: 60 * runMin, walkSec: 60 * walkMin };
   const note = 'Run slowly enough to talk. The walks are part of the training.';
   return sets('Run and walk', { rounds: 1, note }, [
@@ -24,8 +25,15 @@ export interface EasyRun {
   runWalk?: RunWalk;
 }
 
-const easyBlock = ({ runMin, runWalk }: EasyRun, maxMin: number, title: string, note?: string): BlockSpec =>
-  runWalk ? runWalkBlock(runWalk, maxMin) : easyRunning(title, Math.min(runMin, inFives(maxMin)), { note });
+const easyBlock = (
+  { runMin, runWalk }: EasyRun,
+  maxMin: number,
+  title: string,
+  note?: string,
+): BlockSpec =>
+  runWalk
+    ? runWalkBlock(runWalk, maxMin)
+    : easyRunning(title, Math.min(runMin, inFives(maxMin)), { note });
 
 const RUN_WALK_HEADING = {
   title: 'Run and walk',
@@ -69,7 +77,12 @@ const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 export const pickUps = (): BlockSpec =>
   intervals(
     'Race-pace pick-ups',
-    { rounds: PICK_UPS.rounds, restSec: PICK_UPS.restSec, minRounds: 2, note: 'Race pace and no faster. Walk between.' },
+    {
+      rounds: PICK_UPS.rounds,
+      restSec: PICK_UPS.restSec,
+      minRounds: 2,
+      note: 'Race pace and no faster. Walk between.',
+    },
     [run(PICK_UPS.distanceM, 'race')],
   );
 
@@ -89,7 +102,8 @@ function easyRun(easy: EasyRun, occasion: Occasion): WorkoutSpec {
   const { day, maxMin } = occasion;
   if (day.daysOut <= TAPER.days && day.ceiling !== 'easy') return raceWeekRun(easy, occasion);
   const isShakeOut = day.sparesLegs && day.ceiling === 'easy';
-  const mostMin = day.ceiling === 'easy' ? RECOVERY_MIN[isShakeOut ? 'dayBefore' : 'other'] : Infinity;
+  const mostMin =
+    day.ceiling === 'easy' ? RECOVERY_MIN[isShakeOut ? 'dayBefore' : 'other'] : Infinity;
   const title = isShakeOut ? 'Shake-out run' : day.ceiling === 'easy' ? 'Recovery run' : 'Easy run';
   return {
     ...EASY,
@@ -127,8 +141,9 @@ export function offFeetSlot(thread: string, limits: Parameters<typeof isRuledOut
     why: 'Your legs have had their running for the week, so today spares them.',
     spec: ({ day, maxMin }) => {
       const exercise =
-        OFF_FEET.map(exerciseOf).find((each) => canDo(each, day.kit) && !isRuledOut(each, limits)) ??
-        exerciseOf('brisk_walk');
+        OFF_FEET.map(exerciseOf).find(
+          (each) => canDo(each, day.kit) && !isRuledOut(each, limits),
+        ) ?? exerciseOf('brisk_walk');
       const minutes = Math.max(3, Math.min(OFF_FEET_MIN, inFives(maxMin - 6)));
       return {
         ...EASY,
@@ -136,7 +151,9 @@ export function offFeetSlot(thread: string, limits: Parameters<typeof isRuledOut
         title: 'Easy cardio',
         purpose: 'Gentle work that helps you recover, with no pounding.',
         kind: 'recovery',
-        blocks: [sets(exercise.name, { rounds: 1 }, [seconds(exercise.id, 60 * minutes, { rpe: 3 })])],
+        blocks: [
+          sets(exercise.name, { rounds: 1 }, [seconds(exercise.id, 60 * minutes, { rpe: 3 })]),
+        ],
       };
     },
   };

@@ -22,8 +22,17 @@ export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
   const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
   const isRelay = week.plan.division.raceCategory === 'relay';
   const note = `${isRelay ? 'One of your two legs' : 'You have time to gain here'}. Smooth, even sets at race rhythm.`;
-  const item = station(id, step.stationShare, { raceLoadShare: raceLoadShareOf(week), rpe: PRACTICE_RPE });
-  return [intervals(RACE_PART_LABELS[id], { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC, note }, [item])];
+  const item = station(id, step.stationShare, {
+    raceLoadShare: raceLoadShareOf(week),
+    rpe: PRACTICE_RPE,
+  });
+  return [
+    intervals(
+      RACE_PART_LABELS[id],
+      { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC, note },
+      [item],
+    ),
+  ];
 }
 
 export function wallBallBlock(week: ThreadWeek): BlockSpec {
@@ -60,12 +69,16 @@ const PRIMER: WorkoutSpec = {
   focus: 'stamina',
   hard: false,
   blocks: [
-    emom('Primer', { rounds: 5, minRounds: 2, note: 'Crisp and easy, with plenty of rest in each minute.' }, [
-      metres('ski', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
-      metres('farmers_carry', 25, { rpe: PRACTICE_RPE }),
-      metres('row', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
-      reps('wall_ball', 8, { rpe: PRACTICE_RPE }),
-    ]),
+    emom(
+      'Primer',
+      { rounds: 5, minRounds: 2, note: 'Crisp and easy, with plenty of rest in each minute.' },
+      [
+        metres('ski', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
+        metres('farmers_carry', 25, { rpe: PRACTICE_RPE }),
+        metres('row', 100, { paceZone: 'race', rpe: PRACTICE_RPE }),
+        reps('wall_ball', 8, { rpe: PRACTICE_RPE }),
+      ],
+    ),
   ],
 };
 
@@ -96,7 +109,11 @@ export function mixedSlot(week: ThreadWeek): Slot {
   return {
     thread: THREAD,
     efforts: ['moderate'],
-    needs: ['wall_ball', ...week.focusStations, ...circuit.items.map(({ exerciseId }) => exerciseId)],
+    needs: [
+      'wall_ball',
+      ...week.focusStations,
+      ...circuit.items.map(({ exerciseId }) => exerciseId),
+    ],
     wishMin: 45,
     why: 'Steady practice today: skill at the stations, without tiring you for the hard days.',
     spec: (occasion) => mixedSpec(week, occasion),

@@ -59,7 +59,7 @@ function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): numb
 function benchmarkWeeks(days: readonly Day[], isBusy: (week: number) => boolean): number[] {
   const hasRoom = (week: number): boolean =>
     daysOfWeek(days, week + 1).length > 0 &&
-    daysOfWeek(days, week).every(({ trains, daysOut }) => !trains || daysOut > 7 || week === 1) ;
+    daysOfWeek(days, week).every(({ trains, daysOut }) => !trains || daysOut > 7 || week === 1);
   const weeks = [1];
   const lastWeek = Math.ceil(days.length / 7);
   for (let last = 1; lastWeek - last > 6; weeks.push(last)) {
@@ -76,13 +76,20 @@ function rehearsalAim(booking: Booking): string {
 }
 
 /** Lighter weeks are counted back from the biggest simulation, so that the athlete comes to it fresh. */
-export function outlineOf(days: readonly Day[], booked: readonly Booking[], hasRace: boolean): Outline {
+export function outlineOf(
+  days: readonly Day[],
+  booked: readonly Booking[],
+  hasRace: boolean,
+): Outline {
   const count = Math.ceil(days.length / 7);
   const rehearsals = booked.filter(({ role }) => role === 'simulation' || role === 'race');
   const rehearsalWeeks = rehearsals.map(({ day }) => day.week);
   const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
-  const tested = benchmarkWeeks(days, (week) => lighterWeeks.includes(week) || rehearsalWeeks.includes(week));
+  const tested = benchmarkWeeks(
+    days,
+    (week) => lighterWeeks.includes(week) || rehearsalWeeks.includes(week),
+  );
 
   function phaseOf(week: number): Phase {
     if (!hasRace) return 'base';
@@ -103,7 +110,14 @@ export function outlineOf(days: readonly Day[], booked: readonly Booking[], hasR
     const week = index + 1;
     const [phase, lighter] = [phaseOf(week), lighterWeeks.includes(week)];
     if (!lighter && week <= peakWeek + 1) position++;
-    return { week, phase, lighter, aim: aimOf(week, phase, lighter), position, tests: tested.includes(week) };
+    return {
+      week,
+      phase,
+      lighter,
+      aim: aimOf(week, phase, lighter),
+      position,
+      tests: tested.includes(week),
+    };
   });
   return { weeks, lastPosition: position + (hasRace ? 0 : RACE_ONLY_STEPS) };
 }

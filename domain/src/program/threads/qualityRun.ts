@@ -18,7 +18,10 @@ export function qualityStepOf(week: ThreadWeek, weeklyKm: number): Step {
   const factor = week.isWeakRunner ? WEAK_RUNNER_REPEATS : 1;
   const affordable = Math.round((MOST_OF_WEEK * 1000 * weeklyKm) / step.distanceM);
   const repeats = Math.min(Math.round(step.repeats * factor), affordable);
-  return { ...step, repeats: Math.max(2, isLight(week) ? Math.round(repeats * LIGHT_WEEK_REPEATS) : repeats) };
+  return {
+    ...step,
+    repeats: Math.max(2, isLight(week) ? Math.round(repeats * LIGHT_WEEK_REPEATS) : repeats),
+  };
 }
 
 const THRESHOLD = {
@@ -45,7 +48,12 @@ const WORDS: Record<Step['paceZone'], typeof THRESHOLD> = {
 export const usualKilometres = (minutes: number): BlockSpec[] =>
   minutes < 10
     ? []
-    : [easyRunning('Easy run', minutes, { optional: true, note: 'This keeps your week’s running near what you are used to.' })];
+    : [
+        easyRunning('Easy run', minutes, {
+          optional: true,
+          note: 'This keeps your week’s running near what you are used to.',
+        }),
+      ];
 
 export function qualitySlot(step: Step, spareMin: number, week: ThreadWeek): Slot {
   const { title, purpose, note } = WORDS[step.paceZone];
@@ -68,7 +76,9 @@ export function qualitySlot(step: Step, spareMin: number, week: ThreadWeek): Slo
       focus: 'endurance',
       hard: true,
       blocks: [
-        intervals(title, { rounds: repeats, restSec, minRounds: 2, note }, [run(distanceM, paceZone)]),
+        intervals(title, { rounds: repeats, restSec, minRounds: 2, note }, [
+          run(distanceM, paceZone),
+        ]),
         ...usualKilometres(spareMin),
       ],
     }),

@@ -56,12 +56,22 @@ export interface RunningAims {
 }
 
 /** `fromPosition` is where the plan stood when the athlete last said how much they run. */
-export function runningAimsOf(start: RunVolume, fromPosition: number, week: ThreadWeek): RunningAims {
+export function runningAimsOf(
+  start: RunVolume,
+  fromPosition: number,
+  week: ThreadWeek,
+): RunningAims {
   const steps = Math.max(0, positionOf('long', week) - fromPosition);
   const reach = week.isWeakRunner ? WEAK_RUNNER_PEAK : 1;
-  const grownKm = Math.max(start.weeklyKm * (1 + GROWTH.share) ** steps, start.weeklyKm + GROWTH.km * steps);
+  const grownKm = Math.max(
+    start.weeklyKm * (1 + GROWTH.share) ** steps,
+    start.weeklyKm + GROWTH.km * steps,
+  );
   const ownMin = clamp(start.longestRunMin, RUNNER_FROM_MIN, LONGEST_USEFUL_MIN);
-  const peakMin = Math.max(ownMin, Math.min(LONGEST_USEFUL_MIN, reach * week.threads.peakLongRunMin));
+  const peakMin = Math.max(
+    ownMin,
+    Math.min(LONGEST_USEFUL_MIN, reach * week.threads.peakLongRunMin),
+  );
   return {
     km: Math.min(grownKm, Math.max(start.weeklyKm, reach * week.threads.peakWeeklyKm)),
     longRunMin: Math.min(peakMin, ownMin + LONG_RUN_STEP_MIN * steps),
@@ -91,11 +101,18 @@ export function shareEasyRunning(
   week: ThreadWeek,
 ): EasyRunning {
   let leftMin = (leftKm * zonesOf(week.plan.trainee).easy) / 60;
-  const longMin = longRunMin && inFives(clamp(leftMin + LONG_RUN_STEP_MIN / 2, RUNNER_FROM_MIN, longRunMin));
+  const longMin =
+    longRunMin && inFives(clamp(leftMin + LONG_RUN_STEP_MIN / 2, RUNNER_FROM_MIN, longRunMin));
   leftMin -= longMin;
   const { least, most, ofLongRun } = EASY_RUN_MIN;
   const count = clamp(Math.round(leftMin / least), 0, easyDays);
-  const eachMin = inFives(clamp(leftMin / Math.max(1, count), least, Math.max(least, Math.min(most, ofLongRun * (longMin || most)))));
+  const eachMin = inFives(
+    clamp(
+      leftMin / Math.max(1, count),
+      least,
+      Math.max(least, Math.min(most, ofLongRun * (longMin || most))),
+    ),
+  );
   return {
     longRunMin: longMin,
     easyRunMins: Array.from({ length: count }, () => eachMin),

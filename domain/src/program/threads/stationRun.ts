@@ -42,13 +42,19 @@ function smaller(step: StationRunStep): StationRunStep | undefined {
   const { runs, runM, stationShare } = step;
   const shorterM = RUN_STEPS_M.find((metres) => metres < runM);
   if (runs > 4) return { ...step, runs: runs - 1 };
-  if (shorterM) return { ...step, runM: shorterM, stationShare: Math.max(0.15, 0.85 * stationShare) };
+  if (shorterM)
+    return { ...step, runM: shorterM, stationShare: Math.max(0.15, 0.85 * stationShare) };
   if (stationShare > 0.15) return { ...step, stationShare: 0.75 * stationShare };
   if (runs > 2) return { ...step, runs: runs - 1 };
-  return stationShare > 0.1 || step.restSec ? { ...step, stationShare: 0.1, restSec: 0 } : undefined;
+  return stationShare > 0.1 || step.restSec
+    ? { ...step, stationShare: 0.1, restSec: 0 }
+    : undefined;
 }
 
-function largestThat(fits: (step: StationRunStep) => boolean, step: StationRunStep): StationRunStep {
+function largestThat(
+  fits: (step: StationRunStep) => boolean,
+  step: StationRunStep,
+): StationRunStep {
   const next = fits(step) ? undefined : smaller(step);
   return next ? largestThat(fits, next) : step;
 }
@@ -58,7 +64,8 @@ export function stationRunStepOf(week: ThreadWeek, weeklyKm: number): StationRun
   const step = stepOf(week.threads.stationRun, 'stations', week);
   const { boutMin = Infinity } = week;
   const boutM = (60_000 * boutMin) / racePaceIn(week.week, week.plan);
-  if (boutM < LEAST_RUN_M && week.week < 3) return { ...step, runs: 4, runM: FIRST_RUN_M, restSec: 60 };
+  if (boutM < LEAST_RUN_M && week.week < 3)
+    return { ...step, runs: 4, runM: FIRST_RUN_M, restSec: 60 };
   const mostM = Math.max(4 * LEAST_RUN_M, MOST_OF_WEEK * 1000 * weeklyKm);
   const { runs, runM } = largestThat(
     (each) => each.runs * each.runM <= mostM && each.runM <= Math.max(LEAST_RUN_M, boutM),
@@ -74,11 +81,18 @@ function stationsOf(week: ThreadWeek, { day, needsAllStations }: Occasion): read
   const stations = STATION_IDS.filter((id) => half.includes(id) || focusStations.includes(id));
   const isFocus = (id: StationId): number => Number(focusStations.includes(id));
   // A relay athlete meets their own legs fresh.
-  return plan.division.raceCategory === 'relay' ? stations.sort((a, b) => isFocus(b) - isFocus(a)) : stations;
+  return plan.division.raceCategory === 'relay'
+    ? stations.sort((a, b) => isFocus(b) - isFocus(a))
+    : stations;
 }
 
 /** Each run leads into a station. With more stations than runs some share one, and with fewer some come again. */
-function itemsFor(step: StationRunStep, stations: readonly StationId[], week: ThreadWeek, rehearses: boolean): ItemSpec[] {
+function itemsFor(
+  step: StationRunStep,
+  stations: readonly StationId[],
+  week: ThreadWeek,
+  rehearses: boolean,
+): ItemSpec[] {
   const { runs, runM, stationShare, raceLoadShare, restSec } = step;
   const { division, trainee } = week.plan;
   const count = Math.max(runs, stations.length);
@@ -86,9 +100,12 @@ function itemsFor(step: StationRunStep, stations: readonly StationId[], week: Th
   const work = Array.from({ length: count }, (_, index) => {
     const id = stations[index % stations.length] ?? 'wall_ball';
     const focus = week.focusStations.includes(id) ? FOCUS_WORK : 1;
-    const share = stationShare * crowding * focus * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
+    const share =
+      stationShare * crowding * focus * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
     const item = raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
-    return rehearses ? { ...item, note: `On race day: ${stationPlan(id, trainee, division).text}` } : item;
+    return rehearses
+      ? { ...item, note: `On race day: ${stationPlan(id, trainee, division).text}` }
+      : item;
   });
   return Array.from({ length: runs }, (_, index) => [
     run(runM, 'race'),
@@ -122,7 +139,12 @@ export interface Extras {
 /** Roughly what each extra takes, as a share of the main work's time and at most. */
 const EXTRA = { share: 0.45, mostMin: 18 };
 
-function stationRunSpec(wished: StationRunStep, extras: Extras, week: ThreadWeek, occasion: Occasion): WorkoutSpec {
+function stationRunSpec(
+  wished: StationRunStep,
+  extras: Extras,
+  week: ThreadWeek,
+  occasion: Occasion,
+): WorkoutSpec {
   const { day, effort, maxMin } = occasion;
   const isRaceWeek = day.daysOut <= TAPER.days;
   const tests = extras.test && !isRaceWeek;
@@ -132,23 +154,38 @@ function stationRunSpec(wished: StationRunStep, extras: Extras, week: ThreadWeek
     ...(extras.pickUps && !isRaceWeek && effort === 'hard' ? [pickUps()] : []),
   ];
   const mainMin = Math.max(MAIN_SHARE * maxMin - 1, maxMin - MOST_BOOKEND_MIN);
-  const roomSec = 60 * (mainMin - (before.length > 0 ? Math.min(EXTRA.mostMin, EXTRA.share * mainMin) : 0));
-  const runSec = (each: StationRunStep): number => (each.runs * each.runM * racePaceIn(week.week, week.plan)) / 1000;
+  const roomSec =
+    60 * (mainMin - (before.length > 0 ? Math.min(EXTRA.mostMin, EXTRA.share * mainMin) : 0));
+  const runSec = (each: StationRunStep): number =>
+    (each.runs * each.runM * racePaceIn(week.week, week.plan)) / 1000;
   const stations = stationsOf(week, occasion);
   const step = largestThat(
     (each) =>
       (effort === 'hard' || runSec(each) <= MODERATE_RUN_SEC) &&
       roughSec(itemsFor(each, stations, week, false), week) <= roomSec,
-    isRaceWeek ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) } : wished,
+    isRaceWeek
+      ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) }
+      : wished,
   );
   const rehearses = week.phase === 'specific' || week.phase === 'taper';
   const note =
     (isRaceWeek
       ? 'Race pace and no faster, even if you feel wonderful.'
-      : 'Jog straight out of each station, and be back at race pace within 200 m.') + turnsNote(week.plan.division);
-  const block = forTime('Run into stations', { rounds: 1, note }, itemsFor(step, stations, week, rehearses));
+      : 'Jog straight out of each station, and be back at race pace within 200 m.') +
+    turnsNote(week.plan.division);
+  const block = forTime(
+    'Run into stations',
+    { rounds: 1, note },
+    itemsFor(step, stations, week, rehearses),
+  );
   const blocks = [...before, block, ...usualKilometres(isRaceWeek ? 0 : extras.spareMin)];
-  if (tests) return { ...STATION_TEST, title: 'Test, then run into stations', titleSuffix: suffixOf(week), blocks };
+  if (tests)
+    return {
+      ...STATION_TEST,
+      title: 'Test, then run into stations',
+      titleSuffix: suffixOf(week),
+      blocks,
+    };
   return {
     family: 'station-run',
     title: isRaceWeek ? 'Race-pace reminder' : 'Run into stations',

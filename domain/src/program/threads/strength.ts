@@ -15,12 +15,19 @@ const REST_SEC = { lift: 120, sled: 90 };
 /** With less time than this, the lifts come first and the rest only as time allows. */
 const ROOMY_FROM_MIN = 45;
 
-function anchorBlock(title: string, lift: Threads['squat'], week: ThreadWeek, mostSets: number): BlockSpec {
+function anchorBlock(
+  title: string,
+  lift: Threads['squat'],
+  week: ThreadWeek,
+  mostSets: number,
+): BlockSpec {
   const step = liftStepOf(lift.steps, THREAD, week);
   const light = isLight(week);
   const oneRepMaxShare = step.oneRepMaxShare - (light ? LIGHT.shareLess : 0);
   const rounds = Math.min(step.sets, light ? LIGHT.sets : mostSets);
-  const note = light ? 'Crisp reps, well short of failure.' : 'End each set with about two good reps still in you.';
+  const note = light
+    ? 'Crisp reps, well short of failure.'
+    : 'End each set with about two good reps still in you.';
   return sets(title, { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC.lift, note }, [
     reps(lift.exerciseId, step.reps, { anchor: true, oneRepMaxShare, rpe: light ? 7 : 8 }),
   ]);
@@ -59,22 +66,40 @@ const FINISHER_MIN = 8;
 const optional = (block: BlockSpec): BlockSpec => ({ ...block, optional: true });
 
 /** Time decides the sets once, so that they stay the same from week to week and the loads can be compared. */
-const mostSetsIn = (minutes: number): number => (minutes < ROOMY_FROM_MIN ? 2 : minutes < 70 ? 3 : Infinity);
+const mostSetsIn = (minutes: number): number =>
+  minutes < ROOMY_FROM_MIN ? 2 : minutes < 70 ? 3 : Infinity;
 
-function strengthSpec(extras: StrengthExtras, week: ThreadWeek, { day, maxMin }: Occasion): WorkoutSpec {
+function strengthSpec(
+  extras: StrengthExtras,
+  week: ThreadWeek,
+  { day, maxMin }: Occasion,
+): WorkoutSpec {
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
   const lifts = anchorBlocks(week, mostSetsIn(day.minutes));
-  const heading = { family: THREAD, titleSuffix: suffixOf(week), focus: 'strength', hard: true } as const;
+  const heading = {
+    family: THREAD,
+    titleSuffix: suffixOf(week),
+    focus: 'strength',
+    hard: true,
+  } as const;
   const runWalk = extras.runWalk ? [runWalkBlock(extras.runWalk, maxMin / 2)] : [];
-  const weakSpots = extras.stations ? weakSpotBlocks(week).map((block) => (isRoomy ? block : optional(block))) : [];
+  const weakSpots = extras.stations
+    ? weakSpotBlocks(week).map((block) => (isRoomy ? block : optional(block)))
+    : [];
   if (week.lighter)
     return {
       ...heading,
       title: 'Sled and light lifts',
       purpose: 'Sharp sled technique and a few easy sets keep your strength while you recover.',
       kind: 'sled',
-      blocks: [sledBlock(week), ...lifts, ...runWalk, ...weakSpots.map(optional), optional(turnOf(week.threads.accessories, week.week))],
+      blocks: [
+        sledBlock(week),
+        ...lifts,
+        ...runWalk,
+        ...weakSpots.map(optional),
+        optional(turnOf(week.threads.accessories, week.week)),
+      ],
     };
   const hasCircuit = extras.stations && (week.week <= CIRCUIT_WEEKS || week.phase === 'taper');
   const sled = hasSled && isRoomy ? sledBlock(week) : optional(sledBlock(week));
@@ -101,7 +126,16 @@ export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
   return {
     thread: THREAD,
     efforts: ['hard', 'moderate'],
-    needs: [...lifts, ...lifts, ...lifts, 'sled_push', 'sled_pull', 'sled_push', 'wall_ball', ...week.focusStations],
+    needs: [
+      ...lifts,
+      ...lifts,
+      ...lifts,
+      'sled_push',
+      'sled_pull',
+      'sled_push',
+      'wall_ball',
+      ...week.focusStations,
+    ],
     wishMin: 65,
     isKey: true,
     tiresLegs: true,

@@ -3,19 +3,40 @@ import { sumOf } from '../../model/arithmetic';
 import { type Commitment } from '../../model/profile';
 import { type Threads } from '../../model/threads';
 import { weakSpots } from '../../race/forecast';
-import { BIGGEST_SIMULATION_DAYS, HALF_SIMULATION_DAYS, isWithin, maxHardPerWeek } from '../coachingLimits';
+import {
+  BIGGEST_SIMULATION_DAYS,
+  HALF_SIMULATION_DAYS,
+  isWithin,
+  maxHardPerWeek,
+} from '../coachingLimits';
 import { isStation, withEffortAtMost } from '../notation';
 import { weekOn } from '../planDates';
 import { relayLegsOf, simulationSpec } from '../raceWork';
 import { type Day } from '../season/calendar';
-import { type Booking, type Course, type SimulationWish, type Slot, type WeekSetting } from '../season/course';
+import {
+  type Booking,
+  type Course,
+  type SimulationWish,
+  type Slot,
+  type WeekSetting,
+} from '../season/course';
 import { type SeasonRequest } from '../season/types';
 import { NEW_RUNNER_RPE, TRIAL_M, trialSlot } from './benchmarks';
 import { easyRunSlot, longRunSlot, offFeetSlot } from './easySessions';
 import { mixedSlot } from './mixed';
 import { outlineOf, type OutlineWeek } from './outline';
 import { qualitySlot, qualityStepOf } from './qualityRun';
-import { inFives, RUNNER_FROM_MIN, type RunWalk, runningAimsOf, type RunningAims, runWalkAfter, shareEasyRunning, startingVolume, type StartingVolume } from './runningVolume';
+import {
+  inFives,
+  RUNNER_FROM_MIN,
+  type RunWalk,
+  runningAimsOf,
+  type RunningAims,
+  runWalkAfter,
+  shareEasyRunning,
+  startingVolume,
+  type StartingVolume,
+} from './runningVolume';
 import { stationRunSlot, stationRunStepOf } from './stationRun';
 import { strengthSlot } from './strength';
 import { suffixOf, type ThreadWeek } from './week';
@@ -25,7 +46,11 @@ const FIRST_SIMULATION_DAYS = { least: 43, most: 56 };
 /** A plan too short for the others has one rehearsal here. */
 const LATE_SIMULATION_DAYS = { least: 10, most: 20 };
 
-export function simulationWishes(threads: Threads, days: readonly Day[], request: SeasonRequest): SimulationWish[] {
+export function simulationWishes(
+  threads: Threads,
+  days: readonly Day[],
+  request: SeasonRequest,
+): SimulationWish[] {
   if (!request.hasRace) return [];
   const { longestRunMin } = startingVolume(request);
   const within = (span: { least: number; most: number }): Day[] =>
@@ -42,7 +67,10 @@ export function simulationWishes(threads: Threads, days: readonly Day[], request
   return threads.simulations.map((rehearsal, index) => ({
     days: windows[index] ?? [],
     spec: (mostShare, week = Infinity) => {
-      const spec = simulationSpec({ ...rehearsal, raceShare: Math.min(rehearsal.raceShare, mostShare) }, request.division);
+      const spec = simulationSpec(
+        { ...rehearsal, raceShare: Math.min(rehearsal.raceShare, mostShare) },
+        request.division,
+      );
       return runWalkAfter(week - 1, longestRunMin) ? withEffortAtMost(spec, NEW_RUNNER_RPE) : spec;
     },
   }));
@@ -55,7 +83,17 @@ function firstDays(options: readonly Day[], half: readonly Day[]): Day[] {
   return options.filter((day) => day.week === week);
 }
 
-type Name = 'stations' | 'strength' | 'long' | 'quality' | 'mixed' | 'easy' | 'easy-2' | 'easy-3' | 'easy-4' | 'rest';
+type Name =
+  | 'stations'
+  | 'strength'
+  | 'long'
+  | 'quality'
+  | 'mixed'
+  | 'easy'
+  | 'easy-2'
+  | 'easy-3'
+  | 'easy-4'
+  | 'rest';
 
 /** What a short week keeps first. */
 const BY_WORTH = {
@@ -75,7 +113,10 @@ const KEPT_KM_SHARE = 0.7;
 const CLUB_LONG_RUN_MIN = 60;
 
 /** A class varies, so it replaces nothing. */
-function resembled({ kind, hard, minutes }: Commitment, hasPinnedLongRun: boolean): Name | undefined {
+function resembled(
+  { kind, hard, minutes }: Commitment,
+  hasPinnedLongRun: boolean,
+): Name | undefined {
   if (kind === 'class') return undefined;
   if (hard) return 'quality';
   return kind === 'run' && minutes >= CLUB_LONG_RUN_MIN && !hasPinnedLongRun ? 'long' : 'easy';
@@ -87,11 +128,21 @@ interface Runner {
   runWalk: RunWalk | undefined;
 }
 
-function namesOf(week: ThreadWeek, setting: WeekSetting, { start, aims, runWalk }: Runner, request: SeasonRequest): Name[] {
+function namesOf(
+  week: ThreadWeek,
+  setting: WeekSetting,
+  { start, aims, runWalk }: Runner,
+  request: SeasonRequest,
+): Name[] {
   const isRaceWeek = request.hasRace && setting.week === weekOn(request, request.raceDate);
   const needsDays = runWalk !== undefined || start.weeklyKm >= KM_FOR.distance;
-  const leaning = needsDays ? 'distance' : week.focusStations.length > 0 && !week.isWeakRunner ? 'stations' : 'running';
-  const hasQuality = maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
+  const leaning = needsDays
+    ? 'distance'
+    : week.focusStations.length > 0 && !week.isWeakRunner
+      ? 'stations'
+      : 'running';
+  const hasQuality =
+    maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
   const usual: readonly Name[] = BY_WORTH[isRaceWeek ? 'raceWeek' : leaning];
   return usual
@@ -101,16 +152,26 @@ function namesOf(week: ThreadWeek, setting: WeekSetting, { start, aims, runWalk 
     .slice(0, setting.freeCount);
 }
 
-function slotsFor(names: readonly Name[], week: ThreadWeek, setting: WeekSetting, runner: Runner): Slot[] {
+function slotsFor(
+  names: readonly Name[],
+  week: ThreadWeek,
+  setting: WeekSetting,
+  runner: Runner,
+): Slot[] {
   const { start, aims, runWalk } = runner;
   const { trainee } = week.plan;
   const has = (name: Name): boolean => names.includes(name);
   const stationStep = stationRunStepOf(week, aims.km);
   const qualityStep = qualityStepOf(week, aims.km);
-  const committedMin = sumOf(setting.commitments.map(({ kind, minutes }) => (kind === 'run' ? minutes : 0)));
+  const committedMin = sumOf(
+    setting.commitments.map(({ kind, minutes }) => (kind === 'run' ? minutes : 0)),
+  );
   const fixedKm =
-    WARM_UP_KM + (stationStep.runs * stationStep.runM) / 1000 +
-    (has('quality') ? WARM_UP_KM + (week.tests ? TRIAL_M : qualityStep.repeats * qualityStep.distanceM) / 1000 : 0) +
+    WARM_UP_KM +
+    (stationStep.runs * stationStep.runM) / 1000 +
+    (has('quality')
+      ? WARM_UP_KM + (week.tests ? TRIAL_M : qualityStep.repeats * qualityStep.distanceM) / 1000
+      : 0) +
     (60 * committedMin) / zonesOf(trainee).easy;
   const easyNames = names.filter((name) => name.startsWith('easy'));
   const share = (km: number): ReturnType<typeof shareEasyRunning> =>
@@ -120,14 +181,22 @@ function slotsFor(names: readonly Name[], week: ThreadWeek, setting: WeekSetting
   function slotOf(name: Name): Slot {
     switch (name) {
       case 'stations':
-        return stationRunSlot(stationStep, {
-          lifts: !has('strength') && week.phase !== 'taper',
-          test: week.tests && !has('quality'),
-          pickUps: week.lighter && !has('quality'),
-          spareMin: start.isKnown && !has('quality') ? share(KEPT_KM_SHARE * start.weeklyKm).spareMin : 0,
-        }, week);
+        return stationRunSlot(
+          stationStep,
+          {
+            lifts: !has('strength') && week.phase !== 'taper',
+            test: week.tests && !has('quality'),
+            pickUps: week.lighter && !has('quality'),
+            spareMin:
+              start.isKnown && !has('quality') ? share(KEPT_KM_SHARE * start.weeklyKm).spareMin : 0,
+          },
+          week,
+        );
       case 'strength':
-        return strengthSlot({ stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk }, week);
+        return strengthSlot(
+          { stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk },
+          week,
+        );
       case 'long':
         return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
       case 'quality':
@@ -136,25 +205,36 @@ function slotsFor(names: readonly Name[], week: ThreadWeek, setting: WeekSetting
         return mixedSlot(week);
       default: {
         const index = easyNames.indexOf(name);
-        const runMin = runWalk && index === 0 ? RUNNER_FROM_MIN : runWalk ? undefined : easyRunMins[index];
+        const runMin =
+          runWalk && index === 0 ? RUNNER_FROM_MIN : runWalk ? undefined : easyRunMins[index];
         return runMin ? easyRunSlot(name, { runMin, runWalk }) : offFeetSlot(name, trainee);
       }
     }
   }
-  return names.map(slotOf).map((slot) =>
-    runWalk ? { ...slot, spec: (occasion) => withEffortAtMost(slot.spec(occasion), NEW_RUNNER_RPE) } : slot,
-  );
+  return names
+    .map(slotOf)
+    .map((slot) =>
+      runWalk
+        ? { ...slot, spec: (occasion) => withEffortAtMost(slot.spec(occasion), NEW_RUNNER_RPE) }
+        : slot,
+    );
 }
 
 /** An easy run in another session's place is this share of the long run. */
 const STAND_IN_RUN_SHARE = 0.6;
 
 /** A program's threads, as the sessions that each of this athlete's weeks wants. */
-export function threadCourse(threads: Threads, days: readonly Day[], booked: readonly Booking[], request: SeasonRequest): Course {
+export function threadCourse(
+  threads: Threads,
+  days: readonly Day[],
+  booked: readonly Booking[],
+  request: SeasonRequest,
+): Course {
   const { trainee, division } = request;
   const { weeks, lastPosition } = outlineOf(days, booked, request.hasRace);
   const weakParts = weakSpots(trainee, division);
-  const focusStations = division.raceCategory === 'relay' ? relayLegsOf(division) : weakParts.filter(isStation);
+  const focusStations =
+    division.raceCategory === 'relay' ? relayLegsOf(division) : weakParts.filter(isStation);
   const start = startingVolume(request);
   const answeredWeek = weekOn(request, trainee.volumeAnsweredOn ?? request.startDate);
 
@@ -170,7 +250,10 @@ export function threadCourse(threads: Threads, days: readonly Day[], booked: rea
       isWeakRunner: weakParts.includes('run'),
       boutMin: runWalk?.runMin,
     };
-    return [week, { start, runWalk, aims: runningAimsOf(start, weeks[answeredWeek - 1]?.position ?? 0, week) }];
+    return [
+      week,
+      { start, runWalk, aims: runningAimsOf(start, weeks[answeredWeek - 1]?.position ?? 0, week) },
+    ];
   }
 
   return {

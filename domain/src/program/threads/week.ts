@@ -31,7 +31,10 @@ const MOST_STRIDE = 2;
 export function stepOf<Row>(rows: readonly Row[], thread: string, week: ThreadWeek): Row {
   const [last, weeks] = [rows.length - 1, Math.max(1, week.lastPosition)];
   const first = clamp(last - MOST_STRIDE * weeks, 0, last * MOST_SKIPPED);
-  return rowAt(rows, first + positionOf(thread, week) * Math.min(MOST_STRIDE, (last - first) / weeks));
+  return rowAt(
+    rows,
+    first + positionOf(thread, week) * Math.min(MOST_STRIDE, (last - first) / weeks),
+  );
 }
 
 /** A lift takes every step, counted back from the last, so that its waves end at the lighter weeks. */
@@ -40,7 +43,8 @@ export function liftStepOf<Row>(rows: readonly Row[], thread: string, week: Thre
 }
 
 /** Rows that take turns, week by week. */
-export const turnOf = <Row>(rows: readonly Row[], week: number): Row => rowAt(rows, (week - 1) % rows.length);
+export const turnOf = <Row>(rows: readonly Row[], week: number): Row =>
+  rowAt(rows, (week - 1) % rows.length);
 
 export const isLight = ({ lighter, phase }: OutlineWeek): boolean => lighter || phase === 'taper';
 
