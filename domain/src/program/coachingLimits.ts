@@ -28,7 +28,7 @@ export const longRunLimitMin = (longestMin: number): number =>
   Math.max(Math.floor(longestMin * 1.1), longestMin + 5);
 
 export const STATION_GAP_DAYS = 14;
-export const MAX_OVER_RACE_LOAD = 1.2;
+export const MAX_OVER_RACE_LOAD = 1.3;
 
 export const QUARTER = 0.25;
 export const HALF = 0.5;
