@@ -101,3 +101,46 @@ describe('two browser tabs over one store', () => {
     expect(otherTab.logIds).toHaveLength(3);
   });
 });
+
+test('a save made while a download is stored but not yet shown does not undo that download', async () => {
+  await phone.sync();
+  const tablet = await syncedDevice(phone.signIn);
+  await tablet.save({ type: 'profile', record: { ...tablet.records.profile, fiveKmSec: 1500 } });
+  await tablet.sync();
+  await phone.store.applyPulled(api.account('sam@example.test').pull('').changes, 'other', {});
+  await phone.save({ type: 'profile', record: { ...phone.records.profile, displayName: 'Ada' } });
+  expect(phone.records.profile).toMatchObject({ displayName: 'Ada', fiveKmSec: 1500 });
+});
+
+test('bookkeeping does not bring back a log that the athlete deleted', async () => {
+  await phone.save(logChange({ deleted: true }));
+  await phone.store.save([], [logChange({ updatedAt: new Date(Date.now() + 1000).toISOString() })]);
+  expect(phone.logIds).toEqual([]);
+});
+
+test('a first download that does not fit leaves out older logs, until there is room', async () => {
+  const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
+  const logs = manyLogs(700).map(({ record }, days) =>
+    logChange({ ...record, startedAt: daysAgo(days) }),
+  );
+  for (const log of logs.toReversed()) api.account('sam@example.test').push(log);
+  await phone.save({ type: 'workout', record: aWorkout() });
+  await phone.sync();
+
+  const small = await new Device(phone.signIn).launch();
+  small.disk.maxChars = [...phone.disk.entries.values()].join('').length * 0.45;
+  await small.sync();
+  await small.save(logChange({ id: 'new' }));
+  await small.sync();
+  expect(small.records).toMatchObject({
+    profile: { displayName: 'Sam' },
+    workout: { workout: {} },
+  });
+  expect(small.view).toMatchObject({ outbox: [], logsFrom: expect.any(String) });
+  expect(await small.store.loadLogs(['new', 'log-0', 'log-182', 'log-365'])).toHaveLength(3);
+
+  small.disk.maxChars = Infinity;
+  await small.store.startOver();
+  await small.sync();
+  expect([small.logIds.length, small.view.logsFrom]).toEqual([701, undefined]);
+});

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { call, configureApi } from '../frontend/services/api/client';
 import { SyncLoop } from '../frontend/services/sync/syncLoop';
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
@@ -51,3 +52,29 @@ test('requests made during a sync become one more sync after it', async () => {
   await vi.advanceTimersByTimeAsync(10_000);
   expect(startedAtMs).toEqual([0, 100]);
 });
+
+test.each([
+  ['seconds', '30'],
+  ['a date', new Date(30_000).toUTCString()],
+])(
+  'after Retry-After in %s nothing is sent before that time, whoever asks',
+  async (_form, header) => {
+    vi.spyOn(Math, 'random').mockReturnValue(1);
+    const triedAtSec: number[] = [];
+    configureApi({
+      adapter: async () => {
+        triedAtSec.push(Date.now() / 1000);
+        throw { response: { status: 429, headers: { 'retry-after': header } } };
+      },
+    });
+    const loop = new SyncLoop(
+      () => call({ url: '/sync' }),
+      () => {},
+    );
+    await loop.request();
+    await vi.advanceTimersByTimeAsync(29_000);
+    await loop.request();
+    await vi.advanceTimersByTimeAsync(4000);
+    expect(triedAtSec).toEqual([0, 32]);
+  },
+);

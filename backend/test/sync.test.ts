@@ -85,6 +85,15 @@ describe('pushing', () => {
     expect(results.at(-2).reason).toBe('A record can be at most 1.5 MB.');
   });
 
+  it('keeps fields that it does not know, at any depth', async () => {
+    const ada = await signIn();
+    const split = { blockOrder: 0, round: 1, itemIndex: 0, elapsedSec: 61, cadence: 172 };
+    await ada.push(logs(1, { weather: { tempC: 4 }, splits: [split] }));
+    expect((await ada.pull()).changes).toMatchObject([
+      { record: { weather: { tempC: 4 }, splits: [split] } },
+    ]);
+  });
+
   it('takes the owner from the token', async () => {
     const [ada, bo] = [await signIn(), await signIn()];
     await ada.push([change('workout', { ownerId: bo.userId }), ...logs(1, { userId: bo.userId })]);
@@ -109,6 +118,20 @@ describe('conflicts', () => {
     const results = await ada.push([version(1), version(4, { title: 'last' }), version(3)]);
     expect(statuses(results)).toEqual(['superseded', 'stored', 'superseded']);
     expect((await ada.pull()).changes).toMatchObject([{ record: { title: 'last' } }]);
+  });
+
+  it('are settled fact by fact, so an earlier change to another answer is stored too', async () => {
+    const ada = await signIn();
+    const answer = (seconds, field, value) =>
+      change('profile', {
+        id: 'p',
+        [field]: value,
+        updatedAt: stamp(seconds),
+        stamps: { '*': stamp(0), [field]: stamp(seconds) },
+      });
+    const uploads = [answer(3, 'goalSec', 5400), answer(2, 'quiet', true), answer(1, 'goalSec', 1)];
+    expect(statuses(await ada.push(uploads))).toEqual(['stored', 'stored', 'superseded']);
+    expect((await ada.pull()).changes).toMatchObject([{ record: { goalSec: 5400, quiet: true } }]);
   });
 
   it('end the same way for equal stamps in either order', async () => {

@@ -171,15 +171,15 @@ describe('leaving', () => {
     expect(app.stored('workoutLog')).toHaveLength(1);
   });
 
-  test('signing out with unsynced work asks first, and the work uploads at the next sign-in', async () => {
+  test('signing out with unsynced work asks first, and the next connection uploads it and ends the session', async () => {
     const app = await logOffline();
     await open('/settings/account');
     await press('Sign out');
     await press('Sign out anyway');
+    expect(await deviceHolds('Three kilometres')).toBe(true);
     await app.setOnline(true);
-    expect(app.stored('workoutLog')).toEqual([]);
-    await signInOnScreen(app.api, EMAIL);
-    expect(app.stored('workoutLog')).toHaveLength(1);
+    expect([app.stored('workoutLog').length, app.api.tokens.size]).toEqual([1, 0]);
+    expect(await deviceHolds('Three kilometres')).toBe(false);
   });
 
   test('deleting the account needs a connection, and then leaves nothing on the device', async () => {

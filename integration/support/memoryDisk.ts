@@ -29,8 +29,8 @@ export class MemoryDisk implements KeyValueStore {
       const after = new Map([...this.entries, ...entries]);
       if ([...after.values()].join('').length > this.maxChars) throw new Error('The disk is full.');
     }
-    const removalsLast = entries.slice(0, -1).sort((a, b) => Number(!a[1]) - Number(!b[1]));
-    for (const [key, value] of [...removalsLast, ...entries.slice(-1)]) {
+    const removalsLast = [...entries].sort((a, b) => Number(!a[1]) - Number(!b[1]));
+    for (const [key, value] of removalsLast) {
       if (this.writesLeft-- <= 0) throw new Error('The disk is gone.');
       if (value === undefined) this.entries.delete(key);
       else if (Buffer.byteLength(value) > MAX_ENTRY_BYTES) throw new Error('Row too big.');

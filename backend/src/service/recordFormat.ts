@@ -49,7 +49,8 @@ export function readIncoming(sent: unknown, userId: string): Version | PushResul
   const { type } = envelope.data;
   const { record, fault } = checkRecord(recordSchemas[type], envelope.data.record);
   if (fault) return invalid(id, fault);
-  if (storableText(id) !== id) return invalid(id, 'id: It holds a character that cannot be stored.');
+  if (storableText(id) !== id)
+    return invalid(id, 'id: It holds a character that cannot be stored.');
   return versionOf(withOwner({ type, record } as Change, userId));
 }
 

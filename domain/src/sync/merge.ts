@@ -26,8 +26,7 @@ export function mergeAny(a: Change | undefined, b: Change | undefined): Change |
 }
 
 export type Reception =
-  | { outcome: 'changed'; change: Change }
-  | { outcome: 'repeated' | 'superseded' | 'clock_ahead' };
+  { outcome: 'changed'; change: Change } | { outcome: 'repeated' | 'superseded' | 'clock_ahead' };
 
 /** What a server makes of an upload. It alone breaks ties, by content, and devices follow it. */
 export function receive(sent: Change, stored: Change | undefined, nowMs: number): Reception {

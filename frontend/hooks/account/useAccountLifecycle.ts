@@ -49,7 +49,7 @@ export function useAccountLifecycle(): void {
     return () => stops.forEach((stop) => stop());
   }, []);
 
-  const userId = useAccount((account) => account.userId);
+  const userId = useAccount((account) => (account.status === 'ready' ? account.userId : undefined));
   useEffect(() => {
     if (!userId) return;
     const timer = setTimeout(() => void afterFirstPaint(), FIRST_PAINT_MS);
@@ -58,6 +58,7 @@ export function useAccountLifecycle(): void {
 
   const isShortOfSpace = useSync(({ logsFrom, lastSyncAt }) => !!logsFrom && !!lastSyncAt);
   useEffect(() => {
-    if (isShortOfSpace) toast('Older logs did not fit on this device. See Settings › Account and sync.');
+    if (isShortOfSpace)
+      toast('Older logs did not fit on this device. See Settings › Account and sync.');
   }, [isShortOfSpace]);
 }

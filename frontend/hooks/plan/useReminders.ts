@@ -1,30 +1,36 @@
-import { dateOfDay } from '@hyrox/domain/calendar/days';
 import { planReminders } from '@hyrox/domain/plan/reminders';
 import { useEffect } from 'react';
+import { useCalendarDay, useMidnightMs } from '@/hooks/shell/useCalendarDay';
 import { setPending } from '@/services/notifications/scheduler';
 import { useAccount } from '@/store/account';
+import { activePlanIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
-import { useActivePlan } from './useActivePlan';
-import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { instantAt } from '@/utils/wallClock';
 
 /** For the root. Keeps the phone's pending reminders in step with the plan, and clears them at sign-out. */
 export function useReminders(): void {
-  const plan = useActivePlan();
-  const minute = useRecords((records) => records.profile?.reminderMinute);
   const today = useCalendarDay();
-
-  const loading = useAccount(({ status }) => status === 'loading');
+  // The time zone is no argument of `instantAt`, so this stands for it below.
+  const midnightMs = useMidnightMs();
+  const minute = useRecords(({ profile }) => profile?.reminderMinute);
+  // The history follows the first paint, so deriving the plan for this never delays that.
+  const historyLoaded = useRecords((records) => records.historyLoaded);
+  const isKnown = useAccount(({ status }) => status === 'signed_out') || historyLoaded;
+  const plan = useRecords((records) =>
+    records.historyLoaded && minute !== undefined ? activePlanIn(records) : undefined,
+  );
 
   useEffect(() => {
-    if (loading) return;
+    if (!isKnown) return;
     const alerts =
       plan && minute !== undefined
         ? planReminders(plan, today).map(({ day, title, body }) => ({
-            atMs: dateOfDay(day).setHours(0, minute),
+            atMs: instantAt(day, minute),
+            wallTime: { day, minute },
             title,
             body,
           }))
         : [];
     void setPending('reminders', alerts);
-  }, [loading, plan, minute, today]);
+  }, [isKnown, plan, minute, today, midnightMs]);
 }

@@ -21,7 +21,10 @@ async function read(keys: string[]): Promise<(string | undefined)[]> {
 async function write(entries: Entry<string>[]): Promise<void> {
   const kept = entries.filter((entry): entry is [string, string] => entry[1] !== undefined);
   const removed = entries.filter(([, value]) => value === undefined).map(([key]) => key);
-  if (kept.length > 0) await AsyncStorage.multiSet(kept);
+  // On iOS, `multiSet` goes on after a key has failed.
+  for (const some of [kept.slice(0, -1), kept.slice(-1)]) {
+    if (some.length > 0) await AsyncStorage.multiSet(some);
+  }
   if (removed.length > 0) await AsyncStorage.multiRemove(removed);
 }
 
@@ -37,11 +40,9 @@ export const deviceStore: KeyValueStore = {
       const values = await read(keys);
       const entries = decide(values);
       try {
-        // On iOS, `multiSet` goes on after a key has failed.
-        await write(entries.slice(0, -1));
-        await write(entries.slice(-1));
+        await write(entries);
       } catch (error) {
-        // It also answers later reads with the value that it failed to store, until that is replaced.
+        // iOS answers later reads with the value that it failed to store, until that is replaced.
         const written = new Set(entries.map(([key]) => key));
         const before = keys.map((key, at) => [key, values[at]] as const);
         await write(before.filter(([key]) => written.has(key))).catch(() => undefined);

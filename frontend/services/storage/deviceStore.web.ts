@@ -8,7 +8,9 @@ export const deviceStore: KeyValueStore = {
   keys: (...prefixes) =>
     database('readonly', async (table) => {
       const ranges = prefixes.map((prefix) => IDBKeyRange.bound(prefix, `${prefix}\uffff`));
-      const keys = await Promise.all(ranges.map((range) => promisifyRequest(table.getAllKeys(range))));
+      const keys = await Promise.all(
+        ranges.map((range) => promisifyRequest(table.getAllKeys(range))),
+      );
       return keys.flat() as string[];
     }),
   read: (keys) => getMany(keys, database),

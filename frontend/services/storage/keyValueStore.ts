@@ -7,7 +7,7 @@ export interface KeyValueStore<Value = string> {
   read(keys: string[]): Promise<(Value | undefined)[]>;
   /**
    * Reads `keys` and writes what `decide` returns, with no other update in between. A phone can be
-   * killed part-way, but the last entry is written only once all the others are.
+   * killed part-way, but the last value is written only once all the others are, and removals follow.
    */
   update(keys: string[], decide: (values: (Value | undefined)[]) => Entry<Value>[]): Promise<void>;
 }

@@ -190,8 +190,14 @@ export class RecordStore {
         const changes = await repair(this.index.snapshot(), (refs) => this.readStored(refs));
         if (changes.length === 0) continue;
         const held = await this.readStored(changes.map(refOf));
-        const save = { acts: [], bookkeeping: changes, seen: new Map(held.map((c) => [refOf(c), c])) };
-        await this.write(versionKeys(changes), (draft) => writeSave(draft, save, this.host.nowMs()));
+        const save = {
+          acts: [],
+          bookkeeping: changes,
+          seen: new Map(held.map((c) => [refOf(c), c])),
+        };
+        await this.write(versionKeys(changes), (draft) =>
+          writeSave(draft, save, this.host.nowMs()),
+        );
       }
       this.publish();
     });

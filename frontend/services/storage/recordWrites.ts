@@ -120,11 +120,18 @@ export interface Save {
   seen: ReadonlyMap<string, Change>;
 }
 
+/** Screens hold only summaries, so a log comes from the disk. One stamped later than that is a new one. */
+function logCopiedIn(draft: Draft, change: Change): Change | undefined {
+  const held = change.type === 'workoutLog' ? draft.latest(change) : undefined;
+  return held && !held.record.deleted && !isBefore(stampOf(held), stampOf(change))
+    ? held
+    : undefined;
+}
+
 export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs: number): void {
   const bases = new Map(seen);
   for (const change of bookkeeping) {
-    // Logs are read from the disk. Any other record that was not shown is being created.
-    const base = change.type === 'workoutLog' ? draft.latest(change) : seen.get(refOf(change));
+    const base = seen.get(refOf(change)) ?? logCopiedIn(draft, change);
     const stamped = stampBookkeeping(change, base, nowMs + draft.meta.offsetMs);
     if (stamped) bases.set(refOf(change), stamped);
     mergeIn(draft, stamped);

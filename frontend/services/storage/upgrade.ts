@@ -1,6 +1,16 @@
 import { type Change } from '@hyrox/domain/model/records';
 import { type AccountFolder } from './accountFolder';
-import { META_KEY, type Meta, type Month, MONTHS, monthEntryOf, monthKeyOf, STORE_VERSION, SYNCED, VERSION_1_MONTHS } from './layout';
+import {
+  META_KEY,
+  type Meta,
+  type Month,
+  MONTHS,
+  monthEntryOf,
+  monthKeyOf,
+  STORE_VERSION,
+  SYNCED,
+  VERSION_1_MONTHS,
+} from './layout';
 
 // Version 1's records are valid as they are. Only its summaries lack what is now read from them.
 
@@ -15,7 +25,9 @@ async function rebuildMonth(folder: AccountFolder, oldKey: string): Promise<stri
   const key = MONTHS + oldKey.slice(VERSION_1_MONTHS.length);
   const [old] = await folder.read<Month>([oldKey]);
   if (!old) return key;
-  const stored = await folder.read<Change>(Object.keys(old).map((id) => `${SYNCED}workoutLog/${id}`));
+  const stored = await folder.read<Change>(
+    Object.keys(old).map((id) => `${SYNCED}workoutLog/${id}`),
+  );
   const entries = stored.flatMap((change) =>
     change?.type === 'workoutLog' && monthKeyOf(change.record) === key
       ? [[change.record.id, monthEntryOf(change.record)] as const]

@@ -69,7 +69,7 @@ export async function pullChanges(
       monthBefore(store.serverNowMs(), months),
     ).find((month) => month > (store.logsFrom ?? ''));
     if (!(error instanceof StorageError) || store.hasSynced || !logsFrom) throw error;
-    await store.startOver(logsFrom);
+    await store.startOver(logsFrom).catch(() => Promise.reject(error));
     await pullChanges(store, api, nowMs);
   }
 }
