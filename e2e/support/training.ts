@@ -1,4 +1,5 @@
 import { workoutSchema } from '@hyrox/domain/model/workout';
+import { COUNTDOWN_MS } from '@hyrox/domain/timer/timer';
 import { expect, type Page } from '@playwright/test';
 import { type Account } from './account';
 
@@ -42,6 +43,8 @@ export async function startWorkout(page: Page, account: Account, ...blocks: obje
   await page.clock.setFixedTime(nowMs);
   await account.open(page, '/workout/workout');
   await button(page, 'Start').click();
-  await expect(button(page, 'Lap')).toBeVisible();
-  return (sec: number) => page.clock.setFixedTime((nowMs += sec * 1000));
+  await expect(button(page, 'Pause')).toBeVisible();
+  const jump = (sec: number) => page.clock.setFixedTime((nowMs += sec * 1000));
+  await jump(COUNTDOWN_MS / 1000);
+  return jump;
 }

@@ -1,11 +1,13 @@
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import { isSamePosition, type Moment, momentOf } from '@hyrox/domain/timer/moment';
+import { upgradedWorkout } from '@hyrox/domain/timer/storedWorkout';
 import { act, tick, type TimerAction } from '@hyrox/domain/timer/timer';
 import { create } from 'zustand';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
 import { withoutNulls } from '@/utils/withoutNulls';
 import { useAccount } from './account';
 import { useRecords } from './records';
+import { currentTrainee } from './trainee';
 
 /** The number is the layout's version: a workout stored in another layout is never read as this one. */
 const SLOT = 'liveWorkout.1';
@@ -16,6 +18,8 @@ interface Player {
   live?: LiveWorkout;
   /** `position` keeps its identity from tick to tick, so that only the clocks redraw. */
   moment?: Moment;
+  /** `live` as of its last change of position or sets, which no mere second changes. */
+  steady?: LiveWorkout;
   /** The device refused the last write, so the workout would not survive a restart. */
   unsaved: boolean;
 }
@@ -31,9 +35,17 @@ useAccount.subscribe((account, before) => {
 function show(live: LiveWorkout | undefined): void {
   const before = usePlayer.getState();
   const moment = live && momentOf(live.timer, live.blocks);
-  const shown = before.live?.blocks === live?.blocks ? before.moment?.position : undefined;
+  const isSame =
+    before.live?.blocks === live?.blocks && before.live?.timer.marks === live?.timer.marks;
+  const shown = isSame ? before.moment?.position : undefined;
   if (moment && shown && isSamePosition(shown, moment.position)) moment.position = shown;
-  usePlayer.setState({ loaded: true, live, moment });
+  const isSteady = moment?.position === shown && live?.sets === before.live?.sets;
+  usePlayer.setState({
+    loaded: true,
+    live,
+    moment,
+    steady: live && isSteady ? before.steady : live,
+  });
 }
 
 export async function storeLiveWorkout(): Promise<void> {
@@ -62,7 +74,8 @@ export async function loadLiveWorkout(): Promise<void> {
   if (useRecords.getState().logs.some(({ id }) => id === stored.logFields.id))
     return setLiveWorkout(undefined);
   const timer = tick(stored.timer, stored.blocks, Date.now());
-  return setLiveWorkout({ ...stored, timer, form: withoutNulls(stored.form ?? {}) });
+  const live = { ...stored, timer, form: withoutNulls(stored.form ?? {}) };
+  return setLiveWorkout(timer.end ? upgradedWorkout(live, currentTrainee()) : live);
 }
 
 /** Writes only what time alone would not work out again after a restart. */

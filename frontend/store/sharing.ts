@@ -3,6 +3,7 @@ import {
   SHARE_TARGET_IDS,
   shareFields,
   type ShareTargetId,
+  targetsChosen,
   targetsOwed,
 } from '@hyrox/domain/timer/shareStatus';
 import { create } from 'zustand';
@@ -12,6 +13,7 @@ import {
   shareTargets,
   type StandIn,
 } from '@/services/sharing/localTargets';
+import type { ShareTarget } from '@/services/sharing/ShareTarget';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
 import { createTurns } from '@/utils/inTurn';
 import { useAccount } from './account';
@@ -20,6 +22,13 @@ import { loadLogs, saveBookkeeping } from './records';
 
 /** Kept on this device alone: a log that syncs in from another is shared by that one, and so only once. */
 const QUEUE_SLOT = 'shareQueue';
+const WITHDRAWALS_SLOT = 'shareWithdrawals';
+
+/** A deleted log that a target may still hold. */
+interface Withdrawal {
+  logId: string;
+  targetId: ShareTargetId;
+}
 
 interface Sharing {
   /** Empty until they have been read. */
@@ -36,9 +45,14 @@ useAccount.subscribe((account, before) => {
 const inTurn = createTurns();
 const readQueue = async (): Promise<string[]> => (await readSlot<string[]>(QUEUE_SLOT)) ?? [];
 
+const readWithdrawals = async (): Promise<Withdrawal[]> =>
+  (await readSlot<Withdrawal[]>(WITHDRAWALS_SLOT)) ?? [];
+
 async function refresh(): Promise<void> {
   const { userId } = useAccount.getState();
-  const sharing: Sharing = { standIns: {}, waitingCount: (await readQueue()).length };
+  const withdrawn = (await readWithdrawals()).map(({ logId }) => logId);
+  const waitingCount = new Set([...(await readQueue()), ...withdrawn]).size;
+  const sharing: Sharing = { standIns: {}, waitingCount };
   for (const id of SHARE_TARGET_IDS) sharing.standIns[id] = await readStandIn(id);
   if (useAccount.getState().userId === userId) useSharing.setState(sharing);
 }
@@ -48,9 +62,17 @@ export function queueShare(logId: string): Promise<void> {
   return inTurn(async () => writeSlot(QUEUE_SLOT, [...new Set([...(await readQueue()), logId])]));
 }
 
-async function publish(id: ShareTargetId, log: WorkoutLog): Promise<'done' | 'failed'> {
+export async function queueWithdrawal(log: WorkoutLog): Promise<void> {
+  const added = targetsChosen(log).map((targetId) => ({ logId: log.id, targetId }));
+  if (added.length === 0) return;
+  await inTurn(async () => writeSlot(WITHDRAWALS_SLOT, [...(await readWithdrawals()), ...added]));
+}
+
+type Answer = Promise<'done' | 'failed'>;
+
+async function request(id: ShareTargetId, send: (target: ShareTarget) => Answer): Answer {
   try {
-    return (await shareTargets[id].isAllowed()) ? await shareTargets[id].publish(log) : 'failed';
+    return (await shareTargets[id].isAllowed()) ? await send(shareTargets[id]) : 'failed';
   } catch {
     return 'failed';
   }
@@ -61,7 +83,8 @@ async function share(logId: string): Promise<boolean> {
   const [log] = await loadLogs([logId]);
   if (!log) return usePlayer.getState().live?.logFields.id === logId;
   const byTarget = { ...log.shareStatusByTarget };
-  for (const id of targetsOwed(log)) byTarget[id] = await publish(id, log);
+  for (const id of targetsOwed(log))
+    byTarget[id] = await request(id, (target) => target.publish(log));
   // Read again, so that an edit or a deletion made while a target was answering is not undone.
   const [latest] = await loadLogs([logId]);
   if (!latest) return false;
@@ -69,6 +92,16 @@ async function share(logId: string): Promise<boolean> {
   if (SHARE_TARGET_IDS.some((id) => byTarget[id] !== latest.shareStatusByTarget?.[id]))
     await saveBookkeeping([{ type: 'workoutLog', record }]);
   return targetsOwed(record).length > 0;
+}
+
+async function sendWithdrawals(userId: string | undefined): Promise<void> {
+  const queue = await readWithdrawals();
+  const owed = [];
+  for (const one of queue)
+    if ((await request(one.targetId, (target) => target.withdraw(one.logId))) === 'failed')
+      owed.push(one);
+  if (owed.length < queue.length && useAccount.getState().userId === userId)
+    await writeSlot(WITHDRAWALS_SLOT, owed);
 }
 
 /** Never rejects: whatever is not done stays queued for the next try. */
@@ -80,6 +113,7 @@ export function sendQueuedShares(): Promise<void> {
     for (const logId of queue) if (await share(logId).catch(() => true)) owed.push(logId);
     if (useAccount.getState().userId !== userId) return;
     if (owed.length < queue.length) await writeSlot(QUEUE_SLOT, owed);
+    await sendWithdrawals(userId);
     await refresh();
   }).catch(console.warn);
 }

@@ -1,27 +1,39 @@
+import type { Units } from '@hyrox/domain/model/vocabulary';
 import { comingChanges, cueBetween } from '@hyrox/domain/timer/cues';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { Position } from '@hyrox/domain/timer/moment';
-import { announcement } from '@hyrox/domain/timer/stepText';
+import { announcement, spokenText } from '@hyrox/domain/timer/stepText';
 import { elapsedMs } from '@hyrox/domain/timer/timer';
 import { giveCue, prepareCues } from '@/services/cues/cues';
+import { say } from '@/services/cues/speech';
 import { MAX_PENDING, setPending } from '@/services/notifications/scheduler';
 import { localWatch } from '@/services/watch/localWatch';
 import type { WatchLink } from '@/services/watch/WatchLink';
 import { pressTimer, tickTimer, usePlayer } from './player';
 import { useRecords } from './records';
+import { useSpeech } from './speech';
 
 /** Ticks only read the clock. This many a second keep a cue within a fifth of a second of its change. */
 const TICK_MS = 200;
 
 const watch: WatchLink = localWatch;
 
+const CHANGE_SIDES = 'Change sides';
+
+const currentUnits = (): Units => useRecords.getState().profile?.units ?? 'metric';
+
 function tellDevices(live: LiveWorkout, { step, status }: Position): void {
   const { timer, blocks } = live;
-  const units = useRecords.getState().profile?.units ?? 'metric';
+  const units = currentUnits();
   const changes = comingChanges(timer, blocks, MAX_PENDING);
   void setPending(
     'timer',
-    changes.map(({ atMs, cue, step }) => ({ atMs, cue, ...announcement(blocks, step, units) })),
+    changes.map(({ atMs, cue, step, changesSides }) => ({
+      atMs,
+      cue,
+      ...announcement(blocks, step, units),
+      ...(changesSides && { title: CHANGE_SIDES }),
+    })),
   );
   watch.send({
     status,
@@ -48,6 +60,10 @@ function cue({ live, moment }: Player, before: Player): void {
   if (live.timer.end && live.timer.end.by !== 'last_step') return;
   const due = cueBetween(before.moment, moment);
   if (due) giveCue(due);
+  if (!due || due === 'count' || !useSpeech.getState().speaks) return;
+  say(
+    due === 'sides' ? CHANGE_SIDES : spokenText(live.blocks, moment.position.step, currentUnits()),
+  );
 }
 
 /** Drives the clock, the cues, the alerts and the watch from any screen. Returns what stops them. */

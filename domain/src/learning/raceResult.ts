@@ -12,7 +12,7 @@ import { type RaceField } from '../pacing/paceDraft';
 import { RACE_ORDER, segmentLabel } from '../pacing/segments';
 import { readSegmentSec } from '../pacing/segmentTimes';
 import { clockText } from '../text/time';
-import { totalMetres } from '../timer/outcome';
+import { totalMetres } from '../workout/logAsPlanned';
 
 /** Results pages round each split, so their sum may pass the finish time by a second apiece. */
 const ROUNDING_SEC = RACE_ORDER.length;

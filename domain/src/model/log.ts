@@ -55,6 +55,8 @@ const splitSchema = z.object({
   inTurns: z.boolean().optional(),
   /** Not timed by a Lap over a known amount of work, so it says nothing of the athlete's speed. */
   byClock: z.boolean().optional(),
+  /** End or a cap cut it short, and the athlete has not said how much was done. */
+  unfinished: z.boolean().optional(),
   /** A run set by time, whose `distanceM` was worked out from the athlete's pace. */
   distanceIsEstimate: z.boolean().optional(),
 });
@@ -138,3 +140,4 @@ export const workoutLogSchema = z.object({
   splits: z.array(splitSchema).max(MAX_SPLITS),
 });
 export type WorkoutLog = z.infer<typeof workoutLogSchema>;
+export type Activity = NonNullable<WorkoutLog['activity']>;

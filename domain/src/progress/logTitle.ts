@@ -1,5 +1,6 @@
 import { type Workout } from '../model/workout';
 import { type LogSummary } from '../log/logSummary';
+import { minutesText } from '../text/time';
 
 export const DELETED_WORKOUT = '(deleted workout)';
 
@@ -14,4 +15,12 @@ export function logTitle(
 ): string {
   if (workout) return log.title === UNTITLED ? workout.title : log.title;
   return log.oneOff || !workoutsLoaded ? log.title : DELETED_WORKOUT;
+}
+
+/** A log's length in a list: never "0 min", and "about" for a tick's estimate. */
+export function trainedText({
+  activeSec,
+  asPlanned,
+}: Pick<LogSummary, 'activeSec' | 'asPlanned'>): string {
+  return `${asPlanned ? 'about ' : ''}${minutesText(Math.max(1, activeSec / 60))}`;
 }

@@ -1,9 +1,9 @@
-import { racePartOf } from '../learning/evidence';
 import { type Split, type WorkoutLog } from '../model/log';
 import { dayAndMonth } from '../calendar/dayLabels';
-import { sumOf } from '../pacing/fieldSplits';
+import { sumOf } from '../model/arithmetic';
 import { clockText } from '../text/time';
-import { isTimedWork, logDay, type LogSummary } from '../log/logSummary';
+import { logDay, type LogSummary } from '../log/logSummary';
+import { isTimedWork, racePartOf } from '../log/splits';
 
 const REPEATS_CHARTED = 5;
 

@@ -40,8 +40,18 @@ export function splitDetail(split: Split, units: Units, showRound: boolean): str
       ? `about ${targetDistanceText(Math.round(distanceM / 100) * 100)}`
       : splitWorkText(split, units),
     pace && paceText(pace, units),
+    split.repsLeft !== undefined && `${split.repsLeft} left`,
+    split.unfinished && 'not finished',
     standInText({ exerciseId, standsInFor }),
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Load times reps over the sets of lifts, both hands counted. */
+export function liftedKg(splits: readonly Split[]): number {
+  return splits.reduce((kg, { exerciseId = '', plannedReps, loadKg = 0, reps = 0 }) => {
+    const hands = findExercise(exerciseId)?.grip === 'pair' ? 2 : 1;
+    return plannedReps === undefined ? kg : kg + hands * loadKg * reps;
+  }, 0);
 }

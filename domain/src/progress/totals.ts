@@ -1,11 +1,16 @@
 import { mondayOf, shiftDay } from '../calendar/days';
 import { EXERCISE_CATEGORIES, type ExerciseCategory } from '../model/vocabulary';
-import { hasSplits, type LogSummary } from '../log/logSummary';
+import { type LogSummary } from '../log/logSummary';
+import { sumOf } from '../model/arithmetic';
+import { type Activity } from '../model/log';
 
 export interface Totals {
   sessions: number;
   activeSec: number;
   distanceM: number;
+  runM: number;
+  /** The sessions that were ticked, whose figures are the plan's estimates. */
+  ticked: number;
 }
 
 export interface WeekTotals extends Totals {
@@ -23,10 +28,12 @@ export function logsBetween(logs: readonly LogSummary[], from: string, to: strin
 }
 
 export function totalsOf(logs: readonly LogSummary[]): Totals {
-  const totals = { sessions: logs.length, activeSec: 0, distanceM: 0 };
+  const totals = { sessions: logs.length, activeSec: 0, distanceM: 0, runM: 0, ticked: 0 };
   for (const log of logs) {
     totals.activeSec += log.activeSec;
     totals.distanceM += log.totalDistanceM;
+    totals.runM += log.runM ?? 0;
+    if (log.asPlanned) totals.ticked += 1;
   }
   return totals;
 }
@@ -39,6 +46,16 @@ export function logsOfLastWeeks(
 ): LogSummary[] {
   const monday = mondayOf(today);
   return logsBetween(logs, shiftDay(monday, -7 * (weeks - 1)), shiftDay(monday, 6));
+}
+
+/** The period before the last `weeks`, as far into it as today is into this one. */
+export function logsOfPeriodBefore(
+  logs: readonly LogSummary[],
+  today: string,
+  weeks: number,
+): LogSummary[] {
+  const sameDay = shiftDay(today, -7 * weeks);
+  return logsBetween(logs, shiftDay(mondayOf(sameDay), -7 * (weeks - 1)), sameDay);
 }
 
 /** One entry a week, empty weeks too, ending with this one. */
@@ -54,14 +71,28 @@ export function weeklyTotals(
   });
 }
 
-/** Without splits, a race counts half as running, as most finishers' do, and any other log as other work. */
-function secByCategoryOf(log: LogSummary): LogSummary['secByCategory'] {
-  if (hasSplits(log)) return log.secByCategory;
-  const { kind, activeSec } = log;
-  return kind === 'race' ? { run: activeSec / 2, station: activeSec / 2 } : { other: activeSec };
+const ACTIVITY_CATEGORIES: Partial<Record<Activity, ExerciseCategory>> = {
+  run: 'run',
+  trail_run: 'run',
+  row: 'row',
+};
+
+/** Without splits, a race counts half as running, as most finishers' do. */
+function workByCategory(log: LogSummary): LogSummary['secByCategory'] {
+  const { kind, activity, secByCategory } = log;
+  if (activity) return { [ACTIVITY_CATEGORIES[activity] ?? 'other']: 1 };
+  if (Object.values(secByCategory).some(Boolean)) return secByCategory;
+  return kind === 'race' ? { run: 1, station: 1 } : { other: 1 };
 }
 
-/** Working time by category, the largest first. */
+/** A log's whole time, shared as its work was, so that the categories add up to the minutes trained. */
+function secByCategoryOf(log: LogSummary): LogSummary['secByCategory'] {
+  const work = workByCategory(log);
+  const factor = log.activeSec / sumOf(Object.values(work));
+  return Object.fromEntries(Object.entries(work).map(([name, sec]) => [name, sec * factor]));
+}
+
+/** Time by category, the largest first. */
 export function volumeByCategory(logs: readonly LogSummary[]): CategoryVolume[] {
   const perLog = logs.map(secByCategoryOf);
   return EXERCISE_CATEGORIES.map((category) => ({

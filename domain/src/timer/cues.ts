@@ -1,13 +1,13 @@
 import type { Block } from '../model/workout';
 import { isSameStep, type Moment } from './moment';
-import { deadlineMs, isRest, nextStep, type Step } from './steps';
-import { elapsedMs, replayOf, statusOf, type Timer } from './timer';
+import { deadlineMs, isRest, nextStep, sideChangeMs, type Step } from './steps';
+import { replayOf, sinceStartMs, statusOf, type Timer } from './timer';
 
 /** The 3-2-1 before a change that the clock makes. */
 const LEAD_SEC = 3;
 
 export type ChangeCue = 'work' | 'rest' | 'finish';
-export type Cue = ChangeCue | 'count';
+export type Cue = ChangeCue | 'count' | 'sides';
 
 function cueFor(step: Step | undefined): ChangeCue {
   if (!step) return 'finish';
@@ -16,7 +16,9 @@ function cueFor(step: Step | undefined): ChangeCue {
 
 /** At most one, however much happened between the two: coming back to the app gives no burst. */
 export function cueBetween(before: Moment, after: Moment): Cue | undefined {
-  if (!isSameStep(before.position.step, after.position.step)) return cueFor(after.position.step);
+  const [was, { step, isStarting, side }] = [before.position, after.position];
+  if (!isSameStep(was.step, step) || was.isStarting !== isStarting) return cueFor(step);
+  if (was.side === 1 && side === 2) return 'sides';
   const { changeInSec } = after.clocks;
   const isLeading = changeInSec !== undefined && changeInSec <= LEAD_SEC;
   return isLeading && changeInSec !== before.clocks.changeInSec ? 'count' : undefined;
@@ -27,6 +29,7 @@ export interface ComingChange {
   atMs: number;
   cue: ChangeCue;
   step: Step | undefined;
+  changesSides?: boolean;
 }
 
 /** The changes that the clock will make if nothing is pressed. They stop at work that waits for Lap. */
@@ -36,13 +39,19 @@ export function comingChanges(
   limit: number,
 ): ComingChange[] {
   if (statusOf(timer) !== 'running') return [];
-  const zeroAtMs = timer.seenAtMs - timer.setBackMs - elapsedMs(timer);
+  const zeroAtMs = timer.seenAtMs - timer.setBackMs - sinceStartMs(timer);
   const changes: ComingChange[] = [];
+  const add = (activeMs: number, step: Step | undefined, changesSides?: boolean): void => {
+    if (activeMs > sinceStartMs(timer))
+      changes.push({ atMs: zeroAtMs + activeMs, cue: cueFor(step), step, changesSides });
+  };
   let step = replayOf(timer, blocks).current;
+  add(0, step);
   while (step && deadlineMs(step) < Infinity && changes.length < limit) {
-    const activeMs = deadlineMs(step);
-    step = nextStep(blocks, step, activeMs);
-    changes.push({ atMs: zeroAtMs + activeMs, cue: cueFor(step), step });
+    const [halfMs = Infinity, endMs] = [sideChangeMs(step), deadlineMs(step)];
+    if (halfMs < endMs) add(halfMs, step, true);
+    step = nextStep(blocks, step, endMs);
+    add(endMs, step);
   }
-  return changes;
+  return changes.slice(0, limit);
 }

@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { workoutLogSchema } from '../model/log';
 import { FORMATS } from '../model/vocabulary';
-import { outcomeOf } from './outcome';
-import { blocksOf, BURPEES, KM_RUN, PLANK, START_MS, SWINGS, TRAINEE } from './testing';
+import { blocksOf, BURPEES, KM_RUN, liveOf, logOf, PLANK, START_MS, SWINGS } from './testing';
 import { act, elapsedMs, startTimer, tick, type Timer } from './timer';
 
 const optional = (min: number, max: number) =>
@@ -35,6 +34,7 @@ const anyPress = fc.record({
     'lap',
     'lap',
     'lap',
+    'set',
     'skip',
     'skip_block',
     'pause',
@@ -73,15 +73,13 @@ it('gives the log of the uninterrupted run, whatever the workout, presses, locks
         saved = stored(interrupted);
       }
 
-      const log = outcomeOf(saved, blocks, TRAINEE);
-      expect(log).toEqual(outcomeOf(watched, blocks, TRAINEE));
-      const splitSec = log.splits.reduce((sum, split) => sum + split.elapsedSec - 0.05, 0);
+      const log = logOf(liveOf(blocks, saved));
+      expect(log).toEqual(logOf(liveOf(blocks, watched)));
+      const lapped = log.splits.filter((split) => !split.byClock);
+      expect(lapped.filter(({ elapsedSec }) => elapsedSec < 1)).toEqual([]);
+      const splitSec = lapped.reduce((sum, split) => sum + split.elapsedSec - 0.05, 0);
       expect(splitSec).toBeLessThanOrEqual(log.activeSec + 0.5);
-      expect(
-        workoutLogSchema
-          .pick({ splits: true, scores: true, activeSec: true, totalDistanceM: true })
-          .safeParse(log).error,
-      ).toBeUndefined();
+      expect(workoutLogSchema.safeParse(log).error).toBeUndefined();
     }),
     { seed: 20270111, numRuns: 400 },
   );

@@ -1,13 +1,15 @@
-import type { WorkoutLog } from '../model/log';
-import type { PlanSession } from '../model/plan';
-import type { WorkoutBody } from '../model/workout';
-import { dayOfDate } from '../calendar/days';
+import type { Split, WorkoutLog } from '../model/log';
 import type { Origin } from '../model/origin';
-import { isLegDay } from '../workout/legDay';
-import type { FinishForm } from './finishForm';
-import type { Outcome } from './outcome';
-import { shareFields, type ShareTargetId } from './shareStatus';
+import type { Block, WorkoutBody } from '../model/workout';
+import { askedOf } from '../workout/items';
+import { type LoggedSession, sessionFields } from '../workout/logAsPlanned';
+import type { LogForm } from './logForm';
 import { startTimer, type Timer } from './timer';
+
+export type SetFigures = Pick<Split, 'loadKg' | 'reps' | 'repsLeft'>;
+
+/** Of the work that End cut short: it was `finished`, so was `everything` after it, or she `stopped`. */
+export type EndAnswer = 'finished' | 'everything' | 'stopped';
 
 /** The workout in progress, from Start until it is saved or discarded. */
 export interface LiveWorkout {
@@ -24,84 +26,70 @@ export interface LiveWorkout {
     | 'family'
     | 'kind'
     | 'raceShare'
+    | 'division'
+    | 'targets'
   >;
   /** A copy, which no edit or sync can change mid-workout. */
-  blocks: WorkoutBody['blocks'];
+  blocks: Block[];
   timer: Timer;
+  /** The sets of lifts that differ from their target, by `setKey`. */
+  sets?: Record<string, SetFigures>;
+  endAnswer?: EndAnswer;
   /** Whatever the athlete has entered on the finish screen. */
-  form?: FinishForm;
+  form?: LogForm;
   /** The athlete chose to keep a workout that was left open. */
   kept?: boolean;
 }
 
-/** `workoutId` is absent for a draft that was never saved. */
+export const setKey = (blockOrder: number, round: number, itemIndex: number): string =>
+  `${blockOrder}.${round}.${itemIndex}`;
+
+const inOrder = (blocks: readonly Block[]): Block[] =>
+  [...blocks].sort((a, b) => a.order - b.order).map((block, order) => ({ ...block, order }));
+
+function workAsText(blocks: readonly Block[]): string {
+  return JSON.stringify(
+    inOrder(blocks).map(({ format, rounds, timeCapSec, workSec, restSec, items }) => [
+      [format, rounds, timeCapSec, workSec, restSec],
+      items.map(askedOf),
+    ]),
+  );
+}
+
+export const isSameWork = (a: readonly Block[], b: readonly Block[]): boolean =>
+  workAsText(a) === workAsText(b);
+
+interface Start {
+  workout: WorkoutBody;
+  /** Today, where the athlete is. */
+  day: string;
+  /** A draft has its id before it is saved, so that playing it twice is a repeat. */
+  workoutId?: string;
+  /** No stored workout has that id. */
+  oneOff?: boolean;
+  session?: LoggedSession;
+  /** What a simulation is run against. */
+  race?: Pick<WorkoutLog, 'division' | 'targets'>;
+}
+
 export function beginWorkout(
-  {
-    workout,
-    workoutId,
-    session,
-  }: { workout: WorkoutBody; workoutId?: string; session?: PlanSession },
+  { workout, day, workoutId, oneOff, session, race }: Start,
   origin: Origin,
 ): LiveWorkout {
-  const now = new Date(origin.now);
   return {
     logFields: {
       id: origin.newId(),
       workoutId: workoutId ?? origin.newId(),
-      oneOff: workoutId === undefined || undefined,
+      oneOff: oneOff || workoutId === undefined || undefined,
       title: workout.title,
-      localDate: dayOfDate(now),
-      sessionId: session?.id,
-      enrollmentId: session?.enrollmentId,
-      ...(session && !session.plannedWorkoutId && comparedAs(session)),
-      kind: session?.kind,
+      localDate: day,
+      ...(session && sessionFields(session)),
+      ...race,
     },
-    blocks: [...workout.blocks]
-      .sort((a, b) => a.order - b.order)
-      .map((block, order) => ({ ...block, order })),
-    timer: startTimer(now.getTime()),
+    blocks: inOrder(workout.blocks),
+    timer: startTimer(Date.parse(origin.now)),
   };
-}
-
-/** Holds only for the workout as planned: the athlete's own may be other work altogether. */
-function comparedAs(session: PlanSession): Pick<WorkoutLog, 'family' | 'raceShare'> {
-  return { family: session.spec?.family, raceShare: session.raceShare };
 }
 
 export const awaitsKeepOrDiscard = (live: LiveWorkout): boolean =>
   live.timer.end?.by === 'abandoned' && !live.kept;
-
-/** After this long, an athlete who never pressed Lap is taken to have done the workout. */
-const UNLAPPED_WORKOUT_SEC = 15 * 60;
-
-function blocksReached(
-  blocks: LiveWorkout['blocks'],
-  { splits, activeSec }: Outcome,
-): LiveWorkout['blocks'] {
-  if (activeSec >= UNLAPPED_WORKOUT_SEC) return blocks;
-  return blocks.filter(({ order }) => splits.some(({ blockOrder }) => blockOrder === order));
-}
-
-export function logOf(
-  { logFields, blocks, form = {} }: LiveWorkout,
-  outcome: Outcome,
-  sharing: Record<ShareTargetId, boolean>,
-  origin: Origin,
-): WorkoutLog {
-  return {
-    ...logFields,
-    ...outcome,
-    legDay: isLegDay(blocksReached(blocks, outcome)),
-    userId: origin.userId,
-    updatedAt: origin.now,
-    deleted: false,
-    rpe: form.rpe,
-    notes: form.notes?.trim() || undefined,
-    sharedHealth: sharing.health,
-    sharedActivity: sharing.activity,
-    ...shareFields({
-      health: sharing.health ? 'pending' : 'none',
-      activity: sharing.activity ? 'pending' : 'none',
-    }),
-  };
-}

@@ -1,5 +1,6 @@
 import type { Block } from '../model/workout';
 import {
+  afterSkippedWork,
   deadlineMs,
   firstStep,
   isRest,
@@ -10,9 +11,12 @@ import {
   type Step,
 } from './steps';
 
-/** A press that moves the workout on, stamped in active time. */
+/**
+ * A press that moves the workout on, stamped in active time. `set` logs a lift, ending any rest
+ * before it. `skip` goes straight to the next work, and `skip_work` to the rest before that.
+ */
 export interface Mark {
-  kind: 'lap' | 'skip' | 'skip_block';
+  kind: 'lap' | 'set' | 'skip' | 'skip_work' | 'skip_block';
   atMs: number;
 }
 
@@ -29,7 +33,13 @@ export interface Replay {
   current: Step | undefined;
 }
 
-const MOVES = { lap: nextStep, skip: nextSet, skip_block: nextBlock } as const;
+const MOVES = {
+  lap: nextStep,
+  set: nextStep,
+  skip: nextSet,
+  skip_work: afterSkippedWork,
+  skip_block: nextBlock,
+} as const;
 
 /** The steps that the clock alone ends, from `from` up to and including `untilMs`. */
 export function runClock(
@@ -54,13 +64,18 @@ export function replay(blocks: readonly Block[], marks: readonly Mark[], untilMs
   for (const { kind, atMs } of marks) {
     const before = runClock(blocks, current, atMs);
     past.push(...before.past);
-    if (!before.current) return { past, current: undefined };
-    past.push({ step: before.current, toMs: atMs, endedBy: kind });
-    current = MOVES[kind](blocks, before.current, atMs);
+    let step = before.current;
+    if (step && kind === 'set' && isRest(step)) {
+      past.push({ step, toMs: atMs, endedBy: kind });
+      step = nextSet(blocks, step, atMs);
+    }
+    if (!step) return { past, current: undefined };
+    past.push({ step, toMs: atMs, endedBy: kind });
+    current = MOVES[kind](blocks, step, atMs);
   }
   const since = runClock(blocks, current, untilMs);
   return { past: [...past, ...since.past], current: since.current };
 }
 
 export const isWorkDone = ({ step, endedBy }: PastStep): boolean =>
-  !isRest(step) && (endedBy === 'lap' || endedBy === 'clock');
+  !isRest(step) && (endedBy === 'lap' || endedBy === 'set' || endedBy === 'clock');

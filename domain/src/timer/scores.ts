@@ -1,12 +1,7 @@
-import type { Trainee } from '../athlete/trainee';
-import type { BlockScore } from '../model/log';
-import type { Block, Item } from '../model/workout';
-import { sumOf } from '../pacing/fieldSplits';
-import { itemSec } from '../workout/estimate';
-import { isEasy } from '../workout/targets';
-import { isWorkDone, type PastStep } from './replay';
-import { MS_PER_SEC, setCount } from './sets';
-import { type Effort, secOf } from './splits';
+import type { BlockScore, ScoredBlock, Split, WorkoutLog } from '../model/log';
+import { FORMAT_LABELS } from '../text/labels';
+import { isEasyRound } from '../workout/plannedSplits';
+import { sharing, totalSec } from './splits';
 
 export interface RoundsAndReps {
   rounds: number;
@@ -14,95 +9,100 @@ export interface RoundsAndReps {
 }
 
 /** A run or a hold has no reps of its own, so it scores as one. */
-const scoreReps = (item: Item): number => item.reps ?? 1;
+const scoreReps = (split: Split): number => split.reps ?? 1;
 
-export function repsPerRound(block: Block): number {
-  return block.items.reduce((sum, item) => sum + scoreReps(item), 0);
-}
+const totalReps = (splits: readonly Split[]): number =>
+  splits.reduce((sum, split) => sum + scoreReps(split), 0);
 
-function spanMs(past: readonly PastStep[]): number {
-  return (past.at(-1)?.toMs ?? 0) - (past[0]?.step.blockFromMs ?? 0);
-}
+export const repsPerRound = ({ round }: ScoredBlock): number => totalReps(round);
 
-/** `past` is the block's own, here and below. Skipped work scores nothing. */
-export function countedScore(block: Block, past: readonly PastStep[]): RoundsAndReps {
-  const total = past
-    .filter(isWorkDone)
-    .reduce((sum, { step }) => sum + scoreReps(step.set.item), 0);
-  const perRound = repsPerRound(block);
-  return { rounds: Math.floor(total / perRound), reps: total % perRound };
-}
+export const setsIn = ({ rounds = Infinity, round }: ScoredBlock): number => rounds * round.length;
+
+export const splitsIn = (
+  { blockOrder }: Pick<ScoredBlock, 'blockOrder'>,
+  splits: readonly Split[],
+): Split[] => splits.filter((split) => split.blockOrder === blockOrder);
 
 /** Its rounds set its volume, and are no result to beat. */
-export const isEasyAmrap = ({ format, items }: Block): boolean =>
-  format === 'amrap' && items.every(isEasy);
+export const isEasyAmrap = ({ format, round }: ScoredBlock): boolean =>
+  format === 'amrap' && round.length > 0 && isEasyRound(round);
 
-/** Only main work in a scored format has one, and only once some of it was done. */
-export function scoreOf(
-  block: Block,
-  past: readonly PastStep[],
-  confirmed?: RoundsAndReps,
-): BlockScore | undefined {
-  const { order: blockOrder, format, role } = block;
-  if (role !== 'main' || (format !== 'amrap' && format !== 'for_time')) return undefined;
-  if (isEasyAmrap(block)) return undefined;
-  if (past.filter(isWorkDone).length === setCount(block))
-    return { blockOrder, format, timeSec: secOf(spanMs(past)) };
-  const score = confirmed ?? countedScore(block, past);
-  return score.rounds + score.reps > 0 ? { blockOrder, format, ...score } : undefined;
+/** What a block's splits add up to. Skipped and unfinished work scores nothing. */
+export function countedScore(block: ScoredBlock, splits: readonly Split[]): BlockScore {
+  const { blockOrder, format, lengthSec } = block;
+  const done = splitsIn(block, splits).filter((split) => !split.unfinished);
+  if (format === 'emom') return { blockOrder, format, minutes: done.length };
+  if (done.length === setsIn(block)) return { blockOrder, format, timeSec: lengthSec };
+  const [total, perRound] = [totalReps(done), repsPerRound(block) || Infinity];
+  return { blockOrder, format, rounds: Math.floor(total / perRound), reps: total % perRound };
 }
 
-function setsInScore(block: Block, { rounds, reps }: RoundsAndReps): Effort['set'][] {
-  const sets: Effort['set'][] = [];
+export function isResult(block: ScoredBlock, score: BlockScore): boolean {
+  return (
+    !isEasyAmrap(block) && [score.timeSec, score.minutes, score.rounds, score.reps].some(Boolean)
+  );
+}
+
+/** A log without its blocks, as the first release stored them, has its first round in its splits. */
+export function scoredBlocksOf({ scoredBlocks, scores, splits }: WorkoutLog): ScoredBlock[] {
+  if (scoredBlocks) return scoredBlocks;
+  return scores.map(({ blockOrder, format, timeSec, rounds = 0 }) => {
+    const own = splitsIn({ blockOrder }, splits);
+    const isRoundKnown = timeSec !== undefined || rounds > 0;
+    return {
+      blockOrder,
+      format,
+      heading: FORMAT_LABELS[format],
+      lengthSec: timeSec ?? totalSec(own),
+      rounds: timeSec === undefined ? undefined : own.at(-1)?.round,
+      round: own
+        .filter(({ round }) => isRoundKnown && round === 1)
+        .map((one) => ({ ...one, byClock: true })),
+    };
+  });
+}
+
+function workInScore(block: ScoredBlock, { rounds, reps }: RoundsAndReps): Split[] {
+  const work: Split[] = [];
   let repsLeft = rounds * repsPerRound(block) + reps;
   for (let round = 1; repsLeft > 0; round++) {
-    for (const [itemIndex, item] of block.items.entries()) {
+    for (const split of block.round) {
       if (repsLeft <= 0) break;
-      const isWhole = repsLeft >= scoreReps(item);
-      sets.push({ item: isWhole ? item : { ...item, reps: repsLeft }, itemIndex, round });
-      repsLeft -= scoreReps(item);
+      const share = repsLeft / scoreReps(split);
+      const part = share < 1 && { reps: repsLeft, elapsedSec: split.elapsedSec * share };
+      work.push({ ...split, round, ...part });
+      repsLeft -= scoreReps(split);
     }
   }
-  return sets;
+  return work;
 }
 
-/** Work that is set by time keeps it if there is room, and the rest shares `ms` by how long it usually takes. */
-function unlapped(block: Block, sets: Effort['set'][], ms: number, trainee: Trainee): Effort[] {
-  const usualMs = ({ item }: Effort['set']): number => itemSec(item, trainee) * MS_PER_SEC;
-  const timed = sets.filter(({ item }) => item.durationSec);
-  const fixed = new Set(sumOf(timed.map(usualMs)) < ms ? timed : []);
-  const fixedMs = sumOf([...fixed].map(usualMs));
-  const factor = (ms - fixedMs) / (sumOf(sets.map(usualMs)) - fixedMs);
-  return sets.map((set) => ({
-    block,
-    set,
-    ms: usualMs(set) * (fixed.has(set) ? 1 : factor),
-    lapped: false,
-  }));
-}
+const isSameWork = (a: Split, b: Split): boolean =>
+  a.round === b.round && a.itemIndex === b.itemIndex && a.reps === b.reps;
 
 /**
  * Few athletes press Lap all through an AMRAP, so the score that they give sets its volume.
  * Lapped work keeps its time, and the rest shares what is left of the block's. Where too little is
  * left, the laps did not mark single items, and all the work shares the whole time.
  */
-export function effortsForScore(
-  block: Block,
-  past: readonly PastStep[],
-  recorded: readonly Effort[],
+export function splitsForScore(
+  block: ScoredBlock,
+  recorded: readonly Split[],
   score: RoundsAndReps,
-  trainee: Trainee,
-): Effort[] {
-  const sets = setsInScore(block, score);
-  const known = sets.map(({ item, itemIndex, round }) =>
-    recorded.find(
-      ({ set }) => set.item === item && set.itemIndex === itemIndex && set.round === round,
-    ),
-  );
-  const missing = sets.filter((_, index) => !known[index]);
-  const leftMs = spanMs(past) - sumOf(known.map((effort) => effort?.ms ?? 0));
-  const meanMs = spanMs(past) / sets.length;
-  if (leftMs < (missing.length * meanMs) / 2) return unlapped(block, sets, spanMs(past), trainee);
-  const filled = unlapped(block, missing, leftMs, trainee);
-  return known.flatMap((effort) => effort ?? filled.shift() ?? []);
+): Split[] {
+  const work = workInScore(block, score).map((planned) => {
+    const done = recorded.find((one) => !one.unfinished && isSameWork(one, planned));
+    const lapped = done && !done.byClock ? done : undefined;
+    return { lapped, untimed: { ...planned, loadKg: (done ?? planned).loadKg } };
+  });
+  const missing = work.flatMap(({ lapped, untimed }) => (lapped ? [] : untimed));
+  const leftSec = block.lengthSec - totalSec(work.flatMap(({ lapped }) => lapped ?? []));
+  const meanSec = block.lengthSec / work.length;
+  if (missing.length > 0 && leftSec < (missing.length * meanSec) / 2)
+    return sharing(
+      block.lengthSec,
+      work.map(({ untimed }) => untimed),
+    );
+  const filled = sharing(leftSec, missing);
+  return work.flatMap(({ lapped }) => lapped ?? filled.shift() ?? []);
 }

@@ -1,14 +1,12 @@
 import type { Block, Item } from '../model/workout';
+import { asPlayed } from '../workout/items';
+import type { ItemInRound } from '../workout/plannedSplits';
 
 export const MS_PER_SEC = 1000;
 const EMOM_SLOT_MS = 60 * MS_PER_SEC;
 
 /** One item in one round, as the block's format lays it out. */
-export interface PlannedSet {
-  item: Item;
-  itemIndex: number;
-  /** From 1. */
-  round: number;
+export interface PlannedSet extends ItemInRound {
   /** Absent for self-paced work, which waits for Lap. */
   workMs?: number;
   /** Set where the block's clock rules: finishing early gives a longer rest, not an earlier start. */
@@ -62,9 +60,5 @@ export function setAt(block: Block, setIndex: number): PlannedSet | undefined {
   const item = block.items[itemIndex];
   if (!item || setIndex >= setCount(block)) return undefined;
   const round = Math.floor(setIndex / block.items.length) + 1;
-  const timing = timingOf(block, item, setIndex);
-  // An interval's work time overrides the item's own, and the player must show the one that it runs.
-  const isOverridden = item.durationSec !== undefined && msOf(item.durationSec) !== timing.workMs;
-  const played = isOverridden ? { ...item, durationSec: block.workSec } : item;
-  return { item: played, itemIndex, round, ...timing };
+  return { item: asPlayed(item, block), itemIndex, round, ...timingOf(block, item, setIndex) };
 }

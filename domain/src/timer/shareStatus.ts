@@ -23,10 +23,30 @@ export function shareFields(byTarget: Partial<Record<ShareTargetId, ShareStatus>
 const isUnshared = (status: ShareStatus | undefined): boolean =>
   status === 'pending' || status === 'failed';
 
+const chosenIn = (log: WorkoutLog): Record<ShareTargetId, boolean> => ({
+  health: log.sharedHealth,
+  activity: log.sharedActivity,
+});
+
+export const targetsChosen = (log: WorkoutLog): ShareTargetId[] =>
+  SHARE_TARGET_IDS.filter((id) => chosenIn(log)[id]);
+
+export const statusAt = (log: WorkoutLog, id: ShareTargetId): ShareStatus =>
+  log.shareStatusByTarget?.[id] ?? log.shareStatus;
+
 /** The targets that the athlete chose and that do not have the log yet. */
-export function targetsOwed(log: WorkoutLog): ShareTargetId[] {
-  const chosen = { health: log.sharedHealth, activity: log.sharedActivity };
-  return SHARE_TARGET_IDS.filter(
-    (id) => chosen[id] && isUnshared(log.shareStatusByTarget?.[id] ?? log.shareStatus),
-  );
+export const targetsOwed = (log: WorkoutLog): ShareTargetId[] =>
+  targetsChosen(log).filter((id) => isUnshared(statusAt(log, id)));
+
+/** A log on its way to these targets: a new one, or one whose correction they must get too. */
+export function toBeShared(log: WorkoutLog, chosen = chosenIn(log)): WorkoutLog {
+  return {
+    ...log,
+    sharedHealth: chosen.health,
+    sharedActivity: chosen.activity,
+    ...shareFields({
+      health: chosen.health ? 'pending' : 'none',
+      activity: chosen.activity ? 'pending' : 'none',
+    }),
+  };
 }

@@ -1,80 +1,73 @@
 import type { Trainee } from '../athlete/trainee';
-import { exerciseOf } from '../catalog/exercises';
 import type { Split } from '../model/log';
-import type { Block, Item } from '../model/workout';
-import { itemSec, overrunsClock, runMetres } from '../workout/estimate';
+import { itemSec, overrunsClock } from '../workout/estimate';
+import { isTimeOnly, timedRunMetres, unlappedSplit } from '../workout/plannedSplits';
 import { isWorkDone, type PastStep } from './replay';
-import { MS_PER_SEC, type PlannedSet } from './sets';
+import { MS_PER_SEC } from './sets';
 import { isRest } from './steps';
+import { SHORTEST_LAP_MS } from './timer';
+
+/** Work that End or a cap cut shorter than this had hardly begun. */
+export const SHORTEST_CUT_MS = 20 * MS_PER_SEC;
 
 /** To a tenth, which is as fine as a thumb can press. */
-export const secOf = (ms: number): number => Math.round((ms / MS_PER_SEC) * 10) / 10;
+export const tenths = (sec: number): number => Math.round(sec * 10) / 10;
 
-const isTimeOnly = ({ reps, distanceM }: Item): boolean => (reps ?? distanceM) === undefined;
+export const lengthMs = ({ step, toMs }: PastStep): number => toMs - step.fromMs;
 
-/** The app has no GPS, so a run that is set by time is credited at the athlete's pace for it. */
-function timedRunMetres(block: Block, item: Item, sec: number, trainee: Trainee): number {
-  const items = [{ ...item, durationSec: sec }];
-  return runMetres([{ ...block, format: 'straight', rounds: 1, items }], trainee);
+export const totalSec = (splits: readonly Split[]): number =>
+  splits.reduce((sum, split) => sum + split.elapsedSec, 0);
+
+/** A split that took another time. A distance that was worked out from its time follows. */
+export function lasting(split: Split, sec: number): Split {
+  const { distanceM = 0, distanceIsEstimate, elapsedSec } = split;
+  const estimate = distanceIsEstimate && { distanceM: Math.round((distanceM * sec) / elapsedSec) };
+  return { ...split, elapsedSec: tenths(sec), ...(elapsedSec > 0 && estimate) };
 }
 
-export interface Effort {
-  block: Block;
-  set: Pick<PlannedSet, 'item' | 'itemIndex' | 'round'>;
-  ms: number;
-  lapped: boolean;
+/** Splits that no Lap timed, sharing `sec` by their usual times. Work set by time keeps it if there is room. */
+export function sharing(sec: number, splits: readonly Split[]): Split[] {
+  const timed = splits.filter((one) => one.distanceIsEstimate || !(one.reps ?? one.distanceM));
+  const fixed = totalSec(timed) < sec && timed.length < splits.length ? timed : [];
+  const factor = (sec - totalSec(fixed)) / (totalSec(splits) - totalSec(fixed));
+  return splits.map((one) => (fixed.includes(one) ? one : lasting(one, one.elapsedSec * factor)));
 }
 
 /** An interval that the clock cut off short of its target is credited with the share that its time allows. */
-function workDone({ block, set: { item }, ms, lapped }: Effort, trainee: Trainee): Item {
-  if (lapped || block.format !== 'interval' || !overrunsClock(item, block, trainee)) return item;
-  const share = ms / MS_PER_SEC / itemSec(item, trainee);
+function endedByClock(split: Split, { step }: PastStep, trainee: Trainee): Split {
+  const { block, set } = step;
+  if (block.format !== 'interval' || !overrunsClock(set.item, block, trainee)) return split;
+  const share = split.elapsedSec / itemSec(set.item, trainee);
   const part = (amount?: number): number | undefined => amount && Math.ceil(amount * share);
-  return { ...item, reps: part(item.reps), distanceM: part(item.distanceM) };
-}
-
-/** Carries its own copy of the work, so that no later edit of the workout changes history. */
-export function splitOf(effort: Effort, trainee: Trainee): Split {
-  const { block, set, ms, lapped } = effort;
-  const done = workDone(effort, trainee);
-  const { exerciseId, reps, distanceM, loadKg, standsInFor, paceZone, inTurns } = done;
-  const elapsedSec = secOf(ms);
-  const estimatedM =
-    isTimeOnly(done) || done !== set.item
-      ? timedRunMetres(block, set.item, elapsedSec, trainee)
-      : 0;
+  const runM = timedRunMetres(block, set.item, split.elapsedSec, trainee);
   return {
-    blockOrder: block.order,
-    round: set.round,
-    itemIndex: set.itemIndex,
-    elapsedSec,
-    exerciseId,
-    category: exerciseOf(exerciseId).category,
-    role: block.role === 'main' ? undefined : block.role,
-    reps,
-    distanceM: estimatedM || distanceM,
-    loadKg,
-    standsInFor,
-    paceZone,
-    inTurns,
-    byClock: !lapped || isTimeOnly(set.item) || undefined,
-    distanceIsEstimate: estimatedM > 0 || undefined,
+    ...split,
+    reps: part(split.reps),
+    distanceM: runM || part(split.distanceM),
+    distanceIsEstimate: runM > 0 || undefined,
   };
 }
 
-/** Of work cut short, only the time is known; that is all there is to timed work, so it counts. */
-function leavesSplit(past: PastStep): boolean {
-  if (isWorkDone(past)) return true;
-  const { step, toMs, endedBy } = past;
-  const lasted = toMs - step.fromMs >= MS_PER_SEC;
-  return endedBy === 'cut' && !isRest(step) && isTimeOnly(step.set.item) && lasted;
+/** Of work cut short only the time is known, which is all there is to timed work. An AMRAP's score tells the rest. */
+function cutShort(split: Split, past: PastStep): Split[] {
+  const { block, set } = past.step;
+  if (lengthMs(past) < SHORTEST_CUT_MS) return [];
+  if (isTimeOnly(set.item)) return [{ ...split, unfinished: true }];
+  const untold = { reps: undefined, distanceM: undefined, plannedReps: undefined };
+  return block.format === 'amrap' ? [] : [{ ...split, ...untold, unfinished: true }];
 }
 
-export function effortsOf(past: readonly PastStep[]): Effort[] {
-  return past.filter(leavesSplit).map(({ step, toMs, endedBy }) => ({
-    block: step.block,
-    set: step.set,
-    ms: toMs - step.fromMs,
-    lapped: endedBy === 'lap',
-  }));
+/** The split that a step left, if any. */
+export function splitsOf(past: PastStep, trainee: Trainee): Split[] {
+  const { step, endedBy } = past;
+  if (isRest(step) || !(isWorkDone(past) || endedBy === 'cut')) return [];
+  // A set that was logged straight from its rest has no time of its own.
+  const isUntimed = endedBy === 'set' && lengthMs(past) < SHORTEST_LAP_MS;
+  const sec = isUntimed ? itemSec(step.set.item, trainee) : lengthMs(past) / MS_PER_SEC;
+  const split = unlappedSplit(step.block, step.set, tenths(sec), trainee);
+  if (endedBy === 'cut') return cutShort(split, past);
+  if (endedBy === 'clock') return [endedByClock(split, past, trainee)];
+  // A lift's time holds the wait for the bar, and says nothing of speed.
+  const isTimed = endedBy === 'lap' && !isTimeOnly(step.set.item);
+  return [isTimed ? { ...split, byClock: undefined } : split];
 }

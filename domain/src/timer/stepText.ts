@@ -1,7 +1,8 @@
+import { loadText } from '../athlete/units';
 import { exerciseOf } from '../catalog/exercises';
 import type { Units } from '../model/vocabulary';
 import type { Block, Item } from '../model/workout';
-import { capitalised } from '../text/words';
+import { capitalised, countOf } from '../text/words';
 import {
   blockHeading,
   blockName,
@@ -10,6 +11,7 @@ import {
   intensityText,
   itemTarget,
 } from '../workout/describe';
+import type { SetFigures } from './liveWorkout';
 import { setCount } from './sets';
 import { isRest, nextSet, nextStep, type Step } from './steps';
 
@@ -57,6 +59,53 @@ export function nextWork(blocks: readonly Block[], step: Step): Step | undefined
 /** "Wall balls · 20 reps · 6 kg". */
 export function workText(item: Item, units: Units): string {
   return [exerciseOf(item.exerciseId).name, itemTarget(item, units)].filter(Boolean).join(' · ');
+}
+
+/** "70 kg × 8", or "12 reps" without a load. One-sided work counts one side. */
+export function setText(
+  exerciseId: string,
+  { loadKg, reps = 0 }: SetFigures,
+  units: Units,
+): string {
+  const count = exerciseOf(exerciseId).perSide ? reps / 2 : reps;
+  return loadKg ? `${loadText(loadKg, units)} × ${count}` : countOf(count, 'rep');
+}
+
+/** "+2.5 kg", or at the same load "+1 rep". Undefined for a set that was no better. */
+export function setGainText(set: SetFigures, last: SetFigures, units: Units): string | undefined {
+  const [gainKg, gainReps] = [
+    (set.loadKg ?? 0) - (last.loadKg ?? 0),
+    (set.reps ?? 0) - (last.reps ?? 0),
+  ];
+  if (gainKg > 0) return `+${loadText(gainKg, units)}`;
+  return gainKg === 0 && gainReps > 0 ? `+${countOf(gainReps, 'rep')}` : undefined;
+}
+
+const SPOKEN_UNITS: Record<string, string> = {
+  s: 'seconds',
+  min: 'minutes',
+  m: 'metres',
+  km: 'kilometres',
+  kg: 'kilos',
+  lb: 'pounds',
+};
+
+function spokenWork(item: Item, units: Units): string {
+  const target = targetParts(item, units)
+    .lead.replace(
+      /(\d) (s|min|m|km|kg|lb)\b/g,
+      (_, digit, unit: string) => `${digit} ${SPOKEN_UNITS[unit]}`,
+    )
+    .replaceAll(' · ', ', ');
+  return [exerciseOf(item.exerciseId).name, target].filter(Boolean).join(', ');
+}
+
+/** What the voice says as a step begins: short, and with its units as words. */
+export function spokenText(blocks: readonly Block[], step: Step | undefined, units: Units): string {
+  if (!step) return 'Workout done.';
+  if (!isRest(step)) return `${spokenWork(step.set.item, units)}.`;
+  const next = nextWork(blocks, step);
+  return `${stepName(step)}.${next ? ` Next: ${spokenWork(next.set.item, units)}.` : ''}`;
 }
 
 /** What a locked phone, a watch or a screen reader says when a step begins. */

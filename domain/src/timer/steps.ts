@@ -1,5 +1,7 @@
+import { exerciseOf } from '../catalog/exercises';
 import type { Block } from '../model/workout';
-import { BLOCK_CHANGE_SEC } from '../workout/estimate';
+import { changeoverSecAfter } from '../workout/estimate';
+import { isLift } from '../workout/plannedSplits';
 import { capMs, MS_PER_SEC, type PlannedSet, setAt } from './sets';
 
 // Every time in this file is active time: milliseconds since the start, pauses left out.
@@ -48,7 +50,7 @@ export function deadlineMs(step: Step): number {
 }
 
 export function nextBlock(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
-  const restUntilMs = atMs + BLOCK_CHANGE_SEC * MS_PER_SEC;
+  const restUntilMs = atMs + changeoverSecAfter(step.block) * MS_PER_SEC;
   const first = firstStep(blocks, step.blockIndex + 1, restUntilMs);
   return first && { ...first, fromMs: atMs, restUntilMs, isChangeover: true };
 }
@@ -62,13 +64,49 @@ export function nextSet(blocks: readonly Block[], step: Step, atMs: number): Ste
   return { ...step, set, setIndex, fromMs: atMs, restUntilMs: undefined };
 }
 
+function restOrNextSet(
+  blocks: readonly Block[],
+  step: Step,
+  atMs: number,
+  restUntilMs: number,
+): Step | undefined {
+  return restUntilMs > atMs ? { ...step, fromMs: atMs, restUntilMs } : nextSet(blocks, step, atMs);
+}
+
 /** What follows a step that was seen through, by Lap or by the clock. */
 export function nextStep(blocks: readonly Block[], step: Step, atMs: number): Step | undefined {
   if (isRest(step) || atMs >= (capEndMs(step) ?? Infinity)) return nextSet(blocks, step, atMs);
   const { slotMs, restMs } = step.set;
-  const restUntilMs = (slotMs === undefined ? atMs : step.fromMs + slotMs) + restMs;
-  return restUntilMs > atMs ? { ...step, fromMs: atMs, restUntilMs } : nextSet(blocks, step, atMs);
+  const workEndMs = slotMs === undefined ? atMs : step.fromMs + slotMs;
+  return restOrNextSet(blocks, step, atMs, workEndMs + restMs);
 }
+
+/** Skipping work keeps the rest that follows it, and an EMOM keeps its minutes. */
+export function afterSkippedWork(
+  blocks: readonly Block[],
+  step: Step,
+  atMs: number,
+): Step | undefined {
+  if (step.block.format === 'emom') return nextStep(blocks, step, atMs);
+  return restOrNextSet(blocks, step, atMs, atMs + step.set.restMs);
+}
+
+/** Half time, in timed work that is done on each side in turn. */
+export function sideChangeMs(step: Step): number | undefined {
+  const { item, workMs } = step.set;
+  const isTimed = !isRest(step) && workMs !== undefined && !item.reps && !item.distanceM;
+  return isTimed && exerciseOf(item.exerciseId).perSide ? step.fromMs + workMs / 2 : undefined;
+}
+
+/** The set that one tap would log: the present one, or in a rest the one to come. */
+export function liftToLog(blocks: readonly Block[], step: Step): Step | undefined {
+  const work = isRest(step) ? nextSet(blocks, step, step.fromMs) : step;
+  return work && !isRest(work) && isLift(work.block, work.set.item) ? work : undefined;
+}
+
+/** Only the clock starts an EMOM's next minute. */
+export const takesSkip = (step: Step): boolean =>
+  !isRest(step) || step.isChangeover === true || step.block.format !== 'emom';
 
 /** Lap ends work, and ends a rest early unless the block's clock rules. */
 export const takesLap = (step: Step): boolean =>

@@ -2,10 +2,21 @@ import { describe, expect, it } from 'vitest';
 import { BLOCK_CHANGE_SEC } from '../workout/estimate';
 import { comingChanges, cueBetween } from './cues';
 import { momentOf } from './moment';
-import { outcomeOf } from './outcome';
 import { isRest } from './steps';
-import { blocksOf, BURPEES, KM_RUN, PLANK, play, START_MS, SWINGS, TRAINEE } from './testing';
-import { elapsedMs, tick } from './timer';
+import { spokenText } from './stepText';
+import {
+  blocksOf,
+  BURPEES,
+  KM_RUN,
+  PLANK,
+  liveOf,
+  logOf,
+  play,
+  played as outcome,
+  START_MS,
+  SWINGS,
+} from './testing';
+import { act, elapsedMs, endAt, startTimer, tick } from './timer';
 
 const HOUR = 3600;
 const threeRuns = blocksOf({ format: 'for_time', rounds: 3, items: [KM_RUN] });
@@ -20,7 +31,6 @@ const tabata = blocksOf({
 const amrap = blocksOf({ format: 'amrap', timeCapSec: 600, items: [SWINGS, BURPEES] });
 
 type Args = Parameters<typeof play>;
-const outcome = (...args: Args) => outcomeOf(play(...args), args[0], TRAINEE);
 const moment = (...args: Args) => momentOf(play(...args), args[0]);
 const splitTimes = (...args: Args) => outcome(...args).splits.map((split) => split.elapsedSec);
 
@@ -176,15 +186,69 @@ describe('between blocks', () => {
   });
 });
 
+describe('Lap', () => {
+  it('never records 0:00: twice over, twice while paused, or as an EMOM minute begins', () => {
+    expect(splitTimes(threeRuns, [300, 'lap'], [300.2, 'lap'], [301, 'end'])).toEqual([300]);
+    expect(splitTimes(threeRuns, [300, 'pause'], [310, 'lap'], [320, 'lap'], [330, 'end'])).toEqual(
+      [300],
+    );
+    expect(splitTimes(emom, [60.4, 'lap'], [120, 'end'])).toEqual([60, 60]);
+  });
+});
+
+describe('Skip', () => {
+  it('keeps an EMOM on its minutes, however often it is pressed', () => {
+    expect(where(emom, [10, 'skip'], [15, 'skip'], [20, 'look'])).toBe('rest round 1 40');
+    expect(where(emom, [10, 'skip'], [15, 'skip'], [65, 'look'])).toBe('burpee round 1 55');
+  });
+
+  it('keeps the rest after a skipped interval, and a second Skip ends that rest', () => {
+    expect(where(tabata, [5, 'skip'], [7, 'look'])).toBe('rest round 1 8');
+    expect(where(tabata, [5, 'skip'], [7, 'skip'])).toBe('burpee round 2 20');
+  });
+
+  it('as the first release stored it still leads straight to the next work', () => {
+    const timer = { ...play(tabata, [7, 'look']), marks: [{ kind: 'skip', atMs: 5000 }] };
+    expect(momentOf(timer, tabata).clocks.stepSec).toBe(18);
+  });
+});
+
+describe('the countdown', () => {
+  const pressed = startTimer(START_MS);
+  const at = (sec) => tick(pressed, threeRuns, START_MS + sec * 1000);
+
+  it('runs 5 s with a 3-2-1 before the clock starts', () => {
+    expect(momentOf(at(1), threeRuns)).toMatchObject({
+      position: { isStarting: true },
+      clocks: { totalSec: 0, stepSec: 4 },
+    });
+    const cues = [1, 2, 3, 4, 5].map((sec) =>
+      cueBetween(momentOf(at(sec - 1), threeRuns), momentOf(at(sec), threeRuns)),
+    );
+    expect(cues).toEqual([undefined, 'count', 'count', 'count', 'work']);
+    expect(comingChanges(at(1), threeRuns, 9)).toMatchObject([{ atMs: START_MS + 5000 }]);
+    expect(elapsedMs(at(65))).toBe(60_000);
+  });
+
+  it('ends at once on Lap, which records nothing', () => {
+    const timer = tick(
+      act(pressed, threeRuns, 'lap', START_MS + 2000),
+      threeRuns,
+      START_MS + 12_000,
+    );
+    expect([timer.marks, elapsedMs(timer)]).toEqual([[], 10_000]);
+  });
+});
+
 describe('undo', () => {
   it('carries on as if the Lap had not been pressed', () => {
     expect(splitTimes(threeRuns, [100, 'lap'], [104, 'undo'], [300, 'lap'])).toEqual([300]);
   });
 
-  it('reopens a workout that a mistaken Lap finished', () => {
-    expect(where(threeRuns, [300, 'lap'], [600, 'lap'], [601, 'lap'], [610, 'undo'])).toBe(
-      'run round 3 10',
-    );
+  it('reopens a workout that a mistaken Lap finished, without the time spent on Finish', () => {
+    expect(
+      splitTimes(threeRuns, [300, 'lap'], [600, 'lap'], [700, 'lap'], [790, 'undo'], [990, 'lap']),
+    ).toEqual([300, 300, 300]);
   });
 
   it('does not erase timed work done since', () => {
@@ -206,6 +270,11 @@ describe('the clock', () => {
       splits: [{ elapsedSec: 300 }],
       endedAt: '2027-01-11T07:06:00.000Z',
     });
+  });
+
+  it('ends where End was pressed, not where it was confirmed', () => {
+    const timer = endAt(play(threeRuns, [290, 'look']), threeRuns, 290_000, START_MS + 299_000);
+    expect(logOf(liveOf(threeRuns, timer)).activeSec).toBe(290);
   });
 
   it('never falls when the phone is set back an hour, and keeps counting', () => {
@@ -232,6 +301,18 @@ describe('a workout left open', () => {
   it('is still running at 6 hours, and ended just after', () => {
     expect(play(threeRuns, [6 * HOUR, 'look']).end).toBeUndefined();
     expect(play(threeRuns, [6 * HOUR + 1, 'look']).end?.by).toBe('abandoned');
+  });
+
+  it('goes on after a pause of 5 h 48 min, since six hours means six hours untouched', () => {
+    const resumeSec = 600 + 5.8 * HOUR;
+    const timer = play(
+      threeRuns,
+      [600, 'pause'],
+      [resumeSec, 'resume'],
+      [resumeSec + 60, 'lap'],
+      [resumeSec + 300, 'look'],
+    );
+    expect([timer.end, elapsedMs(timer)]).toEqual([undefined, 900_000]);
   });
 
   it('ends at the last lap, not at the rest or the cap that ran out after it', () => {
@@ -270,6 +351,28 @@ describe('cues', () => {
     }
     expect(heard.join()).toBe(
       '17 count,18 count,19 count,20 rest,27 count,28 count,29 count,30 work',
+    );
+  });
+
+  it('call the change of sides at half time, also on a locked phone', () => {
+    const blocks = blocksOf({
+      format: 'straight',
+      items: [{ exerciseId: 'side_plank', durationSec: 60 }],
+    });
+    expect(cueBetween(moment(blocks, [29.9, 'look']), moment(blocks, [30.1, 'look']))).toBe(
+      'sides',
+    );
+    expect(comingChanges(play(blocks, [1, 'look']), blocks, 9)).toMatchObject([
+      { atMs: START_MS + 30_000, changesSides: true },
+      { cue: 'finish' },
+    ]);
+  });
+
+  it('are spoken with the next exercise and its target', () => {
+    const { step } = moment(tabata, [21, 'look']).position;
+    expect(spokenText(tabata, step, 'metric')).toBe('Rest. Next: Burpee, 10 reps.');
+    expect(spokenText(emom, moment(emom, [1, 'look']).position.step, 'metric')).toBe(
+      'Kettlebell swing, 15 reps, 16 kilos.',
     );
   });
 

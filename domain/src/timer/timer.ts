@@ -1,13 +1,20 @@
 import type { Block } from '../model/workout';
 import { isWorkDone, type Mark, type PastStep, type Replay, replay, runClock } from './replay';
-import { isRest, takesLap } from './steps';
+import { isRest, liftToLog, type Step, takesLap, takesSkip } from './steps';
 
-/** No session lasts this long, so the athlete has forgotten to end it. */
+/** Time to put the phone down. It runs before the clock starts, and is in no figure. */
+export const COUNTDOWN_MS = 5000;
+
+/** No work is this quick: a Lap so soon was meant for the step before, or is a second tap. */
+export const SHORTEST_LAP_MS = 1000;
+
+/** Untouched for this long, a workout has been forgotten. */
 export const ABANDONED_AFTER_HOURS = 6;
 const ABANDONED_AFTER_MS = ABANDONED_AFTER_HOURS * 60 * 60 * 1000;
 
 /** All that is stored of a workout's timing. Immutable: each function is handed the present time. */
 export interface Timer {
+  /** When the countdown ends. */
   startedAtMs: number;
   /** The latest time read, on a clock that never runs backwards: the device's, plus `setBackMs`. */
   seenAtMs: number;
@@ -21,12 +28,12 @@ export interface Timer {
   end?: { atMs: number; by: 'athlete' | 'last_step' | 'abandoned' };
 }
 
-export type TimerAction = Mark['kind'] | 'pause' | 'resume' | 'undo' | 'end';
+export type TimerAction = Exclude<Mark['kind'], 'skip_work'> | 'pause' | 'resume' | 'undo' | 'end';
 export type TimerStatus = 'running' | 'paused' | 'ended';
 
 export function startTimer(nowMs: number): Timer {
   return {
-    startedAtMs: nowMs,
+    startedAtMs: nowMs + COUNTDOWN_MS,
     seenAtMs: nowMs,
     setBackMs: 0,
     pauses: [],
@@ -43,12 +50,21 @@ export function statusOf(timer: Timer): TimerStatus {
 const totalMs = (pauses: Timer['pauses']): number =>
   pauses.reduce((sum, pause) => sum + pause.lengthMs, 0);
 
-/** now − startedAt − pausedTotal, as of the last `tick`. */
-export function elapsedMs(timer: Timer): number {
-  return (
-    timer.end?.atMs ??
-    (timer.pausedAtMs ?? timer.seenAtMs) - timer.startedAtMs - totalMs(timer.pauses)
-  );
+/** now − startedAt − pausedTotal, as of the last `tick`. Negative during the countdown. */
+export function sinceStartMs(timer: Timer): number {
+  return (timer.pausedAtMs ?? timer.seenAtMs) - timer.startedAtMs - totalMs(timer.pauses);
+}
+
+export const elapsedMs = (timer: Timer): number =>
+  timer.end?.atMs ?? Math.max(0, sinceStartMs(timer));
+
+export const countdownLeftMs = (timer: Timer): number =>
+  timer.end ? 0 : Math.max(0, -sinceStartMs(timer));
+
+function isAbandoned(timer: Timer): boolean {
+  const touchedAtMs =
+    timer.pausedAtMs ?? timer.startedAtMs + timer.lastActionAtMs + totalMs(timer.pauses);
+  return timer.seenAtMs - touchedAtMs > ABANDONED_AFTER_MS;
 }
 
 /** The instant at which this much active time had passed, by the clock as it stood at the start. */
@@ -83,7 +99,7 @@ function lastSignOfWorkMs(timer: Timer, blocks: readonly Block[]): number {
 
 function endIfOver(timer: Timer, blocks: readonly Block[]): Timer {
   if (timer.end) return timer;
-  if (timer.seenAtMs - timer.startedAtMs > ABANDONED_AFTER_MS)
+  if (isAbandoned(timer))
     return { ...timer, end: { atMs: lastSignOfWorkMs(timer, blocks), by: 'abandoned' } };
   const { past, current } = replayOf(timer, blocks);
   return current ? timer : { ...timer, end: { atMs: past.at(-1)?.toMs ?? 0, by: 'last_step' } };
@@ -98,7 +114,7 @@ export function tick(timer: Timer, blocks: readonly Block[], nowMs: number): Tim
 export function undoableMark(timer: Timer, { past }: Replay): Mark | undefined {
   const mark = timer.marks.at(-1);
   if (!mark || (timer.end && timer.end.by !== 'last_step')) return undefined;
-  if (timer.seenAtMs - timer.startedAtMs > ABANDONED_AFTER_MS) return undefined;
+  if (isAbandoned(timer)) return undefined;
   const movedOn = past.some(
     (one) => one.toMs > mark.atMs && (isWorkDone(one) || one.endedBy === 'cut'),
   );
@@ -111,25 +127,51 @@ function resumed(timer: Timer): Timer | undefined {
   return { ...timer, pausedAtMs: undefined, pauses: [...timer.pauses, pause] };
 }
 
+/** Time spent on the finish screen was no training, so it becomes a pause. */
+function reopened(timer: Timer): Timer {
+  if (!timer.end) return timer;
+  const pause = { atMs: timer.end.atMs, lengthMs: sinceStartMs(timer) - timer.end.atMs };
+  return { ...timer, end: undefined, pauses: [...timer.pauses, pause] };
+}
+
+const withoutCountdown = (timer: Timer): Timer => ({
+  ...timer,
+  startedAtMs: timer.startedAtMs - countdownLeftMs(timer),
+});
+
+function marked(timer: Timer, kind: Mark['kind']): Timer {
+  return { ...withoutCountdown(timer), marks: [...timer.marks, { kind, atMs: elapsedMs(timer) }] };
+}
+
+function lapped(timer: Timer, step: Step): Timer | undefined {
+  if (countdownLeftMs(timer) > 0) return withoutCountdown(timer);
+  const isDue = takesLap(step) && elapsedMs(timer) - step.fromMs >= SHORTEST_LAP_MS;
+  return isDue ? marked(timer, 'lap') : undefined;
+}
+
 /** Undefined where the action does not apply. */
 function applied(timer: Timer, blocks: readonly Block[], action: TimerAction): Timer | undefined {
   const now = replayOf(timer, blocks);
   if (action === 'undo')
-    return (
-      undoableMark(timer, now) && { ...timer, marks: timer.marks.slice(0, -1), end: undefined }
-    );
-  if (timer.end || !now.current) return undefined;
-  const atMs = elapsedMs(timer);
+    return undoableMark(timer, now) && { ...reopened(timer), marks: timer.marks.slice(0, -1) };
+  const step = now.current;
+  if (timer.end || !step) return undefined;
   switch (action) {
     case 'pause':
       return { ...timer, pausedAtMs: timer.pausedAtMs ?? timer.seenAtMs };
     case 'resume':
       return resumed(timer);
     case 'end':
-      return { ...timer, end: { atMs, by: 'athlete' } };
-    default:
-      if (action === 'lap' && !takesLap(now.current)) return undefined;
-      return { ...timer, marks: [...timer.marks, { kind: action, atMs }] };
+      return { ...withoutCountdown(timer), end: { atMs: elapsedMs(timer), by: 'athlete' } };
+    case 'lap':
+      return lapped(timer, step);
+    case 'set':
+      // The rest that a set starts has to run.
+      return liftToLog(blocks, step) && marked(resumed(timer) ?? timer, 'set');
+    case 'skip':
+      return takesSkip(step) ? marked(timer, isRest(step) ? 'skip' : 'skip_work') : undefined;
+    case 'skip_block':
+      return marked(timer, action);
   }
 }
 
@@ -143,4 +185,17 @@ export function act(
   const present = tick(timer, blocks, nowMs);
   const next = applied(present, blocks, action);
   return next ? endIfOver({ ...next, lastActionAtMs: elapsedMs(next) }, blocks) : present;
+}
+
+/** Ends the workout where End was pressed, however long its question stayed open. */
+export function endAt(
+  timer: Timer,
+  blocks: readonly Block[],
+  pressedAtMs: number,
+  nowMs: number,
+): Timer {
+  const ended = act(timer, blocks, 'end', nowMs);
+  if (ended.end?.by !== 'athlete') return ended;
+  const atMs = Math.max(pressedAtMs, timer.marks.at(-1)?.atMs ?? 0);
+  return { ...ended, end: { ...ended.end, atMs } };
 }

@@ -1,5 +1,5 @@
 import type { Trainee } from '../athlete/trainee';
-import { dateOfDay, dayOfDate } from '../calendar/days';
+import { dateOfDay } from '../calendar/days';
 import { MAX_SPLITS } from '../model/limits';
 import type { Split, WorkoutLog } from '../model/log';
 import type { Origin } from '../model/origin';
@@ -29,13 +29,13 @@ export function sessionFields(
   return { sessionId, enrollmentId, kind, ...compared };
 }
 
-/** A log that was not timed has no hour of its own: today's ends now, and another day's at noon. */
+/** A log that was not timed has no hour of its own: it ends at noon, or now if that is sooner. */
 export function untimedLog(
   fields: Pick<WorkoutLog, 'id' | 'workoutId' | 'title' | 'activeSec'>,
   day: string,
   { userId, now }: LogOrigin,
 ): WorkoutLog {
-  const endMs = day === dayOfDate(new Date(now)) ? Date.parse(now) : dateOfDay(day).getTime();
+  const endMs = Math.min(Date.parse(now), dateOfDay(day).getTime());
   return {
     ...fields,
     userId,

@@ -1,6 +1,7 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import { DELETED_WORKOUT } from '@hyrox/domain/progress/logTitle';
+import { hasDebrief } from '@hyrox/domain/timer/againstTarget';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { LogUnavailable } from '@/components/progress/LogUnavailable';
 import { SeriesCard } from '@/components/progress/SeriesCard';
 import { SplitTable } from '@/components/progress/SplitTable';
 import { BelowFold } from '@/components/ui/BelowFold';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -35,7 +37,9 @@ export default function LogDetail(): ReactElement {
             <IconButton
               label="Edit log"
               icon="pencil"
-              onPress={() => router.push({ pathname: '/log-edit', params: { id } })}
+              onPress={() =>
+                router.push(log.kind === 'race' ? `/race-result?logId=${id}` : `/log-edit?id=${id}`)
+              }
             />
             <IconButton
               label="Delete log"
@@ -47,6 +51,13 @@ export default function LogDetail(): ReactElement {
         }
       />
       <LogFacts log={log} units={units} />
+      {hasDebrief(log) && (
+        <Button
+          variant="secondary"
+          label="Open the debrief"
+          onPress={() => router.push(`/debrief/${id}`)}
+        />
+      )}
       <BelowFold>
         {series.length > 0 && (
           <Section title="Across repeats">

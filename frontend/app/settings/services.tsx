@@ -5,9 +5,12 @@ import { StandInCard } from '@/components/services/StandInCard';
 import { TimerAlertsCard } from '@/components/services/TimerAlertsCard';
 import { WatchCard } from '@/components/services/WatchCard';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Toggle } from '@/components/ui/Toggle';
 import { useConnectedServices } from '@/hooks/player/useConnectedServices';
 
 export default function ConnectedServicesRoute(): ReactElement {
@@ -19,7 +22,7 @@ export default function ConnectedServicesRoute(): ReactElement {
       {services.waitingCount > 0 && (
         <Notice
           warning
-          message={`${countOf(services.waitingCount, 'workout')} could not be shared yet. The app keeps trying.`}
+          message={`${countOf(services.waitingCount, 'workout')} could not be shared or withdrawn yet. The app keeps trying.`}
         >
           <Button label="Try now" variant="quiet" size="small" onPress={services.retry} />
         </Notice>
@@ -28,6 +31,16 @@ export default function ConnectedServicesRoute(): ReactElement {
         <StandInCard key={id} id={id} services={services} />
       ))}
       <WatchCard {...services} />
+      <Section title="Voice">
+        <Card dense>
+          <Toggle
+            label="Speak each exercise"
+            hint="The player says what comes next, and its target."
+            value={services.speaks}
+            onChange={services.setSpeaks}
+          />
+        </Card>
+      </Section>
       <TimerAlertsCard />
     </Screen>
   );

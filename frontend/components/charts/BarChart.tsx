@@ -1,7 +1,8 @@
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
-import { type ColorName, COLORS } from '@/constants/theme';
+import { type ColorName } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';
 
 const TOP = 18;
@@ -37,6 +38,7 @@ function strideFor(texts: readonly string[]): number {
 }
 
 export function BarChart({ label, bars }: Props): ReactElement {
+  const colors = useColors();
   const highest = Math.max(1, ...bars.flatMap(({ value, target = 0 }) => [value, target]));
   const heightOf = (value: number): number =>
     Math.max(EMPTY_BAR, (value / highest) * (BASELINE - TOP));
@@ -52,8 +54,8 @@ export function BarChart({ label, bars }: Props): ReactElement {
       y={BASELINE - heightOf(value)}
       width={across(BAR_SHARE)}
       height={heightOf(value)}
-      rx={2}
-      fill={COLORS[color]}
+      rx={4}
+      fill={colors[color]}
     />
   );
 

@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
 import { Text } from 'react-native-svg';
-import { type ColorName, COLORS, FONTS } from '@/constants/theme';
+import { type ColorName, FONTS } from '@/constants/theme';
+import { useColors } from '@/hooks/shell/useTheme';
 
 interface Props {
   x: number | string;
@@ -23,7 +24,7 @@ export function ChartText({
       x={x}
       y={y}
       textAnchor={anchor}
-      fill={COLORS[color]}
+      fill={useColors()[color]}
       fontSize={12}
       fontFamily={FONTS.regular}
     >

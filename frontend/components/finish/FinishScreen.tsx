@@ -1,84 +1,82 @@
-import { MAX_TEXT_LENGTH } from '@hyrox/domain/model/limits';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { ReactElement } from 'react';
-import { UndoButton } from '@/components/player/UndoButton';
-import { SplitTable } from '@/components/progress/SplitTable';
+import { FeelFields } from '@/components/logForm/FeelFields';
+import { LogFigures } from '@/components/logForm/LogFigures';
+import { SaveDock } from '@/components/logForm/SaveDock';
+import { ScoreFields } from '@/components/logForm/ScoreFields';
+import { ShareToggles } from '@/components/logForm/ShareToggles';
+import { SplitFields } from '@/components/logForm/SplitFields';
+import { TotalFields } from '@/components/logForm/TotalFields';
+import { undoLabel } from '@/components/player/Controls';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
-import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useFinish } from '@/hooks/player/useFinish';
-import { AmrapScore } from './AmrapScore';
-import { CorrectionFields } from './CorrectionFields';
-import { EffortPicker } from './EffortPicker';
-import { ShareToggles } from './ShareToggles';
-import { Summary } from './Summary';
-
-/** More would bury the notes and the sharing toggles. */
-const FIRST_SPLITS = 8;
+import { EndQuestionCard } from './EndQuestionCard';
+import { FinishHeader } from './FinishHeader';
 
 export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
-  const finish = useFinish(live);
-  const { form, outcome, units, change } = finish;
-  const dock = (
-    <>
-      {finish.failure ? <Notice warning message={finish.failure} /> : null}
-      <Button
-        label="Save workout"
-        icon="checkmark-done"
-        busy={finish.saving}
-        onPress={finish.save}
-      />
-    </>
+  const { editing, sharing, hasWork, question, undoable, answer, undo, discard, close } =
+    useFinish(live);
+  const { log, form, units, change } = editing;
+  const dock = hasWork ? (
+    <SaveDock label="Save workout" editing={editing} />
+  ) : (
+    <Button label="Close without saving" onPress={close} />
   );
   return (
     <Screen dock={dock}>
-      <Header
-        back
-        label="Finish workout"
-        title={live.logFields.title}
-        actions={finish.undoable && <UndoButton kind={finish.undoable} onPress={finish.undo} />}
+      <FinishHeader
+        title={log.title}
+        done={hasWork}
+        action={
+          undoable && (
+            <IconButton
+              label={undoLabel(undoable)}
+              icon="arrow-undo"
+              color="accent"
+              onPress={undo}
+            />
+          )
+        }
       />
-      <Summary outcome={outcome} blocks={live.blocks} units={units} />
-      {finish.amraps.map((amrap) => (
-        <AmrapScore
-          key={amrap.block.order}
-          amrap={amrap}
-          entered={form.scores?.[amrap.block.order]}
-          problems={finish.problems.scores[amrap.block.order]}
-          onChange={(score) => change({ scores: { ...form.scores, [amrap.block.order]: score } })}
+      {question && (
+        <EndQuestionCard
+          question={question}
+          answer={live.endAnswer}
+          units={units}
+          onAnswer={answer}
         />
-      ))}
-      <EffortPicker rpe={form.rpe} onChange={(rpe) => change({ rpe })} />
-      <BelowFold>
-        <Section title="Splits">
-          <SplitTable splits={outcome.splits} units={units} first={FIRST_SPLITS} />
-        </Section>
-        <Field
-          multiline
-          label="Notes"
-          placeholder="How did it go?"
-          className="pt-2"
-          maxLength={MAX_TEXT_LENGTH}
-          value={form.notes ?? ''}
-          onChangeText={(notes) => change({ notes })}
-        />
-        <ShareToggles
-          choices={finish.sharing}
-          onChange={(id, on) => change({ share: { ...form.share, [id]: on } })}
-        />
-        <CorrectionFields {...finish} blocks={live.blocks} />
-        <Button
-          label="Discard workout"
-          variant="danger"
-          className="mt-3"
-          disabled={finish.saving}
-          onPress={finish.discard}
-        />
-      </BelowFold>
+      )}
+      {hasWork ? (
+        <>
+          <LogFigures log={log} units={units} />
+          <ScoreFields editing={editing} />
+          <FeelFields editing={editing} />
+          <BelowFold>
+            <SplitFields editing={editing} />
+            <Section title="Corrections" hint="Change anything that went differently.">
+              <TotalFields editing={editing} />
+            </Section>
+            <ShareToggles
+              choices={sharing}
+              onChange={(id, on) => change({ share: { ...form.share, [id]: on } })}
+            />
+            <Button
+              label="Discard workout"
+              variant="danger"
+              className="mt-3"
+              disabled={editing.saving}
+              onPress={discard}
+            />
+          </BelowFold>
+        </>
+      ) : (
+        <Notice message="None of the main work was done, so there is nothing to log. If you trained without the timer, log it from Progress or from the session." />
+      )}
     </Screen>
   );
 }

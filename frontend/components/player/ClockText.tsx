@@ -4,10 +4,10 @@ import { Text, useWindowDimensions } from 'react-native';
 import { lookOf, type Tone } from '@/components/ui/Text';
 
 /** Digits this tall can be read from two metres; shorter screens keep room for the exercise. */
-const LARGEST_PX = 132;
-const SHARE_OF_HEIGHT = 0.16;
+const LARGEST_PX = 116;
+const SHARE_OF_HEIGHT = 0.14;
 /** A digit's width for its font size, with a little to spare. */
-const DIGIT_WIDTH = 0.56;
+const DIGIT_WIDTH = 0.6;
 const SIDE_MARGINS_PX = 48;
 const WIDEST_PAGE_PX = 560;
 
@@ -17,9 +17,6 @@ interface Props {
   tone?: Tone;
 }
 
-// Digits of one width, so that a clock does not shiver as it runs.
-const STEADY = { fontVariant: ['tabular-nums' as const] };
-
 export function SmallClock({ label, sec, tone }: Props): ReactElement {
   const { classes, maxScale } = lookOf('figure', tone);
   return (
@@ -28,7 +25,6 @@ export function SmallClock({ label, sec, tone }: Props): ReactElement {
       maxFontSizeMultiplier={maxScale}
       role="timer"
       aria-label={`${label} ${clockText(sec)}`}
-      style={STEADY}
     >
       {clockText(sec)}
     </Text>
@@ -48,7 +44,7 @@ export function LargeClock({ label, sec, tone }: Props): ReactElement {
       role="timer"
       aria-label={`${label} ${text}`}
       allowFontScaling={false}
-      style={{ ...STEADY, fontSize, lineHeight: Math.round(fontSize * 1.08) }}
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.08) }}
     >
       {text}
     </Text>

@@ -1,45 +1,37 @@
 import type { Position } from '@hyrox/domain/timer/moment';
-import { isRest, type Step, takesLap } from '@hyrox/domain/timer/steps';
+import type { Mark } from '@hyrox/domain/timer/replay';
+import { isRest, type Step, takesLap, takesSkip } from '@hyrox/domain/timer/steps';
 import type { TimerAction } from '@hyrox/domain/timer/timer';
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Text, type Tone } from '@/components/ui/Text';
-import { undoLabel } from './UndoButton';
+import { type Face, Key, TONE_ON } from '@/components/ui/Key';
+import { Text } from '@/components/ui/Text';
 
-interface KeyProps {
+const UNDO_LABELS: Partial<Record<Mark['kind'], string>> = { lap: 'Undo lap', set: 'Undo set' };
+
+export const undoLabel = (kind: Mark['kind']): string => UNDO_LABELS[kind] ?? 'Undo skip';
+
+interface WordKeyProps {
   label: string;
+  face?: Face;
   disabled?: boolean;
   className: string;
   onPress: () => unknown;
-  children: ReactNode;
 }
 
-function Key({ label, disabled, className, onPress, children }: KeyProps): ReactElement {
+function WordKey({ face = 'raised', className, ...key }: WordKeyProps): ReactElement {
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => void onPress()}
-      className={`min-h-14 items-center justify-center rounded-md active:opacity-70 ${disabled ? 'opacity-40' : ''} ${className}`}
-    >
-      {children}
-    </Pressable>
-  );
-}
-
-function WordKey({ tone, ...key }: Omit<KeyProps, 'children'> & { tone: Tone }): ReactElement {
-  return (
-    <Key {...key}>
-      <Text variant="figure" tone={tone}>
+    <Key {...key} face={face} className={`h-12 ${className}`}>
+      <Text variant="tab" tone={TONE_ON[face]} className="text-[14px]">
         {key.label}
       </Text>
     </Key>
   );
 }
 
-function lapHint(step: Step): string {
+function lapHint(step: Step, isStarting: boolean): string {
+  if (isStarting) return 'To start now';
   if (!takesLap(step)) return 'Wait for the clock';
   if (isRest(step)) return 'To start now';
   const { reps, distanceM } = step.set.item;
@@ -48,58 +40,67 @@ function lapHint(step: Step): string {
 
 interface Props {
   step: Step;
-  paused: boolean;
-  undoable: Position['undoable'];
+  position: Position;
+  /** The set that the main key logs, in place of a Lap. */
+  lift?: Step;
   onPress: (action: TimerAction) => void;
   onEnd: () => unknown;
 }
 
-/** Each button keeps its place and size at any step and text size, so that it can be hit without looking. */
-export function Controls({ step, paused, undoable, onPress, onEnd }: Props): ReactElement {
-  const isLit = takesLap(step) && !paused;
-  const lapTone = isLit ? 'page' : 'ink';
+/** Each key keeps its place and size at any step and text size, so that it can be hit without looking. */
+export function Controls({ step, position, lift, onPress, onEnd }: Props): ReactElement {
+  const { status, undoable, isStarting } = position;
+  const paused = status === 'paused';
+  const isEnabled = lift !== undefined || takesLap(step);
+  const face = isEnabled && !paused ? 'lime' : 'raised';
+  const label = lift ? 'Log set' : 'Lap';
   return (
     <>
       <View className="flex-row gap-2">
         <Key
+          large
           label={undoLabel(undoable ?? 'lap')}
           disabled={!undoable}
-          className="w-18 bg-raised"
+          className="w-16"
           onPress={() => onPress('undo')}
         >
-          <Icon name="arrow-undo" size={24} color="ink" />
+          <Icon name="arrow-undo" size={22} color="ink" />
           <Text variant="tab" className="text-[12px]">
             Undo
           </Text>
         </Key>
         <Key
-          label="Lap"
-          disabled={!takesLap(step)}
-          className={`h-20 flex-1 ${isLit ? 'bg-accent' : 'bg-raised'}`}
-          onPress={() => onPress('lap')}
+          large
+          label={label}
+          face={face}
+          disabled={!isEnabled}
+          className="h-20 flex-1"
+          onPress={() => onPress(lift ? 'set' : 'lap')}
         >
-          <Text variant="display" tone={lapTone}>
-            Lap
+          <Text variant="title" tone={TONE_ON[face]}>
+            {label}
           </Text>
-          <Text variant="tab" tone={lapTone} className="text-[12px]">
-            {lapHint(step)}
+          <Text variant="tab" tone={TONE_ON[face]} className="text-[12px]">
+            {lift
+              ? `Set ${lift.set.round} of ${lift.block.rounds ?? 1}`
+              : lapHint(step, isStarting)}
           </Text>
         </Key>
       </View>
       <View className="flex-row gap-2">
         <WordKey
           label={paused ? 'Resume' : 'Pause'}
-          tone={paused ? 'page' : 'ink'}
-          className={`flex-[3] ${paused ? 'bg-accent' : 'bg-raised'}`}
+          face={paused ? 'lime' : 'raised'}
+          className="flex-[3]"
           onPress={() => onPress(paused ? 'resume' : 'pause')}
         />
         <WordKey
           label="Skip"
-          tone="ink"
-          className="flex-[2] bg-raised"
+          disabled={!takesSkip(step)}
+          className="flex-[2]"
           onPress={() => onPress('skip')}
         />
-        <WordKey label="End" tone="warning" className="flex-[2] bg-warning-dim" onPress={onEnd} />
+        <WordKey label="End" face="warning" className="flex-[2]" onPress={onEnd} />
       </View>
     </>
   );

@@ -1,11 +1,24 @@
 import type { Units } from '@hyrox/domain/model/vocabulary';
+import type { Position } from '@hyrox/domain/timer/moment';
 import { isRest, type Step } from '@hyrox/domain/timer/steps';
 import { stepName, targetParts } from '@hyrox/domain/timer/stepText';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Text } from '@/components/ui/Text';
 
-export function CurrentStep({ step, units }: { step: Step; units: Units }): ReactElement {
+const FIGURE_PX = 104;
+/** On a narrow screen, or with large text, the name needs the whole width. */
+const FIGURE_FROM_WIDTH_PX = 350;
+
+interface Props {
+  step: Step;
+  side: Position['side'];
+  units: Units;
+}
+
+export function CurrentStep({ step, side, units }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const name = stepName(step);
   const { lead, detail } = isRest(step)
     ? { lead: '', detail: '' }
@@ -17,20 +30,30 @@ export function CurrentStep({ step, units }: { step: Step; units: Units }): Reac
   }, [name, lead]);
 
   return (
-    <View aria-live="polite" className="gap-0.5">
-      <Text variant="title" tone={isRest(step) ? 'data' : 'ink'} level={2}>
-        {name}
-      </Text>
-      {lead ? (
-        <Text variant="title" tone="accent">
-          {lead}
+    <View className="flex-row items-center gap-3">
+      <View aria-live="polite" className="flex-1 gap-0.5">
+        <Text variant="title" tone={isRest(step) ? 'data' : 'ink'} level={2}>
+          {name}
         </Text>
-      ) : null}
-      {detail ? (
-        <Text variant="heading" tone="muted">
-          {detail}
-        </Text>
-      ) : null}
+        {lead ? (
+          <Text variant="title" tone="accent">
+            {lead}
+          </Text>
+        ) : null}
+        {side && (
+          <Text variant="heading" tone="data">
+            {side === 1 ? 'First side' : 'Other side'}
+          </Text>
+        )}
+        {detail ? (
+          <Text variant="strong" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {!isRest(step) && width / fontScale >= FIGURE_FROM_WIDTH_PX && (
+        <ExerciseFigure moving exerciseId={step.set.item.exerciseId} size={FIGURE_PX} />
+      )}
     </View>
   );
 }

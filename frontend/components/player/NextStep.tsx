@@ -5,6 +5,7 @@ import { nextWork, stepName } from '@hyrox/domain/timer/stepText';
 import { itemTarget } from '@hyrox/domain/workout/describe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
@@ -20,8 +21,8 @@ export function NextStep({ blocks, step, units }: Props): ReactElement {
   const target = next && itemTarget(next.set.item, units);
   const leads = isRest(step);
   return (
-    <Card dense stripe={leads}>
-      <View accessible className="gap-0.5">
+    <Card dense surface={leads ? 'now' : 'card'} className="flex-row items-center">
+      <View accessible className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline gap-x-3">
           <Text variant="label">Next</Text>
           <Text variant={leads ? 'title' : 'heading'} className="shrink">
@@ -34,6 +35,9 @@ export function NextStep({ blocks, step, units }: Props): ReactElement {
           </Text>
         ) : null}
       </View>
+      {next && (
+        <ExerciseFigure moving exerciseId={next.set.item.exerciseId} size={leads ? 88 : 56} />
+      )}
     </Card>
   );
 }

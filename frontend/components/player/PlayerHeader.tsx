@@ -6,16 +6,17 @@ import { Text } from '@/components/ui/Text';
 import { goBack } from '@/utils/navigation';
 import { LiveClock } from './LiveClock';
 
-export function PlayerHeader({
-  title,
-  fraction,
-}: {
+interface Props {
   title: string;
   fraction: number;
-}): ReactElement {
+  speaks: boolean;
+  onToggleSpeech: () => unknown;
+}
+
+export function PlayerHeader({ title, fraction, speaks, onToggleSpeech }: Props): ReactElement {
   return (
-    <View className="gap-1 px-2">
-      <View className="flex-row items-center gap-2">
+    <View className="gap-1 px-1">
+      <View className="flex-row items-center gap-1">
         <IconButton
           label="Back, keeping the timer"
           icon="chevron-down"
@@ -26,6 +27,12 @@ export function PlayerHeader({
         <Text variant="label" tone="accent" level={1} oneLine className="flex-1">
           {title}
         </Text>
+        <IconButton
+          label={speaks ? 'Turn the voice off' : 'Turn the voice on'}
+          icon={speaks ? 'chatbubble-ellipses' : 'chatbubble-ellipses-outline'}
+          color={speaks ? 'accent' : 'muted'}
+          onPress={onToggleSpeech}
+        />
         <LiveClock name="totalSec" label="Total time" />
       </View>
       <ProgressBar label="Workout progress" share={fraction} />

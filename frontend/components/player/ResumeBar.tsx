@@ -16,8 +16,7 @@ export function ResumeBar(): ReactElement | null {
   return (
     <Card
       dense
-      stripe
-      surface="raised"
+      surface="now"
       label={`Back to workout: ${live.title}, ${STATUS_WORDS[live.status]}`}
       onPress={resume}
       className="mx-4 mt-2 flex-row items-center"

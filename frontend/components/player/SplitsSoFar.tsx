@@ -1,6 +1,6 @@
 import type { Split } from '@hyrox/domain/model/log';
 import type { Units } from '@hyrox/domain/model/vocabulary';
-import { isMainWork } from '@hyrox/domain/log/logSummary';
+import { isMainWork } from '@hyrox/domain/log/splits';
 import { splitName } from '@hyrox/domain/progress/splitWork';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';

@@ -1,3 +1,4 @@
+import type { Position } from '@hyrox/domain/timer/moment';
 import { capEndMs, isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
 import { placeText, roundText } from '@hyrox/domain/timer/stepText';
 import type { ReactElement } from 'react';
@@ -6,19 +7,22 @@ import { Text } from '@/components/ui/Text';
 import { LiveClock } from './LiveClock';
 
 /** The large clock is the one to act on: the step's own, or an AMRAP's time left during self-paced work. */
-export function StepClocks({ step, paused }: { step: Step; paused: boolean }): ReactElement {
-  const isTimed = ownEndMs(step) !== undefined;
+export function StepClocks({ step, position }: { step: Step; position: Position }): ReactElement {
+  const { isStarting, status } = position;
+  const paused = status === 'paused';
+  const isTimed = isStarting || ownEndMs(step) !== undefined;
   const hasCap = capEndMs(step) !== undefined;
   const capLeads = step.block.format === 'amrap' && !isTimed;
-  const label = isTimed || capLeads ? 'Time left' : 'This exercise';
-  const runningTone = isRest(step) ? 'data' : 'ink';
+  const runningLabel = isTimed || capLeads ? 'Time left' : 'This exercise';
+  const label = isStarting ? 'Starting in' : runningLabel;
+  const runningTone = isStarting || isRest(step) ? 'data' : 'ink';
   const place = placeText(step);
   return (
     <View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
-        <Text variant="figure">{roundText(step)}</Text>
+        <Text variant="heading">{roundText(step)}</Text>
         {place ? (
-          <Text variant="figure" tone="muted">
+          <Text variant="heading" tone="muted">
             {place}
           </Text>
         ) : null}
@@ -28,9 +32,9 @@ export function StepClocks({ step, paused }: { step: Step; paused: boolean }): R
         name={capLeads ? 'capLeftSec' : 'stepSec'}
         label={label}
         tone={paused ? 'muted' : runningTone}
-        runsOut={!paused && (isTimed || capLeads)}
+        runsOut={!paused && !isStarting && (isTimed || capLeads)}
       />
-      <View className="-mt-3 min-h-8 flex-row flex-wrap items-center justify-between gap-x-4">
+      <View className="-mt-2 min-h-8 flex-row flex-wrap items-center justify-between gap-x-4">
         <Text variant="tag" tone={paused ? 'warning' : 'muted'}>
           {paused ? 'Paused' : label}
         </Text>

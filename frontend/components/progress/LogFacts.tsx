@@ -1,12 +1,13 @@
-import { totalDistanceText } from '@hyrox/domain/athlete/units';
+import { scoreText } from '@hyrox/domain/log/scoreText';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type ShareStatus, type Units } from '@hyrox/domain/model/vocabulary';
 import { FORMAT_LABELS } from '@hyrox/domain/text/labels';
-import { clockText } from '@hyrox/domain/text/time';
-import { scoreText } from '@hyrox/domain/timer/scoreText';
+import { capitalised } from '@hyrox/domain/text/words';
+import { SHARE_TARGET_NAMES, statusAt, targetsChosen } from '@hyrox/domain/timer/shareStatus';
 import { type ReactElement } from 'react';
+import { LogFigures } from '@/components/logForm/LogFigures';
 import { Card } from '@/components/ui/Card';
-import { FigureStrip } from '@/components/ui/Figures';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { FactRow } from './FactRow';
 
@@ -18,28 +19,30 @@ const SHARE_WORDS: Record<ShareStatus, string> = {
 };
 
 export function LogFacts({ log, units }: { log: WorkoutLog; units: Units }): ReactElement {
-  const { activeSec, totalDistanceM, rpe, scores, notes, shareStatus } = log;
+  const { scores, notes, classFocus, averageHeartRate } = log;
+  const facts = [
+    ...scores.map((score) => [
+      log.kind === 'race' ? 'Finish time' : FORMAT_LABELS[score.format],
+      scoreText(score),
+    ]),
+    ...(classFocus ? [['Mostly', capitalised(classFocus)]] : []),
+    ...(averageHeartRate ? [['Average heart rate', `${averageHeartRate} bpm`]] : []),
+    ...targetsChosen(log).map((id) => [
+      capitalised(SHARE_TARGET_NAMES[id]),
+      SHARE_WORDS[statusAt(log, id)],
+    ]),
+  ];
   return (
     <>
-      <Card>
-        <FigureStrip
-          figures={[
-            { value: clockText(activeSec), caption: 'Time', tone: 'accent' },
-            { value: totalDistanceText(totalDistanceM, units), caption: 'Distance' },
-            { value: rpe ? `${rpe}/10` : '–', caption: 'RPE' },
-          ]}
-        />
-      </Card>
-      {(scores.length > 0 || shareStatus !== 'none') && (
+      {log.asPlanned && (
+        <Notice message="Marked done as planned, so these figures are estimates. Edit the log to enter what you did." />
+      )}
+      <LogFigures log={log} units={units} />
+      {facts.length > 0 && (
         <Card dense>
-          {scores.map((score) => (
-            <FactRow
-              key={score.blockOrder}
-              name={log.kind === 'race' ? 'Finish time' : FORMAT_LABELS[score.format]}
-              value={scoreText(score)}
-            />
+          {facts.map(([name = '', value = ''], index) => (
+            <FactRow key={index} name={name} value={value} />
           ))}
-          <FactRow name="Sharing" value={SHARE_WORDS[shareStatus]} />
         </Card>
       )}
       {notes ? (

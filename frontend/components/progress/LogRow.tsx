@@ -2,14 +2,12 @@ import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary } from '@hyrox/domain/log/logSummary';
-import { minutesText } from '@hyrox/domain/text/time';
+import { trainedText } from '@hyrox/domain/progress/logTitle';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { MIN_DISTANCE_M } from '@/components/logForm/LogFigures';
 import { ListCard } from '@/components/ui/ListCard';
 import { useLogTitles } from '@/hooks/progress/useLogTitles';
-
-/** Anything shorter would read as 0 km. */
-const MIN_DISTANCE_M = 100;
 
 interface Props {
   log: LogSummary;
@@ -20,15 +18,16 @@ export function LogRow({ log, units }: Props): ReactElement {
   const [title = log.title] = useLogTitles([log]);
   const detail = [
     shortDay(log.localDate),
-    minutesText(Math.max(1, log.activeSec / 60)),
+    trainedText(log),
     log.totalDistanceM >= MIN_DISTANCE_M && totalDistanceText(log.totalDistanceM, units),
+    log.asPlanned && 'ticked',
     log.rpe && `RPE ${log.rpe}`,
   ];
   return (
     <ListCard
       title={title}
       detail={detail.filter(Boolean).join(' · ')}
-      active={log.kind === 'race'}
+      icon={log.kind === 'race' ? 'trophy-outline' : undefined}
       onPress={() => router.push(`/log/${log.id}`)}
     />
   );

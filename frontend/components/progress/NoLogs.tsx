@@ -13,6 +13,11 @@ export function NoLogs({ loaded }: { loaded: boolean }): ReactElement {
       message="Finish a workout, and your streak, weekly volume and splits appear here."
     >
       <Button label="Generate a workout" onPress={() => router.navigate('/generate')} />
+      <Button
+        variant="secondary"
+        label="Log training"
+        onPress={() => router.push('/log-training')}
+      />
     </EmptyState>
   );
 }

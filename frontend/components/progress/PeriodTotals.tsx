@@ -1,47 +1,48 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type Totals } from '@hyrox/domain/progress/totals';
-import { minutesText } from '@hyrox/domain/text/time';
+import { signedText } from '@hyrox/domain/timer/againstTarget';
+import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { FigureTiles } from '@/components/ui/Figures';
-import { Segments } from '@/components/ui/Segments';
-
-const PERIODS = [
-  { value: 1, label: 'This week' },
-  { value: 4, label: '4 weeks' },
-  { value: 52, label: 'Year' },
-];
+import { type Figure, FigureTiles } from '@/components/ui/Figures';
+import { Text } from '@/components/ui/Text';
 
 interface Props {
-  weeks: number;
-  onChange: (weeks: number) => void;
   totals: Totals;
+  /** The period before, up to the same point. */
+  before: Totals;
+  weeks: readonly Totals[];
   units: Units;
 }
 
-export function PeriodTotals({ weeks, onChange, totals, units }: Props): ReactElement {
-  const { sessions, activeSec, distanceM } = totals;
-  const minutes = activeSec / 60;
+export function PeriodTotals({ totals, before, weeks, units }: Props): ReactElement {
+  function tile(
+    amountOf: (one: Totals) => number,
+    text: (amount: number) => string = String,
+  ): Omit<Figure, 'caption'> {
+    return {
+      value: text(amountOf(totals)),
+      change: signedText(amountOf(totals) - amountOf(before), text),
+      trend: weeks.map(amountOf),
+    };
+  }
+  const distanceText = (metres: number): string => totalDistanceText(metres, units);
+  const estimates =
+    totals.ticked > 0 &&
+    ` ${countOf(totals.ticked, 'ticked session')} ${totals.ticked === 1 ? 'is' : 'are'} counted at the plan’s estimate.`;
   return (
     <>
-      <Segments label="Period" options={PERIODS} value={weeks} onChange={onChange} />
       <FigureTiles
         figures={[
-          { icon: 'barbell', value: String(sessions), caption: 'Sessions' },
-          { icon: 'time', value: String(Math.round(minutes)), caption: 'Minutes', tone: 'data' },
-          {
-            icon: 'footsteps',
-            value: totalDistanceText(distanceM, units),
-            caption: 'Distance',
-            tone: 'warning',
-          },
-          {
-            icon: 'trending-up',
-            value: minutesText(sessions > 0 ? minutes / sessions : 0),
-            caption: 'Per session',
-          },
+          { caption: 'Sessions', ...tile((one) => one.sessions) },
+          { caption: 'Minutes', tone: 'data', ...tile((one) => Math.round(one.activeSec / 60)) },
+          { caption: 'Distance', tone: 'warning', ...tile((one) => one.distanceM, distanceText) },
+          { caption: 'Running', tone: 'ink', ...tile((one) => one.runM, distanceText) },
         ]}
       />
+      <Text variant="small" className="px-1">
+        Changes are against the period before, up to the same day.{estimates}
+      </Text>
     </>
   );
 }

@@ -2,10 +2,12 @@ import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type WeekTotals } from '@hyrox/domain/progress/totals';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { type Bar, BarChart } from '@/components/charts/BarChart';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipGroup';
 import { optionsOf } from '@/components/ui/options';
+import { Text } from '@/components/ui/Text';
 
 const MEASURES = ['minutes', 'sessions'] as const;
 type Measure = (typeof MEASURES)[number];
@@ -24,12 +26,17 @@ export function WeeklyCard({ weeks }: { weeks: readonly WeekTotals[] }): ReactEl
   const [measure, setMeasure] = useState<Measure>('minutes');
   return (
     <Card>
-      <ChipChoice
-        label="Weekly measure"
-        options={optionsOf(MEASURES)}
-        value={measure}
-        onChange={setMeasure}
-      />
+      <View className="-my-1 flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="label" level={2}>
+          By week
+        </Text>
+        <ChipChoice
+          label="Weekly measure"
+          options={optionsOf(MEASURES)}
+          value={measure}
+          onChange={setMeasure}
+        />
+      </View>
       <BarChart label={`Weekly ${measure}`} bars={weeks.map((week) => barOf(week, measure))} />
     </Card>
   );

@@ -1,48 +1,36 @@
 import type { WorkoutLog } from '@hyrox/domain/model/log';
-import type { Units } from '@hyrox/domain/model/vocabulary';
+import { correctedLog } from '@hyrox/domain/timer/correctedLog';
+import type { EndAnswer, LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
+import type { LogForm } from '@hyrox/domain/timer/logForm';
 import {
-  type Amrap,
-  amrapsPlayed,
-  type Correctable,
-  correctableOf,
-  correctionsOf,
-  type FinishForm,
-  type FinishProblems,
-  finishProblems,
-  hasProblem,
-} from '@hyrox/domain/timer/finishForm';
-import { type LiveWorkout, logOf } from '@hyrox/domain/timer/liveWorkout';
-import { type Outcome, outcomeOf } from '@hyrox/domain/timer/outcome';
+  type EndQuestion,
+  endQuestionOf,
+  hasWork,
+  recordedLog,
+} from '@hyrox/domain/timer/recordedLog';
 import type { Mark } from '@hyrox/domain/timer/replay';
-import type { ShareTargetId } from '@hyrox/domain/timer/shareStatus';
+import { toBeShared } from '@hyrox/domain/timer/shareStatus';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useTrainee } from '@/hooks/profile/useTrainee';
+import { leadOnFrom, onTrueDay, storeLog } from '@/hooks/progress/saveLog';
+import { type LogEditing, useLogForm } from '@/hooks/progress/useLogForm';
 import { currentOrigin } from '@/store/account';
 import { changeLiveWorkout, pressTimer, setLiveWorkout, usePlayer } from '@/store/player';
-import { saveRecords } from '@/store/records';
-import { queueShare, sendQueuedShares } from '@/store/sharing';
-import { askToDestroy, messageOf, toast } from '@/utils/feedback';
-import { useLearning } from '@/hooks/raceDay/useLearning';
-import { useProfile } from '@/hooks/profile/useProfile';
-import { useSessionActions } from '@/hooks/session/useSessionActions';
-import { type ShareChoice, useShareChoices } from './useShareChoices';
+import { askToDiscard } from './useLiveWorkoutDuties';
+import { type ShareChoices, useShareChoices } from './useShareChoices';
 
 export interface Finish {
-  units: Units;
-  form: FinishForm;
-  outcome: Outcome;
-  amraps: Amrap[];
-  correctable: Correctable;
-  problems: FinishProblems;
-  sharing: Record<ShareTargetId, ShareChoice>;
+  editing: LogEditing;
+  sharing: ShareChoices;
+  hasWork: boolean;
+  question?: EndQuestion;
   undoable?: Mark['kind'];
-  saving: boolean;
-  /** Why the last Save did not go through. */
-  failure?: string;
-  change: (fields: FinishForm) => void;
+  answer: (endAnswer: EndAnswer) => void;
   undo: () => void;
-  save: () => Promise<void>;
   discard: () => Promise<void>;
+  /** Leaves without a question, for a workout that holds nothing. */
+  close: () => Promise<void>;
 }
 
 /** The ended workout. It outlasts Save and Discard, so that the screen does not blank as it slides away. */
@@ -55,86 +43,78 @@ export function useEndedWorkout(): { loaded: boolean; running: boolean; ended?: 
   return { loaded, running, ended: ended ?? last };
 }
 
-function change(fields: FinishForm): void {
+function change(fields: LogForm): void {
   changeLiveWorkout(({ form }) => ({ form: { ...form, ...fields } }));
 }
 
-/** The workout runs on, so a duration or a score entered for it no longer holds. */
+/** Figures that were entered for other work no longer hold. */
+function answer(endAnswer: EndAnswer | undefined): void {
+  changeLiveWorkout(({ form: { rpe, notes, share, day } = {} }) => ({
+    endAnswer,
+    form: { rpe, notes, share, day },
+  }));
+}
+
 function undo(): void {
-  change({ activeSec: undefined, timedRunM: undefined, scores: undefined });
+  answer(undefined);
   pressTimer('undo');
 }
 
+const goToToday = (): void => router.dismissTo('/');
+
+async function close(): Promise<void> {
+  goToToday();
+  await setLiveWorkout(undefined);
+}
+
 async function discard(): Promise<void> {
-  if (!(await askToDestroy('Discard this workout?', 'It will not be logged.', 'Discard'))) return;
-  router.dismissTo('/');
+  if (await askToDiscard()) await close();
+}
+
+async function save(log: WorkoutLog, isDayChosen: boolean): Promise<void> {
+  // Another browser tab has saved or discarded it.
+  if (usePlayer.getState().live?.logFields.id !== log.id) return goToToday();
+  const dated = isDayChosen ? log : await onTrueDay(log);
+  if (!dated) return;
+  await storeLog(dated);
+  leadOnFrom(dated, goToToday);
   await setLiveWorkout(undefined);
 }
 
 export function useFinish(live: LiveWorkout): Finish {
-  const { timer, blocks, form = {} } = live;
-  const profile = useProfile();
-  const { markDone } = useSessionActions();
-  const learnFrom = useLearning();
-  const sharing = useShareChoices(profile, form);
+  const { logFields, blocks, timer, sets, endAnswer, form = {} } = live;
+  // As she was before this log, which would otherwise move its own estimates as it is saved.
+  const [trainee] = useState(useTrainee());
+  const [origin] = useState(currentOrigin);
+  const sharing = useShareChoices(form);
   const undoable = usePlayer(({ moment }) => moment?.position.undoable);
-  const [{ saving, failure }, setSave] = useState<{ saving: boolean; failure?: string }>({
-    saving: false,
-  });
-  // State reaches the button a frame late, which a double tap can beat.
-  const isSaving = useRef(false);
+  const { original, question } = useMemo(() => {
+    const played = { logFields, blocks, timer, sets, endAnswer };
+    return {
+      original: recordedLog(played, trainee, origin),
+      question: endQuestionOf(played, trainee),
+    };
+  }, [logFields, blocks, timer, sets, endAnswer, trainee, origin]);
 
-  const amraps = amrapsPlayed(timer, blocks);
-  const problems = finishProblems(form, amraps, profile.units);
-  const corrections = correctionsOf(form, amraps, problems);
-  const outcome = outcomeOf(timer, blocks, profile, corrections);
-
-  /** Resolves with whether the plan's wrap-up has opened. */
-  async function store(log: WorkoutLog): Promise<boolean> {
-    if (log.shareStatus === 'pending') await queueShare(log.id);
-    if (log.sessionId) return markDone(log.sessionId, log);
-    await saveRecords([{ type: 'workoutLog', record: log }]);
-    return false;
-  }
-
-  async function save(): Promise<void> {
-    if (isSaving.current) return;
-    // Another browser tab has saved or discarded it.
-    if (usePlayer.getState().live?.logFields.id !== live.logFields.id) return router.dismissTo('/');
-    if (hasProblem(problems))
-      return setSave({ saving: false, failure: 'Correct the marked figure, then save.' });
-    isSaving.current = true;
-    setSave({ saving: true });
-    try {
-      const chosen = { health: sharing.health.on, activity: sharing.activity.on };
-      const log = logOf(live, outcome, chosen, currentOrigin());
-      if (!(await store(log))) router.dismissTo('/');
-      toast('Workout saved.', {
-        action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) },
-      });
-      await setLiveWorkout(undefined);
-      void learnFrom(log);
-      void sendQueuedShares();
-    } catch (error) {
-      isSaving.current = false;
-      setSave({ saving: false, failure: messageOf(error) });
-    }
-  }
-
-  return {
-    units: profile.units,
+  const chosen = { health: sharing.health.on, activity: sharing.activity.on };
+  const editing = useLogForm({
+    original,
     form,
-    outcome,
-    amraps,
-    correctable: correctableOf(timer, blocks, profile, corrections),
-    problems,
+    onChange: change,
+    onSave: (checked) => save(toBeShared(correctedLog(original, checked), chosen), !!checked.day),
+    unanswered:
+      question && !endAnswer ? 'Say whether you finished, at the top. Then save.' : undefined,
+  });
+  const isWorthSaving = hasWork(original, live) || (question !== undefined && !endAnswer);
+  return {
+    editing,
     sharing,
+    hasWork: isWorthSaving,
+    question,
     undoable,
-    saving,
-    failure,
-    change,
+    answer,
     undo,
-    save,
     discard,
+    close,
   };
 }

@@ -1,30 +1,30 @@
 import type { Trainee } from '@hyrox/domain/athlete/trainee';
 import type { Split } from '@hyrox/domain/model/log';
-import type { Block } from '@hyrox/domain/model/workout';
+import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { Position } from '@hyrox/domain/timer/moment';
-import { splitsSoFar } from '@hyrox/domain/timer/outcome';
-import { isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
-import { stepName } from '@hyrox/domain/timer/stepText';
-import type { TimerAction } from '@hyrox/domain/timer/timer';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { splitsSoFar } from '@hyrox/domain/timer/recordedLog';
+import { elapsedMs, endAt, type TimerAction } from '@hyrox/domain/timer/timer';
 import { useFocusEffect } from '@react-navigation/native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { pressTimer, usePlayer } from '@/store/player';
-import { ask } from '@/utils/feedback';
-import { useProfile } from '@/hooks/profile/useProfile';
+import { useTrainee } from '@/hooks/profile/useTrainee';
+import { changeLiveWorkout, pressTimer, tickTimer, usePlayer } from '@/store/player';
+import { setSpeech, useSpeech } from '@/store/speech';
+import { ask, attempt } from '@/utils/feedback';
 
 const AWAKE_TAG = 'player';
 
-export interface PlayerScreen {
+export interface PlayerState {
   loaded: boolean;
   unsaved: boolean;
-  title?: string;
-  blocks?: Block[];
+  live?: LiveWorkout;
   position?: Position;
   splits: Split[];
   trainee: Trainee;
+  speaks: boolean;
+  toggleSpeech: () => Promise<boolean>;
   press: (action: TimerAction) => void;
   askToEnd: () => Promise<void>;
 }
@@ -40,39 +40,38 @@ function keepAwake(): () => void {
   };
 }
 
-const awaitsLap = (step: Step): boolean => !isRest(step) && ownEndMs(step) === undefined;
-
 async function askToEnd(): Promise<void> {
-  const step = usePlayer.getState().moment?.position.step;
-  const isUnlapped = step && awaitsLap(step) && step.block.format !== 'amrap';
-  const choice = await ask({
+  tickTimer();
+  const { live } = usePlayer.getState();
+  if (!live) return;
+  const pressedAtMs = elapsedMs(live.timer);
+  const agreed = await ask({
     title: 'End this workout?',
-    message: isUnlapped
-      ? `${stepName(step)} has no split yet. If you finished it, press Lap first, so that it counts.`
-      : 'You can check and save what you have done.',
-    choices: [{ label: 'End workout', value: 'end' }],
+    message: 'You can check and save what you have done.',
+    choices: [{ label: 'End workout', value: true }],
     cancel: 'Keep going',
   });
-  if (choice) pressTimer(choice);
+  if (agreed)
+    changeLiveWorkout(({ timer, blocks }) => ({
+      timer: endAt(timer, blocks, pressedAtMs, Date.now()),
+    }));
 }
 
-export function usePlayerScreen(): PlayerScreen {
-  const trainee = useProfile();
+const toggleSpeech = (): Promise<boolean> => attempt(() => setSpeech(!useSpeech.getState().speaks));
+
+export function usePlayerScreen(): PlayerState {
+  const trainee = useTrainee();
+  const { speaks } = useSpeech();
   useFocusEffect(keepAwake);
   const shown = usePlayer(
-    useShallow(({ loaded, unsaved, live, moment }) => ({
+    useShallow(({ loaded, unsaved, steady, moment }) => ({
       loaded,
       unsaved,
-      title: live?.logFields.title,
-      blocks: live?.blocks,
+      live: steady,
       position: moment?.position,
     })),
   );
-  const { position } = shown;
-  // The timer changes at every tick, but its splits only with the position.
-  const splits = useMemo(() => {
-    const { live } = usePlayer.getState();
-    return live && position ? splitsSoFar(live.timer, live.blocks, trainee) : [];
-  }, [position, trainee]);
-  return { ...shown, splits, trainee, press: pressTimer, askToEnd };
+  const { live } = shown;
+  const splits = useMemo(() => (live ? splitsSoFar(live, trainee) : []), [live, trainee]);
+  return { ...shown, splits, trainee, speaks, toggleSpeech, press: pressTimer, askToEnd };
 }

@@ -1,14 +1,16 @@
-import type { Profile } from '@hyrox/domain/model/profile';
-import type { FinishForm } from '@hyrox/domain/timer/finishForm';
+import type { LogForm } from '@hyrox/domain/timer/logForm';
 import type { ShareTargetId } from '@hyrox/domain/timer/shareStatus';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useProfile } from '@/hooks/profile/useProfile';
 import { shareTargets } from '@/services/sharing/localTargets';
 
-export interface ShareChoice {
+interface ShareChoice {
   on: boolean;
   denied: boolean;
 }
+
+export type ShareChoices = Record<ShareTargetId, ShareChoice>;
 
 /** A target is asked only while the athlete wants it, and again on coming back from Settings. */
 function useShareChoice(id: ShareTargetId, wanted: boolean): ShareChoice {
@@ -21,12 +23,10 @@ function useShareChoice(id: ShareTargetId, wanted: boolean): ShareChoice {
   return { on: wanted && allowed, denied: wanted && !allowed };
 }
 
-export function useShareChoices(
-  profile: Profile,
-  form: FinishForm,
-): Record<ShareTargetId, ShareChoice> {
+export function useShareChoices({ share }: LogForm): ShareChoices {
+  const { shareHealthDefault, shareActivityDefault } = useProfile();
   return {
-    health: useShareChoice('health', form.share?.health ?? profile.shareHealthDefault),
-    activity: useShareChoice('activity', form.share?.activity ?? profile.shareActivityDefault),
+    health: useShareChoice('health', share?.health ?? shareHealthDefault),
+    activity: useShareChoice('activity', share?.activity ?? shareActivityDefault),
   };
 }

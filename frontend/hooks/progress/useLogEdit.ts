@@ -1,61 +1,29 @@
-import { type WorkoutLog } from '@hyrox/domain/model/log';
-import { type Units } from '@hyrox/domain/model/vocabulary';
-import { readFinishSec } from '@hyrox/domain/pacing/finishTime';
-import {
-  finishTimeEdit,
-  type LogEdit,
-  logEditProblems,
-  type LogEditProblems,
-} from '@hyrox/domain/progress/logEdit';
-import { finishSecOf } from '@hyrox/domain/log/logSummary';
-import { clockText } from '@hyrox/domain/text/time';
+import type { WorkoutLog } from '@hyrox/domain/model/log';
+import { correctedLog } from '@hyrox/domain/timer/correctedLog';
+import type { LogForm } from '@hyrox/domain/timer/logForm';
+import { toBeShared } from '@hyrox/domain/timer/shareStatus';
 import { useState } from 'react';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
-import { useLogActions } from './useLogActions';
-import { useProfile } from '@/hooks/profile/useProfile';
+import { toast } from '@/utils/feedback';
+import { storeLog } from './saveLog';
+import { storedLog } from './useLogActions';
+import { type LogEditing, useLogForm } from './useLogForm';
 
-interface LogEditing {
-  edit: LogEdit;
-  change: (fields: Partial<LogEdit>) => void;
-  /** A race's result as typed. Other logs have none. */
-  finishText?: string;
-  changeFinish: (text: string) => void;
-  /** Empty until a save has been tried. */
-  problems: LogEditProblems;
-  units: Units;
-  save: () => Promise<void>;
+async function saveCorrection(logId: string, form: LogForm): Promise<void> {
+  const stored = await storedLog(logId);
+  const log = correctedLog(stored, form);
+  if (JSON.stringify(log) === JSON.stringify(stored)) return;
+  await storeLog(toBeShared(log));
+  toast('Log saved');
 }
 
-export function useLogEdit(log: WorkoutLog): LogEditing {
-  const [changed, setChanged] = useState<Partial<LogEdit>>({});
-  const [finishText, setFinishText] = useState(() => {
-    const sec = finishSecOf(log);
-    return sec === undefined ? undefined : clockText(sec);
+export function useLogEdit(original: WorkoutLog): LogEditing {
+  const [form, setForm] = useState<LogForm>({});
+  const leave = useLeaveGuard(Object.keys(form).length > 0);
+  return useLogForm({
+    original,
+    form,
+    onChange: (fields) => setForm((before) => ({ ...before, ...fields })),
+    onSave: (checked) => saveCorrection(original.id, checked).then(leave),
   });
-  const [tried, setTried] = useState(false);
-  const { units } = useProfile();
-  const actions = useLogActions();
-  const leave = useLeaveGuard(Object.keys(changed).length > 0);
-  const { activeSec, totalDistanceM, rpe, notes = '' } = log;
-  const edit = { activeSec, totalDistanceM, rpe, notes, ...changed };
-  const problems = logEditProblems(edit);
-
-  async function save(): Promise<void> {
-    setTried(true);
-    if (Object.keys(problems).length > 0) return;
-    if (await actions.save(log.id, edit)) leave();
-  }
-
-  return {
-    edit,
-    change: (fields) => setChanged({ ...changed, ...fields }),
-    finishText,
-    changeFinish: (text) => {
-      setFinishText(text);
-      setChanged({ ...changed, ...finishTimeEdit(log, readFinishSec(text)) });
-    },
-    problems: tried ? problems : {},
-    units,
-    save,
-  };
 }

@@ -4,27 +4,33 @@ import { daysOfWeek, type TrainedDay, weekStreak } from '@hyrox/domain/progress/
 import {
   type CategoryVolume,
   logsOfLastWeeks,
+  logsOfPeriodBefore,
   type Totals,
   totalsOf,
   volumeByCategory,
+  weeklyTotals,
+  type WeekTotals,
 } from '@hyrox/domain/progress/totals';
 import { useMemo, useState } from 'react';
 import { useRecords } from '@/store/records';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useProfile } from '@/hooks/profile/useProfile';
 
+const WEEKS_CHARTED = 8;
+
 interface Progress {
   logs: LogSummary[];
   /** False while an empty list may only mean that the device is still being read. */
   loaded: boolean;
-  today: string;
   units: Units;
   streak: number;
   days: TrainedDay[];
+  weeks: WeekTotals[];
   /** How many weeks `totals` and `volume` cover, this one included. */
   periodWeeks: number;
   setPeriodWeeks: (weeks: number) => void;
   totals: Totals;
+  before: Totals;
   volume: CategoryVolume[];
 }
 
@@ -39,13 +45,15 @@ export function useProgress(): Progress {
     () => ({
       streak: weekStreak(logs, today),
       days: daysOfWeek(logs, today),
+      weeks: weeklyTotals(logs, today, WEEKS_CHARTED),
     }),
     [logs, today],
   );
   const period = useMemo(() => {
     const recent = logsOfLastWeeks(logs, today, periodWeeks);
-    return { totals: totalsOf(recent), volume: volumeByCategory(recent) };
+    const before = totalsOf(logsOfPeriodBefore(logs, today, periodWeeks));
+    return { totals: totalsOf(recent), before, volume: volumeByCategory(recent) };
   }, [logs, today, periodWeeks]);
 
-  return { logs, loaded, today, units, periodWeeks, setPeriodWeeks, ...overall, ...period };
+  return { logs, loaded, units, periodWeeks, setPeriodWeeks, ...overall, ...period };
 }

@@ -1,14 +1,19 @@
 import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { latestOfEachWorkout, type SplitSeries } from '@hyrox/domain/progress/splitSeries';
-import { weeklyTotals, type WeekTotals } from '@hyrox/domain/progress/totals';
+import {
+  type PersonalBest,
+  personalBests,
+  type Thread,
+  threadsOf,
+} from '@hyrox/domain/progress/threads';
 import { useMemo, useState } from 'react';
 import { useRepeats } from './useRepeats';
 
-const WEEKS_CHARTED = 8;
 const WORKOUTS_OFFERED = 20;
 
 interface Trends {
-  weeks: WeekTotals[];
+  threads: Thread[];
+  bests: PersonalBest[];
   /** The workouts whose splits can be charted, each by its latest log. */
   chartable: LogSummary[];
   /** The latest of them, until the athlete picks another. */
@@ -20,11 +25,12 @@ interface Trends {
 }
 
 /** What Progress draws as charts. */
-export function useTrends(logs: readonly LogSummary[], today: string): Trends {
-  const weeks = useMemo(() => weeklyTotals(logs, today, WEEKS_CHARTED), [logs, today]);
+export function useTrends(logs: readonly LogSummary[]): Trends {
+  const threads = useMemo(() => threadsOf(logs), [logs]);
+  const bests = useMemo(() => personalBests(threads), [threads]);
   const chartable = useMemo(() => latestOfEachWorkout(logs, WORKOUTS_OFFERED), [logs]);
   const [pickedId, onChoose] = useState<string>();
   const chosenId = (chartable.find(({ id }) => id === pickedId) ?? chartable[0])?.id;
   const { log, series, error } = useRepeats(chosenId);
-  return { weeks, chartable, chosenId, onChoose, series: log && series, error };
+  return { threads, bests, chartable, chosenId, onChoose, series: log && series, error };
 }

@@ -1,16 +1,12 @@
-import {
-  Audio,
-  type AVPlaybackStatus,
-  InterruptionModeAndroid,
-  InterruptionModeIOS,
-} from 'expo-av';
+import { Audio, type AVPlaybackStatus, InterruptionModeIOS } from 'expo-av';
+import { Platform } from 'react-native';
 import type { Cue } from '@hyrox/domain/timer/cues';
 import count from '@/assets/sounds/cue_count.wav';
 import finish from '@/assets/sounds/cue_finish.wav';
 import rest from '@/assets/sounds/cue_rest.wav';
 import work from '@/assets/sounds/cue_work.wav';
 
-const FILES: Record<Cue, number> = { count, work, rest, finish };
+const FILES: Record<Cue, number> = { count, work, rest, finish, sides: work };
 
 const loaded: Partial<Record<Cue, Audio.Sound>> = {};
 
@@ -32,11 +28,12 @@ async function load(cue: Cue): Promise<void> {
 
 /** Ahead of the first cue, so that it is on time and needs no connection. */
 export async function loadSounds(): Promise<void> {
-  await Audio.setAudioModeAsync({
-    playsInSilentModeIOS: true,
-    interruptionModeIOS: InterruptionModeIOS.DuckOthers,
-    interruptionModeAndroid: InterruptionModeAndroid.DuckOthers,
-  });
+  // Android ducks by default, and there expo-av turns the speaker on whenever the mode is set.
+  if (Platform.OS === 'ios')
+    await Audio.setAudioModeAsync({
+      playsInSilentModeIOS: true,
+      interruptionModeIOS: InterruptionModeIOS.DuckOthers,
+    });
   await Promise.all((Object.keys(FILES) as Cue[]).map(load));
 }
 

@@ -33,18 +33,18 @@ export function changeStandIn(
 }
 
 function localTarget(targetId: ShareTargetId): ShareTarget {
+  async function replace(logId: string, entries: StandIn['received']): Promise<'done' | 'failed'> {
+    if ((await readStandIn(targetId)).failing) return 'failed';
+    await changeStandIn(targetId, ({ received }) => ({
+      received: [...entries, ...received.filter(({ id }) => id !== logId)].slice(0, MAX_RECEIVED),
+    }));
+    return 'done';
+  }
   return {
     isAllowed: async () => (await readStandIn(targetId)).allowed,
-    async publish({ id, title, localDate, activeSec }) {
-      if ((await readStandIn(targetId)).failing) return 'failed';
-      await changeStandIn(targetId, ({ received }) => ({
-        received: [
-          { id, title, localDate, activeSec },
-          ...received.filter((other) => other.id !== id),
-        ].slice(0, MAX_RECEIVED),
-      }));
-      return 'done';
-    },
+    publish: ({ id, title, localDate, activeSec }) =>
+      replace(id, [{ id, title, localDate, activeSec }]),
+    withdraw: (logId) => replace(logId, []),
   };
 }
 

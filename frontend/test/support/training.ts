@@ -1,7 +1,8 @@
+import { COUNTDOWN_MS } from '@hyrox/domain/timer/timer';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { press } from './athlete';
-import { resetSignals } from './phoneSignals';
+import { resetSignals, signals } from './phoneSignals';
 import { aWorkout } from './records';
 import { passTime, renderApp } from './renderApp';
 
@@ -38,7 +39,7 @@ export async function type(label: string, text: string) {
   await passTime(0);
 }
 
-/** Opens the app on a saved workout and starts it. Without blocks, it is three rounds of a 1 km run. */
+/** Opens the app on a saved workout and starts it, past its countdown. Without blocks, it is three rounds of a 1 km run. */
 export async function startWorkout(
   blocks?: object[],
   options: Parameters<typeof renderApp>[0] = {},
@@ -53,6 +54,8 @@ export async function startWorkout(
     ...options,
   });
   await tap(/^Start/);
+  await lockFor(COUNTDOWN_MS);
+  Object.assign(signals, { sounds: 0, vibrations: 0 });
   return app;
 }
 

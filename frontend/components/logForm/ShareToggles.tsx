@@ -10,10 +10,10 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
-import type { ShareChoice } from '@/hooks/player/useShareChoices';
+import type { ShareChoices } from '@/hooks/player/useShareChoices';
 
 interface Props {
-  choices: Record<ShareTargetId, ShareChoice>;
+  choices: ShareChoices;
   onChange: (id: ShareTargetId, on: boolean) => void;
 }
 

@@ -1,0 +1,117 @@
+import { liftOf, loadForReps } from '@hyrox/domain/athlete/lifts';
+import type { Trainee } from '@hyrox/domain/athlete/trainee';
+import { exerciseOf } from '@hyrox/domain/catalog/exercises';
+import type { LiftSet } from '@hyrox/domain/timer/liftSets';
+import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
+import type { Step } from '@hyrox/domain/timer/steps';
+import { roundText, setText } from '@hyrox/domain/timer/stepText';
+import { itemTarget } from '@hyrox/domain/workout/describe';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useLift } from '@/hooks/player/useLift';
+import { SetEditor } from './SetEditor';
+import { SetRow } from './SetRow';
+
+/** A lift without a planned load starts at one that leaves this many reps in hand. */
+const FIRST_REPS_LEFT = 3;
+
+interface Props {
+  live: LiveWorkout;
+  lift: Step;
+  trainee: Trainee;
+  /** Where the open set ends, down the screen's content, so that it can be kept in view. */
+  onOpenSetEnd: (y: number) => void;
+}
+
+/** A lift as its sets: the finished ones, the open one with its steppers, and those to come. */
+export function LiftPanel({ live, lift, trainee, onOpenSetEnd }: Props): ReactElement {
+  const { sets, lastSets, weightsKg, change } = useLift(live, lift, trainee);
+  const [correctedRound, setCorrectedRound] = useState<number>();
+  const { item } = lift.set;
+  const { exerciseId, reason, rampSets = [], reps = 1 } = item;
+  const { units } = trainee;
+  const exercise = exerciseOf(exerciseId);
+  const oneRepMaxKg = liftOf(exercise, trainee)?.oneRepMaxKg;
+  const corrected = sets.find(({ round }) => round === correctedRound);
+  const close = (): void => setCorrectedRound(undefined);
+
+  const editorOf = (set: LiftSet): ReactElement => (
+    <SetEditor
+      set={set}
+      exercise={exercise}
+      weightsKg={weightsKg}
+      usualKg={oneRepMaxKg && loadForReps(oneRepMaxKg, reps, FIRST_REPS_LEFT)}
+      units={units}
+      onChange={(figures) => change(set.round, figures)}
+    />
+  );
+
+  return (
+    <>
+      <View className="flex-row items-center gap-3 px-1">
+        <View aria-live="polite" className="flex-1 gap-0.5">
+          <Text variant="label">{roundText(lift)}</Text>
+          <Text variant="title" level={2}>
+            {exercise.name}
+          </Text>
+        </View>
+        <ExerciseFigure moving exerciseId={exerciseId} size={72} />
+      </View>
+      <Card dense surface="tint" className="!gap-0.5">
+        <Text variant="smallStrong" tone="accent">
+          {itemTarget(item, units)}
+        </Text>
+        {reason ? <Text variant="small">{reason}</Text> : null}
+        {rampSets.length > 0 && lift.set.round === 1 && (
+          <Text variant="small" tone="ink">
+            Ramp up first: {rampSets.map((set) => setText(exerciseId, set, units)).join(', ')}
+          </Text>
+        )}
+      </Card>
+      {sets.map((set) => {
+        const last = lastSets[set.round - 1];
+        return set.state === 'now' ? (
+          <View
+            key={`open ${set.round}`}
+            className="-mt-1.5"
+            onLayout={({ nativeEvent: { layout } }) => onOpenSetEnd(layout.y + layout.height)}
+          >
+            <Card dense surface="now" className="!gap-2 !px-2.5">
+              <Text variant="strong" level={3} className="px-1">
+                Set {set.round}
+                {last && (
+                  <Text variant="small">{`  last ${setText(exerciseId, last, units)}`}</Text>
+                )}
+              </Text>
+              {editorOf(set)}
+            </Card>
+          </View>
+        ) : (
+          <View key={set.round} className="-mt-1.5">
+            <SetRow
+              exerciseId={exerciseId}
+              set={set}
+              last={last}
+              units={units}
+              onOpen={() => setCorrectedRound(set.round)}
+            />
+          </View>
+        );
+      })}
+      {corrected && (
+        <Sheet
+          title={`${exercise.name}, set ${corrected.round}`}
+          onClose={close}
+          dock={<Button label="Done" onPress={close} />}
+        >
+          {editorOf(corrected)}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Trainee } from '@hyrox/domain/athlete/trainee';
+import { isMainWork } from '@hyrox/domain/log/splits';
+import type { Split } from '@hyrox/domain/model/log';
+import {
+  type LiftSet,
+  liftSetsOf,
+  weightsAtHandKg,
+  withSetChanged,
+} from '@hyrox/domain/timer/liftSets';
+import type { LiveWorkout, SetFigures } from '@hyrox/domain/timer/liveWorkout';
+import type { Step } from '@hyrox/domain/timer/steps';
+import { useMemo } from 'react';
+import { useWholeLogs } from '@/hooks/progress/useWholeLogs';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { changeLiveWorkout } from '@/store/player';
+import { useRecords } from '@/store/records';
+
+export interface Lift {
+  sets: LiftSet[];
+  /** The sets of this lift's last outing, in order. */
+  lastSets: Split[];
+  weightsKg: number[];
+  change: (round: number, figures: SetFigures) => void;
+}
+
+function useLastSets(exerciseId: string): Split[] {
+  const logs = useRecords((records) => records.logs);
+  const last = useMemo(() => {
+    const found = logs.find(({ evidence }) =>
+      evidence?.lifts?.some((lift) => lift.exerciseId === exerciseId),
+    );
+    return found ? [found] : [];
+  }, [logs, exerciseId]);
+  const [log] = useWholeLogs(last).logs ?? [];
+  return (log?.splits ?? []).filter(
+    (split) => split.exerciseId === exerciseId && isMainWork(split) && split.reps !== undefined,
+  );
+}
+
+export function useLift(live: LiveWorkout, lift: Step, trainee: Trainee): Lift {
+  const { item } = lift.set;
+  const today = useCalendarDay();
+  return {
+    sets: liftSetsOf(live, lift),
+    lastSets: useLastSets(item.exerciseId),
+    weightsKg: useMemo(() => weightsAtHandKg(item, trainee, today), [item, trainee, today]),
+    change: (round, figures) =>
+      changeLiveWorkout((present) => ({ sets: withSetChanged(present, lift, round, figures) })),
+  };
+}
