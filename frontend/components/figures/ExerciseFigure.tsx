@@ -1,4 +1,4 @@
-import { exerciseOf } from '@hyrox/domain/catalog/exercises';
+import { exerciseOf, findExercise } from '@hyrox/domain/catalog/exercises';
 import { drawStill } from '@hyrox/domain/figures/drawing';
 import { FIGURES } from '@hyrox/domain/figures/figures';
 import { type Movement } from '@hyrox/domain/figures/movement';
@@ -31,11 +31,12 @@ function Figure({ exerciseId, size, moving }: Props): ReactElement {
 /** The tile is drawn at once and its figure a frame later, so that no start-up or tap waits for the poses. */
 export const ExerciseFigure = memo(function ExerciseFigure(props: Props): ReactElement {
   const painted = usePainted();
+  const what = findExercise(props.exerciseId) ? 'Drawing' : 'No drawing';
   return (
     <View
       accessible
       role="img"
-      aria-label={`Drawing of ${exerciseOf(props.exerciseId).name}`}
+      aria-label={`${what} of ${exerciseOf(props.exerciseId).name}`}
       className="flex-row items-center justify-center overflow-hidden rounded bg-raised"
       style={{ minWidth: props.size, height: props.size }}
     >

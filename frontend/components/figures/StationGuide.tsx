@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
+import { attempt } from '@/utils/feedback';
 import { Fact } from './Fact';
 
 interface Props {
@@ -49,7 +50,7 @@ export function StationGuide(props: Props): ReactElement {
         <Button
           variant="secondary"
           label="Open the rulebook"
-          onPress={() => Linking.openURL(RULEBOOK_URL)}
+          onPress={() => attempt(() => Linking.openURL(RULEBOOK_URL))}
         />
       </Card>
       <Disclosure title="Race technique">
