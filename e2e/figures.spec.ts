@@ -2,13 +2,20 @@ import { expectAccessible, setTextScale } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, pushWorkout } from './support/training';
 
-const WALL_BALLS = { format: 'for_time', rounds: 1, items: [{ exerciseId: 'wall_ball', reps: 20, loadKg: 4 }] };
+const WALL_BALLS = {
+  format: 'for_time',
+  rounds: 1,
+  items: [{ exerciseId: 'wall_ball', reps: 20, loadKg: 4 }],
+};
 const WATCH_MS = 400;
 
 async function openSheet(page, account) {
   await pushWorkout(account, WALL_BALLS);
   await account.open(page, '/workout/workout');
-  await page.getByRole('button', { name: /^Wall balls/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Wall balls/ })
+    .first()
+    .click();
   const figure = page.getByRole('dialog').getByRole('img', { name: 'Drawing of Wall balls' });
   await expect(figure.locator('path').first()).toBeAttached();
   return figure;
@@ -20,7 +27,10 @@ async function moves(figure) {
   return before !== (await figure.innerHTML());
 }
 
-test("a station's figure moves only while it can be seen, above its standard and guide", async ({ page, newAccount }) => {
+test("a station's figure moves only while it can be seen, above its standard and guide", async ({
+  page,
+  newAccount,
+}) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.setViewportSize({ width: 320, height: 568 });
   const figure = await openSheet(page, await newAccount());
@@ -40,7 +50,10 @@ test("a station's figure moves only while it can be seen, above its standard and
   await expectAccessible(page);
 });
 
-test('under reduced motion, the start and the end stand side by side', async ({ page, newAccount }) => {
+test('under reduced motion, the start and the end stand side by side', async ({
+  page,
+  newAccount,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   const figure = await openSheet(page, await newAccount());
   await expect(figure.locator('svg')).toHaveCount(2);
