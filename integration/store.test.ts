@@ -144,3 +144,11 @@ test('a first download that does not fit leaves out older logs, until there is r
   await small.sync();
   expect([small.logIds.length, small.view.logsFrom]).toEqual([701, undefined]);
 });
+
+test('several changes to one record in one save follow each other', async () => {
+  const workout = (fields) => ({ type: 'workout', record: aWorkout(fields) }) as const;
+  await phone.store.save([], [workout({ title: 'Created' }), workout({ title: 'Noted' })]);
+  expect(phone.records.workout.workout.title).toBe('Noted');
+  await phone.save(workout({ title: 'First' }), workout({ title: 'Second' }));
+  expect(phone.records.workout.workout.title).toBe('Second');
+});

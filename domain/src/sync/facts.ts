@@ -18,11 +18,9 @@ const GROUPS: Partial<Record<RecordType, Record<string, string[]>>> = {
     status: ['status', 'completedAt', 'lostToId'],
   },
   planSession: {
-    layout: [
-      ...['key', 'thread', 'week', 'day', 'dayOffset', 'plannedDate', 'phase', 'why'],
-      ...['kind', 'hard', 'raceShare', 'spec', 'budgetMin'],
-    ],
-    workout: ['workoutId', 'plannedWorkoutId'],
+    layout: ['key', 'thread', 'plannedDate', 'phase', 'why', 'spec', 'budgetMin'],
+    place: ['scheduledDate', 'week', 'day', 'dayOffset'],
+    workout: ['workoutId', 'plannedWorkoutId', 'kind', 'hard', 'raceShare'],
     status: ['status', 'logId'],
   },
   workout: { body: Object.keys(workoutBodySchema.shape) },

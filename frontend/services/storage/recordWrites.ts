@@ -103,13 +103,6 @@ function queue(draft: Draft, change: Change): void {
   draft.shown.push(change);
 }
 
-function mergeIn(draft: Draft, stamped: Change | undefined): void {
-  if (!stamped) return;
-  const held = draft.latest(stamped);
-  const merged = held ? merge(held, stamped) : stamped;
-  if (merged !== held) queue(draft, merged);
-}
-
 export interface Save {
   acts: Change[];
   bookkeeping: Change[];
@@ -128,13 +121,19 @@ function logCopiedIn(draft: Draft, change: Change): Change | undefined {
     : undefined;
 }
 
+/** A record may come more than once, and each is then a change to the one before. */
 export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs: number): void {
   const bases = new Map(seen);
+  function mergeIn(stamped: Change | undefined): void {
+    if (!stamped) return;
+    bases.set(refOf(stamped), stamped);
+    const held = draft.latest(stamped);
+    const merged = held ? merge(stamped, held) : stamped;
+    if (merged !== held) queue(draft, merged);
+  }
   for (const change of bookkeeping) {
-    const base = seen.get(refOf(change)) ?? logCopiedIn(draft, change);
-    const stamped = stampBookkeeping(change, base, nowMs + draft.meta.offsetMs);
-    if (stamped) bases.set(refOf(change), stamped);
-    mergeIn(draft, stamped);
+    const base = bases.get(refOf(change)) ?? logCopiedIn(draft, change);
+    mergeIn(stampBookkeeping(change, base, nowMs + draft.meta.offsetMs));
   }
   if (acts.length === 0) return;
   const replaced = acts.flatMap((each) => draft.latest(each) ?? []);
@@ -142,7 +141,7 @@ export function writeSave(draft: Draft, { acts, bookkeeping, seen }: Save, nowMs
   for (const change of acts) {
     const held = draft.latest(change);
     const base = held?.record.deleted ? held : (bases.get(refOf(change)) ?? held);
-    mergeIn(draft, stampAct(change, base, lastStampMs));
+    mergeIn(stampAct(change, base, lastStampMs));
   }
   draft.setMeta({ lastStampMs });
 }
