@@ -45,6 +45,11 @@ export default defineConfig(
           importNames: ['useFocusEffect'],
           message: 'Take it from @react-navigation/native. This one renders its screen twice.',
         },
+        {
+          name: 'react-native',
+          importNames: ['Button', 'Pressable', 'TouchableHighlight', 'TouchableOpacity'],
+          message: 'Use Tap or Key from components/ui, which let a double tap act only once.',
+        },
       ],
       'no-restricted-syntax': [
         'error',
@@ -52,6 +57,10 @@ export default defineConfig(
           selector:
             'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
           message: 'A phone draws text only inside <Text>, though a browser draws it anywhere.',
+        },
+        {
+          selector: 'Literal[value=/#[0-9a-f]{6}|^#[0-9a-f]{3}$|(rgb|hsl)a?\\(/i]',
+          message: 'Colours belong to constants/theme.ts. Use a class, or useColors().',
         },
       ],
     },

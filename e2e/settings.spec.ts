@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from '../scripts/run.js';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 12: a message from Settings › Contact is confirmed and stored', async ({
@@ -18,6 +21,24 @@ test('acceptance 12: a message from Settings › Contact is confirmed and stored
   ]);
 });
 
+test('the theme is dark until another is chosen, which the device then keeps', async ({
+  page,
+  newAccount,
+}) => {
+  const [DARK, LIGHT] = ['rgb(14, 14, 14)', 'rgb(240, 240, 240)'];
+  const expectPage = (color: string) =>
+    expect(page.getByRole('main').last()).toHaveCSS('background-color', color);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await (await newAccount()).open(page, '/settings');
+  await expectPage(DARK);
+  await page.getByRole('radio', { name: 'Light' }).click();
+  await page.reload();
+  await expectPage(LIGHT);
+  await page.getByRole('radio', { name: 'System' }).click();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectPage(DARK);
+});
+
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -36,5 +57,28 @@ test.describe('with the service worker', () => {
         document.fonts.load('16px Archivo_700Bold').then((faces) => faces.length),
       ),
     ).toBe(1);
+  });
+
+  test('offline, every script can be loaded, and a sound by byte range as Safari asks', async ({
+    page,
+    context,
+  }) => {
+    const files = readdirSync(join(ROOT, 'frontend/dist'), { recursive: true, encoding: 'utf8' });
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    const ask = (file: string, headers = {}) =>
+      page.evaluate(
+        async ([address, init]) => {
+          const reply = await fetch(address, init);
+          return { status: reply.status, bytes: (await reply.arrayBuffer()).byteLength };
+        },
+        [`/${file}`, { headers }] as const,
+      );
+
+    for (const script of files.filter((file) => /^_expo.*\.js$/.test(file)))
+      expect(await ask(script), script).toMatchObject({ status: 200 });
+    const sound = files.find((file) => file.endsWith('.wav'));
+    expect(await ask(sound, { Range: 'bytes=0-1' })).toEqual({ status: 206, bytes: 2 });
   });
 });

@@ -24,6 +24,12 @@ export async function expectAccessible(page: Page, name = page.url()) {
   expect.soft(await accessFaults(page), name).toEqual([]);
 }
 
+/** Lets a test change the app's theme with `page.emulateMedia({ colorScheme })`. Call it before opening the app. */
+export function followSystemTheme(page: Page) {
+  const stored = JSON.stringify({ state: { choice: 'system' }, version: 0 });
+  return page.addInitScript((text) => localStorage.setItem('theme', text), stored);
+}
+
 /** Scales reading text as a browser's or a phone's text size setting does. */
 export function setTextScale(page: Page, percent: number) {
   return page.evaluate((size) => (document.documentElement.style.fontSize = size), `${percent}%`);

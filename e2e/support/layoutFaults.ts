@@ -33,10 +33,11 @@ export function controlFaults() {
   return faults;
 }
 
-/** Text that leaves the screen or its box, is cut short, or is broken inside a word. */
+/** Text that leaves the screen or its box, is too small, is cut short, or is broken inside a word. */
 export function textFaults() {
   /** A card's inner width on the narrowest phone. A wider word cannot help being broken. */
   const NARROWEST_CARD_PX = 248;
+  const SMALLEST_PX = { tabBar: 11, elsewhere: 12 };
   const SLACK_PX = 1.5;
   const faults: string[] = [];
   const range = document.createRange();
@@ -59,6 +60,9 @@ export function textFaults() {
     const report = (fault: string) => faults.push(`"${text.textContent.slice(0, 40)}" ${fault}`);
     const { left, right, width } = text.getBoundingClientRect();
     if (width === 0) continue;
+    const sizePx = parseFloat(getComputedStyle(text).fontSize);
+    if (sizePx < SMALLEST_PX[text.closest('[role=tablist]') ? 'tabBar' : 'elsewhere'])
+      report(`is ${sizePx} px`);
     if (left < -SLACK_PX || right > innerWidth + SLACK_PX) report('runs off the screen');
     else if (right > text.parentElement.getBoundingClientRect().right + SLACK_PX)
       report('runs out of its box');

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef } from 'react';
+// eslint-disable-next-line no-restricted-imports -- the one Pressable, which the rule points to
 import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
 import { admitTap } from '@/utils/taps';
 
