@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change } from '@hyrox/domain/model/records';
-import { planChanges } from '@hyrox/domain/plan/changes';
 import { expect, type Page } from '@playwright/test';
+import { planRecords } from '../../domain/test/support/livedPlan';
 import { aProfile, SEEDED_AT } from '../../domain/test/support/profile';
 import { type AppServer } from './appServer';
 
@@ -70,7 +70,7 @@ export async function createAccount(server: AppServer, profileFields: Partial<Pr
     origin: { userId: session.userId, now: SEEDED_AT, newId: randomUUID },
     call,
     push,
-    pushPlan: (plan) => push(planChanges(undefined, plan)),
+    pushPlan: (plan) => push(planRecords(plan)),
     stored,
     /** Signs in on a page, and waits until it shows `path`. */
     async open(page: Page, path = '/') {

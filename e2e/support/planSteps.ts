@@ -1,4 +1,6 @@
-import { type Plan } from '@hyrox/domain/model/plan';
+import { summariseLog } from '@hyrox/domain/log/logSummary';
+import { derivePlan } from '@hyrox/domain/plan/derivePlan';
+import { bareInputs, latestFirst } from '@hyrox/domain/plan/inputs';
 import { expect, type Page } from '@playwright/test';
 import { type Account } from './account';
 import { button } from './training';
@@ -17,15 +19,19 @@ export async function actOnSession(page: Page, session: RegExp, action: string) 
   await page.getByRole('dialog').getByRole('button', { name: action }).click();
 }
 
-/** The account's one plan as the server holds it, once its enrollment matches `fields`. */
-export async function syncedPlan(account: Account, fields: object): Promise<Plan> {
-  await expect.poll(() => account.stored('planEnrollment')).toMatchObject([fields]);
-  const [[enrollment], sessions, workouts] = await Promise.all(
-    (['planEnrollment', 'planSession', 'workout'] as const).map(account.stored),
-  );
-  return {
-    enrollment,
-    sessions: sessions.sort((a, b) => a.scheduledDate.localeCompare(b.scheduledDate)),
-    workouts: Object.fromEntries(workouts.map((workout) => [workout.id, workout])),
-  };
+/** The account's latest plan as the server's records give it on `today`, once its enrollment matches `fields`. */
+export async function syncedPlan(account: Account, fields: object, today?: string) {
+  const table = async (type) =>
+    Object.fromEntries((await account.stored(type)).map((record) => [record.id, record]));
+  const latest = async () => latestFirst(await table('planEnrollment'))[0];
+  await expect.poll(latest, { timeout: 20_000 }).toMatchObject(fields);
+  const enrollment = await latest();
+  const [profile] = await account.stored('profile');
+  const logs = (await account.stored('workoutLog'))
+    .map(summariseLog)
+    .sort((a, b) => b.startedAt.localeCompare(a.startedAt));
+  const inputs = bareInputs(profile, today ?? enrollment.settledUntil, logs);
+  for (const type of ['planEnrollment', 'planProgram', 'planSession', 'workout'])
+    inputs[type] = await table(type);
+  return derivePlan(inputs, enrollment);
 }

@@ -1,62 +1,65 @@
-import { type Plan } from '@hyrox/domain/model/plan';
+import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
-import { NoPlan } from '@/components/plan/NoPlan';
-import { PlanPreview, planSize } from '@/components/plan/PlanPreview';
-import { TrainingDays } from '@/components/plan/TrainingDays';
+import { ChangePreview } from '@/components/plan/ChangePreview';
+import { PlanPreview } from '@/components/plan/PlanPreview';
+import { RaceFields } from '@/components/plan/RaceFields';
+import { TuneUps } from '@/components/plan/TuneUps';
 import { Button } from '@/components/ui/Button';
-import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
+import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { Segments } from '@/components/ui/Segments';
+import { Toggle } from '@/components/ui/Toggle';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
-import { usePlanChange } from '@/hooks/plan/usePlanChange';
+import { useRaceChange, useTargetRace } from '@/hooks/plan/useRaceForms';
 
-const TITLE = 'Change date or days';
-
-function ChangeForm({ plan }: { plan: Plan }): ReactElement {
-  const { today, form, set, preview, busy, save } = usePlanChange(plan);
+function PlanRace({ plan }: { plan: DerivedPlan }): ReactElement {
+  const { race, setRace, preview, busy, save } = useRaceChange(plan);
+  const { today } = plan.inputs;
   const shown = preview?.value;
   return (
-    <Screen
-      dock={
-        <>
-          {shown && (
-            <Text variant="small" tone="ink" className="text-center">
-              {planSize(shown)}
-            </Text>
-          )}
-          <Button label="Rebuild plan" busy={busy} disabled={!shown} onPress={save} />
-        </>
-      }
-    >
+    <Screen dock={<Button label="Rebuild plan" busy={busy} disabled={!shown} onPress={save} />}>
       <Header
         back
         label={plan.enrollment.title}
-        title={TITLE}
-        subtitle="What you have done and what you edited stays. The weeks ahead are rebuilt, with one taper."
+        title="Your race"
+        subtitle="What you have done stays. Only the weeks ahead change."
       />
-      <View className="gap-5">
-        <DateField
-          label="Race date"
-          value={form.raceDate}
-          min={today}
-          hint={`Now: ${planSize(plan)}`}
-          error={preview?.refusal}
-          onChange={(raceDate) => set({ raceDate })}
-        />
-        <TrainingDays
-          days={form.trainingDays}
-          needed={plan.enrollment.trainingDays.length}
-          onChange={(trainingDays) => set({ trainingDays })}
-        />
-      </View>
+      <Toggle
+        label="I have a race booked"
+        hint="Without one, the plan is a block of base training that ends in a test."
+        value={!race.noRace}
+        onChange={(booked) =>
+          setRace(booked ? { ...race, noRace: undefined } : { ...race, noRace: true })
+        }
+      />
+      <RaceFields named {...{ race, today }} error={preview?.refusal} onChange={setRace} />
+      {shown && <ChangePreview before={plan} after={shown} />}
       {shown && <PlanPreview plan={shown} today={today} />}
+      {!preview && <TuneUps plan={plan} />}
+    </Screen>
+  );
+}
+
+function TargetRace(): ReactElement {
+  const { race, setRace, category, setCategory, today, error, save, clear } = useTargetRace();
+  return (
+    <Screen dock={<Button label="Save" disabled={!race.raceDate || !!error} onPress={save} />}>
+      <Header back label="No plan yet" title="Your race" />
+      <RaceFields {...{ race, today, error }} onChange={setRace} />
+      <Segments
+        label="Division"
+        options={optionsOf(RACE_CATEGORIES)}
+        value={category}
+        onChange={setCategory}
+      />
+      {clear && <Button label="Clear the race" variant="danger" size="small" onPress={clear} />}
     </Screen>
   );
 }
 
 export default function PlanChangeScreen(): ReactElement {
   const plan = useActivePlan();
-  return plan ? <ChangeForm plan={plan} /> : <NoPlan title={TITLE} />;
+  return plan ? <PlanRace plan={plan} /> : <TargetRace />;
 }

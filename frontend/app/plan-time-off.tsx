@@ -1,54 +1,88 @@
-import { type Plan } from '@hyrox/domain/model/plan';
+import { HOTEL_KIT, TRAVEL_KIT } from '@hyrox/domain/athlete/kitChanges';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { capitalised } from '@hyrox/domain/text/words';
-import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ChangePreview } from '@/components/plan/ChangePreview';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { spanText } from '@/components/plan/planText';
-import { TimeOffPreview } from '@/components/plan/TimeOffPreview';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { Text } from '@/components/ui/Text';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
-import { useTimeOff } from '@/hooks/plan/useTimeOff';
+import { type TimeOffForm, type TimeOffState, useTimeOff } from '@/hooks/plan/useTimeOff';
 
-const REASONS = optionsOf(['illness', 'travel', 'other'] as const);
+const CHOICES: (Pick<TimeOffForm, 'reason' | 'tripKitId'> & { label: string })[] = [
+  { label: 'Illness', reason: 'illness' },
+  { label: 'Travel', reason: 'travel' },
+  { label: 'Other', reason: 'other' },
+  { label: 'Train with no kit', reason: 'travel', tripKitId: TRAVEL_KIT.id },
+  { label: 'Train in a hotel gym', reason: 'travel', tripKitId: HOTEL_KIT.id },
+];
 
-function TimeOffForm({ plan }: { plan: Plan }): ReactElement {
-  const { today, form, set, preview, busy, save, booked, end } = useTimeOff(plan);
+function Booked({ booked, form, edit, cancel, comeBack, today }: TimeOffState): ReactElement[] {
+  return booked.map((leave) => {
+    const name = `${capitalised(leave.reason)}, ${spanText(leave)}`;
+    const isEdited = form.id === leave.id;
+    return (
+      <Card key={leave.id} dense surface={isEdited ? 'now' : 'card'}>
+        <Text variant="strong">{name}</Text>
+        <View className="flex-row flex-wrap gap-1.5">
+          {leave.from < today && today <= leave.to && (
+            <Chip label="I am back today" onPress={() => comeBack(leave)} />
+          )}
+          <Chip
+            label="Change"
+            spokenLabel={`Change ${name}`}
+            selected={isEdited}
+            onPress={() => edit(isEdited ? undefined : leave)}
+          />
+          <Chip label="Cancel" spokenLabel={`Cancel ${name}`} onPress={() => cancel(leave)} />
+        </View>
+      </Card>
+    );
+  });
+}
+
+function saveLabel({ id, tripKitId }: TimeOffForm): string {
+  if (tripKitId) return 'Save the trip';
+  return id ? 'Save the change' : 'Take time off';
+}
+
+function Form({ plan }: { plan: DerivedPlan }): ReactElement {
+  const state = useTimeOff(plan);
+  const { form, set, preview, busy, save, today } = state;
+  const { startDate, raceDate, title } = plan.enrollment;
+  const choices = CHOICES.filter(({ tripKitId }) => !form.id || !tripKitId);
   return (
     <Screen
-      dock={<Button label="Take time off" busy={busy} disabled={!preview?.value} onPress={save} />}
+      dock={
+        <Button label={saveLabel(form)} busy={busy} disabled={!preview?.value} onPress={save} />
+      }
     >
-      <Header back label={plan.enrollment.title} title="Time off" />
-      {booked.map((leave) => (
-        <Notice
-          key={spanText(leave)}
-          icon="pause"
-          message={`${capitalised(leave.reason)}: you are off ${spanText(leave)}.`}
-        >
-          <Button
-            label={leave.from < today ? 'I am back today' : 'Cancel this time off'}
-            variant="quiet"
-            size="small"
-            onPress={() => end(leave)}
-          />
-        </Notice>
-      ))}
+      <Header back label={title} title="Time off or a trip" />
+      <Booked {...state} />
       <Segments
         label="Reason"
-        options={REASONS}
-        value={form.reason}
-        onChange={(reason) => set({ reason })}
+        options={choices.map(({ label }, value) => ({ label, value }))}
+        value={choices.findIndex(
+          (each) => each.reason === form.reason && each.tripKitId === form.tripKitId,
+        )}
+        onChange={(index) =>
+          set({ reason: choices[index]?.reason, tripKitId: choices[index]?.tripKitId })
+        }
       />
       <DateField
         label="First day"
         value={form.from}
-        min={plan.enrollment.startDate < today ? plan.enrollment.startDate : today}
-        max={plan.enrollment.raceDate}
+        min={startDate < today ? startDate : today}
+        max={raceDate}
         onChange={(from) => set({ from, to: form.to < from ? from : form.to })}
       />
       <DateField
@@ -58,33 +92,12 @@ function TimeOffForm({ plan }: { plan: Plan }): ReactElement {
         error={preview?.refusal}
         onChange={(to) => set({ to })}
       />
-      {preview?.value && (
-        <TimeOffPreview
-          before={plan}
-          after={preview.value}
-          from={form.from}
-          to={form.to}
-          today={today}
-        />
-      )}
+      {preview?.value && <ChangePreview before={plan} after={preview.value} />}
       {form.reason === 'illness' && (
         <Notice
           icon="medkit"
           message="Do not train with a fever. With chest pain, breathlessness or a racing heart, see a doctor before you start again."
         />
-      )}
-      {form.reason === 'travel' && (
-        <Notice
-          icon="airplane"
-          message="Want to keep training while away? Add a trip, and its sessions fit the kit you have there."
-        >
-          <Button
-            label="Add a trip instead"
-            variant="quiet"
-            size="small"
-            onPress={() => router.replace('/settings/kits')}
-          />
-        </Notice>
       )}
     </Screen>
   );
@@ -92,5 +105,5 @@ function TimeOffForm({ plan }: { plan: Plan }): ReactElement {
 
 export default function TimeOffScreen(): ReactElement {
   const plan = useActivePlan();
-  return plan ? <TimeOffForm plan={plan} /> : <NoPlan title="Time off" />;
+  return plan ? <Form plan={plan} /> : <NoPlan title="Time off" />;
 }

@@ -1,6 +1,6 @@
 import { daysBetween } from '@hyrox/domain/calendar/days';
-import { type Plan } from '@hyrox/domain/model/plan';
-import { hasNothingOpen } from '@hyrox/domain/plan/sessionStatus';
+import { type DerivedPlan, isActive } from '@hyrox/domain/plan/derivePlan';
+import { openSessions } from '@hyrox/domain/plan/sessionStatus';
 import { completionOf } from '@hyrox/domain/plan/wrapUp';
 import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
@@ -14,7 +14,6 @@ import { Points } from '@/components/plan/Points';
 import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { SessionOptionsSheet } from '@/components/plan/SessionOptionsSheet';
 import { WeekCard } from '@/components/plan/WeekCard';
-import { WeekReviewCard } from '@/components/plan/WeekReviewCard';
 import { WeeksChart } from '@/components/plan/WeeksChart';
 import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
@@ -27,27 +26,27 @@ import { useAbandonPlan } from '@/hooks/plan/useAbandonPlan';
 import { useMoveSession } from '@/hooks/plan/useMoveSession';
 import { usePlanProgress } from '@/hooks/plan/usePlanProgress';
 import { useReminderSettings } from '@/hooks/plan/useReminderSettings';
-import { useSessionActions } from '@/hooks/session/useSessionActions';
 import { useShownPlan } from '@/hooks/plan/useShownPlan';
-import { useWeekReview } from '@/hooks/plan/useWeekReview';
+import { finish } from '@/hooks/session/sessionActions';
 
-function Adjustments({ over }: { over: boolean }): ReactElement {
+function Adjustments({ over, noRace }: { over: boolean; noRace?: boolean }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       {!over && (
-        <Chip icon="pause" label="Time off" onPress={() => router.push('/plan-time-off')} />
+        <Chip
+          icon="pause"
+          label="Time off or a trip"
+          onPress={() => router.push('/plan-time-off')}
+        />
       )}
+      {!over && <Chip icon="calendar" label="My week" onPress={() => router.push('/my-week')} />}
       <Chip
-        icon="calendar"
-        label="Change date or days"
+        icon="flag"
+        label={noRace ? 'Book a race' : 'Change the race'}
         onPress={() => router.push('/plan-change')}
       />
     </View>
   );
-}
-
-function Review(): ReactElement {
-  return <WeekReviewCard {...useWeekReview()} />;
 }
 
 function Upkeep({ notices }: { notices: readonly string[] }): ReactElement {
@@ -66,9 +65,15 @@ function Upkeep({ notices }: { notices: readonly string[] }): ReactElement {
   );
 }
 
-function Progress({ plan }: { plan: Plan }): ReactElement {
-  const { today, weeks, shownWeek, showWeek, chosen, choose } = usePlanProgress(plan);
-  const actions = useSessionActions();
+function stateText({ enrollment, inputs }: DerivedPlan): string {
+  if (enrollment.status !== 'active')
+    return enrollment.status === 'completed' ? ' · Finished' : ' · Abandoned';
+  const daysToGo = daysBetween(inputs.today, enrollment.raceDate);
+  return daysToGo > 0 ? ` · ${countOf(daysToGo, 'day')} to go` : '';
+}
+
+function Progress({ plan }: { plan: DerivedPlan }): ReactElement {
+  const { weeks, shownWeek, showWeek, chosen, choose } = usePlanProgress(plan);
   const move = useMoveSession();
   const scroll = useRef<ScrollView>(null);
   const showFromGrid = useCallback(
@@ -80,44 +85,43 @@ function Progress({ plan }: { plan: Plan }): ReactElement {
   );
 
   const { enrollment } = plan;
-  const active = enrollment.status === 'active';
-  const daysToGo = daysBetween(today, enrollment.raceDate);
-  const over = active && (daysToGo < 0 || hasNothingOpen(plan));
+  const active = isActive(plan);
+  const over =
+    active &&
+    !plan.waiting &&
+    (enrollment.raceDate < plan.inputs.today || openSessions(plan).length === 0);
   const { doneCount, sessionCount } = completionOf(plan);
   const week = weeks[shownWeek - 1];
 
   return (
-    <Screen
-      scrollRef={scroll}
-      dock={over && <Button label="Finish plan" onPress={actions.finishPlan} />}
-    >
+    <Screen scrollRef={scroll} dock={over && <Button label="Finish plan" onPress={finish} />}>
       <Header
         back
         label={enrollment.title}
         title="Plan progress"
-        subtitle={`${raceText(enrollment)}${active && daysToGo > 0 ? ` · ${countOf(daysToGo, 'day')} to go` : ''}`}
+        subtitle={raceText(enrollment) + stateText(plan)}
       />
-      {active && <Adjustments over={over} />}
-      {active && <Review />}
+      {active && <Adjustments over={over} noRace={enrollment.noRace} />}
       {week && (
         <WeekCard
-          {...{ plan, week, today }}
+          {...{ plan, week }}
+          lastWeek={weeks.length}
           onSelect={showWeek}
           onOptions={active ? choose : undefined}
         />
       )}
       <BelowFold>
-        <Section title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}>
-          <PlanGrid {...{ plan, weeks, today }} selectedWeek={shownWeek} onSelect={showFromGrid} />
-        </Section>
         <Card>
           <WeeksChart done={doneCount > 0} weeks={weeks} />
         </Card>
-        {active && <Upkeep notices={enrollment.notices} />}
+        <Section title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}>
+          <PlanGrid {...{ plan, weeks }} selectedWeek={shownWeek} onSelect={showFromGrid} />
+        </Section>
+        {active && <Upkeep notices={plan.notices} />}
       </BelowFold>
       {chosen && (
         <SessionOptionsSheet
-          {...{ plan, today, actions }}
+          plan={plan}
           session={chosen}
           onMove={move.open}
           onClose={() => choose(undefined)}

@@ -59,15 +59,15 @@ function Dates({
         label="Race date"
         value={form.raceDate}
         min={today}
-        hint={raceName}
+        hint={form.noRace ? 'A base block, which ends in a test on this day.' : raceName}
         error={errors.raceDate}
-        onChange={(raceDate) => set({ raceDate })}
+        onChange={(raceDate) => set({ raceDate, noRace: undefined })}
       />
       {!form.raceDate && (
         <View className="-mt-3 flex-row">
           <Chip
-            label={`No race yet: aim for ${shortDay(fullLengthDate)}`}
-            onPress={() => set({ raceDate: fullLengthDate })}
+            label={`No race yet: a base block to ${shortDay(fullLengthDate)}`}
+            onPress={() => set({ raceDate: fullLengthDate, noRace: true })}
           />
         </View>
       )}
@@ -141,7 +141,7 @@ function StartForm({ template }: { template: ProgramTemplate }): ReactElement {
         <Dates {...state} />
         <TrainingDays
           days={form.trainingDays}
-          needed={template.sessionsPerWeek}
+          error={errors.trainingDays}
           onChange={(trainingDays) => set({ trainingDays })}
         />
         <TeamQuestions category={template.raceCategory} {...{ form, set, errors }} />

@@ -1,6 +1,6 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
-import { type Plan } from '@hyrox/domain/model/plan';
-import { hasNothingOpen, isRaceDue } from '@hyrox/domain/plan/sessionStatus';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { isDone, isFinal, isRaceDue, openSessions } from '@hyrox/domain/plan/sessionStatus';
 import { clockText, minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { Redirect, router } from 'expo-router';
@@ -10,43 +10,54 @@ import { BenchmarkMoves } from '@/components/plan/BenchmarkMoves';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { raceText } from '@/components/plan/planText';
 import { WeeksChart } from '@/components/plan/WeeksChart';
-import { EnterResultButton } from '@/components/session/RaceDay';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FigureTiles } from '@/components/ui/Figures';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
 import { useAbandonPlan } from '@/hooks/plan/useAbandonPlan';
-import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { openResult } from '@/hooks/session/sessionActions';
 import { useShownPlan } from '@/hooks/plan/useShownPlan';
 import { useWrapUp } from '@/hooks/plan/useWrapUp';
 
-function Finished({ plan }: { plan: Plan }): ReactElement {
-  const { totals, weeks, benchmarks, units, startNext } = useWrapUp(plan);
+function Finished({ plan }: { plan: DerivedPlan }): ReactElement {
+  const { totals, weeks, benchmarks, startNext } = useWrapUp(plan);
   const { enrollment } = plan;
-  const today = useCalendarDay();
-  const unentered = !totals.raceSec && plan.sessions.find((session) => isRaceDue(session, today));
+  const { today, profile } = plan.inputs;
+  const { result } = totals;
+  const race = plan.sessions.find((each) => isFinal(each, enrollment) && isRaceDue(each, today));
   const completion = { value: `${totals.percent}%`, caption: 'Completion' };
-  const lead = totals.raceSec
-    ? { value: clockText(totals.raceSec), caption: 'Race time' }
-    : completion;
+  const lead = result ? { value: clockText(result.finishSec), caption: 'Race time' } : completion;
   return (
     <Screen dock={<Button label="Start next plan" onPress={startNext} />}>
       <Header back label={enrollment.title} title="Plan complete" subtitle={raceText(enrollment)} />
-      <Card className="flex-row flex-wrap items-center justify-between">
-        <View accessible className="shrink">
-          <Text variant="hero" tone="accent">
-            {lead.value}
-          </Text>
+      <View className="items-center gap-3 py-3">
+        <Tick size="large" />
+        <View accessible className="items-center">
+          <Text variant="hero">{lead.value}</Text>
           <Text variant="label">{lead.caption}</Text>
         </View>
-        <Icon name="trophy" size={44} color="accent" />
-      </Card>
-      {unentered && <EnterResultButton sessionId={unentered.id} variant="secondary" />}
+      </View>
+      {result && (
+        <ListCard
+          icon="podium"
+          title="How the race went"
+          detail="Against your targets, your goal and your best"
+          onPress={() => router.push(`/debrief/${result.logId}`)}
+        />
+      )}
+      {race && !result && (
+        <Button
+          label="Enter your result"
+          variant="secondary"
+          icon="trophy"
+          onPress={() => openResult(race.id)}
+        />
+      )}
       <FigureTiles
         figures={[
           {
@@ -57,7 +68,7 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
           {
             icon: 'footsteps',
             tone: 'warning',
-            value: totalDistanceText(totals.distanceM, units),
+            value: totalDistanceText(totals.distanceM, profile.units),
             caption: 'Distance',
           },
           {
@@ -66,14 +77,14 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
             value: minutesText(totals.activeSec / 60),
             caption: 'Time',
           },
-          totals.raceSec
+          result
             ? { icon: 'checkmark', tone: 'ink', ...completion }
             : { icon: 'calendar', tone: 'ink', value: String(weeks.length), caption: 'Weeks' },
         ]}
       />
-      {totals.unloggedCount > 0 && (
+      {totals.tickedCount > 0 && (
         <Text variant="small" className="px-2">
-          Includes the planned time and running of {countOf(totals.unloggedCount, 'session')} marked
+          Includes the planned time and distance of {countOf(totals.tickedCount, 'session')} marked
           done without the timer.
         </Text>
       )}
@@ -90,11 +101,10 @@ function Finished({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-function AllSkipped({ plan: { enrollment } }: { plan: Plan }): ReactElement {
+function AllSkipped({ plan: { enrollment, inputs } }: { plan: DerivedPlan }): ReactElement {
   const abandon = useAbandonPlan();
-  const today = useCalendarDay();
   const { templateId, raceEventId: eventId, raceDate } = enrollment;
-  const params = { templateId, ...(raceDate > today && { eventId, raceDate }) };
+  const params = { templateId, ...(raceDate > inputs.today && { eventId, raceDate }) };
   return (
     <Screen>
       <Header
@@ -105,7 +115,7 @@ function AllSkipped({ plan: { enrollment } }: { plan: Plan }): ReactElement {
       />
       <EmptyState
         icon="refresh"
-        title="Every session was skipped"
+        title="No session was done"
         message="It happens. Start this program again with new dates, or let it go and choose another."
       >
         <Button
@@ -122,11 +132,12 @@ export default function WrapUpScreen(): ReactElement {
   const { plan, loading } = useShownPlan();
   if (!plan || plan.enrollment.status === 'abandoned')
     return <NoPlan title="Wrap-up" loading={loading} />;
+  if (plan.enrollment.status === 'completed') return <Finished plan={plan} />;
+  const isOver = openSessions(plan).length === 0 || plan.enrollment.raceDate <= plan.inputs.today;
   // As after Undo, which puts the plan back under way.
-  if (!hasNothingOpen(plan)) return <Redirect href="/plan" />;
-  return plan.enrollment.status === 'completed' ? (
-    <Finished plan={plan} />
-  ) : (
+  return isOver && !plan.sessions.some(isDone) ? (
     <AllSkipped plan={plan} />
+  ) : (
+    <Redirect href="/plan" />
   );
 }

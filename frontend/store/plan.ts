@@ -1,88 +1,152 @@
-import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { Refusal } from '@hyrox/domain/model/origin';
-import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { type Change } from '@hyrox/domain/model/records';
-import { planChanges } from '@hyrox/domain/plan/changes';
-import { abandonPlan } from '@hyrox/domain/plan/sessionStatus';
+import { type PlanSession } from '@hyrox/domain/model/plan';
+import { type Workout } from '@hyrox/domain/model/workout';
+import { type DerivedPlan, derivePlan, isActive } from '@hyrox/domain/plan/derivePlan';
+import { currentEnrollment, type PlanInputs } from '@hyrox/domain/plan/inputs';
+import { keepSession as keep } from '@hyrox/domain/plan/sessionActs';
+import { type PlanRequest, startPlan } from '@hyrox/domain/plan/startPlan';
+import { undoOf } from '@hyrox/domain/plan/undo';
+import { planUpgrades } from '@hyrox/domain/plan/upgrade';
+import { type Act } from '@hyrox/domain/plan/writes';
 import { type Records } from '@/services/storage/recordIndex';
+import { currentDay } from '@/utils/currentDay';
 import { createTurns } from '@/utils/inTurn';
-import { saveRecords, useRecords } from './records';
+import { currentOrigin } from './account';
+import { loadHistory, saveBookkeeping, saveRecords, useRecords } from './records';
+import { traineeIn } from './trainee';
 
-/** A plan keeps its identity until its tables change, so that it can be a store selector's answer. */
-const assembled = new WeakMap<
-  PlanEnrollment,
-  Pick<Records, 'planSession' | 'workout'> & { plan: Plan }
->();
+let latest: { inputs: PlanInputs; plans: Map<string, DerivedPlan> } | undefined;
 
-function assemble({ planSession, workout }: Records, enrollment: PlanEnrollment): Plan {
-  const held = assembled.get(enrollment);
-  if (held?.planSession === planSession && held.workout === workout) return held.plan;
-  const sessions = Object.values(planSession)
-    .filter(({ enrollmentId }) => enrollmentId === enrollment.id)
-    .sort((a, b) => earliestFirst(a.scheduledDate, b.scheduledDate) || a.day - b.day);
-  const used = sessions
-    .flatMap(({ workoutId, plannedWorkoutId }) => [workoutId, plannedWorkoutId ?? workoutId])
-    .flatMap((id) => workout[id] ?? []);
-  const workouts = Object.fromEntries(used.map((each) => [each.id, each]));
-  const plan = { enrollment, sessions, workouts };
-  assembled.set(enrollment, { planSession, workout, plan });
+/** The same object until something that a plan depends on changes. Undefined before onboarding. */
+export function inputsIn(records: Records, today = currentDay()): PlanInputs | undefined {
+  const { planEnrollment, planProgram, planSession, workout, logs, profile } = records;
+  if (!profile) return (latest = undefined);
+  const trainee = traineeIn(records, profile, today);
+  const inputs = {
+    planEnrollment,
+    planProgram,
+    planSession,
+    workout,
+    logs,
+    profile,
+    trainee,
+    today,
+  };
+  const held = latest?.inputs;
+  if (Object.entries(inputs).some(([key, value]) => held?.[key as keyof PlanInputs] !== value))
+    latest = { inputs, plans: new Map() };
+  return latest?.inputs;
+}
+
+/** Derived when first asked for. Without an id, the plan that is active or was until its last session. */
+export function planIn(
+  records: Records,
+  enrollmentId?: string,
+  today?: string,
+): DerivedPlan | undefined {
+  const { planEnrollment } = records;
+  const enrollment = enrollmentId
+    ? planEnrollment[enrollmentId]
+    : currentEnrollment(planEnrollment);
+  const inputs = inputsIn(records, today);
+  if (!enrollment || !inputs) return undefined;
+  const plan = latest?.plans.get(enrollment.id) ?? derivePlan(inputs, enrollment);
+  latest?.plans.set(enrollment.id, plan);
   return plan;
 }
 
-export function planIn(records: Records, enrollmentId: string): Plan | undefined {
-  const enrollment = records.planEnrollment[enrollmentId];
-  return enrollment && assemble(records, enrollment);
+export function activePlanIn(records: Records, today?: string): DerivedPlan | undefined {
+  const plan = planIn(records, undefined, today);
+  return isActive(plan) ? plan : undefined;
 }
 
-export function activePlanIn(records: Records): Plan | undefined {
-  const enrollment = Object.values(records.planEnrollment).find(
-    ({ status }) => status === 'active',
-  );
-  return enrollment && assemble(records, enrollment);
-}
-
-export function activePlan(): Plan | undefined {
+export function activePlan(): DerivedPlan | undefined {
   return activePlanIn(useRecords.getState());
 }
 
-/** Saves what differs from the stored plan, in one write with any other changes. */
-async function savePlan(next: Plan, alongWith: Change[] = []): Promise<void> {
-  const stored = planIn(useRecords.getState(), next.enrollment.id);
-  await saveRecords([...alongWith, ...planChanges(stored, next)]);
+export interface FoundSession {
+  plan: DerivedPlan;
+  session: PlanSession;
+  workout: Workout;
+}
+
+/** In any plan. Undefined too while its workout is on its way from another device. */
+export function sessionIn(
+  records: Records,
+  sessionId: string,
+  today?: string,
+): FoundSession | undefined {
+  const plan = planIn(records, records.planSession[sessionId]?.enrollmentId, today);
+  const session = plan?.sessions.find(({ id }) => id === sessionId);
+  const workout = session && plan?.workouts[session.workoutId];
+  return plan && session && workout && { plan, session, workout };
+}
+
+export function sessionById(sessionId: string): FoundSession | undefined {
+  return sessionIn(useRecords.getState(), sessionId);
 }
 
 export interface PlanEdit {
-  plan: Plan;
-  /** Puts back the records that this edit changed, and no others. */
+  before: DerivedPlan;
+  after: DerivedPlan;
+  /** Puts back the facts that this act changed, and no others. */
   undo: () => Promise<void>;
 }
 
+/** Acts run one at a time, so that two quick taps each see the other's result. */
 const inTurn = createTurns();
 
-/** Once the plan has been abandoned or replaced, going back would make it active again. */
-async function revert(edited: Plan, before: Plan): Promise<void> {
-  const { id, status } = edited.enrollment;
-  const expected = status === 'active' ? id : undefined;
-  if (activePlan()?.enrollment.id !== expected) throw new Refusal('That can no longer be undone.');
-  await saveRecords(planChanges(edited, before));
+function currentInputs(): PlanInputs {
+  const inputs = inputsIn(useRecords.getState());
+  if (!inputs) throw new Refusal('Sign in again to go on.');
+  return inputs;
 }
 
-/** Edits run one at a time, so that two quick taps each see the other's result. */
-export function editPlan(edit: (plan: Plan) => Plan, alongWith?: Change[]): Promise<PlanEdit> {
+function planNow(enrollmentId: string | undefined): DerivedPlan {
+  const plan = planIn(useRecords.getState(), enrollmentId);
+  if (!plan) throw new Refusal('That plan has ended.');
+  return plan;
+}
+
+/** Does an act on the current plan, or on the one named. Rejects with a message for the athlete. */
+export function actOnPlan(act: Act, enrollmentId?: string): Promise<PlanEdit> {
   return inTurn(async () => {
-    const before = activePlan();
-    if (!before) throw new Refusal('That plan has ended.');
-    const plan = edit(before);
-    await savePlan(plan, alongWith);
-    return { plan, undo: () => inTurn(() => revert(plan, before)) };
+    const before = planNow(enrollmentId);
+    const writes = act(before, currentOrigin());
+    await saveRecords(writes.facts, writes.bookkeeping);
+    const { id } = before.enrollment;
+    return {
+      before,
+      get after() {
+        return planNow(id);
+      },
+      undo: () => inTurn(() => saveRecords(undoOf(before, writes, currentInputs()))),
+    };
   });
 }
 
-/** Starts a plan and abandons the active one in the same write, so that there are never two. */
-export function replacePlan(next: Plan, today: string, alongWith: Change[]): Promise<void> {
-  return inTurn(() => {
-    const current = activePlan();
-    const abandoned = current ? planChanges(current, abandonPlan(current, today)) : [];
-    return savePlan(next, [...alongWith, ...abandoned]);
+/** Call it before a session is played or logged. Undefined when that session has left its plan. */
+export async function keepSession(sessionId: string): Promise<FoundSession | undefined> {
+  const found = sessionById(sessionId);
+  if (found) await actOnPlan(keep(sessionId), found.plan.enrollment.id);
+  return found;
+}
+
+/** Starts a plan and ends the one before it, in one write. */
+export function beginPlan(request: PlanRequest): Promise<DerivedPlan> {
+  return inTurn(async () => {
+    const { facts, bookkeeping } = startPlan(request, currentInputs(), currentOrigin());
+    await saveRecords(facts, bookkeeping);
+    return planNow(undefined);
+  });
+}
+
+/** Brings plans of format version 1 up to date. They may be on the device already, or arrive by sync. */
+export async function upgradePlans(): Promise<void> {
+  await loadHistory();
+  await inTurn(async () => {
+    const inputs = inputsIn(useRecords.getState());
+    const changes = inputs ? planUpgrades(inputs, currentOrigin()) : [];
+    if (changes.length > 0) await saveBookkeeping(changes);
   });
 }

@@ -1,8 +1,8 @@
 import { Refusal } from '@hyrox/domain/model/origin';
-import { programTemplateSchema } from '@hyrox/domain/model/program';
 import { TRAINING_FOCUSES } from '@hyrox/domain/model/vocabulary';
 import { z } from 'zod';
-import { athleteSchema, daySchema } from './previewAthlete';
+import { athleteSchema } from './previewAthlete';
+import { planAskSchema } from './previewPlan';
 import { debriefAskSchema, forecastAskSchema, pacingAskSchema } from './previewRace';
 
 const requestSchema = z.discriminatedUnion(
@@ -18,14 +18,7 @@ const requestSchema = z.discriminatedUnion(
       focus: z.enum(TRAINING_FOCUSES),
       seed: z.number().default(1),
     }),
-    z.object({
-      ask: z.literal('plan'),
-      athlete: athleteSchema,
-      templateId: z.string().optional(),
-      template: programTemplateSchema.optional(),
-      startDate: daySchema,
-      raceDate: daySchema,
-    }),
+    planAskSchema,
     forecastAskSchema,
     pacingAskSchema,
     debriefAskSchema,

@@ -9,6 +9,15 @@ export const TRAVEL_KIT: Kit = {
   weightsKg: {},
 };
 
+export const HOTEL_KIT: Kit = {
+  id: 'hotel',
+  name: 'Hotel gym',
+  equipment: ['running_space', 'treadmill', 'dumbbell'],
+  weightsKg: {},
+};
+
+export const TRIP_KITS = [TRAVEL_KIT, HOTEL_KIT];
+
 /** Adds a kit, or replaces the one with its id. */
 export function withKitSaved(profile: Profile, kit: Kit, asUsual = false): Profile {
   const kits = kitsOf(profile);
@@ -22,14 +31,26 @@ export function withKitSaved(profile: Profile, kit: Kit, asUsual = false): Profi
   ]);
 }
 
-/** The days and trips that used it go back to the usual kit, which itself cannot be removed. */
+function withTripKit(profile: Profile, kitId: string): Profile {
+  const isKnown = kitsOf(profile).some(({ id }) => id === kitId);
+  const kit = TRIP_KITS.find(({ id }) => id === kitId);
+  return isKnown || !kit ? profile : withKitSaved(profile, kit);
+}
+
+/** Its weekdays go back to the usual kit, which itself cannot be removed. Its trips stay, with no kit. */
 export function withKitRemoved(profile: Profile, kitId: string): Profile {
   const [usual, ...others] = kitsOf(profile);
-  return {
+  const trips = profile.trips.map((trip) =>
+    trip.kitId === kitId ? { ...trip, kitId: TRAVEL_KIT.id } : trip,
+  );
+  const without = {
     ...withKits(profile, [usual, ...others.filter(({ id }) => id !== kitId)]),
     weekdayKits: profile.weekdayKits.filter((entry) => entry.kitId !== kitId),
-    trips: profile.trips.filter((trip) => trip.kitId !== kitId),
+    trips,
   };
+  return profile.trips.some((trip) => trip.kitId === kitId)
+    ? withTripKit(without, TRAVEL_KIT.id)
+    : without;
 }
 
 /** The newest trip goes first, so it wins where two overlap. Past trips are dropped. */
@@ -38,9 +59,8 @@ export function withTripAdded(
   trip: Profile['trips'][number],
   today: string,
 ): Profile {
-  const known = kitsOf(profile).some(({ id }) => id === trip.kitId);
   return {
-    ...(known ? profile : withKitSaved(profile, TRAVEL_KIT)),
+    ...withTripKit(profile, trip.kitId),
     trips: [trip, ...profile.trips.filter(({ to }) => to >= today)],
   };
 }

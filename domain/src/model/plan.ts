@@ -81,8 +81,6 @@ export const planEnrollmentSchema = z.object({
   completedAt: instantSchema.optional(),
   /** When the athlete started it. Of two active plans, the later stays. */
   createdAt: instantSchema.optional(),
-  /** Set when sync ended this plan because another device started that one later. */
-  lostToId: idSchema.optional(),
   title: lineSchema.default('Race plan'),
   division: divisionSchema.default({ raceCategory: 'open', sex: 'women' }),
   trainingDays: z.array(weekdaySchema).max(7).default([]),
@@ -98,11 +96,6 @@ export const planEnrollmentSchema = z.object({
   weeks: z.array(planWeekSchema).max(60).default([]),
   /** Format version 1 stored these. They are now derived. */
   notices: z.array(lineSchema).max(20).default([]),
-  /** The changes the athlete accepted, which a rebuild makes again. */
-  adjustedWeeks: z
-    .array(z.object({ week: z.int().min(1), change: z.enum(['easier', 'harder', 'repeat']) }))
-    .max(60)
-    .optional(),
   /** Format version 1 kept the program here. It is now a record of its own. */
   template: programTemplateSchema.optional(),
 });
@@ -111,8 +104,6 @@ export type PlanEnrollment = z.infer<typeof planEnrollmentSchema>;
 /** The program as it stood at enrolment, so that the plan can be derived offline. `id` is the enrollment's. */
 export const planProgramSchema = z.object({ ...syncedFields, template: programTemplateSchema });
 export type PlanProgram = z.infer<typeof planProgramSchema>;
-
-export { type Tweaks } from './workoutSpec';
 
 export const planSessionSchema = z.object({
   ...syncedFields,
@@ -142,8 +133,6 @@ export const planSessionSchema = z.object({
   spec: workoutSpecSchema.optional(),
   /** The most minutes the plan allows this session, for taper, growth or a return from time off. */
   budgetMin: z.int().positive().optional(),
-  /** Set on the first sessions after time off: the share of its planned minutes that this one keeps. */
-  returnShare: z.number().positive().max(1).optional(),
   /** Its day has passed, so it is history and is never laid out again. */
   settled: z.boolean().optional(),
   /** The day it was last opened in the player. For that day it keeps its place. */

@@ -1,15 +1,16 @@
 import { FULL_GYM } from '../athlete/kits';
-import { type Trainee } from '../athlete/trainee';
 import { mondayOf, shiftDay } from '../calendar/days';
 import { exerciseOf } from '../catalog/exercises';
 import { type Origin } from '../model/origin';
-import { type Plan } from '../model/plan';
+import { type Profile } from '../model/profile';
 import { type ProgramTemplate } from '../model/program';
 import { EQUIPMENT_IDS, type EquipmentId } from '../model/vocabulary';
 import { type Block } from '../model/workout';
+import { MIN_PLAN_DAYS } from '../program/planDates';
 import { runMetres } from '../workout/estimate';
-import { MIN_PLAN_DAYS } from './planLength';
-import { schedulePlan } from './schedule';
+import { type DerivedPlan } from './derivePlan';
+import { bareInputs } from './inputs';
+import { planFor } from './startPlan';
 import { summariseWeeks, type WeekSummary } from './weekSummary';
 
 /** Programs are written from a Monday to a Saturday race. */
@@ -17,7 +18,7 @@ const SATURDAY_TO_MONDAY = 2;
 
 /** A whole program as it is written, at this athlete's paces, loads and usual length. */
 export interface ProgramOutline {
-  plan: Plan;
+  plan: DerivedPlan;
   weeks: WeekSummary[];
   /** Each week's running before the taper: the least and the most. */
   runM: { least: number; most: number };
@@ -26,16 +27,17 @@ export interface ProgramOutline {
 
 export function outlineProgram(
   template: ProgramTemplate,
-  athlete: Trainee,
+  profile: Profile,
   today: string,
   origin: Origin,
 ): ProgramOutline {
-  const trainee = { ...athlete, kits: [FULL_GYM], weekdayKits: [], trips: [] };
   const startDate = mondayOf(today);
-  const plan = schedulePlan(
+  const asWritten = { ...profile, kits: [FULL_GYM], weekdayKits: [], trips: [], commitments: [] };
+  const inputs = bareInputs(asWritten, startDate);
+  const { trainee } = inputs;
+  const plan = planFor(
     {
       template,
-      trainee,
       division: { raceCategory: template.raceCategory, sex: trainee.sex },
       startDate,
       raceDate: shiftDay(
@@ -43,6 +45,7 @@ export function outlineProgram(
         Math.max(MIN_PLAN_DAYS, template.weeks * 7 - SATURDAY_TO_MONDAY),
       ),
     },
+    inputs,
     origin,
   );
   const weeks = summariseWeeks(plan);

@@ -3,8 +3,7 @@ import { type TemplateSummary } from '../model/program';
 import { type RaceEvent } from '../model/race';
 import { type Level, LEVELS, RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
 import { countOf } from '../text/words';
-import { MIN_PLAN_DAYS } from './planLength';
-import { lastWeekOf } from './weeks';
+import { lastWeekOf, MIN_PLAN_DAYS } from '../program/planDates';
 
 /** With no race to aim at: long enough for all four phases, and short enough to commit to. */
 const USUAL_WEEKS = 12;

@@ -1,9 +1,10 @@
 import { earliestFirst } from '../calendar/days';
-import { type Plan } from '../model/plan';
 import { minutesText } from '../text/time';
 import { countOf } from '../text/words';
-import { isOpen } from './sessionStatus';
-import { plannedMinOf, summariseWeeks, timeOffOn, titleOf } from './weekSummary';
+import { type DerivedPlan } from './derivePlan';
+import { isOpen, openSessions, plannedMinOf, titleOf } from './sessionStatus';
+import { timeOffOn } from './timeOff';
+import { summariseWeeks } from './weekSummary';
 
 export interface Reminder {
   day: string;
@@ -12,9 +13,9 @@ export interface Reminder {
 }
 
 /** One reminder a day at most: the day's session, the new week, or both together. */
-export function planReminders(plan: Plan, today: string): Reminder[] {
+export function planReminders(plan: DerivedPlan, today: string): Reminder[] {
   const byDay = new Map<string, Reminder>();
-  for (const session of plan.sessions.filter(isOpen)) {
+  for (const session of openSessions(plan)) {
     const { scheduledDate: day, kind } = session;
     const length = minutesText(plannedMinOf(plan, session));
     byDay.set(

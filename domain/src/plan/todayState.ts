@@ -1,19 +1,26 @@
 import { shortDay } from '../calendar/dayLabels';
 import { daysBetween, shiftDay } from '../calendar/days';
-import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
+import { type PlanEnrollment, type PlanSession, type TimeOff } from '../model/plan';
 import { capitalised, countOf } from '../text/words';
-import { hasNothingOpen, isDone, isMissed, isOpen, mayStillBeDone } from './sessionStatus';
-import { weekDays } from './weekDays';
-import { summariseWeek, timeOffOn, type WeekSummary } from './weekSummary';
-import { weekOn } from './weeks';
+import { type DerivedPlan } from './derivePlan';
+import { canMove } from './moveSession';
+import { isCommitment, isDone, isMissed, isOpen, openSessions } from './sessionStatus';
+import { firstDayBack, timeOffOn } from './timeOff';
+import {
+  leadSession,
+  summariseWeek,
+  type WeekDay,
+  weekDays,
+  type WeekSummary,
+} from './weekSummary';
+import { weekOn } from '../program/planDates';
 
 /** What leads the Today screen. */
 export type DayState =
-  | { kind: 'not_started' | 'rest' | 'over' }
-  | { kind: 'training' | 'done' | 'skipped' | 'race_day'; session: PlanSession }
-  /** `tooMuch`: doing it today would put two hard or long days back to back. */
-  | { kind: 'missed'; session: PlanSession; tooMuch: boolean }
-  | { kind: 'time_off'; timeOff: PlanEnrollment['timeOff'][number] };
+  | { kind: 'not_started' | 'rest' | 'over' | 'waiting' }
+  /** `catch_up`: a missed session that today can safely take. */
+  | { kind: 'training' | 'commitment' | 'race_day' | 'catch_up' | 'closed'; session: PlanSession }
+  | { kind: 'time_off'; leave: TimeOff; backOn: string };
 
 export interface TodayState {
   day: DayState;
@@ -22,10 +29,12 @@ export interface TodayState {
   daysToRace: number;
   raceWeek: boolean;
   /** Seven days, or eight when the race closes the week. */
-  strip: ReturnType<typeof weekDays>;
-  /** The next session to do after today's. */
+  strip: WeekDay[];
+  /** What else is still to do today, such as a commitment. */
+  alsoToday: PlanSession[];
+  /** The plan's next session after today. */
   next?: PlanSession;
-  /** Other sessions left open in the last week, the latest first. None in time off. The rest are in the plan's grid. */
+  /** The sessions missed since the athlete last trained, the latest first. */
   missed: PlanSession[];
 }
 
@@ -34,74 +43,106 @@ const RACE_WEEK_DAYS = 7;
 /** After this long a missed session is best let go: catching up would only stack the load. */
 const CATCH_UP_DAYS = 3;
 
-/** Fresh legs are worth more than any session this close to the race. */
+/** With more missed than this, the way back is the plan's next session, not an old one. */
+const CATCH_UP_MOST_MISSED = 2;
+
+/** Fresh legs are worth more than any session this close to a race. */
 const NO_CATCH_UP_WITHIN_DAYS = 5;
 
 const isDemanding = ({ hard, spec }: PlanSession): boolean => hard || spec?.long === true;
 
-function catchUp({ sessions }: Plan, today: string, latest: PlanSession | undefined): DayState {
-  if (!latest || daysBetween(latest.scheduledDate, today) > CATCH_UP_DAYS) return { kind: 'rest' };
-  const [yesterday, tomorrow] = [shiftDay(today, -1), shiftDay(today, 1)];
-  const isBeside = (other: PlanSession): boolean =>
-    other.scheduledDate === (isDone(other) ? yesterday : tomorrow);
-  const tooMuch =
-    isDemanding(latest) &&
-    sessions.some((other) => isDemanding(other) && other.status !== 'skipped' && isBeside(other));
-  return { kind: 'missed', session: latest, tooMuch };
+/** Yesterday goes by its logs, since a session is not always done on its own day. */
+function hasDemandingNeighbour({ sessions, inputs }: DerivedPlan): boolean {
+  const [yesterday, tomorrow] = [shiftDay(inputs.today, -1), shiftDay(inputs.today, 1)];
+  const demanding = sessions.filter(isDemanding);
+  return (
+    demanding.some((each) => isOpen(each) && each.scheduledDate === tomorrow) ||
+    inputs.logs.some(
+      (log) =>
+        log.localDate === yesterday &&
+        (log.hard || demanding.some(({ logId }) => logId === log.id)),
+    )
+  );
 }
 
-function dayState(
-  plan: Plan,
-  today: string,
-  missed: readonly PlanSession[],
-  logIds: readonly string[],
-): DayState {
-  const { enrollment } = plan;
-  if (today > enrollment.raceDate || hasNothingOpen(plan)) return { kind: 'over' };
-  const todays = plan.sessions.filter((session) => session.scheduledDate === today);
-  const open = todays.find(isOpen);
-  if (open) return { kind: open.kind === 'race' ? 'race_day' : 'training', session: open };
-  const done =
-    todays.find(isDone) ?? plan.sessions.find(({ logId }) => logId && logIds.includes(logId));
-  if (done) return { kind: 'done', session: done };
+function catchUp(plan: DerivedPlan, missed: readonly PlanSession[]): PlanSession | undefined {
+  const { today } = plan.inputs;
+  const [latest] = missed;
+  if (!latest || !canMove(plan, latest) || missed.length > CATCH_UP_MOST_MISSED) return undefined;
+  const isNearRace = plan.sessions.some(
+    ({ kind, scheduledDate }) =>
+      kind === 'race' && Math.abs(daysBetween(today, scheduledDate)) <= NO_CATCH_UP_WITHIN_DAYS,
+  );
+  const isSafe =
+    !isNearRace &&
+    daysBetween(latest.scheduledDate, today) <= CATCH_UP_DAYS &&
+    !(isDemanding(latest) && hasDemandingNeighbour(plan));
+  return isSafe ? latest : undefined;
+}
+
+function openKind(session: PlanSession): 'race_day' | 'commitment' | 'training' {
+  if (session.kind === 'race') return 'race_day';
+  return isCommitment(session) ? 'commitment' : 'training';
+}
+
+function dayState(plan: DerivedPlan, missed: readonly PlanSession[]): DayState {
+  const { enrollment, sessions, logs } = plan;
+  const { today } = plan.inputs;
+  const todays = sessions.filter((session) => session.scheduledDate === today);
+  const open = leadSession(todays.filter(isOpen));
+  if (plan.waiting && !open) return { kind: 'waiting' };
+  if (today > enrollment.raceDate || openSessions(plan).length === 0) return { kind: 'over' };
+  const done = todays.find(isDone) ?? sessions.find(({ id }) => logs.get(id)?.localDate === today);
+  if (open && !(done && isCommitment(open))) return { kind: openKind(open), session: open };
+  if (done) return { kind: 'closed', session: done };
   if (today < enrollment.startDate) return { kind: 'not_started' };
-  const timeOff = timeOffOn(enrollment, today);
-  if (timeOff) return { kind: 'time_off', timeOff };
-  if (todays[0]) return { kind: 'skipped', session: todays[0] };
-  return catchUp(plan, today, logIds.length === 0 ? missed[0] : undefined);
+  const leave = timeOffOn(enrollment, today);
+  if (leave) return { kind: 'time_off', leave, backOn: firstDayBack(enrollment, today) };
+  if (todays[0]) return { kind: 'closed', session: todays[0] };
+  const session = catchUp(plan, missed);
+  return session ? { kind: 'catch_up', session } : { kind: 'rest' };
 }
 
-/** `logIds` are those of the workouts logged today. */
-export function todayState(plan: Plan, today: string, logIds: readonly string[] = []): TodayState {
+export function todayState(plan: DerivedPlan): TodayState {
+  const { today, logs } = plan.inputs;
+  const { raceDate, noRace } = plan.enrollment;
   const week = summariseWeek(plan, weekOn(plan.enrollment, today));
   const seventhDay = shiftDay(week.from, 6);
-  const daysToRace = daysBetween(today, plan.enrollment.raceDate);
-  const missed =
-    daysToRace > NO_CATCH_UP_WITHIN_DAYS
-      ? plan.sessions.filter((session) => isMissed(session, today)).reverse()
-      : [];
-  const day = dayState(plan, today, missed, logIds);
+  const daysToRace = daysBetween(today, raceDate);
+  const trainedOn = logs.find(({ localDate }) => localDate <= today)?.localDate ?? '';
+  const missed = plan.sessions
+    .filter((session) => isMissed(session, today) && session.scheduledDate > trainedOn)
+    .reverse();
+  const day = dayState(plan, missed);
   const shown = 'session' in day ? day.session : undefined;
   return {
     day,
     week,
     daysToRace,
-    raceWeek: daysToRace > 0 && daysToRace <= RACE_WEEK_DAYS,
-    strip: weekDays(plan, { ...week, to: week.to > seventhDay ? week.to : seventhDay }, today),
-    next: plan.sessions.find(
-      (session) => isOpen(session) && session.scheduledDate >= today && session !== shown,
+    raceWeek: !noRace && daysToRace > 0 && daysToRace <= RACE_WEEK_DAYS,
+    strip: weekDays(plan, { ...week, to: week.to > seventhDay ? week.to : seventhDay }),
+    alsoToday: plan.sessions.filter(
+      (each) => isOpen(each) && each.scheduledDate === today && each !== shown,
     ),
-    missed:
-      day.kind === 'time_off'
-        ? []
-        : missed.filter((session) => session !== shown && mayStillBeDone(session, today)),
+    next: openSessions(plan).find(({ scheduledDate }) => scheduledDate > today),
+    missed,
   };
+}
+
+/** The one safe way on after missed sessions. A catch-up says it in its own card. */
+export function missedText({ day, missed, next }: TodayState): string | undefined {
+  if (missed.length === 0 || (day.kind !== 'training' && day.kind !== 'rest')) return undefined;
+  const way =
+    day.kind === 'training' || !next
+      ? 'carry on from today'
+      : `carry on with ${shortDay(next.scheduledDate)}`;
+  return `You missed ${countOf(missed.length, 'session')}. Don’t make ${missed.length > 1 ? 'them' : 'it'} up: ${way}.`;
 }
 
 /** What matters most with this many days to go, in race week. */
 export function raceWeekAdvice(daysToRace: number): string {
   if (daysToRace === 1)
-    return 'Race tomorrow. Pack your kit and ID, check your wave time, eat as you normally do, and stay off your feet.';
+    return 'Race tomorrow. Pack your kit and ID, eat as you normally do, and stay off your feet.';
   if (daysToRace <= 3)
     return 'Sleep well and eat plenty of carbohydrate. Nothing new from here: no new shoes, food or sessions.';
   return 'The training is done. This week keeps you sharp while you get fresh, so do not add to it.';
@@ -112,11 +153,12 @@ export const sessionLabel = ({ week, day }: PlanSession): string => `Week ${week
 /** "Tue 9 Mar · Build phase · 33 days to race". */
 export function sessionTiming(
   session: PlanSession,
-  { raceDate }: PlanEnrollment,
+  { raceDate, noRace }: PlanEnrollment,
   today: string,
 ): string {
   const { scheduledDate, phase, kind } = session;
   const date = `${isMissed(session, today) ? 'Missed on ' : ''}${shortDay(scheduledDate)}`;
-  if (kind === 'race') return date;
-  return `${date} · ${capitalised(phase)} phase · ${countOf(daysBetween(scheduledDate, raceDate), 'day')} to race`;
+  if (kind === 'race' || isCommitment(session)) return date;
+  const toRace = `${countOf(daysBetween(scheduledDate, raceDate), 'day')} to race`;
+  return [date, `${capitalised(phase)} phase`, ...(noRace ? [] : [toRace])].join(' · ');
 }

@@ -4,40 +4,17 @@ import { exerciseOf } from '../catalog/exercises';
 import { ownDivision } from '../catalog/raceStandards';
 import { type Exercise } from '../model/exercise';
 import { Refusal } from '../model/origin';
-import { type Plan, type PlanSession, type Tweaks } from '../model/plan';
+import { type PlanSession } from '../model/plan';
 import { type Kit } from '../model/profile';
-import { type Item } from '../model/workout';
-import { mainBlocksOf } from '../workout/items';
+import { type Item, type WorkoutBody } from '../model/workout';
+import { type Tweaks } from '../model/workoutSpec';
+import { BARE_KITS, sessionKit } from '../program/fitSession';
+import { easedText } from '../workout/easier';
+import { itemsOf, mainBlocksOf } from '../workout/items';
 import { swapOptions } from '../workout/swapOptions';
-import {
-  BARE_KITS,
-  isHandEdited,
-  refitSessions,
-  sessionBody,
-  sessionKit,
-  withSession,
-} from './personalise';
-import { isOpen, sessionOf } from './sessionStatus';
-
-export function canTweak(session: PlanSession): boolean {
-  return isOpen(session) && !!session.spec && session.kind !== 'race' && !isHandEdited(session);
-}
-
-/** The session with these changes laid over its others, and fitted again. An undefined one is undone. */
-export function tweakSession(
-  plan: Plan,
-  sessionId: string,
-  change: Tweaks,
-  trainee: Trainee,
-): Plan {
-  const session = sessionOf(plan, sessionId);
-  if (!canTweak(session)) throw new Refusal('This session can no longer be changed here.');
-  const set = Object.entries({ ...session.tweaks, ...change }).filter(
-    ([, value]) => value !== undefined,
-  );
-  const tweaked = { ...session, tweaks: set.length > 0 ? Object.fromEntries(set) : undefined };
-  return refitSessions(withSession(plan, tweaked), [tweaked], trainee);
-}
+import { type DerivedPlan } from './derivePlan';
+import { refitted, settingOf } from './layOutPlan';
+import { plannedMinOf } from './sessionStatus';
 
 const contentsOf = ({ equipment, weightsKg }: Kit): string =>
   JSON.stringify([[...equipment].sort(), weightsKg]);
@@ -60,11 +37,12 @@ const SPARE_LIMITS_MIN = [10, 40, 15];
 const MIN_SAVED_MIN = 3;
 
 /** Shorter lengths to offer for a session, shortest first. */
-export function timeLimits(plan: Plan, session: PlanSession, trainee: Trainee): number[] {
+export function timeLimits(plan: DerivedPlan, session: PlanSession): number[] {
   const { maxMin, ...others } = session.tweaks ?? {};
+  const uncut = { session: { ...session, tweaks: others }, workout: undefined };
   const fullMin = maxMin
-    ? sessionBody({ ...session, tweaks: others }, plan.enrollment, trainee).estDurationMin
-    : (plan.workouts[session.workoutId]?.estDurationMin ?? 0);
+    ? (refitted(uncut, settingOf(plan.enrollment, plan.inputs)).workout?.estDurationMin ?? 0)
+    : plannedMinOf(plan, session);
   const possible = TIME_LIMITS_MIN.filter((min) => min <= fullMin - MIN_SAVED_MIN);
   const spare = SPARE_LIMITS_MIN.slice(0, Math.max(0, possible.length - LIMITS_OFFERED));
   const shorter = possible.filter((min) => !spare.includes(min));
@@ -77,12 +55,8 @@ export interface SwapChoices {
   options: Exercise[];
 }
 
-export function swapChoices(
-  plan: Plan,
-  session: PlanSession,
-  item: Item,
-  trainee: Trainee,
-): SwapChoices {
+export function swapChoices(plan: DerivedPlan, session: PlanSession, item: Item): SwapChoices {
+  const { trainee } = plan.inputs;
   const earlier = session.tweaks?.swaps?.find(
     ({ toExerciseId }) => toExerciseId === item.exerciseId,
   );
@@ -112,4 +86,19 @@ export function swapTweak(session: PlanSession, planned: Exercise, to: Exercise)
   );
   if (to.id !== planned.id) swaps.push({ fromExerciseId: planned.id, toExerciseId: to.id });
   return { swaps: swaps.length > 0 ? swaps : undefined };
+}
+
+const exercisesIn = (workout: WorkoutBody): string =>
+  itemsOf(mainBlocksOf(workout))
+    .map(({ exerciseId }) => exerciseId)
+    .join();
+
+/** What a one-tap change did, from the workout before and after it. */
+export function tweakText(before?: WorkoutBody, after?: WorkoutBody): string {
+  if (!before || !after || JSON.stringify(before.blocks) === JSON.stringify(after.blocks))
+    return 'That leaves this session as it was.';
+  const [was, is] = [before.estDurationMin, after.estDurationMin];
+  const length = was === is ? `${is} min` : `${is} min in place of ${was}`;
+  if (exercisesIn(before) !== exercisesIn(after)) return `Other exercises: ${length}.`;
+  return `${easedText(before, after) ?? 'New targets'}: ${length}.`;
 }

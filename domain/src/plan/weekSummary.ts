@@ -1,85 +1,59 @@
-import { type Plan, type PlanEnrollment, type PlanSession } from '../model/plan';
+import { daysBetween, shiftDay } from '../calendar/days';
+import { sumOf } from '../model/arithmetic';
+import { type PlanSession, type PlanWeek } from '../model/plan';
 import { type Phase } from '../model/vocabulary';
-import { type LogSummary } from '../log/logSummary';
-import { isDone } from './sessionStatus';
-import { lastWeekOf, weekSpan } from './weeks';
+import { type DerivedPlan } from './derivePlan';
+import { isCommitment, isDone, isMissed, plannedMinOf } from './sessionStatus';
+import { isExcused, timeOffOn } from './timeOff';
+import { lastWeekOf, weekOn, weekSpan } from '../program/planDates';
 
-/** One week, planned against done. The race is among its sessions, and in none of its figures. */
-export interface WeekSummary {
-  week: number;
+/** One week, planned against done. */
+export interface WeekSummary extends PlanWeek {
   from: string;
   to: string;
-  phase: Phase;
-  lighter: boolean;
-  aim: string;
   sessions: PlanSession[];
-  /** Training that was asked of the athlete, so not what time off took. */
+  /** What the plan asked of the athlete: see `askedOf`. */
   asked: PlanSession[];
-  plannedMin: number;
   doneCount: number;
+  /** Training minutes, so without a race's. */
+  plannedMin: number;
   doneMin: number;
   /** The mean RPE of the sessions that have one. */
   effort: number | undefined;
 }
 
-export type LogsById = ReadonlyMap<string, LogSummary>;
-
-export function timeOffOn(
-  { timeOff }: PlanEnrollment,
-  day: string,
-): PlanEnrollment['timeOff'][number] | undefined {
-  return timeOff.find(({ from, to }) => from <= day && day <= to);
+/** The one rule behind every tally: time off and commitments are not asked of the athlete. */
+export function askedOf(plan: DerivedPlan, sessions = plan.sessions): PlanSession[] {
+  return sessions.filter((each) => !isCommitment(each) && !isExcused(plan, each));
 }
 
-export function isExcused({ enrollment }: Plan, session: PlanSession): boolean {
-  return session.status === 'skipped' && !!timeOffOn(enrollment, session.scheduledDate);
-}
-
-export function plannedMinOf(plan: Plan, session: PlanSession): number {
-  return plan.workouts[session.workoutId]?.estDurationMin ?? 0;
-}
-
-export function titleOf(plan: Plan, session: PlanSession): string {
-  return plan.workouts[session.workoutId]?.title ?? session.spec?.title ?? 'Session';
-}
-
-export function logOf({ logId }: PlanSession, logs: LogsById): LogSummary | undefined {
-  return logId === undefined ? undefined : logs.get(logId);
-}
-
-/** A session that was marked done without the timer counts as planned. */
-function doneMinOf(plan: Plan, session: PlanSession, logs: LogsById): number {
-  const log = logOf(session, logs);
-  return log ? log.activeSec / 60 : plannedMinOf(plan, session);
-}
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
-export function summariseWeek(plan: Plan, week: number, logs: LogsById = new Map()): WeekSummary {
+export function summariseWeek(plan: DerivedPlan, week: number): WeekSummary {
   const sessions = plan.sessions.filter((session) => session.week === week);
-  const asked = sessions.filter((each) => each.kind !== 'race' && !isExcused(plan, each));
-  const done = asked.filter(isDone);
-  const efforts = done.flatMap((session) => logOf(session, logs)?.rpe ?? []);
-  const outline = plan.enrollment.weeks.find((each) => each.week === week);
+  const asked = askedOf(plan, sessions);
+  const training = asked.filter(({ kind }) => kind !== 'race');
+  const logs = training.flatMap(({ id }) => plan.logs.get(id) ?? []);
+  const efforts = logs.flatMap(({ rpe }) => rpe ?? []);
+  const outline = plan.weeks.find((each) => each.week === week);
   return {
-    week,
+    ...(outline ?? { week, phase: sessions[0]?.phase ?? 'base', lighter: false, aim: '' }),
     ...weekSpan(plan.enrollment, week),
-    phase: outline?.phase ?? sessions[0]?.phase ?? 'base',
-    lighter: outline?.lighter ?? false,
-    aim: outline?.aim ?? '',
     sessions,
     asked,
-    plannedMin: sum(asked.map((session) => plannedMinOf(plan, session))),
-    doneCount: done.length,
-    doneMin: Math.round(sum(done.map((session) => doneMinOf(plan, session, logs)))),
-    effort: efforts.length > 0 ? sum(efforts) / efforts.length : undefined,
+    doneCount: asked.filter(isDone).length,
+    plannedMin: sumOf(training.map((session) => plannedMinOf(plan, session))),
+    doneMin: Math.round(sumOf(logs.map(({ activeSec }) => activeSec)) / 60),
+    effort: efforts.length > 0 ? sumOf(efforts) / efforts.length : undefined,
   };
 }
 
-export function summariseWeeks(plan: Plan, logs?: LogsById): WeekSummary[] {
-  return Array.from({ length: lastWeekOf(plan.enrollment) }, (_, index) =>
-    summariseWeek(plan, index + 1, logs),
-  );
+/** An abandoned plan ends with the last week that holds a session. */
+export function summariseWeeks(plan: DerivedPlan): WeekSummary[] {
+  const { enrollment, sessions } = plan;
+  const length =
+    enrollment.status === 'abandoned'
+      ? weekOn(enrollment, sessions.at(-1)?.scheduledDate ?? enrollment.startDate)
+      : lastWeekOf(enrollment);
+  return Array.from({ length }, (_, index) => summariseWeek(plan, index + 1));
 }
 
 export interface PhaseSpan {
@@ -98,4 +72,38 @@ export function byPhase(weeks: readonly WeekSummary[]): PhaseSpan[] {
     else spans.push({ phase, from, to, weeks: [week] });
   }
   return spans;
+}
+
+export type DayStatus = PlanSession['status'] | 'missed' | 'time_off' | 'rest';
+
+export function statusOf(plan: DerivedPlan, session: PlanSession): DayStatus {
+  if (isExcused(plan, session)) return 'time_off';
+  return isMissed(session, plan.inputs.today) ? 'missed' : session.status;
+}
+
+export interface WeekDay {
+  day: string;
+  status: DayStatus;
+  session?: PlanSession;
+}
+
+/** Of two sessions on a day, the plan's own comes before a commitment, and a skipped one last. */
+const rankOf = (session: PlanSession): number =>
+  Number(isCommitment(session)) + 2 * Number(session.status === 'skipped');
+
+export function leadSession(sessions: readonly PlanSession[]): PlanSession | undefined {
+  return [...sessions].sort((a, b) => rankOf(a) - rankOf(b))[0];
+}
+
+/** Every day of a week, rest days too. */
+export function weekDays(
+  plan: DerivedPlan,
+  { from, to, sessions }: Pick<WeekSummary, 'from' | 'to' | 'sessions'>,
+): WeekDay[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => {
+    const day = shiftDay(from, offset);
+    const session = leadSession(sessions.filter(({ scheduledDate }) => scheduledDate === day));
+    if (session) return { day, session, status: statusOf(plan, session) };
+    return { day, status: timeOffOn(plan.enrollment, day) ? 'time_off' : 'rest' };
+  });
 }

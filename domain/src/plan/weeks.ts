@@ -1,34 +1,28 @@
-import { daysBetween, earliestFirst, shiftDay } from '../calendar/days';
-import { type PlanEnrollment, type PlanSession } from '../model/plan';
+import { daysBetween, earliestFirst } from '../calendar/days';
+import { type PlanSession } from '../model/plan';
+import { type PlanDates, weekOn } from '../program/planDates';
 
-type PlanDates = Pick<PlanEnrollment, 'startDate' | 'raceDate'>;
-
-export function lastWeekOf({ startDate, raceDate }: PlanDates): number {
-  return Math.max(1, Math.ceil(daysBetween(startDate, raceDate) / 7));
+/** The fields that say when a session is, which must agree. */
+export function placeOn(
+  dates: PlanDates,
+  scheduledDate: string,
+): Pick<PlanSession, 'scheduledDate' | 'week' | 'dayOffset'> {
+  const week = weekOn(dates, scheduledDate);
+  const dayOffset = Math.max(0, daysBetween(dates.startDate, scheduledDate) - (week - 1) * 7);
+  return { scheduledDate, week, dayOffset };
 }
 
-/** The plan week that a day falls in: the first before the start, and the last from race week on. */
-export function weekOn(dates: PlanDates, day: string): number {
-  const week = Math.floor(daysBetween(dates.startDate, day) / 7) + 1;
-  return Math.min(Math.max(week, 1), lastWeekOf(dates));
-}
-
-/** Both ends included. The last week ends on race day, so it has from two to eight days. */
-export function weekSpan(dates: PlanDates, week: number): { from: string; to: string } {
-  const from = shiftDay(dates.startDate, (week - 1) * 7);
-  return { from, to: week === lastWeekOf(dates) ? dates.raceDate : shiftDay(from, 6) };
-}
-
-/** Sorts sessions by date, and sets `week`, `day` and `dayOffset` to agree with it. */
+/** Sorts sessions by date, and counts each week's from 1. */
 export function inCalendarOrder(dates: PlanDates, sessions: readonly PlanSession[]): PlanSession[] {
   const counted = new Map<number, number>();
   return [...sessions]
-    .sort((a, b) => earliestFirst(a.scheduledDate, b.scheduledDate))
+    .sort((a, b) => earliestFirst(a.scheduledDate, b.scheduledDate) || earliestFirst(a.id, b.id))
     .map((session) => {
-      const week = weekOn(dates, session.scheduledDate);
-      const day = (counted.get(week) ?? 0) + 1;
-      counted.set(week, day);
-      const dayOffset = daysBetween(dates.startDate, session.scheduledDate) - (week - 1) * 7;
-      return { ...session, week, day, dayOffset };
+      const place = placeOn(dates, session.scheduledDate);
+      const day = (counted.get(place.week) ?? 0) + 1;
+      counted.set(place.week, day);
+      return { ...session, ...place, day };
     });
 }
+
+export { lastWeekOf } from '../program/planDates';

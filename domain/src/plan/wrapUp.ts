@@ -1,51 +1,48 @@
 import { earliestFirst } from '../calendar/days';
-import { type Trainee } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
-import { type Split, type WorkoutLog } from '../model/log';
-import { type Plan } from '../model/plan';
 import { finishSecOf } from '../log/logSummary';
-import { totalsOf } from '../progress/totals';
+import { sumOf } from '../model/arithmetic';
+import { type Split, type WorkoutLog } from '../model/log';
 import { doseText } from '../workout/describe';
-import { runMetres } from '../workout/estimate';
-import { isDone } from './sessionStatus';
-import { logOf, type LogsById, plannedMinOf } from './weekSummary';
+import { type DerivedPlan } from './derivePlan';
+import { isDone, isFinal } from './sessionStatus';
+import { askedOf } from './weekSummary';
 
-export interface PlanTotals {
+export interface Completion {
   doneCount: number;
   sessionCount: number;
   /** Rounded down, so that 100 means all. */
   percent: number;
+}
+
+export function completionOf(plan: DerivedPlan): Completion {
+  const asked = askedOf(plan);
+  const doneCount = asked.filter(isDone).length;
+  const percent = Math.floor((100 * doneCount) / Math.max(1, asked.length));
+  return { doneCount, sessionCount: asked.length, percent };
+}
+
+export interface PlanTotals extends Completion {
   activeSec: number;
   distanceM: number;
-  /** Sessions marked done without the timer, which count with their planned time and running. */
-  unloggedCount: number;
-  raceSec: number | undefined;
+  /** Sessions that count with the plan's estimates. */
+  tickedCount: number;
+  /** The log of the plan's race, when it has a finish time. */
+  result: { logId: string; finishSec: number } | undefined;
 }
 
-export function completionOf({
-  sessions,
-}: Plan): Pick<PlanTotals, 'doneCount' | 'sessionCount' | 'percent'> {
-  const doneCount = sessions.filter(isDone).length;
-  const percent = Math.floor((100 * doneCount) / Math.max(1, sessions.length));
-  return { doneCount, sessionCount: sessions.length, percent };
-}
-
-export function planTotals(plan: Plan, logs: LogsById, trainee: Trainee): PlanTotals {
-  const done = plan.sessions.filter(isDone);
-  const unlogged = done.filter((session) => !logOf(session, logs));
-  let { activeSec, distanceM } = totalsOf(done.flatMap((session) => logOf(session, logs) ?? []));
-  for (const session of unlogged) {
-    activeSec += plannedMinOf(plan, session) * 60;
-    distanceM += runMetres(plan.workouts[session.workoutId]?.blocks ?? [], trainee);
-  }
-  const race = done.find(({ kind }) => kind === 'race');
-  const result = race && logOf(race, logs);
+/** Read from the logs alone, so that nothing learned later changes them. */
+export function planTotals(plan: DerivedPlan): PlanTotals {
+  const logs = plan.sessions.flatMap(({ id }) => plan.logs.get(id) ?? []);
+  const race = plan.sessions.find((session) => isFinal(session, plan.enrollment));
+  const raceLog = race && plan.logs.get(race.id);
+  const finishSec = raceLog && finishSecOf(raceLog);
   return {
     ...completionOf(plan),
-    activeSec,
-    distanceM,
-    unloggedCount: unlogged.length,
-    raceSec: result && finishSecOf(result),
+    activeSec: sumOf(logs.map(({ activeSec }) => activeSec)),
+    distanceM: sumOf(logs.map(({ totalDistanceM }) => totalDistanceM)),
+    tickedCount: logs.filter(({ asPlanned }) => asPlanned).length,
+    result: raceLog && finishSec ? { logId: raceLog.id, finishSec } : undefined,
   };
 }
 

@@ -15,11 +15,11 @@ const GROUPS: Partial<Record<RecordType, Record<string, string[]>>> = {
   },
   planEnrollment: {
     race: ['raceDate', 'startDate', 'noRace', 'raceEventId', 'raceEventDate', 'raceName'],
-    status: ['status', 'completedAt', 'lostToId'],
+    status: ['status', 'completedAt'],
   },
   planSession: {
-    layout: ['key', 'thread', 'plannedDate', 'phase', 'why', 'spec', 'budgetMin'],
-    place: ['scheduledDate', 'week', 'day', 'dayOffset'],
+    layout: ['key', 'thread', 'phase', 'why', 'spec', 'budgetMin'],
+    place: ['scheduledDate', 'plannedDate', 'week', 'day', 'dayOffset'],
     workout: ['workoutId', 'plannedWorkoutId', 'kind', 'hard', 'raceShare'],
     status: ['status', 'logId'],
   },

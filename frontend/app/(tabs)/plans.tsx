@@ -73,14 +73,18 @@ export default function PlansScreen(): ReactElement {
         <Programs {...tab} />
       </Section>
       {finished.length > 0 && (
-        <Section title="Finished plans">
+        <Section title="Past plans">
           {finished.map((enrollment) => (
             <ListCard
               key={enrollment.id}
-              icon="trophy-outline"
+              icon={enrollment.status === 'completed' ? 'trophy-outline' : 'close-circle-outline'}
               title={enrollment.title}
-              detail={raceText(enrollment)}
-              onPress={() => router.push(`/wrap-up?enrollmentId=${enrollment.id}`)}
+              detail={`${enrollment.status === 'completed' ? 'Finished' : 'Abandoned'} · ${raceText(enrollment)}`}
+              onPress={() =>
+                router.push(
+                  `/${enrollment.status === 'completed' ? 'wrap-up' : 'plan'}?enrollmentId=${enrollment.id}`,
+                )
+              }
             />
           ))}
         </Section>

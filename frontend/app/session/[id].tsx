@@ -1,26 +1,45 @@
-import { isRaceDue } from '@hyrox/domain/plan/sessionStatus';
+import { canMoveTo } from '@hyrox/domain/plan/moveSession';
+import { isCommitment, isMissed, isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { sessionLabel, sessionTiming } from '@hyrox/domain/plan/todayState';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { ClosedSession } from '@/components/session/ClosedSession';
-import { EnterResultButton, RaceBrief } from '@/components/session/RaceDay';
+import { Reasons } from '@/components/session/Reasons';
 import { SessionBadges, SessionSummary } from '@/components/session/SessionSummary';
 import { SessionWork } from '@/components/session/SessionWork';
 import { TweakBar } from '@/components/session/TweakBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useMoveSession } from '@/hooks/plan/useMoveSession';
-import { useSession } from '@/hooks/session/useSession';
+import { move } from '@/hooks/session/sessionActions';
+import { sessionChoices } from '@/hooks/session/sessionChoices';
+import { type SessionView, useSession } from '@/hooks/session/useSession';
+
+/** A missed session was fitted to its own day, so it is moved to today before it is played. */
+function mainAction({ plan, session, today, start }: SessionView): ReactElement | false {
+  if (!isMissed(session, today)) return <Button label="Start" icon="play" onPress={start} />;
+  return (
+    canMoveTo(plan, session, today) && (
+      <Button
+        label="Move it to today"
+        icon="arrow-forward"
+        onPress={() => move(session.id, today)}
+      />
+    )
+  );
+}
 
 export default function SessionScreen(): ReactElement {
   const view = useSession(useLocalSearchParams<{ id: string }>().id);
-  const move = useMoveSession();
+  const moving = useMoveSession();
   if (!view)
     return (
       <Screen>
@@ -28,48 +47,53 @@ export default function SessionScreen(): ReactElement {
         <EmptyState
           icon="calendar-outline"
           title="This session is not in your plan"
-          message="The plan may have been rebuilt or ended."
+          message="The plan may have changed or ended."
         >
           <Button label="Go to Today" onPress={() => router.replace('/')} />
         </EmptyState>
       </Screen>
     );
 
-  const { plan, session, workout, open } = view;
+  const { plan, session, workout, open, today } = view;
   const isRace = session.kind === 'race';
-  const small = { variant: 'secondary', size: 'small', className: 'grow' } as const;
-  const main = isRace ? (
-    isRaceDue(session, view.today) && <EnterResultButton sessionId={session.id} />
-  ) : (
-    <Button label="Start" icon="play" onPress={view.start} />
-  );
+  const isPlayed = !isRace && !isCommitment(session);
   return (
-    <Screen dock={open && main}>
+    <Screen dock={open && isPlayed && mainAction(view)}>
       <Header
         back
         label={sessionLabel(session)}
         title={workout.title}
-        subtitle={sessionTiming(session, plan.enrollment, view.today)}
+        subtitle={sessionTiming(session, plan.enrollment, today)}
       />
-      {session.status !== 'upcoming' && <ClosedSession {...view} />}
+      {!isOpen(session) && <ClosedSession {...view} />}
       {!isRace && (
         <Card>
           <SessionBadges {...view} />
           {workout.purpose ? <Text>{workout.purpose}</Text> : null}
-          <SessionSummary {...view} />
+          {session.why && !view.restorePlanned ? <Text variant="small">{session.why}</Text> : null}
+          {isPlayed && <SessionSummary {...view} />}
+          <Reasons {...view} />
         </Card>
       )}
       {open && (
-        <View className="flex-row flex-wrap gap-2">
-          {!isRace && <Button label="Edit" {...small} onPress={view.edit} />}
-          {!isRace && <Button label="Move" {...small} onPress={() => move.open(session.id)} />}
-          <Button label="Skip" {...small} onPress={view.skip} />
-          <Button label="Mark done" {...small} onPress={view.markDone} />
+        <View className="flex-row flex-wrap gap-1.5">
+          {isPlayed && <Chip label="Edit" onPress={view.edit} />}
+          {sessionChoices(plan, session, moving.open).map(({ label, act }) => (
+            <Chip key={label} label={label} onPress={act} />
+          ))}
         </View>
       )}
-      {view.tweaks && <TweakBar tweaks={view.tweaks} />}
-      {isRace ? <RaceBrief {...view} /> : <SessionWork {...view} />}
-      <MoveSessionSheet {...move} />
+      {isRace && open && (
+        <ListCard
+          icon="flag"
+          title="Race card"
+          detail="Your targets, loads, warm-up and checklist"
+          onPress={() => router.push({ pathname: '/race-week', params: { sessionId: session.id } })}
+        />
+      )}
+      {isPlayed && <SessionWork {...view} />}
+      {view.tweaks && <TweakBar tweaks={view.tweaks} isToday={session.scheduledDate === today} />}
+      <MoveSessionSheet {...moving} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
-import { type Plan } from '@hyrox/domain/model/plan';
-import { lastWeekOf, weekOn } from '@hyrox/domain/plan/weeks';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { lastWeekOf, weekOn } from '@hyrox/domain/program/planDates';
 import { completionOf } from '@hyrox/domain/plan/wrapUp';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -12,21 +12,26 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { raceText } from './planText';
 
-function placeText({ enrollment }: Plan, today: string): string {
+function placeText({ enrollment }: DerivedPlan, today: string): string {
   if (today < enrollment.startDate) return `Starts ${shortDay(enrollment.startDate)}`;
   if (today > enrollment.raceDate) return 'Ready to finish';
   return `Week ${weekOn(enrollment, today)} of ${lastWeekOf(enrollment)}`;
 }
 
-export function ActivePlanCard({ plan, today }: { plan: Plan; today: string }): ReactElement {
+export function ActivePlanCard({
+  plan,
+  today,
+}: {
+  plan: DerivedPlan;
+  today: string;
+}): ReactElement {
   const { enrollment } = plan;
   const { doneCount, sessionCount, percent } = completionOf(plan);
   const place = placeText(plan, today);
   const done = `${doneCount} of ${sessionCount} sessions done`;
   return (
     <Card
-      stripe
-      surface="raised"
+      surface="now"
       label={`Your plan: ${enrollment.title}. ${place}, ${done}`}
       onPress={() => router.push('/plan')}
     >

@@ -1,39 +1,81 @@
-import { type DayState } from '@hyrox/domain/plan/weekDays';
+import { type SessionKind } from '@hyrox/domain/model/vocabulary';
+import { type DayStatus, type WeekDay } from '@hyrox/domain/plan/weekSummary';
+import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { type ColorName } from '@/constants/theme';
 
-const LOOKS: Record<DayState, { box: string; icon?: IconName; color?: ColorName }> = {
-  done: { box: 'h-7 w-7 bg-accent', icon: 'checkmark', color: 'page' },
-  missed: { box: 'h-7 w-7 bg-warning-dim', icon: 'alert', color: 'warning' },
-  skipped: { box: 'h-7 w-7 bg-line', icon: 'remove', color: 'muted' },
-  upcoming: { box: 'h-7 w-7 border-2 border-outline' },
-  race: { box: 'h-7 w-7 bg-ink', icon: 'flag', color: 'page' },
-  time_off: { box: 'h-7 w-7', icon: 'pause', color: 'data' },
-  rest: { box: 'h-1 w-1 bg-line' },
+export const KIND_ICONS: Record<SessionKind, IconName> = {
+  endurance: 'walk',
+  functional: 'body',
+  run_intervals: 'speedometer',
+  strength: 'barbell',
+  sled: 'play-forward',
+  station_run: 'repeat',
+  simulation: 'stopwatch',
+  benchmark: 'analytics',
+  recovery: 'leaf',
+  commitment: 'people',
+  race: 'flag',
 };
 
-export const DAY_STATE_LABELS: Record<DayState, string> = {
+export const STATUS_LABELS: Record<DayStatus, string> = {
   done: 'Done',
   upcoming: 'Upcoming',
   missed: 'Missed',
   skipped: 'Skipped',
   time_off: 'Time off',
-  race: 'Race',
   rest: 'Rest',
 };
 
-/** Each state has its own shape, so that none is told by colour alone. */
-export function DayMark({ state, today }: { state: DayState; today?: boolean }): ReactElement {
-  const { box, icon, color } = LOOKS[state];
-  const shown = today && state === 'upcoming' ? 'h-7 w-7 border-2 border-accent' : box;
-  const todaysRest = today && state === 'rest';
+const LOOKS: Record<DayStatus, { face: string; color: ColorName; sign?: IconName }> = {
+  done: { face: 'border-2 border-lime-rim bg-lime', color: 'on-lime', sign: 'checkmark-circle' },
+  upcoming: { face: 'border-2 border-outline', color: 'ink' },
+  missed: {
+    face: 'border-2 border-warning-rim bg-warning-dim',
+    color: 'warning',
+    sign: 'alert-circle',
+  },
+  skipped: { face: 'bg-raised', color: 'outline', sign: 'remove-circle' },
+  time_off: { face: 'bg-raised', color: 'data' },
+  rest: { face: 'bg-raised', color: 'outline' },
+};
+
+export interface Mark {
+  status: DayStatus;
+  kind?: SessionKind;
+  hard?: boolean;
+}
+
+export const markOf = ({ status, session }: Omit<WeekDay, 'day'>): Mark =>
+  status === 'time_off' ? { status } : { status, kind: session?.kind, hard: session?.hard };
+
+/** "Strength, hard, done". */
+export function markText({ status, kind, hard }: Mark): string {
+  const what = kind ? [KIND_LABELS[kind], ...(hard ? ['hard'] : [])] : [];
+  return [...what, STATUS_LABELS[status]].join(', ');
+}
+
+/** The icon is the kind, a square is hard, and the corner sign is the status: nothing is told by colour alone. */
+export function DayMark({ status, kind, hard, today }: Mark & { today?: boolean }): ReactElement {
+  if (status === 'rest')
+    return (
+      <View className={`rounded-full ${today ? 'h-2 w-2 bg-accent' : 'h-1 w-1 bg-outline'}`} />
+    );
+  const { face, color, sign } = LOOKS[status];
+  const isNow = today && status === 'upcoming';
+  const icon = status === 'time_off' ? 'pause' : kind && KIND_ICONS[kind];
   return (
     <View
-      className={`items-center justify-center rounded-full ${todaysRest ? 'h-2 w-2 bg-accent' : shown}`}
+      className={`h-7 w-7 items-center justify-center ${hard ? 'rounded-sm' : 'rounded-full'} ${isNow ? 'border-2 border-accent' : face}`}
     >
-      {icon && <Icon name={icon} size={15} color={color} />}
+      {icon && <Icon name={icon} size={15} color={isNow ? 'accent' : color} />}
+      {sign && (
+        <View className="absolute -bottom-1.5 -right-1.5 rounded-full bg-card">
+          <Icon name={sign} size={13} color="ink" />
+        </View>
+      )}
     </View>
   );
 }

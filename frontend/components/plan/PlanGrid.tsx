@@ -1,24 +1,28 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { shiftDay } from '@hyrox/domain/calendar/days';
-import { type Plan } from '@hyrox/domain/model/plan';
-import { weekDays } from '@hyrox/domain/plan/weekDays';
-import { byPhase, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
-import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { SESSION_KINDS } from '@hyrox/domain/model/vocabulary';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { byPhase, type WeekDay, weekDays, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { KIND_LABELS } from '@hyrox/domain/text/labels';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SURFACES } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { DAY_STATE_LABELS, DayMark } from './DayMark';
+import { DayMark, KIND_ICONS, markOf, markText, STATUS_LABELS } from './DayMark';
 import { PhaseMark } from './PhaseMark';
 import { spanText, weekKind } from './planText';
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
 const COLUMN = 'w-[14.28%] items-center justify-center';
-const KEY = ['done', 'upcoming', 'missed', 'skipped', 'time_off', 'race'] as const;
+const STATUSES = ['done', 'upcoming', 'missed', 'skipped', 'time_off'] as const;
 
 interface RowProps {
   week: number;
   /** Names every day that is not a rest day, so it changes whenever the row's marks do. */
   label: string;
-  days: ReturnType<typeof weekDays>;
+  days: WeekDay[];
   tally: string;
   today: string;
   selected: boolean;
@@ -28,30 +32,29 @@ interface RowProps {
 /** A whole row is one target: seven of 44 px would not fit a small phone. */
 function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <Tap
       aria-label={label}
       onPress={() => onSelect(week)}
-      className={`flex-row items-start rounded px-2 active:opacity-70 ${selected ? 'bg-raised' : ''}`}
+      className={`flex-row items-start rounded px-1.5 active:opacity-70 ${selected ? 'bg-page' : ''}`}
     >
-      <View className="h-11 w-8 justify-center">
+      <View className="h-11 w-7 justify-center">
         <Text variant="tab" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
           W{week}
         </Text>
       </View>
       <View className="flex-1 flex-row flex-wrap">
-        {days.map(({ day, state }) => (
-          <View key={day} className={`h-11 ${COLUMN}`}>
-            <DayMark state={state} today={day === today} />
+        {days.map((each) => (
+          <View key={each.day} className={`h-11 ${COLUMN}`}>
+            <DayMark {...markOf(each)} today={each.day === today} />
           </View>
         ))}
       </View>
-      <View className="h-11 w-8 items-end justify-center">
+      <View className="h-11 w-7 items-end justify-center">
         <Text variant="tab" tone="muted">
           {tally}
         </Text>
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 
@@ -61,14 +64,13 @@ const SteadyRow = memo(WeekRow, (a, b) =>
 );
 
 function rowOf(
-  plan: Plan,
+  plan: DerivedPlan,
   week: WeekSummary,
-  today: string,
 ): Pick<RowProps, 'week' | 'label' | 'days' | 'tally'> {
-  const days = weekDays(plan, week, today);
+  const days = weekDays(plan, week);
   const spoken = days
-    .filter(({ state }) => state !== 'rest')
-    .map(({ day, state }) => `${shortDay(day)}: ${DAY_STATE_LABELS[state]}`);
+    .filter(({ status }) => status !== 'rest')
+    .map((each) => `${shortDay(each.day)}: ${markText(markOf(each))}`);
   return {
     week: week.week,
     label: `Week ${week.week}, ${weekKind(week)}. ${spoken.join('. ')}`,
@@ -77,25 +79,58 @@ function rowOf(
   };
 }
 
+function KeyEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View className="native:basis-[48%] flex-row items-center gap-2.5 pr-2 web:min-w-[48%]">
+      {children}
+      <Text variant="small" className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function GridKey({ plan }: { plan: DerivedPlan }): ReactElement {
+  const kinds = SESSION_KINDS.filter((kind) => plan.sessions.some((each) => each.kind === kind));
+  return (
+    <View aria-hidden className="flex-row flex-wrap gap-y-2.5 px-2 py-1">
+      {STATUSES.map((status) => (
+        <KeyEntry key={status} label={STATUS_LABELS[status]}>
+          <DayMark status={status} />
+        </KeyEntry>
+      ))}
+      <KeyEntry label="Hard day">
+        <DayMark status="upcoming" hard />
+      </KeyEntry>
+      {kinds.map((kind) => (
+        <KeyEntry key={kind} label={KIND_LABELS[kind]}>
+          <View className="w-7 items-center">
+            <Icon name={KIND_ICONS[kind]} size={16} color="ink" />
+          </View>
+        </KeyEntry>
+      ))}
+    </View>
+  );
+}
+
 interface Props {
-  plan: Plan;
+  plan: DerivedPlan;
   weeks: readonly WeekSummary[];
-  today: string;
   selectedWeek: number;
   onSelect: (week: number) => void;
 }
 
-export function PlanGrid({ plan, weeks, today, selectedWeek, onSelect }: Props): ReactElement {
+export function PlanGrid({ plan, weeks, selectedWeek, onSelect }: Props): ReactElement {
   const { startDate } = plan.enrollment;
   return (
     <View className="gap-2">
       {byPhase(weeks).map(({ phase, weeks: own, ...span }) => (
-        <View key={span.from} className="rounded-md bg-card p-1">
+        <View key={span.from} className={`p-1 ${SURFACES.card}`}>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-2 py-2">
             <PhaseMark phase={phase} />
             <Text variant="small">{spanText(span)}</Text>
           </View>
-          <View aria-hidden className="flex-row px-10 pb-0.5">
+          <View aria-hidden className="mx-1.5 flex-row px-7 pb-0.5">
             {COLUMNS.map((offset) => (
               <View key={offset} className={COLUMN}>
                 <Text variant="tab" tone="muted">
@@ -107,25 +142,15 @@ export function PlanGrid({ plan, weeks, today, selectedWeek, onSelect }: Props):
           {own.map((week) => (
             <SteadyRow
               key={week.week}
-              {...rowOf(plan, week, today)}
-              today={today}
+              {...rowOf(plan, week)}
+              today={plan.inputs.today}
               selected={week.week === selectedWeek}
               onSelect={onSelect}
             />
           ))}
         </View>
       ))}
-      <View aria-hidden className="flex-row flex-wrap gap-y-2 px-2 py-1">
-        {KEY.map((state) => (
-          <View
-            key={state}
-            className="native:basis-[33%] flex-row items-center gap-1.5 pr-2 web:min-w-[33%]"
-          >
-            <DayMark state={state} />
-            <Text variant="small">{DAY_STATE_LABELS[state]}</Text>
-          </View>
-        ))}
-      </View>
+      <GridKey plan={plan} />
     </View>
   );
 }

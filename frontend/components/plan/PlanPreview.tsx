@@ -1,8 +1,8 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
-import { type Plan } from '@hyrox/domain/model/plan';
-import { isOpen } from '@hyrox/domain/plan/sessionStatus';
-import { lastWeekOf } from '@hyrox/domain/plan/weeks';
-import { summariseWeeks, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { isOpen, titleOf } from '@hyrox/domain/plan/sessionStatus';
+import { lastWeekOf } from '@hyrox/domain/program/planDates';
+import { askedOf, summariseWeeks } from '@hyrox/domain/plan/weekSummary';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -12,9 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { countOf } from '@hyrox/domain/text/words';
 import { WeeksChart } from './WeeksChart';
 
-export function planSize(plan: Plan): string {
-  const { enrollment, sessions } = plan;
-  return `${countOf(lastWeekOf(enrollment), 'week')} · ${countOf(sessions.length, 'session')} · race ${shortDay(enrollment.raceDate)}`;
+export function planSize(plan: DerivedPlan): string {
+  const { enrollment } = plan;
+  return `${countOf(lastWeekOf(enrollment), 'week')} · ${countOf(askedOf(plan).length, 'session')} · ${enrollment.noRace ? 'test' : 'race'} ${shortDay(enrollment.raceDate)}`;
 }
 
 function Milestone({ day, what }: { day: string; what: string }): ReactElement {
@@ -35,17 +35,17 @@ export const PlanPreview = memo(function PlanPreview({
   plan,
   today,
 }: {
-  plan: Plan;
+  plan: DerivedPlan;
   today: string;
 }): ReactElement {
   const weeks = summariseWeeks(plan);
-  const ahead = plan.sessions.filter((each) => isOpen(each) && each.scheduledDate >= today);
+  const ahead = askedOf(plan).filter((each) => isOpen(each) && each.scheduledDate >= today);
   const [next] = ahead;
   const [biggest] = ahead
     .filter(({ kind }) => kind === 'simulation')
     .sort((a, b) => (b.raceShare ?? 0) - (a.raceShare ?? 0));
   const taper = ahead.find(({ phase, kind }) => phase === 'taper' && kind !== 'race');
-  const { raceDate, raceName = 'Race day', notices } = plan.enrollment;
+  const { raceDate, noRace, raceName = noRace ? 'Closing test' : 'Race day' } = plan.enrollment;
   return (
     <Section title="Preview">
       <Card>
@@ -59,7 +59,7 @@ export const PlanPreview = memo(function PlanPreview({
           <Milestone day={raceDate} what={raceName} />
         </View>
       </Card>
-      {notices.map((notice) => (
+      {plan.notices.map((notice) => (
         <Notice key={notice} message={notice} />
       ))}
     </Section>

@@ -1,7 +1,5 @@
-import { type Plan } from '@hyrox/domain/model/plan';
-import { weekChanges } from '@hyrox/domain/plan/weekChanges';
-import { lastWeekOf } from '@hyrox/domain/plan/weeks';
-import { isExcused, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,13 +8,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { spanText, weekKind } from './planText';
-import { Points } from './Points';
+import { Lessons } from './Lessons';
 import { SessionRow } from './SessionRow';
 
 interface Props {
-  plan: Plan;
+  plan: DerivedPlan;
   week: WeekSummary;
-  today: string;
+  lastWeek: number;
   onSelect: (week: number) => void;
   onOptions?: (sessionId: string) => void;
 }
@@ -26,15 +24,14 @@ function tallyText({ doneCount, asked, doneMin, plannedMin, effort }: WeekSummar
   return `${doneCount} of ${countOf(asked.length, 'session')} · ${doneMin} of ${plannedMin} min${felt}`;
 }
 
-export function WeekCard({ plan, week, today, onSelect, onOptions }: Props): ReactElement {
+export function WeekCard({ plan, week, lastWeek, onSelect, onOptions }: Props): ReactElement {
+  const { today } = plan.inputs;
   const current = week.from <= today && today <= week.to;
-  const allOff = week.sessions.every((session) => isExcused(plan, session));
-  const lastWeek = lastWeekOf(plan.enrollment);
   return (
-    <Card dense stripe={current} className="pb-4">
+    <Card dense surface={current ? 'now' : 'card'} className="pb-4">
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1">
-          <Text variant="figure" level={2}>
+          <Text variant="heading" level={2}>
             Week {week.week} of {lastWeek}
           </Text>
           <Text variant="small" tone={current ? 'accent' : 'muted'}>
@@ -56,11 +53,13 @@ export function WeekCard({ plan, week, today, onSelect, onOptions }: Props): Rea
           onPress={() => onSelect(week.week + 1)}
         />
       </View>
-      {week.aim && !allOff ? <Text>{week.aim}</Text> : null}
-      <Points lines={weekChanges(plan, week.week)} />
+      {week.aim && week.asked.length > 0 ? <Text>{week.aim}</Text> : null}
+      {week.to >= today && (
+        <Lessons changes={plan.changes.filter((each) => each.week === week.week)} />
+      )}
       <View className="gap-1.5">
         {week.sessions.map((session) => (
-          <SessionRow key={session.id} {...{ plan, session, today, onOptions }} />
+          <SessionRow key={session.id} {...{ plan, session, onOptions }} />
         ))}
       </View>
       {week.asked.length > 0 && (

@@ -1,60 +1,39 @@
-import { type WeekOffer } from '@hyrox/domain/plan/weekReview';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { dueReview } from '@hyrox/domain/plan/weekReview';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { FigureStrip } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
-import { type DueReview } from '@/hooks/plan/useWeekReview';
-import { WeekFigures } from './WeekFigures';
+import { closeReview } from '@/hooks/plan/planActions';
+import { Lessons } from './Lessons';
+import { Points } from './Points';
 
-const OFFERS: Record<WeekOffer['change'], (week: number) => string> = {
-  easier: (week) => `Ease week ${week}`,
-  harder: (week) => `Step up week ${week}`,
-  repeat: (week) => `Repeat week ${week - 1}`,
-};
-
-export function WeekReviewCard({
-  review,
-  effect,
-  pending,
-  accept,
-  decline,
-}: DueReview): ReactElement | null {
+export function WeekReviewCard({ plan }: { plan: DerivedPlan }): ReactElement | null {
+  const review = dueReview(plan);
   if (!review) return null;
-  const { summary, verdict, offer } = review;
+  const { week, doneCount, asked, doneMin, plannedMin, effort } = review.summary;
   return (
     <Card>
       <View className="gap-1">
         <Text variant="label" tone="accent" level={2}>
-          Week {summary.week} review
+          Week {week} review
         </Text>
-        <Text variant="heading">{verdict}</Text>
+        <Text variant="heading">{review.verdict}</Text>
       </View>
-      {summary.asked.length > 0 && <WeekFigures week={summary} />}
-      {offer && effect ? (
-        <>
-          <Text variant="small">
-            {offer.reason} {effect}
-          </Text>
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              label={OFFERS[offer.change](offer.week)}
-              size="small"
-              className="max-w-full grow"
-              onPress={accept}
-            />
-            <Button
-              label="Keep as planned"
-              variant="secondary"
-              size="small"
-              className="max-w-full grow"
-              onPress={decline}
-            />
-          </View>
-        </>
-      ) : (
-        !pending && <Button label="Got it" variant="secondary" size="small" onPress={decline} />
+      {asked.length > 0 && (
+        <FigureStrip
+          figures={[
+            { value: `${doneCount}/${asked.length}`, caption: 'Sessions', tone: 'accent' },
+            { value: `${doneMin}/${plannedMin}`, caption: 'Minutes' },
+            ...(effort ? [{ value: effort.toFixed(1), caption: 'Effort' }] : []),
+          ]}
+        />
       )}
+      <Lessons changes={review.changes} />
+      <Points lines={review.reasons} icon="swap-vertical" />
+      <Button label="Got it" variant="secondary" size="small" onPress={() => closeReview(week)} />
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { type Workout } from '@hyrox/domain/model/workout';
 import { type ProgramOutline } from '@hyrox/domain/plan/programOutline';
-import { byPhase, titleOf } from '@hyrox/domain/plan/weekSummary';
+import { titleOf } from '@hyrox/domain/plan/sessionStatus';
+import { byPhase } from '@hyrox/domain/plan/weekSummary';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';

@@ -1,50 +1,49 @@
-import { resultText } from '@hyrox/domain/plan/lastTime';
-import { router } from 'expo-router';
+import { isActive } from '@hyrox/domain/plan/derivePlan';
+import { isDone } from '@hyrox/domain/plan/sessionStatus';
+import { statusOf } from '@hyrox/domain/plan/weekSummary';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { STATUS_LABELS } from '@/components/plan/DayMark';
+import { resultText } from '@/components/plan/planText';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
+import { sessionChoices } from '@/hooks/session/sessionChoices';
 import { type SessionView } from '@/hooks/session/useSession';
 
+/** Tests and races are as hard as the athlete makes them, and a commitment is not the plan's to change. */
+const NO_NEXT_STEP = ['race', 'benchmark', 'simulation', 'commitment', 'recovery'];
+
 /** A session that is done or skipped, with its result and the way back. */
-export function ClosedSession({ plan, session, workout, log, reopen }: SessionView): ReactElement {
-  const done = session.status === 'done';
-  const note = done ? 'Marked done without the timer.' : 'There is no need to make it up.';
+export function ClosedSession(view: SessionView): ReactElement {
+  const { plan, session, workout, log } = view;
+  const done = isDone(session);
+  const hasNextStep =
+    done && isActive(plan) && !!session.key && !NO_NEXT_STEP.includes(session.kind);
   return (
-    <Card surface={done ? 'done' : 'card'} stripe={done}>
+    <Card surface={done ? 'done' : 'card'}>
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="title" level={2} tone={done ? 'accent' : 'ink'} className="shrink">
-          {done ? 'Done' : 'Skipped'}
-        </Text>
-        <Icon
-          name={done ? 'checkmark-circle' : 'remove-circle'}
-          size={36}
-          color={done ? 'accent' : 'outline'}
-        />
+        <View className="flex-1 gap-1">
+          <Text variant="label" level={2} tone={done ? 'accent' : 'muted'}>
+            {STATUS_LABELS[statusOf(plan, session)]}
+          </Text>
+          <Text variant="heading">{workout.title}</Text>
+        </View>
+        {done ? <Tick size="regular" /> : <Icon name="remove-circle" size={36} color="outline" />}
       </View>
-      <View className="gap-1">
-        <Text variant="heading">{workout.title}</Text>
-        <Text tone="muted">{log ? resultText(log) : note}</Text>
-      </View>
-      {log ? (
-        <Button
-          label="See the log"
-          variant="secondary"
-          size="small"
-          onPress={() => router.push(`/log/${log.id}`)}
-        />
-      ) : (
-        plan.enrollment.status === 'active' && (
-          <Button
-            label={done ? 'Not done yet' : 'Put it back'}
-            variant="secondary"
-            size="small"
-            onPress={reopen}
-          />
-        )
+      {(log || !done) && (
+        <Text tone="muted">{log ? resultText(log) : 'There is no need to make it up.'}</Text>
       )}
+      <View className="flex-row flex-wrap gap-2">
+        {sessionChoices(plan, session).map(({ label, act }) => (
+          <Chip key={label} label={label} onPress={act} />
+        ))}
+        {hasNextStep && (
+          <Chip label="Too easy" selected={session.tooEasy === true} onPress={view.toggleTooEasy} />
+        )}
+      </View>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
-import { sessionKit } from '@hyrox/domain/plan/personalise';
+import { sessionKit } from '@hyrox/domain/program/fitSession';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { runMetres } from '@hyrox/domain/workout/estimate';
 import { kitToGather } from '@hyrox/domain/workout/kitList';
@@ -32,22 +32,22 @@ export function SessionBadges({ session, restorePlanned }: SessionView): ReactEl
 export function SessionSummary({
   session,
   workout,
-  profile,
+  trainee,
   restorePlanned,
 }: SessionView): ReactElement {
   const { blocks, estDurationMin } = workout;
-  const metres = runMetres(blocks, profile);
-  const kit = kitToGather(blocks, profile.units);
-  const place = kit.length > 0 && !restorePlanned && sessionKit(session, profile).name;
+  const metres = runMetres(blocks, trainee);
+  const kit = kitToGather(blocks, trainee.units);
+  const place = kit.length > 0 && !restorePlanned && sessionKit(session, trainee).name;
   return (
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
         <Text variant="figure">{`${estDurationMin} min`}</Text>
         {metres > 0 && (
-          <Text variant="small">{`${totalDistanceText(metres, profile.units)} of running`}</Text>
+          <Text variant="small">{`${totalDistanceText(metres, trainee.units)} of running`}</Text>
         )}
       </View>
-      <TimelineBar blocks={blocks} trainee={profile} />
+      <TimelineBar blocks={blocks} trainee={trainee} />
       <View className="flex-row gap-2">
         <Icon name="barbell-outline" />
         <Text variant="small" className="flex-1">

@@ -11,7 +11,7 @@ import { SwapList } from './SwapList';
 export function SessionWork({
   plan,
   workout,
-  profile,
+  trainee,
   last,
   tweaks,
   restorePlanned,
@@ -35,7 +35,7 @@ export function SessionWork({
       <Section title="The workout">
         <BlockList
           blocks={workout.blocks}
-          trainee={profile}
+          trainee={trainee}
           division={plan.enrollment.division}
           onSwap={tweaks && (({ item }) => tweaks.swap(item))}
           sheetExtra={

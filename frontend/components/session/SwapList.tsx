@@ -3,7 +3,7 @@ import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
-import { type SessionTweaks } from '@/hooks/session/useSessionTweaks';
+import { type SessionTweaks } from '@/hooks/session/sessionTweaks';
 
 interface Props {
   item: Item;

@@ -1,58 +1,63 @@
+import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { type SessionTweaks } from '@/hooks/session/useSessionTweaks';
+import { type SessionTweaks } from '@/hooks/session/sessionTweaks';
 
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <View role="group" aria-label={label} className="flex-row flex-wrap items-center gap-2">
-      <Text variant="small" className="min-w-14">
-        {label}
-      </Text>
-      <View className="min-w-[60%] flex-1 flex-row flex-wrap gap-2">{children}</View>
+    <View role="group" aria-label={label} className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      <View className="flex-row flex-wrap gap-1.5">{children}</View>
     </View>
   );
 }
 
-/** Another place, less time or less effort: one tap each, and one more to undo. */
-export function TweakBar({ tweaks }: { tweaks: SessionTweaks }): ReactElement {
-  const { current, places, limitsMin } = tweaks;
+interface Props {
+  tweaks: SessionTweaks;
+  isToday: boolean;
+}
+
+/** Less effort, another place or less time: one tap each, and one more to undo. */
+export function TweakBar({ tweaks, isToday }: Props): ReactElement {
+  const { current, places, limitsMin, toggle } = tweaks;
   return (
-    <View className="gap-2 rounded-md bg-card p-4">
-      <Text variant="label" level={2}>
-        Change this session
-      </Text>
-      <Row label="Place">
-        {places.map((kit) => (
+    <Card>
+      <Row label={isToday ? 'How do you feel?' : 'Effort'}>
+        <Chip
+          label={isToday ? 'Tired: make it easier' : 'Make it easier'}
+          selected={current.easier === true}
+          onPress={() => toggle('easier', true)}
+        />
+        {isToday && (
+          <Chip label="Ill" icon="medkit" onPress={() => router.push('/plan-time-off')} />
+        )}
+      </Row>
+      <Row label="Somewhere else">
+        {places.map(({ id, name }) => (
           <Chip
-            key={kit.id}
-            label={kit.name}
-            selected={current.kitId === kit.id}
-            onPress={() => tweaks.togglePlace(kit)}
+            key={id}
+            label={name}
+            selected={current.kitId === id}
+            onPress={() => toggle('kitId', id)}
           />
         ))}
       </Row>
       {limitsMin.length > 0 && (
-        <Row label="Minutes">
+        <Row label="Fewer minutes">
           {limitsMin.map((min) => (
             <Chip
               key={min}
               label={String(min)}
               spokenLabel={`${min} min`}
               selected={current.maxMin === min}
-              onPress={() => tweaks.toggleLimit(min)}
+              onPress={() => toggle('maxMin', min)}
             />
           ))}
         </Row>
       )}
-      <Row label="Effort">
-        <Chip
-          label="Make it easier"
-          selected={current.easier === true}
-          onPress={tweaks.toggleEasier}
-        />
-      </Row>
-    </View>
+    </Card>
   );
 }

@@ -1,61 +1,40 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { daysBetween } from '@hyrox/domain/calendar/days';
-import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { RACE_NOTES } from '@hyrox/domain/plan/layout/division';
-import { isOpen } from '@hyrox/domain/plan/sessionStatus';
+import { type TimeOff } from '@hyrox/domain/model/plan';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { isFinal, isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { type TodayState } from '@hyrox/domain/plan/todayState';
+import { RACE_NOTES } from '@hyrox/domain/program/raceWork';
 import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ClosedSession } from '@/components/session/ClosedSession';
-import { EnterResultButton } from '@/components/session/RaceDay';
 import { Button } from '@/components/ui/Button';
+import { finish, move, openLogging, openResult, skip } from '@/hooks/session/sessionActions';
 import { type SessionView } from '@/hooks/session/useSession';
 import { StateCard } from './StateCard';
 import { TrainingCard } from './TrainingCard';
 
-const TIME_OFF_ADVICE: Record<PlanEnrollment['timeOff'][number]['reason'], string> = {
+const SECONDARY = { variant: 'secondary', size: 'small' } as const;
+
+const TIME_OFF_ADVICE: Record<TimeOff['reason'], string> = {
   illness: 'Rest until you are well. Nothing piles up while you are away.',
   travel: 'Enjoy the trip. Nothing piles up while you are away.',
   other: 'Nothing piles up while you are away.',
 };
 
-function MissedCard({ view, tooMuch }: { view: SessionView; tooMuch: boolean }): ReactElement {
-  const { session, workout, start, skip } = view;
-  const advice = tooMuch
-    ? 'Doing it today would make two big days in a row, so it is best let go.'
-    : 'Today is free: do it now, or let it go.';
-  return (
-    <StateCard
-      title="Missed"
-      icon="alert-circle"
-      color="warning"
-      subject={workout.title}
-      message={`It was planned for ${shortDay(session.scheduledDate)} and takes ${workout.estDurationMin} min. ${advice}`}
-    >
-      <Button
-        label={tooMuch ? 'Start it anyway' : 'Start it now'}
-        variant={tooMuch ? 'secondary' : 'primary'}
-        icon="play"
-        onPress={start}
-      />
-      <View className="flex-row gap-2">
-        <Button
-          label="See it"
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={() => router.push(`/session/${session.id}`)}
-        />
-        <Button label="Skip" variant="secondary" size="small" className="flex-1" onPress={skip} />
-      </View>
-    </StateCard>
-  );
-}
+const WAITING = (
+  <StateCard
+    title="On its way"
+    icon="cloud-download"
+    message="Your plan is still arriving from your other device. It needs a connection."
+  />
+);
 
-function OverCard({ plan, onFinish }: { plan: Plan; onFinish: () => unknown }): ReactElement {
-  const race = plan.sessions.find((session) => session.kind === 'race' && isOpen(session));
+function OverCard({ plan }: { plan: DerivedPlan }): ReactElement {
+  const race = plan.sessions.find(
+    (each) => each.kind === 'race' && isFinal(each, plan.enrollment) && isOpen(each),
+  );
   return race ? (
     <StateCard
       active
@@ -64,8 +43,8 @@ function OverCard({ plan, onFinish }: { plan: Plan; onFinish: () => unknown }): 
       color="accent"
       message="Race day has passed. Enter your result to close the plan and shape the next one."
     >
-      <EnterResultButton sessionId={race.id} />
-      <Button label="Finish without a result" variant="secondary" onPress={onFinish} />
+      <Button label="Enter your result" icon="trophy" onPress={() => openResult(race.id)} />
+      <Button label="Finish without a result" {...SECONDARY} onPress={finish} />
     </StateCard>
   ) : (
     <StateCard
@@ -75,25 +54,76 @@ function OverCard({ plan, onFinish }: { plan: Plan; onFinish: () => unknown }): 
       color="accent"
       message="There is nothing more to train for in this plan."
     >
-      <Button label="Finish the plan" onPress={onFinish} />
+      <Button label="Finish the plan" onPress={finish} />
+    </StateCard>
+  );
+}
+
+function SessionCard({ kind, view }: { kind: string; view: SessionView }): ReactElement {
+  const { plan, session, workout, today } = view;
+  const { id } = session;
+  if (kind === 'training') return <TrainingCard {...view} />;
+  if (kind === 'closed') return <ClosedSession {...view} />;
+  if (kind === 'catch_up')
+    return (
+      <StateCard
+        title="Missed"
+        icon="alert-circle"
+        color="warning"
+        subject={workout.title}
+        message={`It was planned for ${shortDay(session.scheduledDate)}. Today is free, so it can move here, fitted to today’s kit and time.`}
+      >
+        <Button label="Move it to today" icon="arrow-forward" onPress={() => move(id, today)} />
+        <Button label="I did it: log it" {...SECONDARY} onPress={() => openLogging(id)} />
+        <Button label="Skip" {...SECONDARY} onPress={() => skip(id)} />
+      </StateCard>
+    );
+  if (kind === 'commitment')
+    return (
+      <StateCard
+        active
+        title={workout.title}
+        icon="people"
+        message={`Your own ${workout.estDurationMin} min. The plan counts it as today’s training.`}
+      >
+        <Button label="Log it" icon="create" onPress={() => openLogging(id)} />
+        <Button label="Skip" {...SECONDARY} onPress={() => skip(id)} />
+      </StateCard>
+    );
+  const isMainRace = isFinal(session, plan.enrollment);
+  return (
+    <StateCard
+      active
+      title="Race day"
+      icon="flag"
+      color="accent"
+      subject={isMainRace ? plan.enrollment.raceName : workout.title}
+      message={
+        (isMainRace ? undefined : session.why) ?? RACE_NOTES[plan.enrollment.division.raceCategory]
+      }
+    >
+      <Button label="Enter your result" icon="trophy" onPress={() => openResult(id)} />
+      <Button
+        label="Race card"
+        {...SECONDARY}
+        onPress={() => router.push({ pathname: '/race-week', params: { sessionId: id } })}
+      />
     </StateCard>
   );
 }
 
 interface Props {
-  plan: Plan;
+  plan: DerivedPlan;
   state: TodayState;
   view?: SessionView;
-  today: string;
-  onFinish: () => unknown;
 }
 
 /** The one card that says what today is. */
-export function DayCard({ plan, state: { day }, view, today, onFinish }: Props): ReactElement {
-  const { startDate, title, raceName, division } = plan.enrollment;
+export function DayCard({ plan, state: { day }, view }: Props): ReactElement {
+  const { startDate, title } = plan.enrollment;
   switch (day.kind) {
     case 'over':
-      return <OverCard plan={plan} onFinish={onFinish} />;
+      return <OverCard plan={plan} />;
     case 'rest':
       return (
         <StateCard
@@ -107,54 +137,32 @@ export function DayCard({ plan, state: { day }, view, today, onFinish }: Props):
         <StateCard
           title="Time off"
           icon="pause-circle"
-          subject={`Until ${shortDay(day.timeOff.to)}`}
-          message={TIME_OFF_ADVICE[day.timeOff.reason]}
-        />
+          subject={`Back on ${shortDay(day.backOn)}`}
+          message={TIME_OFF_ADVICE[day.leave.reason]}
+        >
+          <Button
+            label="Change time off"
+            {...SECONDARY}
+            onPress={() => router.push('/plan-time-off')}
+          />
+        </StateCard>
       );
     case 'not_started':
       return (
         <StateCard
-          title={`Starts in ${countOf(daysBetween(today, startDate), 'day')}`}
+          title={`Starts in ${countOf(daysBetween(plan.inputs.today, startDate), 'day')}`}
           icon="calendar"
           subject={title}
-          message={`Week 1 begins on ${shortDay(startDate)}. Until then, keep it easy.`}
+          message={`Week 1 begins on ${shortDay(startDate)}. Until then, keep it easy: a walk, or a short run at talking pace.`}
         >
           <Button
             label="Generate a workout"
-            variant="secondary"
+            {...SECONDARY}
             onPress={() => router.navigate('/generate')}
           />
         </StateCard>
       );
-  }
-  if (!view)
-    return (
-      <StateCard
-        title="On its way"
-        icon="cloud-download"
-        message="Today’s workout is still arriving from your other device. It needs a connection."
-      />
-    );
-  switch (day.kind) {
-    case 'training':
-      return <TrainingCard {...view} />;
-    case 'missed':
-      return <MissedCard view={view} tooMuch={day.tooMuch} />;
-    case 'done':
-    case 'skipped':
-      return <ClosedSession {...view} />;
-    case 'race_day':
-      return (
-        <StateCard
-          active
-          title="Race day"
-          icon="flag"
-          color="accent"
-          subject={raceName}
-          message={RACE_NOTES[division.raceCategory]}
-        >
-          <EnterResultButton sessionId={day.session.id} />
-        </StateCard>
-      );
+    default:
+      return view ? <SessionCard kind={day.kind} view={view} /> : WAITING;
   }
 }

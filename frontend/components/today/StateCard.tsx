@@ -28,7 +28,7 @@ export function StateCard({
   children,
 }: Props): ReactElement {
   return (
-    <Card stripe={active}>
+    <Card surface={active ? 'now' : 'card'}>
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="title" level={2} className="shrink">
           {title}

@@ -1,6 +1,6 @@
 import { purposeFor } from '@hyrox/domain/generator/wording';
 import type { Workout, WorkoutBody } from '@hyrox/domain/model/workout';
-import { withOwnWorkout } from '@hyrox/domain/plan/personalise';
+import { editSession } from '@hyrox/domain/plan/sessionActs';
 import { newBlock } from '@hyrox/domain/workout/edits';
 import { mainBlocksOf } from '@hyrox/domain/workout/items';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
@@ -9,7 +9,7 @@ import { useEffect, useState } from 'react';
 import { readUnsavedEdit, type UnsavedEdit } from '@/services/storage/unsavedEdit';
 import { currentOrigin } from '@/store/account';
 import { loadDraft, setDraftWorkout, useDraft } from '@/store/draft';
-import { editPlan } from '@/store/plan';
+import { actOnPlan } from '@/store/plan';
 import { saveRecords, useRecords } from '@/store/records';
 import { newId } from '@/utils/origin';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
@@ -40,7 +40,7 @@ function storeAs(id: string, source: Workout['source']): EditorSubject['store'] 
 }
 
 function storeInSession(sessionId: string): EditorSubject['store'] {
-  return (body) => editPlan((plan) => withOwnWorkout(plan, sessionId, body, currentOrigin()));
+  return (body) => actOnPlan(editSession(sessionId, body));
 }
 
 function useFoundSubject(): EditorSubject | undefined {
@@ -48,10 +48,12 @@ function useFoundSubject(): EditorSubject | undefined {
     useLocalSearchParams<Partial<Record<'workoutId' | 'sessionId' | 'draft', string>>>();
   const { level } = useProfile();
   const drafted = useDraft((state) => state.workout);
-  const session = useActivePlan()?.sessions.find((one) =>
+  const plan = useActivePlan();
+  const session = plan?.sessions.find((one) =>
     sessionId ? one.id === sessionId : one.workoutId === workoutId,
   );
-  const workout = useRecords((records) => records.workout[session?.workoutId ?? workoutId ?? '']);
+  const saved = useRecords((records) => records.workout[workoutId ?? '']);
+  const workout = session ? plan?.workouts[session.workoutId] : saved;
   const [freshId] = useState(newId);
   useEffect(() => {
     if (draft) loadDraft().catch(console.warn);

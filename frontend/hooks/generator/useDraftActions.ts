@@ -3,7 +3,7 @@ import { replaceableSession } from '@hyrox/domain/generator/planAdvice';
 import { regenerateAround } from '@hyrox/domain/generator/regenerate';
 import { type GeneratorRequest, traineeAt } from '@hyrox/domain/generator/request';
 import { type Place, type Swap, withSwap } from '@hyrox/domain/generator/swap';
-import { withOtherWorkout } from '@hyrox/domain/plan/personalise';
+import { replaceSession as putInPlace } from '@hyrox/domain/plan/sessionActs';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -16,7 +16,7 @@ import {
   restoreEarlierDraft,
   useDraft,
 } from '@/store/draft';
-import { editPlan } from '@/store/plan';
+import { actOnPlan } from '@/store/plan';
 import { saveRecords, useRecords } from '@/store/records';
 import { attempt, toast, toastWithUndo } from '@/utils/feedback';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
@@ -68,9 +68,7 @@ async function save({ workout }: Draft): Promise<void> {
 }
 
 async function replaceSession(sessionId: string, { workout }: Draft): Promise<void> {
-  const { undo } = await editPlan((plan) =>
-    withOtherWorkout(plan, sessionId, workout, currentOrigin()),
-  );
+  const { undo } = await actOnPlan(putInPlace(sessionId, workout));
   router.navigate('/');
   toastWithUndo('This is now today’s session', undo);
 }

@@ -1,8 +1,7 @@
-import { abandonPlan } from '@hyrox/domain/plan/sessionStatus';
+import { abandonPlan } from '@hyrox/domain/plan/planActs';
 import { router } from 'expo-router';
-import { editPlan } from '@/store/plan';
-import { currentDay } from '@/utils/currentDay';
-import { askToDestroy, attempt } from '@/utils/feedback';
+import { askToDestroy } from '@/utils/feedback';
+import { applyAct } from './usePlanEdit';
 
 async function abandon(): Promise<void> {
   const agreed = await askToDestroy(
@@ -10,8 +9,7 @@ async function abandon(): Promise<void> {
     'Its remaining sessions are removed. Every workout that you logged stays in your history.',
     'Abandon plan',
   );
-  if (agreed && (await attempt(() => editPlan((plan) => abandonPlan(plan, currentDay())))))
-    router.dismissTo('/plans');
+  if (agreed && (await applyAct(abandonPlan, 'Plan abandoned.'))) router.dismissTo('/plans');
 }
 
 /** Asks first, and then opens Plans. */

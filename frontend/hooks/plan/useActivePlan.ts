@@ -1,7 +1,15 @@
-import { type Plan } from '@hyrox/domain/model/plan';
-import { activePlanIn } from '@/store/plan';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { type PlanInputs } from '@hyrox/domain/plan/inputs';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { activePlanIn, inputsIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
 
-export function useActivePlan(): Plan | undefined {
-  return useRecords(activePlanIn);
+/** It derives the plan, so keep it out of whatever must be drawn first. */
+export function useActivePlan(): DerivedPlan | undefined {
+  return activePlanIn(useRecords(), useCalendarDay());
+}
+
+/** For `planFor`, which previews a plan that is not started yet. */
+export function usePlanInputs(): PlanInputs | undefined {
+  return inputsIn(useRecords(), useCalendarDay());
 }

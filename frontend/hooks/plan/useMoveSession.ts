@@ -1,12 +1,7 @@
-import { shortDay } from '@hyrox/domain/calendar/dayLabels';
-import { type MoveOption, moveOptions, moveSession } from '@hyrox/domain/plan/moveSession';
-import { titleOf } from '@hyrox/domain/plan/weekSummary';
+import { type MoveOption, moveOptions } from '@hyrox/domain/plan/moveSession';
 import { useState } from 'react';
-import { ask } from '@/utils/feedback';
-import { useActivePlan } from './useActivePlan';
-import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
-import { applyEdit } from './usePlanEdit';
-import { useProfile } from '@/hooks/profile/useProfile';
+import { move } from '@/hooks/session/sessionActions';
+import { usePlanSession } from './usePlanSession';
 
 export interface SessionMove {
   moving: { title: string; day: string; options: MoveOption[] } | undefined;
@@ -15,42 +10,22 @@ export interface SessionMove {
   moveTo: (option: MoveOption) => Promise<void>;
 }
 
-async function isWanted({ day, warnings }: MoveOption): Promise<boolean> {
-  if (warnings.length === 0) return true;
-  const agreed = await ask({
-    title: `Move it to ${shortDay(day)}?`,
-    message: warnings.join(' '),
-    choices: [{ label: 'Move anyway', value: true }],
-    cancel: 'Choose another day',
-  });
-  return agreed === true;
-}
-
 export function useMoveSession(): SessionMove {
-  const plan = useActivePlan();
-  const profile = useProfile();
-  const today = useCalendarDay();
   const [sessionId, setSessionId] = useState<string>();
-  const session = plan?.sessions.find(({ id }) => id === sessionId);
+  const found = usePlanSession(sessionId);
   const close = (): void => setSessionId(undefined);
-
   return {
-    moving: plan &&
-      session && {
-        title: titleOf(plan, session),
-        day: session.scheduledDate,
-        options: moveOptions(plan, session.id, profile, today),
-      },
+    moving: found && {
+      title: found.workout.title,
+      day: found.session.scheduledDate,
+      options: moveOptions(found.plan, found.session.id),
+    },
     open: setSessionId,
     close,
-    moveTo: async (option) => {
-      if (!session) return;
+    moveTo: async ({ day }) => {
+      if (!sessionId) return;
       close();
-      if (!(await isWanted(option))) return setSessionId(session.id);
-      await applyEdit(
-        (current) => moveSession(current, session.id, option.day, profile, today),
-        `${option.swapsWith ? 'Swapped' : 'Moved'} to ${shortDay(option.day)}.`,
-      );
+      if (!(await move(sessionId, day))) setSessionId(sessionId);
     },
   };
 }

@@ -1,12 +1,10 @@
-import { type Plan, type PlanSession } from '@hyrox/domain/model/plan';
-import { weekOn } from '@hyrox/domain/plan/weeks';
+import { type PlanSession } from '@hyrox/domain/model/plan';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { summariseWeeks, type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { weekOn } from '@hyrox/domain/program/planDates';
 import { useMemo, useState } from 'react';
-import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
-import { useLogsById } from '@/hooks/progress/useLogsById';
 
 interface PlanProgress {
-  today: string;
   weeks: WeekSummary[];
   /** The current week, until the athlete picks another. */
   shownWeek: number;
@@ -16,16 +14,13 @@ interface PlanProgress {
   choose: (sessionId: string | undefined) => void;
 }
 
-export function usePlanProgress(plan: Plan): PlanProgress {
-  const today = useCalendarDay();
-  const logs = useLogsById();
+export function usePlanProgress(plan: DerivedPlan): PlanProgress {
   const [picked, showWeek] = useState<number>();
   const [chosenId, choose] = useState<string>();
-  const weeks = useMemo(() => summariseWeeks(plan, logs), [plan, logs]);
+  const weeks = useMemo(() => summariseWeeks(plan), [plan]);
   return {
-    today,
     weeks,
-    shownWeek: Math.min(picked ?? weekOn(plan.enrollment, today), weeks.length),
+    shownWeek: Math.min(picked ?? weekOn(plan.enrollment, plan.inputs.today), weeks.length),
     showWeek,
     chosen: plan.sessions.find(({ id }) => id === chosenId),
     choose,

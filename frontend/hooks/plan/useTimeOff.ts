@@ -1,62 +1,75 @@
-import { shiftDay } from '@hyrox/domain/calendar/days';
-import { type Outcome } from '@hyrox/domain/model/origin';
-import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { endTimeOff } from '@hyrox/domain/plan/endTimeOff';
-import { takeTimeOff } from '@hyrox/domain/plan/timeOff';
-import { timeOffOn } from '@hyrox/domain/plan/weekSummary';
+import { withTripAdded } from '@hyrox/domain/athlete/kitChanges';
+import { earliestFirst, shiftDay } from '@hyrox/domain/calendar/days';
+import { Refusal } from '@hyrox/domain/model/origin';
+import { type TimeOff } from '@hyrox/domain/model/plan';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
+import { cancelTimeOff, changeProfile, saveTimeOff } from '@hyrox/domain/plan/planActs';
+import { timeOffId } from '@hyrox/domain/plan/timeOff';
+import { type Act } from '@hyrox/domain/plan/writes';
 import { useMemo, useState } from 'react';
 import { goBack } from '@/utils/navigation';
-import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
-import { applyEdit, type Edit, usePlanEdit } from './usePlanEdit';
-import { useProfile } from '@/hooks/profile/useProfile';
-
-type Leave = PlanEnrollment['timeOff'][number];
+import { applyAct, type PlanEditing, usePlanEdit, withChanges } from './usePlanEdit';
 
 /** A cold's usual few days. */
 const USUAL_DAYS = 3;
 
-interface TimeOff {
+/** With an `id`, it changes time off that is booked. With a `tripKitId`, the athlete trains while away. */
+export type TimeOffForm = TimeOff & { tripKitId?: string };
+
+export interface TimeOffState extends Omit<PlanEditing, 'apply'> {
   today: string;
-  form: Leave;
-  set: (fields: Partial<Leave>) => void;
-  preview: Outcome<Plan> | undefined;
-  busy: boolean;
+  form: TimeOffForm;
+  set: (fields: Partial<TimeOffForm>) => void;
   save: () => Promise<void>;
-  /** Time off that is under way or still to come. */
-  booked: Leave[];
-  end: (leave: Leave) => Promise<void>;
+  /** Past ones too, the latest first. */
+  booked: TimeOff[];
+  /** Without one, goes back to booking new time off. */
+  edit: (leave?: TimeOff) => void;
+  cancel: (leave: TimeOff) => Promise<unknown>;
+  /** Ends it with yesterday. */
+  comeBack: (leave: TimeOff) => Promise<unknown>;
 }
 
-export function useTimeOff(plan: Plan): TimeOff {
-  const profile = useProfile();
-  const today = useCalendarDay();
-  const [form, setForm] = useState<Leave>(
-    // While already off, the likeliest wish is to stay off for longer.
-    timeOffOn(plan.enrollment, today) ?? {
-      from: today,
-      to: shiftDay(today, USUAL_DAYS - 1),
-      reason: 'illness',
-    },
+function actOf({ tripKitId, ...leave }: TimeOffForm): Act {
+  if (!tripKitId) return saveTimeOff(leave);
+  return (plan, origin) => {
+    const { today } = plan.inputs;
+    if (leave.to < leave.from) throw new Refusal('The last day cannot be before the first.');
+    if (leave.to < today) throw new Refusal('Those days have passed, so there is nothing to fit.');
+    const trip = { id: origin.newId(), from: leave.from, to: leave.to, kitId: tripKitId };
+    return changeProfile((profile) => withTripAdded(profile, trip, today))(plan, origin);
+  };
+}
+
+export function useTimeOff(plan: DerivedPlan): TimeOffState {
+  const { today } = plan.inputs;
+  const blank: TimeOffForm = {
+    from: today,
+    to: shiftDay(today, USUAL_DAYS - 1),
+    reason: 'illness',
+  };
+  const [form, setForm] = useState(blank);
+  const { apply, ...editing } = usePlanEdit(
+    plan,
+    useMemo(() => actOf(form), [form]),
   );
-  const edit = useMemo(
-    (): Edit => (current, origin) => takeTimeOff(current, form, profile, today, origin),
-    [form, profile, today],
-  );
-  const { preview, busy, apply } = usePlanEdit(plan, edit);
+  const change = async (act: Act, lead: string): Promise<unknown> =>
+    (await applyAct(act, withChanges(lead))) && goBack();
 
   return {
+    ...editing,
     today,
     form,
     set: (fields) => setForm((before) => ({ ...before, ...fields })),
-    preview,
-    busy,
     save: async () => {
-      if (await apply('Time off saved.')) goBack();
+      if (await apply(form.tripKitId ? 'Trip saved.' : 'Time off saved.')) goBack();
     },
-    booked: plan.enrollment.timeOff.filter(({ to }) => to >= today),
-    end: async ({ from }) => {
-      const ended: Edit = (current, origin) => endTimeOff(current, from, profile, today, origin);
-      if (await applyEdit(ended, 'Your sessions are back.')) goBack();
-    },
+    booked: plan.enrollment.timeOff
+      .map((leave) => ({ ...leave, id: timeOffId(leave) }))
+      .sort((a, b) => earliestFirst(b.from, a.from)),
+    edit: (leave) => setForm(leave ?? blank),
+    cancel: (leave) => change(cancelTimeOff(timeOffId(leave)), 'Time off cancelled.'),
+    comeBack: (leave) =>
+      change(saveTimeOff({ ...leave, to: shiftDay(today, -1) }), 'Welcome back.'),
   };
 }

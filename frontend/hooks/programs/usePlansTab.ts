@@ -1,5 +1,5 @@
-import { earliestFirst } from '@hyrox/domain/calendar/days';
-import { type Plan, type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { type PlanEnrollment } from '@hyrox/domain/model/plan';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { type TemplateSummary } from '@hyrox/domain/model/program';
 import { type Level, LEVELS, type RaceCategory } from '@hyrox/domain/model/vocabulary';
 import {
@@ -11,6 +11,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRecords } from '@/store/records';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
+import { usePastPlans } from '@/hooks/plan/usePastPlans';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { usePreparedOutline } from './useProgramOutline';
@@ -21,7 +22,7 @@ type Filters = { category?: string; level?: string };
 
 export interface PlansTab {
   today: string;
-  plan: Plan | undefined;
+  plan: DerivedPlan | undefined;
   finished: PlanEnrollment[];
   race: RaceChoice;
   raceTooClose: boolean;
@@ -41,7 +42,7 @@ export function usePlansTab(): PlansTab {
   const profile = useProfile();
   const today = useCalendarDay();
   const plan = useActivePlan();
-  const enrollments = useRecords((records) => records.planEnrollment);
+  const finished = usePastPlans();
   const logs = useRecords((records) => records.logs);
   const race = useRaceChoice();
   const catalogue = usePrograms();
@@ -65,9 +66,7 @@ export function usePlansTab(): PlansTab {
   return {
     today,
     plan,
-    finished: Object.values(enrollments)
-      .filter(({ status }) => status === 'completed')
-      .sort((a, b) => earliestFirst(b.raceDate, a.raceDate)),
+    finished,
     race,
     raceTooClose: race.date !== undefined && isTooClose(today, race.date),
     categories,

@@ -2,20 +2,23 @@ import { fiveKmProblem } from '@hyrox/domain/athlete/profileForm';
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { withFiveKmSec } from '@hyrox/domain/learning/paceOffer';
-import { type Outcome, outcomeOf } from '@hyrox/domain/model/origin';
-import { type Division, type Plan } from '@hyrox/domain/model/plan';
+import { type Outcome, outcomeOf, Refusal } from '@hyrox/domain/model/origin';
+import { type Division } from '@hyrox/domain/model/plan';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
 import { type StationId } from '@hyrox/domain/model/vocabulary';
+import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { isTooClose } from '@hyrox/domain/plan/recommend';
-import { defaultTrainingDays, schedulePlan } from '@hyrox/domain/plan/schedule';
-import { hasNothingOpen } from '@hyrox/domain/plan/sessionStatus';
-import { lastWeekOf } from '@hyrox/domain/plan/weeks';
+import { openSessions } from '@hyrox/domain/plan/sessionStatus';
+import { isSpent, planFor } from '@hyrox/domain/plan/startPlan';
+import { withWrites } from '@hyrox/domain/plan/writes';
+import { defaultTrainingDays, lastWeekOf } from '@hyrox/domain/program/planDates';
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { currentOrigin } from '@/store/account';
-import { activePlan, replacePlan } from '@/store/plan';
-import { useRecords } from '@/store/records';
+import { activePlan, beginPlan } from '@/store/plan';
+import { editProfile } from '@/store/profile';
+import { usePlanInputs } from '@/hooks/plan/useActivePlan';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useProfile } from '@/hooks/profile/useProfile';
@@ -24,6 +27,7 @@ import { useRaceChoice } from './useRaceChoice';
 export interface PlanForm
   extends Pick<Profile, 'weekdayKits' | 'fiveKmSec'>, Pick<Division, 'proLoads' | 'trainsAlone'> {
   raceDate: string | undefined;
+  noRace?: true;
   startDate: string;
   trainingDays: number[];
   whenEarly: 'base_weeks' | 'start_later';
@@ -47,7 +51,7 @@ export interface PlanStart {
   spareWeeks: number;
   tooClose: boolean;
   /** Undefined until the form can be scheduled. */
-  preview: Outcome<Plan> | undefined;
+  preview: Outcome<DerivedPlan> | undefined;
   busy: boolean;
   start: () => Promise<void>;
 }
@@ -55,12 +59,11 @@ export interface PlanStart {
 const RELAY_LEGS = 2;
 
 function errorsIn(form: PlanForm, template: ProgramTemplate, today: string): Errors {
-  const { sessionsPerWeek, raceCategory } = template;
+  const { raceCategory } = template;
   const errors: Errors = {};
   if (!form.raceDate) errors.raceDate = 'Choose your race date.';
   if (form.startDate < today) errors.startDate = 'Start today or later.';
-  if (form.trainingDays.length !== sessionsPerWeek)
-    errors.trainingDays = `Choose ${sessionsPerWeek} training days. You have ${form.trainingDays.length}.`;
+  if (form.trainingDays.length < 2) errors.trainingDays = 'Choose at least 2 training days.';
   if (raceCategory === 'relay' && form.relayLegs.length !== RELAY_LEGS)
     errors.relayLegs = 'Choose the two stations that you take.';
   const fiveKm = fiveKmProblem(form.fiveKmSec);
@@ -69,7 +72,8 @@ function errorsIn(form: PlanForm, template: ProgramTemplate, today: string): Err
 }
 
 function traineeOf(profile: Profile, { fiveKmSec, weekdayKits }: PlanForm): Profile {
-  const paced = fiveKmSec === profile.fiveKmSec ? profile : withFiveKmSec(profile, fiveKmSec);
+  const paced =
+    !fiveKmSec || fiveKmSec === profile.fiveKmSec ? profile : withFiveKmSec(profile, fiveKmSec);
   return { ...paced, weekdayKits };
 }
 
@@ -83,8 +87,8 @@ function divisionOf(form: PlanForm, { raceCategory }: ProgramTemplate, profile: 
   };
 }
 
-async function mayReplace(current: Plan | undefined): Promise<boolean> {
-  if (!current || hasNothingOpen(current)) return true;
+async function mayReplace(current: DerivedPlan | undefined): Promise<boolean> {
+  if (!current || isSpent(current) || openSessions(current).length === 0) return true;
   return askToDestroy(
     'Abandon your current plan?',
     `Only one plan can be active. What is left of ${current.enrollment.title} is removed, and your logged workouts stay.`,
@@ -94,7 +98,7 @@ async function mayReplace(current: Plan | undefined): Promise<boolean> {
 
 const saturdayOnOrBefore = (day: string): string => shiftDay(mondayOf(shiftDay(day, 2)), -2);
 
-function announceStart({ sessions: [first] }: Plan, today: string): void {
+function announceStart({ sessions: [first] }: DerivedPlan, today: string): void {
   if (!first) return;
   const when = first.scheduledDate === today ? 'today' : `on ${shortDay(first.scheduledDate)}`;
   toast(`Plan started. Your first session is ${when}.`, {
@@ -131,6 +135,7 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
         ? {
             ...{ template, trainee, startDate, raceDate, trainingDays, whenEarly },
             division: divisionOf(form, template, profile),
+            noRace: form.noRace,
             raceEventId: race?.id,
             raceName: race?.name,
           }
@@ -140,10 +145,13 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
 
   // The form answers a tap first, and the preview follows.
   const previewed = useDeferredValue<typeof draft.request | null>(draft.request, null);
-  const preview = useMemo(
-    () => (previewed ? outcomeOf(() => schedulePlan(previewed, currentOrigin())) : undefined),
-    [previewed],
-  );
+  const inputs = usePlanInputs();
+  const preview = useMemo(() => {
+    if (!previewed || !inputs) return undefined;
+    const facts = [{ type: 'profile', record: previewed.trainee } as const];
+    const answered = withWrites(inputs, { bookkeeping: [], facts });
+    return outcomeOf(() => planFor(previewed, answered, currentOrigin()));
+  }, [previewed, inputs]);
 
   const { form, errors, trainee, request, raceName } = draft;
 
@@ -152,11 +160,10 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
     if (!request) return toast(Object.values(errors).join(' '), { tone: 'error' });
     setBusy(true);
     await attempt(async () => {
-      const plan = schedulePlan(request, currentOrigin());
+      if (preview?.refusal) throw new Refusal(preview.refusal);
       if (!(await mayReplace(activePlan()))) return;
-      // Another device's change may have arrived while the question was open.
-      const record = traineeOf(useRecords.getState().profile ?? profile, form);
-      await replacePlan(plan, today, [{ type: 'profile', record }]);
+      await editProfile((current) => traineeOf(current, form));
+      const plan = await beginPlan(request);
       router.dismissTo('/plans');
       router.push('/plan');
       announceStart(plan, today);

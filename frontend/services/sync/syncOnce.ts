@@ -2,7 +2,6 @@ import { type SyncApi } from '../api/syncApi';
 import { type RecordStore } from '../storage/recordStore';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
-import { repairAndShow } from './repair';
 
 /** A restore, a wrong clock and a repair each take one more round. What is left waits for the next sync. */
 const MAX_ROUNDS = 4;
@@ -20,7 +19,7 @@ export async function syncOnce(
     await pullChanges(store, api, nowMs);
     await store.restamp(ahead);
     await store.renewOverdue(sent);
-    await repairAndShow(store, new Date(nowMs()));
+    await store.repair([]);
     if (store.toUpload.length === 0) return;
   }
 }

@@ -1,0 +1,62 @@
+import { type PlanEnrollment, type PlanSession } from '../model/plan';
+import { type Change } from '../model/records';
+import { type DerivedPlan } from './derivePlan';
+import { isHandEdited } from './sessionStatus';
+import { stands } from './storedSessions';
+import { isExcused } from './timeOff';
+import { weekSpan } from '../program/planDates';
+
+export function storedEnrollment({ inputs, enrollment }: DerivedPlan): PlanEnrollment {
+  return inputs.planEnrollment[enrollment.id] ?? enrollment;
+}
+
+/** A session as its row: what is stored if that stands, else what was laid out, and neither with a derived status. */
+export function rowOf(plan: DerivedPlan, session: PlanSession): PlanSession {
+  const { planSession, today } = plan.inputs;
+  const row = planSession[session.id];
+  return row && stands(row, plan.enrollment, plan.logs, today)
+    ? row
+    : { ...session, status: 'upcoming', logId: undefined };
+}
+
+/** Stores a session and its workout as they are shown. */
+export function stored(plan: DerivedPlan, row: PlanSession): Change[] {
+  const workout = plan.workouts[row.workoutId];
+  const isFitted = workout && !isHandEdited(row) && workout !== plan.inputs.workout[workout.id];
+  return [
+    ...(isFitted ? [{ type: 'workout', record: workout } as const] : []),
+    { type: 'planSession', record: row },
+  ];
+}
+
+/** Format version 1 stored the skips of time off, which would outlast it as if they were the athlete's own. */
+function withoutTimeOffSkip(plan: DerivedPlan, row: PlanSession): PlanSession {
+  const wasOff = !row.key && row.status === 'skipped' && isExcused(plan, row);
+  return wasOff ? { ...row, status: 'upcoming' } : row;
+}
+
+export interface Settlement {
+  bookkeeping: Change[];
+  /** As stored once that is saved. */
+  enrollment: PlanEnrollment;
+}
+
+/**
+ * Stores the sessions and weeks that have passed, so that no later change can lay them out anew.
+ * `all` also stores those ahead, for a plan that will be laid out no more.
+ */
+export function settle(plan: DerivedPlan, all = false): Settlement {
+  const { today } = plan.inputs;
+  const before = storedEnrollment(plan);
+  if (plan.waiting || before.status !== 'active') return { bookkeeping: [], enrollment: before };
+  const rows = plan.sessions.flatMap((session): Change[] => {
+    const held = rowOf(plan, session);
+    const row = before.settledUntil ? held : withoutTimeOffSkip(plan, held);
+    if (!row.settled && (all || row.scheduledDate < today))
+      return stored(plan, { ...row, settled: true });
+    return row === held ? [] : [{ type: 'planSession', record: row }];
+  });
+  const weeks = plan.weeks.filter(({ week }) => all || weekSpan(before, week).from <= today);
+  const enrollment = { ...before, settledUntil: today, weeks, notices: [] };
+  return { bookkeeping: [...rows, { type: 'planEnrollment', record: enrollment }], enrollment };
+}
