@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { LogTrainingScreen } from '@/components/logForm/LogTrainingScreen';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,9 @@ import { useLogged } from '@/hooks/progress/useLogged';
 
 export default function LogTrainingRoute(): ReactElement {
   const { logged, loaded } = useLogged();
+  const { id, kind, logId } = logged?.session ?? {};
+  if (logId) return <Redirect href={`/log-edit?id=${logId}`} />;
+  if (kind === 'race') return <Redirect href={`/race-result?sessionId=${id}`} />;
   if (logged) return <LogTrainingScreen logged={logged} />;
   return (
     <Screen>

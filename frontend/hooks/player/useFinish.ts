@@ -13,7 +13,7 @@ import { toBeShared } from '@hyrox/domain/timer/shareStatus';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTrainee } from '@/hooks/profile/useTrainee';
-import { leadOnFrom, onTrueDay, storeLog } from '@/hooks/progress/saveLog';
+import { leadOnFrom, onTrueDay, storeNewLog } from '@/hooks/progress/saveLog';
 import { type LogEditing, useLogForm } from '@/hooks/progress/useLogForm';
 import { currentOrigin } from '@/store/account';
 import { changeLiveWorkout, pressTimer, setLiveWorkout, usePlayer } from '@/store/player';
@@ -76,7 +76,7 @@ async function save(log: WorkoutLog, isDayChosen: boolean): Promise<void> {
   if (usePlayer.getState().live?.logFields.id !== log.id) return goToToday();
   const dated = isDayChosen ? log : await onTrueDay(log);
   if (!dated) return;
-  await storeLog(dated);
+  await storeNewLog(dated);
   leadOnFrom(dated, goToToday);
   await setLiveWorkout(undefined);
 }

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { askToNotify } from '@/services/notifications/device';
 import { currentOrigin } from '@/store/account';
 import { loadLiveWorkout, setLiveWorkout, usePlayer } from '@/store/player';
-import { activePlan } from '@/store/plan';
+import { activePlan, keepSession } from '@/store/plan';
 import { useRecords } from '@/store/records';
 import { updateDevices } from '@/store/timerOutputs';
 import { currentTrainee } from '@/store/trainee';
@@ -75,6 +75,7 @@ async function start(
   // The clock does not wait for the answer, and a refusal costs only the cues on a locked phone.
   askToNotify().then(updateDevices, console.warn);
   await stored;
+  if (session) await keepSession(session.id);
 }
 
 /** Starts the clock and opens the player. A draft that was never saved is passed as it is. */

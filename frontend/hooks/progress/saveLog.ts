@@ -6,16 +6,31 @@ import { hasDebrief } from '@hyrox/domain/timer/againstTarget';
 import { correctedLog } from '@hyrox/domain/timer/correctedLog';
 import { millisecondsInDay } from 'date-fns/constants';
 import { router } from 'expo-router';
-import { saveRecords } from '@/store/records';
+import { afterSessionLogged } from '@/hooks/session/sessionActions';
+import { keepSession } from '@/store/plan';
+import { loadLogs, saveRecords, useRecords } from '@/store/records';
 import { queueShare, sendQueuedShares } from '@/store/sharing';
 import { serverNowMs } from '@/store/sync';
 import { currentDay } from '@/utils/currentDay';
 import { ask, toast } from '@/utils/feedback';
 
-export async function storeLog(log: WorkoutLog): Promise<void> {
+export async function storeLog(log: WorkoutLog, replaced: WorkoutLog[] = []): Promise<void> {
   if (log.shareStatus === 'pending') await queueShare(log.id);
-  await saveRecords([{ type: 'workoutLog', record: log }]);
+  const records = [log, ...replaced.map((old) => ({ ...old, deleted: true }))];
+  await saveRecords(records.map((record) => ({ type: 'workoutLog', record })));
   void sendQueuedShares();
+}
+
+/** A session's log takes the place of its tick, so that the session counts once. */
+export async function storeNewLog(log: WorkoutLog): Promise<void> {
+  if (!log.sessionId) return storeLog(log);
+  await keepSession(log.sessionId);
+  const ticks = useRecords
+    .getState()
+    .logs.filter(
+      ({ id, sessionId, asPlanned }) => asPlanned && sessionId === log.sessionId && id !== log.id,
+    );
+  await storeLog(log, await loadLogs(ticks.map(({ id }) => id)));
 }
 
 /** With the phone's date days away from the server's, the athlete says which is right. */
@@ -37,7 +52,8 @@ export async function onTrueDay(log: WorkoutLog): Promise<WorkoutLog | undefined
 
 /** Leaves the form of a new log: for the wrap-up after a plan's last session, and the debrief after a simulation. */
 export function leadOnFrom(log: WorkoutLog, leave: () => void): void {
-  leave();
+  const endedPlan = log.sessionId !== undefined && afterSessionLogged(log.sessionId);
+  if (!endedPlan) leave();
   if (hasDebrief(log)) return router.push(`/debrief/${log.id}`);
   toast('Workout saved.', {
     action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) },

@@ -1,6 +1,6 @@
-import { weekdayOf } from '@hyrox/domain/calendar/days';
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import type { PlanSession } from '@hyrox/domain/model/plan';
+import { commitmentSchema } from '@hyrox/domain/model/profile';
 import type { Workout } from '@hyrox/domain/model/workout';
 import { correctedLog } from '@hyrox/domain/timer/correctedLog';
 import type { LogForm } from '@hyrox/domain/timer/logForm';
@@ -14,7 +14,7 @@ import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import { currentOrigin } from '@/store/account';
 import { currentTrainee } from '@/store/trainee';
 import { currentDay } from '@/utils/currentDay';
-import { leadOnFrom, onTrueDay, storeLog } from './saveLog';
+import { leadOnFrom, onTrueDay, storeNewLog } from './saveLog';
 import { type LogEditing, useLogForm } from './useLogForm';
 
 /** What is being logged: a plan's session, a saved workout, or with neither, any other training. */
@@ -22,6 +22,8 @@ export interface Logged {
   session?: PlanSession;
   workout?: Workout;
 }
+
+const COMMITMENT_KINDS = commitmentSchema.shape.kind.options;
 
 function firstLog({ session, workout }: Logged): WorkoutLog {
   const [origin, trainee, today] = [currentOrigin(), currentTrainee(), currentDay()];
@@ -33,9 +35,8 @@ function firstLog({ session, workout }: Logged): WorkoutLog {
     return { ...logAsPlanned(workout, tick), ...raceFieldsOf(session) };
   }
   const { title, estDurationMin: minutes } = workout;
-  const weekday = weekdayOf(session.scheduledDate);
-  const { kind = 'sport' } =
-    trainee.commitments?.find((one) => one.weekday === weekday && one.title === title) ?? {};
+  const kind =
+    COMMITMENT_KINDS.find((one) => session.spec?.family === `commitment-${one}`) ?? 'sport';
   const commitment = { title, minutes, kind, hard: session.hard };
   return otherTrainingLog({ id, day, commitment, session }, origin);
 }
@@ -44,7 +45,8 @@ export function useLogTraining(logged: Logged): { editing: LogEditing; sharing: 
   const [original] = useState(() => firstLog(logged));
   const [form, setForm] = useState<LogForm>({});
   const sharing = useShareChoices(form);
-  const leave = useLeaveGuard(Object.keys(form).length > 0);
+  const [isSaved, setSaved] = useState(false);
+  const leave = useLeaveGuard(!isSaved && Object.keys(form).length > 0);
 
   async function save(checked: LogForm): Promise<void> {
     const entered = correctedLog(original, checked);
@@ -53,7 +55,8 @@ export function useLogTraining(logged: Logged): { editing: LogEditing; sharing: 
     const chosen = { health: isReal && sharing.health.on, activity: isReal && sharing.activity.on };
     const log = checked.day ? entered : await onTrueDay(entered);
     if (!log) return;
-    await storeLog(toBeShared(log, chosen));
+    await storeNewLog(toBeShared(log, chosen));
+    setSaved(true);
     leadOnFrom(log, leave);
   }
 

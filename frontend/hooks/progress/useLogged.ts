@@ -1,16 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { usePlanSession } from '@/hooks/plan/usePlanSession';
 import { useRecords } from '@/store/records';
 import type { Logged } from './useLogTraining';
 
-/** What the link names. `logged` is undefined while that is being read, or when it is gone. */
+/** What the link names, as it first was, since saving changes it. Undefined while that is being read, or when it is gone. */
 export function useLogged(): { logged?: Logged; loaded: boolean } {
   const { sessionId, workoutId } = useLocalSearchParams<{
     sessionId?: string;
     workoutId?: string;
   }>();
-  const session = useRecords((records) => records.planSession[sessionId ?? '']);
-  const workout = useRecords((records) => records.workout[session?.workoutId ?? workoutId ?? '']);
+  const planned = usePlanSession(sessionId);
+  const workout = useRecords((records) => records.workout[workoutId ?? '']);
   const loaded = useRecords((records) => records.historyLoaded);
-  const isFound = workout !== undefined || (!sessionId && !workoutId);
-  return { logged: isFound ? { session, workout } : undefined, loaded };
+  const [logged, setLogged] = useState<Logged | undefined>(sessionId || workoutId ? undefined : {});
+  if (!logged && (planned || workout)) setLogged(planned ?? { workout });
+  return { logged, loaded };
 }
