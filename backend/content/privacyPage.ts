@@ -19,7 +19,7 @@ const SECTIONS: Record<string, string[]> = {
     'Events, startlists and results are loaded by whoever runs this server, and are not linked to your account.',
   ],
   'On your device': [
-    'The app keeps a copy of your training, so that it works offline. Signing out removes what the server also has.',
+    'The app keeps a copy of your training, so that it works offline. Signing out removes that copy, once the server has all of it.',
   ],
   'Deleting your account': [
     'Your data is kept until you delete your account, in Settings, under Account and sync. It is erased from the server at once, and from each device when that next connects.',

@@ -1,5 +1,5 @@
 /** `position` counts characters from 1, as in the database's own errors. */
-export class ScriptFault extends Error {
+class ScriptFault extends Error {
   constructor(
     message: string,
     readonly position: number,

@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 
 // Kept outside the database, because a backup knows nothing of what was erased after it was taken.
 
-export type Erased = 'account' | 'session';
+type Erased = 'account' | 'session';
 
 const LINES: Record<Erased, RegExp> = {
   account: /(?<=^account )[\da-f-]{36}$/gm,

@@ -1,7 +1,7 @@
 import { type RaceResult, type StartlistEntry } from '@hyrox/domain/model/race';
 import { clockText } from '@hyrox/domain/text/time';
 import { capitalised } from '@hyrox/domain/text/words';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -35,7 +35,11 @@ function RacerRow({ name, detail, figure, faint, onPress }: Props): ReactElement
 }
 
 /** It has no number, which would read as a finishing place. */
-export function StartlistRow({ entry }: { entry: StartlistEntry }): ReactElement {
+export const StartlistRow = memo(function StartlistRow({
+  entry,
+}: {
+  entry: StartlistEntry;
+}): ReactElement {
   const { athleteId, name, country, category, wave, pbSec } = entry;
   return (
     <RacerRow
@@ -46,9 +50,13 @@ export function StartlistRow({ entry }: { entry: StartlistEntry }): ReactElement
       onPress={() => openAthlete(athleteId)}
     />
   );
-}
+});
 
-export function FinisherRow({ result }: { result: RaceResult }): ReactElement {
+export const FinisherRow = memo(function FinisherRow({
+  result,
+}: {
+  result: RaceResult;
+}): ReactElement {
   const { athleteId, athleteName, eventId, rank, totalSec } = result;
   return (
     <RacerRow
@@ -58,4 +66,4 @@ export function FinisherRow({ result }: { result: RaceResult }): ReactElement {
       onPress={() => openAthlete(athleteId, eventId)}
     />
   );
-}
+});

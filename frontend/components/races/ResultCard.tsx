@@ -1,13 +1,21 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { type RaceResult } from '@hyrox/domain/model/race';
-import { sumOf } from '@hyrox/domain/pacing/fieldSplits';
-import { RACE_ORDER, segmentLabel } from '@hyrox/domain/pacing/segments';
+import { sumOf } from '@hyrox/domain/model/arithmetic';
+import { RACE_ORDER, segmentLabel } from '@hyrox/domain/race/segments';
 import { clockText } from '@hyrox/domain/text/time';
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { FactRow } from '@/components/progress/FactRow';
+import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import { placingText } from './RaceRows';
+
+function claim({ eventName, eventDate, category, totalSec, splits }: RaceResult): void {
+  const times = { finishSec: totalSec, splitsSec: splits.join() };
+  const params = { name: eventName, day: eventDate, category, ...times };
+  router.push({ pathname: '/race-result', params });
+}
 
 export function ResultCard({ result, open }: { result: RaceResult; open: boolean }): ReactElement {
   const { eventName, eventDate, totalSec, splits } = result;
@@ -25,6 +33,7 @@ export function ResultCard({ result, open }: { result: RaceResult; open: boolean
       ))}
       {whole && roxzoneSec > 0 && <FactRow name="Roxzone" value={clockText(roxzoneSec)} />}
       {splits.length === 0 && <Text variant="small">No splits were published.</Text>}
+      <Button variant="secondary" label="This is my result" onPress={() => claim(result)} />
     </Disclosure>
   );
 }

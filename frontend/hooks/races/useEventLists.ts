@@ -2,7 +2,7 @@ import { type StartlistPage, type StartlistSort } from '@hyrox/domain/model/api'
 import { type RaceEvent, type RaceResult, type StartlistEntry } from '@hyrox/domain/model/race';
 import { sortedStartlist } from '@hyrox/domain/race/startlistOrder';
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { serverKeys } from '@/constants/queryKeys';
 import { fetchResults, fetchStartlist } from '@/services/api/racesApi';
 import { type RaceTrouble, useRaceTrouble } from './useRaceData';
@@ -31,7 +31,7 @@ function usePagedList<Entry>(
   });
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage } = query;
   return {
-    entries: data?.pages.flatMap((page) => page.entries) ?? [],
+    entries: useMemo(() => data?.pages.flatMap((page) => page.entries) ?? [], [data]),
     total: data?.pages[0]?.total,
     loading: isFetching,
     loadMore: () => void (hasNextPage && !isFetching && !error && fetchNextPage()),
@@ -54,12 +54,12 @@ export function useStartlist(
     .getQueriesData<InfiniteData<StartlistPage>>({ queryKey: serverKeys.startlists(eventId) })
     .find(([, held]) => held?.pages.at(-1)?.nextOffset === null)?.[1];
   const lacking = list.total === undefined || (list.trouble && list.entries.length < list.total);
-  if (!whole || !lacking) return { ...list, sort, setSort };
-  const entries = sortedStartlist(
-    whole.pages.flatMap((page) => page.entries),
-    sort,
-  );
-  return { ...list, sort, setSort, entries, total: entries.length };
+  const held = lacking ? whole : undefined;
+  const sortedHere = useMemo(() => {
+    const entries = held?.pages.flatMap((page) => page.entries);
+    return entries && { entries: sortedStartlist(entries, sort), total: entries.length };
+  }, [held, sort]);
+  return { ...list, ...sortedHere, sort, setSort };
 }
 
 export function useEventResults({

@@ -1,6 +1,7 @@
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { apiAddress } from './address';
 
+/** In a browser it opens a new tab, where Expo's own `openURL` would replace the app. */
 export async function openPrivacyPage(): Promise<void> {
-  await openURL(`${apiAddress()}/privacy`);
+  await Linking.openURL(`${apiAddress()}/privacy`);
 }
