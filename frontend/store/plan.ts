@@ -12,7 +12,7 @@ import { type Records } from '@/services/storage/recordIndex';
 import { currentDay } from '@/utils/currentDay';
 import { createTurns } from '@/utils/inTurn';
 import { currentOrigin } from './account';
-import { loadHistory, saveBookkeeping, saveRecords, useRecords } from './records';
+import { saveBookkeeping, saveRecords, useRecords } from './records';
 import { traineeIn } from './trainee';
 
 let latest: { inputs: PlanInputs; plans: Map<string, DerivedPlan> } | undefined;
@@ -141,12 +141,7 @@ export function beginPlan(request: PlanRequest): Promise<DerivedPlan> {
   });
 }
 
-/** Brings plans of format version 1 up to date. They may be on the device already, or arrive by sync. */
-export async function upgradePlans(): Promise<void> {
-  await loadHistory();
-  await inTurn(async () => {
-    const inputs = inputsIn(useRecords.getState());
-    const changes = inputs ? planUpgrades(inputs, currentOrigin()) : [];
-    if (changes.length > 0) await saveBookkeeping(changes);
-  });
+/** Brings plans of format version 1 up to date. */
+export function upgradePlans(): Promise<void> {
+  return inTurn(() => saveBookkeeping(planUpgrades(currentInputs(), currentOrigin())));
 }

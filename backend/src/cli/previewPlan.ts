@@ -15,6 +15,10 @@ import { withWrites } from '@hyrox/domain/plan/writes';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
 import { templateFaults } from '@hyrox/domain/program/templateFaults';
 import { traineeOf } from '@hyrox/domain/athlete/trainee';
+import { isMainWork } from '@hyrox/domain/log/splits';
+import { type Workout } from '@hyrox/domain/model/workout';
+import { plannedRpe } from '@hyrox/domain/workout/effort';
+import { isLift } from '@hyrox/domain/workout/plannedSplits';
 import { sessionFields } from '@hyrox/domain/workout/logAsPlanned';
 import { z } from 'zod';
 import { builtInPrograms } from '../../content/programs/catalogue';
@@ -57,6 +61,20 @@ function derivedOn(today: string, inputs: PlanInputs): DerivedPlan {
   return derivePlan({ ...inputs, today, trainee }, enrollment);
 }
 
+/** The app's logs hold each target beside what was done, which is how missed reps are seen. */
+function withTargets(log: WorkoutLog, workout: Workout): WorkoutLog {
+  const lifts = workout.blocks.flatMap((block) =>
+    block.items.filter((item) => isLift(block, item)),
+  );
+  const splits = log.splits.map((split) => {
+    const item = lifts.find(({ exerciseId }) => exerciseId === split.exerciseId);
+    return item && split.reps !== undefined && isMainWork(split)
+      ? { plannedReps: item.reps, plannedLoadKg: item.loadKg, anchor: item.anchor, ...split }
+      : split;
+  });
+  return { plannedRpe: plannedRpe(workout), ...log, splits };
+}
+
 /** As the app saves a log on its day: the session is kept as it was shown, and the log names it. */
 function withLog(inputs: PlanInputs, log: WorkoutLog, origin: Origin): PlanInputs {
   const day = logDay(log);
@@ -64,7 +82,10 @@ function withLog(inputs: PlanInputs, log: WorkoutLog, origin: Origin): PlanInput
   const open = plan.sessions.filter((each) => each.scheduledDate === day && isOpen(each));
   const isOwnSport = log.activity === 'class' || log.activity === 'sport';
   const session = (isOwnSport ? open.find(isCommitment) : undefined) ?? leadSession(open);
-  const record = { ...log, sessionId: undefined, ...(session && sessionFields(session)) };
+  const workout = session && plan.workouts[session.workoutId];
+  const record = workout
+    ? { ...withTargets(log, workout), ...sessionFields(session) }
+    : { ...log, sessionId: undefined };
   return withWrites(plan.inputs, {
     bookkeeping: session ? keepSession(session.id)(plan, origin).bookkeeping : [],
     facts: [{ type: 'workoutLog', record }],

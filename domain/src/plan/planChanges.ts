@@ -2,6 +2,8 @@ import { shortDay } from '../calendar/dayLabels';
 import { earliestFirst } from '../calendar/days';
 import { type Plan, type PlanSession } from '../model/plan';
 import { listOf, countOf } from '../text/words';
+import { type WorkoutBody } from '../model/workout';
+import { itemsOf, mainBlocksOf } from '../workout/items';
 import { openSessions, plannedMinOf, titleOf } from './sessionStatus';
 
 export interface SessionChange {
@@ -20,6 +22,14 @@ function workText(plan: Plan, session: PlanSession): string {
   const title = titleOf(plan, session);
   return session.kind === 'race' ? title : `${title}, ${plannedMinOf(plan, session)} min`;
 }
+
+export const exercisesIn = ({ blocks }: Pick<WorkoutBody, 'blocks'>): string =>
+  itemsOf(mainBlocksOf({ blocks }))
+    .map(({ exerciseId }) => exerciseId)
+    .join();
+
+const exercisesOf = (plan: Plan, { workoutId }: PlanSession): string =>
+  exercisesIn(plan.workouts[workoutId] ?? { blocks: [] });
 
 const openById = (plan: Plan): Map<string, PlanSession> =>
   new Map(openSessions(plan).map((session) => [session.id, session]));
@@ -42,12 +52,16 @@ export function changedSessions(before: Plan, after: Plan): SessionChange[] {
     if (!is.has(old.id)) note('dropped', [old], `${titleOf(before, old)} is dropped`);
   for (const now of is.values()) {
     const old = was.get(now.id);
-    const work = workText(after, now);
+    const [title, work] = [titleOf(after, now), workText(after, now)];
     if (!old) note('added', [now], `${work}, is added`);
-    else if (workText(before, old) !== work)
-      note('changed', [now, old], `${work}, in place of ${workText(before, old)}`);
+    else if (titleOf(before, old) !== title)
+      note('changed', [now, old], `${work}, in place of ${titleOf(before, old)}`);
     else if (old.scheduledDate !== now.scheduledDate)
-      note('changed', [now], `${titleOf(after, now)} moves from ${shortDay(old.scheduledDate)}`);
+      note('changed', [now], `${work}, moves from ${shortDay(old.scheduledDate)}`);
+    else if (workText(before, old) !== work)
+      note('changed', [now], `${work} in place of ${plannedMinOf(before, old)}`);
+    else if (exercisesOf(before, old) !== exercisesOf(after, now))
+      note('changed', [now], `${title} gets other exercises`);
   }
   return changes.sort((a, b) => earliestFirst(a.day, b.day));
 }

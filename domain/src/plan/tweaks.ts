@@ -10,10 +10,11 @@ import { type Item, type WorkoutBody } from '../model/workout';
 import { type Tweaks } from '../model/workoutSpec';
 import { BARE_KITS, sessionKit } from '../program/fitSession';
 import { easedText } from '../workout/easier';
-import { itemsOf, mainBlocksOf } from '../workout/items';
+import { mainBlocksOf } from '../workout/items';
 import { swapOptions } from '../workout/swapOptions';
 import { type DerivedPlan } from './derivePlan';
 import { refitted, settingOf } from './layOutPlan';
+import { exercisesIn } from './planChanges';
 import { plannedMinOf } from './sessionStatus';
 
 const contentsOf = ({ equipment, weightsKg }: Kit): string =>
@@ -87,11 +88,6 @@ export function swapTweak(session: PlanSession, planned: Exercise, to: Exercise)
   if (to.id !== planned.id) swaps.push({ fromExerciseId: planned.id, toExerciseId: to.id });
   return { swaps: swaps.length > 0 ? swaps : undefined };
 }
-
-const exercisesIn = (workout: WorkoutBody): string =>
-  itemsOf(mainBlocksOf(workout))
-    .map(({ exerciseId }) => exerciseId)
-    .join();
 
 /** What a one-tap change did, from the workout before and after it. */
 export function tweakText(before?: WorkoutBody, after?: WorkoutBody): string {

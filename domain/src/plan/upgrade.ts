@@ -1,10 +1,23 @@
 import { type Origin } from '../model/origin';
-import { type PlanEnrollment } from '../model/plan';
+import { type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Change } from '../model/records';
 import { derivePlan } from './derivePlan';
-import { type PlanInputs } from './inputs';
+import { type PlanInputs, type PlanRecords } from './inputs';
 import { tickOf } from './sessionActs';
 import { isBareTick } from './storedSessions';
+
+/** One whose workout or plan is still on its way from another device waits for it. */
+function bareTicksIn({ planSession, planEnrollment, workout }: PlanRecords): PlanSession[] {
+  return Object.values(planSession).filter(
+    (row) => isBareTick(row) && workout[row.workoutId] && planEnrollment[row.enrollmentId],
+  );
+}
+
+/** How many records `planUpgrades` would bring up to date. */
+export function upgradeCount(records: PlanRecords): number {
+  const withProgram = Object.values(records.planEnrollment).filter(({ template }) => template);
+  return withProgram.length + bareTicksIn(records).length;
+}
 
 function programMovedOut({ template, ...enrollment }: PlanEnrollment): Change[] {
   if (!template) return [];
@@ -16,9 +29,7 @@ function programMovedOut({ template, ...enrollment }: PlanEnrollment): Change[] 
 }
 
 function ticksAsLogs(inputs: PlanInputs, enrollment: PlanEnrollment, origin: Origin): Change[] {
-  const rows = Object.values(inputs.planSession).filter(
-    (row) => row.enrollmentId === enrollment.id && isBareTick(row) && inputs.workout[row.workoutId],
-  );
+  const rows = bareTicksIn(inputs).filter((row) => row.enrollmentId === enrollment.id);
   if (rows.length === 0) return [];
   const plan = derivePlan(inputs, enrollment);
   return rows.flatMap((row): Change[] => {

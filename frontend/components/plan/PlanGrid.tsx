@@ -37,9 +37,9 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
       onPress={() => onSelect(week)}
       className={`flex-row items-start rounded px-1.5 active:opacity-70 ${selected ? 'bg-page' : ''}`}
     >
-      <View className="h-11 w-7 justify-center">
-        <Text variant="tab" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
-          W{week}
+      <View className="h-11 w-8 justify-center">
+        <Text variant="caption" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
+          {week}
         </Text>
       </View>
       <View className="flex-1 flex-row flex-wrap">
@@ -49,8 +49,8 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
           </View>
         ))}
       </View>
-      <View className="h-11 w-7 items-end justify-center">
-        <Text variant="tab" tone="muted">
+      <View className="h-11 w-8 items-end justify-center">
+        <Text variant="caption" tone="muted">
           {tally}
         </Text>
       </View>
@@ -130,10 +130,10 @@ export function PlanGrid({ plan, weeks, selectedWeek, onSelect }: Props): ReactE
             <PhaseMark phase={phase} />
             <Text variant="small">{spanText(span)}</Text>
           </View>
-          <View aria-hidden className="mx-1.5 flex-row px-7 pb-0.5">
+          <View aria-hidden className="mx-1.5 flex-row px-8 pb-0.5">
             {COLUMNS.map((offset) => (
               <View key={offset} className={COLUMN}>
-                <Text variant="tab" tone="muted">
+                <Text variant="caption" tone="muted">
                   {shortDay(shiftDay(startDate, offset)).slice(0, 2)}
                 </Text>
               </View>

@@ -4,9 +4,10 @@ import { type Plan, type PlanEnrollment, type PlanSession } from '@hyrox/domain/
 import { type Phase } from '@hyrox/domain/model/vocabulary';
 import { plannedMinOf } from '@hyrox/domain/plan/sessionStatus';
 import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
+import { trainedText } from '@hyrox/domain/progress/logTitle';
 import { minutesText } from '@hyrox/domain/text/time';
 import { capitalised } from '@hyrox/domain/text/words';
-import { scoreText } from '@hyrox/domain/timer/scoreText';
+import { scoreText } from '@hyrox/domain/log/scoreText';
 import { type ColorName } from '@/constants/theme';
 
 export const PHASE_LOOKS: Record<Phase, { color: ColorName; purpose: string }> = {
@@ -37,9 +38,10 @@ export function weekKind({ sessions, phase, lighter }: WeekSummary): string {
 }
 
 /** A log's score, length and effort. */
-export function resultText({ scores, activeSec, rpe, asPlanned }: LogSummary): string {
-  const minutes = minutesText(Math.max(1, activeSec / 60));
-  if (asPlanned) return `As planned, about ${minutes}`;
+export function resultText(log: LogSummary): string {
+  const { scores, activeSec, rpe, asPlanned } = log;
+  const minutes = trainedText(log);
+  if (asPlanned) return `As planned, ${minutes}`;
   // A race's score is all of its time, and saying it twice adds nothing.
   const isSaid = scores.some(({ timeSec }) => timeSec && activeSec - timeSec < 60);
   return [...scores.map(scoreText), !isSaid && minutes, rpe && `effort ${rpe}/10`]

@@ -1,14 +1,15 @@
 import { replacedPlans } from '@hyrox/domain/plan/derivePlan';
+import { upgradeCount } from '@hyrox/domain/plan/upgrade';
 import { useEffect } from 'react';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
-import { activePlan, planIn } from '@/store/plan';
+import { activePlan, planIn, upgradePlans } from '@/store/plan';
 import { useRecords } from '@/store/records';
 import { ask, attempt } from '@/utils/feedback';
 
 const TOLD_SLOT = 'toldOfLostPlan';
 
 /** Tells the athlete, once on each device, that two devices each had an active plan. */
-export function useLostPlanNotice(): void {
+function useLostPlanNotice(): void {
   const lostId = useRecords((records) => replacedPlans(records)[0]?.id);
   useEffect(() => {
     if (!lostId) return;
@@ -30,4 +31,13 @@ export function useLostPlanNotice(): void {
       current = false;
     };
   }, [lostId]);
+}
+
+/** For the root. Plans of format version 1 may be on the device already, or arrive by sync. */
+export function usePlanUpkeep(): void {
+  useLostPlanNotice();
+  const dueCount = useRecords((records) => (records.historyLoaded ? upgradeCount(records) : 0));
+  useEffect(() => {
+    if (dueCount > 0) upgradePlans().catch(console.warn);
+  }, [dueCount]);
 }
