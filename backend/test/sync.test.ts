@@ -102,6 +102,17 @@ describe('pushing', () => {
     expect((await bo.pull()).changes).toEqual([]);
   });
 
+  it('replaces more large records in one small batch than it reads at once', async () => {
+    const ada = await signIn();
+    const large = logs(5, { later: 'x'.repeat(900_000) });
+    await ada.push(large);
+    const small = large.map(({ record: { id } }) =>
+      change('workoutLog', { id, updatedAt: stamp(1) }),
+    );
+    expect(statuses(await ada.push(small))).toEqual(Array(5).fill('stored'));
+    expect((await ada.pull()).changes).toMatchObject(small);
+  });
+
   it('refuses a batch of 501, and stores none of it', async () => {
     const ada = await signIn();
     const { status, body } = await ada.call('POST /sync', { changes: logs(501) });

@@ -33,20 +33,28 @@ export async function findHead(db: Db, userId: string): Promise<Head | undefined
 // pass over all the account's records, and an upload then slows as the history grows.
 const versionsQuery = preparedSql<StoredRecord>(
   'find_records',
-  sql`select stored.* from unnest(${given('ids')}::text[], ${given('types')}::text[]) as sent (id, type),
-    lateral (
-      select id, type, format, body from records
-      where user_id = ${given('userId')} and id = sent.id and type = sent.type offset 0
-    ) stored`,
+  sql`select id, type, format, case when sum(bytes) over () <= ${given('maxBytes')} then body end as body
+    from (
+      select stored.* from unnest(${given('ids')}::text[], ${given('types')}::text[]) as sent (id, type),
+      lateral (
+        select id, type, format, body, octet_length(body) as bytes from records
+        where user_id = ${given('userId')} and id = sent.id and type = sent.type offset 0
+      ) stored
+    ) found`,
 );
 
-export function findRecords(
+/** Above the largest record. A small request can name hundreds of large ones. */
+const MAX_FOUND_BYTES = 2_000_000;
+
+/** Undefined when they are too large to be read at once. */
+export async function findRecords(
   db: Db,
   userId: string,
   keys: Pick<StoredRecord, 'id' | 'type'>[],
-): Promise<StoredRecord[]> {
+): Promise<StoredRecord[] | undefined> {
   const [ids, types] = [keys.map(({ id }) => id), keys.map(({ type }) => type)];
-  return versionsQuery(db, { userId, ids, types });
+  const found = await versionsQuery(db, { userId, ids, types, maxBytes: MAX_FOUND_BYTES });
+  return found[0]?.body === null ? undefined : found;
 }
 
 export interface Write {

@@ -56,8 +56,15 @@ async function store(
   const keys = batch
     .filter((each) => 'change' in each)
     .map(({ change: { type, record } }) => ({ id: record.id, type }));
+  const found = await findRecords(db, userId, keys);
+  if (!found) {
+    const half = Math.ceil(batch.length / 2);
+    const first = await store(context, { userId, head }, batch.slice(0, half));
+    const next = { userId, head: await findHead(db, userId) };
+    return [...first, ...(await store(context, next, batch.slice(half)))];
+  }
   const verdict = await judge(batch, {
-    stored: await mapInSlices(await findRecords(db, userId, keys), readStored),
+    stored: await mapInSlices(found, readStored),
     storedBytes: head.storedBytes,
     maxBytes: settings.storageBytesPerAccount,
     nowMs: Date.now(),

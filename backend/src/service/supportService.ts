@@ -19,7 +19,7 @@ export async function receiveMessage(
 ): Promise<void> {
   const type = 'supportMessage';
   const stored = await findRecords(context.db, session.user.id, [{ id: message.id, type }]);
-  if (stored.length > 0) return;
+  if (stored?.length) return;
   const now = new Date().toISOString();
   const record = { ...message, sentAt: now, updatedAt: now };
   const { results } = await push(context, session, [{ type, record }]);
