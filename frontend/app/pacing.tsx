@@ -1,13 +1,14 @@
-import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
-import { SPLITS_CREDIT } from '@hyrox/domain/pacing/fieldSplits';
-import { targetTextOf } from '@hyrox/domain/pacing/paceDraft';
+import { SPLITS_CREDIT } from '@hyrox/domain/catalog/fieldSplits';
+import { finishSecIn } from '@hyrox/domain/race/paceDraft';
+import { roxzoneText } from '@hyrox/domain/race/raceCard';
+import { roxzoneSecIn } from '@hyrox/domain/race/segments';
 import { clockText } from '@hyrox/domain/text/time';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
-import { FinishTimeField } from '@/components/pacing/FinishTimeField';
-import { PaceTotals } from '@/components/pacing/PaceTotals';
-import { RaceFieldChoice } from '@/components/pacing/RaceFieldChoice';
-import { SegmentTable } from '@/components/pacing/SegmentTable';
+import { FinishField } from '@/components/raceDay/FinishField';
+import { PaceTotals } from '@/components/raceDay/PaceTotals';
+import { RaceFieldChoice } from '@/components/raceDay/RaceFieldChoice';
+import { SegmentTable } from '@/components/raceDay/SegmentTable';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,19 +20,12 @@ import { Text } from '@/components/ui/Text';
 import { usePacing } from '@/hooks/raceDay/usePacing';
 
 export default function PacingScreen(): ReactElement {
-  const pacing = usePacing(useLocalSearchParams<{ eventId?: string; enrollmentId?: string }>());
-  const { ready, races, race, draft, saved, changed, units } = pacing;
+  const pacing = usePacing(useLocalSearchParams<{ eventId?: string }>().eventId);
+  const { ready, races, race, draft, categories, saved, changed, units } = pacing;
   const upToDate = saved !== undefined && !changed;
+  const label = upToDate ? 'Saved' : 'Save pace plan';
   return (
-    <Screen
-      dock={
-        <Button
-          label={upToDate ? 'Saved' : 'Save pace plan'}
-          disabled={!ready || upToDate}
-          onPress={pacing.save}
-        />
-      }
-    >
+    <Screen dock={<Button label={label} disabled={!ready || upToDate} onPress={pacing.save} />}>
       <Header
         back
         label="Race splits"
@@ -55,20 +49,23 @@ export default function PacingScreen(): ReactElement {
               message={`Saving replaces the ${clockText(saved.targetSec)} plan for this race.`}
             />
           )}
-          <RaceFieldChoice categories={RACE_CATEGORIES} field={draft} onChange={pacing.setField} />
-          {draft.raceCategory === 'relay' && (
-            <Notice message="There are no relay figures, so this uses the Open shares." />
-          )}
-          <FinishTimeField
+          <RaceFieldChoice
+            categories={categories}
+            field={draft.division}
+            onChange={pacing.setField}
+          />
+          <FinishField
             label="Target finish time"
-            text={targetTextOf(draft)}
-            onChange={pacing.setTarget}
+            hint={race.isNext ? 'Once saved, it is your goal for this race.' : undefined}
+            sec={finishSecIn(draft)}
+            insist={pacing.tried}
+            onChange={pacing.setFinish}
           />
           <PaceTotals segments={draft.segments} units={units} />
-          <SegmentTable draft={draft} units={units} onChange={pacing.setSegment} />
+          <SegmentTable draft={draft} units={units} onChange={pacing.setRow} />
           <Text variant="small">
-            Change any segment and the finish time follows. The roxzone is the way between track and
-            stations. {SPLITS_CREDIT}
+            Change any time and the finish follows. {roxzoneText(roxzoneSecIn(draft.segments))}{' '}
+            {SPLITS_CREDIT}
           </Text>
         </>
       ) : (

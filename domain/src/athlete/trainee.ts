@@ -45,7 +45,7 @@ function standingGoalSec(
   { form: { lastRace } }: Ability,
 ): number | undefined {
   const racedSince = lastRace?.day && lastRace.day >= goalAnsweredOn;
-  return racedSince && Math.round(lastRace.finishSec) <= (goalSec ?? 0) ? undefined : goalSec;
+  return racedSince && lastRace.finishSec <= (goalSec ?? 0) ? undefined : goalSec;
 }
 
 export function traineeOf(

@@ -8,7 +8,7 @@ import {
   titleSchema,
   weekdaySchema,
 } from './fields';
-import { LOAD_KG, MAX_KITS, MAX_OWN_EXERCISES, MAX_REPS } from './limits';
+import { LOAD_KG, MAX_KITS, MAX_OWN_EXERCISES, MAX_REPS, MAX_STATION_SETS } from './limits';
 import {
   EQUIPMENT_IDS,
   JOINTS,
@@ -70,7 +70,7 @@ const stationChoiceSchema = z.object({
   /** Doubles: this athlete's share of the work. */
   ownShare: z.number().min(0).max(1).optional(),
   /** The reps or metres between rests, in order. */
-  sets: z.array(z.int().min(1).max(MAX_REPS)).max(40).optional(),
+  sets: z.array(z.int().min(1).max(MAX_REPS)).max(MAX_STATION_SETS).optional(),
 });
 export type StationChoice = z.infer<typeof stationChoiceSchema>;
 

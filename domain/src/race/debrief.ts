@@ -2,13 +2,15 @@ import { lapsOf } from '../athlete/learning/races';
 import { TIMED_PARTS, type TimedPart } from '../catalog/fieldSplits';
 import { median, sumOf } from '../model/arithmetic';
 import { type Segment } from '../model/pacePlan';
-import { RACE_ORDER, workSecOf } from './segments';
+import { RACE_ORDER, roxzoneSecIn, workSecOf } from './segments';
 
 export interface Debrief {
   /** The parts that were slower than target, largest first. */
   losses: { part: TimedPart; sec: number }[];
   /** How much slower the late runs were than the early ones. */
   runFadePct: number;
+  /** Enough runs were timed to judge a fade. */
+  hasLaps: boolean;
   faded: boolean;
 }
 
@@ -36,7 +38,7 @@ export function debrief(
   });
   const roxzoneOverSec =
     totalSec && splitsSec.every(Boolean)
-      ? totalSec - sumOf(splitsSec.map(Number)) - sumOf(targets.map((one) => one.transitionSec))
+      ? totalSec - sumOf(splitsSec.map(Number)) - roxzoneSecIn(targets)
       : 0;
   const lostSec = (part: TimedPart): number =>
     part === 'roxzone' ? roxzoneOverSec : sumOf(overSec.filter((_, at) => RACE_ORDER[at] === part));
@@ -46,6 +48,7 @@ export function debrief(
       .filter(({ sec }) => sec > 0)
       .sort((a, b) => b.sec - a.sec),
     runFadePct: fadePct,
+    hasLaps: lapsOf(splitsSec).length >= MIN_LAPS,
     faded: fadePct >= FADE_FROM_PCT,
   };
 }

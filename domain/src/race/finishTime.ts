@@ -4,16 +4,21 @@ import { clockText, parseClock } from '../text/time';
 /** Wider than any real race: the fastest relays take about 45 minutes. */
 export const FINISH_SEC = { min: 40 * 60, max: 5 * 60 * 60 } as const;
 
-export const FINISH_PROBLEM = `Enter a finish time from ${clockText(FINISH_SEC.min)} to ${clockText(FINISH_SEC.max)}, like 1:30:00.`;
+/** Near the middle of the Open field. It tells "1:30" in hours from "1:30" in minutes. */
+export const USUAL_FINISH_SEC = 90 * 60;
 
-const isFinishTime = (sec: number): boolean => sec >= FINISH_SEC.min && sec <= FINISH_SEC.max;
+const FINISH_PROBLEM = `Enter a finish time from ${clockText(FINISH_SEC.min)} to ${clockText(FINISH_SEC.max)}, like 1:30:00.`;
 
-export function checkFinishSec(finishSec: number): void {
-  if (!isFinishTime(finishSec)) throw new Refusal(FINISH_PROBLEM);
+export function finishProblem(sec: number | undefined): string | undefined {
+  return sec && sec >= FINISH_SEC.min && sec <= FINISH_SEC.max ? undefined : FINISH_PROBLEM;
 }
 
-/** Undefined for anything that is no finish time. Nobody races in 90 seconds, so "1:30" is 90 minutes. */
+export function checkFinishSec(finishSec: number): void {
+  if (finishProblem(finishSec)) throw new Refusal(FINISH_PROBLEM);
+}
+
+export { FINISH_PROBLEM };
 export function readFinishSec(text: string): number | undefined {
-  const sec = parseClock(text) ?? NaN;
-  return [sec, sec * 60].find(isFinishTime);
+  const sec = parseClock(text, USUAL_FINISH_SEC);
+  return finishProblem(sec) ? undefined : sec;
 }

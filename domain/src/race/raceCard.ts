@@ -1,11 +1,10 @@
 import { abilityOf, type Trainee } from '../athlete/trainee';
-import { sumOf } from '../model/arithmetic';
 import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { type RacePart } from '../model/vocabulary';
 import { clockText } from '../text/time';
 import { forecast, targetsFor } from './forecast';
-import { cumulativeSec, RACE_ORDER, totalSecOf, workSecOf } from './segments';
+import { cumulativeSec, RACE_ORDER, roxzoneSecIn, totalSecOf, workSecOf } from './segments';
 import { type StationPlan, stationPlan } from './stationPlan';
 
 export interface RaceCardRow {
@@ -60,7 +59,7 @@ export function raceCard(trainee: Trainee, division: Division, weeks: number): R
   const isUnlikely = verdict === 'out_of_reach' || (verdict === 'stretch' && !!simulation);
   return {
     totalSec: totalSecOf(targets),
-    roxzoneSec: sumOf(targets.map(({ transitionSec }) => transitionSec)),
+    roxzoneSec: roxzoneSecIn(targets),
     rows,
     fallback: isUnlikely
       ? fallbackText(targets, targetsFor(trainee, division, raceDaySec))

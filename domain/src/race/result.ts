@@ -1,7 +1,7 @@
 import { RACE_RUNS } from '../catalog/fieldSplits';
 import { sumOf } from '../model/arithmetic';
 import { clockText } from '../text/time';
-import { FINISH_SEC } from './finishTime';
+import { finishProblem } from './finishTime';
 import { RACE_ORDER, segmentLabel } from './segments';
 
 /** A race as a results page gives it. The 16 splits leave out the roxzone, and are `null` where unknown. */
@@ -27,13 +27,17 @@ export function roxzoneSecOf({ finishSec, splitsSec }: RaceResult): number | und
   return isWhole ? Math.max(0, finishSec - sumOf(splitsSec.map(Number))) : undefined;
 }
 
+export function splitProblem(sec: number | null): string | undefined {
+  const isUsable = sec === null || (sec >= SPLIT_SEC.min && sec <= SPLIT_SEC.max);
+  return isUsable ? undefined : 'Enter a time like 5:30, or leave it empty.';
+}
+
 /** Why these times cannot be one race. */
 export function resultProblem(result: RaceResult): string | undefined {
   const { finishSec, splitsSec } = result;
-  if (finishSec < FINISH_SEC.min || finishSec > FINISH_SEC.max)
-    return `A finish time of ${clockText(finishSec)} is no race time.`;
-  const odd = splitsSec.findIndex((sec) => sec !== null && sec < SPLIT_SEC.min);
-  if (odd >= 0) return `${segmentLabel(odd)}: nobody is that quick. Correct it, or leave it empty.`;
+  if (finishProblem(finishSec)) return finishProblem(finishSec);
+  const odd = splitsSec.findIndex(splitProblem);
+  if (odd >= 0) return `${segmentLabel(odd)}: ${splitProblem(splitsSec[odd] ?? null)}`;
   const workSec = sumOf(splitsSec.map(Number));
   const sum = `The splits add up to ${clockText(workSec)}`;
   if (workSec > finishSec + ROUNDING_SEC)

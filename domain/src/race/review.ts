@@ -1,16 +1,20 @@
+import { type PastRace } from '../athlete/learning/races';
 import { type TimedPart } from '../catalog/fieldSplits';
 import { isTimedWork, racePartOf } from '../log/splits';
 import { amountOf, isPossible } from '../log/timedWork';
 import { finishSecOf } from '../log/logSummary';
 import { RACE_RUN_M, STATION_STANDARDS } from '../catalog/raceStandards';
+import { clamp } from '../model/arithmetic';
 import { type Split, type WorkoutLog } from '../model/log';
 import { type Segment } from '../model/pacePlan';
+import { type Division } from '../model/plan';
 import { type RacePart } from '../model/vocabulary';
 import { clockText } from '../text/time';
 import { listOf } from '../text/words';
 import { type Debrief, debrief } from './debrief';
+import { FINISH_SEC } from './finishTime';
 import { partLabel } from './forecastText';
-import { RACE_ORDER, segmentLabel, workSecOf } from './segments';
+import { RACE_ORDER, raceSegments, segmentLabel, totalSecOf, workSecOf } from './segments';
 
 /** One segment of a race or simulation, for the work that was done in it. */
 export interface ReviewRow {
@@ -91,11 +95,39 @@ export function fadeText({ faded, runFadePct }: Debrief): string {
 }
 
 /** "1:40 under your goal of 1:18:00" */
-export function againstText(finishSec: number, otherSec: number, name: string): string {
+function againstText(finishSec: number, otherSec: number, name: string): string {
   const gapSec = finishSec - otherSec;
   const gap =
     gapSec === 0 ? 'Level with' : `${clockText(Math.abs(gapSec))} ${gapSec < 0 ? 'under' : 'over'}`;
   return `${gap} ${name} of ${clockText(otherSec)}.`;
+}
+
+/** A race against what was aimed at, and against the athlete's earlier races in its category. */
+export function raceVerdicts(log: WorkoutLog, earlier: readonly PastRace[]): string[] {
+  const finishSec = finishSecOf(log);
+  if (!finishSec) return [];
+  const { raceCategory } = log.division ?? {};
+  const alike = earlier.filter(
+    ({ field }) => (field?.raceCategory ?? raceCategory) === raceCategory,
+  );
+  const timesSec = alike.map((race) => race.finishSec);
+  const [bestSec, lastSec] = [Math.min(...timesSec), timesSec.at(-1)];
+  const isBest = finishSec < bestSec;
+  const best = isBest ? 'your old best' : 'your best';
+  return [
+    log.targets ? [againstText(finishSec, totalSecOf(log.targets), 'your target')] : [],
+    lastSec ? [`${isBest ? 'A personal best: ' : ''}${againstText(finishSec, bestSec, best)}`] : [],
+    lastSec && lastSec !== bestSec ? [againstText(finishSec, lastSec, 'your last race')] : [],
+  ].flat();
+}
+
+/** The targets that a log was run against. One that had none is held against finishers of its own time. */
+export function targetsOf(log: WorkoutLog, division: Division): Segment[] {
+  if (log.targets?.length === RACE_ORDER.length) return log.targets;
+  const wholeSec = finishSecOf(log) ?? log.activeSec / (log.raceShare || 1);
+  const finishSec = clamp(Math.round(wholeSec), FINISH_SEC.min, FINISH_SEC.max);
+  const { raceCategory, sex } = log.division ?? division;
+  return raceSegments(raceCategory, sex, finishSec);
 }
 
 /** What the plan does now, given the parts that have a thread of their own. */

@@ -65,6 +65,9 @@ export function totalSecOf(segments: readonly Segment[]): number {
   return sumOf(segments.map((segment) => segment.targetSec));
 }
 
+export const roxzoneSecIn = (segments: readonly Segment[]): number =>
+  sumOf(segments.map(({ transitionSec }) => transitionSec));
+
 /** The race clock at the end of each segment. */
 export function cumulativeSec(segments: readonly Segment[]): number[] {
   return segments.map((_, index) => totalSecOf(segments.slice(0, index + 1)));

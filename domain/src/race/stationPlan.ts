@@ -2,8 +2,10 @@ import { unbrokenWallBalls } from '../athlete/speeds';
 import { type Trainee } from '../athlete/trainee';
 import { STATION_STANDARDS } from '../catalog/raceStandards';
 import { sumOf } from '../model/arithmetic';
+import { MAX_STATION_SETS } from '../model/limits';
 import { type Division } from '../model/plan';
 import { type Level, type StationId } from '../model/vocabulary';
+import { plainDigits } from '../text/numbers';
 import { clockText } from '../text/time';
 import { countOf } from '../text/words';
 import { ownShareOf, partsToday } from './today';
@@ -11,7 +13,7 @@ import { ownShareOf, partsToday } from './today';
 export const RACE_SLED_LANE_M = 12.5;
 
 /** Partners hand over at these amounts. */
-const TURN_STEP: Record<StationId, number> = {
+export const TURN_STEP: Record<StationId, number> = {
   ski: 50,
   sled_push: RACE_SLED_LANE_M,
   sled_pull: RACE_SLED_LANE_M,
@@ -39,6 +41,31 @@ export interface StationPlan {
   /** The amounts between rests, which sum to `amount`. */
   sets: number[];
   text: string;
+  /** It has a share or sets that the athlete may choose. */
+  canChange: boolean;
+}
+
+export const takesRests = (station: StationId): boolean =>
+  station === 'wall_ball' || station in STRETCH_M;
+
+/** Reads "25-20-20" with any marks between the figures. */
+export const readSets = (text: string): number[] =>
+  (plainDigits(text).match(/\d+/g) ?? []).map(Number).filter(Boolean);
+
+export function setsProblem(
+  station: StationId,
+  sets: readonly number[],
+  amount: number,
+  trainee: Trainee,
+): string | undefined {
+  if (sets.length === 0) return undefined;
+  if (sumOf(sets) !== amount)
+    return `These add up to ${sumOf(sets)}, and you have ${amount} to do.`;
+  if (sets.length > MAX_STATION_SETS) return `Use at most ${MAX_STATION_SETS} sets.`;
+  const best = unbrokenWallBalls(trainee);
+  return station === 'wall_ball' && Math.max(...sets) > best
+    ? `Your best unbroken set is ${best}. Raise it, or use smaller sets.`
+    : undefined;
 }
 
 function inSets(amount: number, first: number, later: number): number[] {
@@ -94,12 +121,14 @@ export function stationPlan(
   const { amount: whole, measure } = STATION_STANDARDS[station];
   const step = TURN_STEP[station];
   const amount = step * Math.round((ownShareOf(station, trainee, division) * whole) / step);
-  const chosen = trainee.stationChoices?.find(({ id }) => id === station)?.sets;
-  // Sets chosen for another share of the work no longer fit it.
-  const sets = chosen && sumOf(chosen) === amount ? chosen : usualSets(station, amount, trainee);
+  const chosen = trainee.stationChoices?.find(({ id }) => id === station)?.sets ?? [];
+  // Sets chosen for another share of the work, or a larger best, no longer fit.
+  const fits = chosen.length > 0 && !setsProblem(station, chosen, amount, trainee);
+  const sets = fits ? chosen : usualSets(station, amount, trainee);
   const unit = measure === 'reps' ? '' : ' m';
   const turn =
     amount < whole ? `You ${amount}${unit}, your partner ${whole - amount}${unit}. ` : '';
   const how = amount > 0 ? howText(station, sets, workSec / whole) : '';
-  return { ownShare: amount / whole, amount, sets, text: (turn + how).trim() };
+  const canChange = division.raceCategory === 'doubles' || takesRests(station);
+  return { ownShare: amount / whole, amount, sets, text: (turn + how).trim(), canChange };
 }

@@ -1,26 +1,24 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
-import { type Division } from '@hyrox/domain/model/plan';
-import { type RaceLink } from '@hyrox/domain/pacing/paceDraft';
+import { type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import { type RaceLink } from '@hyrox/domain/race/pacePlans';
 import { useState } from 'react';
-import { activePlanIn } from '@/store/plan';
-import { useRecords } from '@/store/records';
-import { raceOf } from './usePacePlans';
+import { useShallow } from 'zustand/react/shallow';
 import { useRaceEvent, useUpcomingEvents } from '@/hooks/races/useRaceData';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useRecords } from '@/store/records';
+import { nextRaceIn } from '@/store/trainee';
 
 export interface RaceOption {
   value: string;
   label: string;
   link: RaceLink;
-  /** Known when the athlete has a plan for it. */
-  division?: Division;
+  /** It is the athlete's next race, whose targets the whole app shows. */
+  isNext?: boolean;
+  /** Those that a listed event holds. */
+  categories?: readonly RaceCategory[];
 }
 
 const NO_RACE: RaceOption = { value: 'none', label: 'No race chosen', link: {} };
-
-export interface RaceParams {
-  eventId?: string;
-  enrollmentId?: string;
-}
 
 export interface PacedRace {
   races: RaceOption[];
@@ -28,33 +26,36 @@ export interface PacedRace {
   chooseRace: (value: string) => void;
 }
 
-/** The races that a pace plan can be for: the training plan's, the one it was opened from, and those to come. */
-export function usePacedRace({ eventId, enrollmentId }: RaceParams): PacedRace {
-  const enrollment = useRecords(
-    (records) => records.planEnrollment[enrollmentId ?? ''] ?? activePlanIn(records)?.enrollment,
-  );
+function optionOf({ raceEventId, raceName, raceDate, enrollmentId }: RaceLink): RaceOption {
+  return {
+    value: raceEventId ?? raceDate ?? enrollmentId ?? NO_RACE.value,
+    label: [raceName ?? 'My race', raceDate && dayAndMonth(raceDate)].filter(Boolean).join(' · '),
+    link: { raceEventId, raceName, raceDate, enrollmentId },
+  };
+}
+
+/** The races that a pace plan can be for: the athlete's next, the one it was opened from, those to come, and any that has one. */
+export function usePacedRace(eventId: string | undefined): PacedRace {
+  const today = useCalendarDay();
+  const next = useRecords(useShallow((records) => nextRaceIn(records, today)));
+  const saved = Object.values(useRecords((records) => records.pacePlan));
   const opened = useRaceEvent(eventId).data;
   const upcoming = useUpcomingEvents().data ?? [];
   const [chosen, chooseRace] = useState(eventId);
 
-  const planned: RaceOption | undefined = enrollment && {
-    value: enrollment.raceEventId ?? enrollment.id,
-    label: `${enrollment.raceName ?? 'My race'} · ${dayAndMonth(enrollment.raceDate)}`,
-    link: raceOf(enrollment),
-    division: enrollment.division,
-  };
-  const listed = [...upcoming, ...(opened ? [opened] : [])].map(({ id, name, date }) => ({
-    value: id,
-    label: `${name} · ${dayAndMonth(date)}`,
-    link: { raceEventId: id, raceName: name },
+  const listed = [...upcoming, ...(opened ? [opened] : [])].map((event) => ({
+    ...optionOf({ raceEventId: event.id, raceName: event.name, raceDate: event.date }),
+    categories: event.categories,
   }));
-  // Offline, a linked event's name may be unknown, but its pace plan is still on the device.
-  const linked = eventId
-    ? [{ value: eventId, label: 'This race', link: { raceEventId: eventId } }]
-    : [];
-  const races = [...(planned ? [planned] : []), ...listed, ...linked, NO_RACE].filter(
-    ({ value }, index, all) => all.findIndex((other) => other.value === value) === index,
-  );
-  const race = races.find(({ value }) => value === chosen) ?? planned ?? NO_RACE;
-  return { races, race, chooseRace };
+  const own = next && { ...listed.find(({ value }) => value === next.raceEventId), isNext: true };
+  const races: RaceOption[] = [
+    ...(next ? [{ ...optionOf(next), ...own, link: next }] : []),
+    ...listed,
+    ...saved.filter(({ raceDate = '' }) => raceDate >= today).map(optionOf),
+    // Offline, a linked event's name may be unknown, but its pace plan is still on the device.
+    ...(eventId ? [optionOf({ raceEventId: eventId })] : []),
+    NO_RACE,
+  ].filter(({ value }, index, all) => all.findIndex((other) => other.value === value) === index);
+  const fallback = races.find(({ isNext }) => isNext) ?? NO_RACE;
+  return { races, race: races.find(({ value }) => value === chosen) ?? fallback, chooseRace };
 }

@@ -1,89 +1,97 @@
+import { type RaceField } from '@hyrox/domain/catalog/fieldSplits';
 import { Refusal } from '@hyrox/domain/model/origin';
 import { type PacePlan } from '@hyrox/domain/model/pacePlan';
-import { type Units } from '@hyrox/domain/model/vocabulary';
+import { type RaceCategory, RACE_CATEGORIES, type Units } from '@hyrox/domain/model/vocabulary';
+import { raceTargets } from '@hyrox/domain/race/forecast';
 import {
-  draftFor,
   draftProblem,
-  openingDraft,
   type PaceDraft,
-  pacePlanId,
   possibleField,
-  type RaceField,
-  withSegmentText,
-  withTargetText,
-} from '@hyrox/domain/pacing/paceDraft';
-import { totalSecOf } from '@hyrox/domain/pacing/segments';
+  withFinishSec,
+  withRowSec,
+} from '@hyrox/domain/race/paceDraft';
+import { pacePlanFor, pacePlanId } from '@hyrox/domain/race/pacePlans';
+import { totalSecOf } from '@hyrox/domain/race/segments';
 import { useState } from 'react';
+import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import { currentOrigin } from '@/store/account';
 import { saveRecords, useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast, toastWithUndo } from '@/utils/feedback';
-import { useDivision } from '@/hooks/profile/useDivision';
-import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
-import { useSavedPacePlan } from './usePacePlans';
-import { useProfile } from '@/hooks/profile/useProfile';
-import { type PacedRace, type RaceParams, usePacedRace } from './usePacedRace';
+import { type PacedRace, usePacedRace } from './usePacedRace';
+import { useRaceAhead } from './useRaceAhead';
 
-interface Pacing extends PacedRace {
+interface Pacing extends Omit<PacedRace, 'chooseRace'> {
   /** False until saved pace plans have been read, so that none is replaced unseen. */
   ready: boolean;
   draft: PaceDraft;
+  categories: readonly RaceCategory[];
   saved: PacePlan | undefined;
   changed: boolean;
+  tried: boolean;
   units: Units;
-  setTarget: (text: string) => void;
-  setField: (field: RaceField) => void;
-  setSegment: (index: number, text: string) => void;
+  chooseRace: (value: string) => Promise<void>;
+  setFinish: (sec: number | undefined) => void;
+  setField: (field: RaceField) => Promise<void>;
+  setRow: (row: number, sec: number) => void;
   save: () => Promise<unknown>;
   remove: () => Promise<unknown>;
 }
 
-export function usePacing(params: RaceParams): Pacing {
-  const profile = useProfile();
-  const usualDivision = useDivision();
-  const choice = usePacedRace(params);
-  const { link, division = usualDivision } = choice.race;
-  const saved = useSavedPacePlan(link);
+export function usePacing(eventId: string | undefined): Pacing {
+  const { trainee, division: own, weeks, enrollment } = useRaceAhead();
+  const { races, race, chooseRace } = usePacedRace(eventId);
+  const saved = useRecords((records) => pacePlanFor(Object.values(records.pacePlan), race.link));
   const ready = useRecords((records) => records.historyLoaded);
-  const [edits, setEdits] = useState<{ race: string; draft: PaceDraft }[]>([]);
-  const race = choice.race.value;
-  // A race with no plan of its own takes over the latest edit.
-  const edit = edits.find((each) => each.race === race) ?? (saved ? undefined : edits.at(-1));
-  const edited = edit?.draft;
-  const draft = edited ?? openingDraft(saved, profile, division);
-  useLeaveGuard(edits.length > 0);
+  const [edited, setEdited] = useState<PaceDraft>();
+  const [tried, setTried] = useState(false);
+  useLeaveGuard(edited !== undefined);
 
-  function setEdited(next: PaceDraft | undefined): void {
-    const others = edits.filter((each) => each !== edit);
-    setEdits(next ? [...others, { race, draft: next }] : others);
-  }
+  // The targets of a plan's race feed its simulations, so they keep the plan's category.
+  const categories =
+    race.isNext && enrollment ? [own.raceCategory] : (race.categories ?? RACE_CATEGORIES);
 
-  /** Sharing the time out afresh replaces what was set segment by segment, so it can be taken back. */
-  function reshare(next: PaceDraft): void {
-    if (next.segments !== draft.segments && Object.keys(draft.segmentTexts).length > 0)
-      toastWithUndo('Your own segment times were replaced.', () =>
-        setEdited({ ...draft, targetText: undefined }),
-      );
-    setEdited(next);
+  function opening(): PaceDraft {
+    const usual = categories.includes(own.raceCategory) ? own.raceCategory : categories[0];
+    const { raceCategory = usual ?? 'open', sex = own.sex } = saved ?? {};
+    const division = { ...own, ...possibleField({ raceCategory, sex }, trainee.sex) };
+    const isOwn = race.isNext || raceCategory === own.raceCategory;
+    const aims = {
+      ...trainee,
+      ownTargets: undefined,
+      goalSec: isOwn ? trainee.goalSec : undefined,
+    };
+    return {
+      division,
+      segments: saved?.segments ?? raceTargets(aims, division, weeks),
+      typedSec: {},
+    };
   }
+  const draft = edited ?? opening();
+  const hasOwnRows = Object.keys(draft.typedSec).length > 0;
+
+  const mayDrop = async (): Promise<boolean> =>
+    askToDestroy('Drop your changes?', 'The times that you set have not been saved.', 'Drop');
 
   async function save(): Promise<void> {
+    setTried(true);
     const problem = draftProblem(draft);
     if (problem) throw new Refusal(problem);
     const { userId, now } = currentOrigin();
-    const { raceCategory, sex, segments } = draft;
+    const { division, segments } = draft;
     const record: PacePlan = {
-      ...link,
-      id: saved?.id ?? pacePlanId(link),
+      ...race.link,
+      id: saved?.id ?? pacePlanId(race.link),
       userId,
       updatedAt: now,
       deleted: false,
-      raceCategory,
-      sex,
+      raceCategory: division.raceCategory,
+      sex: division.sex,
       segments,
       targetSec: totalSecOf(segments),
     };
     await saveRecords([{ type: 'pacePlan', record }]);
     setEdited(undefined);
+    setTried(false);
     toast('Pace plan saved');
   }
 
@@ -98,16 +106,35 @@ export function usePacing(params: RaceParams): Pacing {
   }
 
   return {
-    ...choice,
+    races,
+    race,
     ready,
     draft,
+    categories,
     saved,
     changed: edited !== undefined,
-    units: profile.units,
-    setTarget: (text) => reshare(withTargetText(draft, text)),
-    setField: (field) =>
-      reshare(draftFor(possibleField(field, profile.sex), totalSecOf(draft.segments))),
-    setSegment: (index, text) => setEdited(withSegmentText(draft, index, text)),
+    tried,
+    units: trainee.units,
+    chooseRace: async (value) => {
+      if (edited && !(await mayDrop())) return;
+      setEdited(undefined);
+      chooseRace(value);
+    },
+    setFinish: (sec = NaN) => {
+      const next = withFinishSec(draft, sec, trainee);
+      // A question would come between two keystrokes, so this one can be taken back instead.
+      if (hasOwnRows && next.segments !== draft.segments)
+        toastWithUndo('Your own segment times were replaced.', () =>
+          setEdited({ ...draft, refusedSec: undefined }),
+        );
+      setEdited(next);
+    },
+    setField: async (field) => {
+      if (hasOwnRows && !(await mayDrop())) return;
+      const division = { ...own, ...possibleField(field, trainee.sex) };
+      setEdited(withFinishSec({ ...draft, division }, totalSecOf(draft.segments), trainee));
+    },
+    setRow: (row, sec) => setEdited(withRowSec(draft, row, sec)),
     save: () => attempt(save),
     remove: () => attempt(remove),
   };

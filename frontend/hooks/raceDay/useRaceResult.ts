@@ -1,87 +1,115 @@
-import { afterRace, meetsGoal, raceLog, readSplitsSec } from '@hyrox/domain/learning/raceResult';
-import { type PlanEnrollment } from '@hyrox/domain/model/plan';
-import { readFinishSec } from '@hyrox/domain/pacing/finishTime';
-import { useRef, useState } from 'react';
-import { currentOrigin } from '@/store/account';
-import { editProfile } from '@/store/profile';
-import { useRecords } from '@/store/records';
-import { currentDay } from '@/utils/currentDay';
-import { attempt, toast } from '@/utils/feedback';
-import { useLearning } from './useLearning';
-import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
+import { Refusal } from '@hyrox/domain/model/origin';
+import { resultProblem } from '@hyrox/domain/race/result';
+import { readResultTable } from '@hyrox/domain/race/resultTable';
+import { countOf } from '@hyrox/domain/text/words';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { useSessionActions } from '@/hooks/session/useSessionActions';
+import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
+import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
+import {
+  correctResult,
+  savePastResult,
+  saveSessionResult,
+  setUndatedResult,
+} from '@/store/raceResults';
+import { askToDestroy, attempt, toast } from '@/utils/feedback';
+import {
+  type ResultForm,
+  type ResultParams,
+  type ResultSubject,
+  useResultSubject,
+} from './useResultSubject';
 
-interface ResultForm {
-  finishText: string;
-  splitTexts: string[];
-  notes: string;
-}
-
-const BLANK: ResultForm = { finishText: '', splitTexts: [], notes: '' };
-
-interface RaceResultState {
-  /** Undefined when the link names no race of the athlete's. */
-  enrollment: PlanEnrollment | undefined;
-  /** The result that this race already has. */
-  logId: string | undefined;
+interface RaceResultScreen extends ResultSubject {
   form: ResultForm;
+  today: string;
+  /** It is a plan's race, which sets its name, day and division. */
+  isPlanned: boolean;
   change: (fields: Partial<ResultForm>) => void;
+  pasted: { text: string; reading?: string; problem?: string };
+  paste: (text: string) => void;
   tried: boolean;
-  saving: boolean;
-  save: () => Promise<void>;
+  dayProblem?: string;
+  save: () => Promise<unknown>;
+  remove?: () => Promise<unknown>;
 }
 
-export function useRaceResult(sessionId: string): RaceResultState {
-  const session = useRecords((records) => records.planSession[sessionId]);
-  const enrollment = useRecords((records) =>
-    session?.kind === 'race' ? records.planEnrollment[session.enrollmentId] : undefined,
-  );
-  const logId = useRecords(
-    (records) => records.logs.find((log) => log.sessionId === sessionId)?.id,
-  );
-  const { markDone } = useSessionActions();
+export function useRaceResult(params: ResultParams): RaceResultScreen {
+  const subject = useResultSubject(params);
+  const { session, log, opening } = subject;
   const profile = useProfile();
-  const learnFrom = useLearning();
-  const [form, setForm] = useState(BLANK);
+  const today = useCalendarDay();
+  const [edited, setEdited] = useState<ResultForm>();
+  const [pasted, setPasted] = useState<RaceResultScreen['pasted']>({ text: '' });
   const [tried, setTried] = useState(false);
-  const [saving, setSaving] = useState(false);
-  // A second tap can come before the button is drawn as busy.
-  const underWay = useRef(false);
-  const leave = useLeaveGuard(form !== BLANK && !saving && !logId);
+  const form = edited ?? opening;
+  const leave = useLeaveGuard(edited !== undefined);
+  const change = (fields: Partial<ResultForm>): void => setEdited({ ...form, ...fields });
 
-  async function store(finishSec: number): Promise<void> {
-    if (!session || !enrollment) return;
-    const entry = { finishSec, splitsSec: readSplitsSec(form.splitTexts), notes: form.notes };
-    const goalMet = meetsGoal(profile, finishSec, enrollment.division);
-    const log = {
-      ...raceLog(entry, session, enrollment, currentDay(), currentOrigin()),
-      metGoalSec: goalMet ? profile.goalSec : undefined,
-    };
-    await editProfile((own) => afterRace(own, entry, enrollment.division));
-    const wrappedUp = await markDone(sessionId, log);
-    toast(goalMet ? 'Result saved. You met your goal, so it is cleared.' : 'Result saved.');
-    if (!wrappedUp) leave();
-    await learnFrom(log);
+  const hasUndated = profile.lastRaceSec !== undefined || profile.lastRaceSplitsSec !== undefined;
+  const isCorrectingUndated = hasUndated && params.undated !== undefined;
+  function problemWithDay(): string | undefined {
+    if (form.day) return form.day > today ? 'That day is still to come.' : undefined;
+    if (form.division.raceCategory === 'relay') return 'Give the day of a relay.';
+    return hasUndated && !isCorrectingUndated
+      ? 'Give its day, to tell it from your other race.'
+      : undefined;
+  }
+
+  function paste(text: string): void {
+    const read = readResultTable(text);
+    if (!read)
+      return setPasted({
+        text,
+        problem: text.trim() && 'No splits found. Copy the rows with their names and times.',
+      });
+    const { finishSec = form.finishSec, splitsSec = form.splitsSec } = read;
+    change({ finishSec, splitsSec });
+    const found = countOf(splitsSec.filter(Boolean).length, 'split');
+    setPasted({
+      text,
+      reading: `Read ${found}${read.finishSec ? ' and the finish time' : ''}. Check them below.`,
+    });
   }
 
   async function save(): Promise<void> {
     setTried(true);
-    const finishSec = readFinishSec(form.finishText);
-    if (!finishSec || underWay.current) return;
-    underWay.current = true;
-    setSaving(true);
-    underWay.current = await attempt(() => store(finishSec));
-    setSaving(underWay.current);
+    const { day, finishSec = NaN } = form;
+    const result = { ...form, finishSec, title: form.title.trim() || 'Race' };
+    const problem = resultProblem(result) ?? problemWithDay();
+    if (problem) throw new Refusal(problem);
+    if (!day) await setUndatedResult(result);
+    else if (log) await correctResult(log.id, { ...result, day });
+    else if (session) {
+      const id = await saveSessionResult(session.id, { ...result, day });
+      return leave(() => router.replace(`/debrief/${id}`));
+    } else {
+      await savePastResult({ ...result, day });
+      if (isCorrectingUndated) await setUndatedResult(undefined);
+    }
+    toast('Result saved');
+    leave();
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await askToDestroy('Remove this race?', 'Your forecast will stop using it.', 'Remove')))
+      return;
+    await setUndatedResult(undefined);
+    leave();
   }
 
   return {
-    enrollment,
-    logId: saving ? undefined : logId,
+    ...subject,
     form,
-    change: (fields) => setForm({ ...form, ...fields }),
+    today,
+    isPlanned: session !== undefined || log?.sessionId !== undefined,
+    change,
+    pasted,
+    paste,
     tried,
-    saving,
-    save,
+    dayProblem: tried ? problemWithDay() : undefined,
+    save: () => attempt(save),
+    remove: isCorrectingUndated ? () => attempt(remove) : undefined,
   };
 }

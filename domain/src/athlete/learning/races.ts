@@ -23,7 +23,10 @@ export interface PastRace {
   field?: RaceField;
   finishSec: number;
   parts: RaceParts;
+  /** The parts that the result names, odd laps made usual. */
+  given: Partial<RaceParts>;
   hasSplits: boolean;
+  logId?: string;
 }
 
 /** A lap this much shorter or longer than the typical one comes from the venue's layout or a penalty. */
@@ -67,7 +70,7 @@ export function partsOfResult(
   return finishSec ? scaledTo(parts, finishSec) : parts;
 }
 
-interface Result extends Pick<PastRace, 'day' | 'field'> {
+interface Result extends Pick<PastRace, 'day' | 'field' | 'logId'> {
   finishSec?: number;
   splitsSec?: Splits;
 }
@@ -89,15 +92,18 @@ export function pastRaces(answers: Answers, history: readonly LogSummary[]): Pas
   const logged = history
     .filter(({ kind, asPlanned }) => kind === 'race' && !asPlanned)
     .map((log) => ({
+      logId: log.id,
       day: log.localDate,
       field: fieldOfLog(log, answers),
       finishSec: finishSecOf(log) ?? log.activeSec,
       splitsSec: log.evidence?.raceSplitsSec,
     }));
-  return [answered, ...logged].flatMap(({ day, field, finishSec, splitsSec = [] }) => {
-    if (field?.raceCategory === 'relay') return [];
-    const parts = partsOfResult(field ?? openDivision(answers.sex), finishSec, splitsSec);
+  return [answered, ...logged].flatMap(({ finishSec, splitsSec = [], ...race }) => {
+    if (race.field?.raceCategory === 'relay') return [];
+    const parts = partsOfResult(race.field ?? openDivision(answers.sex), finishSec, splitsSec);
     if (!parts) return [];
-    return { day, field, parts, finishSec: finishOf(parts), hasSplits: splitsSec.some(Boolean) };
+    const given = knownParts(splitsSec, finishSec);
+    const hasSplits = splitsSec.some(Boolean);
+    return { ...race, parts, given, hasSplits, finishSec: Math.round(finishOf(parts)) };
   });
 }

@@ -1,8 +1,7 @@
 import { paceText } from '@hyrox/domain/athlete/units';
 import { type Segment } from '@hyrox/domain/model/pacePlan';
 import { type Units } from '@hyrox/domain/model/vocabulary';
-import { sumOf } from '@hyrox/domain/pacing/fieldSplits';
-import { totalSecOf } from '@hyrox/domain/pacing/segments';
+import { roxzoneSecIn, totalSecOf } from '@hyrox/domain/race/segments';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +15,7 @@ export function PaceTotals({
   units: Units;
 }): ReactElement {
   const runs = segments.filter(({ kind }) => kind === 'run');
-  const roxzoneSec = sumOf(segments.map(({ transitionSec }) => transitionSec));
+  const roxzoneSec = roxzoneSecIn(segments);
   const stationsSec = totalSecOf(segments) - totalSecOf(runs) - roxzoneSec;
   return (
     <Card dense>

@@ -1,5 +1,6 @@
+import { type RaceField } from '@hyrox/domain/catalog/fieldSplits';
 import { type RaceCategory } from '@hyrox/domain/model/vocabulary';
-import { type RaceField, sexesIn } from '@hyrox/domain/pacing/paceDraft';
+import { sexesIn } from '@hyrox/domain/race/paceDraft';
 import { type ReactElement } from 'react';
 import { optionsOf } from '@/components/ui/options';
 import { Segments } from '@/components/ui/Segments';

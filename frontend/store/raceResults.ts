@@ -1,0 +1,75 @@
+import { type RaceField } from '@hyrox/domain/catalog/fieldSplits';
+import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { type Segment } from '@hyrox/domain/model/pacePlan';
+import { forecast, raceTargets, trainingWeeks } from '@hyrox/domain/race/forecast';
+import { type RaceResult } from '@hyrox/domain/race/result';
+import { type RaceEntry, raceLog } from '@hyrox/domain/workout/raceLog';
+import { currentOrigin } from './account';
+import { type FoundSession, keepSession } from './plan';
+import { editProfile } from './profile';
+import { loadLogs, saveRecords, useRecords } from './records';
+import { traineeIn } from './trainee';
+
+type DatedResult = RaceResult & Pick<RaceEntry, 'title' | 'day' | 'division' | 'notes'>;
+
+/** What the race card said on the day. A tune-up is held against the athlete's form then. */
+function targetsOn(
+  { plan: { enrollment } }: FoundSession,
+  result: DatedResult,
+): Segment[] | undefined {
+  const records = useRecords.getState();
+  const trainee = records.profile && traineeIn(records, records.profile, result.day);
+  if (!trainee) return undefined;
+  if (result.day === enrollment.raceDate)
+    return raceTargets(trainee, result.division, trainingWeeks(trainee, enrollment));
+  const unaimed = { ...trainee, goalSec: undefined, ownTargets: undefined };
+  return forecast(unaimed, result.division, 0).goalSegments;
+}
+
+async function save(record: WorkoutLog): Promise<string> {
+  await saveRecords([{ type: 'workoutLog', record }]);
+  return record.id;
+}
+
+// One id a race, so that a result entered twice, or on two devices, counts once.
+
+export async function saveSessionResult(sessionId: string, result: DatedResult): Promise<string> {
+  const found = await keepSession(sessionId);
+  const { enrollmentId, workoutId } = found?.session ?? {};
+  const links = { sessionId, enrollmentId, workoutId, targets: found && targetsOn(found, result) };
+  return save(raceLog({ ...result, ...links, id: `${sessionId}-result` }, currentOrigin()));
+}
+
+export function savePastResult(result: DatedResult): Promise<string> {
+  const held = useRecords
+    .getState()
+    .logs.find(
+      ({ kind, localDate, division }) =>
+        kind === 'race' &&
+        localDate === result.day &&
+        (division ?? result.division).raceCategory === result.division.raceCategory,
+    );
+  if (held) return correctResult(held.id, result);
+  const id = `race-${result.day}-${result.division.raceCategory}`;
+  return save(raceLog({ ...result, id }, currentOrigin()));
+}
+
+export async function correctResult(id: string, result: DatedResult): Promise<string> {
+  const [held] = await loadLogs([id]);
+  const { sessionId, enrollmentId, workoutId, targets } = held ?? {};
+  const links = { id, sessionId, enrollmentId, workoutId, targets };
+  return save({ ...held, ...raceLog({ ...result, ...links }, currentOrigin()) });
+}
+
+/** A race whose day is not given stays among the profile's answers. Undefined removes it. */
+export function setUndatedResult(
+  result: (RaceResult & { division: RaceField }) | undefined,
+): Promise<void> {
+  const { finishSec, splitsSec, division } = result ?? {};
+  return editProfile((own) => ({
+    ...own,
+    lastRaceSec: finishSec,
+    lastRaceSplitsSec: splitsSec?.some(Boolean) ? splitsSec : undefined,
+    lastRaceDivision: division && { raceCategory: division.raceCategory, sex: division.sex },
+  }));
+}
