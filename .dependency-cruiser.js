@@ -7,10 +7,30 @@ const never = (name, from, to) => ({
   to,
 });
 
+/** Each imports only those before it, so no cycle can run between folders. */
+const DOMAIN_FOLDERS = [
+  ...['model', 'calendar', 'text', 'catalog', 'figures', 'log', 'athlete', 'race', 'workout'],
+  ...['generator', 'program', 'plan', 'timer', 'progress', 'files', 'sync'],
+];
+
+const inDomain = (folders) => `^domain/src/(${folders.join('|')})/`;
+
+const folderOrder = DOMAIN_FOLDERS.map((folder, index) =>
+  never(`${folder}-imports-only-earlier-folders`, inDomain([folder]), {
+    path: '^domain/src/',
+    pathNot: inDomain(DOMAIN_FOLDERS.slice(0, index + 1)),
+  }),
+);
+
 export default {
   forbidden: [
     never('no-cycles', '', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
-    never('domain-is-pure', '^domain/', { pathNot: '^domain/|node_modules/(zod|date-fns)/' }),
+    ...folderOrder,
+    never('every-domain-folder-has-a-place', `^(?!${inDomain(DOMAIN_FOLDERS)})domain/src/`, {}),
+    never('domain-is-pure', '^domain/src/(?!files/)', {
+      pathNot: '^domain/|node_modules/(zod|date-fns)/',
+    }),
+    never('files-need-no-platform', '^domain/src/files/', { dependencyTypes: ['core'] }),
     never('frontend-shares-only-domain', '^frontend/', { path: '^backend/' }),
     never('backend-shares-only-domain', '^backend/', { path: '^frontend/' }),
     never('screens-go-through-hooks', '^frontend/(app|components)/', {

@@ -1,5 +1,5 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
-import { type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import { RACE_CATEGORIES, type RaceCategory } from '@hyrox/domain/model/vocabulary';
 import { type RaceLink } from '@hyrox/domain/race/pacePlans';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -45,7 +45,7 @@ export function usePacedRace(eventId: string | undefined): PacedRace {
 
   const listed = [...upcoming, ...(opened ? [opened] : [])].map((event) => ({
     ...optionOf({ raceEventId: event.id, raceName: event.name, raceDate: event.date }),
-    categories: event.categories,
+    categories: RACE_CATEGORIES.filter((category) => event.categories.includes(category)),
   }));
   const own = next && { ...listed.find(({ value }) => value === next.raceEventId), isNext: true };
   const races: RaceOption[] = [
