@@ -3,7 +3,7 @@ import { type StationId } from '@hyrox/domain/model/vocabulary';
 import { roxzoneText } from '@hyrox/domain/race/raceCard';
 import { clockText } from '@hyrox/domain/text/time';
 import { raceLoadText, raceWorkText } from '@hyrox/domain/workout/guidance';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { RaceCardRows } from '@/components/raceDay/RaceCardRows';
 import { RaceChecklist } from '@/components/raceDay/RaceChecklist';
@@ -28,8 +28,9 @@ const PAGES = [
 ];
 
 export default function RaceWeekScreen(): ReactElement {
-  const week = useRaceWeek();
-  const { title, card, warmUp, trainee, division, raceDate, enrollment } = week;
+  const week = useRaceWeek(useLocalSearchParams<{ sessionId?: string }>().sessionId);
+  const { race, day, card, warmUp, notes } = week;
+  const { title, trainee, division } = race;
   const [page, setPage] = useState('card');
   const [changing, setChanging] = useState<StationId>();
   const workOf = (station: StationId): string =>
@@ -40,14 +41,17 @@ export default function RaceWeekScreen(): ReactElement {
         back
         label="Race week"
         title={title}
-        subtitle={raceDate && fullDay(raceDate)}
+        subtitle={day && fullDay(day)}
         actions={
           <IconButton label="Share the race card" icon="share-outline" onPress={week.share} />
         }
       />
-      {enrollment && raceDate ? (
-        <Segments label="Page" options={PAGES} value={page} onChange={setPage} />
-      ) : null}
+      <Segments
+        label="Page"
+        options={notes ? PAGES : PAGES.slice(0, -1)}
+        value={page}
+        onChange={setPage}
+      />
       {page === 'card' && (
         <>
           <Card surface="now" className="items-center gap-1">
@@ -64,16 +68,18 @@ export default function RaceWeekScreen(): ReactElement {
             <RaceCardRows rows={card.rows} workOf={workOf} onChange={setChanging} />
           </Section>
           <Text variant="small">{roxzoneText(card.roxzoneSec)} Sled loads include the sled.</Text>
-          <Button
-            variant="secondary"
-            label="Change the targets"
-            onPress={() => router.push('/pacing')}
-          />
+          {!race.isTuneUp && (
+            <Button
+              variant="secondary"
+              label="Change the targets"
+              onPress={() => router.push('/pacing')}
+            />
+          )}
         </>
       )}
       {page === 'morning' && (
         <>
-          <RaceMorning waveMinute={enrollment?.waveMinute} onChange={week.setWave} />
+          <RaceMorning waveMinute={notes?.waveMinute} onChange={notes && week.setWave} />
           {warmUp.length > 0 && (
             <>
               <BlockList blocks={warmUp} trainee={trainee} division={division} />
@@ -83,14 +89,12 @@ export default function RaceWeekScreen(): ReactElement {
         </>
       )}
       {page === 'checklist' && (
-        <RaceChecklist
-          tickedIds={enrollment?.checklist?.map(({ id }) => id) ?? []}
-          onToggle={week.toggleChecked}
-        />
+        <RaceChecklist tickedIds={notes?.tickedIds ?? []} onToggle={week.toggleChecked} />
       )}
       {changing && (
         <StationSheet
           station={changing}
+          race={race}
           workSec={card.rows.find(({ part }) => part === changing)?.workSec ?? 0}
           onClose={() => setChanging(undefined)}
         />

@@ -1,7 +1,8 @@
 import { type RaceField } from '@hyrox/domain/catalog/fieldSplits';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type Segment } from '@hyrox/domain/model/pacePlan';
-import { forecast, raceTargets, trainingWeeks } from '@hyrox/domain/race/forecast';
+import { raceTargets } from '@hyrox/domain/race/forecast';
+import { plannedRace } from '@hyrox/domain/race/plannedRace';
 import { type RaceResult } from '@hyrox/domain/race/result';
 import { type RaceEntry, raceLog } from '@hyrox/domain/workout/raceLog';
 import { currentOrigin } from './account';
@@ -12,18 +13,11 @@ import { traineeIn } from './trainee';
 
 type DatedResult = RaceResult & Pick<RaceEntry, 'title' | 'day' | 'division' | 'notes'>;
 
-/** What the race card said on the day. A tune-up is held against the athlete's form then. */
-function targetsOn(
-  { plan: { enrollment } }: FoundSession,
-  result: DatedResult,
-): Segment[] | undefined {
-  const records = useRecords.getState();
-  const trainee = records.profile && traineeIn(records, records.profile, result.day);
-  if (!trainee) return undefined;
-  if (result.day === enrollment.raceDate)
-    return raceTargets(trainee, result.division, trainingWeeks(trainee, enrollment));
-  const unaimed = { ...trainee, goalSec: undefined, ownTargets: undefined };
-  return forecast(unaimed, result.division, 0).goalSegments;
+/** What the race card said on the day. */
+function targetsOn(day: string, { plan: { enrollment, inputs } }: FoundSession): Segment[] {
+  const then = traineeIn(useRecords.getState(), inputs.profile, day);
+  const { trainee, division, weeks } = plannedRace(enrollment, day, then);
+  return raceTargets(trainee, division, weeks);
 }
 
 async function save(record: WorkoutLog): Promise<string> {
@@ -36,7 +30,12 @@ async function save(record: WorkoutLog): Promise<string> {
 export async function saveSessionResult(sessionId: string, result: DatedResult): Promise<string> {
   const found = await keepSession(sessionId);
   const { enrollmentId, workoutId } = found?.session ?? {};
-  const links = { sessionId, enrollmentId, workoutId, targets: found && targetsOn(found, result) };
+  const links = {
+    sessionId,
+    enrollmentId,
+    workoutId,
+    targets: found && targetsOn(result.day, found),
+  };
   return save(raceLog({ ...result, ...links, id: `${sessionId}-result` }, currentOrigin()));
 }
 

@@ -20,7 +20,6 @@ export interface Trainee
         | 'quiet'
         | 'goalSec'
         | 'goalAnsweredOn'
-        | 'timeFactors'
         | 'weakSpots'
         | 'partner'
         | 'stationChoices'

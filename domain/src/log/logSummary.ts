@@ -94,7 +94,3 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     evidence: evidenceOf(log),
   };
 }
-
-export function hasSplits(log: LogSummary): boolean {
-  return Object.keys(log.secByCategory).length > 0;
-}

@@ -132,8 +132,6 @@ export const profileSchema = z.object({
   ownExercises: z.array(ownExerciseSchema).max(MAX_OWN_EXERCISES).optional(),
   /** A race whose day the athlete did not give. One with a day is a log. */
   lastRaceSec: z.int().positive().optional(),
-  /** Learned from splits: this athlete's time for an exercise, as a multiple of the level's usual time. */
-  timeFactors: z.record(idSchema, z.number().positive()).default({}),
   /** A finish time to train for. */
   goalSec: z.int().positive().optional(),
   /** A race from this day on that meets the goal ends it. */
@@ -142,15 +140,6 @@ export const profileSchema = z.object({
   lastRaceSplitsSec: z.array(z.int().positive().nullable()).length(16).optional(),
   lastRaceDivision: z
     .object({ raceCategory: z.enum(RACE_CATEGORIES), sex: z.enum(TEAM_SEXES) })
-    .optional(),
-  /** The 5 km time that a logged run points to, until the athlete accepts or declines its paces. */
-  paceOffer: z
-    .object({
-      logId: idSchema,
-      fiveKmSec: z.int().positive(),
-      distanceM: z.int().positive(),
-      elapsedSec: z.int().positive(),
-    })
     .optional(),
   targetRace: z
     .object({

@@ -1,5 +1,5 @@
 import { Refusal } from '../model/origin';
-import { clockText, parseClock } from '../text/time';
+import { clockText } from '../text/time';
 
 /** Wider than any real race: the fastest relays take about 45 minutes. */
 export const FINISH_SEC = { min: 40 * 60, max: 5 * 60 * 60 } as const;
@@ -15,10 +15,4 @@ export function finishProblem(sec: number | undefined): string | undefined {
 
 export function checkFinishSec(finishSec: number): void {
   if (finishProblem(finishSec)) throw new Refusal(FINISH_PROBLEM);
-}
-
-export { FINISH_PROBLEM };
-export function readFinishSec(text: string): number | undefined {
-  const sec = parseClock(text, USUAL_FINISH_SEC);
-  return finishProblem(sec) ? undefined : sec;
 }

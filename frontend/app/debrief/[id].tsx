@@ -5,10 +5,10 @@ import { fadeText, signedText } from '@hyrox/domain/race/review';
 import { clockText } from '@hyrox/domain/text/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
+import { RaceVerdicts } from '@/components/raceDay/RaceVerdicts';
 import { ReviewPicture } from '@/components/raceDay/ReviewPicture';
 import { TimeBars } from '@/components/raceDay/TimeBars';
 import { BelowFold } from '@/components/ui/BelowFold';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,7 +32,7 @@ export default function DebriefScreen(): ReactElement {
       </Screen>
     );
 
-  const { log, timeSec, review, verdicts, answer, forecast, endedPlanId } = view;
+  const { log, timeSec, review, answer, forecast } = view;
   const isRace = log.kind === 'race';
   const losses = review.losses.slice(0, LOSSES_SHOWN).map(({ part, sec }) => ({
     label: partLabel(part),
@@ -41,9 +41,8 @@ export default function DebriefScreen(): ReactElement {
     tone: 'warning' as const,
   }));
   const edit = (): void => router.push(isRace ? `/race-result?logId=${log.id}` : `/log/${log.id}`);
-  const wrapUp = (): void => router.replace({ pathname: '/wrap-up', params: { id: endedPlanId } });
   return (
-    <Screen dock={endedPlanId ? <Button label="See your wrap-up" onPress={wrapUp} /> : undefined}>
+    <Screen>
       <Header
         back
         label="Debrief"
@@ -56,11 +55,7 @@ export default function DebriefScreen(): ReactElement {
           {clockText(timeSec)}
         </Text>
         <Text variant="caption">{isRace ? 'Finish time' : 'Session time'}</Text>
-        {verdicts.map((line) => (
-          <Text key={line} variant="smallStrong" className="text-center">
-            {line}
-          </Text>
-        ))}
+        <RaceVerdicts logId={log.id} />
       </Card>
       {review.rows.length === 0 ? (
         <Notice

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 
 interface Props {
   waveMinute: number | undefined;
-  onChange: (minute: number | undefined) => unknown;
+  onChange?: (minute: number | undefined) => unknown;
 }
 
 const UNKNOWN = 'unknown';
@@ -29,12 +29,14 @@ export function RaceMorning({ waveMinute, onChange }: Props): ReactElement {
   }
   return (
     <>
-      <Select
-        label="Your wave time"
-        options={WAVE_OPTIONS}
-        value={String(waveMinute ?? UNKNOWN)}
-        onChange={(value) => onChange(value === UNKNOWN ? undefined : Number(value))}
-      />
+      {onChange && (
+        <Select
+          label="Your wave time"
+          options={WAVE_OPTIONS}
+          value={String(waveMinute ?? UNKNOWN)}
+          onChange={(value) => onChange(value === UNKNOWN ? undefined : Number(value))}
+        />
+      )}
       <Card>
         {RACE_MORNING.map(({ minutesBefore, title, detail }) => (
           <View key={title} accessible className="gap-0.5">

@@ -55,7 +55,6 @@ function profileOf(
     trips: [],
     defaultDurationMin,
     units: 'metric',
-    timeFactors: {},
     targetRace: raceDate ? { date: raceDate, eventId, raceCategory } : undefined,
     sparedJoints: [],
     excludedExerciseIds: [],

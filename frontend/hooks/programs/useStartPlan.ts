@@ -1,7 +1,6 @@
 import { fiveKmProblem } from '@hyrox/domain/athlete/profileForm';
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
-import { withFiveKmSec } from '@hyrox/domain/learning/paceOffer';
 import { type Outcome, outcomeOf, Refusal } from '@hyrox/domain/model/origin';
 import { type Division } from '@hyrox/domain/model/plan';
 import { type Profile } from '@hyrox/domain/model/profile';
@@ -72,8 +71,7 @@ function errorsIn(form: PlanForm, template: ProgramTemplate, today: string): Err
 }
 
 function traineeOf(profile: Profile, { fiveKmSec, weekdayKits }: PlanForm): Profile {
-  const paced =
-    !fiveKmSec || fiveKmSec === profile.fiveKmSec ? profile : withFiveKmSec(profile, fiveKmSec);
+  const paced = !fiveKmSec || fiveKmSec === profile.fiveKmSec ? profile : { ...profile, fiveKmSec };
   return { ...paced, weekdayKits };
 }
 

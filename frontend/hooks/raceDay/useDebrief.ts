@@ -1,14 +1,7 @@
-import { pastRaces } from '@hyrox/domain/athlete/learning/races';
 import { finishSecOf } from '@hyrox/domain/log/logSummary';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type Forecast, forecast, weakSpots } from '@hyrox/domain/race/forecast';
-import {
-  answerText,
-  raceVerdicts,
-  type Review,
-  reviewOf,
-  targetsOf,
-} from '@hyrox/domain/race/review';
+import { answerText, type Review, reviewOf, targetsOf } from '@hyrox/domain/race/review';
 import { useMemo } from 'react';
 import { useWholeLogs } from '@/hooks/progress/useWholeLogs';
 import { useRecords } from '@/store/records';
@@ -19,12 +12,8 @@ interface DebriefView {
   /** A race's result, or a simulation's time. */
   timeSec: number;
   review: Review;
-  /** Against the goal, the personal best and the last race. */
-  verdicts: string[];
   answer: string;
   forecast: Forecast;
-  /** The plan that this race ended. */
-  endedPlanId?: string;
 }
 
 /** Undefined while the log is read, and a message when it cannot be. */
@@ -44,21 +33,17 @@ export function useDebrief(logId: string): DebriefView | string | undefined {
     [rehearsals],
   );
   const { logs: [log, last] = [], error } = useWholeLogs(compared);
-  const raced = useRecords((records) => records.planEnrollment[log?.enrollmentId ?? '']);
   if (error) return error;
   if (!log)
     return historyLoaded && compared.length === 0
       ? 'This race or simulation is not in your history.'
       : undefined;
 
-  const earlier = pastRaces(trainee, rehearsals.slice(1).reverse());
   return {
     log,
     timeSec: finishSecOf(log) ?? log.activeSec,
     review: reviewOf(log, targetsOf(log, division), last),
-    verdicts: raceVerdicts(log, earlier),
     answer: answerText(weakSpots(trainee, division), !!enrollment, !!trainee.weakSpots?.length),
     forecast: forecast(trainee, division, weeks),
-    endedPlanId: log.kind === 'race' && raced?.raceDate === log.localDate ? raced?.id : undefined,
   };
 }

@@ -5,6 +5,7 @@ import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useProfile } from '@/hooks/profile/useProfile';
+import { afterSessionLogged } from '@/hooks/session/sessionActions';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import {
@@ -83,7 +84,9 @@ export function useRaceResult(params: ResultParams): RaceResultScreen {
     else if (log) await correctResult(log.id, { ...result, day });
     else if (session) {
       const id = await saveSessionResult(session.id, { ...result, day });
-      return leave(() => router.replace(`/debrief/${id}`));
+      leave();
+      if (!afterSessionLogged(session.id)) router.push(`/debrief/${id}`);
+      return;
     } else {
       await savePastResult({ ...result, day });
       if (isCorrectingUndated) await setUndatedResult(undefined);

@@ -3,9 +3,9 @@ import { finishSecOf, type LogSummary } from '@hyrox/domain/log/logSummary';
 import { type Division, type PlanSession } from '@hyrox/domain/model/plan';
 import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { NO_SPLITS } from '@hyrox/domain/race/result';
-import { useShallow } from 'zustand/react/shallow';
+import { plannedRace } from '@hyrox/domain/race/plannedRace';
+import { usePlanSession } from '@/hooks/plan/usePlanSession';
 import { useProfile } from '@/hooks/profile/useProfile';
-import { sessionIn } from '@/store/plan';
 import { useRecords } from '@/store/records';
 
 /** Which race the screen is for. With none of these, it adds one. */
@@ -61,9 +61,7 @@ export function useResultSubject(params: ResultParams): ResultSubject {
   const log = useRecords(({ logs }) =>
     logs.find((each) => each.id === logId || (sessionId && each.sessionId === sessionId)),
   );
-  const found = useRecords(
-    useShallow((records) => sessionIn(records, sessionId ?? log?.sessionId ?? '')),
-  );
+  const found = usePlanSession(sessionId ?? log?.sessionId);
   const blank: ResultForm = {
     title: '',
     day: undefined,
@@ -85,13 +83,7 @@ export function useResultSubject(params: ResultParams): ResultSubject {
   if (found?.session.kind === 'race') {
     const { session, plan } = found;
     const day = session.scheduledDate;
-    const tuneUp = plan.enrollment.tuneUps?.find(({ date }) => date === day);
-    const own = plan.enrollment.division;
-    const isOwn = !tuneUp || tuneUp.raceCategory === own.raceCategory;
-    const division = isOwn ? own : { ...blank.division, raceCategory: tuneUp.raceCategory };
-    const title = tuneUp
-      ? (tuneUp.name ?? 'Tune-up race')
-      : (plan.enrollment.raceName ?? 'Race day');
+    const { title, division } = plannedRace(plan.enrollment, day, plan.inputs.trainee);
     return { session, opening: { ...blank, title, day, division } };
   }
   if (sessionId ?? logId) return { opening: blank, missing: true };

@@ -2,6 +2,7 @@ import { STATION_STANDARDS } from '@hyrox/domain/catalog/raceStandards';
 import { MAX_REPS } from '@hyrox/domain/model/limits';
 import { type StationChoice } from '@hyrox/domain/model/profile';
 import { type StationId } from '@hyrox/domain/model/vocabulary';
+import { type PlannedRace } from '@hyrox/domain/race/plannedRace';
 import {
   readSets,
   setsProblem,
@@ -13,10 +14,10 @@ import {
 import { useState } from 'react';
 import { editProfile } from '@/store/profile';
 import { attempt } from '@/utils/feedback';
-import { useRaceAhead } from './useRaceAhead';
 
 export interface StationChoiceProps {
   station: StationId;
+  race: PlannedRace;
   workSec: number;
   onClose: () => void;
 }
@@ -35,10 +36,11 @@ interface StationChoiceForm {
 
 export function useStationChoice({
   station,
+  race,
   workSec,
   onClose,
 }: StationChoiceProps): StationChoiceForm {
-  const { trainee, division } = useRaceAhead();
+  const { trainee, division } = race;
   const held = trainee.stationChoices?.find(({ id }) => id === station);
   const [ownShare, setOwnShare] = useState(held?.ownShare);
   const [setsText, setSetsText] = useState(held?.sets?.join('-') ?? '');
