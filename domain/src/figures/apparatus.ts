@@ -97,7 +97,7 @@ export const pulledSled: Piece = ({ arms }) => [
 
 /** The rope of the race's sled, whose slack trails to the floor. */
 export const ropeSlack: Piece = ({ arms }) => [
-  line('machine', arms[1].end, arms[0].end, [6, 22], [-6, 2], [-34, RAIL_Y]),
+  line('machine', arms[1].end, arms[0].end, [arms[0].end[0] - 6, 8], [arms[0].end[0] - 20, RAIL_Y]),
 ];
 
 /** From the front, a skipping rope that is overhead while the feet are down and passes under them in the air. */

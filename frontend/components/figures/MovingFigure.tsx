@@ -5,7 +5,8 @@ import { useReducedMotion } from '@/hooks/figures/useReducedMotion';
 import { Frame } from './Frame';
 import { Loop } from './Loop';
 
-const FRAMES_PER_SEC = 60;
+/** A small figure moves little from frame to frame, and a list holds many, so it has half the frames. */
+const framesPerSecAt = (size: number): number => (size < 70 ? 30 : 60);
 /** Of the tile's side, for each of the two poses that stand in for motion. */
 const SIDE_BY_SIDE_SHARE = 0.8;
 
@@ -17,11 +18,12 @@ interface Props {
 /** Every frame is worked out once, so that playing one only swaps a few paths. */
 export function MovingFigure({ movement, size }: Props): ReactElement {
   const reduced = useReducedMotion();
+  const framesPerSec = framesPerSecAt(size);
   const drawing = useMemo(
-    () => (reduced ? drawStartAndEnd(movement) : drawMotion(movement, FRAMES_PER_SEC)),
-    [movement, reduced],
+    () => (reduced ? drawStartAndEnd(movement) : drawMotion(movement, framesPerSec)),
+    [framesPerSec, movement, reduced],
   );
-  if (!reduced) return <Loop drawing={drawing} framesPerSec={FRAMES_PER_SEC} size={size} />;
+  if (!reduced) return <Loop drawing={drawing} framesPerSec={framesPerSec} size={size} />;
   return (
     <>
       <Frame drawing={drawing} index={0} size={size * SIDE_BY_SIDE_SHARE} />

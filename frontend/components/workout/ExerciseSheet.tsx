@@ -54,6 +54,7 @@ export function ExerciseSheet({ item, trainee, division, onClose, children }: Pr
           </Text>
         </View>
       ))}
+      {children}
       {exercise.station && (
         <StationGuide station={exercise.station} trainee={trainee} division={raced} />
       )}
@@ -69,7 +70,6 @@ export function ExerciseSheet({ item, trainee, division, onClose, children }: Pr
         <Fact label="Easier" text={exercise.easier} />
         <Fact label="Harder" text={exercise.harder} />
       </Card>
-      {children}
     </Sheet>
   );
 }

@@ -46,8 +46,8 @@ const DRAG = nonstop(
   ),
 );
 
-const sledPull = (hip: Pose['hip'], lean: number, arms: Limbs): Pose =>
-  pose(hip, lean, arms, [foot(-14), foot(14)]);
+const hauling = (hip: Pose['hip'], lean: number, stepX: number, arms: Limbs): Pose =>
+  pose(hip, lean, arms, [foot(-14), foot(stepX)]);
 
 export const STATIONS: Record<string, Movement> = {
   ski: using(SKI, skiErg),
@@ -69,10 +69,11 @@ export const STATIONS: Record<string, Movement> = {
   ),
   sled_pull: using(
     cycle(
-      0.7,
-      sledPull([-8, 38], 38, [aim(55), aim(62)]),
-      sledPull([-13, 36], -22, [aim(-25, 70), aim(50, 62)]),
-      sledPull([-10, 37], 10, [aim(58, 62), aim(-15, 65)]),
+      0.6,
+      hauling([-8, 38], 38, 14, aim(58)),
+      hauling([-13, 36], -18, 14, aim(56)),
+      hauling([-32, 39], -20, -36, aim(56)),
+      hauling([-26, 41], -4, -36, [aim(-25, 70), aim(55)]),
     ),
     pulledSled,
     ropeSlack,
