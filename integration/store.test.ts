@@ -1,5 +1,5 @@
-import { planChanges } from '@hyrox/domain/plan/changes';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { planRecords } from '../domain/test/support/livedPlan';
 import { configureApi } from '../frontend/services/api/client';
 import { AccountFolder } from '../frontend/services/storage/accountFolder';
 import { STORE_VERSION } from '../frontend/services/storage/layout';
@@ -44,10 +44,10 @@ test('another account on the same device reads and uploads none of it', async ()
 test('a plan started just before a kill is there at the next start', async () => {
   await phone.sync();
   await phone.launch();
-  await phone.save(...planChanges(undefined, aShortPlan('plan')));
+  await phone.save(...planRecords(aShortPlan('plan')));
   await phone.launch();
   expect(phone.records.historyLoaded).toBe(false);
-  expect(phone.activePlanIds).toEqual(['plan']);
+  expect(phone.plan.sessions).toHaveLength(4);
 });
 
 test('a damaged entry costs only itself, and a lost start list costs nothing', async () => {
@@ -68,7 +68,7 @@ test('data from a newer version of the app is refused and left as it is', async 
 });
 
 test('a sync with nothing new leaves what screens hold untouched', async () => {
-  await phone.save(logChange(), ...planChanges(undefined, aShortPlan('plan')));
+  await phone.save(logChange(), ...planRecords(aShortPlan('plan')));
   await phone.sync();
   const before = phone.records;
   await phone.sync();

@@ -1,7 +1,10 @@
-import { planChanges } from '@hyrox/domain/plan/changes';
-import { abandonPlan, markDone, skipSession } from '@hyrox/domain/plan/sessionStatus';
-import { lostPlans } from '@hyrox/domain/sync/repairs';
+import { shiftDay } from '@hyrox/domain/calendar/days';
+import { changeRace } from '@hyrox/domain/plan/changeRace';
+import { replacedPlans } from '@hyrox/domain/plan/derivePlan';
+import { abandonPlan, answerReview, changeProfile } from '@hyrox/domain/plan/planActs';
+import { editSession, skipSession, tickSession } from '@hyrox/domain/plan/sessionActs';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { planRecords } from '../domain/test/support/livedPlan';
 import { ApiError } from '../frontend/services/api/apiError';
 import {
   aLog,
@@ -15,11 +18,8 @@ import { Device, syncAll, syncedDevice } from './support/device';
 import { startRealApi } from './support/realApi';
 
 const HOUR = 3_600_000;
-const NOW = '2027-01-06T10:00:00.000Z';
 const offline = new ApiError('offline', 'offline', 'Lost on the way.');
 const titled = (title: string) => ({ type: 'workout', record: aWorkout({ title }) }) as const;
-const started = (id: string, createdAt?: string) =>
-  planChanges(undefined, aShortPlan(id, createdAt && { createdAt }));
 const moment = () => new Promise((resolve) => setTimeout(resolve, 250));
 
 let server, athlete, phone: Device, tablet: Device;
@@ -175,82 +175,80 @@ describe('clocks', () => {
   });
 });
 
-describe('plans on two offline devices', () => {
-  test('when each starts a plan, the later stays active, all logs stay, and both can say so', async () => {
-    await phone.save(...started('z-earlier', '2027-01-04T08:00:00.000Z'));
-    await tablet.save(...started('later', '2027-01-04T09:00:00.000Z'));
-    await phone.editPlan(
-      'z-earlier',
-      (plan) => markDone(plan, 'z-earlier-1', NOW, 'log'),
-      logChange({ sessionId: 'z-earlier-1' }),
+describe('one plan on two offline devices', () => {
+  const today = new Date().toISOString().slice(0, 10);
+  const dates = { startDate: today, raceDate: shiftDay(today, 40) };
+  const sessionOn = (device: Device, id: string) =>
+    device.plan.sessions.find((each) => each.id === id);
+  let first: string, second: string;
+
+  beforeEach(async () => {
+    await phone.save({ type: 'profile', record: aProfile() });
+    await phone.startPlan('plan', dates);
+    await syncAll(phone, tablet);
+    [first, second] = phone.plan.sessions.map(({ id }) => id);
+  });
+
+  test('an edit and a tick stay when the other then changes kit and session length', async () => {
+    await phone.act(editSession(first, aWorkout({ title: 'My own' })));
+    await phone.act(tickSession(second));
+    await tablet.act(
+      changeProfile((profile) => ({ ...profile, equipment: [], defaultDurationMin: 30 })),
     );
-    await syncAll(tablet, phone);
+    await syncAll(phone, tablet);
     for (const device of [phone, tablet]) {
-      expect(device.activePlanIds).toEqual(['later']);
-      expect(device.logIds).toEqual(['log']);
-      expect(lostPlans(device.records.planEnrollment)).toMatchObject([
-        { lost: { id: 'z-earlier', status: 'abandoned' }, kept: { id: 'later' } },
-      ]);
+      expect(device.plan.workouts[sessionOn(device, first).workoutId].title).toBe('My own');
+      expect(sessionOn(device, second).status).toBe('done');
+      expect(device.records.profile.defaultDurationMin).toBe(30);
     }
   });
 
-  describe('sharing one plan', () => {
-    const logSession = (device: Device, id: string) =>
-      device.editPlan(
-        'plan',
-        (plan) => markDone(plan, id, NOW, id),
-        logChange({ id, sessionId: id }),
-      );
-    const skip = (device: Device, id: string) =>
-      device.editPlan('plan', (plan) => skipSession(plan, id, NOW));
+  test('a moved race stays when the other then dismisses the weekly review', async () => {
+    const raceDate = shiftDay(today, 54);
+    await phone.act(changeRace({ raceDate }));
+    await moment();
+    await tablet.act(answerReview(1));
+    await syncAll(phone, tablet);
+    for (const { plan } of [phone, tablet]) {
+      expect(plan.enrollment).toMatchObject({ raceDate, reviewedWeeks: [1] });
+    }
+  });
 
-    beforeEach(async () => {
-      await phone.save(...started('plan'));
-      await syncAll(phone, tablet);
-    });
+  test('a session ticked on one and later skipped on the other is done', async () => {
+    await phone.act(tickSession(first));
+    await moment();
+    await tablet.act(skipSession(first));
+    await syncAll(phone, tablet);
+    expect(sessionOn(tablet, first).status).toBe('done');
+  });
 
-    test('a session logged on one and later skipped on the other ends up done', async () => {
-      await logSession(phone, 'plan-1');
-      await moment();
-      await skip(tablet, 'plan-1');
-      await syncAll(phone, tablet);
-      expect(phone.records.planSession['plan-1']).toMatchObject({
-        status: 'done',
-        logId: 'plan-1',
-      });
-    });
+  test('a session ticked on one keeps its log and workout when the other abandons the plan', async () => {
+    await phone.act(tickSession(second));
+    await tablet.act(abandonPlan);
+    await syncAll(phone, tablet);
+    const { logs, planSession, workout } = tablet.records;
+    expect([tablet.plan, logs.length]).toEqual([undefined, 1]);
+    expect(workout[planSession[logs[0].sessionId].workoutId]).toBeDefined();
+  });
 
-    test('a session logged on one and later dropped by the other comes back done, with its workout', async () => {
-      await logSession(phone, 'plan-2');
-      await moment();
-      await tablet.editPlan('plan', (plan) => abandonPlan(plan, '2027-01-01'));
-      await syncAll(phone, tablet);
-      expect(Object.values(phone.records.planSession)).toMatchObject([
-        { id: 'plan-2', status: 'done' },
-      ]);
-      expect(Object.keys(phone.records.workout)).toEqual(['plan-workout-2']);
-      expect(phone.activePlanIds).toEqual([]);
-    });
+  test('when each closes half of the sessions, the plan is completed', async () => {
+    for (const [at, { id, kind }] of phone.plan.sessions.entries()) {
+      if (at % 2 === 0 && kind !== 'race') await phone.act(tickSession(id));
+      else await tablet.act(skipSession(id));
+    }
+    await syncAll(phone, tablet);
+    expect(phone.plan.enrollment.status).toBe('completed');
+  });
 
-    test('when each closes half of the sessions, the plan is completed', async () => {
-      for (const id of ['plan-1', 'plan-2']) await logSession(phone, id);
-      for (const id of ['plan-3', 'plan-4']) await skip(tablet, id);
-      await syncAll(phone, tablet);
-      expect(phone.records.planEnrollment.plan.status).toBe('completed');
-    });
-
-    test('a repair does not undo an edit that has yet to arrive', async () => {
-      await phone.save(logChange({ sessionId: 'plan-1' }));
-      await athlete.push(phone.store.toUpload);
-      const session = { ...phone.records.planSession['plan-1'], scheduledDate: '2027-01-05' };
-      await phone.save({ type: 'planSession', record: session });
-      await moment();
-      await syncAll(tablet, phone);
-      expect(tablet.records.planSession['plan-1']).toMatchObject({
-        status: 'done',
-        scheduledDate: '2027-01-05',
-      });
-    });
+  test('when each starts another plan, the later stays, all logs stay, and both can say so', async () => {
+    await phone.startPlan('z-earlier', dates);
+    await phone.act(tickSession(phone.plan.sessions[0].id));
+    await tablet.startPlan('later', dates);
+    await syncAll(tablet, phone);
+    for (const device of [phone, tablet]) {
+      expect([device.plan.enrollment.id, device.logIds.length]).toEqual(['later', 1]);
+      expect(replacedPlans(device.records)).toMatchObject([{ id: 'z-earlier' }]);
+    }
   });
 });
 
@@ -271,7 +269,11 @@ test('after a restore from backup, devices upload what the server lacks, though 
 });
 
 test('2,000 logs of 50 splits reach a new device and all reload; its start reads under 0.5% of the store', async () => {
-  await phone.save({ type: 'profile', record: aProfile() }, ...started('plan'), ...manyLogs(2000));
+  await phone.save(
+    { type: 'profile', record: aProfile() },
+    ...planRecords(aShortPlan('plan')),
+    ...manyLogs(2000),
+  );
   await phone.sync();
   await tablet.sync();
   const stored = [...tablet.disk.entries.values()].join('').length;

@@ -1,7 +1,7 @@
-import { planChanges } from '@hyrox/domain/plan/changes';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { planRecords } from '../../domain/test/support/livedPlan';
 import { press, signInOnScreen } from './support/athlete';
 import { aLog, aShortPlan, logChange } from './support/records';
 import { EMAIL, passTime, renderApp } from './support/renderApp';
@@ -10,7 +10,7 @@ import { saveRecords } from '@/store/records';
 
 const NOW = '2027-01-11T09:00:00';
 const NO_LOGS = 'No workouts logged yet';
-const shortPlan = (id: string, fields = {}) => planChanges(undefined, aShortPlan(id, fields));
+const shortPlan = (id: string, fields = {}) => planRecords(aShortPlan(id, fields));
 
 async function open(path: string) {
   act(() => router.navigate(path));

@@ -1,16 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import type { SignInAnswer } from '@hyrox/domain/model/api';
-import type { Plan } from '@hyrox/domain/model/plan';
 import type { Change } from '@hyrox/domain/model/records';
-import { planChanges } from '@hyrox/domain/plan/changes';
-import { planOf } from '@hyrox/domain/sync/repairs';
+import { currentPlan } from '@hyrox/domain/plan/derivePlan';
+import { bareInputs } from '@hyrox/domain/plan/inputs';
+import { type PlanRequest, startPlan } from '@hyrox/domain/plan/startPlan';
+import { type Act } from '@hyrox/domain/plan/writes';
+import { builtInPrograms } from '../../backend/content/programs/catalogue';
 import { type SyncApi, syncApiFor } from '../../frontend/services/api/syncApi';
 import { AccountFolder } from '../../frontend/services/storage/accountFolder';
 import { RecordStore, type StoreView } from '../../frontend/services/storage/recordStore';
 import { syncOnce } from '../../frontend/services/sync/syncOnce';
 import { MemoryDisk } from './memoryDisk';
 
+let template: PlanRequest['template'] | undefined;
+
 /** The app's own store and sync code, over a disk, a clock and a network that a test controls. */
 export class Device {
+  clock = () => Date.now();
   clockErrorMs = 0;
   /** Every request passes through here, and may be dropped, repeated or held back. */
   network = <T>(send: () => Promise<T>, _request: keyof SyncApi): Promise<T> => send();
@@ -23,7 +29,7 @@ export class Device {
     readonly disk = new MemoryDisk(),
   ) {}
 
-  readonly nowMs = () => Date.now() + this.clockErrorMs;
+  readonly nowMs = () => this.clock() + this.clockErrorMs;
 
   get records() {
     return this.view.records;
@@ -33,9 +39,18 @@ export class Device {
     return this.records.logs.map(({ id }) => id).sort();
   }
 
-  get activePlanIds() {
-    const enrollments = Object.values(this.records.planEnrollment);
-    return enrollments.filter(({ status }) => status === 'active').map(({ id }) => id);
+  get origin() {
+    const now = new Date(this.clock()).toISOString();
+    return { userId: this.signIn.userId, now, newId: randomUUID };
+  }
+
+  private get inputs() {
+    const { profile, logs } = this.records;
+    return { ...bareInputs(profile, this.origin.now.slice(0, 10), logs), ...this.records };
+  }
+
+  get plan() {
+    return this.records.profile && currentPlan(this.inputs);
   }
 
   /** Starts the app with nothing but what is on the disk. */
@@ -53,9 +68,21 @@ export class Device {
     return this.store.save(changes);
   }
 
-  editPlan(id: string, edit: (plan: Plan) => Plan, ...alongWith: Change[]) {
-    const plan = planOf(this.records, this.records.planEnrollment[id]);
-    return this.save(...alongWith, ...planChanges(plan, edit(plan)));
+  async act(act: Act) {
+    const writes = act(this.plan, this.origin);
+    await this.store.save(writes.facts, writes.bookkeeping);
+    return writes;
+  }
+
+  /** The shortest built-in program, on three days a week. */
+  startPlan(id: string, dates: Pick<PlanRequest, 'startDate' | 'raceDate'>) {
+    template ??= builtInPrograms().sort(
+      (a, b) => a.weeks - b.weeks || a.sessionsPerWeek - b.sessionsPerWeek,
+    )[0];
+    const division = { raceCategory: 'open', sex: 'women' } as const;
+    const request = { ...dates, template, division, trainingDays: [2, 4, 6] };
+    const writes = startPlan(request, this.inputs, { ...this.origin, newId: () => id });
+    return this.store.save(writes.facts, writes.bookkeeping);
   }
 
   sync() {

@@ -3,6 +3,7 @@ import { type Profile } from '@hyrox/domain/model/profile';
 import { type Change, type RecordOf } from '@hyrox/domain/model/records';
 import { type RecordType } from '@hyrox/domain/model/vocabulary';
 import { type LogSummary } from '@hyrox/domain/log/logSummary';
+import { withoutReplacedTicks } from '@hyrox/domain/plan/storedSessions';
 import { isBefore } from '@hyrox/domain/sync/stamps';
 import { type Month, monthEntryOf, monthKeyOf, refOf, SYNCED } from './layout';
 
@@ -21,7 +22,7 @@ type Tables = { [T in TableType]: Record<string, RecordOf<T>> };
 /** The account's live records, as screens read them. */
 export interface Records extends Omit<Tables, 'profile'> {
   profile: Profile | undefined;
-  /** Newest first. */
+  /** Newest first, in the same order on every device. */
   logs: LogSummary[];
   /** False while only the profile, the active plan and recent logs have been read. */
   historyLoaded: boolean;
@@ -67,9 +68,9 @@ export class RecordIndex {
 
   snapshot(): Records {
     this.copied.clear();
-    this.sortedLogs ??= [...this.logs.values()]
-      .flatMap(({ summary }) => summary ?? [])
-      .sort((a, b) => earliestFirst(b.startedAt, a.startedAt));
+    this.sortedLogs ??= withoutReplacedTicks(
+      [...this.logs.values()].flatMap(({ summary }) => summary ?? []),
+    ).sort((a, b) => earliestFirst(b.startedAt, a.startedAt) || earliestFirst(a.id, b.id));
     const [profile] = Object.values(this.tables.profile).sort(
       (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
     );
@@ -119,9 +120,9 @@ export function startKeysOf(records: Records): string[] {
   const [planFrom] = active.map(({ startDate }) => shiftDay(startDate, -1)).sort();
   const months = new Set<string>();
   for (const log of records.logs) {
-    const isInPlan = planFrom !== undefined && log.startedAt >= planFrom;
-    if (!isInPlan && months.size >= START_MONTHS) break;
-    months.add(monthKeyOf(log));
+    const isRecent = months.size < START_MONTHS;
+    if (!isRecent && (planFrom === undefined || log.startedAt < planFrom)) break;
+    if (isRecent || log.sessionId) months.add(monthKeyOf(log));
   }
   return [...refs.map((ref) => SYNCED + ref), ...months].sort();
 }

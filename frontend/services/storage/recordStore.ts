@@ -48,12 +48,6 @@ export interface StoreHost {
   announce(): void;
 }
 
-/** Gives the saves that mend `records`. `readStored` also finds deleted records. */
-export type Repair = (
-  records: Records,
-  readStored: (refs: string[]) => Promise<Change[]>,
-) => Change[] | Promise<Change[]>;
-
 function readable(stored: unknown): Meta {
   const meta = (stored as Meta | undefined) ?? NEW_META;
   if (meta.version <= STORE_VERSION) return meta;
@@ -162,15 +156,19 @@ export class RecordStore {
   }
 
   /** In the order asked, leaving out logs that are deleted or unknown. */
-  async loadLogs(ids: readonly string[]): Promise<WorkoutLog[]> {
-    const stored = await this.inTurn(() => this.readStored(ids.map((id) => `workoutLog/${id}`)));
-    return stored.flatMap(({ type, record }) =>
-      type === 'workoutLog' && !record.deleted ? [record] : [],
-    );
+  loadLogs(ids: readonly string[]): Promise<WorkoutLog[]> {
+    const refs = ids.map((id) => `workoutLog/${id}`);
+    return this.inTurn(async () => {
+      const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
+      return refs.flatMap((ref, at) => {
+        const log = mergeAny(synced[at], this.outbox.get(ref)?.change);
+        return log?.type === 'workoutLog' && !log.record.deleted ? [log.record] : [];
+      });
+    });
   }
 
   /**
-   * Screens are not told until `repair`, since a page can end in the middle of a plan. `progress` is
+   * Screens are not told until `showPulled`, since a page can end in the middle of a plan. `progress` is
    * kept only if the cursor is still `since`: another browser tab may have moved it, or signed out.
    */
   applyPulled(changes: Change[], since: string, progress: Partial<Meta>): Promise<void> {
@@ -183,24 +181,8 @@ export class RecordStore {
     );
   }
 
-  /** Runs each repair on the result of the last, with no save in between, then shows the records. */
-  repair(repairs: Repair[]): Promise<void> {
-    return this.inTurn(async () => {
-      for (const repair of repairs) {
-        const changes = await repair(this.index.snapshot(), (refs) => this.readStored(refs));
-        if (changes.length === 0) continue;
-        const held = await this.readStored(changes.map(refOf));
-        const save = {
-          acts: [],
-          bookkeeping: changes,
-          seen: new Map(held.map((c) => [refOf(c), c])),
-        };
-        await this.write(versionKeys(changes), (draft) =>
-          writeSave(draft, save, this.host.nowMs()),
-        );
-      }
-      this.publish();
-    });
+  showPulled(): Promise<void> {
+    return this.inTurn(async () => this.publish());
   }
 
   restamp(refused: Change[]): Promise<void> {
@@ -247,11 +229,6 @@ export class RecordStore {
       else this.outbox.delete(ref);
     }
     this.unannounced ||= keys.length > 0;
-  }
-
-  private async readStored(refs: string[]): Promise<Change[]> {
-    const synced = await this.folder.read<Change>(refs.map((ref) => SYNCED + ref));
-    return refs.flatMap((ref, at) => mergeAny(synced[at], this.outbox.get(ref)?.change) ?? []);
   }
 
   /** All but those of whole logs. */

@@ -3,7 +3,7 @@ import { type RecordStore } from '../storage/recordStore';
 import { pullChanges } from './pull';
 import { pushOutbox } from './push';
 
-/** A restore, a wrong clock and a repair each take one more round. What is left waits for the next sync. */
+/** A restore, a wrong clock and a merge each take one more round. What is left waits for the next sync. */
 const MAX_ROUNDS = 4;
 
 /** Brings this device and the server level. It can be cut off anywhere and run again. */
@@ -19,7 +19,7 @@ export async function syncOnce(
     await pullChanges(store, api, nowMs);
     await store.restamp(ahead);
     await store.renewOverdue(sent);
-    await store.repair([]);
+    await store.showPulled();
     if (store.toUpload.length === 0) return;
   }
 }
