@@ -80,3 +80,6 @@ export function unrelievedWeeks(minutes: readonly number[]): number[] {
 
 /** Nothing is hard from `daysBefore` to `daysAfter`. The week before holds `most` of the two before it. */
 export const TUNE_UP = { daysBefore: 3, daysAfter: 4, most: 0.8, replacesWithinDays: 14 } as const;
+
+/** Anyone can run and walk for this long, so the long-run rule starts from it. */
+export const RUN_WALK_MIN = 20;

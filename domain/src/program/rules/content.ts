@@ -1,110 +1,93 @@
 import { kitOn } from '../../athlete/kits';
+import { canDo, chooseStationLoad } from '../../athlete/loads';
+import { isRuledOut } from '../../athlete/ruledOut';
 import { loadText } from '../../athlete/units';
-import { raceLoadKg } from '../../catalog/raceStandards';
-import {
-  EQUIPMENT_IDS,
-  type Format,
-  type SessionKind,
-  STATION_IDS,
-  type StationId,
-} from '../../model/vocabulary';
+import { exerciseOf } from '../../catalog/exercises';
+import { openDivision, raceLoadKg } from '../../catalog/raceStandards';
+import { MAX_RACE_LOAD_SHARE } from '../../model/threads';
+import { type Format, type SessionKind, STATION_IDS, type StationId } from '../../model/vocabulary';
 import { FORMAT_LABELS, KIND_LABELS, RACE_PART_LABELS } from '../../text/labels';
 import { itemsOf } from '../../workout/items';
-import { MAX_OVER_RACE_LOAD, MIN_VARIETY, STATION_GAP_DAYS, TAPER } from '../coachingLimits';
-import { holdsLoad, loadToReachKg, reachesLoad } from '../raceLoads';
-import { shouldVary, workOf } from '../variety';
-import { type Judged, percent, type PlanView, type Rule } from './planView';
+import { STATION_GAP_DAYS } from '../coachingLimits';
+import { isRun, type Judged, partOf, percent, type PlanView, type Rule } from './planView';
 
 // The rules on what a plan holds.
 
-const NEEDED_KINDS: readonly SessionKind[] = [
-  'endurance',
-  'functional',
-  'run_intervals',
-  'strength',
-  'sled',
-  'station_run',
-  'simulation',
-];
+const hasFormat = ({ main }: Judged, ...formats: Format[]): boolean =>
+  main.some(({ format }) => formats.includes(format));
+
+/** One session may hold two kinds of work, so each kind is also known by its content. */
+const HOLDS: Partial<Record<SessionKind, (session: Judged) => boolean>> = {
+  endurance: ({ spec }) => itemsOf(spec?.blocks ?? []).some(({ paceZone }) => paceZone === 'easy'),
+  functional: (session) => hasFormat(session, 'amrap', 'emom'),
+  run_intervals: ({ main }) => main.some(({ format, items }) => format === 'interval' && items.some(isRun)),
+  strength: ({ items }) => items.some(({ anchor }) => anchor),
+  sled: ({ items }) => items.some((item) => partOf(item) === 'sled_push'),
+  station_run: () => false,
+  simulation: () => false,
+};
 const NEEDED_FORMATS: readonly Format[] = ['amrap', 'emom', 'for_time', 'interval'];
 
-const mix: Rule = ({ training, isFull }) => {
-  if (!isFull) return [];
-  const kinds = new Set(training.map(({ kind }) => kind));
-  const formats = new Set(training.flatMap(({ main }) => main.map(({ format }) => format)));
+const mix: Rule = ({ training, tuneUps, isFull, hasRace }) => {
+  if (!isFull || !hasRace) return [];
+  const kinds = (Object.keys(HOLDS) as SessionKind[]).filter((kind) => kind !== 'simulation' || tuneUps.length === 0);
   return [
-    ...NEEDED_KINDS.filter((kind) => !kinds.has(kind)).map(
-      (kind) => `No session is of the kind "${KIND_LABELS[kind]}".`,
-    ),
-    ...NEEDED_FORMATS.filter((format) => !formats.has(format)).map(
+    ...kinds
+      .filter((kind) => !training.some((session) => session.kind === kind || HOLDS[kind]?.(session)))
+      .map((kind) => `No session is of the kind "${KIND_LABELS[kind]}".`),
+    ...NEEDED_FORMATS.filter((format) => !training.some((session) => hasFormat(session, format))).map(
       (format) => `No block has the format "${FORMAT_LABELS[format]}".`,
     ),
   ];
 };
 
-const trains = ({ items }: Judged, station: StationId): boolean =>
-  items.some(({ exerciseId, standsInFor }) => (standsInFor ?? exerciseId) === station);
-
-const stations: Rule = ({ training }) => {
-  const span = training.filter(({ phase, daysOut }) => phase !== 'base' && daysOut >= TAPER.days);
-  const [first] = span;
-  if (!first) return [];
-  return STATION_IDS.flatMap((station) => {
-    const marks = [
-      first.daysOut,
-      ...span.filter((session) => trains(session, station)).map(({ daysOut }) => daysOut),
-      TAPER.days,
-    ];
-    const gap = Math.max(...marks.map((daysOut, index) => (marks[index - 1] ?? daysOut) - daysOut));
-    return gap > STATION_GAP_DAYS
-      ? `${RACE_PART_LABELS[station]} goes ${gap} days without training; the most is ${STATION_GAP_DAYS}.`
-      : [];
+const stations: Rule = ({ training, tuneUps }) => {
+  const span = [...training, ...tuneUps]
+    .filter(({ phase }) => phase === 'build' || phase === 'specific')
+    .sort((a, b) => a.offset - b.offset);
+  const [first, last] = [span[0], span.at(-1)];
+  if (!first || !last) return [];
+  return STATION_IDS.map((station) => {
+    const trained = span.filter(({ kind, items }) => kind === 'race' || items.some((item) => partOf(item) === station));
+    const marks = [first, ...trained, last].map(({ offset }) => offset);
+    const gap = Math.max(...marks.map((offset, index) => offset - (marks[index - 1] ?? offset)));
+    return (
+      gap > STATION_GAP_DAYS &&
+      `${RACE_PART_LABELS[station]} goes ${gap} days without training; the most is ${STATION_GAP_DAYS}.`
+    );
   });
 };
 
-function stationLoads(
-  { training, trainee, level, enrollment: { division } }: PlanView,
-  station: StationId,
-): string[] {
+/** Weights made in pounds come this near to their metric twins. */
+const SAME_WEIGHT = 0.97;
+
+function stationLoads({ training, trainee, template, division }: PlanView, station: StationId): (string | false)[] {
   const raceKg = raceLoadKg(station, division);
-  const neededKg = loadToReachKg(station, division, level, trainee.sex);
-  if (!raceKg || !neededKg) return [];
+  const isProBeginner = division.raceCategory === 'pro' && template.level === 'beginner';
+  const neededKg = isProBeginner ? raceLoadKg(station, openDivision(trainee.sex)) : raceKg;
+  if (!raceKg || !neededKg || division.raceCategory === 'relay') return [];
+  const exercise = exerciseOf(station);
+  const heaviestKg = (sessions: readonly Judged[]): number =>
+    Math.max(0, ...itemsOf(sessions).map(({ exerciseId, loadKg = 0 }) => (exerciseId === station ? loadKg : 0)));
   const beforeTaper = training.filter(({ phase }) => phase !== 'taper');
-  const fallsShort =
-    !reachesLoad(itemsOf(beforeTaper), station, neededKg) &&
-    beforeTaper.some(({ scheduledDate }) =>
-      holdsLoad(kitOn(trainee, scheduledDate), station, neededKg, trainee),
-    );
-  const goesOver = itemsOf(training).some(
-    ({ exerciseId, loadKg = 0 }) => exerciseId === station && loadKg > raceKg * MAX_OVER_RACE_LOAD,
-  );
+  const kitHoldsIt = (): boolean =>
+    beforeTaper.some(({ scheduledDate }) => {
+      const kit = kitOn(trainee, scheduledDate);
+      const choice = canDo(exercise, kit) && chooseStationLoad(exercise, neededKg, 1, { kit, trainee });
+      return !!choice && choice.loadKg >= neededKg * SAME_WEIGHT;
+    });
   const name = RACE_PART_LABELS[station];
   return [
-    fallsShort && `${name} does not reach ${loadText(neededKg, trainee.units)} before the taper.`,
-    goesOver && `${name} passes its race load by more than ${percent(MAX_OVER_RACE_LOAD - 1)}.`,
-  ].filter((message) => message !== false);
+    heaviestKg(beforeTaper) < neededKg * SAME_WEIGHT &&
+      !isRuledOut(exercise, trainee) &&
+      kitHoldsIt() &&
+      `${name} does not reach ${loadText(neededKg, trainee.units)} before the taper.`,
+    heaviestKg(training) > raceKg * MAX_RACE_LOAD_SHARE &&
+      `${name} passes its race load by more than ${percent(MAX_RACE_LOAD_SHARE - 1)}.`,
+  ];
 }
 
 const raceLoads: Rule = (plan) =>
-  plan.isFull ? STATION_IDS.flatMap((station) => stationLoads(plan, station)) : [];
+  plan.isFull && plan.hasRace ? STATION_IDS.flatMap((station) => stationLoads(plan, station)) : [];
 
-const variety: Rule = ({ training, trainee }) => {
-  const hasFullGym = training.every(({ scheduledDate }) => {
-    const { equipment, weightsKg } = kitOn(trainee, scheduledDate);
-    return new Set(equipment).size === EQUIPMENT_IDS.length && Object.keys(weightsKg).length === 0;
-  });
-  const counted = training.filter(shouldVary);
-  const share = new Set(counted.map(({ main }) => workOf(main))).size / counted.length;
-  return hasFullGym && share < MIN_VARIETY
-    ? [
-        `Only ${percent(share)} of the sessions differ from every earlier one; the least is ${percent(MIN_VARIETY)}.`,
-      ]
-    : [];
-};
-
-export const CONTENT_RULES: Record<string, Rule> = {
-  mix,
-  stations,
-  race_loads: raceLoads,
-  variety,
-};
+export const CONTENT_RULES: Record<string, Rule> = { mix, stations, race_loads: raceLoads };

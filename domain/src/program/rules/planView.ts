@@ -1,86 +1,93 @@
-import type { Trainee } from '../../athlete/trainee';
 import { shortDay } from '../../calendar/dayLabels';
 import { daysBetween } from '../../calendar/days';
-import type { Plan, PlanEnrollment, PlanSession } from '../../model/plan';
-import type { Level } from '../../model/vocabulary';
-import type { Block, Item } from '../../model/workout';
-import { lastWeekOf } from '../../plan/weeks';
+import { exerciseOf } from '../../catalog/exercises';
+import { sumOf } from '../../model/arithmetic';
+import { type Block, type Item } from '../../model/workout';
+import { isHard } from '../../workout/effort';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { FULL_PLAN_WEEKS } from '../coachingLimits';
+import { lastWeekOf } from '../planDates';
+import { type AnySession, type KeptSession, type SeasonRequest } from '../season/types';
+
+export type CheckedSession = AnySession & Partial<Pick<KeptSession, 'status'>>;
+
+export type CheckedSeason = Pick<
+  SeasonRequest,
+  'template' | 'trainee' | 'division' | 'startDate' | 'raceDate' | 'hasRace' | 'timeOff' | 'today'
+>;
 
 /** A session with what the rules ask about its fitted workout. */
-export interface Judged extends PlanSession {
+export interface Judged extends CheckedSession {
+  offset: number;
+  /** Infinite without a race. */
   daysOut: number;
   minutes: number;
   main: Block[];
   items: Item[];
-  title: string;
   /** False for history, which no rule can change. */
   isAhead: boolean;
 }
 
-export interface PlanView {
-  enrollment: PlanEnrollment;
-  trainee: Trainee;
-  level: Level;
-  /** In date order, without the race and what was skipped. */
+export interface PlanView extends CheckedSeason {
+  /** The program's own sessions in date order, without those that were skipped. */
   training: Judged[];
-  skipped: Judged[];
-  /** From week 1, at index 0. */
+  commitments: Judged[];
+  tuneUps: Judged[];
+  /** From week 1, at index 0. A skipped session counts as it was planned. */
   weeks: Judged[][];
   peakMin: number;
   /** Eight weeks or more. */
   isFull: boolean;
-  /** The program's opening weeks were dropped. */
-  isShortened: boolean;
 }
 
 /** Gives a message for each way that the plan breaks it. */
-export type Rule = (plan: PlanView) => string[];
+export type Rule = (plan: PlanView) => (string | false)[];
 
 export const totalMin = (sessions: readonly Judged[]): number =>
-  sessions.reduce((total, { minutes }) => total + minutes, 0);
+  sumOf(sessions.map(({ minutes }) => minutes));
 
 /** Names a session in a message: "Long run on Sat 6 Feb". */
-export const labelOf = ({ title, scheduledDate }: Judged): string =>
-  `${title} on ${shortDay(scheduledDate)}`;
+export const labelOf = ({ workout, scheduledDate }: Judged): string =>
+  `${workout.title} on ${shortDay(scheduledDate)}`;
 
 export const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
-export function viewOf(
-  { enrollment, sessions, workouts }: Plan,
-  trainee: Trainee,
-  today: string,
-): PlanView {
+export const isRun = ({ exerciseId, standsInFor }: Item): boolean =>
+  standsInFor === 'run' || exerciseOf(exerciseId).movement === exerciseOf('run').movement;
+
+export const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exerciseId;
+
+export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeason): PlanView {
+  const { startDate, raceDate, hasRace, today } = season;
   const judged = sessions
-    .filter(({ kind }) => kind !== 'race')
+    .filter(({ key, kind, scheduledDate }) => !(key === 'race' || (kind === 'race' && scheduledDate === raceDate)))
     .map((session): Judged => {
-      const workout = workouts[session.workoutId];
-      const main = workout ? mainBlocksOf(workout) : [];
+      const { workout, scheduledDate, status = 'upcoming', kind } = session;
+      const main = mainBlocksOf(workout);
       return {
-        daysOut: daysBetween(session.scheduledDate, enrollment.raceDate),
-        minutes: workout?.estDurationMin ?? 0,
+        ...session,
+        hard: session.hard || (kind !== 'commitment' && isHard(workout)),
+        offset: daysBetween(startDate, scheduledDate),
+        daysOut: hasRace ? daysBetween(scheduledDate, raceDate) : Infinity,
+        minutes: workout.estDurationMin,
         main,
         items: itemsOf(main),
-        title: workout?.title ?? '',
-        isAhead: session.status === 'upcoming' && session.scheduledDate >= today,
-        ...session,
+        isAhead: status === 'upcoming' && scheduledDate >= today,
       };
-    });
-  const training = judged.filter(({ status }) => status !== 'skipped');
-  const weeks = Array.from({ length: lastWeekOf(enrollment) }, (_, index) =>
-    training.filter(({ week }) => week === index + 1),
+    })
+    .sort((a, b) => a.offset - b.offset);
+  const planned = judged.filter(({ kind }) => kind !== 'race' && kind !== 'commitment');
+  const isLive = ({ status }: Judged): boolean => status !== 'skipped';
+  const weeks = Array.from({ length: lastWeekOf(season) }, (_, index) =>
+    planned.filter(({ offset }) => Math.floor(offset / 7) === index),
   );
   return {
-    enrollment,
-    trainee,
-    level: enrollment.template?.level ?? trainee.level,
-    training,
-    skipped: judged.filter(({ status }) => status === 'skipped'),
+    ...season,
+    training: planned.filter(isLive),
+    commitments: judged.filter((session) => session.kind === 'commitment' && isLive(session)),
+    tuneUps: judged.filter((session) => session.kind === 'race' && isLive(session)),
     weeks,
-    // The first week counts as planned even if it was skipped, since anyone may start from there.
-    peakMin: Math.max(totalMin(judged.filter(({ week }) => week === 1)), ...weeks.map(totalMin)),
+    peakMin: Math.max(...weeks.map(totalMin)),
     isFull: weeks.length >= FULL_PLAN_WEEKS,
-    isShortened: weeks.length < (enrollment.template?.weeks ?? 0),
   };
 }

@@ -1,7 +1,7 @@
 import { sumOf } from '../../model/arithmetic';
 import { type WorkoutBody } from '../../model/workout';
 import { type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
-import { LONG_RUN_MEMORY_DAYS, longRunLimitMin, STATION_GAP_DAYS } from '../coachingLimits';
+import { LONG_RUN_MEMORY_DAYS, longRunLimitMin, RUN_WALK_MIN, STATION_GAP_DAYS } from '../coachingLimits';
 import { fitSession } from '../fitSession';
 import { withItems } from '../notation';
 import { startingVolume } from '../threads/runningVolume';
@@ -22,8 +22,6 @@ const LEAST_SESSION_MIN = 8;
 
 /** With no run in the last 30 days to go by, a runner starts again from this at most. */
 const RESTART_RUN_MIN = 30;
-/** Anyone can run and walk for this long. */
-const RUN_WALK_MIN = 20;
 
 const MODERATE = { rpe: 6, liftShareLess: 0.08, mostRaceLoadShare: 1 };
 

@@ -12,10 +12,7 @@ import { itemsOf } from '../../workout/items';
 import { noRunningNotice, planLimitsNotice } from '../../workout/notices';
 import { PEAK_GUIDE_MIN } from '../coachingLimits';
 import { lastWeekOf } from '../planDates';
-import { type KeptSession, type SeasonRequest } from './types';
-
-/** A session of the season, kept or newly laid out. */
-export type AnySession = Omit<KeptSession, 'status'>;
+import { type AnySession, type SeasonRequest } from './types';
 
 function lengthNotice(request: SeasonRequest): string | undefined {
   const { template, hasRace } = request;

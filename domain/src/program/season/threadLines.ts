@@ -10,8 +10,7 @@ import { clockText } from '../../text/time';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { isStation } from '../notation';
 import { startingVolume } from '../threads/runningVolume';
-import { type AnySession } from './notices';
-import { type SeasonRequest, type ThreadLine } from './types';
+import { type AnySession, type SeasonRequest, type ThreadLine } from './types';
 
 // The threads as the athlete will meet them, read back from the fitted workouts.
 

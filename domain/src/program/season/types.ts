@@ -24,6 +24,9 @@ export interface KeptSession
   workout: WorkoutBody;
 }
 
+/** A session of the season, kept or newly laid out. */
+export type AnySession = Omit<KeptSession, 'status'>;
+
 export interface SeasonRequest {
   template: ProgramTemplate;
   trainee: Trainee;
