@@ -5,7 +5,13 @@ import { type Random, seededRandom, shuffled } from '@hyrox/domain/generator/ran
 import { type Division } from '@hyrox/domain/model/plan';
 import { type Commitment, type Kit } from '@hyrox/domain/model/profile';
 import { type ProgramTemplate } from '@hyrox/domain/model/program';
-import { EQUIPMENT_IDS, type EquipmentId, JOINTS, RACE_PARTS, STATION_IDS } from '@hyrox/domain/model/vocabulary';
+import {
+  EQUIPMENT_IDS,
+  type EquipmentId,
+  JOINTS,
+  RACE_PARTS,
+  STATION_IDS,
+} from '@hyrox/domain/model/vocabulary';
 import { defaultTrainingDays } from '@hyrox/domain/program/planDates';
 import { type SeasonRequest } from '@hyrox/domain/program/season/types';
 import { builtInPrograms } from '../../content/programs/catalogue';
@@ -32,15 +38,25 @@ export const kit = (equipment: EquipmentId[], weightsKg: Kit['weightsKg'] = {}):
   weightsKg,
 });
 
-export const dumbbellKit = (kg: number): Kit => kit(['running_space', 'dumbbell'], { dumbbell: [kg, kg] });
+export const dumbbellKit = (kg: number): Kit =>
+  kit(['running_space', 'dumbbell'], { dumbbell: [kg, kg] });
 
 export type Answers = Partial<Omit<Trainee, 'ability'>>;
 
 /** A program whole, from a Monday to the Saturday of its last week, with a full gym and 90 minutes unless told. */
-export function requestFor(id: string, answers: Answers = {}, changes: Partial<SeasonRequest> = {}): SeasonRequest {
+export function requestFor(
+  id: string,
+  answers: Answers = {},
+  changes: Partial<SeasonRequest> = {},
+): SeasonRequest {
   const template = program(id);
   const { startDate = MONDAY, today = startDate, logs = [] } = changes;
-  const usual = { level: template.level, sex: 'women', units: 'metric', defaultDurationMin: 90 } as const;
+  const usual = {
+    level: template.level,
+    sex: 'women',
+    units: 'metric',
+    defaultDurationMin: 90,
+  } as const;
   const trainee = traineeOf({ ...usual, kits: [FULL_GYM], ...answers }, logs, today);
   return {
     ...{ template, trainee, startDate, today, logs, from: startDate, hasRace: true },
@@ -54,18 +70,32 @@ export function requestFor(id: string, answers: Answers = {}, changes: Partial<S
 
 const FIVE_KM_MIN = { beginner: [26, 42], intermediate: [21, 31], advanced: [17, 25] } as const;
 
-const maybe = <T>(random: Random, odds: number, value: T): T | undefined => (random() < odds ? value : undefined);
+const maybe = <T>(random: Random, odds: number, value: T): T | undefined =>
+  random() < odds ? value : undefined;
 
 /** Who the athlete is: their running, lifts, goal, weak spots and joints. */
 export function someAthlete(random: Random, { level }: ProgramTemplate): Answers {
   const [fastest, slowest] = FIVE_KM_MIN[level];
-  const [weeklyKm, longestRunMin] = oneOf(random, [[0, 0], [5, 12], [10, 30], [25, 60], [45, 90], [70, 140], [], []]);
+  const [weeklyKm, longestRunMin] = oneOf(random, [
+    [0, 0],
+    [5, 12],
+    [10, 30],
+    [25, 60],
+    [45, 90],
+    [70, 140],
+    [],
+    [],
+  ]);
   return {
     sex: oneOf(random, ['women', 'men']),
     units: random() < 0.15 ? 'imperial' : 'metric',
     weeklyKm,
     longestRunMin,
-    fiveKmSec: maybe(random, longestRunMin === 0 ? 0 : 0.5, between(random, 60 * fastest, 60 * slowest)),
+    fiveKmSec: maybe(
+      random,
+      longestRunMin === 0 ? 0 : 0.5,
+      between(random, 60 * fastest, 60 * slowest),
+    ),
     goalSec: maybe(random, 0.3, 60 * between(random, 65, 120)),
     lifts: maybe(random, 0.5, [{ id: 'back_squat', loadKg: 5 * between(random, 8, 32), reps: 5 }]),
     weakSpots: maybe(random, 0.4, shuffled(RACE_PARTS, random).slice(0, between(random, 1, 3))),
@@ -75,14 +105,20 @@ export function someAthlete(random: Random, { level }: ProgramTemplate): Answers
 }
 
 function someKit(random: Random): Kit {
-  const weightsKg = { kettlebell: oneOf(random, [[12], [16, 16], [8, 24, 24]]), dumbbell: [5, 5, 10] };
+  const weightsKg = {
+    kettlebell: oneOf(random, [[12], [16, 16], [8, 24, 24]]),
+    dumbbell: [5, 5, 10],
+  };
   return oneOf(random, [
     FULL_GYM,
     FULL_GYM,
     dumbbellKit(oneOf(random, [6, 10, 16])),
     kit(['running_space']),
     kit(['running_space', 'kettlebell'], weightsKg),
-    kit(EQUIPMENT_IDS.filter(() => random() < 0.5), random() < 0.5 ? {} : weightsKg),
+    kit(
+      EQUIPMENT_IDS.filter(() => random() < 0.5),
+      random() < 0.5 ? {} : weightsKg,
+    ),
   ]);
 }
 
@@ -91,16 +127,19 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** How the athlete's week goes: its minutes, kits and commitments. */
 function someWeek(random: Random, trainingDays: readonly number[]): Answers {
   const home = someKit(random);
-  const gymDays = home === FULL_GYM ? [] : shuffled(trainingDays, random).slice(0, between(random, 0, 2));
+  const gymDays =
+    home === FULL_GYM ? [] : shuffled(trainingDays, random).slice(0, between(random, 0, 2));
   // Two days stay free for the program.
-  const commitmentDays = shuffled(WEEKDAYS, random).filter((day) => !trainingDays.slice(0, 2).includes(day));
-  const commitments = commitmentDays.slice(0, oneOf(random, [0, 0, 1, 1, 2])).map(
-    (weekday): Commitment => ({
+  const commitmentDays = shuffled(WEEKDAYS, random).filter(
+    (day) => !trainingDays.slice(0, 2).includes(day),
+  );
+  const commitments = commitmentDays
+    .slice(0, oneOf(random, [0, 0, 1, 1, 2]))
+    .map((weekday): Commitment => ({
       ...{ id: `c${weekday}`, weekday, title: 'Club night', hard: random() < 0.6 },
       kind: oneOf(random, ['sport', 'class', 'run']),
       minutes: oneOf(random, [45, 60, 90]),
-    }),
-  );
+    }));
   return {
     kits: home === FULL_GYM ? [FULL_GYM] : [home, FULL_GYM],
     weekdayKits: gymDays.map((weekday) => ({ weekday, kitId: FULL_GYM.id })),
@@ -113,10 +152,16 @@ function someWeek(random: Random, trainingDays: readonly number[]): Answers {
   };
 }
 
-function someDivision(random: Random, { raceCategory }: ProgramTemplate, sex: Division['sex']): Division {
+function someDivision(
+  random: Random,
+  { raceCategory }: ProgramTemplate,
+  sex: Division['sex'],
+): Division {
   const teamSex = random() < 0.3 ? 'mixed' : sex;
-  if (raceCategory === 'doubles') return { raceCategory, sex: teamSex, trainsAlone: random() < 0.5 };
-  if (raceCategory === 'relay') return { raceCategory, sex: teamSex, relayLegs: shuffled(STATION_IDS, random).slice(0, 2) };
+  if (raceCategory === 'doubles')
+    return { raceCategory, sex: teamSex, trainsAlone: random() < 0.5 };
+  if (raceCategory === 'relay')
+    return { raceCategory, sex: teamSex, relayLegs: shuffled(STATION_IDS, random).slice(0, 2) };
   return { raceCategory, sex };
 }
 
@@ -127,8 +172,13 @@ export function seededRequest(seed: number): SeasonRequest {
   const trainingDays = shuffled(WEEKDAYS, random).slice(0, between(random, 2, 7));
   const answers = { ...someAthlete(random, template), ...someWeek(random, trainingDays) };
   const startDate = shiftDay(MONDAY, between(random, 0, 6));
-  const days = random() < 0.5 ? 7 * template.weeks - between(random, 0, 6) : between(random, 28, 182);
-  const tuneUp = { id: 't', date: shiftDay(startDate, between(random, 14, days - 14)), raceCategory: template.raceCategory };
+  const days =
+    random() < 0.5 ? 7 * template.weeks - between(random, 0, 6) : between(random, 28, 182);
+  const tuneUp = {
+    id: 't',
+    date: shiftDay(startDate, between(random, 14, days - 14)),
+    raceCategory: template.raceCategory,
+  };
   return requestFor(template.id, answers, {
     startDate,
     raceDate: shiftDay(startDate, days),
@@ -145,5 +195,8 @@ export function* everyProgram(athletes: number): Iterable<SeasonRequest> {
   for (const template of builtInPrograms())
     for (let index = 0; index < athletes; index++)
       for (const own of [FULL_GYM, dumbbellKit(oneOf(random, [8, 12, 20]))])
-        yield requestFor(template.id, { ...(index > 0 && someAthlete(random, template)), kits: [own] });
+        yield requestFor(template.id, {
+          ...(index > 0 && someAthlete(random, template)),
+          kits: [own],
+        });
 }

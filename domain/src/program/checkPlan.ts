@@ -18,11 +18,15 @@ export interface Problem {
  */
 export function checkSeason(sessions: readonly CheckedSession[], season: CheckedSeason): Problem[] {
   const isUntouched = season.timeOff.length === 0 && season.today <= season.startDate;
-  const groups = isUntouched ? [UPPER_LIMITS, RHYTHM_RULES, CONTENT_RULES, PROGRESSION_RULES] : [UPPER_LIMITS];
+  const groups = isUntouched
+    ? [UPPER_LIMITS, RHYTHM_RULES, CONTENT_RULES, PROGRESSION_RULES]
+    : [UPPER_LIMITS];
   const view = viewOf(sessions, season);
   return groups
     .flatMap(Object.entries<Rule>)
-    .flatMap(([rule, check]) => check(view).flatMap((message) => (message ? { rule, message } : [])));
+    .flatMap(([rule, check]) =>
+      check(view).flatMap((message) => (message ? { rule, message } : [])),
+    );
 }
 
 export function checkPlan(
@@ -35,5 +39,11 @@ export function checkPlan(
     const workout = workouts[session.workoutId];
     return workout ? { ...session, workout } : [];
   });
-  return checkSeason(fitted, { ...enrollment, hasRace: !enrollment.noRace, trainee, template, today });
+  return checkSeason(fitted, {
+    ...enrollment,
+    hasRace: !enrollment.noRace,
+    trainee,
+    template,
+    today,
+  });
 }

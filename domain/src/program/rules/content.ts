@@ -20,7 +20,8 @@ const hasFormat = ({ main }: Judged, ...formats: Format[]): boolean =>
 const HOLDS: Partial<Record<SessionKind, (session: Judged) => boolean>> = {
   endurance: ({ spec }) => itemsOf(spec?.blocks ?? []).some(({ paceZone }) => paceZone === 'easy'),
   functional: (session) => hasFormat(session, 'amrap', 'emom'),
-  run_intervals: ({ main }) => main.some(({ format, items }) => format === 'interval' && items.some(isRun)),
+  run_intervals: ({ main }) =>
+    main.some(({ format, items }) => format === 'interval' && items.some(isRun)),
   strength: ({ items }) => items.some(({ anchor }) => anchor),
   sled: ({ items }) => items.some((item) => partOf(item) === 'sled_push'),
   station_run: () => false,
@@ -30,14 +31,18 @@ const NEEDED_FORMATS: readonly Format[] = ['amrap', 'emom', 'for_time', 'interva
 
 const mix: Rule = ({ training, tuneUps, isFull, hasRace }) => {
   if (!isFull || !hasRace) return [];
-  const kinds = (Object.keys(HOLDS) as SessionKind[]).filter((kind) => kind !== 'simulation' || tuneUps.length === 0);
+  const kinds = (Object.keys(HOLDS) as SessionKind[]).filter(
+    (kind) => kind !== 'simulation' || tuneUps.length === 0,
+  );
   return [
     ...kinds
-      .filter((kind) => !training.some((session) => session.kind === kind || HOLDS[kind]?.(session)))
+      .filter(
+        (kind) => !training.some((session) => session.kind === kind || HOLDS[kind]?.(session)),
+      )
       .map((kind) => `No session is of the kind "${KIND_LABELS[kind]}".`),
-    ...NEEDED_FORMATS.filter((format) => !training.some((session) => hasFormat(session, format))).map(
-      (format) => `No block has the format "${FORMAT_LABELS[format]}".`,
-    ),
+    ...NEEDED_FORMATS.filter(
+      (format) => !training.some((session) => hasFormat(session, format)),
+    ).map((format) => `No block has the format "${FORMAT_LABELS[format]}".`),
   ];
 };
 
@@ -48,7 +53,9 @@ const stations: Rule = ({ training, tuneUps }) => {
   const [first, last] = [span[0], span.at(-1)];
   if (!first || !last) return [];
   return STATION_IDS.map((station) => {
-    const trained = span.filter(({ kind, items }) => kind === 'race' || items.some((item) => partOf(item) === station));
+    const trained = span.filter(
+      ({ kind, items }) => kind === 'race' || items.some((item) => partOf(item) === station),
+    );
     const marks = [first, ...trained, last].map(({ offset }) => offset);
     const gap = Math.max(...marks.map((offset, index) => offset - (marks[index - 1] ?? offset)));
     return (
@@ -61,19 +68,28 @@ const stations: Rule = ({ training, tuneUps }) => {
 /** Weights made in pounds come this near to their metric twins. */
 const SAME_WEIGHT = 0.97;
 
-function stationLoads({ training, trainee, template, division }: PlanView, station: StationId): (string | false)[] {
+function stationLoads(
+  { training, trainee, template, division }: PlanView,
+  station: StationId,
+): (string | false)[] {
   const raceKg = raceLoadKg(station, division);
   const isProBeginner = division.raceCategory === 'pro' && template.level === 'beginner';
   const neededKg = isProBeginner ? raceLoadKg(station, openDivision(trainee.sex)) : raceKg;
   if (!raceKg || !neededKg || division.raceCategory === 'relay') return [];
   const exercise = exerciseOf(station);
   const heaviestKg = (sessions: readonly Judged[]): number =>
-    Math.max(0, ...itemsOf(sessions).map(({ exerciseId, loadKg = 0 }) => (exerciseId === station ? loadKg : 0)));
+    Math.max(
+      0,
+      ...itemsOf(sessions).map(({ exerciseId, loadKg = 0 }) =>
+        exerciseId === station ? loadKg : 0,
+      ),
+    );
   const beforeTaper = training.filter(({ phase }) => phase !== 'taper');
   const kitHoldsIt = (): boolean =>
     beforeTaper.some(({ scheduledDate }) => {
       const kit = kitOn(trainee, scheduledDate);
-      const choice = canDo(exercise, kit) && chooseStationLoad(exercise, neededKg, 1, { kit, trainee });
+      const choice =
+        canDo(exercise, kit) && chooseStationLoad(exercise, neededKg, 1, { kit, trainee });
       return !!choice && choice.loadKg >= neededKg * SAME_WEIGHT;
     });
   const name = RACE_PART_LABELS[station];

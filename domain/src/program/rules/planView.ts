@@ -60,7 +60,10 @@ export const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor
 export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeason): PlanView {
   const { startDate, raceDate, hasRace, today } = season;
   const judged = sessions
-    .filter(({ key, kind, scheduledDate }) => !(key === 'race' || (kind === 'race' && scheduledDate === raceDate)))
+    .filter(
+      ({ key, kind, scheduledDate }) =>
+        !(key === 'race' || (kind === 'race' && scheduledDate === raceDate)),
+    )
     .map((session): Judged => {
       const { workout, scheduledDate, status = 'upcoming', kind } = session;
       const main = mainBlocksOf(workout);

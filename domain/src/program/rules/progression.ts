@@ -18,7 +18,9 @@ interface Outing extends Item {
 function outingsOf(training: readonly Judged[], patterns: readonly Pattern[]): Outing[] {
   return training.flatMap(({ week, main, phase }) =>
     main.flatMap(({ items: [item], rounds = 1 }) =>
-      item?.anchor && phase !== 'taper' && patterns.includes(exerciseOf(item.replaces ?? item.exerciseId).pattern)
+      item?.anchor &&
+      phase !== 'taper' &&
+      patterns.includes(exerciseOf(item.replaces ?? item.exerciseId).pattern)
         ? { ...item, week, totalReps: rounds * (item.reps ?? 0) }
         : [],
     ),
@@ -27,7 +29,9 @@ function outingsOf(training: readonly Judged[], patterns: readonly Pattern[]): O
 
 function stepUpShare(outings: readonly Outing[]): number {
   const steps = outings.flatMap((outing, index) => {
-    const last = outings.slice(0, index).findLast(({ exerciseId }) => exerciseId === outing.exerciseId);
+    const last = outings
+      .slice(0, index)
+      .findLast(({ exerciseId }) => exerciseId === outing.exerciseId);
     if (!last) return [];
     return (outing.loadKg ?? 0) > (last.loadKg ?? 0) || outing.totalReps > last.totalReps;
   });
@@ -35,18 +39,27 @@ function stepUpShare(outings: readonly Outing[]): number {
 }
 
 const anchorLifts: Rule = ({ training, tuneUps }) => {
-  const lastWeek = Math.max(0, ...training.map(({ week, phase }) => (phase === 'taper' ? 0 : week)));
+  const lastWeek = Math.max(
+    0,
+    ...training.map(({ week, phase }) => (phase === 'taper' ? 0 : week)),
+  );
   return Object.entries(ANCHOR_PATTERNS).flatMap(([name, patterns]) => {
     const outings = outingsOf(training, patterns);
     // The days around a tune-up have no lifting.
     const weeks = new Set([...outings, ...tuneUps].map(({ week }) => week));
-    const firstWeeks = Array.from({ length: lastWeek - ANCHOR.weeksOf + 1 }, (_, index) => index + 1);
+    const firstWeeks = Array.from(
+      { length: lastWeek - ANCHOR.weeksOf + 1 },
+      (_, index) => index + 1,
+    );
     const thin = firstWeeks.find(
-      (first) => [...weeks].filter((week) => week >= first && week < first + ANCHOR.weeksOf).length < ANCHOR.leastWeeks,
+      (first) =>
+        [...weeks].filter((week) => week >= first && week < first + ANCHOR.weeksOf).length <
+        ANCHOR.leastWeeks,
     );
     const share = stepUpShare(outings);
     return [
-      !!thin && `The ${name} comes in fewer than ${ANCHOR.leastWeeks} of the ${ANCHOR.weeksOf} weeks from week ${thin}.`,
+      !!thin &&
+        `The ${name} comes in fewer than ${ANCHOR.leastWeeks} of the ${ANCHOR.weeksOf} weeks from week ${thin}.`,
       share < ANCHOR.leastStepUps &&
         `The ${name} steps up on ${percent(share)} of its outings; the least is ${percent(ANCHOR.leastStepUps)}.`,
     ];
@@ -57,32 +70,51 @@ const RUN_INTO_STATION = { fromWeek: 3, leastM: 400 };
 
 function runsIntoStations({ kind, main }: Judged): boolean {
   const isRaceRun = (item: Item): boolean =>
-    isRun(item) && item.paceZone !== 'easy' && (!!item.standsInFor || (item.distanceM ?? 0) >= RUN_INTO_STATION.leastM);
+    isRun(item) &&
+    item.paceZone !== 'easy' &&
+    (!!item.standsInFor || (item.distanceM ?? 0) >= RUN_INTO_STATION.leastM);
   return (
     kind === 'simulation' ||
     main.some(({ items }) =>
-      items.some((item, index) => isRaceRun(item) && items.slice(index + 1).map(partOf).some(isStation)),
+      items.some(
+        (item, index) =>
+          isRaceRun(item) &&
+          items
+            .slice(index + 1)
+            .map(partOf)
+            .some(isStation),
+      ),
     )
   );
 }
 
 const runIntoStations: Rule = ({ weeks, tuneUps }) =>
-  weeks.slice(0, -1).map(
-    (week, index) =>
-      index + 1 >= RUN_INTO_STATION.fromWeek &&
-      !week.some(runsIntoStations) &&
-      !tuneUps.some((race) => race.week === index + 1) &&
-      `Week ${index + 1} has no runs into stations.`,
-  );
+  weeks
+    .slice(0, -1)
+    .map(
+      (week, index) =>
+        index + 1 >= RUN_INTO_STATION.fromWeek &&
+        !week.some(runsIntoStations) &&
+        !tuneUps.some((race) => race.week === index + 1) &&
+        `Week ${index + 1} has no runs into stations.`,
+    );
 
-const isUsualDistance = (metres: number): boolean => metres < 200 || metres % 100 === 0 || metres % 250 === 0;
+const isUsualDistance = (metres: number): boolean =>
+  metres < 200 || metres % 100 === 0 || metres % 250 === 0;
 const isUsualTime = (sec: number): boolean => sec < 180 || sec % 60 === 0;
 
 const amounts: Rule = ({ training }) =>
   training.flatMap((session) =>
     session.items
-      .filter((item) => (isRun(item) && !isUsualDistance(item.distanceM ?? 0)) || !isUsualTime(item.durationSec ?? 0))
-      .map(({ exerciseId }) => `${labelOf(session)} has an odd amount of ${exerciseOf(exerciseId).name}.`),
+      .filter(
+        (item) =>
+          (isRun(item) && !isUsualDistance(item.distanceM ?? 0)) ||
+          !isUsualTime(item.durationSec ?? 0),
+      )
+      .map(
+        ({ exerciseId }) =>
+          `${labelOf(session)} has an odd amount of ${exerciseOf(exerciseId).name}.`,
+      ),
   );
 
 const NEW_RUNNER = { firstBoutSec: 180, mostRpe: 7 };
@@ -95,7 +127,9 @@ const newRunner: Rule = ({ weeks: [first = []], trainee }) =>
           session.items.some(
             (item) =>
               (item.rpe ?? 0) > NEW_RUNNER.mostRpe ||
-              (isRun(item) && !item.standsInFor && (item.durationSec ?? 0) > NEW_RUNNER.firstBoutSec),
+              (isRun(item) &&
+                !item.standsInFor &&
+                (item.durationSec ?? 0) > NEW_RUNNER.firstBoutSec),
           ) && `${labelOf(session)} is too much for someone who does not run yet.`,
       );
 

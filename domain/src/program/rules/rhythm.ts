@@ -57,10 +57,14 @@ const restAfterSimulation: Rule = ({ training }) =>
   training
     .filter((simulation) => shareOf(simulation) === 1)
     .flatMap(({ offset }) =>
-      training.filter((each) => isWithin(each.offset - offset, { least: 1, most: EASY_DAYS_AFTER_SIMULATION })),
+      training.filter((each) =>
+        isWithin(each.offset - offset, { least: 1, most: EASY_DAYS_AFTER_SIMULATION }),
+      ),
     )
     .filter((session) => session.hard || !isEasyKind(session))
-    .map((session) => `${labelOf(session)} is within two days of a full simulation, and is not easy.`);
+    .map(
+      (session) => `${labelOf(session)} is within two days of a full simulation, and is not easy.`,
+    );
 
 const simulations: Rule = (plan) => {
   const { training, tuneUps, template, division } = plan;
@@ -69,17 +73,26 @@ const simulations: Rule = (plan) => {
     tuneUps.some(({ daysOut }) => isWithin(daysOut, { least: least - days, most: most + days }));
   const all = training.filter(({ kind }) => kind === 'simulation');
   const biggest = all.find((each) => shareOf(each) === Math.max(...all.map(shareOf)));
-  const grows = shareOf(all[0]) <= QUARTER && all.every((each, index) => shareOf(each) >= shareOf(all[index - 1]));
-  const hasHalf = all.some((each) => shareOf(each) === HALF && isWithin(each.daysOut, HALF_SIMULATION_DAYS));
+  const grows =
+    shareOf(all[0]) <= QUARTER &&
+    all.every((each, index) => shareOf(each) >= shareOf(all[index - 1]));
+  const hasHalf = all.some(
+    (each) => shareOf(each) === HALF && isWithin(each.daysOut, HALF_SIMULATION_DAYS),
+  );
   const needsFull = template.level !== 'beginner' && division.raceCategory !== 'relay';
   const needsBiggest = !isReplaced(BIGGEST_SIMULATION_DAYS, TUNE_UP.replacesWithinDays);
   return [
     !grows && tuneUps.length === 0 && 'The simulations do not grow from a quarter.',
-    !hasHalf && !isReplaced(HALF_SIMULATION_DAYS, 7) && 'No half simulation comes 5 to 6 weeks out.',
+    !hasHalf &&
+      !isReplaced(HALF_SIMULATION_DAYS, 7) &&
+      'No half simulation comes 5 to 6 weeks out.',
     needsBiggest &&
       !isWithin(biggest?.daysOut ?? 0, BIGGEST_SIMULATION_DAYS) &&
       `The biggest simulation is ${countOf(biggest?.daysOut ?? 0, 'day')} out, not 3 to 4 weeks.`,
-    needsBiggest && needsFull && shareOf(biggest) < 1 && 'The biggest simulation is not a full one.',
+    needsBiggest &&
+      needsFull &&
+      shareOf(biggest) < 1 &&
+      'The biggest simulation is not a full one.',
     ...restAfterSimulation(plan),
   ];
 };
@@ -93,7 +106,10 @@ const benchmarks: Rule = ({ weeks, training, tuneUps, template }) => {
     weeks.length >= template.weeks && tested[0] !== 1 && 'There is no benchmark in week 1.',
     ...marks.map((week, index) => {
       const before = marks[index - 1] ?? week;
-      return week - before > MAX_BENCHMARK_GAP_WEEKS && `There is no benchmark between weeks ${before} and ${week}.`;
+      return (
+        week - before > MAX_BENCHMARK_GAP_WEEKS &&
+        `There is no benchmark between weeks ${before} and ${week}.`
+      );
     }),
   ];
 };

@@ -58,7 +58,8 @@ const freshLegs: Rule = ({ training }) =>
     const { daysOut, kind, raceShare = 0, spec } = session;
     if (daysOut <= NO_STRENGTH_DAYS && tiresLegs(session))
       return `${labelOf(session)} is a ${kind} session in the last ${NO_STRENGTH_DAYS} days.`;
-    if (daysOut <= TAPER.days && spec?.long) return `${labelOf(session)} is a long run in race week.`;
+    if (daysOut <= TAPER.days && spec?.long)
+      return `${labelOf(session)} is a long run in race week.`;
     return (
       raceShare > HALF &&
       daysOut <= PRE_TAPER.days &&
@@ -111,7 +112,9 @@ const longRun: Rule = ({ training, trainee }) => {
   const runs = training.filter(({ kind }) => kind === 'endurance');
   return runs.filter(isAhead).map((session) => {
     const { offset, minutes } = session;
-    const recent = runs.filter((run) => run.offset < offset && run.offset >= offset - LONG_RUN_MEMORY_DAYS);
+    const recent = runs.filter(
+      (run) => run.offset < offset && run.offset >= offset - LONG_RUN_MEMORY_DAYS,
+    );
     const ownMin = offset < LONG_RUN_MEMORY_DAYS ? runningOf(trainee).longestRunMin : 0;
     const longestMin = Math.max(ownMin, ...recent.map((run) => run.minutes));
     return (
@@ -125,11 +128,16 @@ const longRun: Rule = ({ training, trainee }) => {
 const aroundTuneUps: Rule = ({ training, commitments, tuneUps }) =>
   tuneUps.flatMap((race) => {
     const weekFrom = (daysBefore: number): Judged[] =>
-      training.filter(({ offset }) => race.offset - offset <= daysBefore && race.offset - offset > daysBefore - 7);
+      training.filter(
+        ({ offset }) => race.offset - offset <= daysBefore && race.offset - offset > daysBefore - 7,
+      );
     const usualMin = totalMin([...weekFrom(21), ...weekFrom(14)]) / 2;
     const tooHard = [...training, ...commitments].filter(
       ({ hard, offset, isAhead: ahead }) =>
-        hard && ahead && offset >= race.offset - TUNE_UP.daysBefore && offset <= race.offset + TUNE_UP.daysAfter,
+        hard &&
+        ahead &&
+        offset >= race.offset - TUNE_UP.daysBefore &&
+        offset <= race.offset + TUNE_UP.daysAfter,
     );
     return [
       ...tooHard.map((session) => `${labelOf(session)} is hard, and too near ${labelOf(race)}.`),

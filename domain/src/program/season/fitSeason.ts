@@ -1,7 +1,12 @@
 import { sumOf } from '../../model/arithmetic';
 import { type WorkoutBody } from '../../model/workout';
 import { type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
-import { LONG_RUN_MEMORY_DAYS, longRunLimitMin, RUN_WALK_MIN, STATION_GAP_DAYS } from '../coachingLimits';
+import {
+  LONG_RUN_MEMORY_DAYS,
+  longRunLimitMin,
+  RUN_WALK_MIN,
+  STATION_GAP_DAYS,
+} from '../coachingLimits';
 import { fitSession } from '../fitSession';
 import { withItems } from '../notation';
 import { startingVolume } from '../threads/runningVolume';
