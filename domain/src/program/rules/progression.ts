@@ -12,26 +12,28 @@ const ANCHOR_PATTERNS: Record<string, Pattern[]> = { squat: ['squat', 'lunge'], 
 
 interface Outing extends Item {
   week: number;
+  hard: boolean;
   totalReps: number;
 }
 
 function outingsOf(training: readonly Judged[], patterns: readonly Pattern[]): Outing[] {
-  return training.flatMap(({ week, main, phase }) =>
+  return training.flatMap(({ week, main, phase, hard }) =>
     main.flatMap(({ items: [item], rounds = 1 }) =>
       item?.anchor &&
       phase !== 'taper' &&
       patterns.includes(exerciseOf(item.replaces ?? item.exerciseId).pattern)
-        ? { ...item, week, totalReps: rounds * (item.reps ?? 0) }
+        ? { ...item, week, hard, totalReps: rounds * (item.reps ?? 0) }
         : [],
     ),
   );
 }
 
+/** Each outing is set against the last of the same exercise and effort. */
 function stepUpShare(outings: readonly Outing[]): number {
   const steps = outings.flatMap((outing, index) => {
     const last = outings
       .slice(0, index)
-      .findLast(({ exerciseId }) => exerciseId === outing.exerciseId);
+      .findLast(({ exerciseId, hard }) => exerciseId === outing.exerciseId && hard === outing.hard);
     if (!last) return [];
     return (outing.loadKg ?? 0) > (last.loadKg ?? 0) || outing.totalReps > last.totalReps;
   });

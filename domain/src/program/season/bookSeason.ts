@@ -1,7 +1,8 @@
 import { sumOf } from '../../model/arithmetic';
 import { type SessionKind } from '../../model/vocabulary';
 import { maxHardPerWeek } from '../coachingLimits';
-import { simulationWishes, threadCourse } from '../threads/threadCourse';
+import { simulationWishes } from '../threads/simulationDays';
+import { threadCourse } from '../threads/threadCourse';
 import { calendarOf, type Day, daysOfWeek } from './calendar';
 import { type Booking, type Course, keyOf, type Slot, type WeekSetting } from './course';
 import { commitmentBookings, keptBookings, tuneUpBookings } from './fixtures';
@@ -90,6 +91,7 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   const placings = placeWeek(slots.filter((slot) => !isUsedUp(slot)).slice(0, days.length), {
     days,
     hardDays: new Set(hardDays),
+ keptHardDays: own.flatMap(({ role, effort, day }) => (role === 'session' && effort === 'hard' ? day.offset : [])),
     hardLeft: maxHardPerWeek(request.template.level) - hardCount,
     longRunDay: request.trainee.longRunDay,
   });

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../calendar/days';
 import { sumOf } from '../../model/arithmetic';
-import { LIGHTER_WEEK, PRE_TAPER, TAPER } from '../coachingLimits';
+import {  PRE_TAPER, TAPER } from '../coachingLimits';
 import { type Bookings } from './bookSeason';
 import { daysOfWeek } from './calendar';
 import { type Booking } from './course';
@@ -17,10 +17,10 @@ export interface Budget {
 }
 
 /** Inside the coaching limits, by enough that rounding keeps a week clear of both ends. */
-const AIM = { growth: 1.13, lighter: 0.8, preTaper: 0.8, taper: 0.54, beforeTuneUp: 0.74 };
+const AIM = { growth: 1.13, lighter: 0.82, preTaper: 0.8, taper: 0.54, beforeTuneUp: 0.74 };
 
-/** However much the athlete's own commitments take, a lighter week keeps this much of the program. */
-const LEAST_LIGHTER = LIGHTER_WEEK.least + 0.08;
+/** However much the athlete's own commitments take, the program keeps these shares. */
+const LEAST = { lighter: 0.72, preTaper: 0.55, taper: 0.4, beforeTuneUp: 0.5 };
 
 interface Load {
   ownMin: number;
@@ -61,16 +61,14 @@ export function budgetsOf(
   /** Seven days at a share of another load, both with the athlete's commitments and without. */
   const weekAt = (
     first: number,
-    share: number,
-    loadOf: () => Load | undefined,
-    least = 0,
-  ): Budget => ({
+    name: keyof typeof LEAST, loadOf: () => Load | undefined): Budget => ({
     first,
     last: first + 6,
     maxMin: () => {
       const load = loadOf();
       if (!load?.ownMin) return Infinity;
       const { ownMin, committedMin } = load;
+ const [share, least] = [AIM[name], LEAST[name]];
       const leftMin = share * (ownMin + committedMin) - sumIn(first, first + 6, ['commitment']);
       return Math.max(least * ownMin, Math.min(share * ownMin, leftMin));
     },
@@ -82,11 +80,11 @@ export function budgetsOf(
     const growth = { first, last: first + 6, sparesTests: true, maxMin };
     const before = (): Load | undefined =>
       usualWeeks.includes(first - 7) ? loadFrom(first - 7) : biggestBefore(first);
-    return lighter ? [growth, weekAt(first, AIM.lighter, before, LEAST_LIGHTER)] : [growth];
+    return lighter ? [growth, weekAt(first, 'lighter', before)] : [growth];
   });
   const beforeTuneUps = request.tuneUps.map(({ date }) => {
     const first = daysBetween(request.startDate, date) - 7;
-    return weekAt(first, AIM.beforeTuneUp, () => {
+    return weekAt(first, 'beforeTuneUp', () => {
       if (first < 14) return undefined;
       const [one, two] = [loadFrom(first - 14), loadFrom(first - 7)];
       return {
@@ -97,8 +95,8 @@ export function budgetsOf(
   });
   const [preTaper, taper] = [days.length - PRE_TAPER.days, days.length - TAPER.days];
   const tapers = [
-    weekAt(preTaper, AIM.preTaper, () => biggestBefore(preTaper)),
-    weekAt(taper, AIM.taper, () => biggestBefore(taper)),
+    weekAt(preTaper, 'preTaper', () => biggestBefore(preTaper)),
+    weekAt(taper, 'taper', () => biggestBefore(taper)),
   ];
   return [...weekly, ...beforeTuneUps, ...(request.hasRace ? tapers : [])];
 }

@@ -24,8 +24,8 @@ export interface Slot {
   /** The exercises that need kit. One that is listed twice matters twice as much. */
   needs: readonly string[];
   wishMin: number;
-  /** A week that cannot hold it has lost its purpose. */
-  isKey?: boolean;
+  /** Set for a key session, without which a week loses its purpose: a budget cuts it below this last. */
+  keyMin?: number;
   isLongRun?: boolean;
   /** The long-run rule limits it. */
   isEndurance?: boolean;
@@ -38,8 +38,8 @@ export interface Slot {
 
 /** A simulation, and the days on which it may fall. */
 export interface SimulationWish {
-  /** Best first, where nothing else decides. */
-  days: readonly Day[];
+  /** Best first, where nothing else decides. `next` is the day of the simulation after it. */
+  days: (next: Day | undefined) => readonly Day[];
   spec: (mostShare: number, week?: number) => WorkoutSpec;
 }
 

@@ -120,7 +120,16 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     return kind === 'simulation' || kind === 'benchmark';
   }
 
-  /** The sessions still to fit share what is left, in proportion to their wishes. */
+  /** The key sessions have their least first. What remains is shared in proportion to the wishes. */
+  function shareOf(booking: Booking, open: readonly Booking[], roomMin: number): number {
+    const leastOf = (each: Booking): number => Math.min(each.slot?.keyMin ?? 0, wishMinOf(each));
+    const leastMin = sumOf(open.map(leastOf));
+    if (roomMin <= leastMin) return leastMin && (roomMin * leastOf(booking)) / leastMin;
+    const moreMin = sumOf(open.map(wishMinOf)) - leastMin;
+    if (roomMin >= leastMin + moreMin) return Infinity;
+    return leastOf(booking) + ((roomMin - leastMin) * (wishMinOf(booking) - leastOf(booking))) / moreMin;
+  }
+
   function shareOfBudget(booking: Booking, { first, last, sparesTests, maxMin }: Budget): number {
     if (sparesTests && isTest(booking)) return Infinity;
     const members = bookings.filter(
@@ -136,7 +145,7 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     const roomMin = maxMin() - sumOf(members.filter((each) => !gives(each)).map(minutesOf));
     // A later session that was kept has a share like any other, so keeping it changes nothing else.
     const keptMin = sumOf(open.map(({ kept }) => kept?.workout.estDurationMin ?? 0));
-    return Math.min(roomMin - keptMin, (roomMin * wishMinOf(booking)) / sumOf(open.map(wishMinOf)));
+    return Math.min(roomMin - keptMin, shareOf(booking, open, roomMin));
   }
 
   const budgets = budgetsOf(season, request, minutesOf);

@@ -4,7 +4,7 @@ import { MAX_ITEM_SEC } from '../../model/limits';
 import { type TuneUp } from '../../model/plan';
 import { type Commitment } from '../../model/profile';
 import { type WorkoutSpec } from '../../model/workoutSpec';
-import { maxHardPerWeek, NO_STRENGTH_DAYS } from '../coachingLimits';
+import { maxHardPerWeek, TAPER } from '../coachingLimits';
 import { seconds, sets } from '../notation';
 import { raceSpec } from '../raceWork';
 import { type Day } from './calendar';
@@ -74,9 +74,13 @@ function commitmentSpec({ title, kind, minutes, hard }: Commitment): WorkoutSpec
   };
 }
 
-function allows(day: Day, { hard }: Commitment): boolean {
-  if (day.isOff || day.daysOut <= 1 || day.ceiling === 'easy') return false;
-  return !hard || (day.ceiling === 'hard' && day.daysOut > NO_STRENGTH_DAYS);
+/** Race week has room for a commitment only if it is easy and no longer than this. */
+const RACE_WEEK_MOST_MIN = 45;
+
+function allows(day: Day, { hard, minutes }: Commitment): boolean {
+  if (day.isOff || day.ceiling === 'easy') return false;
+  if (day.daysOut <= TAPER.days) return !hard && minutes <= RACE_WEEK_MOST_MIN;
+  return !hard || day.ceiling === 'hard';
 }
 
 export interface CommitmentBooking extends Booking {

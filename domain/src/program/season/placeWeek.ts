@@ -1,17 +1,19 @@
 import { canDo } from '../../athlete/loads';
 import { exerciseOf } from '../../catalog/exercises';
 import { type Kit } from '../../model/profile';
+import { TAPER } from '../coachingLimits';
 import { type Day, type Effort, EFFORTS } from './calendar';
 import { type Slot } from './course';
 
 /** What each shortcoming of a day costs. Any one outweighs all those below it. */
 const COST = {
-  awayFromPinnedDay: 1e7,
+  awayFromPinnedDay: 2e7,
+  pinnedLongRunLost: 1e7,
   keySessionLost: 1e6,
   standIn: 1e4,
   /** For each minute that a long run would lose. */
   longRunMinute: 50,
-  longRunLost: 3000,
+  longRunLost: 9000,
   moderate: 600,
   sessionLost: 500,
   minute: 5,
@@ -44,86 +46,85 @@ interface Option extends Placing {
   cost: number;
 }
 
-function dayCost(slot: Slot, day: Day, longRunDay: number | undefined): number {
-  const lostMin = Math.max(0, slot.wishMin - day.minutes);
+function dayCost(slot: Slot, day: Day, { days, longRunDay }: WeekRoom): number {
+  const mostMin = Math.min(slot.wishMin, Math.max(...days.map(({ minutes }) => minutes)));
+  const lostMin = Math.max(0, mostMin - day.minutes);
   if (slot.isLongRun)
     return (
       (longRunDay && day.weekday !== longRunDay ? COST.awayFromPinnedDay : 0) +
       lostMin * COST.longRunMinute +
       (day.weekday < SATURDAY ? COST.longRunMidweek : 0)
     );
-  const untimely = slot.hasStations && day.sparesLegs && day.daysOut <= 7;
+  const isSharpener = slot.hasStations && day.daysOut <= TAPER.days;
   // Lifting early in the week leaves the legs time to recover for the weekend.
-  const late = slot.tiresLegs && slot.isKey ? day.weekday : 0;
-  return lostMin * COST.minute + (untimely ? Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late);
+  const late = slot.tiresLegs && slot.keyMin ? day.weekday : 0;
+  return lostMin * COST.minute + (isSharpener ? Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late);
 }
 
-function optionsOf(slot: Slot, days: readonly Day[], longRunDay: number | undefined): Option[] {
-  const lostCost = slot.isKey
-    ? COST.keySessionLost
-    : (slot.isLongRun ? COST.longRunLost : COST.sessionLost) +
-      (slot.isLongRun && longRunDay ? COST.awayFromPinnedDay : 0);
-  const leastKit = Math.min(...days.map(({ kit }) => standInsNeeded(slot.needs, kit)));
-  return days
-    .flatMap((day): Option[] => {
-      const kitCost = (standInsNeeded(slot.needs, day.kit) - leastKit) * COST.standIn;
-      const isBarred = slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy');
-      const allowed = slot.efforts.filter(
-        (effort) => !isBarred && EFFORTS.indexOf(effort) <= EFFORTS.indexOf(day.ceiling),
-      );
-      const options = allowed.map((effort): Option => {
-        const eased = effort === slot.efforts[0] ? 0 : COST.moderate;
-        const weight = slot.hasStations ? STATIONS_WEIGHT : 1;
-        return {
-          slot,
-          day,
-          effort,
-          cost: kitCost + dayCost(slot, day, longRunDay) + eased * weight,
-        };
-      });
-      const needsWayOut = allowed.every((effort) => effort === 'hard');
-      return needsWayOut
-        ? [...options, { slot, day, effort: undefined, cost: kitCost + lostCost }]
-        : options;
-    })
-    .sort((a, b) => a.cost - b.cost);
+function lostCostOf({ keyMin, isLongRun }: Slot, { longRunDay }: WeekRoom): number {
+  if (isLongRun) return longRunDay ? COST.pinnedLongRunLost : COST.longRunLost;
+  return keyMin ? COST.keySessionLost : COST.sessionLost;
+}
+
+function optionsOf(slot: Slot, room: WeekRoom): Option[] {
+  const options = room.days.flatMap((day): Option[] => {
+    const kitCost = standInsNeeded(slot.needs, day.kit) * COST.standIn;
+    const isBarred = slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy');
+    const allowed = slot.efforts.filter(
+      (effort) => !isBarred && EFFORTS.indexOf(effort) <= EFFORTS.indexOf(day.ceiling),
+    );
+    const cost = kitCost + dayCost(slot, day, room);
+    const easedCost = COST.moderate * (slot.hasStations ? STATIONS_WEIGHT : 1);
+    const held = allowed.map((effort) => ({
+      ...{ slot, day, effort },
+      cost: cost + (effort === slot.efforts[0] ? 0 : easedCost),
+    }));
+    const lost = { slot, day, effort: undefined, cost: kitCost + lostCostOf(slot, room) };
+    const mayBeLost = slot.isLongRun || allowed.every((effort) => effort === 'hard');
+    return mayBeLost ? [...held, lost] : held;
+  });
+  return options.sort((a, b) => a.cost - b.cost);
 }
 
 interface WeekRoom {
   days: readonly Day[];
   /** The offsets of days that already hold something hard, in this week or next to it. */
   hardDays: ReadonlySet<number>;
+  /** Of those, the days of this week's kept sessions. */
+  keptHardDays: readonly number[];
   hardLeft: number;
   longRunDay: number | undefined;
 }
 
 /** Gives each slot a day, at the least cost that keeps hard days few and apart. */
 export function placeWeek(slots: readonly Slot[], room: WeekRoom): Placing[] {
-  const options = slots.map((slot) => optionsOf(slot, room.days, room.longRunDay));
+  const options = slots.map((slot) => optionsOf(slot, room));
   const leastFrom = options.map((_, index) =>
     options.slice(index).reduce((sum, [cheapest]) => sum + (cheapest?.cost ?? 0), 0),
   );
-  const hardDays = new Set(room.hardDays);
+  const isClear = (offset: number, ownHardDays: readonly number[]): boolean =>
+    !room.hardDays.has(offset - 1) &&
+    !room.hardDays.has(offset + 1) &&
+    // Weeks repeat, so the last day of one is also next to the first.
+    ownHardDays.every((other) => ![1, 6].includes(Math.abs(other - offset)));
   const chosen: Option[] = [];
   let best = { cost: Infinity, placings: chosen };
 
-  function search(cost: number, hardLeft: number): void {
+  function search(cost: number, ownHardDays: readonly number[]): void {
     const index = chosen.length;
     if (cost + (leastFrom[index] ?? 0) >= best.cost) return;
     if (index === slots.length) best = { cost, placings: [...chosen] };
+    const hasHardLeft = ownHardDays.length - room.keptHardDays.length < room.hardLeft;
     for (const option of options[index] ?? []) {
       const { offset } = option.day;
       const isHard = option.effort === 'hard';
       if (chosen.some(({ day }) => day === option.day)) continue;
-      if (isHard && (hardLeft <= 0 || hardDays.has(offset - 1) || hardDays.has(offset + 1)))
-        continue;
+      if (isHard && !(hasHardLeft && isClear(offset, ownHardDays))) continue;
       chosen.push(option);
-      if (isHard) hardDays.add(offset);
-      search(cost + option.cost, hardLeft - Number(isHard));
-      if (isHard) hardDays.delete(offset);
+      search(cost + option.cost, isHard ? [...ownHardDays, offset] : ownHardDays);
       chosen.pop();
     }
   }
-  search(0, room.hardLeft);
+  search(0, room.keptHardDays);
   return best.placings;
 }

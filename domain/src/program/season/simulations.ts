@@ -73,7 +73,56 @@ function isReplacedByTuneUp(day: Day, raceShare: number, booked: readonly Bookin
   );
 }
 
-/** Books each simulation, earliest first, on the best of its days. Easy days follow a full one. */
+/** Latest first, since each simulation is timed by the one that it leads to. */
+function chooseDays(
+  wishes: readonly SimulationWish[],
+  fixed: readonly Booking[],
+  request: SeasonRequest,
+): [SimulationWish, Day][] {
+  const chosen: [SimulationWish, Day][] = [];
+  const isFree = (day: Day): boolean =>
+    day.trains &&
+    day.ceiling === 'hard' &&
+    !day.sparesLegs &&
+    day.date >= request.from &&
+    chosen.every(([, other]) => other.week !== day.week && other.offset - day.offset > 1) &&
+    fixed.every(
+      (other) =>
+        other.key !== keyOf(day.week, THREAD) &&
+        Math.abs(other.day.offset - day.offset) > Number(other.effort === 'hard'),
+    );
+  const keptDates = fixed.flatMap(({ kept, role }) =>
+    role === THREAD && kept ? (kept.plannedDate ?? kept.scheduledDate) : [],
+  );
+  let next: Day | undefined;
+  for (const wish of [...wishes].reverse()) {
+    const options = wish.days(next);
+    const { raceShare = HALF } = wish.spec(1);
+    const keptDay = options.find(({ date }) => keptDates.includes(date));
+    const day = keptDay ?? bestDay(options.filter(isFree), raceShare, request);
+    if (day && !keptDay && !isReplacedByTuneUp(day, raceShare, fixed)) chosen.unshift([wish, day]);
+    next = day ?? options[0];
+  }
+  return chosen;
+}
+
+function restAround(booking: Booking, days: readonly Day[]): void {
+  const { offset } = booking.day;
+  const raceShare = shareOf(booking);
+  if (raceShare >= HALF) restrict(days, offset - 1, offset - 1, { sparesLegs: true });
+  if (raceShare <= HALF) return;
+  restrict(days, offset - 2, offset - 2, { sparesLegs: true });
+  restrict(days, offset - 1, offset - 1, {
+    ceiling: 'easy',
+    reason: 'Tomorrow is your big simulation, so keep your legs fresh.',
+  });
+  restrict(days, offset + 1, offset + EASY_DAYS_AFTER_SIMULATION, {
+    ceiling: 'easy',
+    reason: 'Two easy days follow your big simulation.',
+  });
+}
+
+/** Books each simulation on the best of its days, and eases the days around the big ones. */
 export function bookSimulations(
   wishes: readonly SimulationWish[],
   days: readonly Day[],
@@ -81,40 +130,15 @@ export function bookSimulations(
   request: SeasonRequest,
 ): Booking[] {
   const booked = [...fixed];
-  const isFree = (day: Day): boolean =>
-    day.trains &&
-    day.ceiling === 'hard' &&
-    !day.sparesLegs &&
-    day.date >= request.from &&
-    !booked.some(
-      (other) =>
-        other.key === keyOf(day.week, THREAD) ||
-        Math.abs(other.day.offset - day.offset) <= (other.effort === 'hard' ? 1 : 0),
-    );
-  for (const wish of wishes) {
-    const isKept = booked.some(
-      ({ kept, role }) =>
-        role === THREAD &&
-        wish.days.some(({ date }) => date === (kept?.plannedDate ?? kept?.scheduledDate)),
-    );
-    const { raceShare = HALF } = wish.spec(1);
-    const day = isKept ? undefined : bestDay(wish.days.filter(isFree), raceShare, request);
-    if (!day || isReplacedByTuneUp(day, raceShare, booked)) continue;
+  for (const [wish, day] of chooseDays(wishes, fixed, request)) {
     const spec = wish.spec(mostShareOn(day, booked, request), day.week);
     const why =
-      (spec.raceShare ?? HALF) < raceShare
-        ? 'Shorter than first planned, since you have not yet built up to the whole of it.'
-        : 'A rehearsal shows what race day will feel like, while there is time to act on it.';
+      spec.raceShare === wish.spec(1).raceShare
+        ? 'A rehearsal shows what race day will feel like, while there is time to act on it.'
+        : 'Shorter than first planned, since you have not yet built up to the whole of it.';
     const slot = fixedSlot(THREAD, why, spec);
     booked.push({ key: keyOf(day.week, THREAD), day, effort: 'hard', role: THREAD, slot });
   }
-  for (const booking of booked.filter(({ role }) => role === THREAD)) {
-    const { offset } = booking.day;
-    if (shareOf(booking) > HALF && booking.kept?.status !== 'skipped')
-      restrict(days, offset + 1, offset + EASY_DAYS_AFTER_SIMULATION, {
-        ceiling: 'easy',
-        reason: 'Two easy days follow your big simulation.',
-      });
-  }
+  for (const booking of booked) if (booking.role === THREAD) restAround(booking, days);
   return booked.slice(fixed.length);
 }

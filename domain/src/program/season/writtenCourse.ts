@@ -77,7 +77,7 @@ export function writtenSimulations(days: readonly Day[], request: SeasonRequest)
       .map((session) => specFor(session, request.division))
       .filter(({ kind }) => kind === 'simulation')
       .map((spec) => ({
-        days: daysOfWeek(days, week).reverse(),
+        days: () => daysOfWeek(days, week).reverse(),
         spec: (raceShare: number) =>
           (spec.raceShare ?? 0) <= raceShare
             ? spec

@@ -1,6 +1,7 @@
 import { canDo } from '../../athlete/loads';
 import { isRuledOut } from '../../athlete/ruledOut';
 import { exerciseOf } from '../../catalog/exercises';
+import { clamp } from '../../model/arithmetic';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { TAPER } from '../coachingLimits';
 import { easyRunning, intervals, run, seconds, sets } from '../notation';
@@ -71,7 +72,9 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
 /** Nowhere to run is worse than any other missing kit. */
 export const RUN_NEEDS = ['run', 'run', 'run', 'run'];
 
-const PICK_UPS = { rounds: 4, distanceM: 200, restSec: 60, minutes: 12 };
+const PICK_UPS = { rounds: 4, distanceM: 200, restSec: 60 };
+export const PICK_UPS_MIN = 9;
+const RACE_WEEK_RUN_MIN = 35;
 const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 
 export const pickUps = (): BlockSpec =>
@@ -87,7 +90,7 @@ export const pickUps = (): BlockSpec =>
   );
 
 function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
-  const easyMin = Math.max(5, maxMin - PICK_UPS.minutes - 5);
+  const easyMin = clamp(maxMin - PICK_UPS_MIN - 7, 5, RACE_WEEK_RUN_MIN);
   return {
     ...EASY,
     family: 'race-week-run',

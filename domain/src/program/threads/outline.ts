@@ -1,6 +1,6 @@
 import { type PlanWeek } from '../../model/plan';
 import { type Phase } from '../../model/vocabulary';
-import { BIGGEST_SIMULATION_DAYS, HALF, isWithin, PRE_TAPER } from '../coachingLimits';
+import { BIGGEST_SIMULATION_DAYS, HALF, isWithin, MAX_BENCHMARK_GAP_WEEKS, PRE_TAPER, TAPER } from '../coachingLimits';
 import { type Day, daysOfWeek } from '../season/calendar';
 import { type Booking } from '../season/course';
 import { shareOf } from '../season/simulations';
@@ -56,16 +56,11 @@ function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): numb
   return weeks;
 }
 
-function benchmarkWeeks(days: readonly Day[], isBusy: (week: number) => boolean): number[] {
-  const hasRoom = (week: number): boolean =>
-    daysOfWeek(days, week + 1).length > 0 &&
-    daysOfWeek(days, week).every(({ trains, daysOut }) => !trains || daysOut > 7 || week === 1);
+/** Week 1, then the least busy week in each stretch, for as long as the race is more than a stretch away. */
+function benchmarkWeeks(count: number, busynessOf: (week: number) => number): number[] {
   const weeks = [1];
-  const lastWeek = Math.ceil(days.length / 7);
-  for (let last = 1; lastWeek - last > 6; weeks.push(last)) {
-    const options = BENCHMARK_GAPS.map((gap) => last + gap).filter(hasRoom);
-    last = options.find((week) => !isBusy(week)) ?? options[0] ?? lastWeek;
-  }
+  for (let last = 1; count - last > MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
+    [last = count] = BENCHMARK_GAPS.map((gap) => last + gap).sort((a, b) => busynessOf(a) - busynessOf(b));
   return weeks;
 }
 
@@ -86,10 +81,10 @@ export function outlineOf(
   const rehearsalWeeks = rehearsals.map(({ day }) => day.week);
   const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
-  const tested = benchmarkWeeks(
-    days,
-    (week) => lighterWeeks.includes(week) || rehearsalWeeks.includes(week),
-  );
+  const tested = benchmarkWeeks(count, (week) => {
+    const nearsRace = daysOfWeek(days, week).some(({ daysOut }) => daysOut <= TAPER.days);
+    return 4 * Number(nearsRace) + 2 * Number(rehearsalWeeks.includes(week)) + Number(lighterWeeks.includes(week));
+  });
 
   function phaseOf(week: number): Phase {
     if (!hasRace) return 'base';

@@ -11,8 +11,8 @@ import { racePaceIn } from '../fitSession';
 import { forTime, isStation, run, seconds } from '../notation';
 import { raceStation, turnsNote } from '../raceWork';
 import { type Occasion, type Slot } from '../season/course';
-import { MAIN_SHARE, STATION_TEST, stationTest } from './benchmarks';
-import { pickUps, RUN_NEEDS } from './easySessions';
+import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
+import { PICK_UPS_MIN, pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
 import { anchorBlocks } from './strength';
 import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
@@ -24,13 +24,16 @@ const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
 /** The runs take at most this share of the week's kilometres. */
 const MOST_OF_WEEK = 0.4;
 /** More race-pace running than this makes a day hard. */
-const MODERATE_RUN_SEC = 14 * 60;
+const MODERATE_RUNNING = { sec: 14 * 60, metres: 2400 };
 /** A station with its own thread comes every week, at this many times the work. */
 const FOCUS_WORK = 1.5;
 /** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
 const TEAM_WORK = 1.5;
 const CHANGEOVER_SEC = 15;
-const MOST_BOOKEND_MIN = 17;
+const LIFTS_SEC = 16 * 60;
+const PICK_UPS_FROM_MIN = 40;
+/** A sled goes out and back, however little is asked. */
+const LEAST_SLED_M = 25;
 
 const HALVES = [STATION_IDS.slice(0, 4), STATION_IDS.slice(4)];
 /** Nothing here leaves the legs sore. */
@@ -123,7 +126,8 @@ function roughSec(items: readonly ItemSpec[], week: ThreadWeek): number {
       const raceKg = isStation(exerciseId) ? raceLoadKg(exerciseId, division) : undefined;
       const intensity = { paceSecPerKm, loadKg: raceKg && raceKg * raceLoadShare };
       const unitSec = secPerUnit(exerciseOf(exerciseId), trainee, intensity) * (inTurns ? 2 : 1);
-      return CHANGEOVER_SEC + (durationSec ?? (distanceM ?? reps ?? 0) * unitSec);
+      const leastM = exerciseOf(exerciseId).equipment === 'sled' ? LEAST_SLED_M : 0;
+ return CHANGEOVER_SEC + (durationSec ?? Math.max(leastM, distanceM ?? reps ?? 0) * unitSec);
     }),
   );
 }
@@ -136,8 +140,16 @@ export interface Extras {
   spareMin: number;
 }
 
-/** Roughly what each extra takes, as a share of the main work's time and at most. */
-const EXTRA = { share: 0.45, mostMin: 18 };
+/** Each extra's blocks, and about how long they take. */
+function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): [BlockSpec[], number] {
+  if (day.daysOut <= TAPER.days) return [[], 0];
+  if (extras.test) {
+    const test = stationTest(week.boutMin === undefined && effort === 'hard', day.minutes);
+    return [[test], roughSec(test.items, week) + test.items.length * (test.restSec ?? 0)];
+  }
+  if (extras.lifts && !day.sparesLegs) return [anchorBlocks(week, 2), Math.min(LIFTS_SEC, mainSecOf(maxMin) / 2)];
+  return extras.pickUps && effort === 'hard' && maxMin >= PICK_UPS_FROM_MIN ? [[pickUps()], 60 * PICK_UPS_MIN] : [[], 0];
+}
 
 function stationRunSpec(
   wished: StationRunStep,
@@ -148,20 +160,16 @@ function stationRunSpec(
   const { day, effort, maxMin } = occasion;
   const isRaceWeek = day.daysOut <= TAPER.days;
   const tests = extras.test && !isRaceWeek;
-  const before: BlockSpec[] = [
-    ...(tests ? [stationTest(week.boutMin !== undefined, day.minutes)] : []),
-    ...(extras.lifts && !tests && !day.sparesLegs ? anchorBlocks(week, 2) : []),
-    ...(extras.pickUps && !isRaceWeek && effort === 'hard' ? [pickUps()] : []),
-  ];
-  const mainMin = Math.max(MAIN_SHARE * maxMin - 1, maxMin - MOST_BOOKEND_MIN);
-  const roomSec =
-    60 * (mainMin - (before.length > 0 ? Math.min(EXTRA.mostMin, EXTRA.share * mainMin) : 0));
-  const runSec = (each: StationRunStep): number =>
-    (each.runs * each.runM * racePaceIn(week.week, week.plan)) / 1000;
+  const [before, beforeSec] = extraOf(extras, week, occasion);
+  const roomSec = mainSecOf(maxMin) - beforeSec;
+  const moderateM = Math.min(
+    MODERATE_RUNNING.metres,
+    (1000 * MODERATE_RUNNING.sec) / racePaceIn(week.week, week.plan),
+  );
   const stations = stationsOf(week, occasion);
   const step = largestThat(
     (each) =>
-      (effort === 'hard' || runSec(each) <= MODERATE_RUN_SEC) &&
+      (effort === 'hard' || each.runs * each.runM <= moderateM) &&
       roughSec(itemsFor(each, stations, week, false), week) <= roomSec,
     isRaceWeek
       ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) }
@@ -206,7 +214,7 @@ export function stationRunSlot(step: StationRunStep, extras: Extras, week: Threa
     efforts: ['hard', 'moderate'],
     needs: [...RUN_NEEDS, ...STATION_IDS],
     wishMin: 70,
-    isKey: true,
+    keyMin: 32,
     hasStations: true,
     why: extras.test
       ? 'The same test comes back every few weeks, so that you can see your progress.'

@@ -1,7 +1,8 @@
 import { type Threads } from '../../model/threads';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
-import { intervals, metres, reps, sets } from '../notation';
+import { intervals, reps, sets } from '../notation';
 import { type Occasion, type Slot } from '../season/course';
+import { STATION_TEST, stationTest } from './benchmarks';
 import { runWalkBlock } from './easySessions';
 import { circuitBlock, wallBallBlock, weakSpotBlocks } from './mixed';
 import { type RunWalk } from './runningVolume';
@@ -38,24 +39,30 @@ export const anchorBlocks = (week: ThreadWeek, mostSets: number): BlockSpec[] =>
   anchorBlock('Hinge', week.threads.hinge, week, mostSets),
 ];
 
-function sledBlock(week: ThreadWeek): BlockSpec {
+/** With no sled there are no lengths to count, so its stand-ins go by the clock. */
+const NO_SLED_SEC = 40;
+
+function sledBlock(week: ThreadWeek, hasSled: boolean): BlockSpec {
   const step = stepOf(week.threads.sled, THREAD, week);
-  const { distanceM } = step;
   const raceLoadShare = isLight(week) ? Math.min(1, step.raceLoadShare) : step.raceLoadShare;
   const note =
     raceLoadShare > 1
       ? 'Heavier than the race, so that race weight feels light. Keep it moving.'
       : 'Floors differ. If you cannot finish a length without stopping, take weight off.';
   const rounds = isLight(week) ? LIGHT.sets : step.sets;
-  return intervals('Sled', { rounds, minRounds: 1, restSec: REST_SEC.sled, note }, [
-    metres('sled_push', distanceM, { raceLoadShare, rpe: 8 }),
-    metres('sled_pull', distanceM, { raceLoadShare, rpe: 8 }),
-  ]);
+  const work = hasSled ? { distanceM: step.distanceM } : { durationSec: NO_SLED_SEC };
+  const restSec = hasSled ? REST_SEC.sled : NO_SLED_SEC;
+  return intervals(
+    'Sled',
+    { rounds, minRounds: 1, restSec, note },
+    ['sled_push', 'sled_pull'].map((exerciseId) => ({ exerciseId, ...work, raceLoadShare, rpe: 8 })),
+  );
 }
 
 /** What the session takes on besides, when the week has no other day for it. */
 export interface StrengthExtras {
   stations: boolean;
+  test: boolean;
   runWalk: RunWalk | undefined;
 }
 
@@ -69,40 +76,32 @@ const optional = (block: BlockSpec): BlockSpec => ({ ...block, optional: true })
 const mostSetsIn = (minutes: number): number =>
   minutes < ROOMY_FROM_MIN ? 2 : minutes < 70 ? 3 : Infinity;
 
-function strengthSpec(
-  extras: StrengthExtras,
-  week: ThreadWeek,
-  { day, maxMin }: Occasion,
-): WorkoutSpec {
+function strengthSpec(extras: StrengthExtras, week: ThreadWeek, { day, maxMin }: Occasion): WorkoutSpec {
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
   const lifts = anchorBlocks(week, mostSetsIn(day.minutes));
-  const heading = {
-    family: THREAD,
-    titleSuffix: suffixOf(week),
-    focus: 'strength',
-    hard: true,
-  } as const;
+  const sled = sledBlock(week, hasSled);
   const runWalk = extras.runWalk ? [runWalkBlock(extras.runWalk, maxMin / 2)] : [];
-  const weakSpots = extras.stations
-    ? weakSpotBlocks(week).map((block) => (isRoomy ? block : optional(block)))
-    : [];
+  const weakSpots = extras.stations ? weakSpotBlocks(week) : [];
+  const accessory = optional(turnOf(week.threads.accessories, week.week));
+  const heading = { family: THREAD, titleSuffix: suffixOf(week), focus: 'strength', hard: true } as const;
+  if (extras.test)
+    return {
+      ...heading,
+      ...STATION_TEST,
+      title: 'Test, then squat and deadlift',
+      blocks: [stationTest(false, day.minutes), ...lifts, ...runWalk],
+    };
   if (week.lighter)
     return {
       ...heading,
-      title: 'Sled and light lifts',
-      purpose: 'Sharp sled technique and a few easy sets keep your strength while you recover.',
-      kind: 'sled',
-      blocks: [
-        sledBlock(week),
-        ...lifts,
-        ...runWalk,
-        ...weakSpots.map(optional),
-        optional(turnOf(week.threads.accessories, week.week)),
-      ],
+      title: isRoomy ? 'Sled and light lifts' : 'Light lifts',
+      purpose: 'A few crisp sets keep your strength while you recover.',
+      kind: isRoomy ? 'sled' : 'strength',
+      blocks: [...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]), ...runWalk, ...weakSpots.map(optional), accessory],
     };
-  const hasCircuit = extras.stations && (week.week <= CIRCUIT_WEEKS || week.phase === 'taper');
-  const sled = hasSled && isRoomy ? sledBlock(week) : optional(sledBlock(week));
+  const isTaper = week.phase === 'taper';
+  const hasCircuit = week.week <= CIRCUIT_WEEKS || isTaper;
   const finisher = hasCircuit ? circuitBlock(week, FINISHER_MIN) : optional(wallBallBlock(week));
   return {
     ...heading,
@@ -111,11 +110,11 @@ function strengthSpec(
     kind: 'strength',
     blocks: [
       ...lifts,
-      sled,
+      hasSled && isRoomy ? sled : optional(sled),
       ...runWalk,
-      ...weakSpots,
+      ...(isRoomy ? weakSpots : weakSpots.map(optional)),
       ...(extras.stations ? [finisher] : []),
-      optional(turnOf(week.threads.accessories, week.week)),
+      ...(isTaper ? [] : [accessory]),
     ],
   };
 }
@@ -137,7 +136,7 @@ export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
       ...week.focusStations,
     ],
     wishMin: 65,
-    isKey: true,
+    keyMin: 25,
     tiresLegs: true,
     why: isLight(week)
       ? 'A little lifting keeps the strength that you have built.'

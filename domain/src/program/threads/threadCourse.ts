@@ -3,20 +3,15 @@ import { sumOf } from '../../model/arithmetic';
 import { type Commitment } from '../../model/profile';
 import { type Threads } from '../../model/threads';
 import { weakSpots } from '../../race/forecast';
-import {
-  BIGGEST_SIMULATION_DAYS,
-  HALF_SIMULATION_DAYS,
-  isWithin,
-  maxHardPerWeek,
-} from '../coachingLimits';
+import { maxHardPerWeek } from '../coachingLimits';
 import { isStation, withEffortAtMost } from '../notation';
 import { weekOn } from '../planDates';
-import { relayLegsOf, simulationSpec } from '../raceWork';
+import { relayLegsOf } from '../raceWork';
 import { type Day } from '../season/calendar';
 import {
   type Booking,
   type Course,
-  type SimulationWish,
+  
   type Slot,
   type WeekSetting,
 } from '../season/course';
@@ -40,48 +35,6 @@ import {
 import { stationRunSlot, stationRunStepOf } from './stationRun';
 import { strengthSlot } from './strength';
 import { suffixOf, type ThreadWeek } from './week';
-
-/** Days before the race: the first simulation comes a fortnight before the half, where the plan is long enough. */
-const FIRST_SIMULATION_DAYS = { least: 43, most: 56 };
-/** A plan too short for the others has one rehearsal here. */
-const LATE_SIMULATION_DAYS = { least: 10, most: 20 };
-
-export function simulationWishes(
-  threads: Threads,
-  days: readonly Day[],
-  request: SeasonRequest,
-): SimulationWish[] {
-  if (!request.hasRace) return [];
-  const { longestRunMin } = startingVolume(request);
-  const within = (span: { least: number; most: number }): Day[] =>
-    days.filter(({ daysOut }) => isWithin(daysOut, span)).reverse();
-  const pastFirstWeek = (options: readonly Day[]): Day[] => options.filter(({ week }) => week > 1);
-  const biggest = pastFirstWeek(within(BIGGEST_SIMULATION_DAYS));
-  const isShort = days.length <= 49;
-  const half = within(HALF_SIMULATION_DAYS);
-  const windows = [
-    isShort ? [] : firstDays(within(FIRST_SIMULATION_DAYS), half),
-    isShort ? pastFirstWeek(half) : half,
-    biggest.length >= 7 ? biggest : within(LATE_SIMULATION_DAYS),
-  ];
-  return threads.simulations.map((rehearsal, index) => ({
-    days: windows[index] ?? [],
-    spec: (mostShare, week = Infinity) => {
-      const spec = simulationSpec(
-        { ...rehearsal, raceShare: Math.min(rehearsal.raceShare, mostShare) },
-        request.division,
-      );
-      return runWalkAfter(week - 1, longestRunMin) ? withEffortAtMost(spec, NEW_RUNNER_RPE) : spec;
-    },
-  }));
-}
-
-/** The seven days that keep the first simulation out of week 1 if they can, and out of the half's week. */
-function firstDays(options: readonly Day[], half: readonly Day[]): Day[] {
-  const halfWeek = half[0]?.week ?? 0;
-  const week = Math.min(halfWeek - 1, Math.max(2, halfWeek - 2));
-  return options.filter((day) => day.week === week);
-}
 
 type Name =
   | 'stations'
@@ -107,9 +60,9 @@ const BY_WORTH = {
 /** Weekly kilometres from which an athlete is ready for a second fast session, and needs a fourth run. */
 const KM_FOR = { quality: 15, distance: 40 };
 /** The running in a session's warm-up. */
-const WARM_UP_KM = 1;
+const WARM_UP_KM = 0.5;
 /** A known runner's week keeps at least this share of their kilometres, however few its days. */
-const KEPT_KM_SHARE = 0.7;
+const KEPT_KM_SHARE = 0.75;
 const CLUB_LONG_RUN_MIN = 60;
 
 /** A class varies, so it replaces nothing. */
@@ -144,7 +97,8 @@ function namesOf(
   const hasQuality =
     maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
-  const usual: readonly Name[] = BY_WORTH[isRaceWeek ? 'raceWeek' : leaning];
+  const usual: readonly Name[] = isRaceWeek
+ ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0) : BY_WORTH[leaning];
   return usual
     .filter((name) => name !== 'quality' || hasQuality)
     .slice(0, setting.dayCount)
@@ -193,10 +147,7 @@ function slotsFor(
           week,
         );
       case 'strength':
-        return strengthSlot(
-          { stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk },
-          week,
-        );
+        return strengthSlot({ stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk, test: week.tests && !has('quality') && !has('stations') }, week);
       case 'long':
         return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
       case 'quality':
