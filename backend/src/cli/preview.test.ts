@@ -2,7 +2,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { workoutSchema } from '@hyrox/domain/model/workout';
 import { expect, test } from 'vitest';
-import { program } from '../../test/support/planCases';
+import { program } from '../../test/support/seasonCases';
 import { runPreview } from './preview';
 
 const athlete = { level: 'beginner', sex: 'women', equipment: ['running_space', 'kettlebell'] };

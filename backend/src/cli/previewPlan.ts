@@ -12,8 +12,9 @@ import { isCommitment, isOpen } from '@hyrox/domain/plan/sessionStatus';
 import { planFor } from '@hyrox/domain/plan/startPlan';
 import { leadSession } from '@hyrox/domain/plan/weekSummary';
 import { withWrites } from '@hyrox/domain/plan/writes';
+import { checkDraft } from '@hyrox/domain/program/checkDraft';
 import { checkPlan } from '@hyrox/domain/program/checkPlan';
-import { templateFaults } from '@hyrox/domain/program/templateFaults';
+
 import { traineeOf } from '@hyrox/domain/athlete/trainee';
 import { isMainWork } from '@hyrox/domain/log/splits';
 import { type Workout } from '@hyrox/domain/model/workout';
@@ -128,8 +129,8 @@ export function planAnswer(ask: PlanAsk, origin: Origin): object {
     sessions: sessions.map((session) => ({ ...session, workout: workouts[session.workoutId] })),
     ...{ startDate: enrollment.startDate, weeks, notices, threads, changes },
     problems: [
-      ...templateFaults(template).map((message) => ({ rule: 'template', message })),
-      ...checkPlan(plan, plan.inputs.trainee),
+      ...(ask.template ? checkDraft(template) : []),
+      ...checkPlan(plan, plan.inputs.trainee, template, plan.inputs.today),
     ],
   };
 }

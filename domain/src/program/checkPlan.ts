@@ -2,7 +2,13 @@ import { type Trainee } from '../athlete/trainee';
 import { type Plan } from '../model/plan';
 import { type ProgramTemplate } from '../model/program';
 import { CONTENT_RULES } from './rules/content';
-import { type CheckedSeason, type CheckedSession, type Rule, viewOf } from './rules/planView';
+import {
+  type CheckedSeason,
+  type CheckedSession,
+  type PlanView,
+  type Rule,
+  viewOf,
+} from './rules/planView';
 import { PROGRESSION_RULES } from './rules/progression';
 import { RHYTHM_RULES } from './rules/rhythm';
 import { UPPER_LIMITS } from './rules/upperLimits';
@@ -12,21 +18,28 @@ export interface Problem {
   message: string;
 }
 
-/**
- * The coaching rules, judged on the fitted workouts. Once life has touched a plan, only the upper
- * limits bind, and only on the sessions from `today`.
- */
-export function checkSeason(sessions: readonly CheckedSession[], season: CheckedSeason): Problem[] {
-  const isUntouched = season.timeOff.length === 0 && season.today <= season.startDate;
-  const groups = isUntouched
-    ? [UPPER_LIMITS, RHYTHM_RULES, CONTENT_RULES, PROGRESSION_RULES]
-    : [UPPER_LIMITS];
-  const view = viewOf(sessions, season);
+function problemsOf(view: PlanView, ...groups: Record<string, Rule>[]): Problem[] {
   return groups
     .flatMap(Object.entries<Rule>)
     .flatMap(([rule, check]) =>
       check(view).flatMap((message) => (message ? { rule, message } : [])),
     );
+}
+
+/** The rules against too much, on the sessions from `today`. */
+export function checkUpperLimits(
+  sessions: readonly CheckedSession[],
+  season: CheckedSeason,
+): Problem[] {
+  return problemsOf(viewOf(sessions, season), UPPER_LIMITS);
+}
+
+/** The coaching rules, judged on the fitted workouts. Once life has touched a plan, only the upper limits bind. */
+export function checkSeason(sessions: readonly CheckedSession[], season: CheckedSeason): Problem[] {
+  if (season.timeOff.length > 0 || season.today > season.startDate)
+    return checkUpperLimits(sessions, season);
+  const view = viewOf(sessions, season);
+  return problemsOf(view, UPPER_LIMITS, RHYTHM_RULES, CONTENT_RULES, PROGRESSION_RULES);
 }
 
 export function checkPlan(

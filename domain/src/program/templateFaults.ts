@@ -1,9 +1,10 @@
 import { findExercise } from '../catalog/exercises';
 import type { ProgramTemplate } from '../model/program';
+import { MAX_RACE_LOAD_SHARE } from '../model/threads';
 import type { ItemSpec, WorkoutSpec } from '../model/workoutSpec';
+import { itemsOf } from '../workout/items';
 import { countOf } from '../text/words';
 import { validateWorkout } from '../workout/validate';
-import { MAX_OVER_RACE_LOAD } from './coachingLimits';
 
 function miscountedWeeks({ sessions, weeks, sessionsPerWeek }: ProgramTemplate): string[] {
   const lastWeek = Math.max(weeks, ...sessions.map(({ week }) => week));
@@ -18,9 +19,9 @@ function miscountedWeeks({ sessions, weeks, sessionsPerWeek }: ProgramTemplate):
 
 function itemFaults({ exerciseId, raceLoadShare = 0 }: ItemSpec): string[] {
   if (!findExercise(exerciseId)) return [`There is no exercise "${exerciseId}".`];
-  if (raceLoadShare <= MAX_OVER_RACE_LOAD) return [];
+  if (raceLoadShare <= MAX_RACE_LOAD_SHARE) return [];
   return [
-    `raceLoadShare is ${raceLoadShare} for ${exerciseId}, and can be at most ${MAX_OVER_RACE_LOAD}. Write 0.75 for 75%.`,
+    `raceLoadShare is ${raceLoadShare} for ${exerciseId}, and can be at most ${MAX_RACE_LOAD_SHARE}. Write 0.75 for 75%.`,
   ];
 }
 
@@ -38,6 +39,14 @@ function specFaults({ title, focus, blocks }: WorkoutSpec): string[] {
   ];
 }
 
+function threadFaults({ threads }: ProgramTemplate): string[] {
+  if (!threads) return [];
+  const { squat, hinge, circuits, accessories } = threads;
+  return [squat, hinge, ...itemsOf([...circuits, ...accessories])]
+    .flatMap(itemFaults)
+    .map((fault) => `Threads: ${fault}`);
+}
+
 /** Why a program must not be offered, in sentences for its editor. Quick, since the server asks. */
 export function templateFaults(template: ProgramTemplate): string[] {
   const { sessions, baseSessions = [] } = template;
@@ -47,5 +56,5 @@ export function templateFaults(template: ProgramTemplate): string[] {
         .flatMap(specFaults)
         .map((fault) => `Week ${week}, day ${day}: ${fault}`),
   );
-  return [...miscountedWeeks(template), ...inSessions];
+  return [...miscountedWeeks(template), ...inSessions, ...threadFaults(template)];
 }

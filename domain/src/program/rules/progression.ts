@@ -33,7 +33,8 @@ function stepUpShare(outings: readonly Outing[]): number {
   const steps = outings.flatMap((outing, index) => {
     const last = outings
       .slice(0, index)
-      .findLast(({ exerciseId, hard }) => exerciseId === outing.exerciseId && hard === outing.hard);
+      .filter(({ exerciseId, hard }) => exerciseId === outing.exerciseId && hard === outing.hard)
+      .at(-1);
     if (!last) return [];
     return (outing.loadKg ?? 0) > (last.loadKg ?? 0) || outing.totalReps > last.totalReps;
   });

@@ -53,7 +53,8 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   const commitments = commitmentBookings(week, booked, request);
   const own = booked.filter(({ day }) => day.week === number);
   const rehearsals = own.filter(({ role }) => role === 'simulation' || role === 'race');
-  const trainingDays = week.filter(({ trains }) => trains);
+  // Days off count here too, so that time off takes sessions away and does not reshape the others.
+  const trainingDays = week.filter(({ weekday }) => request.trainingDays.includes(weekday));
   const freeOf = (taken: readonly Booking[]): Day[] =>
     trainingDays.filter((day) => !taken.some((booking) => booking.day === day));
   const setting: WeekSetting = {
@@ -81,7 +82,9 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   const fresh = commitments.filter(
     ({ key, day }) => !keptKeys.has(key) && day.date >= request.from,
   );
-  const days = freeOf([...own, ...fresh]).filter(({ date }) => date >= request.from);
+  const days = freeOf([...own, ...fresh]).filter(
+    ({ date, trains }) => trains && date >= request.from,
+  );
   const nextWeek = commitmentBookings(context.nextWeek, booked, request);
   const hardDays = [...booked, ...fresh, ...nextWeek]
     .filter(({ effort }) => effort === 'hard')
@@ -91,7 +94,9 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   const placings = placeWeek(slots.filter((slot) => !isUsedUp(slot)).slice(0, days.length), {
     days,
     hardDays: new Set(hardDays),
- keptHardDays: own.flatMap(({ role, effort, day }) => (role === 'session' && effort === 'hard' ? day.offset : [])),
+    keptHardDays: own.flatMap(({ role, effort, day }) =>
+      role === 'session' && effort === 'hard' ? day.offset : [],
+    ),
     hardLeft: maxHardPerWeek(request.template.level) - hardCount,
     longRunDay: request.trainee.longRunDay,
   });

@@ -1,6 +1,6 @@
 import { daysBetween } from '../../calendar/days';
 import { sumOf } from '../../model/arithmetic';
-import {  PRE_TAPER, TAPER } from '../coachingLimits';
+import { PRE_TAPER, TAPER } from '../coachingLimits';
 import { type Bookings } from './bookSeason';
 import { daysOfWeek } from './calendar';
 import { type Booking } from './course';
@@ -45,7 +45,12 @@ export function budgetsOf(
 
   /** A week cut short by time off or recovery says nothing of what the athlete can take. */
   const usualWeeks = course.weeks
-    .filter(({ week }) => daysOfWeek(days, week).every(({ isOff, share }) => !isOff && share === 1))
+    .filter(({ week }) =>
+      daysOfWeek(days, week).every(
+        ({ trains, weekday, share }) =>
+          !request.trainingDays.includes(weekday) || (trains && share === 1),
+      ),
+    )
     .map(({ week }) => 7 * (week - 1));
   const knownLoads = new Map<number, Load>();
   function biggestBefore(day: number): Load | undefined {
@@ -61,25 +66,33 @@ export function budgetsOf(
   /** Seven days at a share of another load, both with the athlete's commitments and without. */
   const weekAt = (
     first: number,
-    name: keyof typeof LEAST, loadOf: () => Load | undefined): Budget => ({
+    name: keyof typeof LEAST,
+    loadOf: () => Load | undefined,
+  ): Budget => ({
     first,
     last: first + 6,
     maxMin: () => {
       const load = loadOf();
       if (!load?.ownMin) return Infinity;
       const { ownMin, committedMin } = load;
- const [share, least] = [AIM[name], LEAST[name]];
+      const [share, least] = [AIM[name], LEAST[name]];
       const leftMin = share * (ownMin + committedMin) - sumIn(first, first + 6, ['commitment']);
       return Math.max(least * ownMin, Math.min(share * ownMin, leftMin));
     },
   });
 
+  const isNearTuneUp = (week: number): boolean =>
+    bookings.some(
+      ({ role, day }) => role === 'race' && (day.week === week || day.week === week + 1),
+    );
   const weekly = course.weeks.flatMap(({ week, lighter }): Budget[] => {
     const first = 7 * (week - 1);
     const maxMin = (): number => AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity);
     const growth = { first, last: first + 6, sparesTests: true, maxMin };
     const before = (): Load | undefined =>
-      usualWeeks.includes(first - 7) ? loadFrom(first - 7) : biggestBefore(first);
+      usualWeeks.includes(first - 7) && !isNearTuneUp(week - 1)
+        ? loadFrom(first - 7)
+        : biggestBefore(first);
     return lighter ? [growth, weekAt(first, 'lighter', before)] : [growth];
   });
   const beforeTuneUps = request.tuneUps.map(({ date }) => {

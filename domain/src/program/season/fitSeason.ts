@@ -127,7 +127,9 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     if (roomMin <= leastMin) return leastMin && (roomMin * leastOf(booking)) / leastMin;
     const moreMin = sumOf(open.map(wishMinOf)) - leastMin;
     if (roomMin >= leastMin + moreMin) return Infinity;
-    return leastOf(booking) + ((roomMin - leastMin) * (wishMinOf(booking) - leastOf(booking))) / moreMin;
+    return (
+      leastOf(booking) + ((roomMin - leastMin) * (wishMinOf(booking) - leastOf(booking))) / moreMin
+    );
   }
 
   function shareOfBudget(booking: Booking, { first, last, sparesTests, maxMin }: Budget): number {

@@ -69,7 +69,9 @@ function lostCostOf({ keyMin, isLongRun }: Slot, { longRunDay }: WeekRoom): numb
 function optionsOf(slot: Slot, room: WeekRoom): Option[] {
   const options = room.days.flatMap((day): Option[] => {
     const kitCost = standInsNeeded(slot.needs, day.kit) * COST.standIn;
-    const isBarred = slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy');
+    const isBarred =
+      (slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy')) ||
+      (slot.isLongRun && day.barsLongRun);
     const allowed = slot.efforts.filter(
       (effort) => !isBarred && EFFORTS.indexOf(effort) <= EFFORTS.indexOf(day.ceiling),
     );

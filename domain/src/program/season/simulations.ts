@@ -1,5 +1,5 @@
 import { STATION_IDS } from '../../model/vocabulary';
-import { EASY_DAYS_AFTER_SIMULATION, HALF, PRE_TAPER, TUNE_UP } from '../coachingLimits';
+import { EASY_DAYS_AFTER_SIMULATION, HALF, isWithin, PRE_TAPER, TUNE_UP } from '../coachingLimits';
 import { type Day, restrict } from './calendar';
 import { type Booking, keyOf, type SimulationWish } from './course';
 import { fixedSlot } from './fixtures';
@@ -23,18 +23,25 @@ function byRanks(a: readonly number[], b: readonly number[]): number {
 /** The longest day with the best kit, away from the athlete's own hard days where there is a choice. */
 function bestDay(days: readonly Day[], raceShare: number, request: SeasonRequest): Day | undefined {
   const { commitments = [], longRunDay } = request.trainee;
+  const { trainingDays } = request;
+  const daysAfter = (day: Day, weekday: number): number => (weekday - day.weekday + 7) % 7;
+  const isRestDayAfter = (day: Day, weekday: number): boolean =>
+    raceShare > HALF &&
+    isWithin(daysAfter(day, weekday), { least: 1, most: EASY_DAYS_AFTER_SIMULATION });
   const clashes = (day: Day): number =>
-    commitments.filter(({ weekday, hard }) => {
-      const after = (weekday - day.weekday + 7) % 7;
-      const needsRest = raceShare === 1 && after <= EASY_DAYS_AFTER_SIMULATION;
-      return needsRest || (hard && (after === 1 || after === 6));
-    }).length;
+    commitments.filter(
+      ({ weekday, hard }) =>
+        isRestDayAfter(day, weekday) || (hard && [1, 6].includes(daysAfter(day, weekday))),
+    ).length;
   const ranks = (day: Day): number[] => [
     Number(commitments.some(({ weekday }) => weekday === day.weekday)),
     standInsNeeded(RACE_NEEDS, day.kit),
     Math.max(0, minutesFor(raceShare) - day.minutes),
     clashes(day),
     -day.minutes,
+    trainingDays.length <= FEW_DAYS
+      ? trainingDays.filter((weekday) => isRestDayAfter(day, weekday)).length
+      : 0,
     Number(day.weekday === longRunDay),
     Number(day.weekday < 6),
   ];
@@ -106,16 +113,17 @@ function chooseDays(
   return chosen;
 }
 
-function restAround(booking: Booking, days: readonly Day[]): void {
+/** A week of this many days or fewer cannot give one up without losing a key session. */
+const FEW_DAYS = 3;
+
+function restAround(booking: Booking, days: readonly Day[], hasFewDays: boolean): void {
   const { offset } = booking.day;
   const raceShare = shareOf(booking);
-  if (raceShare >= HALF) restrict(days, offset - 1, offset - 1, { sparesLegs: true });
+  if (raceShare >= HALF) restrict(days, offset - 1, offset + 1, { barsLongRun: true });
   if (raceShare <= HALF) return;
-  restrict(days, offset - 2, offset - 2, { sparesLegs: true });
-  restrict(days, offset - 1, offset - 1, {
-    ceiling: 'easy',
-    reason: 'Tomorrow is your big simulation, so keep your legs fresh.',
-  });
+  const reason = 'Your big simulation is close, so keep your legs fresh.';
+  restrict(days, offset - 2, offset - 1, { barsLongRun: true, ceiling: 'moderate', reason });
+  if (!hasFewDays) restrict(days, offset - 1, offset - 1, { ceiling: 'easy', reason });
   restrict(days, offset + 1, offset + EASY_DAYS_AFTER_SIMULATION, {
     ceiling: 'easy',
     reason: 'Two easy days follow your big simulation.',
@@ -139,6 +147,7 @@ export function bookSimulations(
     const slot = fixedSlot(THREAD, why, spec);
     booked.push({ key: keyOf(day.week, THREAD), day, effort: 'hard', role: THREAD, slot });
   }
-  for (const booking of booked) if (booking.role === THREAD) restAround(booking, days);
+  for (const booking of booked)
+    if (booking.role === THREAD) restAround(booking, days, request.trainingDays.length <= FEW_DAYS);
   return booked.slice(fixed.length);
 }

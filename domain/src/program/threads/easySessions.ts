@@ -73,7 +73,7 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
 export const RUN_NEEDS = ['run', 'run', 'run', 'run'];
 
 const PICK_UPS = { rounds: 4, distanceM: 200, restSec: 60 };
-export const PICK_UPS_MIN = 9;
+const PICK_UPS_MIN = 9;
 const RACE_WEEK_RUN_MIN = 35;
 const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 

@@ -1,6 +1,13 @@
 import { type PlanWeek } from '../../model/plan';
 import { type Phase } from '../../model/vocabulary';
-import { BIGGEST_SIMULATION_DAYS, HALF, isWithin, MAX_BENCHMARK_GAP_WEEKS, PRE_TAPER, TAPER } from '../coachingLimits';
+import {
+  BIGGEST_SIMULATION_DAYS,
+  HALF,
+  isWithin,
+  MAX_BENCHMARK_GAP_WEEKS,
+  PRE_TAPER,
+  TAPER,
+} from '../coachingLimits';
 import { type Day, daysOfWeek } from '../season/calendar';
 import { type Booking } from '../season/course';
 import { shareOf } from '../season/simulations';
@@ -60,7 +67,9 @@ function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): numb
 function benchmarkWeeks(count: number, busynessOf: (week: number) => number): number[] {
   const weeks = [1];
   for (let last = 1; count - last > MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
-    [last = count] = BENCHMARK_GAPS.map((gap) => last + gap).sort((a, b) => busynessOf(a) - busynessOf(b));
+    [last = count] = BENCHMARK_GAPS.map((gap) => last + gap).sort(
+      (a, b) => busynessOf(a) - busynessOf(b),
+    );
   return weeks;
 }
 
@@ -83,7 +92,11 @@ export function outlineOf(
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
   const tested = benchmarkWeeks(count, (week) => {
     const nearsRace = daysOfWeek(days, week).some(({ daysOut }) => daysOut <= TAPER.days);
-    return 4 * Number(nearsRace) + 2 * Number(rehearsalWeeks.includes(week)) + Number(lighterWeeks.includes(week));
+    return (
+      4 * Number(nearsRace) +
+      2 * Number(rehearsalWeeks.includes(week)) +
+      Number(lighterWeeks.includes(week))
+    );
   });
 
   function phaseOf(week: number): Phase {

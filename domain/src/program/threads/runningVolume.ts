@@ -83,7 +83,7 @@ export const inFives = (minutes: number): number =>
 
 /** An easy run is worth changing for from the first figure, and is no second long run. */
 const EASY_RUN_MIN = { least: 20, most: 60, ofLongRun: 0.8 };
-const MOST_SPARE_MIN = 30;
+const MOST_SPARE_MIN = 45;
 
 export interface EasyRunning {
   longRunMin: number;

@@ -33,7 +33,9 @@ export function simulationWishes(
   const biggest = within(BIGGEST_SIMULATION_DAYS);
   const windows: SimulationWish['days'][] = [
     (half) =>
-      isFull && half ? daysOfWeek(days, Math.min(half.week - 1, Math.max(2, half.week - 2))).reverse() : [],
+      isFull && half
+        ? daysOfWeek(days, Math.min(half.week - 1, Math.max(2, half.week - 2))).reverse()
+        : [],
     () => within(HALF_SIMULATION_DAYS),
     () => (biggest.length >= 7 ? biggest : within(LATE_SIMULATION_DAYS)),
   ];

@@ -1,18 +1,18 @@
-import { secPerUnit } from '../../athlete/speeds';
 import { exerciseOf } from '../../catalog/exercises';
 import { raceLoadKg } from '../../catalog/raceStandards';
-import { sumOf } from '../../model/arithmetic';
+
 import { type StationRunStep } from '../../model/threads';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { stationPlan } from '../../race/stationPlan';
+import { blockSec, BLOCK_CHANGE_SEC } from '../../workout/estimate';
 import { TAPER } from '../coachingLimits';
 import { racePaceIn } from '../fitSession';
 import { forTime, isStation, run, seconds } from '../notation';
 import { raceStation, turnsNote } from '../raceWork';
 import { type Occasion, type Slot } from '../season/course';
 import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
-import { PICK_UPS_MIN, pickUps, RUN_NEEDS } from './easySessions';
+import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
 import { anchorBlocks } from './strength';
 import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
@@ -29,8 +29,10 @@ const MODERATE_RUNNING = { sec: 14 * 60, metres: 2400 };
 const FOCUS_WORK = 1.5;
 /** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
 const TEAM_WORK = 1.5;
-const CHANGEOVER_SEC = 15;
-const LIFTS_SEC = 16 * 60;
+/** Stand-ins and whole sled lengths come out a little longer than the work as written. */
+const STAND_IN_ALLOWANCE = 1.05;
+/** A lift's ramp sets. */
+const RAMP_SEC = 3 * 60;
 const PICK_UPS_FROM_MIN = 40;
 /** A sled goes out and back, however little is asked. */
 const LEAST_SLED_M = 25;
@@ -117,19 +119,22 @@ function itemsFor(
   ]).flat();
 }
 
-/** Close to the fitter's estimate, so that the fitter need not shorten a run. */
-function roughSec(items: readonly ItemSpec[], week: ThreadWeek): number {
+/** The fitter's estimate of a block, without the cost of fitting it, so that the fitter need not shorten a run. */
+function roughSec(block: BlockSpec, week: ThreadWeek): number {
   const { trainee, division } = week.plan;
   const paceSecPerKm = racePaceIn(week.week, week.plan);
-  return sumOf(
-    items.map(({ exerciseId, distanceM, reps, durationSec, raceLoadShare = 1, inTurns }) => {
+  const items = block.items.map(
+    ({ exerciseId, distanceM, reps, durationSec, raceLoadShare = 1, inTurns }) => {
       const raceKg = isStation(exerciseId) ? raceLoadKg(exerciseId, division) : undefined;
-      const intensity = { paceSecPerKm, loadKg: raceKg && raceKg * raceLoadShare };
-      const unitSec = secPerUnit(exerciseOf(exerciseId), trainee, intensity) * (inTurns ? 2 : 1);
-      const leastM = exerciseOf(exerciseId).equipment === 'sled' ? LEAST_SLED_M : 0;
- return CHANGEOVER_SEC + (durationSec ?? Math.max(leastM, distanceM ?? reps ?? 0) * unitSec);
-    }),
+      const isSled = exerciseOf(exerciseId).equipment === 'sled';
+      return {
+        ...{ exerciseId, reps, durationSec, inTurns, paceSecPerKm },
+        distanceM: isSled ? Math.max(LEAST_SLED_M, distanceM ?? 0) : distanceM,
+        loadKg: raceKg && raceKg * raceLoadShare,
+      };
+    },
   );
+  return STAND_IN_ALLOWANCE * blockSec({ ...block, order: 0, role: 'main', items }, trainee);
 }
 
 /** What the session takes on besides, when the week has no other day for it. */
@@ -140,15 +145,13 @@ export interface Extras {
   spareMin: number;
 }
 
-/** Each extra's blocks, and about how long they take. */
-function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): [BlockSpec[], number] {
-  if (day.daysOut <= TAPER.days) return [[], 0];
-  if (extras.test) {
-    const test = stationTest(week.boutMin === undefined && effort === 'hard', day.minutes);
-    return [[test], roughSec(test.items, week) + test.items.length * (test.restSec ?? 0)];
-  }
-  if (extras.lifts && !day.sparesLegs) return [anchorBlocks(week, 2), Math.min(LIFTS_SEC, mainSecOf(maxMin) / 2)];
-  return extras.pickUps && effort === 'hard' && maxMin >= PICK_UPS_FROM_MIN ? [[pickUps()], 60 * PICK_UPS_MIN] : [[], 0];
+/** The blocks that come before the runs. */
+function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): BlockSpec[] {
+  const runsFast = week.boutMin === undefined && effort === 'hard';
+  if (day.daysOut <= TAPER.days) return [];
+  if (extras.test) return [stationTest(runsFast, day.minutes)];
+  if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
+  return extras.pickUps && runsFast && maxMin >= PICK_UPS_FROM_MIN ? [pickUps()] : [];
 }
 
 function stationRunSpec(
@@ -160,8 +163,12 @@ function stationRunSpec(
   const { day, effort, maxMin } = occasion;
   const isRaceWeek = day.daysOut <= TAPER.days;
   const tests = extras.test && !isRaceWeek;
-  const [before, beforeSec] = extraOf(extras, week, occasion);
-  const roomSec = mainSecOf(maxMin) - beforeSec;
+  const before = extraOf(extras, week, occasion);
+  const roomSec = before.reduce(
+    (sec, block) =>
+      sec - roughSec(block, week) - (block.items[0]?.anchor ? RAMP_SEC : BLOCK_CHANGE_SEC),
+    mainSecOf(maxMin),
+  );
   const moderateM = Math.min(
     MODERATE_RUNNING.metres,
     (1000 * MODERATE_RUNNING.sec) / racePaceIn(week.week, week.plan),
@@ -170,7 +177,7 @@ function stationRunSpec(
   const step = largestThat(
     (each) =>
       (effort === 'hard' || each.runs * each.runM <= moderateM) &&
-      roughSec(itemsFor(each, stations, week, false), week) <= roomSec,
+      roughSec(forTime('', {}, itemsFor(each, stations, week, false)), week) <= roomSec,
     isRaceWeek
       ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) }
       : wished,

@@ -10,7 +10,16 @@ import { isLight, liftStepOf, stepOf, suffixOf, type ThreadWeek, turnOf } from '
 
 const THREAD = 'strength';
 /** A lighter week keeps the reps, with fewer sets and a little less weight. */
-const LIGHT = { sets: 2, shareLess: 0.05 };
+const LIGHT = { setsLess: 1, shareLess: 0.05 };
+const LEAST_SETS = 2;
+
+const setsOf = (sets: number, week: ThreadWeek): number =>
+  week.phase === 'taper'
+    ? LEAST_SETS
+    : week.lighter
+      ? Math.max(LEAST_SETS, sets - LIGHT.setsLess)
+      : sets;
+
 const REST_SEC = { lift: 120, sled: 90 };
 
 /** With less time than this, the lifts come first and the rest only as time allows. */
@@ -25,13 +34,15 @@ function anchorBlock(
   const step = liftStepOf(lift.steps, THREAD, week);
   const light = isLight(week);
   const oneRepMaxShare = step.oneRepMaxShare - (light ? LIGHT.shareLess : 0);
-  const rounds = Math.min(step.sets, light ? LIGHT.sets : mostSets);
+  const rounds = setsOf(Math.min(step.sets, mostSets), week);
   const note = light
     ? 'Crisp reps, well short of failure.'
     : 'End each set with about two good reps still in you.';
-  return sets(title, { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC.lift, note }, [
-    reps(lift.exerciseId, step.reps, { anchor: true, oneRepMaxShare, rpe: light ? 7 : 8 }),
-  ]);
+  return sets(
+    title,
+    { rounds, minRounds: Math.min(LEAST_SETS, rounds), restSec: REST_SEC.lift, note },
+    [reps(lift.exerciseId, step.reps, { anchor: true, oneRepMaxShare, rpe: light ? 7 : 8 })],
+  );
 }
 
 export const anchorBlocks = (week: ThreadWeek, mostSets: number): BlockSpec[] => [
@@ -49,13 +60,18 @@ function sledBlock(week: ThreadWeek, hasSled: boolean): BlockSpec {
     raceLoadShare > 1
       ? 'Heavier than the race, so that race weight feels light. Keep it moving.'
       : 'Floors differ. If you cannot finish a length without stopping, take weight off.';
-  const rounds = isLight(week) ? LIGHT.sets : step.sets;
+  const rounds = setsOf(step.sets, week);
   const work = hasSled ? { distanceM: step.distanceM } : { durationSec: NO_SLED_SEC };
   const restSec = hasSled ? REST_SEC.sled : NO_SLED_SEC;
   return intervals(
     'Sled',
     { rounds, minRounds: 1, restSec, note },
-    ['sled_push', 'sled_pull'].map((exerciseId) => ({ exerciseId, ...work, raceLoadShare, rpe: 8 })),
+    ['sled_push', 'sled_pull'].map((exerciseId) => ({
+      exerciseId,
+      ...work,
+      raceLoadShare,
+      rpe: 8,
+    })),
   );
 }
 
@@ -76,7 +92,11 @@ const optional = (block: BlockSpec): BlockSpec => ({ ...block, optional: true })
 const mostSetsIn = (minutes: number): number =>
   minutes < ROOMY_FROM_MIN ? 2 : minutes < 70 ? 3 : Infinity;
 
-function strengthSpec(extras: StrengthExtras, week: ThreadWeek, { day, maxMin }: Occasion): WorkoutSpec {
+function strengthSpec(
+  extras: StrengthExtras,
+  week: ThreadWeek,
+  { day, maxMin }: Occasion,
+): WorkoutSpec {
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
   const lifts = anchorBlocks(week, mostSetsIn(day.minutes));
@@ -84,7 +104,12 @@ function strengthSpec(extras: StrengthExtras, week: ThreadWeek, { day, maxMin }:
   const runWalk = extras.runWalk ? [runWalkBlock(extras.runWalk, maxMin / 2)] : [];
   const weakSpots = extras.stations ? weakSpotBlocks(week) : [];
   const accessory = optional(turnOf(week.threads.accessories, week.week));
-  const heading = { family: THREAD, titleSuffix: suffixOf(week), focus: 'strength', hard: true } as const;
+  const heading = {
+    family: THREAD,
+    titleSuffix: suffixOf(week),
+    focus: 'strength',
+    hard: true,
+  } as const;
   if (extras.test)
     return {
       ...heading,
@@ -98,7 +123,12 @@ function strengthSpec(extras: StrengthExtras, week: ThreadWeek, { day, maxMin }:
       title: isRoomy ? 'Sled and light lifts' : 'Light lifts',
       purpose: 'A few crisp sets keep your strength while you recover.',
       kind: isRoomy ? 'sled' : 'strength',
-      blocks: [...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]), ...runWalk, ...weakSpots.map(optional), accessory],
+      blocks: [
+        ...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]),
+        ...runWalk,
+        ...weakSpots.map(optional),
+        accessory,
+      ],
     };
   const isTaper = week.phase === 'taper';
   const hasCircuit = week.week <= CIRCUIT_WEEKS || isTaper;

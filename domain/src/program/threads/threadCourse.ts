@@ -8,13 +8,7 @@ import { isStation, withEffortAtMost } from '../notation';
 import { weekOn } from '../planDates';
 import { relayLegsOf } from '../raceWork';
 import { type Day } from '../season/calendar';
-import {
-  type Booking,
-  type Course,
-  
-  type Slot,
-  type WeekSetting,
-} from '../season/course';
+import { type Booking, type Course, type Slot, type WeekSetting } from '../season/course';
 import { type SeasonRequest } from '../season/types';
 import { NEW_RUNNER_RPE, TRIAL_M, trialSlot } from './benchmarks';
 import { easyRunSlot, longRunSlot, offFeetSlot } from './easySessions';
@@ -98,7 +92,8 @@ function namesOf(
     maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
   const usual: readonly Name[] = isRaceWeek
- ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0) : BY_WORTH[leaning];
+    ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0)
+    : BY_WORTH[leaning];
   return usual
     .filter((name) => name !== 'quality' || hasQuality)
     .slice(0, setting.dayCount)
@@ -130,7 +125,9 @@ function slotsFor(
   const easyNames = names.filter((name) => name.startsWith('easy'));
   const share = (km: number): ReturnType<typeof shareEasyRunning> =>
     shareEasyRunning(km - fixedKm, has('long') ? aims.longRunMin : 0, easyNames.length, week);
-  const { longRunMin, easyRunMins, spareMin } = share(aims.km);
+  const { longRunMin, easyRunMins } = share(aims.km);
+  // Only a runner's own kilometres are worth adding to a session that has other work to do.
+  const spareMin = start.isKnown ? share(KEPT_KM_SHARE * aims.km).spareMin : 0;
 
   function slotOf(name: Name): Slot {
     switch (name) {
@@ -141,13 +138,19 @@ function slotsFor(
             lifts: !has('strength') && week.phase !== 'taper',
             test: week.tests && !has('quality'),
             pickUps: week.lighter && !has('quality'),
-            spareMin:
-              start.isKnown && !has('quality') ? share(KEPT_KM_SHARE * start.weeklyKm).spareMin : 0,
+            spareMin: has('quality') ? 0 : spareMin,
           },
           week,
         );
       case 'strength':
-        return strengthSlot({ stations: !has('mixed'), runWalk: has('long') ? undefined : runWalk, test: week.tests && !has('quality') && !has('stations') }, week);
+        return strengthSlot(
+          {
+            stations: !has('mixed'),
+            runWalk: has('long') ? undefined : runWalk,
+            test: week.tests && !has('quality') && !has('stations'),
+          },
+          week,
+        );
       case 'long':
         return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
       case 'quality':
