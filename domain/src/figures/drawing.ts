@@ -2,7 +2,7 @@ import { distance, mixPoints, plus, type Point, toward, turned } from './geometr
 import { circle, FLOOR_Y, type Layer, LAYERS, line, type Mark } from './marks';
 import { motionOf } from './motion';
 import { type Movement } from './movement';
-import { aim, foot, type Pair, pose } from './pose';
+import { type Pair } from './pose';
 import { type Bones, type Skeleton, skeletonOf } from './skeleton';
 
 /** Frames that share one square view. Each layer has an SVG path for every frame. */
@@ -143,29 +143,27 @@ const jointsOf = ({ head, arms, legs }: Skeleton): Point[] => [
   ...[...arms, ...legs].flatMap(({ joint, end }) => [joint, end]),
 ];
 
-/** The pose least like another, wherever along the floor each is. */
-function furthestFrom(other: Skeleton, { poses, view }: Movement): Skeleton {
-  const otherJoints = jointsOf(followed(other, other.hip[0]));
+/** The pose least like the first, wherever along the floor each is. */
+function farEndOf({ poses, view }: Movement): Skeleton {
+  const inPlace = (body: Skeleton): Point[] => jointsOf(followed(body, body.hip[0]));
+  const start = inPlace(skeletonOf(poses[0], view));
   const gap = (body: Skeleton): number =>
-    jointsOf(followed(body, body.hip[0])).reduce(
-      (sum, joint, index) => sum + distance(joint, otherJoints[index] ?? joint),
-      0,
-    );
+    inPlace(body).reduce((sum, joint, index) => sum + distance(joint, start[index] ?? joint), 0);
   return poses
     .map((one) => skeletonOf(one, view))
     .reduce((best, body) => (gap(body) > gap(best) ? body : best));
 }
 
-/** One frame: the pose least like standing, which says most about the exercise. */
-export function drawStill(movement: Movement): Drawing {
-  const standing = skeletonOf(pose([0, 48], 0, aim(0), foot(0)), movement.view);
-  return draw(movement, [furthestFrom(standing, movement)]);
+function picturedOf(movement: Movement): Skeleton {
+  const chosen = movement.poses.find((_, index) => index === movement.pictured);
+  return chosen ? skeletonOf(chosen, movement.view) : farEndOf(movement);
 }
 
-/** Two frames: where the movement starts, and the far end of it. */
+export const drawStill = (movement: Movement): Drawing => draw(movement, [picturedOf(movement)]);
+
 export function drawStartAndEnd(movement: Movement): Drawing {
-  const start = skeletonOf(movement.poses[0], movement.view);
-  return draw(movement, [start, furthestFrom(start, movement)]);
+  const end = movement.pictured === 0 ? farEndOf(movement) : picturedOf(movement);
+  return draw(movement, [skeletonOf(movement.poses[0], movement.view), end]);
 }
 
 export const drawMotion = (movement: Movement, framesPerSec: number): Drawing =>

@@ -25,6 +25,8 @@ export interface Movement {
   ground?: Piece;
   /** Degrees by which the whole drawing is turned, for a hill or a view from above. */
   slope: number;
+  /** The index of the pose that a still picture shows, where the far end of the movement says too little. */
+  pictured?: number;
 }
 
 /** A way to hold a load, which any movement of the legs can take. */
@@ -81,6 +83,11 @@ export function slowlyDown(movement: Movement): Movement {
   const [first, ...rest] = movement.poses;
   return { ...movement, poses: [lasting(3, first), ...rest] };
 }
+
+export const picturedAt = (pictured: number, movement: Movement): Movement => ({
+  ...movement,
+  pictured,
+});
 
 export const using = (movement: Movement, ...kit: Piece[]): Movement => ({
   ...movement,

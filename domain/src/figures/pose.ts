@@ -51,7 +51,7 @@ export const kneeAt = (x: number): Placed => foot(x - 40, 0, 175);
 export const aim = (upper: number, lower = upper): Aimed => ({ upper, lower });
 export const carry = (upper: number, lower: number): Aimed => ({ upper, lower, withTorso: true });
 
-export const pairOf = (limbs: Limbs): Pair<Limb> => ('length' in limbs ? limbs : [limbs, limbs]);
+const pairOf = (limbs: Limbs): Pair<Limb> => ('length' in limbs ? limbs : [limbs, limbs]);
 
 /** Standing, the hip is at [0, 48]; lying, at [0, 2.5]. One limb stands for both. */
 export function pose(hip: Point, lean: number, arms: Limbs, legs: Limbs): Pose {

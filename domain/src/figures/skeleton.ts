@@ -14,8 +14,8 @@ import { isPlaced, type Limb, type Pair, type Placed, type Pose } from './pose';
 export type View = 'side' | 'front';
 
 export const LEG_BONE = 24;
-export const ARM_BONE = 17;
-export const TORSO = 30;
+const ARM_BONE = 17;
+const TORSO = 30;
 const NECK = 13;
 /** From the front a foot points at the viewer, so less of it shows. */
 export const FOOT: Record<View, number> = { side: 8, front: 4 };

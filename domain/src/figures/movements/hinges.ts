@@ -21,6 +21,7 @@ import {
   type Movement,
   outAndBack,
   paused,
+  picturedAt,
   using,
 } from '../movement';
 import {
@@ -52,8 +53,11 @@ import {
 } from './stances';
 
 const AT_THIGHS = aim(12);
-const DEADLIFT = cycle(1.1, lift(), stand(AT_THIGHS));
-const SUITCASE_DEADLIFT = cycle(1.1, lift([aim(-14), aim(10)]), stand([aim(-10), aim(16)]));
+const DEADLIFT = picturedAt(0, cycle(1.1, lift(), stand(AT_THIGHS)));
+const SUITCASE_DEADLIFT = picturedAt(
+  0,
+  cycle(1.1, lift([aim(-14), aim(10)]), stand([aim(-10), aim(16)])),
+);
 const ROMANIAN = cycle(1.2, stand(AT_THIGHS), hinge(aim(-6)));
 const GOOD_MORNING = cycle(1.2, stand(carry(15, 170)), hinge(carry(15, 170)));
 
@@ -168,12 +172,15 @@ export const HINGES: Record<string, Movement> = {
   hamstring_bridge: paused(
     cycle(1, supine(ARMS_ON_FLOOR, [aim(165), heel(43)]), lowBridge([aim(170), heel(43)])),
   ),
-  hamstring_walkout: outAndBack(
-    0.5,
-    bridged(ARMS_ON_FLOOR, heel(24)),
-    pose([-4, 17.5], -120, ARMS_ON_FLOOR, [heel(35), heel(24)]),
-    lowBridge([heel(35), heel(44)]),
-    lowBridge(heel(44)),
+  hamstring_walkout: picturedAt(
+    1,
+    outAndBack(
+      0.5,
+      bridged(ARMS_ON_FLOOR, heel(24)),
+      pose([-4, 17.5], -120, ARMS_ON_FLOOR, [heel(35), heel(24)]),
+      lowBridge([heel(35), heel(44)]),
+      lowBridge(heel(44)),
+    ),
   ),
   box_hip_thrust: using(
     cycle(

@@ -5,6 +5,7 @@ import {
   fromFront,
   type Movement,
   outAndBack,
+  picturedAt,
   sideToSide,
   using,
 } from '../movement';
@@ -52,19 +53,22 @@ const sideSteps = (arms: Limbs): Movement =>
   );
 
 export const JUMPS: Record<string, Movement> = {
-  burpee: cycle(
-    0.36,
-    stand(),
-    CROUCH,
-    FEET_FLYING,
-    CHEST_DOWN,
-    through(HIGH_PLANK),
-    CROUCH,
-    airborne(12, OVERHEAD),
+  burpee: picturedAt(
+    2,
+    cycle(
+      0.36,
+      stand(),
+      CROUCH,
+      FEET_FLYING,
+      CHEST_DOWN,
+      through(HIGH_PLANK),
+      CROUCH,
+      airborne(12, OVERHEAD),
+    ),
   ),
-  sprawl: outAndBack(0.36, stand(), CROUCH, FEET_FLYING, HIGH_PLANK),
-  step_back_burpee: outAndBack(0.55, stand(), CROUCH, ONE_FOOT_BACK, HIGH_PLANK),
-  burpee_long_step: {
+  sprawl: picturedAt(2, outAndBack(0.36, stand(), CROUCH, FEET_FLYING, HIGH_PLANK)),
+  step_back_burpee: picturedAt(2, outAndBack(0.55, stand(), CROUCH, ONE_FOOT_BACK, HIGH_PLANK)),
+  burpee_long_step: picturedAt(2, {
     ...cycle(
       0.55,
       stand(),
@@ -79,8 +83,8 @@ export const JUMPS: Record<string, Movement> = {
       pose([26, 38], 8, RUNNING_ARMS, [foot(50), toes(0, 45)]),
     ),
     travel: 50,
-  },
-  burpee_broad_jump: {
+  }),
+  burpee_broad_jump: picturedAt(7, {
     ...cycle(
       0.45,
       lasting(0.6, CROUCH),
@@ -91,28 +95,34 @@ export const JUMPS: Record<string, Movement> = {
       ...LEAP,
     ),
     travel: 80,
-  },
-  broad_jump: { ...cycle(0.5, stand(), ...LEAP), travel: 80 },
+  }),
+  broad_jump: picturedAt(3, { ...cycle(0.5, stand(), ...LEAP), travel: 80 }),
   jump_squat: cycle(0.45, pose([-15, 24], 34, GUARD, foot(0)), airborne(18, aim(-25))),
   pogo_hop: cycle(0.2, pose([0, 48], 0, aim(-5, 80), toes(0, 15)), airborne(8, aim(0, 95))),
-  scissor_jump: alternating(
-    0.2,
-    pose([0, 45], 3, RUNNING_ARMS, [foot(16), toes(-20, 30)]),
-    through(airborne(5, aim(-5, 85))),
-  ),
-  box_jump: using(
-    cycle(
-      0.45,
-      LOADED,
-      through(pose([12, 68], 22, aim(125), foot(12, 34, 25))),
-      landing(38, 24),
-      pose([38, 72], 0, DOWN, foot(38, 24)),
-      through(pose([26, 62], 14, DOWN, [foot(38, 24), foot(8, 22, 30)])),
-      pose([8, 47], 14, DOWN, [foot(38, 24), foot(0)]),
-      through(pose([0, 48], 6, DOWN, [foot(14, 27), foot(0)])),
-      stand(),
+  scissor_jump: picturedAt(
+    0,
+    alternating(
+      0.2,
+      pose([0, 45], 3, RUNNING_ARMS, [foot(16), toes(-20, 30)]),
+      through(airborne(5, aim(-5, 85))),
     ),
-    box(28, 60),
+  ),
+  box_jump: picturedAt(
+    1,
+    using(
+      cycle(
+        0.45,
+        LOADED,
+        through(pose([12, 68], 22, aim(125), foot(12, 34, 25))),
+        landing(38, 24),
+        pose([38, 72], 0, DOWN, foot(38, 24)),
+        through(pose([26, 62], 14, DOWN, [foot(38, 24), foot(8, 22, 30)])),
+        pose([8, 47], 14, DOWN, [foot(38, 24), foot(0)]),
+        through(pose([0, 48], 6, DOWN, [foot(14, 27), foot(0)])),
+        stand(),
+      ),
+      box(28, 60),
+    ),
   ),
   jumping_jack: fromFront(
     outAndBack(
@@ -135,10 +145,13 @@ export const JUMPS: Record<string, Movement> = {
     ),
     floorLine,
   ),
-  skater_hop: sideToSide(
-    0.35,
-    pose([20, 45], -16, SKATER_ARMS, [foot(22), aim(-40, -66)]),
-    through(pose([0, 57], 0, aim(35), foot(22, 12, 30))),
+  skater_hop: picturedAt(
+    0,
+    sideToSide(
+      0.35,
+      pose([20, 45], -16, SKATER_ARMS, [foot(22), aim(-40, -66)]),
+      through(pose([0, 57], 0, aim(35), foot(22, 12, 30))),
+    ),
   ),
   skater_step: sideToSide(
     0.5,
@@ -147,10 +160,13 @@ export const JUMPS: Record<string, Movement> = {
   ),
   side_step: sideSteps(aim(18, 5)),
   band_side_step: using(sideSteps(AKIMBO), bandRoundKnees),
-  shuffle_touch: sideToSide(
-    0.4,
-    pose([22, 20], 42, [hand(52), aim(40, -30)], [foot(34), foot(8)]),
-    pose([0, 46], 0, CLASPED, foot(8)),
+  shuffle_touch: picturedAt(
+    0,
+    sideToSide(
+      0.4,
+      pose([22, 20], 42, [hand(52), aim(40, -30)], [foot(34), foot(8)]),
+      pose([0, 46], 0, CLASPED, foot(8)),
+    ),
   ),
   heel_curl: cycle(
     0.4,

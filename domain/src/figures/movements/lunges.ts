@@ -17,6 +17,7 @@ import {
   type Movement,
   outAndBack,
   paused,
+  picturedAt,
   sideToSide,
   slowlyDown,
   stepping,
@@ -46,12 +47,15 @@ const SPLIT_TOP = pose([-20, 43], 2, ON_HIPS, SPLIT);
 const REVERSE = alternating(0.9, stand(ON_HIPS), lunge());
 const SPLIT_SQUAT = cycle(1, SPLIT_TOP, lunge());
 
-const WALKING = stepping(
-  0.55,
-  51,
-  pose([0, 48], 0, ON_HIPS, [foot(-2, 5, 25), foot(0)]),
-  through(pose([24, 42], 2, ON_HIPS, [foot(51, 0, -10), toes(0, 35)])),
-  lasting(1.5, shifted(lunge(), 51)),
+const WALKING = picturedAt(
+  2,
+  stepping(
+    0.55,
+    51,
+    pose([0, 48], 0, ON_HIPS, [foot(-2, 5, 25), foot(0)]),
+    through(pose([24, 42], 2, ON_HIPS, [foot(51, 0, -10), toes(0, 35)])),
+    lasting(1.5, shifted(lunge(), 51)),
+  ),
 );
 
 const sideLunge = (arms: Limbs): Movement =>
@@ -106,10 +110,13 @@ export const LUNGES: Record<string, Movement> = {
     swapped(lunge(RUNNING_ARMS)),
     pose([0, 48], 0, RUNNING_ARMS, [KNEE_UP, foot(0)]),
   ),
-  jumping_lunge: alternating(
-    0.4,
-    lunge(RUNNING_ARMS),
-    through(pose([-21, 64], 2, GUARD, [foot(-14, 16, 35), foot(-34, 16, 50)])),
+  jumping_lunge: picturedAt(
+    0,
+    alternating(
+      0.4,
+      lunge(RUNNING_ARMS),
+      through(pose([-21, 64], 2, GUARD, [foot(-14, 16, 35), foot(-34, 16, 50)])),
+    ),
   ),
   lateral_lunge: sideLunge(CLASPED),
   kb_lateral_lunge: using(sideLunge(CLASPED), uprightBell),
@@ -123,19 +130,22 @@ export const LUNGES: Record<string, Movement> = {
     pose([-24, 25], 74, [hand(6), hand(6)], [foot(0), toes(-70)]),
     pose([-24, 25], 72, [aim(168), hand(6)], [foot(0), toes(-70)]),
   ),
-  box_step_up: using(
-    outAndBack(0.4, stand(), STEP_KNEE, STEP_READY, STEP_RISE, ON_BOX),
-    box(20, 50),
+  box_step_up: picturedAt(
+    2,
+    using(outAndBack(0.4, stand(), STEP_KNEE, STEP_READY, STEP_RISE, ON_BOX), box(20, 50)),
   ),
-  box_step_over: using(
-    fromFront(
-      outAndBack(
-        0.4,
-        ...CLIMB,
-        pose([0, 72], 0, aim(10), foot(6, 24)),
-        ...CLIMB.map(mirrored).reverse(),
+  box_step_over: picturedAt(
+    2,
+    using(
+      fromFront(
+        outAndBack(
+          0.4,
+          ...CLIMB,
+          pose([0, 72], 0, aim(10), foot(6, 24)),
+          ...CLIMB.map(mirrored).reverse(),
+        ),
       ),
+      box(-16, 16),
     ),
-    box(-16, 16),
   ),
 };

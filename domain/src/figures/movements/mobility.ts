@@ -6,6 +6,7 @@ import {
   type Movement,
   nonstop,
   outAndBack,
+  picturedAt,
   sideToSide,
   using,
 } from '../movement';
@@ -42,20 +43,26 @@ export const MOBILITY: Record<string, Movement> = {
     through(legSwing(foot(2, 4, 10))),
     legSwing(aim(72)),
   ),
-  arm_circle: nonstop(cycle(0.4, stand(aim(90)), stand(aim(180)), stand(aim(-90)), stand(aim(0)))),
+  arm_circle: picturedAt(
+    0,
+    nonstop(cycle(0.4, stand(aim(90)), stand(aim(180)), stand(aim(-90)), stand(aim(0)))),
+  ),
   hip_opener: sideToSide(
     0.55,
     astride(6, AKIMBO),
     through(pose([-2, 48], 0, AKIMBO, [aim(50, -35), foot(6)])),
     pose([-3, 48], -3, AKIMBO, [aim(98, 0), foot(6)]),
   ),
-  inchworm: outAndBack(
-    0.6,
-    pose([-40, 48], 0, aim(0), foot(-40)),
-    rounded(pose([-42, 47], 125, hand(-12), foot(-40)), 2),
-    pose([-24, 48], 122, [hand(14), hand(-12)], INCHWORM_FEET),
-    pose([-4, 38], 100, [hand(14), hand(38)], toes(-40, 55)),
-    pose([11, 24], 70.5, hand(38), toes(-40, 75)),
+  inchworm: picturedAt(
+    2,
+    outAndBack(
+      0.6,
+      pose([-40, 48], 0, aim(0), foot(-40)),
+      rounded(pose([-42, 47], 125, hand(-12), foot(-40)), 2),
+      pose([-24, 48], 122, [hand(14), hand(-12)], INCHWORM_FEET),
+      pose([-4, 38], 100, [hand(14), hand(38)], toes(-40, 55)),
+      pose([11, 24], 70.5, hand(38), toes(-40, 75)),
+    ),
   ),
   ankle_rock: using(
     cycle(

@@ -6,6 +6,7 @@ import {
   type Movement,
   outAndBack,
   paused,
+  picturedAt,
   sideToSide,
   slowlyDown,
   using,
@@ -39,18 +40,21 @@ import {
   supine,
 } from './stances';
 
-const PUSH_UP = cycle(0.9, HIGH_PLANK, LOW_PLANK);
-const KNEELING_PUSH_UP = outAndBack(
-  0.45,
-  pose([-7.3, 15], 51, PLANK_HANDS, kneeAt(-26)),
-  through(pose([-4.1, 9.8], 66, PLANK_HANDS, kneeAt(-26))),
-  pose([-2.3, 4], 81, PLANK_HANDS, kneeAt(-26)),
+const PUSH_UP = picturedAt(0, cycle(0.9, HIGH_PLANK, LOW_PLANK));
+const KNEELING_PUSH_UP = picturedAt(
+  0,
+  outAndBack(
+    0.45,
+    pose([-7.3, 15], 51, PLANK_HANDS, kneeAt(-26)),
+    through(pose([-4.1, 9.8], 66, PLANK_HANDS, kneeAt(-26))),
+    pose([-2.3, 4], 81, PLANK_HANDS, kneeAt(-26)),
+  ),
 );
 const FOREARM = hand(44);
 
 const press = (rack: Limbs, top: Limbs): Movement => cycle(0.9, stand(rack), stand(top));
 const pushPress = (rack: Limbs, top: Limbs): Movement =>
-  cycle(0.45, stand(rack), dip(rack), stand(top));
+  picturedAt(2, cycle(0.45, stand(rack), dip(rack), stand(top)));
 const floorPress = (far?: Limb): Movement =>
   cycle(
     0.9,
@@ -74,26 +78,32 @@ export const PRESSES: Record<string, Movement> = {
   push_up: PUSH_UP,
   tempo_push_up: slowlyDown(paused(PUSH_UP)),
   negative_push_up: slowlyDown(PUSH_UP),
-  close_push_up: slowlyDown(cycle(0.8, plank(19, hand(16)), plank(2, hand(16)))),
-  hand_release_push_up: outAndBack(0.6, HIGH_PLANK, plank(-2), withArms(plank(-2), aim(-150, 40))),
+  close_push_up: picturedAt(0, slowlyDown(cycle(0.8, plank(19, hand(16)), plank(2, hand(16))))),
+  hand_release_push_up: picturedAt(
+    2,
+    outAndBack(0.6, HIGH_PLANK, plank(-2), withArms(plank(-2), aim(-150, 40))),
+  ),
   t_push_up: outAndBack(0.8, LOW_PLANK, HIGH_PLANK, plank(19.5, [aim(178), PLANK_HANDS])),
   knee_push_up: KNEELING_PUSH_UP,
   paused_knee_push_up: atTempo(0.8, KNEELING_PUSH_UP),
-  incline_push_up: using(cycle(0.9, onBox(39), onBox(21)), box(16, 46)),
+  incline_push_up: picturedAt(0, using(cycle(0.9, onBox(39), onBox(21)), box(16, 46))),
   pike_push_up: cycle(
     1,
     pose([-20, 53], 140, hand(12), toes(-35, 45)),
     pose([-1, 44], 138, hand(12), toes(-35, 65)),
   ),
-  wall_feet_push_up: using(
-    slowlyDown(
-      cycle(
-        0.8,
-        straight([-53, 34], 0, PLANK_HANDS, WALL_FEET),
-        straight([-53, 34], -17, PLANK_HANDS, WALL_FEET),
+  wall_feet_push_up: picturedAt(
+    0,
+    using(
+      slowlyDown(
+        cycle(
+          0.8,
+          straight([-53, 34], 0, PLANK_HANDS, WALL_FEET),
+          straight([-53, 34], -17, PLANK_HANDS, WALL_FEET),
+        ),
       ),
+      wall(-57, 70),
     ),
-    wall(-57, 70),
   ),
   wall_walk: using(
     outAndBack(
@@ -111,12 +121,15 @@ export const PRESSES: Record<string, Movement> = {
       pose([0, 48], 14, [aim(25, 145), aim(92)], foot(7)),
     ),
   ),
-  plank_up_down: cycle(
-    0.5,
-    plank(7, FOREARM),
-    plank(9, [hand(26), FOREARM]),
-    plank(19.5, hand(26)),
-    plank(9, [FOREARM, hand(26)]),
+  plank_up_down: picturedAt(
+    1,
+    cycle(
+      0.5,
+      plank(7, FOREARM),
+      plank(9, [hand(26), FOREARM]),
+      plank(19.5, hand(26)),
+      plank(9, [FOREARM, hand(26)]),
+    ),
   ),
   kb_press: using(press([IN_RACK, ON_HIPS], [OVERHEAD, ON_HIPS]), bell),
   db_press: using(press([IN_RACK, ON_HIPS], [OVERHEAD, ON_HIPS]), dumbbell),

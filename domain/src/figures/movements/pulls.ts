@@ -6,6 +6,7 @@ import {
   fromFront,
   type Movement,
   paused,
+  picturedAt,
   slowlyDown,
   using,
 } from '../movement';
@@ -35,7 +36,7 @@ const ELBOWS_DOWN = aim(84, 178);
 
 export const PULLS: Record<string, Movement> = {
   pull_up: fromBar(cycle(1.1, hanging(63), hanging(92))),
-  negative_pull_up: fromBar(slowlyDown(cycle(1, hanging(92), hanging(63)))),
+  negative_pull_up: picturedAt(0, fromBar(slowlyDown(cycle(1, hanging(92), hanging(63))))),
   scapular_pull: using(
     cycle(
       0.8,

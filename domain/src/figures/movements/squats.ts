@@ -22,6 +22,7 @@ import {
   type Movement,
   outAndBack,
   paused,
+  picturedAt,
   slowlyDown,
   using,
 } from '../movement';
@@ -90,9 +91,18 @@ export const SQUATS: Record<string, Movement> = {
   barbell_thruster: using(thruster(aim(35, 185)), barbell),
   ball_thruster: using(thruster(aim(20, 150)), ball),
   band_thruster: using(thruster(IN_RACK, aim(168)), bandFromFeet),
-  ball_clean: using(
-    cycle(0.5, lift(aim(8)), through(tiptoe(aim(0, 25))), squat(aim(20, 145)), stand(aim(15, 140))),
-    ball,
+  ball_clean: picturedAt(
+    2,
+    using(
+      cycle(
+        0.5,
+        lift(aim(8)),
+        through(tiptoe(aim(0, 25))),
+        squat(aim(20, 145)),
+        stand(aim(15, 140)),
+      ),
+      ball,
+    ),
   ),
   calf_raise: CALF_RAISE,
   kb_calf_raise: holding(CALF_RAISE, { arms: aim(16), piece: bell }),

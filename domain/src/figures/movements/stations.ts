@@ -9,7 +9,16 @@ import {
   wallTarget,
 } from '../apparatus';
 import { ball } from '../loads';
-import { atTempo, cycle, type Movement, nonstop, outAndBack, stepping, using } from '../movement';
+import {
+  atTempo,
+  cycle,
+  type Movement,
+  nonstop,
+  outAndBack,
+  picturedAt,
+  stepping,
+  using,
+} from '../movement';
 import { aim, foot, hand, lasting, type Limbs, type Pose, pose, through, toes } from '../pose';
 import { squat, stand, tiptoe } from './stances';
 
@@ -67,16 +76,19 @@ export const STATIONS: Record<string, Movement> = {
     ),
     pushedSled,
   ),
-  sled_pull: using(
-    cycle(
-      0.6,
-      hauling([-8, 38], 38, 14, aim(58)),
-      hauling([-13, 36], -18, 14, aim(56)),
-      hauling([-32, 39], -20, -36, aim(56)),
-      hauling([-26, 41], -4, -36, [aim(-25, 70), aim(55)]),
+  sled_pull: picturedAt(
+    1,
+    using(
+      cycle(
+        0.6,
+        hauling([-8, 38], 38, 14, aim(58)),
+        hauling([-13, 36], -18, 14, aim(56)),
+        hauling([-32, 39], -20, -36, aim(56)),
+        hauling([-26, 41], -4, -36, [aim(-25, 70), aim(55)]),
+      ),
+      pulledSled,
+      ropeSlack,
     ),
-    pulledSled,
-    ropeSlack,
   ),
   sled_drag: using(DRAG, pulledSled),
   sled_row: using(
@@ -87,16 +99,19 @@ export const STATIONS: Record<string, Movement> = {
     outAndBack(0.5, halfSquat(0, 20), halfSquat(0, -20), halfSquat(-40, -20)),
     bandRoundHips,
   ),
-  wall_ball: using(
-    cycle(
-      0.4,
-      lasting(1.4, stand(aim(20, 150))),
-      lasting(1.2, squat(aim(25, 155))),
-      through(tiptoe(aim(150, 160))),
-      { ...stand(aim(140, 160)), toss: [7, 23] },
-      through(stand(aim(120, 160))),
+  wall_ball: picturedAt(
+    3,
+    using(
+      cycle(
+        0.4,
+        lasting(1.4, stand(aim(20, 150))),
+        lasting(1.2, squat(aim(25, 155))),
+        through(tiptoe(aim(150, 160))),
+        { ...stand(aim(140, 160)), toss: [7, 23] },
+        through(stand(aim(120, 160))),
+      ),
+      ball,
+      wallTarget,
     ),
-    ball,
-    wallTarget,
   ),
 };

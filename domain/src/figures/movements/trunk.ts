@@ -7,6 +7,7 @@ import {
   type Movement,
   nonstop,
   outAndBack,
+  picturedAt,
   sideToSide,
   stepping,
   using,
@@ -159,15 +160,18 @@ export const TRUNK: Record<string, Movement> = {
     ),
     hangingBell,
   ),
-  kb_get_up: using(
-    outAndBack(
-      1,
-      supine([ARMS_UP, ARMS_ON_FLOOR], [GET_UP_FOOT, heel(47)]),
-      pose([0, 2.5], -30, [ARMS_UP, hand(-26)], [GET_UP_FOOT, heel(47)]),
-      pose([0, 22], -62, [ARMS_UP, hand(-26)], [GET_UP_FOOT, foot(8, 8, 30)]),
-      pose([2, 25], 0, [ARMS_UP, aim(-15)], [GET_UP_FOOT, toes(-27)]),
-      pose([24, 48], 0, [ARMS_UP, aim(-15)], GET_UP_FOOT),
+  kb_get_up: picturedAt(
+    3,
+    using(
+      outAndBack(
+        1,
+        supine([ARMS_UP, ARMS_ON_FLOOR], [GET_UP_FOOT, heel(47)]),
+        pose([0, 2.5], -30, [ARMS_UP, hand(-26)], [GET_UP_FOOT, heel(47)]),
+        pose([0, 22], -62, [ARMS_UP, hand(-26)], [GET_UP_FOOT, foot(8, 8, 30)]),
+        pose([2, 25], 0, [ARMS_UP, aim(-15)], [GET_UP_FOOT, toes(-27)]),
+        pose([24, 48], 0, [ARMS_UP, aim(-15)], GET_UP_FOOT),
+      ),
+      bell,
     ),
-    bell,
   ),
 };
