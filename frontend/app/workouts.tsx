@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { WorkoutRow } from '@/components/generator/WorkoutRow';
+import { SavedWorkoutCard } from '@/components/generator/SavedWorkoutCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
@@ -50,7 +50,7 @@ export default function MyWorkoutsScreen(): ReactElement {
       data={shown}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <WorkoutRow workout={item} lastResult={lastResultOf(item)} {...actions} />
+        <SavedWorkoutCard workout={item} lastResult={lastResultOf(item)} {...actions} />
       )}
       ListEmptyComponent={<NothingShown loaded={loaded} count={count} />}
       floating={<Fab label="New workout" onPress={() => router.push('/edit')} />}

@@ -1,90 +1,110 @@
-import { editedRolesAfter } from '@hyrox/domain/generator/regenerate';
+import { editedRolesAfter } from '@hyrox/domain/generator/draftChanges';
 import { type GeneratorRequest } from '@hyrox/domain/generator/request';
-import { reworded } from '@hyrox/domain/generator/wording';
-import { type BlockRole } from '@hyrox/domain/model/vocabulary';
+import { type BlockRole, type Level } from '@hyrox/domain/model/vocabulary';
 import type { WorkoutBody } from '@hyrox/domain/model/workout';
 import { create } from 'zustand';
+import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
+import { newId } from '@/utils/origin';
 import { useAccount } from './account';
 
+/** What the athlete asked for. Who they are is read afresh for each change. */
+export type Asked = Omit<GeneratorRequest, 'trainee'> & { level: Level };
+
 export interface Draft {
+  /** Its logs carry it, and so does its record once it is saved. */
+  id: string;
   workout: WorkoutBody;
-  /** What it was made from, for regenerating and swapping. */
-  request: GeneratorRequest;
+  asked: Asked;
   lockedOrders: number[];
   /** The warm-up or cool-down, once it has been changed by hand. */
   editedRoles?: BlockRole[];
-  /** Its record in My Workouts, until the draft changes again. */
-  savedId?: string;
 }
 
-interface DraftState extends Partial<Draft> {
+interface DraftState {
+  draft?: Draft;
   /** The drafts that this one replaced, the latest last. */
   earlier: Draft[];
 }
 
-const SLOT = 'draft';
+type Stored = Pick<DraftState, 'draft'>;
+
+/** The first release's slot, which had no version. */
+type FirstDraft = Omit<Draft, 'id' | 'asked'> & { request: GeneratorRequest; savedId?: string };
+
+function fromFirstRelease({ request, savedId, ...draft }: FirstDraft): Stored {
+  const { trainee, kit, durationMin, focus, seed, quiet, ease } = request;
+  const asked = { level: trainee.level, kit, durationMin, focus, seed, quiet, ease };
+  return { draft: { ...draft, asked, id: savedId ?? newId() } };
+}
+
+const accountSlot: PersistStorage<Stored> = {
+  getItem: async (name) => {
+    const { userId } = useAccount.getState();
+    const held = await readSlot<StorageValue<Stored> | FirstDraft>(name);
+    if (!held || useAccount.getState().userId !== userId) return null;
+    return 'state' in held ? held : { state: held as Stored, version: 1 };
+  },
+  // No draft is the state of a newly opened account, whose slot is still to be read.
+  // A refused write is left for Save to report, since the draft is on screen either way.
+  setItem: (name, value) => value.state.draft && writeSlot(name, value).catch(() => {}),
+  removeItem: (name) => writeSlot(name, undefined),
+};
+
 const MAX_EARLIER = 20;
 
-export const useDraft = create<DraftState>(() => ({ earlier: [] }));
+export const useDraft = create<DraftState>()(
+  persist((): DraftState => ({ earlier: [] }), {
+    name: 'draft',
+    storage: accountSlot,
+    version: 2,
+    migrate: (stored) => fromFirstRelease(stored as FirstDraft),
+    partialize: ({ draft }) => ({ draft }),
+    merge: (stored, present) => (present.draft ? present : { ...present, ...(stored as Stored) }),
+    skipHydration: true,
+  }),
+);
 
 useAccount.subscribe((account, before) => {
   if (account.userId !== before.userId) useDraft.setState({ earlier: [] }, true);
 });
 
-export function draftIn({
-  workout,
-  request,
-  lockedOrders = [],
-  editedRoles,
-  savedId,
-}: DraftState): Draft | undefined {
-  return workout && request && { workout, request, lockedOrders, editedRoles, savedId };
+/** Brings back the draft that was open when the app last closed. */
+export async function loadDraft(): Promise<void> {
+  if (!useDraft.getState().draft) await useDraft.persist.rehydrate();
 }
 
-function show(draft: Draft, earlier: Draft[]): void {
-  useDraft.setState({ ...draft, earlier }, true);
-  // The draft is on screen either way, and Save reports a full device when it matters.
-  writeSlot(SLOT, draft).catch(() => {});
+/** Shows a new draft, and keeps `present` to go back to. */
+export function pushDraft(draft: Draft, present = useDraft.getState().draft): void {
+  useDraft.setState(({ earlier }) => ({
+    draft,
+    earlier: present ? [...earlier, present].slice(-MAX_EARLIER) : earlier,
+  }));
 }
 
-/** Shows a new draft, and keeps the present one to go back to. */
-export function pushDraft(draft: Draft): void {
-  const state = useDraft.getState();
-  const present = draftIn(state);
-  show(draft, present ? [...state.earlier, present].slice(-MAX_EARLIER) : state.earlier);
-}
-
-export function amendDraft(fields: Pick<Partial<Draft>, 'lockedOrders' | 'savedId'>): void {
-  const state = useDraft.getState();
-  const present = draftIn(state);
-  if (present) show({ ...present, ...fields }, state.earlier);
+export function setLockedOrders(lockedOrders: number[]): void {
+  useDraft.setState(({ draft }) => ({ draft: draft && { ...draft, lockedOrders } }));
 }
 
 export function restoreEarlierDraft(): void {
-  const { earlier } = useDraft.getState();
-  const last = earlier.at(-1);
-  if (last) show(last, earlier.slice(0, -1));
+  useDraft.setState(({ draft, earlier }) => ({
+    draft: earlier.at(-1) ?? draft,
+    earlier: earlier.slice(0, -1),
+  }));
 }
 
-/** For the editor. Its blocks may have moved, so the locks are dropped. */
-export function setDraftWorkout(workout: WorkoutBody): void {
-  const before = draftIn(useDraft.getState());
-  if (!before) return;
-  const editedRoles = editedRolesAfter(before.workout, workout, before.editedRoles);
-  const { request } = before;
-  pushDraft({
-    workout: reworded(before.workout, workout, request),
-    request,
-    lockedOrders: [],
-    editedRoles,
-  });
-}
-
-/** Brings back the draft that was open when the app last closed. */
-export async function loadDraft(): Promise<void> {
-  const { userId } = useAccount.getState();
-  const stored = await readSlot<Draft>(SLOT);
-  if (stored && !useDraft.getState().workout && useAccount.getState().userId === userId)
-    useDraft.setState(stored);
+/** The draft after the editor. `formerOrders` gives each block's `order` before, so that locks follow their blocks. */
+export function withEdit(
+  draft: Draft,
+  workout: WorkoutBody,
+  formerOrders: readonly number[],
+): Draft {
+  return {
+    ...draft,
+    workout,
+    lockedOrders: formerOrders.flatMap((was, order) =>
+      draft.lockedOrders.includes(was) ? order : [],
+    ),
+    editedRoles: editedRolesAfter(draft.workout, workout, draft.editedRoles),
+  };
 }

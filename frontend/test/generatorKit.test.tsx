@@ -18,7 +18,7 @@ async function equipmentUsedAfter(edit) {
   await act(() => editProfile(edit));
   await passTime();
   await press('Generate');
-  return useDraft.getState().request.kit.equipment;
+  return useDraft.getState().draft.asked.kit.equipment;
 }
 
 describe('the kit picked on Generate', () => {

@@ -1,9 +1,8 @@
 import { Refusal } from '@hyrox/domain/model/origin';
-import { TRAINING_FOCUSES } from '@hyrox/domain/model/vocabulary';
 import { z } from 'zod';
-import { athleteSchema } from './previewAthlete';
 import { planAskSchema } from './previewPlan';
 import { debriefAskSchema, forecastAskSchema, pacingAskSchema } from './previewRace';
+import { workoutAskSchema } from './previewWorkout';
 
 const requestSchema = z.discriminatedUnion(
   'ask',
@@ -11,13 +10,7 @@ const requestSchema = z.discriminatedUnion(
     z.object({ ask: z.literal('exercises') }),
     z.object({ ask: z.literal('programs') }),
     z.object({ ask: z.literal('template'), templateId: z.string() }),
-    z.object({
-      ask: z.literal('workout'),
-      athlete: athleteSchema,
-      durationMin: z.number(),
-      focus: z.enum(TRAINING_FOCUSES),
-      seed: z.number().default(1),
-    }),
+    workoutAskSchema,
     planAskSchema,
     forecastAskSchema,
     pacingAskSchema,

@@ -1,84 +1,49 @@
-import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
-import type { Block, WorkoutBody } from '../model/workout';
-import { estimateSec } from '../workout/estimate';
-import { assemble, mainSecOf } from './assemble';
-import { type Brief, composeMain, isInProportion, type Layout } from './compose';
-import { outlinesFor } from './outline';
-import { poolFor } from './pool';
-import { type Random, seededRandom, shuffled } from './random';
-import { checkRequest, type GeneratorRequest, nearestDurationMin } from './request';
-import { hasLimits } from './standards';
-import { exercisesOf } from './tally';
-import { shortfall } from './wishes';
+import { type WorkoutBody } from '../model/workout';
+import { askedOf, mainBlocksOf } from '../workout/items';
+import { designedIdeas } from './fromDesigns';
+import { raceIdeas } from './raceStyle';
+import { seededRandom } from './random';
+import { checkRequest, type GeneratorRequest } from './request';
+import { makingOf } from './sizing';
+import { volumeShare } from './volume';
+import { wholeWorkout } from './whole';
 
-const MAX_TRIES = 24;
-/** After this many sound workouts, the one that grants the most wishes is taken. */
-const MAX_SOUND_TRIES = 12;
-/** Under limits, makeshifts are allowed once this many tries have given nothing. */
-const CHOOSY_TRIES = 3;
-/** Tighter than the promised tenth, since real athletes differ from the estimate. */
-const TIME_TOLERANCE = 0.055;
-/** A workout that cannot be filled is tried again at this share of its length. */
-const SHORTER_SHARE = 0.7;
+/** After this many workouts that are on time but overdo something, the one that overdoes it least is taken. */
+const MOST_OVERDONE = 8;
 
-export function isOnTime(
-  { blocks }: WorkoutBody,
-  { durationMin, trainee }: GeneratorRequest,
-): boolean {
-  return Math.abs(estimateSec(blocks, trainee) / (durationMin * 60) - 1) <= TIME_TOLERANCE;
-}
+/** A regeneration differs from this many drafts before it. */
+export const REGENERATIONS_APART = 4;
 
-/** The sound workout that grants the most wishes. `finish` completes the main blocks, or turns them down. */
-export function bestOf(
-  layouts: readonly Layout[],
-  brief: Brief,
-  random: Random,
-  finish: (main: Block[]) => WorkoutBody | undefined,
-): WorkoutBody | undefined {
-  const { request, pool } = brief;
-  let best: { workout: WorkoutBody; missed: number } | undefined;
-  for (let tries = 0, sound = 0; tries < MAX_TRIES && sound < MAX_SOUND_TRIES; tries++) {
-    const mayMakeDo = tries - sound >= CHOOSY_TRIES && hasLimits(request);
-    const main = composeMain(layouts[tries % layouts.length] ?? [], brief, mayMakeDo, random);
-    const workout = main && finish(main);
-    if (!workout || !isOnTime(workout, request)) continue;
-    const missed = shortfall(exercisesOf(main), request, pool);
-    if (missed === 0) return workout;
-    if (!best || missed < best.missed) best = { workout, missed };
-    sound++;
-  }
-  return best?.workout;
-}
+const workOf = (workout: WorkoutBody): string =>
+  JSON.stringify(mainBlocksOf(workout).map(({ format, items }) => [format, items.map(askedOf)]));
 
-function shorterMin(durationMin: number): number {
-  const { min, step } = DURATION_MIN;
-  return Math.max(min, Math.floor((durationMin * SHORTER_SHARE) / step) * step);
-}
-
-/** Throws a `Refusal` when no sound workout of any length meets the athlete's limits. */
-export function generateWorkout(request: GeneratorRequest): WorkoutBody {
+/** Differs from each of `earlier`, if it can. Throws a `Refusal` when the athlete's limits leave too little to fill the time. */
+export function generateWorkout(
+  request: GeneratorRequest,
+  earlier: readonly WorkoutBody[] = [],
+): WorkoutBody {
   checkRequest(request);
-  const random = seededRandom(request.seed);
-  const pool = poolFor(request);
-  const attempt = (durationMin: number): WorkoutBody | undefined => {
-    const brief = { request: { ...request, durationMin }, pool, mainSec: mainSecOf(durationMin) };
-    const outlines = shuffled(outlinesFor(request.focus, nearestDurationMin(durationMin)), random);
-    return bestOf(outlines, brief, random, (main) =>
-      isInProportion(main, brief.request) ? assemble(main, brief.request, pool) : undefined,
-    );
-  };
-
-  const asked = attempt(request.durationMin);
-  if (asked) return asked;
-  for (let durationMin = request.durationMin; durationMin > DURATION_MIN.min;) {
-    durationMin = shorterMin(durationMin);
-    const shorter = attempt(durationMin);
-    if (!shorter) continue;
-    const notice = `Shorter than you asked: too few exercises are left to fill ${request.durationMin} minutes without overdoing one.`;
-    return { ...shorter, notices: [notice, ...(shorter.notices ?? [])] };
+  const making = makingOf(request, seededRandom(request.seed));
+  const isRace = request.style === 'race';
+  const seen = new Set(earlier.map(workOf));
+  let repeat: WorkoutBody | undefined;
+  const overdone: { workout: WorkoutBody; share: number }[] = [];
+  for (const idea of isRace ? raceIdeas(making) : designedIdeas(making)) {
+    const workout = wholeWorkout(idea, making);
+    if (!workout) continue;
+    if (seen.has(workOf(workout))) {
+      repeat ??= workout;
+      continue;
+    }
+    // The race sets its own amounts.
+    const share = isRace ? 0 : volumeShare(idea.main, making.setting.trainee);
+    if (share <= 1) return workout;
+    if (overdone.push({ workout, share }) >= MOST_OVERDONE) break;
   }
+  const nearest = overdone.sort((a, b) => a.share - b.share)[0]?.workout ?? repeat;
+  if (nearest) return nearest;
   throw new Refusal(
-    `Too few exercises are left for a sound ${request.focus} workout. Add some kit, allow more exercises or choose another focus.`,
+    `Too few exercises are left to fill ${request.durationMin} minutes. Choose less time, add some kit or allow more exercises.`,
   );
 }

@@ -19,13 +19,11 @@ export function shuffled<T>(options: readonly T[], random: Random): T[] {
     .map(({ option }) => option);
 }
 
-/** Undefined when no option has any weight. */
-export function pickWeighted<T>(
-  options: readonly T[],
-  weightOf: (option: T) => number,
-  random: Random,
-): T | undefined {
-  const weights = options.map(weightOf);
-  let left = random() * weights.reduce((sum, weight) => sum + weight, 0);
-  return options.find((_, index) => (left -= weights[index] ?? 0) < 0);
+export const oneOf = <T>(options: readonly T[], random: Random): T | undefined =>
+  options[Math.floor(random() * options.length)];
+
+/** The list, begun at the place that the seed gives, so that consecutive seeds begin at different ones. */
+export function rotated<T>(options: readonly T[], seed: number): T[] {
+  const from = ((seed % options.length) + options.length) % options.length;
+  return [...options.slice(from), ...options.slice(0, from)];
 }

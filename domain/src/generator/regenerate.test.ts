@@ -1,68 +1,92 @@
 import { describe, expect, it } from 'vitest';
-import { faultsOf } from '../../test/support/generatorFaults';
-import { GYM, sample } from '../../test/support/generatorSamples';
-import { requestOf } from '../../test/support/generatorSettings';
+import { kitOf, mainItems, mainOf, traineeOf } from '../../test/support/fitting';
+import { brokenPromises } from '../../test/support/generatorSettings';
+import { FULL_GYM } from '../athlete/kits';
+import { exerciseOf } from '../catalog/exercises';
+import { inOrder } from '../workout/bookends';
+import { swapsAt, withSwap } from './draftChanges';
 import { generateWorkout } from './generate';
-import { editedRolesAfter, regenerateAround } from './regenerate';
-import { swapOptions, withSwap } from './swap';
-import { reworded } from './wording';
+import { regenerateAround } from './regenerate';
 
-const request = requestOf({ kit: GYM, durationMin: 60, focus: 'strength' });
-const draft = generateWorkout(request);
-const [warmUp, ...rest] = draft.blocks;
-const ownWarmUp = { ...warmUp, items: [{ exerciseId: 'bike', durationSec: 420 }] };
-const edited = { ...draft, title: 'Mine', blocks: [ownWarmUp, ...rest] };
-
-it('describes an edited draft by what is left in it, under the athlete’s title if they gave one', () => {
-  const rowing = { ...draft.blocks[1], items: [{ exerciseId: 'row', distanceM: 500 }] };
-  const changed = { ...draft, blocks: [rowing] };
-  expect(reworded(draft, changed, request)).toMatchObject({
-    title: 'Floor strength',
-    purpose: expect.stringMatching(/Helps in the race: Row/),
-  });
-  expect(reworded(draft, { ...changed, title: 'Mine' }, request).title).toBe('Mine');
-});
+const REQUESTS = [FULL_GYM, kitOf(['dumbbell', 'treadmill']), kitOf()].flatMap((kit) =>
+  ['stamina', 'strength'].flatMap((focus) =>
+    [45, 60, 80].flatMap((durationMin) =>
+      [1, 2].map((seed) => ({ trainee: traineeOf(), kit, focus, durationMin, seed })),
+    ),
+  ),
+);
+const DRAFTS = REQUESTS.map((request) => [generateWorkout(request), request]).filter(
+  ([workout]) => mainOf(workout).length > 1,
+);
 
 describe('regenerating round a locked block', () => {
-  it('keeps a locked block, changes the others, and stays sound', () => {
-    for (const request of sample(97).filter(({ durationMin }) => durationMin >= 30)) {
-      const before = generateWorkout(request);
-      const after = regenerateAround(before, { lockedOrders: [2] }, { ...request, seed: 99 });
-      expect(after.blocks[2]).toEqual(before.blocks[2]);
-      expect(after.blocks).not.toEqual(before.blocks);
-      expect(faultsOf(after, request)).toEqual([]);
+  it('keeps that block, the name and the time, and changes the rest', () => {
+    expect(DRAFTS.length).toBeGreaterThan(25);
+    for (const [workout, request] of DRAFTS) {
+      const next = regenerateAround(
+        { ...workout, title: 'Mine' },
+        { lockedOrders: [1] },
+        { ...request, seed: 9 },
+      );
+      expect([next.title, next.blocks[1]]).toEqual(['Mine', workout.blocks[1]]);
+      expect(mainOf(next)[1].items).not.toEqual(mainOf(workout)[1].items);
+      expect(brokenPromises(next, request)).toEqual([]);
     }
   });
 
-  it('keeps a warm-up and a title written by hand, and stays on time', () => {
-    const kept = { lockedOrders: [1], editedRoles: editedRolesAfter(draft, edited) };
-    expect(kept.editedRoles).toEqual(['warmup']);
-    for (let seed = 0; seed < 10; seed++) {
-      const after = regenerateAround(edited, kept, { ...request, seed });
-      expect(after.blocks[0]).toEqual(ownWarmUp);
-      expect(after.title).toBe('Mine');
-      expect(faultsOf(after, request)).toEqual([]);
+  it('leaves alone a short block that the athlete added', () => {
+    const short = {
+      role: 'main',
+      format: 'for_time',
+      rounds: 1,
+      items: [{ exerciseId: 'burpee', reps: 10 }],
+    };
+    for (const [workout, request] of DRAFTS) {
+      const blocks = inOrder(workout.blocks.toSpliced(-1, 0, short));
+      const next = regenerateAround(
+        { ...workout, blocks },
+        { lockedOrders: [1] },
+        { ...request, seed: 9 },
+      );
+      expect(next.blocks.at(-2)).toEqual(blocks.at(-2));
+      expect(next.blocks[2].items).not.toEqual(blocks[2].items);
     }
   });
 
-  it('does not bring back a warm-up that was removed', () => {
-    const blocks = rest.map((block, order) => ({ ...block, order }));
-    const bare = { ...draft, blocks, estDurationMin: 53 };
-    const after = regenerateAround(bare, { lockedOrders: [0] }, request);
-    expect(after.blocks.map(({ role }) => role)).toEqual(rest.map(({ role }) => role));
-    expect(after.blocks[0]).toEqual(blocks[0]);
+  it('eases what is not locked, when today asks for it', () => {
+    const [workout, request] = DRAFTS[0];
+    const next = regenerateAround(
+      workout,
+      { lockedOrders: [1] },
+      { ...request, ease: 'tired_legs' },
+    );
+    expect(Math.max(...mainOf(next)[1].items.map(({ rpe }) => rpe))).toBeLessThanOrEqual(6);
+  });
+});
+
+describe('a swap', () => {
+  it('is offered for every main exercise, and keeps the workout on kit and on time', () => {
+    for (const [workout, request] of DRAFTS.filter((_, index) => index % 3 === 0))
+      for (const itemIndex of workout.blocks[1].items.keys()) {
+        const place = { blockIndex: 1, itemIndex };
+        const swaps = swapsAt(workout, place, request);
+        if (request.kit === FULL_GYM) expect(swaps.length).toBeGreaterThan(0);
+        for (const swap of swaps)
+          expect(brokenPromises(withSwap(workout, place, swap, request), request)).toEqual([]);
+      }
   });
 
-  it('makes an untouched warm-up again for the new work', () => {
-    const after = regenerateAround(draft, { lockedOrders: [3] }, { ...request, seed: 5 });
-    expect(after.blocks[0]).not.toEqual(warmUp);
-  });
-
-  it('remembers an edit to the warm-up through later edits and swaps', () => {
-    expect(editedRolesAfter(draft, { ...draft, title: 'Mine' })).toEqual([]);
-    expect(editedRolesAfter(edited, { ...edited, title: 'Other' }, ['warmup'])).toEqual(['warmup']);
+  it('renames a workout that was named for the exercise, and warms up for the new one', () => {
+    const request = { trainee: traineeOf(), kit: FULL_GYM, focus: 'endurance', durationMin: 40 };
+    const workout = [0, 1, 2, 3]
+      .map((seed) => generateWorkout({ ...request, seed }))
+      .find(({ title }) => title === 'Run into stations');
     const place = { blockIndex: 1, itemIndex: 0 };
-    const [swap] = swapOptions(edited, place, request);
-    expect(withSwap(edited, place, swap, request, ['warmup']).blocks[0]).toEqual(ownWarmUp);
+    const row = swapsAt(workout, place, request).find(({ item }) => item.exerciseId === 'row');
+    const next = withSwap(workout, place, row, request);
+    expect([next.title, next.blocks[0].items[0].exerciseId]).toEqual(['Row into stations', 'row']);
+    expect(
+      mainItems(next).filter(({ exerciseId }) => exerciseOf(exerciseId).category === 'run'),
+    ).toEqual([]);
   });
 });

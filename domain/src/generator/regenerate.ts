@@ -1,88 +1,87 @@
+import { exerciseOf } from '../catalog/exercises';
 import { Refusal } from '../model/origin';
-import { type BlockRole } from '../model/vocabulary';
-import type { Block, WorkoutBody } from '../model/workout';
-import { blockSec, estimateSec } from '../workout/estimate';
+import { type Block, type WorkoutBody } from '../model/workout';
+import { blockSec } from '../workout/estimate';
 import { askedOf, mainBlocksOf } from '../workout/items';
-import { withMain } from './assemble';
-import { isInProportion } from './compose';
-import { bestOf, isOnTime } from './generate';
-import { poolFor } from './pool';
-import { seededRandom } from './random';
-import { effortOf, recipeOf } from './recipes/recipes';
+import { withMain } from './draftChanges';
+import { designsFor } from './fromDesigns';
+import { seededRandom, shuffled } from './random';
 import { type GeneratorRequest } from './request';
-import { exercisesOf } from './tally';
+import { type Making, makingOf, sizedBlock } from './sizing';
 
 /** What the athlete wants kept in a draft. */
 export interface Kept {
   /** The `order` of each locked block. */
   lockedOrders: readonly number[];
   /** The warm-up or cool-down, once it has been changed by hand. */
-  editedRoles?: readonly BlockRole[];
+  editedRoles?: readonly Block['role'][];
 }
 
-const BOOKEND_ROLES = ['warmup', 'cooldown'] as const;
+/** A new block may miss its time by this share of the whole workout's. */
+const MOST_MISS = 0.05;
+/** No design makes a shorter block, so it is the athlete's own. */
+const SHORTEST_SEC = 3 * 60;
 
-/** The editor rewrites a block's fields, so only what the athlete would see is compared. */
-function contentOf({ blocks }: WorkoutBody, role: BlockRole): string {
-  return JSON.stringify(
-    blocks
-      .filter((block) => block.role === role)
-      .map(({ title, format, rounds = 1, workSec, restSec, timeCapSec, items }) => [
-        [title, format, rounds, workSec, restSec, timeCapSec].map((field) => field || null),
-        items.map(askedOf),
-      ]),
+const workOf = ({ items }: Block): string => JSON.stringify(items.map(askedOf));
+const opensAlike = (a: Block, b: Block): boolean =>
+  exerciseOf(a.items[0]?.exerciseId ?? '').pattern ===
+  exerciseOf(b.items[0]?.exerciseId ?? '').pattern;
+
+/** Another block of about `sec`: in the same format and for the same job, where a design has one. */
+function inPlaceOfBlock(
+  old: Block,
+  sec: number,
+  others: readonly Block[],
+  making: Making,
+): Block | undefined {
+  const { request, setting, random } = making;
+  const designs = shuffled(
+    designsFor(making).flatMap(({ blocks }) => blocks),
+    random,
   );
+  let best: { block: Block; likeness: number } | undefined;
+  for (const design of designs.sort(
+    (a, b) => Number(b.format === old.format) - Number(a.format === old.format),
+  )) {
+    if (best && design.format !== old.format) break;
+    const block = sizedBlock(design, sec, others, making);
+    const isOnTime =
+      block &&
+      Math.abs(blockSec(block, setting.trainee) - sec) <=
+        Math.max(30, MOST_MISS * request.durationMin * 60);
+    if (!isOnTime || workOf(block) === workOf(old)) continue;
+    const likeness = Number(opensAlike(block, old));
+    if (!best || likeness > best.likeness) best = { block, likeness };
+    if (likeness > 0) break;
+  }
+  const { order, restAfterSec, title } = old;
+  // "Part B" is its place in the workout, whatever it holds.
+  const isPart = !!restAfterSec || others.some((other) => other.restAfterSec);
+  return best && { ...best.block, order, restAfterSec, ...(isPart && { title }) };
 }
 
-/** Which of the warm-up and cool-down have been changed by hand, once an edit has turned `before` into `after`. */
-export function editedRolesAfter(
-  before: WorkoutBody,
-  after: WorkoutBody,
-  editedRoles: readonly BlockRole[] = [],
-): BlockRole[] {
-  return BOOKEND_ROLES.filter(
-    (role) => editedRoles.includes(role) || contentOf(before, role) !== contentOf(after, role),
-  );
-}
-
-const exerciseIdsOf = (blocks: readonly Block[]): string =>
-  exercisesOf(blocks)
-    .map(({ id }) => id)
-    .join();
-
-/**
- * New exercises in every main block that is not locked. Each keeps its job and about its length, so
- * a draft that was edited or shortened keeps its own time.
- */
+/** New work in every main block that is not locked, each of about its own length. */
 export function regenerateAround(
   workout: WorkoutBody,
-  { lockedOrders, editedRoles = [] }: Kept,
+  { lockedOrders, editedRoles }: Kept,
   request: GeneratorRequest,
 ): WorkoutBody {
-  const { trainee } = request;
-  const main = mainBlocksOf(workout);
-  const layout = main.map((block) => {
-    const recipe = lockedOrders.includes(block.order) ? undefined : recipeOf(block);
-    return recipe
-      ? { kind: recipe.kind, effort: effortOf(block), share: blockSec(block, trainee) }
-      : block;
-  });
-  const durationMin = isOnTime(workout, request) ? request.durationMin : workout.estDurationMin;
-  const bookendsSec = estimateSec(workout.blocks, trainee) - estimateSec(main, trainee);
-  const pool = poolFor(request);
-  const brief = {
-    request: { ...request, durationMin },
-    pool,
-    mainSec: durationMin * 60 - bookendsSec,
-  };
-  const staleRoles = BOOKEND_ROLES.filter((role) => !editedRoles.includes(role));
-  const next = bestOf([layout], brief, seededRandom(request.seed), (blocks) =>
-    exerciseIdsOf(blocks) !== exerciseIdsOf(main) &&
-    (isInProportion(blocks, request) || !isInProportion(main, request))
-      ? withMain(workout, blocks, staleRoles, request, pool)
-      : undefined,
-  );
-  if (!next)
-    throw new Refusal('Nothing else fits round the locked blocks. Unlock one and try again.');
-  return next;
+  const making = makingOf(request, seededRandom(request.seed));
+  const { trainee } = making.setting;
+  const before = mainBlocksOf(workout);
+  const main = [...before];
+  let owedSec = 0;
+  for (const [index, old] of before.entries()) {
+    if (lockedOrders.includes(old.order) || blockSec(old, trainee) < SHORTEST_SEC) continue;
+    const sec = blockSec(old, trainee) + owedSec;
+    const others = main.filter(
+      (other, place) => place < index || lockedOrders.includes(other.order),
+    );
+    const block = inPlaceOfBlock(old, sec, others, making) ?? old;
+    main[index] = block;
+    owedSec = sec - blockSec(block, trainee);
+  }
+  if (main.every((block, index) => block === before[index]))
+    throw new Refusal('There is nothing left to change. Unlock a block and try again.');
+  return withMain(workout, main, request, editedRoles);
 }

@@ -1,29 +1,38 @@
-import { type ExerciseLimits } from '../athlete/ruledOut';
+import { runningOf } from '../athlete/running';
 import { type Trainee } from '../athlete/trainee';
+import { exerciseOf } from '../catalog/exercises';
+import { openDivision } from '../catalog/raceStandards';
+import { isPacedRun } from '../log/splits';
+import { clamp } from '../model/arithmetic';
+import { type Exercise } from '../model/exercise';
 import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
-import type { Kit } from '../model/profile';
+import { type Kit, type Partner } from '../model/profile';
 import { type Level, type RacePart, type TrainingFocus } from '../model/vocabulary';
+import { type BlockSetting } from '../workout/fitBlock';
 
-/** Why the plan wants a lighter workout today. */
+export const STYLES = ['race', 'partner'] as const;
+export type Style = (typeof STYLES)[number];
+
+/** Why today's workout should be lighter. */
 export type Ease = 'tired_legs' | 'key_session' | 'race_week';
 
-export interface GeneratorRequest extends ExerciseLimits {
+export interface GeneratorRequest {
   trainee: Trainee;
   kit: Kit;
   durationMin: number;
   focus: TrainingFocus;
-  /** The same request with the same seed gives the same workout. */
+  /** The same request with the same seed gives the same workout. Consecutive seeds take turns through the designs. */
   seed: number;
+  style?: Style;
   /** Only what makes no noise and fits on a mat. */
   quiet?: boolean;
-  /** The parts of the race to work on. */
+  /** Race style: the parts to work on. Without any, the whole race. */
   stations?: readonly RacePart[];
+  /** Partner style: the other person. Without one, someone like the athlete. */
+  partner?: Partner;
   ease?: Ease;
 }
-
-/** Reps and load, against the intermediate base. */
-export const LEVEL_SCALE: Record<Level, number> = { beginner: 0.6, intermediate: 1, advanced: 1.2 };
 
 export function checkRequest({ durationMin, seed }: GeneratorRequest): void {
   const { min, max } = DURATION_MIN;
@@ -35,13 +44,60 @@ export function checkRequest({ durationMin, seed }: GeneratorRequest): void {
 /** The slider's stop that is nearest to a length. */
 export function nearestDurationMin(minutes: number): number {
   const { min, max, step } = DURATION_MIN;
-  return Math.min(max, Math.max(min, Math.round(minutes / step) * step));
+  return clamp(Math.round(minutes / step) * step, min, max);
 }
 
-/** The athlete at a chosen level. Learned speeds are relative to their own level, so they hold only there. */
-export function traineeAt(
-  { level: ownLevel, sex, units, fiveKmSec, timeFactors }: Trainee,
-  level: Level,
-): Trainee {
-  return { level, sex, units, fiveKmSec, timeFactors: level === ownLevel ? timeFactors : {} };
+/** Past each length, conditioning drops to a steady effort, and then to one that allows talking. */
+const LONG_MIN: Record<Level, { steady: number; easy: number }> = {
+  beginner: { steady: 0, easy: 50 },
+  intermediate: { steady: 45, easy: 70 },
+  advanced: { steady: 60, easy: 75 },
+};
+export const RPE = { hard: 8, steady: 7, easy: 6, raceWeek: 5 };
+
+/** The hardest effort that the level, the length and today allow. */
+export function mostRpe(
+  { ease, durationMin, trainee }: GeneratorRequest,
+  isLifting = false,
+): number {
+  if (ease) return ease === 'race_week' ? RPE.raceWeek : RPE.easy;
+  // Sets have their rest, so length does not blunt them. A beginner is still learning the lifts.
+  if (isLifting) return trainee.level === 'beginner' ? RPE.steady : RPE.hard;
+  const { steady, easy } = LONG_MIN[trainee.level];
+  if (durationMin > easy) return RPE.easy;
+  return durationMin > steady ? RPE.steady : RPE.hard;
 }
+
+function tiresLegs(exercise: Exercise, ease: Ease): boolean {
+  const { pattern, equipment, baseKg, jumps, movement } = exercise;
+  const bendsKnees = pattern === 'squat' || pattern === 'lunge';
+  if (bendsKnees) return ease === 'tired_legs' || !!baseKg || !!jumps;
+  return (
+    equipment === 'sled' ||
+    !!jumps ||
+    movement === 'burpee' ||
+    (equipment === 'barbell' && pattern === 'hinge')
+  );
+}
+
+/** Someone who does not run yet gets short runs in a workout of up to this length, and none in a longer one. */
+const NON_RUNNER_MOST_MIN = 30;
+
+export function settingOf(request: GeneratorRequest, trainee = request.trainee): BlockSetting {
+  const { kit, quiet, ease, durationMin } = request;
+  const runs = runningOf(trainee).longestRunMin > 0 || durationMin <= NON_RUNNER_MOST_MIN;
+  return {
+    // The form's switch has the last word on noise.
+    trainee: { ...trainee, quiet: false },
+    kit,
+    division: openDivision(trainee.sex),
+    rpe: mostRpe(request),
+    allows: (exercise) =>
+      (!quiet || exercise.quiet) &&
+      !(ease && tiresLegs(exercise, ease)) &&
+      (runs || !isPacedRun(exercise)),
+  };
+}
+
+export const isRunItem = ({ exerciseId }: { exerciseId: string }): boolean =>
+  isPacedRun(exerciseOf(exerciseId));

@@ -1,66 +1,107 @@
-import type { Exercise, Use } from '../model/exercise';
-import { type Group } from './pool';
-
-/** A place in a block's line-up. */
-export type Role =
-  | 'power'
-  | 'lowerLift'
-  | 'upperLift'
-  | 'trunk'
-  | 'accessory'
-  | 'engine'
-  | 'run'
-  | 'longEasy'
-  | 'cardio'
-  | 'burst'
-  | 'station'
-  | 'lower'
-  | 'upper'
-  | 'support'
-  | 'loosener';
-
-export interface RoleRule {
-  /** Without one, it takes circuit work, or easy work in an easy block. */
-  use?: Use;
-  /** A later tier is tried only when nothing in the earlier ones fits. */
-  tiers: readonly (readonly Group[])[];
-  /** The block makes no sense without it. */
-  essential?: boolean;
-  /** Takes the group that the workout has used least, so that push meets pull and squat meets hinge. */
-  balanced?: boolean;
-  /** Narrows its groups. */
-  takes?: (exercise: Exercise) => boolean;
-}
-
-// prettier-ignore
-const RACE_LIKE_MOVEMENTS = [
-  'burpee', 'lunge', 'thruster', 'squat', 'carry', 'sled', 'swing', 'ski_pull', 'wall_drive', 'row',
+const RUNS = [['run'], ['treadmill_run']];
+const MACHINES = [['row', 'ski', 'bike']];
+const LOW_IMPACT = [
+  'step_jack',
+  'fast_march',
+  'shadow_boxing',
+  'knee_to_elbow',
+  'skater_step',
+  'box_step_up',
+];
+const HAND_HINGES = [
+  'kb_deadlift',
+  'kb_romanian_deadlift',
+  'db_romanian_deadlift',
+  'db_deadlift',
+  'sandbag_deadlift',
+];
+const LIGHT_HINGES = [
+  ['db_single_leg_deadlift', 'kb_single_leg_deadlift'],
+  ['single_leg_deadlift', 'band_good_morning', 'hamstring_bridge', 'hamstring_walkout'],
 ];
 
-/** The race's own movements, and their nearest stand-ins. */
-const isRaceLike = ({ station, movement }: Exercise): boolean =>
-  station !== undefined || RACE_LIKE_MOVEMENTS.includes(movement);
+/**
+ * The exercises that can fill each role, in ranks: the race's stations first, then well-known moves
+ * with kit, then those without. Nothing outside these lists is ever generated.
+ */
+// prettier-ignore
+const TABLE = {
+  run: RUNS,
+  machine: MACHINES,
+  secondMachine: MACHINES,
+  thirdMachine: MACHINES,
+  engine: [...RUNS, ...MACHINES],
+  easyEngine: [...RUNS, ...MACHINES, ['treadmill_incline_walk', 'brisk_walk']],
+  cardio: [...MACHINES, ['skipping', 'fast_skip'], ['jumping_jack', 'high_knees', 'mountain_climber', 'skater_hop'], LOW_IMPACT],
+  lowImpact: [[...LOW_IMPACT, 'mountain_climber'], ['side_step', 'heel_curl']],
+  rest: [['walk']],
 
-const RHYTHMIC_MOVEMENTS = ['burpee', 'climber', 'boxing'];
+  legs: [
+    ['wall_ball', 'sandbag_lunge', 'sled_push'],
+    ['kb_goblet_squat', 'kb_thruster', 'kb_goblet_lunge', 'db_thruster', 'db_goblet_squat', 'db_lunge', 'sandbag_squat', 'sandbag_reverse_lunge', 'box_step_up', 'band_thruster'],
+    ['air_squat', 'reverse_lunge', 'walking_lunge'],
+  ],
+  upper: [
+    ['sled_pull', 'farmers_carry', 'ski', 'row'],
+    ['db_farmers_carry', 'kb_suitcase_carry', 'sandbag_carry', 'kb_row', 'db_row', 'sandbag_row', 'band_row', 'db_push_press', 'kb_push_press', 'sandbag_push_press'],
+    ['push_up', 'hand_release_push_up', 'incline_push_up'],
+    ['knee_push_up', 'shoulder_tap'],
+  ],
+  push: [['push_up', 'hand_release_push_up', 'db_push_press', 'kb_push_press', 'sandbag_push_press', 'burpee'], ['incline_push_up', 'knee_push_up', 'step_back_burpee']],
+  hinge: [['kb_swing', 'db_snatch', 'db_deadlift', 'sandbag_clean'], ['kb_deadlift', 'db_romanian_deadlift', 'sandbag_deadlift', 'ball_clean', 'band_good_morning'], ['sit_up', 'v_up', 'single_leg_bridge', 'glute_bridge']],
+  burpee: [['burpee_broad_jump', 'burpee'], ['step_back_burpee', 'mountain_climber']],
+  core: [['sit_up', 'v_up', 'hanging_knee_raise', 'plank', 'shoulder_tap', 'bicycle_crunch'], ['dead_bug', 'glute_bridge', 'side_plank']],
 
-/** It keeps a rhythm and the heart rate up, so it can take running's place. */
-const isRunLike = ({ uses, serves, movement }: Exercise): boolean =>
-  uses.includes('engine') || serves[0] === 'run' || RHYTHMIC_MOVEMENTS.includes(movement);
+  squat: [
+    ['back_squat'], ['front_squat'],
+    ['db_front_squat', 'kb_goblet_squat', 'db_goblet_squat', 'sandbag_squat'],
+    ['kb_split_squat', 'db_split_squat'],
+    ['tempo_squat', 'split_squat', 'bulgarian_split_squat', 'wall_split_squat', 'skater_squat', 'pistol_squat'],
+  ],
+  deadlift: [['deadlift'], ['romanian_deadlift'], HAND_HINGES, ...LIGHT_HINGES],
+  secondHinge: [['romanian_deadlift'], HAND_HINGES, ...LIGHT_HINGES],
+  bridge: [['barbell_bridge', 'kb_bridge', 'db_bridge'], ['single_leg_bridge', 'box_hip_thrust', 'hamstring_walkout'], ['glute_bridge']],
+  lunge: [
+    ['db_lunge', 'kb_goblet_lunge', 'db_split_squat', 'kb_split_squat', 'sandbag_reverse_lunge'],
+    ['barbell_lunge', 'db_goblet_lunge'],
+    ['bulgarian_split_squat', 'box_step_up', 'split_squat', 'reverse_lunge', 'lateral_lunge', 'wall_split_squat', 'cossack_squat'],
+  ],
+  press: [
+    ['db_press', 'db_floor_press', 'db_push_press', 'kb_press', 'kb_floor_press', 'overhead_press'],
+    ['sandbag_push_press', 'push_up', 'pike_push_up', 'tempo_push_up', 'archer_push_up'],
+    ['incline_push_up', 'knee_push_up'],
+  ],
+  row: [
+    ['pull_up', 'db_row', 'kb_row'],
+    ['barbell_row', 'kb_two_hand_row', 'sandbag_row', 'band_row', 'chin_up'],
+    ['negative_pull_up', 'prone_y_raise', 'back_extension', 'prone_pull'],
+  ],
+  carry: [['farmers_carry', 'db_farmers_carry'], ['kb_suitcase_carry', 'sandbag_carry'], ['db_suitcase_march', 'kb_suitcase_march']],
+  brace: [['plank', 'side_plank', 'dead_bug', 'hanging_knee_raise', 'hollow_hold', 'band_pallof_press'], ['bird_dog', 'heel_tap']],
+  mobility: [['hip_opener', 'open_book', 'lunge_rotation', 'cat_cow', 'ankle_rock']],
+  sledPush: [['sled_push']],
+  sledPull: [['sled_pull']],
+};
 
-export const ROLES: Record<Role, RoleRule> = {
-  power: { use: 'power', tiers: [['legs', 'hinge', 'push', 'burst']], essential: true },
-  lowerLift: { use: 'lift', tiers: [['legs', 'hinge']], balanced: true },
-  upperLift: { use: 'lift', tiers: [['push', 'pull']], balanced: true },
-  trunk: { use: 'accessory', tiers: [['core', 'carry'], ['small']] },
-  accessory: { use: 'accessory', tiers: [['small', 'hinge', 'pull', 'legs', 'push']] },
-  engine: { tiers: [['engine']], essential: true },
-  run: { tiers: [['engine']], essential: true },
-  longEasy: { tiers: [['engine', 'walk']], essential: true },
-  cardio: { tiers: [['engine'], ['burst']], takes: isRunLike },
-  burst: { tiers: [['burst']] },
-  station: { tiers: [['legs', 'hinge', 'pull', 'carry', 'burst', 'engine']], takes: isRaceLike },
-  lower: { tiers: [['legs', 'hinge']] },
-  upper: { tiers: [['push', 'pull']] },
-  support: { tiers: [['core', 'carry']] },
-  loosener: { use: 'easy', tiers: [['mobility', 'small']] },
+export type Role = keyof typeof TABLE;
+export const ROLES: Record<Role, readonly (readonly string[])[]> = TABLE;
+
+/** Where a coach turns when the kit or a sore joint leaves a role empty. A role that is not here has no second choice. */
+export const SECOND_CHOICES: Partial<Record<Role, readonly Role[]>> = {
+  cardio: ['lowImpact'],
+  lowImpact: ['core'],
+  legs: ['hinge', 'upper', 'core', 'lowImpact'],
+  upper: ['core', 'lowImpact'],
+  push: ['upper', 'core', 'lowImpact'],
+  hinge: ['core', 'lowImpact'],
+  burpee: ['push', 'cardio', 'core'],
+  core: ['lowImpact'],
+  squat: ['deadlift', 'bridge'],
+  deadlift: ['bridge', 'squat'],
+  secondHinge: ['bridge', 'lunge'],
+  lunge: ['bridge', 'brace'],
+  press: ['row', 'brace'],
+  row: ['brace'],
+  carry: ['brace'],
+  brace: ['core'],
 };

@@ -54,7 +54,7 @@ const HAND_WEIGHT_REPS = 8;
 const NEAR = 1.005;
 /** Past the first count, the next weight is taken as soon as it allows the second. */
 const NEXT_WEIGHT = { afterReps: 14, leastReps: 5 };
-const REPS = { least: 3, most: 25, mostASide: 16 };
+const REPS = { least: 3, most: 25, mostASide: 20 };
 
 /** Where no weight is heavy enough, each 2.5% that the step rises above 60% adds a rep to these. */
 const LIGHT_REPS: Record<Level, { both: number; aSide: number }> = {
@@ -137,7 +137,10 @@ function weightedSet(
   const isInReach =
     repsAt(belowKg) > NEXT_WEIGHT.afterReps && repsAt(aboveKg) >= NEXT_WEIGHT.leastReps;
   if (belowKg === 0 || isInReach) return { loadKg: aboveKg, reps: Math.round(repsAt(aboveKg)) };
-  const wanted = Math.max(reps, (isBar ? Math.floor : Math.round)(repsAt(belowKg)));
+  // With nothing heavier to reach for, reps have to last the whole plan, so they rise one a step.
+  const pastTop = reps + (share - belowKg / lift.oneRepMaxKg) / SHARE_PER_REP;
+  const even = aboveKg === Infinity ? pastTop : repsAt(belowKg);
+  const wanted = Math.max(reps, (isBar ? Math.floor : Math.round)(even));
   // Once logs show the lift, added reps stop short of failure.
   const most =
     lift.known && lift.last ? Math.floor(repsToFailure(lift.oneRepMaxKg, belowKg)) - 1 : Infinity;

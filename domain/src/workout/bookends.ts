@@ -45,10 +45,10 @@ const MACHINES = ['row', 'bike', 'ski'];
 const WALKS = ['brisk_walk', 'treadmill_incline_walk'];
 const FLOOR_PULSE_RAISERS = ['jog_on_spot', 'step_jack', 'march_on_spot'];
 
-/** Each drill takes half a minute. With a run or a machine to warm up on, fewer are needed. */
-const MOST_DRILL_MIN = { withEngine: 3, onFloor: 4 };
-/** Marching on the spot is a warm-up for this long, and a chore after it. */
-const MOST_FLOOR_PULSE_MIN = 2;
+/** Each drill takes half a minute. With a run or a machine to warm up on, these minutes of them are enough. */
+const MOST_DRILL_MIN = 3;
+const MOST_DRILLS = 10;
+const FLOOR_TWICE_FROM_MIN = 6;
 /** A shorter warm-up has no room to rehearse fast running. */
 const STRIDES_FROM_MIN = 4;
 const STRIDES_NOTE = 'Twice: build to today’s pace over 15 s, then ease off.';
@@ -56,6 +56,8 @@ const STRIDES_NOTE = 'Twice: build to today’s pace over 15 s, then ease off.';
 const JOGS_FROM_LONGEST_MIN = 15;
 const MOST_STRETCHES = 4;
 const RPE = { pulse: 4, drill: 3, strides: 7, cooling: 2 };
+
+type Routine = Pick<Block, 'rounds' | 'items'>;
 
 function demandOf({ category, pattern, id }: Exercise): Demand {
   if (category === 'run') return 'run';
@@ -97,31 +99,43 @@ function timed(
   );
 }
 
+/** Pulse and drills in turn. A long one is done twice, which beats a long list. */
+function floorWarmUp(work: readonly Item[], minutes: number, setting: Setting): Routine {
+  const rounds = minutes >= FLOOR_TWICE_FROM_MIN ? 2 : 1;
+  const drillMin = minutes / rounds - 1;
+  const items = [
+    ...timed([firstUsable(FLOOR_PULSE_RAISERS, setting)], 1, RPE.pulse, setting),
+    ...timed(
+      pick(DRILLS, work, Math.min(MOST_DRILLS, 2 * drillMin), setting),
+      drillMin,
+      RPE.drill,
+      setting,
+    ),
+  ];
+  return { rounds, items };
+}
+
 /** Raises the pulse, moves the joints that the work will use, and rehearses any fast running. Lifts have their own ramp sets. */
-function warmUp(work: readonly Item[], minutes: number, setting: Setting): Item[] {
+function warmUp(work: readonly Item[], minutes: number, setting: Setting): Routine {
   const jogs = runningOf(setting.trainee).longestRunMin >= JOGS_FROM_LONGEST_MIN;
   const run = work.find(({ exerciseId }) => isPacedRun(exerciseOf(exerciseId)));
   const onFoot = run ? (jogs ? [run.exerciseId] : WALKS) : [];
   const inWork = work.map(({ exerciseId }) => exerciseId).filter((id) => MACHINES.includes(id));
   const engine = firstUsable([...onFoot, ...inWork, ...MACHINES], setting);
+  if (!engine) return floorWarmUp(work, minutes, setting);
   const isFast = jogs && work.some((item) => item.exerciseId === run?.exerciseId && !isEasy(item));
   const stridesMin = isFast && minutes >= STRIDES_FROM_MIN ? 1 : 0;
-  const leftMin = minutes - stridesMin;
-  const half = Math.ceil(leftMin / 2);
-  const pulseMin = engine
-    ? Math.max(half, leftMin - MOST_DRILL_MIN.withEngine)
-    : Math.min(half, MOST_FLOOR_PULSE_MIN);
-  const drillMin = leftMin - pulseMin;
-  const drillCount = drillMin > MOST_DRILL_MIN.onFloor ? drillMin : 2 * drillMin;
+  const drillMin = Math.min(MOST_DRILL_MIN, Math.floor((minutes - stridesMin) / 2));
   const strides = firstUsable(['strides', run?.exerciseId ?? ''], setting);
-  return [
-    ...timed([engine ?? firstUsable(FLOOR_PULSE_RAISERS, setting)], pulseMin, RPE.pulse, setting),
-    ...timed(pick(DRILLS, work, drillCount, setting), drillMin, RPE.drill, setting),
+  const items = [
+    ...timed([engine], minutes - stridesMin - drillMin, RPE.pulse, setting),
+    ...timed(pick(DRILLS, work, 2 * drillMin, setting), drillMin, RPE.drill, setting),
     ...timed([strides], stridesMin, RPE.strides, setting).map((item) => ({
       ...item,
       note: STRIDES_NOTE,
     })),
   ];
+  return { rounds: 1, items };
 }
 
 /** Brings the pulse down, then stretches what was worked. */
@@ -147,14 +161,20 @@ export function bookend(
   minutes: number,
   setting: Setting,
 ): Block {
-  const items = (role === 'warmup' ? warmUp : coolDown)(itemsOf(main), minutes, setting);
+  const work = itemsOf(main);
+  const { rounds, items } =
+    role === 'warmup'
+      ? warmUp(work, minutes, setting)
+      : { rounds: 1, items: coolDown(work, minutes, setting) };
   if (items.length === 0) {
     const easyIds = EXERCISES.filter(({ uses, baseKg }) => !baseKg && uses.includes('easy')).map(
       ({ id }) => id,
     );
-    items.push(...timed([firstUsable(easyIds, setting)], minutes, RPE.drill, setting));
+    items.push(
+      ...timed([firstUsable(easyIds, setting)], minutes / (rounds ?? 1), RPE.drill, setting),
+    );
   }
-  return { order: 0, role, format: 'straight', rounds: 1, items };
+  return { order: 0, role, format: 'straight', rounds, items };
 }
 
 export const inOrder = (blocks: readonly Block[]): Block[] =>

@@ -83,8 +83,9 @@ export function rampText({ exerciseId, rampSets }: Item, units: Units): string |
   return sets && `Ramp up: ${sets.join(', ')}`;
 }
 
-/** "In place of Sled push", for a stand-in. */
-export function standInText({ replaces, standsInFor }: Item): string | undefined {
+/** "In place of Sled push", for a stand-in. A treadmill run is simply a run. */
+export function standInText({ exerciseId, replaces, standsInFor }: Item): string | undefined {
+  if (exerciseId === 'treadmill_run') return undefined;
   const planned = replaces
     ? exerciseOf(replaces).name
     : standsInFor && RACE_PART_LABELS[standsInFor];
@@ -122,7 +123,7 @@ function structureParts(block: Block): (string | false)[] {
         rest && (items.length > 1 ? `${rest} after each` : rest),
       ];
     case 'straight':
-      if (rounds > 1) return [countOf(rounds, 'set'), rest];
+      if (rounds > 1) return [countOf(rounds, block.role === 'main' ? 'set' : 'round'), rest];
       return [onceText(items)];
   }
 }

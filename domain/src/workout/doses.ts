@@ -19,7 +19,7 @@ const STEPS = {
   sidedReps: [[12, 2], [24, 4, 10], [Infinity, 10]],
   lane:      [[30, 5], [Infinity, 10, 25]],
   track:     [[100, 10], [200, 50], [Infinity, 100, 250]],
-  seconds:   [[50, 5], [180, 15], [Infinity, 60]],
+  seconds:   [[51, 5], [180, 15], [Infinity, 60]],
 } as const satisfies Record<string, Steps>;
 
 /** Running and machines cover a metre in less than this; lunges and carries take longer. */

@@ -1,13 +1,41 @@
 import { kitsOf } from '../athlete/kits';
 import { availableWeightsKg, nearestKg } from '../athlete/loads';
 import type { Trainee } from '../athlete/trainee';
+import { isOwnExercise } from '../catalog/ownExercises';
 import type { Exercise } from '../model/exercise';
 import type { Format } from '../model/vocabulary';
 import type { Block, Item, WorkoutBody } from '../model/workout';
 import { withinEmomMinute } from './doses';
 import { estimateMin } from './estimate';
+import { asPlayed } from './items';
 import { usualLoadKg } from './lifting';
 import type { BlockField } from './validate';
+
+/** Text that was typed into a field and is no number, by the field's name. The field itself holds NaN. */
+type Unread = Partial<Record<string, string>>;
+
+export type EditedItem = Item & { unread?: Unread };
+
+type Settings = Pick<Block, BlockField | 'title' | 'note'> & { unread?: Unread };
+
+/** While it is edited, a block's `order` is only its identity: its place is its place in the list. */
+export interface EditedBlock extends Block, Settings {
+  items: EditedItem[];
+  /** Its settings in the formats that it has had. */
+  formerly?: Partial<Record<Format, Settings>>;
+}
+
+/** The note of what was typed, kept only while it cannot be read. */
+export function withUnread(
+  unread: Unread | undefined,
+  field: string,
+  value: number | undefined,
+  text: string,
+): Unread | undefined {
+  const { [field]: _before, ...others } = unread ?? {};
+  const all = Number.isNaN(value) ? { ...others, [field]: text } : others;
+  return Object.keys(all).length > 0 ? all : undefined;
+}
 
 /** The settings that mean something in each format. */
 export const FORMAT_FIELDS: Record<Format, readonly BlockField[]> = {
@@ -31,13 +59,22 @@ export function newBlock(order: number): Block {
   return { order, role: 'main', format: 'for_time', ...STARTING_VALUES.for_time, items: [] };
 }
 
-/** Keeps the settings that the two formats share. The title and note described the old one. */
-export function withFormat(block: Block, format: Format): Block {
+/** Settings that were set in this format before come back. Otherwise it keeps those that the two formats share. */
+export function withFormat(block: EditedBlock, format: Format): EditedBlock {
   if (format === block.format) return block;
-  const { order, role, items } = block;
-  const next: Block = { order, role, format, items };
+  const { order, role, items, restAfterSec, formerly, format: _format, ...settings } = block;
+  const next: EditedBlock = {
+    order,
+    role,
+    format,
+    items,
+    restAfterSec,
+    formerly: { ...formerly, [block.format]: settings },
+  };
+  if (formerly?.[format]) return { ...next, ...formerly[format] };
   for (const field of FORMAT_FIELDS[format])
-    next[field] = block[field] ?? STARTING_VALUES[format][field];
+    next[field] =
+      (Number.isNaN(block[field]) ? undefined : block[field]) ?? STARTING_VALUES[format][field];
   return next;
 }
 
@@ -54,8 +91,28 @@ export function newItem(exercise: Exercise, block: Block, trainee: Trainee): Ite
   return block.format === 'emom' ? withinEmomMinute(item, trainee) : item;
 }
 
+/** Another exercise in an item's place. The figures that still mean something stay. */
+export function withExercise(
+  item: EditedItem,
+  exercise: Exercise,
+  block: Block,
+  trainee: Trainee,
+): EditedItem {
+  const usual = newItem(exercise, block, trainee);
+  const { reps, distanceM, durationSec, loadKg, unread, inTurns } = item;
+  const keepsDose = item[exercise.measure] !== undefined || durationSec !== undefined;
+  const takesLoad = !!exercise.baseKg || isOwnExercise(exercise.id);
+  return {
+    ...usual,
+    ...(keepsDose && { reps, distanceM, durationSec }),
+    ...(takesLoad && loadKg !== undefined && { loadKg }),
+    unread,
+    inTurns,
+  };
+}
+
 /** An item as edited, without what the engine had worked out for the values that changed. */
-export function revisedItem(before: Item, after: Item): Item {
+export function revisedItem(before: Item, after: EditedItem): EditedItem {
   const same = (...fields: (keyof Item)[]): boolean =>
     fields.every((field) => before[field] === after[field]);
   return {
@@ -91,7 +148,7 @@ export function dropIndex(heights: readonly number[], from: number, offset: numb
 /** The workout that the editor saves. Its notices told how the original was fitted, so they go with it. */
 export function editedBody(
   original: WorkoutBody,
-  { title, blocks }: Pick<WorkoutBody, 'title' | 'blocks'>,
+  { title, blocks }: { title: string; blocks: readonly EditedBlock[] },
   trainee: Trainee,
 ): WorkoutBody {
   const { purpose, focus, level } = original;
@@ -101,6 +158,10 @@ export function editedBody(
     focus,
     level,
     estDurationMin: estimateMin(blocks, trainee),
-    blocks: blocks.map((block, order) => ({ ...block, order })),
+    blocks: blocks.map(({ formerly: _formerly, unread: _unread, items, ...block }, order) => ({
+      ...block,
+      order,
+      items: items.map(({ unread: _unreadOfItem, ...item }) => asPlayed(item, { ...block, items })),
+    })),
   };
 }

@@ -15,7 +15,7 @@ export const BLOCK_CHANGE_SEC = 30;
 /** Loading the bar, a few reps and a breather. */
 const RAMP_SET_SEC = 60;
 
-/** Doubles partners rest in each other's turns, so each half goes about a fifth faster than alone. */
+/** Doubles partners rest in each other's turns, so each half of a station goes about a fifth faster than in a race alone. */
 const BOTH_HALVES_FACTOR = 1.6;
 
 // An edited item can count reps or metres of an exercise that is not measured that way.
@@ -51,8 +51,10 @@ function changeoverSec(from: Item, to: Item): number {
   return sameKit ? EXERCISE_CHANGE_SEC : KIT_CHANGE_SEC;
 }
 
-const withPartnerSec = (item: Item, trainee: Trainee): number =>
-  itemSec(item, trainee) * (item.inTurns ? BOTH_HALVES_FACTOR : 1);
+function withPartnerSec(item: Item, trainee: Trainee): number {
+  if (!item.inTurns) return itemSec(item, trainee);
+  return itemSec(item, trainee) * (exerciseOf(item.exerciseId).station ? BOTH_HALVES_FACTOR : 2);
+}
 
 /** One self-paced pass through the items, with the changeovers between them. */
 function passSec(items: readonly Item[], trainee: Trainee): number {

@@ -90,7 +90,6 @@ export function fitWorkout(spec: WorkoutSpec, asked: FitOptions): WorkoutBody {
   const timed = shareTime(parts, spec.hard, maxSec, trainee);
   const work = tweaks.easier ? withLessWork(timed.main, trainee) : timed.main;
   const main = setting.racing ? work.map((block) => asRehearsal(block, setting, targets)) : work;
-  const blocks = withBookends(main, timed.ends, setting);
 
   const essential = parts.filter(({ optional }) => !optional).map(({ block }) => block);
   const notices = standInNotices(itemsOf(main), setting);
@@ -102,9 +101,16 @@ export function fitWorkout(spec: WorkoutSpec, asked: FitOptions): WorkoutBody {
     else if (timed.mainSec < estimateSec(essential, trainee)) lesser = 'shortened';
     if (lesser) notices.push(LESSER_TEST_NOTICES[lesser]);
   }
+  // A benchmark is named for its distance or count, which no longer holds.
+  const isCutTest = kind === 'benchmark' && !!lesser;
+  const shown = isCutTest ? main.map(({ title: _title, note: _note, ...block }) => block) : main;
+  const blocks = withBookends(shown, timed.ends, setting);
   const { title, purpose } = wordingOf(spec, essential, main);
   return {
-    title: [title, spec.titleSuffix, lesser].filter(Boolean).join(', ').slice(0, MAX_TITLE_LENGTH),
+    title: [isCutTest ? 'Test' : title, spec.titleSuffix, lesser]
+      .filter(Boolean)
+      .join(', ')
+      .slice(0, MAX_TITLE_LENGTH),
     purpose,
     focus: spec.focus,
     level: trainee.level,

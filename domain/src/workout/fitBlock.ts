@@ -77,12 +77,12 @@ function fitItems(spec: BlockSpec, planned: Item[], setting: BlockSetting): Item
   const missing = prescribed.filter((item) => !item).length;
   const spare = Math.floor((MAX_ITEMS_PER_BLOCK - planned.length) / missing);
   const room = clocked ? 1 : Math.min(MAX_STAND_IN_PARTS, 1 + spare);
-  const taken = new Set(prescribed.flatMap((item) => item?.exerciseId ?? []));
+  const taken = prescribed.flatMap((item) => item?.exerciseId ?? []);
   return planned.flatMap((item, index) => {
     const asPlanned = prescribed[index];
     if (asPlanned) return asPlanned;
     const items = replacementsFor(item, { format, room, taken }, setting);
-    for (const { exerciseId } of items) taken.add(exerciseId);
+    taken.push(...items.map(({ exerciseId }) => exerciseId));
     return items;
   });
 }
@@ -147,7 +147,7 @@ function withRoomyCap(block: Block, { trainee }: Setting): Block {
   return { ...block, timeCapSec: Math.max(timeCapSec, neededSec) };
 }
 
-const isBarOrSled = ({ exerciseId }: Item): boolean =>
+export const isBarOrSled = ({ exerciseId }: Item): boolean =>
   ['barbell', 'sled'].includes(exerciseOf(exerciseId).equipment ?? '');
 
 /** Main lifts, and a bar that opens the block, are built up to. Main lifts also say why their load changed. */

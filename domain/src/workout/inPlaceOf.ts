@@ -11,8 +11,8 @@ import { cappedForFormat, prescribe } from './prescribe';
 import { isWithinReach, type Setting } from './setting';
 import { partTrainedBy } from './standIns';
 
-/** Past this many usual sets in a row, reps are too many to count, so the work goes by the clock. */
-const LONG_FROM_SETS = 2.2;
+/** More reps than this in a row are too many to count, so the work goes by the clock. */
+const MOST_REPS = { barbell: 20, handWeights: 40, bodyweight: 50 };
 const LONG_LOAD_SHARE = 0.75;
 
 /** A sled's stand-in gets heavier as the sled would, within these shares of a usual set's load. */
@@ -28,9 +28,11 @@ const isSameWalk = (exercise: Exercise, { station, movement }: Exercise): boolea
   exercise.baseKg !== undefined;
 
 function isLong(exercise: Exercise, original: Exercise, sec: number): boolean {
-  const setSec = exercise.dose * exercise.secPerUnit;
+  const { equipment, baseKg, secPerUnit } = exercise;
+  const mostReps =
+    MOST_REPS[equipment === 'barbell' ? 'barbell' : baseKg ? 'handWeights' : 'bodyweight'];
   return (
-    exercise.measure === 'reps' && !isSameWalk(exercise, original) && sec > LONG_FROM_SETS * setSec
+    exercise.measure === 'reps' && !isSameWalk(exercise, original) && sec > mostReps * secPerUnit
   );
 }
 
@@ -64,6 +66,8 @@ function dosed(item: Item, planned: Item, sec: number, format: Format, trainee: 
     return { ...item, reps: roundDose(exercise, 'reps', exercise.dose * sets, trainee) };
   }
   const durationSec = roundSec(sec);
+  if (isLong(exercise, original, sec) && exercise.pattern === 'cardio')
+    return { ...item, durationSec };
   if (isLong(exercise, original, sec))
     return {
       ...item,
@@ -100,6 +104,13 @@ export function inPlaceOf(
   // Partners take turns at what can be counted, and do timed work side by side.
   if (planned.inTurns && !ideal.durationSec) ideal.inTurns = true;
   const loadKg = targetKg(ideal, planned, setting.trainee);
-  if (loadKg) ideal.loadKg = cappedForFormat(loadKg, exercise, format, setting);
-  return prescribe(ideal, format, setting);
+  if (!loadKg) return prescribe(ideal, format, setting);
+  const loaded = (kg: number): Item | undefined =>
+    prescribe(
+      { ...ideal, loadKg: cappedForFormat(kg, exercise, format, setting) },
+      format,
+      setting,
+    );
+  // A long set would be lighter, but the usual weight will do when there is no other.
+  return loaded(loadKg) ?? loaded(Math.max(loadKg, usualLoadKg(exercise, setting.trainee) ?? 0));
 }

@@ -37,12 +37,12 @@ export function usualLoadKg(
 const BARBELL_RAMP = [{ share: 0, reps: 8 }, { share: 0.5, reps: 5 }, { share: 0.7, reps: 3 }, { share: 0.85, reps: 2 }];
 const HAND_WEIGHT_RAMP = [{ share: 0.6, reps: 5 }];
 /** A smaller step is not worth a set. */
-const LEAST_RAMP_STEP_KG = { barbell: 10, hand: 4 };
+const LEAST_RAMP_STEP_KG = { barbell: 12, hand: 4 };
 const FULL_BAR_KG = 20;
 
 /** Rising sets up to a lift's working load, in the weights at hand. */
 export function rampSetsFor(
-  { exerciseId, loadKg: workKg = 0 }: Item,
+  { exerciseId, loadKg: workKg = 0, anchor }: Item,
   setting: Setting,
 ): Item['rampSets'] {
   const exercise = exerciseOf(exerciseId);
@@ -57,7 +57,8 @@ export function rampSetsFor(
     const leavesStep = workKg - loadKg >= (sets.length === 0 ? LEAST_RAMP_STEP_KG.hand : stepKg);
     if (isStep && leavesStep) sets.push({ loadKg, reps: reps * sidesOf(exercise) });
   }
-  return sets.length > 0 ? sets : undefined;
+  // A second lift finds the athlete already warm.
+  return sets.length > 0 ? sets.slice(anchor ? 0 : -2) : undefined;
 }
 
 /** Loads that differ by less are one weight, rounded in two units. */

@@ -21,6 +21,16 @@ describe('My Workouts', () => {
     expect(ownWorkouts(stored).map(({ id }) => id)).toEqual(['b', 'a']);
   });
 
+  it('finds an exercise however it is spelt', () => {
+    const items = [{ exerciseId: 'push_up' }];
+    const all = [
+      workout('Floor', { blocks: [{ role: 'main', format: 'amrap', items }] }),
+      workout('Bell'),
+    ];
+    for (const query of ['pushup', 'push ups', 'Push-ups'])
+      expect(searchWorkouts(all, query).map(({ id }) => id)).toEqual(['Floor']);
+  });
+
   it('finds by name, exercise and format, whatever the accents, case and order', () => {
     const all = [workout('Café burner'), workout('100% legs', { blocks: [] })];
     const found = (query) => searchWorkouts(all, query).map(({ id }) => id);

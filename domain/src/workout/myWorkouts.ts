@@ -1,14 +1,15 @@
 import { shortDay } from '../calendar/dayLabels';
 import { exerciseOf } from '../catalog/exercises';
+import { matcherFor, searchTextOf } from '../catalog/searchExercises';
 import { MAX_TITLE_LENGTH } from '../model/limits';
 import { type Origin } from '../model/origin';
 import type { Workout, WorkoutBody } from '../model/workout';
 import { type LogSummary } from '../log/logSummary';
 import { FORMAT_LABELS } from '../text/labels';
 import { clockText } from '../text/time';
-import { capitalised, searchForm } from '../text/words';
-import { scoreText } from '../timer/scoreText';
-import { mainBlocksOf } from './items';
+import { capitalised } from '../text/words';
+import { scoreText } from '../log/scoreText';
+import { itemsOf, mainBlocksOf } from './items';
 
 const COPY_SUFFIX = ' (copy)';
 
@@ -27,9 +28,22 @@ export function savedWorkout(
   };
 }
 
-export function copyOf(workout: Workout, origin: Origin): Workout {
+/** A record's workout, without what makes it a record. */
+export function bodyOf({
+  title,
+  purpose,
+  notices,
+  focus,
+  level,
+  estDurationMin,
+  blocks,
+}: WorkoutBody): WorkoutBody {
+  return { title, purpose, notices, focus, level, estDurationMin, blocks };
+}
+
+export function copyOf(workout: WorkoutBody, origin: Origin): Workout {
   const title = workout.title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-  return savedWorkout({ ...workout, title }, 'custom', origin);
+  return savedWorkout({ ...bodyOf(workout), title }, 'custom', origin);
 }
 
 /** The athlete's own workouts, the latest saved first. A plan's sessions are not among them. */
@@ -40,22 +54,16 @@ export function ownWorkouts(workouts: Record<string, Workout>): Workout[] {
 }
 
 function searchText({ title, focus, blocks }: Workout): string {
-  const formats = mainBlocksOf({ blocks }).map(({ format, items }) =>
-    [FORMAT_LABELS[format], ...items.map(({ exerciseId }) => exerciseOf(exerciseId).name)].join(
-      ' ',
-    ),
-  );
-  return searchForm([title, focus, ...formats].join(' '));
+  const main = mainBlocksOf({ blocks });
+  const exercises = itemsOf(main).map(({ exerciseId }) => searchTextOf(exerciseOf(exerciseId)));
+  return [title, focus, ...main.map(({ format }) => FORMAT_LABELS[format]), ...exercises].join('|');
 }
 
 /** Those whose name, focus, formats or main exercises hold every word of the query. */
 export function searchWorkouts(workouts: readonly Workout[], query: string): readonly Workout[] {
-  const words = searchForm(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return workouts;
-  return workouts.filter((workout) => {
-    const text = searchText(workout);
-    return words.every((word) => text.includes(word));
-  });
+  if (query.trim() === '') return workouts;
+  const matches = matcherFor(query);
+  return workouts.filter((workout) => matches(searchText(workout)));
 }
 
 /** Its scores, or else the time that it took. */

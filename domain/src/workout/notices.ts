@@ -58,6 +58,16 @@ function sessionLimitsNotice(items: readonly Item[], trainee: Trainee): string |
   return `Changed ${reasonText(left, trainee)}.${cost} Your limits are in Settings.`;
 }
 
+/** For an exercise that is still in a workout, though the athlete has since ruled it out. */
+export function ruledOutText({ exerciseId }: Item, trainee: Trainee): string | undefined {
+  const exercise = exerciseOf(exerciseId);
+  if (!isRuledOut(exercise, trainee)) return undefined;
+  const joints = jointsAtRisk(exercise, trainee);
+  return joints.length > 0
+    ? `Loads your ${listOf(joints)}, which you are sparing`
+    : 'You asked not to get this';
+}
+
 /** What an athlete should know about the stand-ins in a session's main work. */
 export function standInNotices(items: readonly Item[], { trainee, kit }: Setting): string[] {
   return [

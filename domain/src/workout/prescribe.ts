@@ -1,5 +1,5 @@
 import { liftOf } from '../athlete/lifts';
-import { chooseLoad, chooseStationLoad } from '../athlete/loads';
+import { chooseLoad, chooseStationLoad, LIGHT_SHARE } from '../athlete/loads';
 import { exerciseOf } from '../catalog/exercises';
 import { raceLoadKg } from '../catalog/raceStandards';
 import { type Exercise } from '../model/exercise';
@@ -12,8 +12,6 @@ import { repsToFailure, sidesOf, usualLoadKg } from './lifting';
 import { isWithinReach, type Setting } from './setting';
 import { withPace } from './targets';
 
-/** A weight under this share of the target needs a full set and a slower tempo to do the same job. */
-const LIGHT_SHARE = 0.7;
 const LIGHT_NOTE = 'Your weight is light for this, so take 3 s to lower it.';
 
 /** However strong the athlete, a weight moved when out of breath is at most this much over its base. */

@@ -18,18 +18,22 @@ export interface Slot {
   /** How many items may take its place. */
   room: number;
   /** The block's other exercises, which a replacement should not repeat. */
-  taken: ReadonlySet<string>;
+  taken: readonly string[];
 }
 
 /** Stand-ins take turns of about this long, so that no one muscle gives out before the heart has worked. */
 const PART_SEC = 55;
+const RUN_PART_SEC = 90;
 const MAX_PART_SEC = 150;
 const MAX_HOLD_SEC = 45;
 /** Where a block has no room for turns, one exercise may go on for this long. */
-const MAX_LONE_SEC = 75;
+const MAX_LONE_SEC = 95;
 
 /** A longer list has spares for an athlete who rules some out. More than this is too many to remember. */
 const MAX_EXERCISES = 5;
+
+const partSecFor = ({ exerciseId }: Item): number =>
+  exerciseOf(exerciseId).category === 'run' ? RUN_PART_SEC : PART_SEC;
 
 const isHold = ({ movement }: Exercise): boolean => movement === 'wall_sit' || movement === 'plank';
 
@@ -56,10 +60,13 @@ export function standInExercises(planned: Item, setting: Setting): Exercise[] {
     .slice(0, MAX_EXERCISES);
 }
 
-/** Leads with an exercise that the block does not have yet, if there is one that is no hold. */
-function freshFirst(exercises: Exercise[], taken: ReadonlySet<string>): Exercise[] {
-  const fresh = exercises.find((exercise) => !taken.has(exercise.id) && !isHold(exercise));
-  return fresh ? [fresh, ...exercises.filter((exercise) => exercise !== fresh)] : exercises;
+/** The exercises that the block has least of come first, and a hold never leads. */
+function freshFirst(exercises: Exercise[], taken: readonly string[]): Exercise[] {
+  const usesOf = ({ id }: Exercise): number => taken.filter((other) => other === id).length;
+  const [lead] = exercises
+    .filter((exercise) => !isHold(exercise))
+    .sort((a, b) => usesOf(a) - usesOf(b));
+  return lead ? [lead, ...exercises.filter((exercise) => exercise !== lead)] : exercises;
 }
 
 function shared(
@@ -69,7 +76,10 @@ function shared(
   slot: Slot,
   setting: Setting,
 ): Item[] {
-  const count = Math.max(1, Math.min(exercises.length, slot.room, Math.round(sec / PART_SEC)));
+  const count = Math.max(
+    1,
+    Math.min(exercises.length, slot.room, Math.round(sec / partSecFor(planned))),
+  );
   const parts = exercises.slice(0, count);
   const holdSec = Math.min(MAX_HOLD_SEC, sec / count);
   const holds = parts.filter(isHold).length;
@@ -118,7 +128,7 @@ function firstOf(
   let repeat: Item | undefined;
   for (const exercise of exercises) {
     const item = inPlaceOf(planned, exercise, sec, slot.format, setting);
-    if (item && !slot.taken.has(exercise.id)) return item;
+    if (item && !slot.taken.includes(exercise.id)) return item;
     repeat ??= item;
   }
   return repeat;
@@ -142,10 +152,11 @@ function mostSimilar(planned: Item, sec: number, slot: Slot, setting: Setting): 
 export function replacementsFor(planned: Item, slot: Slot, setting: Setting): Item[] {
   const sec = itemSec(planned, setting.trainee);
   const exercises = freshFirst(standInExercises(planned, setting), slot.taken);
-  if (exercises.length === 0) return [mostSimilar(planned, sec, slot, setting)];
   const longestSec =
     slot.room === 1 ? MAX_LONE_SEC : MAX_PART_SEC * Math.min(slot.room, exercises.length);
-  return exercises.length > 1 && sec > longestSec
-    ? alternating(planned, exercises, sec, setting)
-    : shared(planned, exercises, sec, slot, setting);
+  const items =
+    exercises.length > 1 && sec > longestSec
+      ? alternating(planned, exercises, sec, setting)
+      : shared(planned, exercises, sec, slot, setting);
+  return items.length > 0 ? items : [mostSimilar(planned, sec, slot, setting)];
 }

@@ -1,5 +1,5 @@
 import { type Trainee } from '../athlete/trainee';
-import { type Block } from '../model/workout';
+import { type Block, type Item } from '../model/workout';
 import { roundSec, scaleDose } from './doses';
 import { blockSec, changeoverSecAfter } from './estimate';
 
@@ -64,6 +64,15 @@ function restFor(restSec: number, doseShare: number): number {
   return Math.min(restSec, Math.max(AMPLE_REST_SEC, shrunkSec));
 }
 
+/** A shorter run at race pace no longer feels like the race, so the stations give way first. */
+const LEAST_RACE_RUN_M = 400;
+const RUNS_GIVE_WAY_BELOW = 0.3;
+
+function leastShareOf({ paceZone, paceSecPerKm, distanceM = 0 }: Item, doseShare: number): number {
+  const isRaceRun = paceZone === 'race' && !!paceSecPerKm && distanceM >= LEAST_RACE_RUN_M;
+  return isRaceRun && doseShare >= RUNS_GIVE_WAY_BELOW ? LEAST_RACE_RUN_M / distanceM + 1e-9 : 0;
+}
+
 function resized(part: Trimmable, count: number, doseShare: number, trainee: Trainee): Part {
   const trimmed = { ...part.block };
   if (count !== plannedCount(part.block)) {
@@ -72,7 +81,7 @@ function resized(part: Trimmable, count: number, doseShare: number, trainee: Tra
   }
   if (doseShare < 1) {
     trimmed.items = trimmed.items.map(({ rampSets: _rampSets, ...item }) =>
-      scaleDose(item, doseShare, trainee, Math.floor),
+      scaleDose(item, Math.max(doseShare, leastShareOf(item, doseShare)), trainee, Math.floor),
     );
     if (trimmed.restSec) trimmed.restSec = restFor(trimmed.restSec, doseShare);
     if (trimmed.workSec) trimmed.workSec = roundSec(trimmed.workSec * doseShare, Math.floor);

@@ -1,25 +1,24 @@
-import { shortDay } from '@hyrox/domain/calendar/dayLabels';
-import { resultText, summaryLine } from '@hyrox/domain/workout/myWorkouts';
+import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
+import { PastResults } from '@/components/generator/PastResults';
 import { WorkoutOverview } from '@/components/generator/WorkoutOverview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListCard } from '@/components/ui/ListCard';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList } from '@/components/workout/BlockList';
-import { useWorkoutDetail } from '@/hooks/generator/useMyWorkouts';
+import { useSavedWorkout } from '@/hooks/generator/useSavedWorkout';
 import { goBack } from '@/utils/navigation';
 
 const RESULTS_SHOWN = 3;
 
 export default function WorkoutScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { workout, loaded, profile, results, start, duplicate, remove } = useWorkoutDetail(id);
+  const { workout, loaded, trainee, results, start, duplicate, remove } = useSavedWorkout(id);
   if (!workout)
     return (
       <Screen>
@@ -82,23 +81,17 @@ export default function WorkoutScreen(): ReactElement {
       }
     >
       <Header back label={summaryLine(workout)} title={workout.title} actions={actions} />
-      <WorkoutOverview workout={workout} trainee={profile} />
+      <WorkoutOverview workout={workout} trainee={trainee} />
       <Section title="Blocks">
-        <BlockList blocks={workout.blocks} trainee={profile} />
+        <BlockList blocks={workout.blocks} trainee={trainee} />
       </Section>
-      {results.length > 0 && (
-        <Section title="Latest results">
-          {results.slice(0, RESULTS_SHOWN).map((log) => (
-            <ListCard
-              key={log.id}
-              title={resultText(log)}
-              detail={[shortDay(log.localDate), log.rpe && `effort ${log.rpe}/10`]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => router.push(`/log/${log.id}`)}
-            />
-          ))}
-        </Section>
+      <PastResults title="Latest results" logs={results.slice(0, RESULTS_SHOWN)} />
+      {workout.source !== 'plan' && (
+        <Button
+          label="Log without the timer"
+          variant="quiet"
+          onPress={() => router.push(`/log-training?workoutId=${id}`)}
+        />
       )}
     </Screen>
   );

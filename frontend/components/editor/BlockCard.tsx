@@ -3,9 +3,10 @@ import { countOf } from '@hyrox/domain/text/words';
 import type { Block } from '@hyrox/domain/model/workout';
 import { blockHeading, blockName } from '@hyrox/domain/workout/describe';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { Editor } from '@/hooks/editor/useEditor';
 import { BlockItems } from './BlockItems';
@@ -31,7 +32,7 @@ export function BlockCard({ editor, block, index, handle }: Props): ReactElement
       ? countOf(block.items.length, 'exercise')
       : block.items.map(({ exerciseId }) => exerciseOf(exerciseId).name).join(', ');
   return (
-    <Card dense stripe={isOpen}>
+    <Card dense surface={isOpen ? 'now' : 'card'}>
       <View className="-mx-3 -mb-3 -mt-2 flex-row items-center">
         {handle}
         <Text variant="label" tone="accent" className="flex-1">{`Block ${index + 1}`}</Text>
@@ -43,8 +44,7 @@ export function BlockCard({ editor, block, index, handle }: Props): ReactElement
           onRemove={() => editor.removeBlock(block)}
         />
       </View>
-      <Pressable
-        role="button"
+      <Tap
         aria-label={`Block ${index + 1}: ${blockName(block)}`}
         aria-expanded={isOpen}
         onPress={() => editor.toggleOpen(block)}
@@ -57,7 +57,7 @@ export function BlockCard({ editor, block, index, handle }: Props): ReactElement
           )}
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
-      </Pressable>
+      </Tap>
       {isOpen ? (
         <>
           <BlockItems

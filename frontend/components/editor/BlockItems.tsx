@@ -1,8 +1,9 @@
 import type { Trainee } from '@hyrox/domain/athlete/trainee';
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
-import type { Block } from '@hyrox/domain/model/workout';
 import { itemTarget } from '@hyrox/domain/workout/describe';
+import { type EditedBlock } from '@hyrox/domain/workout/edits';
 import { overrunsClock } from '@hyrox/domain/workout/estimate';
+import { asPlayed } from '@hyrox/domain/workout/items';
 import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -14,10 +15,10 @@ import { ItemSheet } from './ItemSheet';
 import { messageFor, Problem } from './Problem';
 
 interface Props {
-  block: Block;
+  block: EditedBlock;
   trainee: Trainee;
   problems: readonly WorkoutProblem[];
-  onChange: (block: Block) => void;
+  onChange: (block: EditedBlock) => void;
 }
 
 export function BlockItems({ block, trainee, problems, onChange }: Props): ReactElement {
@@ -26,12 +27,12 @@ export function BlockItems({ block, trainee, problems, onChange }: Props): React
     <View className="gap-2">
       {block.items.map((item, index) => {
         const { name } = exerciseOf(item.exerciseId);
-        const target = itemTarget(item, trainee.units);
+        const target = itemTarget(asPlayed(item, block), trainee.units);
         return (
           <View key={index} className="gap-1">
             <Card
               dense
-              surface="raised"
+              surface="inset"
               label={`Edit ${name}, ${target}`}
               onPress={() => setEditing(index)}
               className="flex-row items-center"

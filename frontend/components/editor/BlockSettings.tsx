@@ -1,7 +1,11 @@
 import { type Format, FORMATS } from '@hyrox/domain/model/vocabulary';
-import type { Block } from '@hyrox/domain/model/workout';
 import { FORMAT_LABELS } from '@hyrox/domain/text/labels';
-import { FORMAT_FIELDS, withFormat } from '@hyrox/domain/workout/edits';
+import {
+  type EditedBlock,
+  FORMAT_FIELDS,
+  withFormat,
+  withUnread,
+} from '@hyrox/domain/workout/edits';
 import type { BlockField, WorkoutProblem } from '@hyrox/domain/workout/validate';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,18 +23,24 @@ const MEANINGS: Record<Format, string> = {
   straight: 'Sets at your own pace. Rest comes between rounds.',
 };
 
-/** `unit` is how many stored units one typed unit is. */
+/** `scale` is how many stored units one typed unit is. */
 const FIELDS = {
-  rounds: { label: 'Rounds', kind: 'whole', unit: 1, placeholder: '1' },
-  timeCapSec: { label: 'Time cap (min)', kind: 'decimal', unit: 60, placeholder: 'None' },
-  workSec: { label: 'Work (s)', kind: 'whole', unit: 1, placeholder: 'By target' },
-  restSec: { label: 'Rest (s)', kind: 'whole', unit: 1, placeholder: 'None' },
+  rounds: { label: 'Rounds', kind: 'whole', scale: 1, placeholder: '1' },
+  timeCapSec: {
+    label: 'Time cap (min)',
+    kind: 'decimal',
+    unit: 'min',
+    scale: 60,
+    placeholder: 'None',
+  },
+  workSec: { label: 'Work (s)', kind: 'whole', unit: 's', scale: 1, placeholder: 'By target' },
+  restSec: { label: 'Rest (s)', kind: 'whole', unit: 's', scale: 1, placeholder: 'None' },
 } as const satisfies Record<BlockField, unknown>;
 
 interface Props {
-  block: Block;
+  block: EditedBlock;
   problems: readonly WorkoutProblem[];
-  onChange: (block: Block) => void;
+  onChange: (block: EditedBlock) => void;
 }
 
 export function BlockSettings({ block, problems, onChange }: Props): ReactElement {
@@ -45,19 +55,21 @@ export function BlockSettings({ block, problems, onChange }: Props): ReactElemen
       <Text variant="small">{MEANINGS[block.format]}</Text>
       <View className="flex-row flex-wrap gap-2">
         {FORMAT_FIELDS[block.format].map((field) => {
-          const { unit, ...shown } = FIELDS[field];
+          const { scale, ...shown } = FIELDS[field];
           const stored = block[field];
           return (
             <NumberField
-              key={field}
+              key={block.format + field}
+              unreadText={block.unread?.[field]}
               {...shown}
               className="min-w-[7.5rem] max-w-full flex-1"
-              value={stored === undefined ? undefined : Math.round((stored / unit) * 100) / 100}
+              value={stored === undefined ? undefined : Math.round((stored / scale) * 100) / 100}
               error={messageFor(problems, field)}
-              onChange={(typed) =>
+              onChange={(typed, text) =>
                 onChange({
                   ...block,
-                  [field]: typed === undefined ? undefined : Math.round(typed * unit),
+                  unread: withUnread(block.unread, field, typed, text),
+                  [field]: typed === undefined ? undefined : Math.round(typed * scale),
                 })
               }
             />

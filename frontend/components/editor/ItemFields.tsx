@@ -1,7 +1,8 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Units } from '@hyrox/domain/model/vocabulary';
-import type { Item } from '@hyrox/domain/model/workout';
-import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
+import { spanText } from '@hyrox/domain/workout/describe';
+import { type EditedItem, withUnread } from '@hyrox/domain/workout/edits';
+import type { ItemField, WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { NumberField } from '@/components/ui/NumberField';
@@ -11,40 +12,50 @@ import { messageFor, Problem } from './Problem';
 
 const HALF = 'min-w-[7.5rem] max-w-full flex-1';
 
-interface TimeProps {
-  sec: number | undefined;
-  error?: string;
-  onChange: (sec: number | undefined) => void;
+interface Props {
+  item: EditedItem;
+  /** An interval's work time, which is then every item's time. */
+  blockWorkSec?: number;
+  units: Units;
+  problems: readonly WorkoutProblem[];
+  onChange: (fields: Partial<EditedItem>) => void;
 }
 
 /** Two fields, since a lone "45" could be a 45-second plank or a 45-minute run. */
-function TimeFields({ sec: total = 0, error, onChange }: TimeProps): ReactElement {
+function TimeFields({
+  item: { durationSec = 0, unread },
+  problems,
+  onChange,
+}: Props): ReactElement {
   const [parts, setParts] = useState({
-    min: Math.floor(total / 60) || undefined,
-    sec: total % 60 || undefined,
+    min: unread?.min ? NaN : Math.floor(durationSec / 60) || undefined,
+    s: unread?.s ? NaN : durationSec % 60 || undefined,
   });
-  function change(next: typeof parts): void {
+  function change(unit: keyof typeof parts, value: number | undefined, text: string): void {
+    const next = { ...parts, [unit]: value };
     setParts(next);
-    const sec = (next.min ?? 0) * 60 + (next.sec ?? 0);
-    onChange(sec === 0 ? undefined : sec);
+    const sec = (next.min ?? 0) * 60 + (next.s ?? 0);
+    onChange({
+      durationSec: sec === 0 ? undefined : sec,
+      unread: withUnread(unread, unit, value, text),
+    });
   }
+  const error = messageFor(problems, 'durationSec');
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-2">
-        <NumberField
-          kind="whole"
-          label="Time (min)"
-          className={HALF}
-          value={parts.min}
-          onChange={(min) => change({ ...parts, min })}
-        />
-        <NumberField
-          kind="whole"
-          label="Time (s)"
-          className={HALF}
-          value={parts.sec}
-          onChange={(sec) => change({ ...parts, sec })}
-        />
+        {(['min', 's'] as const).map((unit) => (
+          <NumberField
+            key={unit}
+            kind="whole"
+            label={`Time (${unit})`}
+            unit={unit}
+            className={HALF}
+            value={parts[unit]}
+            unreadText={unread?.[unit]}
+            onChange={(value, text) => change(unit, value, text)}
+          />
+        ))}
       </View>
       {error ? (
         <Problem message={error} />
@@ -55,14 +66,14 @@ function TimeFields({ sec: total = 0, error, onChange }: TimeProps): ReactElemen
   );
 }
 
-interface Props {
-  item: Item;
-  units: Units;
-  problems: readonly WorkoutProblem[];
-  onChange: (fields: Partial<Item>) => void;
-}
-
-export function ItemFields({ item, units, problems, onChange }: Props): ReactElement {
+export function ItemFields(props: Props): ReactElement {
+  const { item, blockWorkSec, units, problems, onChange } = props;
+  const bound = (field: ItemField) => ({
+    error: messageFor(problems, field),
+    unreadText: item.unread?.[field],
+    onChange: (value: number | undefined, text: string): void =>
+      onChange({ [field]: value, unread: withUnread(item.unread, field, value, text) }),
+  });
   return (
     <>
       <Problem message={messageFor(problems, 'target')} />
@@ -73,30 +84,30 @@ export function ItemFields({ item, units, problems, onChange }: Props): ReactEle
           hint={exerciseOf(item.exerciseId).perSide ? 'Both sides together.' : undefined}
           className={HALF}
           value={item.reps}
-          error={messageFor(problems, 'reps')}
-          onChange={(reps) => onChange({ reps })}
+          {...bound('reps')}
         />
         <NumberField
           kind="whole"
           label="Distance (m)"
+          unit="m"
           className={HALF}
           value={item.distanceM}
-          error={messageFor(problems, 'distanceM')}
-          onChange={(distanceM) => onChange({ distanceM })}
+          {...bound('distanceM')}
         />
       </View>
-      <TimeFields
-        sec={item.durationSec}
-        error={messageFor(problems, 'durationSec')}
-        onChange={(durationSec) => onChange({ durationSec })}
-      />
+      {blockWorkSec && !Number.isNaN(item.durationSec) ? (
+        <Text variant="small">
+          {`It lasts the block’s work time, ${spanText(blockWorkSec)}. Clear that to give each exercise its own.`}
+        </Text>
+      ) : (
+        <TimeFields {...props} />
+      )}
       <LoadField
         label="Load"
         exerciseId={item.exerciseId}
         units={units}
         loadKg={item.loadKg}
-        error={messageFor(problems, 'loadKg')}
-        onChange={(loadKg) => onChange({ loadKg })}
+        {...bound('loadKg')}
       />
     </>
   );

@@ -1,8 +1,14 @@
 import type { Trainee } from '@hyrox/domain/athlete/trainee';
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Exercise } from '@hyrox/domain/model/exercise';
-import type { Block, Item } from '@hyrox/domain/model/workout';
-import { moved, newItem, revisedItem } from '@hyrox/domain/workout/edits';
+import {
+  type EditedBlock,
+  type EditedItem,
+  moved,
+  newItem,
+  revisedItem,
+  withExercise,
+} from '@hyrox/domain/workout/edits';
 import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -13,12 +19,12 @@ import { ItemFields } from './ItemFields';
 import { ReorderButtons } from './ReorderButtons';
 
 interface Props {
-  block: Block;
+  block: EditedBlock;
   /** One past the last item adds a new one. */
   firstIndex: number;
   trainee: Trainee;
   problems: readonly WorkoutProblem[];
-  onChange: (items: Item[]) => void;
+  onChange: (items: EditedItem[]) => void;
   onClose: () => void;
 }
 
@@ -35,11 +41,12 @@ export function ItemSheet({
   const [index, setIndex] = useState(firstIndex);
   const [isPicking, setIsPicking] = useState(false);
   const item = items[index];
-  const put = (next: Item): void =>
+  const put = (next: EditedItem): void =>
     onChange([...items.slice(0, index), next, ...items.slice(index + 1)]);
 
   function pick(exercise: Exercise): void {
-    if (exercise.id !== item?.exerciseId) put(newItem(exercise, block, trainee));
+    if (!item) put(newItem(exercise, block, trainee));
+    else if (exercise.id !== item.exerciseId) put(withExercise(item, exercise, block, trainee));
     setIsPicking(false);
   }
 
@@ -80,6 +87,7 @@ export function ItemSheet({
       </View>
       <ItemFields
         item={item}
+        blockWorkSec={block.format === 'interval' ? block.workSec : undefined}
         units={trainee.units}
         problems={problems.filter(({ itemIndex }) => itemIndex === index)}
         onChange={(fields) => put(revisedItem(item, { ...item, ...fields }))}

@@ -1,4 +1,4 @@
-import { fromKg, toKg, weightUnitOf } from '@hyrox/domain/athlete/units';
+import { toKg, type WeightUnit, weightUnitOf } from '@hyrox/domain/athlete/units';
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Units } from '@hyrox/domain/model/vocabulary';
 import type { ReactElement } from 'react';
@@ -10,8 +10,13 @@ interface Props {
   loadKg: number | undefined;
   units: Units;
   error?: string;
-  onChange: (loadKg: number | undefined) => void;
+  unreadText?: string;
+  onChange: (loadKg: number | undefined, text: string) => void;
 }
+
+/** To two decimal places, so that 62.75 reads as it was typed. */
+const exactLoad = (kg: number, unit: WeightUnit): number =>
+  Math.round((kg / toKg(1, unit)) * 100) / 100;
 
 /** Typed in the athlete's unit and reported in unrounded kilograms. Left alone, it changes nothing. */
 export function LoadField({
@@ -20,6 +25,7 @@ export function LoadField({
   loadKg,
   units,
   error,
+  unreadText,
   onChange,
 }: Props): ReactElement {
   const unit = weightUnitOf(units);
@@ -31,8 +37,12 @@ export function LoadField({
       label={`${label} (${unit})`}
       hint={grip === 'pair' ? 'For one hand.' : sledHint}
       error={error}
-      value={loadKg === undefined ? undefined : fromKg(loadKg, unit)}
-      onChange={(value) => onChange(value === undefined ? undefined : toKg(value, unit))}
+      unit={unit}
+      unreadText={unreadText}
+      value={loadKg === undefined ? undefined : exactLoad(loadKg, unit)}
+      onChange={(value, text) =>
+        onChange(value === undefined ? undefined : toKg(value, unit), text)
+      }
     />
   );
 }

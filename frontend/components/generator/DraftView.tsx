@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
@@ -25,7 +26,8 @@ interface Props {
 const BLOCKS_IN_VIEW = 2;
 
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
-  const { workout, request, lockedOrders, isSaved, goBackOne, replaceToday } = draft;
+  const { workout, request, lockedOrders, isSaved, isTodaysSession, goBackOne, replaceToday } =
+    draft;
   const [swapping, setSwapping] = useState<ItemPlace>();
   const main = mainBlocksOf(workout);
 
@@ -63,7 +65,6 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
         size="small"
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
         disabled={isSaved}
-        busy={draft.isSaving}
         onPress={draft.save}
       />
     </>
@@ -75,7 +76,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
         variant="secondary"
         icon="refresh"
         className="max-w-full grow"
-        disabled={lockedOrders.length >= main.length}
+        disabled={main.every(({ order }) => lockedOrders.includes(order))}
         onPress={draft.regenerate}
       />
       <Button label="Start" icon="play" className="grow" onPress={draft.start} />
@@ -84,6 +85,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   return (
     <Screen dock={dock}>
       <Header back={onBack} label={summaryLine(workout)} title={workout.title} actions={actions} />
+      {draft.easeMismatch ? <Notice warning message={draft.easeMismatch} /> : null}
       <WorkoutOverview workout={workout} trainee={request.trainee} />
       <Section
         title="Blocks"
@@ -98,7 +100,8 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
       </Section>
       {isSettled && replaceToday && (
         <Button
-          label="Use as today’s session"
+          label={isTodaysSession ? 'This is today’s session' : 'Use as today’s session'}
+          disabled={isTodaysSession}
           variant="secondary"
           icon="calendar-outline"
           onPress={replaceToday}

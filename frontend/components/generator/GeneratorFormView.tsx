@@ -17,11 +17,18 @@ import { Toggle } from '@/components/ui/Toggle';
 import type { Generate } from '@/hooks/generator/useGenerate';
 import { FineTuning } from './FineTuning';
 import { KitChoice } from './KitChoice';
+import { StyleChoice } from './StyleChoice';
 
 const FOCUS_HINTS: Record<TrainingFocus, string> = {
   endurance: 'Intervals that build the engine for 8 km of running.',
   stamina: 'AMRAPs and EMOMs, to keep moving when you are tired.',
   strength: 'Heavier sets with real rest, for the sleds and lunges.',
+};
+
+const RACE_FOCUS_HINTS: Record<TrainingFocus, string> = {
+  endurance: 'Longer runs, and shorter stations.',
+  stamina: 'Runs and stations in the race’s own balance.',
+  strength: 'Shorter runs, and more of each station.',
 };
 
 export function GeneratorFormView({
@@ -55,7 +62,7 @@ export function GeneratorFormView({
         }
       />
       {advice && (
-        <Card dense stripe>
+        <Card dense surface="now">
           <Toggle
             label="Ease off today"
             hint={advice.reason}
@@ -94,8 +101,11 @@ export function GeneratorFormView({
             onChange={(focus) => choose({ focus })}
           />
         </View>
-        <Text variant="small">{FOCUS_HINTS[choices.focus]}</Text>
+        <Text variant="small">
+          {(choices.style === 'race' ? RACE_FOCUS_HINTS : FOCUS_HINTS)[choices.focus]}
+        </Text>
       </Card>
+      <StyleChoice {...form} />
       <KitChoice {...form} />
       <FineTuning {...form} />
       {draft && (
@@ -106,6 +116,12 @@ export function GeneratorFormView({
           onPress={() => setShowsDraft(true)}
         />
       )}
+      <ListCard
+        icon="trophy-outline"
+        title="Benchmarks"
+        detail="Workouts that never change, with your best in each"
+        onPress={() => router.push('/benchmarks')}
+      />
     </Screen>
   );
 }

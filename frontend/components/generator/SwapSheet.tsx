@@ -1,8 +1,9 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
-import { type Swap, swapOptions } from '@hyrox/domain/generator/swap';
+import { type Swap, swapsAt } from '@hyrox/domain/generator/draftChanges';
 import { itemTarget } from '@hyrox/domain/workout/describe';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -19,9 +20,9 @@ interface Props {
 
 export function SwapSheet({ draft, place, setExcluded, onClose }: Props): ReactElement {
   const { workout, request } = draft;
-  const [options] = useState(() => swapOptions(workout, place, request));
+  const [options] = useState(() => swapsAt(workout, place, request));
   const { id, name } = exerciseOf(place.item.exerciseId);
-  const excluded = request.excludedExerciseIds ?? [];
+  const excluded = request.trainee.excludedExerciseIds ?? [];
   const others = excluded.filter((other) => other !== id);
   const choose = (swap: Swap): void => {
     draft.swap(place, swap);
@@ -43,6 +44,7 @@ export function SwapSheet({ draft, place, setExcluded, onClose }: Props): ReactE
         {options.map((swap) => (
           <ListCard
             key={swap.item.exerciseId}
+            leading={<ExerciseFigure exerciseId={swap.item.exerciseId} size={64} moving />}
             title={exerciseOf(swap.item.exerciseId).name}
             detail={itemTarget(swap.item, request.trainee.units)}
             onPress={() => choose(swap)}

@@ -18,7 +18,9 @@ interface Props extends LabelledProps {
   kind: keyof typeof PROBLEMS;
   value: number | undefined;
   /** Gives undefined for an empty field, and NaN for text that cannot be read: refuse to save that. */
-  onChange: (value: number | undefined) => void;
+  onChange: (value: number | undefined, text: string) => void;
+  /** What was typed, for a field that opens on NaN. */
+  unreadText?: string;
   /** Such as "kg". It may be typed after the number. */
   unit?: string;
   /** About how long a time should be, which tells 1:15 in hours from 1:15 in minutes. Without it, the time that was there. */
@@ -45,11 +47,14 @@ export function NumberField({
   onChange,
   unit,
   usualSec,
+  unreadText,
   error,
   hint,
   ...field
 }: Props): ReactElement {
-  const [typed, setTyped] = useState<Typed>();
+  const [typed, setTyped] = useState<Typed | undefined>(
+    unreadText !== undefined && Number.isNaN(value) ? { text: unreadText, value } : undefined,
+  );
   const [focused, setFocused] = useState(false);
   const [firstValue] = useState(value);
   const unreadable =
@@ -67,7 +72,7 @@ export function NumberField({
   function type(text: string): void {
     const number = text.trim() === '' ? undefined : (read(text) ?? NaN);
     setTyped({ text, value: number });
-    onChange(number);
+    onChange(number, text);
   }
 
   return (

@@ -5,6 +5,7 @@ import { blockHeading, blockName, formatHint } from '@hyrox/domain/workout/descr
 import { blockMin } from '@hyrox/domain/workout/estimate';
 import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SURFACES } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 
@@ -32,18 +33,20 @@ export function BlockCard({ block, trainee, number, action, children }: Props): 
     );
   const note = block.note ?? formatHint(block);
   return (
-    <View className="rounded-md bg-card px-4 pb-1">
+    <View className={`px-3.5 pb-1 ${SURFACES.card}`}>
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 py-3">
-        <Text variant="figure" aria-hidden className="opacity-40">
+        <Text variant="figureSmall" tone="muted" aria-hidden>
           {String(number).padStart(2, '0')}
         </Text>
         <View className="min-w-[55%] flex-1 web:min-w-[min(9rem,80%)]">
           <Text variant="heading" level={3}>
             {blockName(block)}
           </Text>
-          <Text variant="small" tone="ink">
-            {blockHeading(block)}
-          </Text>
+          {blockHeading(block) !== blockName(block) && (
+            <Text variant="small" tone="ink">
+              {blockHeading(block)}
+            </Text>
+          )}
         </View>
         <Text variant="small">{minutes}</Text>
         {action}

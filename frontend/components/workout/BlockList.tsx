@@ -1,7 +1,7 @@
 import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { type Division } from '@hyrox/domain/model/plan';
 import { type Block, type Item } from '@hyrox/domain/model/workout';
-import { mainBlocksOf } from '@hyrox/domain/workout/items';
+import { asPlayed, mainBlocksOf } from '@hyrox/domain/workout/items';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { BlockCard } from './BlockCard';
@@ -49,14 +49,15 @@ export function BlockList({
           number={mainBlocks.indexOf(block) + 1}
           action={blockAction?.(block, blockIndex)}
         >
-          {block.items.map((item, itemIndex) => {
+          {block.items.map((written, itemIndex) => {
+            const item = asPlayed(written, block);
             const place = { item, blockIndex, itemIndex };
             const plain = block.role !== 'main';
             return (
               <ItemRow
                 key={itemIndex}
                 item={item}
-                units={trainee.units}
+                trainee={trainee}
                 plain={plain}
                 onOpen={() => setOpen(place)}
                 onSwap={onSwap && !plain ? () => onSwap(place) : undefined}

@@ -1,53 +1,66 @@
+import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
-import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type Item } from '@hyrox/domain/model/workout';
 import { capitalised } from '@hyrox/domain/text/words';
-import { doseText, intensityText, standInText } from '@hyrox/domain/workout/describe';
+import { doseText, intensityText, rampText, standInText } from '@hyrox/domain/workout/describe';
+import { ruledOutText } from '@hyrox/domain/workout/notices';
 import { type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Tap } from '@/components/ui/Tap';
+import { Text, type Tone } from '@/components/ui/Text';
 
 interface Props {
   item: Item;
-  units: Units;
+  trainee: Trainee;
   /** A warm-up or cool-down item, whose effort goes without saying. */
   plain: boolean;
   onOpen: () => void;
   onSwap?: () => unknown;
 }
 
-export function ItemRow({ item, units, plain, onOpen, onSwap }: Props): ReactElement {
+export function ItemRow({ item, trainee, plain, onOpen, onSwap }: Props): ReactElement {
+  const { units } = trainee;
   const { name } = exerciseOf(item.exerciseId);
   const dose = doseText(item);
   const showsIntensity = !plain || item.loadKg !== undefined || item.paceZone !== undefined;
-  const intensity = showsIntensity ? capitalised(intensityText(item, units)) : '';
-  const standIn = standInText(item);
+  const details: [text: string | undefined, tone: Tone][] = [
+    [showsIntensity ? capitalised(intensityText(item, units)) : undefined, 'muted'],
+    [item.reason, 'accent'],
+    [rampText(item, units), 'muted'],
+    [item.note, 'muted'],
+    [standInText(item), 'data'],
+    [ruledOutText(item, trainee), 'warning'],
+  ];
+  const lines = details.filter(([text]) => text);
   return (
     <View className="flex-row items-center border-t border-raised">
-      <Pressable
-        role="button"
-        aria-label={[name, dose, intensity, standIn, item.note].filter(Boolean).join(', ')}
+      <Tap
+        aria-label={[name, dose, ...lines.map(([text]) => text)].filter(Boolean).join(', ')}
         onPress={onOpen}
-        className="min-h-11 flex-1 justify-center gap-0.5 py-2.5 active:opacity-60"
+        className="min-h-11 flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2.5 active:opacity-60"
       >
-        <Text variant={plain ? 'body' : 'strong'}>
-          {dose ? (
-            <Text variant="strong" tone={plain ? 'muted' : 'accent'}>
-              {dose}
-              {'  '}
-            </Text>
-          ) : null}
-          {name}
-        </Text>
-        {intensity ? <Text variant="small">{intensity}</Text> : null}
-        {item.note ? <Text variant="small">{item.note}</Text> : null}
-        {standIn ? (
-          <Text variant="small" tone="data">
-            {standIn}
+        <View aria-hidden>
+          <ExerciseFigure exerciseId={item.exerciseId} size={48} />
+        </View>
+        <View className="min-w-[60%] flex-1 gap-0.5 web:min-w-[min(8rem,100%)]">
+          <Text variant={plain ? 'body' : 'strong'}>
+            {dose ? (
+              <Text variant="strong" tone={plain ? 'muted' : 'accent'}>
+                {dose}
+                {'  '}
+              </Text>
+            ) : null}
+            {name}
           </Text>
-        ) : null}
-      </Pressable>
+          {lines.map(([text, tone]) => (
+            <Text key={text} variant="small" tone={tone}>
+              {text}
+            </Text>
+          ))}
+        </View>
+      </Tap>
       {onSwap && (
         <IconButton
           label={`Swap ${name}`}

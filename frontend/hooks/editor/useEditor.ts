@@ -1,14 +1,17 @@
 import type { Trainee } from '@hyrox/domain/athlete/trainee';
-import type { Block } from '@hyrox/domain/model/workout';
+import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { countOf, listOf } from '@hyrox/domain/text/words';
-import { editedBody, moved, newBlock } from '@hyrox/domain/workout/edits';
+import { type EditedBlock, editedBody, moved, newBlock } from '@hyrox/domain/workout/edits';
+import { copyOf } from '@hyrox/domain/workout/myWorkouts';
 import { validateWorkout, type WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { keepUnsavedEdit } from '@/services/storage/unsavedEdit';
-import { askToDestroy, messageOf, toast } from '@/utils/feedback';
-import type { EditorSubject } from './useEditorSubject';
+import { currentOrigin } from '@/store/account';
+import { saveRecords } from '@/store/records';
+import { ask, askToDestroy, messageOf, toast } from '@/utils/feedback';
+import { type EditorSubject, versionOf } from './useEditorSubject';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
-import { useProfile } from '@/hooks/profile/useProfile';
+import { useTrainee } from '@/hooks/profile/useTrainee';
 
 const SAVED_MESSAGES: Record<EditorSubject['kind'], string> = {
   new: 'Saved to My Workouts.',
@@ -20,24 +23,23 @@ const SAVED_MESSAGES: Record<EditorSubject['kind'], string> = {
 /** Everything starts out missing, so these wait for Save; a wrong figure is pointed out at once. */
 const SHOWN_ON_SAVE: readonly WorkoutProblem['field'][] = ['title', 'blocks', 'items', 'target'];
 
-/** While it is edited, a block's `order` is only its identity: its place is its place in `blocks`. */
 export interface Editor {
   trainee: Trainee;
   title: string;
-  blocks: Block[];
+  blocks: EditedBlock[];
   /** Undefined while a figure is wrong. */
   estimateMin?: number;
   problems: WorkoutProblem[];
   /** Why the last Save did not go through. */
   failure?: string;
   saving: boolean;
-  isOpen: (block: Block) => boolean;
-  toggleOpen: (block: Block) => void;
+  isOpen: (block: EditedBlock) => boolean;
+  toggleOpen: (block: EditedBlock) => void;
   setTitle: (title: string) => void;
   addBlock: () => void;
-  changeBlock: (block: Block) => void;
+  changeBlock: (block: EditedBlock) => void;
   moveBlock: (from: number, to: number) => void;
-  removeBlock: (block: Block) => Promise<void>;
+  removeBlock: (block: EditedBlock) => Promise<void>;
   save: () => Promise<void>;
 }
 
@@ -49,11 +51,29 @@ function whereToLook(problems: readonly WorkoutProblem[]): string {
   return `Not saved. Check ${listOf([...new Set(places)])}.`;
 }
 
-export function useEditor({ kind, key, original, unsaved, store }: EditorSubject): Editor {
-  const trainee = useProfile();
+function askAboutNewer(): Promise<'copy' | 'replace' | undefined> {
+  return ask({
+    title: 'This workout has changed',
+    message: 'It was edited elsewhere after you began these changes.',
+    choices: [
+      { label: 'Save mine as a copy', value: 'copy' },
+      { label: 'Replace the other edit', value: 'replace', variant: 'danger' },
+    ],
+  });
+}
+
+export function useEditor({
+  kind,
+  key,
+  original,
+  unsaved,
+  store,
+  isOvertaken,
+}: EditorSubject): Editor {
+  const trainee = useTrainee();
   const [first] = useState(() => original.blocks.map((block, order) => ({ ...block, order })));
   const [title, setTitle] = useState(unsaved?.title ?? original.title);
-  const [blocks, setBlocks] = useState(unsaved?.blocks ?? first);
+  const [blocks, setBlocks] = useState<EditedBlock[]>(unsaved?.blocks ?? first);
   const [openOrders, setOpenOrders] = useState([
     Math.max(
       0,
@@ -61,18 +81,21 @@ export function useEditor({ kind, key, original, unsaved, store }: EditorSubject
     ),
   ]);
   const [attempt, setAttempt] = useState<{ saving: boolean; refusal?: string }>();
-  const isSaving = useRef(false);
-  const dirty = title !== original.title || JSON.stringify(blocks) !== JSON.stringify(first);
+  const body = editedBody(original, { title, blocks }, trainee);
+  const dirty =
+    title !== original.title ||
+    !sameContent(body.blocks, editedBody(original, original, trainee).blocks);
+  // An edit that the first release kept does not say what it began from, so it counts as out of date.
+  const basedOn = unsaved ? (unsaved.basedOn ?? '') : versionOf(original);
   const touched = useRef(false);
   const forget = useCallback(() => keepUnsavedEdit(key, undefined), [key]);
   const leave = useLeaveGuard(dirty, forget);
   useEffect(() => {
     // Only looking at a workout must not wipe what is kept of another.
     touched.current ||= dirty;
-    if (touched.current) keepUnsavedEdit(key, dirty ? { title, blocks } : undefined);
-  }, [key, dirty, title, blocks]);
+    if (touched.current) keepUnsavedEdit(key, dirty ? { title, blocks, basedOn } : undefined);
+  }, [key, dirty, title, blocks, basedOn]);
 
-  const body = editedBody(original, { title, blocks }, trainee);
   const problems = validateWorkout(body, trainee.units);
   const wrongFigures = problems.filter(({ field }) => !SHOWN_ON_SAVE.includes(field));
 
@@ -83,14 +106,13 @@ export function useEditor({ kind, key, original, unsaved, store }: EditorSubject
     setOpenOrders([block.order]);
   }
 
-  async function removeBlock({ order, items }: Block): Promise<void> {
+  async function removeBlock({ order, items }: EditedBlock): Promise<void> {
     const message = `It has ${countOf(items.length, 'exercise')}.`;
     if (items.length === 0 || (await askToDestroy('Remove this block?', message, 'Remove')))
       setBlocks((all) => all.filter((block) => block.order !== order));
   }
 
   async function save(): Promise<void> {
-    if (isSaving.current) return;
     if (problems.length > 0) {
       setOpenOrders(
         blocks
@@ -99,16 +121,22 @@ export function useEditor({ kind, key, original, unsaved, store }: EditorSubject
       );
       return setAttempt({ saving: false });
     }
-    isSaving.current = true;
     setAttempt({ saving: true });
     try {
+      const choice = dirty && isOvertaken?.(basedOn) ? await askAboutNewer() : 'replace';
+      if (!choice) return setAttempt(undefined);
+      if (choice === 'copy')
+        await saveRecords([{ type: 'workout', record: copyOf(body, currentOrigin()) }]);
       // An untouched plan session must not become the athlete's own, which the plan would stop refitting.
-      if (dirty || kind === 'new') await store(body);
+      else if (dirty || kind === 'new')
+        await store(
+          body,
+          blocks.map(({ order }) => order),
+        );
       if (dirty) forget();
-      toast(SAVED_MESSAGES[kind]);
+      toast(SAVED_MESSAGES[choice === 'copy' ? 'new' : kind]);
       leave();
     } catch (error) {
-      isSaving.current = false;
       setAttempt({ saving: false, refusal: messageOf(error) });
     }
   }

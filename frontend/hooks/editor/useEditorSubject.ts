@@ -1,15 +1,14 @@
-import { purposeFor } from '@hyrox/domain/generator/wording';
 import type { Workout, WorkoutBody } from '@hyrox/domain/model/workout';
 import { editSession } from '@hyrox/domain/plan/sessionActs';
 import { newBlock } from '@hyrox/domain/workout/edits';
-import { mainBlocksOf } from '@hyrox/domain/workout/items';
+import { askedOf } from '@hyrox/domain/workout/items';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { readUnsavedEdit, type UnsavedEdit } from '@/services/storage/unsavedEdit';
 import { currentOrigin } from '@/store/account';
-import { loadDraft, setDraftWorkout, useDraft } from '@/store/draft';
-import { actOnPlan } from '@/store/plan';
+import { loadDraft, pushDraft, useDraft, withEdit } from '@/store/draft';
+import { actOnPlan, sessionById } from '@/store/plan';
 import { saveRecords, useRecords } from '@/store/records';
 import { newId } from '@/utils/origin';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
@@ -23,31 +22,50 @@ export interface EditorSubject {
   original: WorkoutBody;
   /** Changes that the app was closed on. */
   unsaved?: UnsavedEdit;
-  store: (body: WorkoutBody) => unknown;
+  /** `formerOrders` gives each block's `order` before the edit. */
+  store: (body: WorkoutBody, formerOrders: readonly number[]) => unknown;
+  /** Whether someone has edited it since it was at this version. */
+  isOvertaken?: (version: string) => boolean;
 }
 
+/** Tells one state of a workout from another, whichever device wrote it. */
+export const versionOf = ({ title, blocks }: WorkoutBody): string =>
+  JSON.stringify([
+    title,
+    blocks.map(({ format, rounds, timeCapSec, workSec, restSec, items }) => [
+      [format, rounds, timeCapSec, workSec, restSec],
+      items.map(askedOf),
+    ]),
+  ]);
+
+const differs = (now: WorkoutBody | undefined, version: string): boolean =>
+  now !== undefined && versionOf(now) !== version;
+
 function storeAs(id: string, source: Workout['source']): EditorSubject['store'] {
-  return (body) => {
-    const { focus } = body;
-    // A generated workout's purpose names the stations that it helps, which an edit can change.
-    const purpose =
-      source === 'generated' && focus !== 'mixed'
-        ? purposeFor(mainBlocksOf(body), { focus })
-        : body.purpose;
-    const record = { ...savedWorkout({ ...body, purpose }, source, currentOrigin()), id };
-    return saveRecords([{ type: 'workout', record }]);
+  return async (body, formerOrders) => {
+    const record = { ...savedWorkout(body, source, currentOrigin()), id };
+    await saveRecords([{ type: 'workout', record }]);
+    const { draft } = useDraft.getState();
+    if (draft?.id === id) useDraft.setState({ draft: withEdit(draft, body, formerOrders) });
   };
 }
 
-function storeInSession(sessionId: string): EditorSubject['store'] {
-  return (body) => actOnPlan(editSession(sessionId, body));
+const storeInDraft: EditorSubject['store'] = (body, formerOrders) => {
+  const { draft } = useDraft.getState();
+  if (draft) pushDraft(withEdit(draft, body, formerOrders));
+};
+
+/** The plan refits its own sessions all the time. Only an athlete's edit is worth a question. */
+function editOfSession(sessionId: string): WorkoutBody | undefined {
+  const found = sessionById(sessionId);
+  return found?.session.plannedWorkoutId ? found.workout : undefined;
 }
 
 function useFoundSubject(): EditorSubject | undefined {
   const { workoutId, sessionId, draft } =
     useLocalSearchParams<Partial<Record<'workoutId' | 'sessionId' | 'draft', string>>>();
   const { level } = useProfile();
-  const drafted = useDraft((state) => state.workout);
+  const drafted = useDraft((state) => state.draft?.workout);
   const plan = useActivePlan();
   const session = plan?.sessions.find((one) =>
     sessionId ? one.id === sessionId : one.workoutId === workoutId,
@@ -59,14 +77,14 @@ function useFoundSubject(): EditorSubject | undefined {
     if (draft) loadDraft().catch(console.warn);
   }, [draft]);
 
-  // A draft has no id, and only its content tells it from the next one.
+  // An edit keeps a draft's id, so only its content tells it from the one before.
   if (draft)
     return (
       drafted && {
         kind: 'draft',
         key: JSON.stringify(drafted.blocks),
         original: drafted,
-        store: setDraftWorkout,
+        store: storeInDraft,
       }
     );
   if (session)
@@ -75,7 +93,8 @@ function useFoundSubject(): EditorSubject | undefined {
         kind: 'session',
         key: session.id,
         original: workout,
-        store: storeInSession(session.id),
+        store: (body) => actOnPlan(editSession(session.id, body)),
+        isOvertaken: (version) => differs(editOfSession(session.id), version),
       }
     );
   if (sessionId || (workoutId && !workout)) return undefined;
@@ -85,6 +104,7 @@ function useFoundSubject(): EditorSubject | undefined {
       key: workout.id,
       original: workout,
       store: storeAs(workout.id, workout.source),
+      isOvertaken: (version) => differs(useRecords.getState().workout[workout.id], version),
     };
   // A past plan's workout stays as it was, and the edit becomes the athlete's own.
   const blank: WorkoutBody = {

@@ -1,21 +1,22 @@
-import { kitOn, kitsOf } from '@hyrox/domain/athlete/kits';
-import { type Advice, adviceFor } from '@hyrox/domain/generator/planAdvice';
-import {
-  type GeneratorRequest,
-  nearestDurationMin,
-  traineeAt,
-} from '@hyrox/domain/generator/request';
-import type { Kit, Profile } from '@hyrox/domain/model/profile';
+import { kitOn, kitsOf, minutesOn } from '@hyrox/domain/athlete/kits';
+import { type Trainee } from '@hyrox/domain/athlete/trainee';
+import { weekdayOf } from '@hyrox/domain/calendar/days';
+import { openDivision } from '@hyrox/domain/catalog/raceStandards';
+import { type Advice, adviceFor } from '@hyrox/domain/generator/advice';
+import { nearestDurationMin, type Style } from '@hyrox/domain/generator/request';
+import type { Kit, Partner, Profile } from '@hyrox/domain/model/profile';
 import { type Level, type RacePart, type TrainingFocus } from '@hyrox/domain/model/vocabulary';
+import { weakSpots } from '@hyrox/domain/race/forecast';
 import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { useMemo, useState } from 'react';
-import { useDraft } from '@/store/draft';
+import { type Asked, useDraft } from '@/store/draft';
 import { editProfile } from '@/store/profile';
 import { useRecords } from '@/store/records';
 import { attempt } from '@/utils/feedback';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useProfile } from '@/hooks/profile/useProfile';
+import { useTrainee } from '@/hooks/profile/useTrainee';
 
 export interface Choices {
   kit: Kit;
@@ -23,7 +24,9 @@ export interface Choices {
   level: Level;
   focus: TrainingFocus;
   quiet: boolean;
+  style: Style | 'solo';
   stations: RacePart[];
+  partner: Partner;
   /** False when the athlete has overruled the plan's advice. */
   followsAdvice: boolean;
 }
@@ -33,13 +36,16 @@ export type Limits = Pick<Profile, 'sparedJoints' | 'excludedExerciseIds'>;
 
 export interface GeneratorForm {
   profile: Profile;
+  trainee: Trainee;
   kits: Kit[];
   choices: Choices;
   advice?: Advice;
   choose: (changed: Partial<Choices>) => void;
   setLimits: (changed: Partial<Limits>) => Promise<boolean>;
-  /** The request that the form stands for, still to be given a seed. */
-  request: Omit<GeneratorRequest, 'seed'>;
+  /** The parts of the race where the athlete has most to gain. */
+  findWeakSpots: () => RacePart[];
+  /** What the form stands for, still to be given a seed. */
+  asked: Omit<Asked, 'seed'>;
 }
 
 /** `savedKit` is the saved kit that `kit` was made from, as it was then. */
@@ -54,34 +60,37 @@ function pickedKit({ kit, savedKit }: Changed, kits: readonly Kit[]): Kit | unde
 /** A field follows the profile, or else the last draft, until the athlete changes it. */
 export function useGeneratorForm(): GeneratorForm {
   const profile = useProfile();
+  const trainee = useTrainee();
   const today = useCalendarDay();
   const plan = useActivePlan();
   const logs = useRecords((records) => records.logs);
-  const workouts = useRecords((records) => records.workout);
-  const lastRequest = useDraft((draft) => draft.request);
+  const last = useDraft(({ draft }) => draft?.asked);
   const [changed, setChanged] = useState<Changed>({});
   const raceDate = profile.targetRace?.date;
   const advice = useMemo(
-    () => adviceFor({ plan, raceDate, logs, workouts }, today),
-    [plan, raceDate, logs, workouts, today],
+    () => adviceFor({ plan, raceDate, logs }, today),
+    [plan, raceDate, logs, today],
   );
 
   const advisedMin = (changed.followsAdvice !== false && advice?.maxMin) || Infinity;
   const kits = kitsOf(profile);
   const choices: Choices = {
-    durationMin: nearestDurationMin(Math.min(profile.defaultDurationMin, advisedMin)),
+    durationMin: nearestDurationMin(Math.min(minutesOn(trainee, weekdayOf(today)), advisedMin)),
     level: profile.level,
-    focus: lastRequest?.focus ?? 'stamina',
-    quiet: lastRequest?.quiet ?? false,
+    focus: last?.focus ?? 'stamina',
+    quiet: last?.quiet ?? profile.quiet ?? false,
+    style: 'solo',
+    partner: profile.partner ?? { level: profile.level, sex: profile.sex },
     stations: [],
     followsAdvice: true,
     ...changed,
     kit: pickedKit(changed, kits) ?? kitOn(profile, today),
   };
-  const { kit, durationMin, level, focus, quiet, stations, followsAdvice } = choices;
-  const { sparedJoints, excludedExerciseIds } = profile;
+  const { kit, durationMin, level, focus, quiet, style, stations, partner, followsAdvice } =
+    choices;
   return {
     profile,
+    trainee,
     kits,
     choices,
     advice,
@@ -90,15 +99,15 @@ export function useGeneratorForm(): GeneratorForm {
       setChanged((before) => ({ ...before, ...next, ...(savedKit && { savedKit }) }));
     },
     setLimits: (limits) => attempt(() => editProfile((stored) => ({ ...stored, ...limits }))),
-    request: {
-      trainee: traineeAt(profile, level),
+    findWeakSpots: () => weakSpots(trainee, plan?.enrollment.division ?? openDivision(trainee.sex)),
+    asked: {
+      level,
       kit,
       durationMin,
       focus,
       quiet,
-      stations,
-      sparedJoints,
-      excludedExerciseIds,
+      ...(style === 'race' && { style, stations }),
+      ...(style === 'partner' && { style, partner }),
       ease: followsAdvice ? advice?.ease : undefined,
     },
   };

@@ -1,13 +1,10 @@
-import type { Profile } from '@hyrox/domain/model/profile';
 import type { Workout } from '@hyrox/domain/model/workout';
-import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { copyOf, lastResults, ownWorkouts, searchWorkouts } from '@hyrox/domain/workout/myWorkouts';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { currentOrigin } from '@/store/account';
 import { saveRecords, useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
-import { useProfile } from '@/hooks/profile/useProfile';
 import { useStartWorkout } from '@/hooks/player/useStartWorkout';
 
 export interface WorkoutActions {
@@ -31,12 +28,11 @@ async function remove(workout: Workout): Promise<boolean> {
     'Its past results stay in your history.',
     'Delete workout',
   );
-  return (
-    sure && attempt(() => saveRecords([{ type: 'workout', record: { ...workout, deleted: true } }]))
-  );
+  const record = { ...(useRecords.getState().workout[workout.id] ?? workout), deleted: true };
+  return sure && attempt(() => saveRecords([{ type: 'workout', record }]));
 }
 
-function useWorkoutActions(): WorkoutActions {
+export function useWorkoutActions(): WorkoutActions {
   const start = useStartWorkout();
   return {
     start: (workout) => start(workout),
@@ -71,20 +67,4 @@ export function useMyWorkouts(): MyWorkouts {
     query,
     setQuery,
   };
-}
-
-interface WorkoutDetail extends WorkoutActions {
-  loaded: boolean;
-  profile: Profile;
-  workout?: Workout;
-  /** Newest first. */
-  results: LogSummary[];
-}
-
-export function useWorkoutDetail(id: string): WorkoutDetail {
-  const workout = useRecords((records) => records.workout[id]);
-  const logs = useRecords((records) => records.logs);
-  const loaded = useRecords((records) => records.historyLoaded);
-  const results = useMemo(() => logs.filter(({ workoutId }) => workoutId === id), [logs, id]);
-  return { ...useWorkoutActions(), loaded, profile: useProfile(), workout, results };
 }

@@ -1,8 +1,6 @@
 import { daysBetween, shiftDay } from '../calendar/days';
 import type { Plan, PlanSession } from '../model/plan';
 import { type SessionKind } from '../model/vocabulary';
-import type { Workout } from '../model/workout';
-import { isDone, isOpen } from '../plan/sessionStatus';
 import { type LogSummary } from '../log/logSummary';
 import { countOf } from '../text/words';
 import { isLegDay } from '../workout/legDay';
@@ -21,11 +19,11 @@ export interface Training {
   /** The profile's target race, for an athlete without a plan. */
   raceDate?: string;
   logs: readonly LogSummary[];
-  workouts: Record<string, Workout>;
 }
 
 const RACE_WEEK_DAYS = 7;
 const RACE_WEEK_MAX_MIN = 25;
+const FIXED_KINDS: readonly SessionKind[] = ['race', 'commitment'];
 const RACING_KINDS: readonly (SessionKind | undefined)[] = ['simulation', 'race'];
 
 function raceAdvice(raceDate: string | undefined, today: string): Advice | undefined {
@@ -39,21 +37,16 @@ function raceAdvice(raceDate: string | undefined, today: string): Advice | undef
   };
 }
 
-function legsAdvice({ plan, logs, workouts }: Training, today: string): Advice | undefined {
+const isOpen = ({ status }: PlanSession): boolean => status === 'upcoming';
+
+function legsAdvice({ plan, logs }: Training, today: string): Advice | undefined {
   const yesterday = shiftDay(today, -1);
-  // A logged session counts on the day that it was done, which may not be the day it was planned for.
-  const tickedOff = (plan?.sessions ?? []).filter((session) => isDone(session) && !session.logId);
-  const heavy = [
-    ...logs,
-    ...tickedOff.map((session) => ({
-      ...session,
-      localDate: session.scheduledDate,
-      legDay: undefined,
-    })),
-  ].find(
+  // A log that does not say what it did to the legs is judged by its session's workout.
+  const heavy = logs.find(
     ({ localDate, kind, workoutId, legDay }) =>
       (localDate === today || localDate === yesterday) &&
-      (RACING_KINDS.includes(kind) || (legDay ?? isLegDay(workouts[workoutId]?.blocks ?? []))),
+      (RACING_KINDS.includes(kind) ||
+        (legDay ?? isLegDay(plan?.workouts[workoutId]?.blocks ?? []))),
   );
   if (!heavy) return undefined;
   const when = heavy.localDate === today ? 'today' : 'yesterday';
@@ -89,6 +82,7 @@ export function adviceFor(training: Training, today: string): Advice | undefined
 /** The session that a generated workout could stand in for. */
 export function replaceableSession(plan: Plan | undefined, today: string): PlanSession | undefined {
   return plan?.sessions.find(
-    (session) => session.scheduledDate === today && isOpen(session) && session.kind !== 'race',
+    (session) =>
+      session.scheduledDate === today && isOpen(session) && !FIXED_KINDS.includes(session.kind),
   );
 }

@@ -14,7 +14,13 @@ interface Props extends WorkoutActions {
   lastResult?: string;
 }
 
-export function WorkoutRow({ workout, lastResult, start, duplicate, remove }: Props): ReactElement {
+export function SavedWorkoutCard({
+  workout,
+  lastResult,
+  start,
+  duplicate,
+  remove,
+}: Props): ReactElement {
   const { id, title } = workout;
   const summary = summaryLine(workout);
   const result = lastResult ? `Last: ${lastResult}` : 'Not done yet';
@@ -30,7 +36,7 @@ export function WorkoutRow({ workout, lastResult, start, duplicate, remove }: Pr
         },
       ]}
     >
-      <View className="flex-row items-center rounded-md bg-card pr-3">
+      <View className="flex-row items-center gap-2 bg-page">
         <Card
           dense
           label={`${title}, ${summary}, ${result}`}
