@@ -1,6 +1,6 @@
 import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { type RaceCategory, type Sex } from '@hyrox/domain/model/vocabulary';
-import { raceSegments } from '@hyrox/domain/pacing/segments';
+import { raceSegments } from '@hyrox/domain/race/segments';
 import { v5 as uuidOf } from 'uuid';
 import { type RaceRows } from '../../src/repository/seedRepository';
 import { FAMILY_NAMES, GIVEN_NAMES, SAMPLE_EVENTS, type SampleEvent } from './sampleNames';

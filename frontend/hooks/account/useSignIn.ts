@@ -106,11 +106,7 @@ export function useSignIn(): SignInForm {
     const typed = typedCodeSchema.safeParse(code);
     if (typed.error) return setProblem({ field: 'code', message: typed.error.issues[0]!.message });
     await run('verify', async () => {
-      const signIn = await verifyCode({
-        email: sent.email,
-        code: typed.data,
-        attempt: sent.attempt,
-      });
+      const signIn = await verifyCode(sent.email, typed.data, sent.attempt);
       await writeCodeWait(undefined);
       await completeSignIn(signIn);
     });

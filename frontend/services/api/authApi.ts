@@ -1,4 +1,4 @@
-import { type AuthOptions, type CodeGuess, type SignInAnswer } from '@hyrox/domain/model/api';
+import { type AuthOptions, type SignInAnswer } from '@hyrox/domain/model/api';
 import { call } from './client';
 
 export function fetchAuthOptions(): Promise<AuthOptions> {
@@ -9,8 +9,8 @@ export function requestCode(email: string): Promise<Pick<AuthOptions, 'codeDeliv
   return call({ method: 'POST', url: '/auth/code/request', data: { email } });
 }
 
-export function verifyCode(guess: CodeGuess): Promise<SignInAnswer> {
-  return call({ method: 'POST', url: '/auth/code/verify', data: guess });
+export function verifyCode(email: string, code: string, attempt?: string): Promise<SignInAnswer> {
+  return call({ method: 'POST', url: '/auth/code/verify', data: { email, code, attempt } });
 }
 
 export function verifySocialTicket(ticket: string, verifier: string): Promise<SignInAnswer> {

@@ -1,2 +1,0 @@
-export { SPLITS_CREDIT } from '../catalog/fieldSplits';
-export { sumOf } from '../model/arithmetic';
