@@ -19,9 +19,9 @@ const LAST_SYNC_WAIT_MS = 4000;
 const NO_WAY_BACK =
   'The server cannot be reached. You cannot sign in again, or see your training, until it can.';
 const UNSYNCED =
-  'Some of your training has not reached the server. It stays on this device, hidden from other accounts, and uploads when you sign in here again.';
+  'Some of your training has not reached the server. It stays on this device, hidden from other accounts, and uploads as soon as there is a connection.';
 
-/** Signing out clears the synced records, which a server restored from a backup may no longer have. */
+/** Shows whether she could sign in again, and what is still unsynced. */
 function lastSyncWorks(): Promise<boolean> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(false), LAST_SYNC_WAIT_MS);

@@ -8,6 +8,7 @@ import {
 } from '@hyrox/domain/model/api';
 import { MAX_SYNC_CHANGES } from '@hyrox/domain/model/limits';
 import { templateSummarySchema } from '@hyrox/domain/model/program';
+import { typedCodeSchema } from '@hyrox/domain/text/signInCode';
 import type { FakeApi } from './fakeApi';
 import { resultsPage, search, startlistPage } from './fakeApiRaces';
 
@@ -44,7 +45,10 @@ export const openRoutes = (api: FakeApi) => ({
     return { codeDelivery: api.authOptions.codeDelivery };
   },
   'POST /auth/code/verify': ({ body }) => {
-    const { email, code, attempt } = valid(codeVerifySchema, body);
+    const { email, code, attempt } = valid(
+      codeVerifySchema.extend({ code: typedCodeSchema }),
+      body,
+    );
     if (![code, `${code} used by ${attempt}`].includes(api.codes.get(email))) {
       throw new Refused(400, 'invalid_code', 'That code is wrong or has expired.');
     }
