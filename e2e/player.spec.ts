@@ -64,6 +64,54 @@ test('acceptance 6 and acceptance 8: three laps over a reload give three splits,
   await expectAccessible(page);
 });
 
+test('a 4-set lift takes 4 taps, and a changed set survives a kill and reaches a second device', async ({
+  page,
+  browser,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  const squat = { exerciseId: 'back_squat', reps: 8, loadKg: 60, anchor: true };
+  const jump = await startWorkout(page, account, {
+    format: 'straight',
+    rounds: 4,
+    restSec: 120,
+    items: [squat],
+  });
+  async function logSet(round: number) {
+    await expect(page.getByRole('heading', { name: `Set ${round}` })).toBeInViewport();
+    await jump(100);
+    await button(page, 'Log set').click();
+  }
+  await logSet(1);
+  await logSet(2);
+  await button(page, 'More: kg').dblclick();
+  await button(page, 'Less: Reps').click();
+  await page.getByRole('radio', { name: '1 left' }).click();
+  await expect(page.getByText('20 + 2.5 a side')).toBeVisible();
+  await expectAccessible(page);
+  await page.reload();
+  await logSet(3);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextScale(page, 200);
+  await expectAccessible(page);
+  await button(page, 'Log set').click();
+  await expect(button(page, 'Save workout')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save workout').click();
+  await expect.poll(() => account.stored('workoutLog')).toHaveLength(1);
+
+  const tablet = await (await browser.newContext()).newPage();
+  const [{ id }] = await account.stored('workoutLog');
+  await account.open(tablet, `/log/${id}`);
+  await expect(tablet.getByRole('list', { name: 'Splits' }).getByRole('listitem')).toHaveText([
+    /8 reps · 60 kg/,
+    /8 reps · 60 kg/,
+    /7 reps · 65 kg · 1 left/,
+    /8 reps · 65 kg/,
+  ]);
+  await tablet.context().close();
+});
+
 test('a refused write is shown, and the workout stays on screen until it can be saved', async ({
   page,
   newAccount,

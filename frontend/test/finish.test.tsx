@@ -4,6 +4,7 @@ import { changeStandIn, readStandIn, shareTargets } from '@/services/sharing/loc
 import { press } from './support/athlete';
 import { passTime, renderApp } from './support/renderApp';
 import {
+  choose,
   endWorkout,
   lapAfter,
   lockFor,
@@ -124,14 +125,17 @@ it('keeps the unsaved form over a restart, and saves the score, load and duratio
   await passTime();
   await type('Rounds', '4');
   await type('Extra reps', '10');
-  await type('Kettlebell swing (kg)', ' 22,5 ');
+  fireEvent.press(screen.getAllByRole('button', { name: /^Kettlebell swing.*Change$/ })[0]);
+  await passTime();
+  await type('Load (kg)', ' 22,5 ');
+  await press('Done');
   await type('Duration', '12.30');
   await type('Notes', notes);
   fireEvent.press(screen.getByRole('radio', { name: 'RPE 8' }));
   fireEvent.press(toggle('Share to activity service'));
   await passTime();
   await app.relaunch('/finish');
-  expect(screen.getByText('4 rounds + 10 reps')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('4');
   await saveWorkout();
 
   const [log] = app.stored('workoutLog');
@@ -159,17 +163,66 @@ it('refuses a duration that is no time, beside its field', async () => {
   expect(app.stored('workoutLog')).toEqual([]);
 });
 
-it('logs an unsaved generated draft under its own name', async () => {
-  const app = await renderApp({ path: '/generate' });
-  await press(/^Generate/);
-  await tap(/^Start/);
-  await lapAfter(20);
+it('asks whether a run without its last Lap was finished, before it saves', async () => {
+  const app = await startWorkout([
+    { format: 'for_time', items: [{ exerciseId: 'run', distanceM: 8000 }] },
+  ]);
+  await lockFor(45 * MINUTE_MS);
   await endWorkout();
   await saveWorkout();
-  const [log] = app.stored('workoutLog');
-  expect(app.stored('workout')).toEqual([]);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Say whether you finished/);
+  await choose('I finished it');
+  await saveWorkout();
+  expect(app.stored('workoutLog')).toMatchObject([
+    { totalDistanceM: 8000, scores: [{ timeSec: 2700 }] },
+  ]);
+});
+
+it('offers no Save after Start and End alone', async () => {
+  const app = await startWorkout();
+  await endWorkout();
+  expect(screen.queryByRole('button', { name: 'Save workout' })).toBeNull();
+  await press('Close without saving');
+  await app.relaunch('/player');
+  expect(screen.getByText('No workout in progress')).toBeOnTheScreen();
+});
+
+it('names the target that failed, sends a correction again, and withdraws a deleted log', async () => {
+  await finishThreeRuns(SHARE_BOTH, () => changeStandIn('activity', () => ({ failing: true })));
+  await press('Save workout');
+  await press('View');
+  const facts = screen.getAllByText(/^(Health store|Activity service|Recorded by.*|Failed, .*)$/);
+  expect(facts.map(({ props }) => props.children)).toEqual([
+    'Health store',
+    'Recorded by the stand-in',
+    'Activity service',
+    'Failed, will retry',
+  ]);
+  await press('Edit log');
+  await type('Duration', '20');
+  await press('Save changes');
+  expect((await readStandIn('health')).received).toMatchObject([{ activeSec: 1200 }]);
+  await press('Delete log');
+  await press('Delete');
+  expect((await readStandIn('health')).received).toEqual([]);
+});
+
+it('logs a draft under its own name, and charts it as a repeat when it is done twice unsaved', async () => {
+  const app = await renderApp({ path: '/generate' });
+  await press(/^Generate/);
+  for (let outing = 0; outing < 2; outing++) {
+    await press(/^Start/);
+    await press('Skip warm-up');
+    await lockFor(2 * MINUTE_MS);
+    await endWorkout();
+    if (screen.queryByRole('radio', { name: 'I finished it' }))
+      await choose('I did the whole workout');
+    await saveWorkout();
+    await app.relaunch('/generate');
+  }
+  const [first, second] = app.stored('workoutLog');
+  expect([app.stored('workout'), second.workoutId]).toEqual([[], first.workoutId]);
 
   await app.relaunch('/history');
-  expect(screen.getByText(log.title)).toBeOnTheScreen();
-  expect(screen.queryByText(/deleted workout/)).toBeNull();
+  expect(screen.getAllByText(first.title)).toHaveLength(2);
 });

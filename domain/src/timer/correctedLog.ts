@@ -10,6 +10,7 @@ import { MS_PER_SEC } from './sets';
 import { editedSplit, timed } from './splitEdits';
 import { lasting, tenths, totalSec } from './splits';
 
+const SCORE_PARTS = ['timeSec', 'minutes', 'rounds', 'reps'] as const;
 const MS_PER_DAY = 24 * 3600 * MS_PER_SEC;
 
 const replacing = <T extends { blockOrder: number }>(
@@ -72,8 +73,10 @@ function withScore(log: WorkoutLog, block: ScoredBlock, entry: ScoreEntry | unde
   if (!entry) return log;
   const shown = shownScore(log, block);
   const score = enteredScore(shown, block, entry);
-  const parts = ['timeSec', 'minutes', 'rounds', 'reps'] as const;
-  if (!log.asPlanned && parts.every((part) => score[part] === shown[part])) return log;
+  // A tick's splits are estimates, so what they add up to is no score until a figure is typed.
+  const isSame = (part: (typeof SCORE_PARTS)[number]): boolean =>
+    log.asPlanned ? entry[part] === undefined : score[part] === shown[part];
+  if (SCORE_PARTS.every(isSame)) return log;
   const played = { ...block, lengthSec: score.timeSec ?? block.lengthSec };
   const own = splitsOfScore(played, splitsIn(block, log.splits), score);
   return {

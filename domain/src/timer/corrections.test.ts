@@ -279,6 +279,8 @@ describe('logging afterwards', () => {
       asPlanned: true,
       scores: [],
     });
+    const cleared = { 1: { finished: true, timeSec: undefined } };
+    expect(correctedLog(tick, { scores: cleared }).asPlanned).toBe(true);
     const real = workoutLogSchema.parse(correctedLog(tick, { scores: { 1: { timeSec: 1450 } } }));
     expect([real.asPlanned, runTaught(real)]).toEqual([
       undefined,

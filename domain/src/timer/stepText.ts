@@ -56,6 +56,11 @@ export function nextWork(blocks: readonly Block[], step: Step): Step | undefined
   return next?.isChangeover ? nextStep(blocks, next, next.fromMs) : next;
 }
 
+/** A lift's own sets are in view as rows, so what comes next is the work after them. */
+export function lastSetInRow(lift: Step): Step {
+  return lift.block.items.length > 1 ? lift : { ...lift, setIndex: setCount(lift.block) - 1 };
+}
+
 /** "Wall balls · 20 reps · 6 kg". */
 export function workText(item: Item, units: Units): string {
   return [exerciseOf(item.exerciseId).name, itemTarget(item, units)].filter(Boolean).join(' · ');

@@ -59,8 +59,8 @@ export default function ProgressTab(): ReactElement {
           />
           <PeriodTotals totals={totals} before={before} weeks={weeks} units={units} />
           <WeeklyCard weeks={weeks} />
+          <VolumeCard volume={volume} />
           <BelowFold>
-            <VolumeCard volume={volume} />
             <Trends logs={logs} units={units} />
           </BelowFold>
         </>

@@ -17,9 +17,10 @@ import { Section } from '@/components/ui/Section';
 import { useFinish } from '@/hooks/player/useFinish';
 import { EndQuestionCard } from './EndQuestionCard';
 import { FinishHeader } from './FinishHeader';
+import { LiftGains } from './LiftGains';
 
 export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
-  const { editing, sharing, hasWork, question, undoable, answer, undo, discard, close } =
+  const { editing, trainee, sharing, hasWork, question, undoable, answer, undo, discard, close } =
     useFinish(live);
   const { log, form, units, change } = editing;
   const dock = hasWork ? (
@@ -54,7 +55,8 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
       {hasWork ? (
         <>
           <LogFigures log={log} units={units} />
-          <ScoreFields editing={editing} />
+          <LiftGains splits={log.splits} trainee={trainee} />
+          {(!question || live.endAnswer) && <ScoreFields editing={editing} />}
           <FeelFields editing={editing} />
           <BelowFold>
             <SplitFields editing={editing} />

@@ -1,4 +1,4 @@
-import type { BlockScore, ScoredBlock } from '@hyrox/domain/model/log';
+import type { ScoredBlock } from '@hyrox/domain/model/log';
 import { shownScore } from '@hyrox/domain/timer/correctedLog';
 import type { ScoreEntry } from '@hyrox/domain/timer/logForm';
 import { isEasyAmrap, scoredBlocksOf } from '@hyrox/domain/timer/scores';
@@ -17,9 +17,9 @@ const LABELS = {
   reps: 'Extra reps',
 } as const;
 
-function partsOf(block: ScoredBlock, score: BlockScore): (keyof typeof LABELS)[] {
+function partsOf(block: ScoredBlock, isFinished: boolean): (keyof typeof LABELS)[] {
   if (block.format === 'emom') return ['minutes'];
-  return score.timeSec === undefined ? ['rounds', 'reps'] : ['timeSec'];
+  return isFinished ? ['timeSec'] : ['rounds', 'reps'];
 }
 
 function BlockScoreFields({
@@ -33,13 +33,12 @@ function BlockScoreFields({
   const { blockOrder, heading, format } = block;
   const score = shownScore(log, block);
   const entry = form.scores?.[blockOrder];
-  const isFinished = score.timeSec !== undefined;
-  const parts = partsOf(block, score);
+  const isFinished = entry?.finished ?? score.timeSec !== undefined;
+  const parts = partsOf(block, isFinished);
   const enter = (fields: ScoreEntry): void =>
     change({ scores: { ...form.scores, [blockOrder]: { ...entry, ...fields } } });
   // A tick has no score yet, and its estimates are not offered as one.
-  const isUnscored =
-    editing.original.asPlanned && !log.scores.some((one) => one.blockOrder === blockOrder);
+  const isUnscored = !log.scores.includes(score) && (editing.original.asPlanned || isFinished);
   return (
     <Card>
       <Text variant="label" level={2}>

@@ -23,7 +23,7 @@ interface WordKeyProps {
 function WordKey({ face = 'raised', className, ...key }: WordKeyProps): ReactElement {
   return (
     <Key {...key} face={face} className={`h-12 ${className}`}>
-      <Text variant="tab" tone={TONE_ON[face]} className="text-[14px]">
+      <Text variant="tab" tone={TONE_ON[face]} className="!text-[15px] !leading-[20px]">
         {key.label}
       </Text>
     </Key>

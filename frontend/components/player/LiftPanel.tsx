@@ -4,7 +4,7 @@ import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { LiftSet } from '@hyrox/domain/timer/liftSets';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { Step } from '@hyrox/domain/timer/steps';
-import { roundText, setText } from '@hyrox/domain/timer/stepText';
+import { lastSetInRow, nextWork, roundText, setText, stepName } from '@hyrox/domain/timer/stepText';
 import { itemTarget } from '@hyrox/domain/workout/describe';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -38,6 +38,7 @@ export function LiftPanel({ live, lift, trainee, onOpenSetEnd }: Props): ReactEl
   const exercise = exerciseOf(exerciseId);
   const oneRepMaxKg = liftOf(exercise, trainee)?.oneRepMaxKg;
   const corrected = sets.find(({ round }) => round === correctedRound);
+  const next = nextWork(live.blocks, lastSetInRow(lift));
   const close = (): void => setCorrectedRound(undefined);
 
   const editorOf = (set: LiftSet): ReactElement => (
@@ -59,6 +60,7 @@ export function LiftPanel({ live, lift, trainee, onOpenSetEnd }: Props): ReactEl
           <Text variant="title" level={2}>
             {exercise.name}
           </Text>
+          {next && <Text variant="small">Then {stepName(next)}</Text>}
         </View>
         <ExerciseFigure moving exerciseId={exerciseId} size={72} />
       </View>

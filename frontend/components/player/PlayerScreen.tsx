@@ -2,6 +2,7 @@ import { fractionDone } from '@hyrox/domain/timer/fractionDone';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { Position } from '@hyrox/domain/timer/moment';
 import { isRest, liftToLog, type Step } from '@hyrox/domain/timer/steps';
+import { lastSetInRow } from '@hyrox/domain/timer/stepText';
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView, useWindowDimensions, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
@@ -80,7 +81,7 @@ export function PlayerScreen({
           <CurrentStep step={step} side={position.side} units={units} />
         </View>
       )}
-      <NextStep blocks={blocks} step={lift ?? step} units={units} />
+      <NextStep blocks={blocks} step={lift ? lastSetInRow(lift) : step} units={units} />
       <StepNotes
         blocks={blocks}
         step={step}

@@ -31,7 +31,7 @@ export function StepNotes({ blocks, step, units, onSkipBlock }: Props): ReactEle
       : [howTo.filter(Boolean).join(' ')];
   return (
     <View className="-mt-2 px-1">
-      <View className="-mr-3 min-h-11 flex-row flex-wrap items-center">
+      <View className="-mr-3 min-h-11 flex-row flex-wrap content-center items-center">
         <Text variant="smallStrong" className="min-w-[8rem] flex-1">
           {blockText(block)}
         </Text>

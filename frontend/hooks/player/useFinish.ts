@@ -1,3 +1,4 @@
+import type { Trainee } from '@hyrox/domain/athlete/trainee';
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import { correctedLog } from '@hyrox/domain/timer/correctedLog';
 import type { EndAnswer, LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
@@ -22,6 +23,7 @@ import { type ShareChoices, useShareChoices } from './useShareChoices';
 
 export interface Finish {
   editing: LogEditing;
+  trainee: Trainee;
   sharing: ShareChoices;
   hasWork: boolean;
   question?: EndQuestion;
@@ -108,6 +110,7 @@ export function useFinish(live: LiveWorkout): Finish {
   const isWorthSaving = hasWork(original, live) || (question !== undefined && !endAnswer);
   return {
     editing,
+    trainee,
     sharing,
     hasWork: isWorthSaving,
     question,

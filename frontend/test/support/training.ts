@@ -31,6 +31,11 @@ export async function tap(name: string | RegExp) {
   await passTime(0);
 }
 
+export async function choose(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await passTime(0);
+}
+
 export async function type(label: string, text: string) {
   const field = screen.getByLabelText(label);
   fireEvent(field, 'focus');
