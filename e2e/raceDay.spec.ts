@@ -1,3 +1,4 @@
+import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { clockText, parseClock } from '@hyrox/domain/text/time';
 import { expect, test } from './support/fixtures';
 import { button, field } from './support/training';
@@ -15,7 +16,9 @@ const noon = (day: string) => Date.parse(`${day}T12:00:00Z`);
 async function cardTargets(page) {
   await expect(page.getByText('Wall balls', { exact: true })).toBeVisible();
   const text = await page.getByRole('main').last().innerText();
-  return [...text.matchAll(/^(?:Run \d|[A-Z][a-zE ]+)\n(\d+:\d\d)\n[\d:]+$/gm)].map(([, time]) => time);
+  return [...text.matchAll(/^(?:Run \d|[A-Z][a-zE ]+)\n(\d+:\d\d)\n[\d:]+$/gm)].map(
+    ([, time]) => time,
+  );
 }
 
 test('a simulation is debriefed, changes the plan, and the race is set against its card', async ({
@@ -25,7 +28,9 @@ test('a simulation is debriefed, changes the plan, and the race is set against i
 }) => {
   const account = await newAccount(ATHLETE);
   const planned = await twelveWeeks(account, START);
-  const simulation = planned.sessions.find(({ raceShare, kind }) => kind === 'simulation' && raceShare === 1);
+  const simulation = planned.sessions.find(
+    ({ raceShare, kind }) => kind === 'simulation' && raceShare === 1,
+  );
   await account.pushPlan(doneBefore(planned, simulation.scheduledDate));
   let nowMs = noon(simulation.scheduledDate);
   const pass = (sec: number) => page.clock.setFixedTime((nowMs += sec * 1000));
@@ -36,7 +41,9 @@ test('a simulation is debriefed, changes the plan, and the race is set against i
   expect(targets).toHaveLength(16);
   await page.goto('/pacing');
   await expect(field(page, 'Wall balls time')).toBeVisible();
-  const paced = await page.getByPlaceholder('m:ss', { exact: true }).evaluateAll((inputs) => inputs.map((input) => input.value));
+  const paced = await page
+    .getByPlaceholder('m:ss', { exact: true })
+    .evaluateAll((inputs) => inputs.map((input) => input.value));
   expect(paced.slice(0, 16)).toEqual(targets);
 
   await page.goto('/');
@@ -55,11 +62,17 @@ test('a simulation is debriefed, changes the plan, and the race is set against i
   await button(page, /^End/).click();
   await button(page, 'End workout').click();
   await button(page, 'Save workout').click();
+  // The page's clock is not the server's, so the app asks which is right.
+  await button(page, fullDay(simulation.scheduledDate)).click();
 
   await expect(page).toHaveURL(/debrief/);
-  await expect(page.getByRole('main').last()).toContainText(/Biggest losses\s*Sled pull\s*\+2:50\s*Wall balls\s*\+2:30/i);
+  await expect(page.getByRole('main').last()).toContainText(
+    /Biggest losses\s*Sled pull\s*\+2:50\s*Wall balls\s*\+2:30/i,
+  );
   await expect(page.getByText('Your runs held their pace.')).toBeVisible();
-  await expect(page.getByText(/Your plan gives extra work to (sled pull|wall balls)/)).toBeVisible();
+  await expect(
+    page.getByText(/Your plan gives extra work to (sled pull|wall balls)/),
+  ).toBeVisible();
 
   await pass((noon(RACE) - nowMs) / 1000);
   await page.goto('/');
@@ -70,22 +83,39 @@ test('a simulation is debriefed, changes the plan, and the race is set against i
   await button(page, 'Back').click();
   await button(page, 'Enter your result').click();
   await button(page, /^Splits/).click();
-  const names = ['1000m SkiErg', '50m Sled Push', '50m Sled Pull', '80m Burpee Broad Jump', '1000m Row', '200m Farmers Carry', '100m Sandbag Lunges', 'Wall Balls'];
+  const names = [
+    '1000m SkiErg',
+    '50m Sled Push',
+    '50m Sled Pull',
+    '80m Burpee Broad Jump',
+    '1000m Row',
+    '200m Farmers Carry',
+    '100m Sandbag Lunges',
+    'Wall Balls',
+  ];
   const rows = names.flatMap((name, leg) => [
     `Running ${leg + 1}\t00:0${clockText(286 + 7 * leg)}\t41`,
     `${name}\t${raceTargets[2 * leg + 1]}\t17`,
   ]);
-  await field(page, 'Paste the table from your results page').fill([...rows, 'Overall Time\t01:29:40\t33'].join('\n'));
+  await field(page, 'Paste the table from your results page').fill(
+    [...rows, 'Overall Time\t01:29:40\t33'].join('\n'),
+  );
   await expect(field(page, 'Run 8 time')).toHaveValue('5:35');
   await button(page, 'Save result').click();
 
+  await button(page, /^How the race went/).click();
   await expect(page.getByText('1:40 over your target of 1:28:00.').last()).toBeVisible();
-  await expect(page.getByText('A personal best: 4:20 under your old best of 1:34:00.').last()).toBeVisible();
+  await expect(
+    page.getByText('A personal best: 4:20 under your old best of 1:34:00.').last(),
+  ).toBeVisible();
   await expect(page.getByText(/Your runs faded/)).toBeVisible();
   await expect(page.getByText(/ · last \d/)).toHaveCount(16);
 });
 
-test('a published result becomes the athlete’s own, and their forecast starts from it', async ({ page, newAccount }) => {
+test('a published result becomes the athlete’s own, and their forecast starts from it', async ({
+  page,
+  newAccount,
+}) => {
   const account = await newAccount();
   const [{ athleteId, totalSec }] = (await account.call('/search?q=ruderstrom')).results;
   await account.open(page, `/racer/${athleteId}`);
@@ -94,10 +124,15 @@ test('a published result becomes the athlete’s own, and their forecast starts 
   await button(page, 'Save result').click();
   await expect(page.getByText('Result saved')).toBeVisible();
   await page.goto('/forecast');
-  await expect(page.getByText(`Your last race, ${clockText(totalSec)}, with its splits.`)).toBeVisible();
+  await expect(
+    page.getByText(`Your last race, ${clockText(totalSec)}, with its splits.`),
+  ).toBeVisible();
 });
 
-test('a pace plan is the race’s goal, and is not dropped without a question', async ({ page, newAccount }) => {
+test('a pace plan is the race’s goal, and is not dropped without a question', async ({
+  page,
+  newAccount,
+}) => {
   await page.clock.setFixedTime(noon(START));
   const account = await newAccount({ targetRace: { date: RACE, raceCategory: 'open' } });
   await account.open(page, '/pacing');

@@ -30,6 +30,8 @@ export interface RaceCard {
 /** By the end of the sled pull, the day's form shows and most of the race can still be saved. */
 const CHECK_AT = RACE_ORDER.indexOf('sled_pull');
 const HALF_MINUTE = 30;
+/** A nearer fallback would be run at the goal's own pace. */
+const LEAST_FALLBACK_SEC = 90;
 
 function fallbackText(goal: readonly Segment[], slower: readonly Segment[]): string {
   const [goalClock = 0, slowerClock = 0] = [goal, slower].map(
@@ -61,9 +63,10 @@ export function raceCard(trainee: Trainee, division: Division, weeks: number): R
     totalSec: totalSecOf(targets),
     roxzoneSec: roxzoneSecIn(targets),
     rows,
-    fallback: isUnlikely
-      ? fallbackText(targets, targetsFor(trainee, division, raceDaySec))
-      : undefined,
+    fallback:
+      isUnlikely && raceDaySec - totalSecOf(targets) >= LEAST_FALLBACK_SEC
+        ? fallbackText(targets, targetsFor(trainee, division, raceDaySec))
+        : undefined,
   };
 }
 

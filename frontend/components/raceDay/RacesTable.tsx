@@ -24,7 +24,9 @@ export function RacesTable({ races }: { races: readonly PastRace[] }): ReactElem
       <ScrollView horizontal contentContainerClassName="grow">
         <View className="grow gap-1.5">
           <View className="flex-row">
-            <View className="w-[8.5rem] grow" />
+            <Text variant="small" className="w-[8.5rem] grow self-end">
+              Finish
+            </Text>
             {races.map((race) => (
               <Tap
                 key={race.logId ?? ''}
