@@ -33,16 +33,12 @@ function Adjustments({ over, noRace }: { over: boolean; noRace?: boolean }): Rea
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {!over && (
-        <Chip
-          icon="pause"
-          label="Time off or a trip"
-          onPress={() => router.push('/plan-time-off')}
-        />
+        <Chip icon="pause" label="Time off or trip" onPress={() => router.push('/plan-time-off')} />
       )}
       {!over && <Chip icon="calendar" label="My week" onPress={() => router.push('/my-week')} />}
       <Chip
         icon="flag"
-        label={noRace ? 'Book a race' : 'Change the race'}
+        label={noRace ? 'Book a race' : 'Race'}
         onPress={() => router.push('/plan-change')}
       />
     </View>

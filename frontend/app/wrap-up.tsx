@@ -10,6 +10,7 @@ import { BenchmarkMoves } from '@/components/plan/BenchmarkMoves';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { raceText } from '@/components/plan/planText';
 import { WeeksChart } from '@/components/plan/WeeksChart';
+import { RaceVerdicts } from '@/components/raceDay/RaceVerdicts';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -42,6 +43,7 @@ function Finished({ plan }: { plan: DerivedPlan }): ReactElement {
           <Text variant="label">{lead.caption}</Text>
         </View>
       </View>
+      {result && <RaceVerdicts logId={result.logId} />}
       {result && (
         <ListCard
           icon="podium"

@@ -137,6 +137,7 @@ export function moveWarnings(
 ): string[] {
   const after = planAfter(plan, moveSession(sessionId, day), origin);
   const movedIds = [sessionId, displacedOn(plan, day)?.id];
+  const movedDays = [day, sessionOf(plan, sessionId).scheduledDate];
   const warnings = after.sessions
     .filter(({ id }) => movedIds.includes(id))
     .flatMap((session) =>
@@ -150,7 +151,7 @@ export function moveWarnings(
               : undefined,
           ],
     );
-  const others = changedSessions(plan, after).filter(({ id }) => !movedIds.includes(id));
+  const others = changedSessions(plan, after).filter((change) => !movedDays.includes(change.day));
   return [...new Set(warnings), ...others.map(({ text }) => text)].filter(
     (warning) => warning !== undefined,
   );

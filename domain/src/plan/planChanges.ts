@@ -1,13 +1,14 @@
 import { shortDay } from '../calendar/dayLabels';
 import { earliestFirst } from '../calendar/days';
-import { type Plan, type PlanSession } from '../model/plan';
+import { sumOf } from '../model/arithmetic';
+import { type SessionKind } from '../model/vocabulary';
+import { type Plan } from '../model/plan';
 import { listOf, countOf } from '../text/words';
 import { type WorkoutBody } from '../model/workout';
 import { itemsOf, mainBlocksOf } from '../workout/items';
 import { openSessions, plannedMinOf, titleOf } from './sessionStatus';
 
 export interface SessionChange {
-  id: string;
   day: string;
   how: 'dropped' | 'added' | 'changed';
   /** A race, simulation or test, which the athlete would most want to know of. */
@@ -15,55 +16,61 @@ export interface SessionChange {
   text: string;
 }
 
-const isLandmark = ({ kind }: PlanSession): boolean =>
-  kind === 'race' || kind === 'simulation' || kind === 'benchmark';
-
-function workText(plan: Plan, session: PlanSession): string {
-  const title = titleOf(plan, session);
-  return session.kind === 'race' ? title : `${title}, ${plannedMinOf(plan, session)} min`;
+/** What a day asks of the athlete. */
+interface DayWork {
+  title: string;
+  /** Undefined for a race, whose time is the result. */
+  minutes: number | undefined;
+  exercises: string;
+  landmark: boolean;
 }
+
+const LANDMARKS: readonly SessionKind[] = ['race', 'simulation', 'benchmark'];
 
 export const exercisesIn = ({ blocks }: Pick<WorkoutBody, 'blocks'>): string =>
   itemsOf(mainBlocksOf({ blocks }))
     .map(({ exerciseId }) => exerciseId)
     .join();
 
-const exercisesOf = (plan: Plan, { workoutId }: PlanSession): string =>
-  exercisesIn(plan.workouts[workoutId] ?? { blocks: [] });
-
-const openById = (plan: Plan): Map<string, PlanSession> =>
-  new Map(openSessions(plan).map((session) => [session.id, session]));
-
-/** Every session still to do that differs between two versions of a plan, in date order. */
-export function changedSessions(before: Plan, after: Plan): SessionChange[] {
-  const [was, is] = [openById(before), openById(after)];
-  const changes: SessionChange[] = [];
-  const note = (how: SessionChange['how'], sessions: PlanSession[], text: string): void => {
-    for (const { id, scheduledDate: day } of sessions.slice(0, 1))
-      changes.push({
-        id,
-        day,
-        how,
-        landmark: sessions.some(isLandmark),
-        text: `${shortDay(day)}: ${text}.`,
-      });
+function workOn(plan: Plan, day: string): DayWork | undefined {
+  const sessions = openSessions(plan).filter(({ scheduledDate }) => scheduledDate === day);
+  if (sessions.length === 0) return undefined;
+  const minutes = sumOf(sessions.map((session) => plannedMinOf(plan, session)));
+  return {
+    title: listOf(sessions.map((session) => titleOf(plan, session))),
+    minutes: sessions.some(({ kind }) => kind === 'race') ? undefined : minutes,
+    exercises: exercisesIn({
+      blocks: sessions.flatMap(({ workoutId }) => plan.workouts[workoutId]?.blocks ?? []),
+    }),
+    landmark: sessions.some(({ kind }) => LANDMARKS.includes(kind)),
   };
-  for (const old of was.values())
-    if (!is.has(old.id)) note('dropped', [old], `${titleOf(before, old)} is dropped`);
-  for (const now of is.values()) {
-    const old = was.get(now.id);
-    const [title, work] = [titleOf(after, now), workText(after, now)];
-    if (!old) note('added', [now], `${work}, is added`);
-    else if (titleOf(before, old) !== title)
-      note('changed', [now, old], `${work}, in place of ${titleOf(before, old)}`);
-    else if (old.scheduledDate !== now.scheduledDate)
-      note('changed', [now], `${work}, moves from ${shortDay(old.scheduledDate)}`);
-    else if (workText(before, old) !== work)
-      note('changed', [now], `${work} in place of ${plannedMinOf(before, old)}`);
-    else if (exercisesOf(before, old) !== exercisesOf(after, now))
-      note('changed', [now], `${title} gets other exercises`);
-  }
-  return changes.sort((a, b) => earliestFirst(a.day, b.day));
+}
+
+function differenceOf(
+  was?: DayWork,
+  is?: DayWork,
+): Pick<SessionChange, 'how' | 'text'> | undefined {
+  if (!is) return was && { how: 'dropped', text: `${was.title} is dropped` };
+  const work = is.minutes ? `${is.title} (${is.minutes} min)` : is.title;
+  if (!was) return { how: 'added', text: `${work} is added` };
+  if (was.title !== is.title) return { how: 'changed', text: `${work} in place of ${was.title}` };
+  if (was.minutes !== is.minutes)
+    return { how: 'changed', text: `${is.title} goes from ${was.minutes} to ${is.minutes} min` };
+  const isSame = was.exercises === is.exercises;
+  return isSame ? undefined : { how: 'changed', text: `${is.title} gets other exercises` };
+}
+
+/** Each day whose training differs between two versions of a plan, in date order. */
+export function changedSessions(before: Plan, after: Plan): SessionChange[] {
+  const days = [before, after].flatMap(openSessions).map(({ scheduledDate }) => scheduledDate);
+  return [...new Set(days)].sort(earliestFirst).flatMap((day) => {
+    const [was, is] = [workOn(before, day), workOn(after, day)];
+    const difference = differenceOf(was, is);
+    const landmark = Boolean(was?.landmark || is?.landmark);
+    return difference
+      ? { ...difference, day, landmark, text: `${shortDay(day)}: ${difference.text}.` }
+      : [];
+  });
 }
 
 /** "3 sessions dropped and 2 changed." */

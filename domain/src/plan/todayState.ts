@@ -131,12 +131,12 @@ export function todayState(plan: DerivedPlan): TodayState {
 
 /** The one safe way on after missed sessions. A catch-up says it in its own card. */
 export function missedText({ day, missed, next }: TodayState): string | undefined {
-  if (missed.length === 0 || (day.kind !== 'training' && day.kind !== 'rest')) return undefined;
-  const way =
-    day.kind === 'training' || !next
-      ? 'carry on from today'
-      : `carry on with ${shortDay(next.scheduledDate)}`;
-  return `You missed ${countOf(missed.length, 'session')}. Don’t make ${missed.length > 1 ? 'them' : 'it'} up: ${way}.`;
+  const [latest] = missed;
+  if (!latest || (day.kind !== 'training' && day.kind !== 'rest')) return undefined;
+  const from = day.kind === 'rest' && next ? shortDay(next.scheduledDate) : 'today';
+  return missed.length > 1
+    ? `You missed ${missed.length} sessions. Don’t make them up: carry on from ${from}.`
+    : `You missed ${shortDay(latest.scheduledDate)}. Don’t make it up: carry on from ${from}.`;
 }
 
 /** What matters most with this many days to go, in race week. */

@@ -24,5 +24,3 @@ export function inCalendarOrder(dates: PlanDates, sessions: readonly PlanSession
       return { ...session, ...place, day };
     });
 }
-
-export { lastWeekOf } from '../program/planDates';

@@ -9,7 +9,7 @@ import { type ColorName } from '@/constants/theme';
 export const KIND_ICONS: Record<SessionKind, IconName> = {
   endurance: 'walk',
   functional: 'body',
-  run_intervals: 'speedometer',
+  run_intervals: 'flash',
   strength: 'barbell',
   sled: 'play-forward',
   station_run: 'repeat',

@@ -32,7 +32,7 @@ export function TweakBar({ tweaks, isToday }: Props): ReactElement {
           onPress={() => toggle('easier', true)}
         />
         {isToday && (
-          <Chip label="Ill" icon="medkit" onPress={() => router.push('/plan-time-off')} />
+          <Chip label="Unwell" icon="medkit" onPress={() => router.push('/plan-time-off')} />
         )}
       </Row>
       <Row label="Somewhere else">

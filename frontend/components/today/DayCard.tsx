@@ -102,12 +102,12 @@ function SessionCard({ kind, view }: { kind: string; view: SessionView }): React
         (isMainRace ? undefined : session.why) ?? RACE_NOTES[plan.enrollment.division.raceCategory]
       }
     >
-      <Button label="Enter your result" icon="trophy" onPress={() => openResult(id)} />
       <Button
         label="Race card"
-        {...SECONDARY}
+        icon="flag"
         onPress={() => router.push({ pathname: '/race-week', params: { sessionId: id } })}
       />
+      <Button label="Enter your result" {...SECONDARY} onPress={() => openResult(id)} />
     </StateCard>
   );
 }
