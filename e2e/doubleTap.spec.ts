@@ -109,7 +109,7 @@ test('Duplicate makes one copy, and each answer to a dialog acts once', async ({
   await expect.poll(() => account.stored('workout')).toHaveLength(2);
 
   await page.goto('/workout/workout');
-  for (const answer of ['Cancel', 'Delete']) {
+  for (const answer of ['Cancel', 'Delete workout']) {
     await doubleTap(button(page, 'Delete'));
     await doubleTap(dialogAction(page, answer));
   }

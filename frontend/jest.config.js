@@ -7,7 +7,9 @@ const NEEDS_BABEL = [
   '@react-navigation',
   '@gorhom',
   'nativewind',
+  'p-limit',
   'uuid',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

@@ -1,6 +1,6 @@
 // Each function here runs in the page, so it can use nothing from outside itself.
 
-/** Controls that are small, hidden or have no role, and charts with no text equivalent. */
+/** Controls that are small, hidden or have no role, and charts or drawings with no text equivalent. */
 export function controlFaults() {
   const MIN_TARGET_PX = 44;
   const LARGEST_ICON_PX = 64;
@@ -27,7 +27,7 @@ export function controlFaults() {
   for (const chart of shown('svg'))
     if (
       chart.getBoundingClientRect().width > LARGEST_ICON_PX &&
-      !/\d/.test(chart.closest('[role=img]')?.ariaLabel ?? '')
+      !/\d|^Drawing of /.test(chart.closest('[role=img]')?.ariaLabel ?? '')
     )
       report(chart, 'is a chart with no figures in its label');
   return faults;

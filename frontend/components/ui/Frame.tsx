@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAvoidsKeyboard } from '@/hooks/shell/useAvoidsKeyboard';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
 import { ToastFloor } from './ToastFloor';
 
@@ -31,7 +31,6 @@ export function useContentPadding(frame: FrameProps): ViewStyle {
 export function Frame({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
   const { dock, floating } = frame;
   const insets = useSafeAreaInsets();
-  const avoidsKeyboard = useAvoidsKeyboard();
   const tabBarRoom = useContext(TabBarRoom);
   const coveredPx = useCoveredPx(frame);
   const underDockPx = dock ? tabBarRoom : 0;
@@ -41,15 +40,13 @@ export function Frame({ children, ...frame }: FrameProps & { children: ReactNode
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: tabBarRoom ? underDockPx : insets.bottom }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={avoidsKeyboard}
-        className="w-full max-w-screen flex-1 self-center"
-      >
-        {children}
-        <ToastFloor lift={coveredPx} />
-        {dock ? <Dock>{dock}</Dock> : null}
-      </KeyboardAvoidingView>
+      <AboveKeyboard>
+        <View className="w-full max-w-screen flex-1 self-center">
+          {children}
+          <ToastFloor lift={coveredPx} />
+          {dock ? <Dock>{dock}</Dock> : null}
+        </View>
+      </AboveKeyboard>
       {floating}
     </View>
   );

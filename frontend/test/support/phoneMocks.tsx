@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('./fakeSheets'),
 }));
 jest.mock('@react-native-community/datetimepicker', () => require('./fakeDatePicker'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
