@@ -20,16 +20,16 @@ export interface Choosing {
   random: Random;
 }
 
-/** In ranks. A weight this far under the target is light; a repeat is worse than a step down in kit. */
+/** In ranks, so a repeat is worse than one step down in kit. */
 const PENALTY = {
-  light: 2.5,
+  load: 2.5,
   repeat: 1.5,
   sameMovement: 0.5,
   secondBar: 2.5,
   gentle: 1.5,
   levelBelow: 0.4,
 };
-const LIGHT_SHARE = 0.55;
+const LOAD_SHARE = { light: 0.55, heavy: 1.4 };
 /** A shorter block would be mostly sled. */
 const SLED_FROM_SEC = 14 * 60;
 /** A role whose best is one exercise alone takes the next best this often, or every workout would have it. */
@@ -132,7 +132,7 @@ function bestFor(
       const score =
         rank +
         tooEasy(exercise, role, block, settings) +
-        (share < LIGHT_SHARE ? PENALTY.light : 0) +
+        (share < LOAD_SHARE.light || share > LOAD_SHARE.heavy ? PENALTY.load : 0) +
         (others.includes(exercise) ? PENALTY.repeat : 0) +
         (others.some((other) => clashes(exercise, other)) ? PENALTY.sameMovement : 0) +
         (isBar && beside.some(({ equipment }) => equipment === 'barbell') ? PENALTY.secondBar : 0);

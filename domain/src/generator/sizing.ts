@@ -78,6 +78,9 @@ const MOST_REST_SEC = { handWeights: 120, bodyweight: 90 };
 /** From this length, two moves are too few for a conditioning block. */
 const THREE_MOVES_FROM_SEC = 10 * 60;
 
+/** In a long block, shorter runs than this are all starting and stopping. */
+const LONG_BLOCK = { fromSec: 25 * 60, leastM: 400 };
+
 const formOf = ({ items, workSec, rounds }: Block): string =>
   [items.length, items[0]?.distanceM, workSec, rounds].join();
 
@@ -97,6 +100,10 @@ function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
       : [
           items.length === 2 && blockSec(block, trainee) >= THREE_MOVES_FROM_SEC,
           format === 'amrap' && expectedRounds(block, trainee) < AMRAP_ROUNDS.good,
+          format === 'interval' &&
+            (items[0]?.distanceM ?? Infinity) < LONG_BLOCK.leastM &&
+            items.length > 1 &&
+            blockSec(block, trainee) >= LONG_BLOCK.fromSec,
           !!like && formOf(block) !== formOf(like),
         ];
   return faults.filter(Boolean).length;

@@ -1,7 +1,7 @@
 import { exerciseOf } from '../catalog/exercises';
 import { type Block, type WorkoutBody } from '../model/workout';
 import { withBookends } from '../workout/bookends';
-import { bookendSec, leanBookends, toppedUp } from '../workout/bookendTime';
+import { type BookendMin, bookendSec, leanBookends, toppedUp } from '../workout/bookendTime';
 import { estimateMin, estimateSec } from '../workout/estimate';
 import { itemsOf } from '../workout/items';
 import { standInNotices } from '../workout/notices';
@@ -17,14 +17,14 @@ export interface Idea {
 }
 
 /** Inside the promised tenth, with room for rounding to the minute. */
-const TIME_TOLERANCE = 0.07;
-/** For each this many minutes, the warm-up and cool-down may each take one that the main work left over. */
+const TIME_TOLERANCE = 0.08;
+/** For each this many minutes, the warm-up and cool-down may each give or take one, to suit the main work. */
 const SPARE_MINUTE_EACH = 30;
 
 export const mainSecOf = (durationMin: number): number =>
   durationMin * 60 - bookendSec(leanBookends(durationMin * 60));
 
-export const isOnTime = (sec: number, durationMin: number): boolean =>
+const isOnTime = (sec: number, durationMin: number): boolean =>
   Math.abs(sec / (durationMin * 60) - 1) <= TIME_TOLERANCE;
 
 /** By movement. */
@@ -70,10 +70,14 @@ export function wholeWorkout(
 ): WorkoutBody | undefined {
   const { durationMin, focus, style } = request;
   const { trainee } = setting;
-  const lean = leanBookends(durationMin * 60);
-  const extra = Math.floor(durationMin / SPARE_MINUTE_EACH);
-  const roomy = { warmUp: lean.warmUp + extra, coolDown: lean.coolDown + extra };
-  const ends = toppedUp(lean, roomy, mainSecOf(durationMin) - estimateSec(main, trainee));
+  const usual = leanBookends(durationMin * 60);
+  const give = Math.floor(durationMin / SPARE_MINUTE_EACH);
+  const moved = (by: number): BookendMin => ({
+    warmUp: usual.warmUp + by,
+    coolDown: usual.coolDown + by,
+  });
+  const spareSec = durationMin * 60 - estimateSec(main, trainee) - bookendSec(moved(-give));
+  const ends = toppedUp(moved(-give), moved(give), spareSec);
   const blocks = withBookends(main, ends, setting);
   if (!isOnTime(estimateSec(blocks, trainee), durationMin)) return undefined;
   const named = title.replace('{lead}', leadWord(main));

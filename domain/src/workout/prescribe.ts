@@ -1,5 +1,5 @@
 import { liftOf } from '../athlete/lifts';
-import { chooseLoad, chooseStationLoad, LIGHT_SHARE } from '../athlete/loads';
+import { canDo, chooseLoad, chooseStationLoad, LIGHT_SHARE } from '../athlete/loads';
 import { exerciseOf } from '../catalog/exercises';
 import { raceLoadKg } from '../catalog/raceStandards';
 import { type Exercise } from '../model/exercise';
@@ -12,6 +12,8 @@ import { repsToFailure, sidesOf, usualLoadKg } from './lifting';
 import { isWithinReach, type Setting } from './setting';
 import { withPace } from './targets';
 
+/** A set with a heavy weight keeps at least this share of its reps. */
+const LEAST_REPS_SHARE = 0.7;
 const LIGHT_NOTE = 'Your weight is light for this, so take 3 s to lower it.';
 
 /** However strong the athlete, a weight moved when out of breath is at most this much over its base. */
@@ -36,8 +38,10 @@ export function idealItem(spec: ItemSpec, format: Format, setting: Setting): Ite
   const { baseLoadShare = 1, oneRepMaxShare, raceLoadShare = 1, runWalk: _runWalk, ...rest } = spec;
   const item: Item = rest;
   const exercise = exerciseOf(spec.exerciseId);
+  // A sled that is not there has no lane to round to, and its stand-in should take only the time that was meant.
   for (const measure of ['distanceM', 'durationSec'] as const)
-    if (item[measure]) item[measure] = roundDose(exercise, measure, item[measure], trainee);
+    if (item[measure] && (exercise.equipment !== 'sled' || canDo(exercise, setting.kit)))
+      item[measure] = roundDose(exercise, measure, item[measure], trainee);
   const raceKg = stationRaceKg(exercise, division);
   if (raceKg) return Object.assign(item, { raceLoadShare, loadKg: raceKg * raceLoadShare });
   const loadKg = oneRepMaxShare
@@ -79,7 +83,10 @@ export function prescribe(ideal: Item, format: Format, setting: Setting): Item |
   const { loadKg, repsFactor } = choice;
   const item = { ...paced, loadKg };
   if (raceKg) item.raceLoadShare = Math.round((loadKg / raceKg) * 100) / 100;
-  if (repsFactor < 1) return item.durationSec ? item : scaleDose(item, repsFactor, trainee);
+  if (repsFactor < 1)
+    return item.durationSec
+      ? item
+      : scaleDose(item, Math.max(repsFactor, LEAST_REPS_SHARE), trainee);
   // A station's stand-in is already sized to the station's time, which a slower tempo would stretch.
   const isLift = format === 'straight' && !!item.reps && !raceKg && !item.standsInFor;
   return isLift && exercise.uses.includes('lift')

@@ -63,6 +63,15 @@ export const ENDURANCE: readonly Design[] = ([
     }],
   },
   {
+    title: '{lead} power intervals', minutes: [10, 25], turns: 1, hard: true, partner: true,
+    purpose: 'Short, strong efforts on a machine, for power that lasts.',
+    blocks: [{
+      format: 'interval', zone: 'interval', count: [4, 10], moves: [piece('machine')],
+      variants: [{ workSec: 30, restSec: 30 }, { workSec: 40, restSec: 20 }, { workSec: 60, restSec: 30 }],
+      note: 'Hold the same output on every one.',
+    }],
+  },
+  {
     title: 'Long machine intervals', minutes: [15, 90], turns: 1,
     purpose: 'Builds your engine with no impact on the legs.',
     blocks: [{
