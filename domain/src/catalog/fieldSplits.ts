@@ -28,8 +28,11 @@ export type RaceParts = Record<TimedPart, number>;
 
 export const RACE_RUNS = STATION_IDS.length;
 
-export const partsOf = (secOf: (part: TimedPart) => number): RaceParts =>
-  Object.fromEntries(TIMED_PARTS.map((part) => [part, secOf(part)])) as RaceParts;
+export function partsOf(secOf: (part: TimedPart) => number): RaceParts {
+  const parts: Partial<RaceParts> = {};
+  for (const part of TIMED_PARTS) parts[part] = secOf(part);
+  return parts as RaceParts;
+}
 
 export const finishOf = (parts: RaceParts): number => sumOf(Object.values(parts));
 
@@ -46,31 +49,33 @@ function tablesFor(raceCategory: RaceCategory, sex: TeamSex): (readonly FinishBa
   return { women: [women], men: [men], mixed: [women, men] }[sex];
 }
 
-/** A band's parts miss its total by up to 5%, so they are shares of their own sum. */
-function sharesOf(band: FinishBand): number[] {
-  const parts = band.slice(1);
-  const total = sumOf(parts);
-  return parts.map((sec) => sec / total);
+/** The parts of a band, which miss its total by up to 5%, as shares of their own sum. */
+function sharesOf(band: FinishBand): RaceParts {
+  const run = sumOf(band.slice(1, 1 + RACE_RUNS));
+  const secOf = (part: TimedPart): number => band[RACE_RUNS + TIMED_PARTS.indexOf(part)] ?? 0;
+  return scaledTo(
+    partsOf((part) => (part === 'run' ? run : secOf(part))),
+    1,
+  );
 }
 
 /** Between two bands the shares are interpolated; beyond the table, the end band's hold. */
-function sharesAt(table: readonly FinishBand[], finishSec: number): number[] {
+function sharesAt(table: readonly FinishBand[], finishSec: number): RaceParts {
   const bandSec = (band: FinishBand): number => band[0] ?? 0;
   const slower = table.find((band) => bandSec(band) >= finishSec) ?? table.at(-1) ?? [];
   const faster = table[table.indexOf(slower) - 1];
   if (!faster || finishSec >= bandSec(slower)) return sharesOf(slower);
   const step = (finishSec - bandSec(faster)) / (bandSec(slower) - bandSec(faster));
-  const slowerShares = sharesOf(slower);
-  return sharesOf(faster).map((share, part) => share + step * ((slowerShares[part] ?? 0) - share));
+  const [from, to] = [sharesOf(faster), sharesOf(slower)];
+  return partsOf((part) => from[part] + step * (to[part] - from[part]));
 }
 
 /** How the field spends a race of this finish time, in unrounded seconds that sum to it. */
 export function fieldParts({ raceCategory, sex }: RaceField, finishSec: number): RaceParts {
   const tables = tablesFor(raceCategory, sex).map((table) => sharesAt(table, finishSec));
-  const secIn = (from: number, count = 1): number =>
-    (finishSec * sumOf(tables.flatMap((row) => row.slice(from, from + count)))) / tables.length;
-  return partsOf((part) =>
-    part === 'run' ? secIn(0, RACE_RUNS) : secIn(RACE_RUNS + TIMED_PARTS.indexOf(part) - 1),
+  return scaledTo(
+    partsOf((part) => sumOf(tables.map((shares) => shares[part]))),
+    finishSec,
   );
 }
 

@@ -16,6 +16,7 @@ import {
 import { openDivision, raceLoadKg, STATION_STANDARDS } from '../catalog/raceStandards';
 import { clamp } from '../model/arithmetic';
 import { type Division } from '../model/plan';
+import { type Partner } from '../model/profile';
 import { STATION_IDS, type StationId } from '../model/vocabulary';
 
 /** Relay athletes come to each leg fresh. */
@@ -33,11 +34,15 @@ function openParts(trainee: Trainee): RaceParts {
   return partsOf((part) => work[part] ?? roxzone);
 }
 
+const partners = new WeakMap<Partner, Trainee>();
+
 /** The doubles partner, as far as they are known. */
 export function partnerOf({ partner, units }: Trainee, division: Division): Trainee | undefined {
   if (division.raceCategory !== 'doubles' || !partner) return undefined;
   // With no logs, the day changes nothing.
-  return traineeOf({ ...partner, units }, [], '2000-01-01');
+  const known = partners.get(partner) ?? traineeOf({ ...partner, units }, [], '2000-01-01');
+  partners.set(partner, known);
+  return known;
 }
 
 /** This athlete's share of a station: in doubles their own choice, or else by who is better at it. */
@@ -62,8 +67,7 @@ function partsIn(field: RaceField, trainee: Trainee): RaceParts {
   return partsOf((part) => (parts[part] * shaped[part]) / raced[part]);
 }
 
-/** The race that this athlete, or their team, would run today. */
-export function partsToday(trainee: Trainee, division: Division): RaceParts {
+function teamParts(trainee: Trainee, division: Division): RaceParts {
   if (division.raceCategory === 'relay') {
     const solo = partsIn(openDivision(trainee.sex), trainee);
     return scaledTo(solo, finishOf(solo) * RELAY_OVER_SOLO);
@@ -81,4 +85,14 @@ export function partsToday(trainee: Trainee, division: Division): RaceParts {
     const share = ownShareOf(part, trainee, division);
     return share * own[part] + (1 - share) * other[part];
   });
+}
+
+// A plan asks for it at every station of every session.
+let latest: { trainee: Trainee; division: Division; parts: RaceParts } | undefined;
+
+/** The race that this athlete, or their team, would run today. */
+export function partsToday(trainee: Trainee, division: Division): RaceParts {
+  if (latest?.trainee !== trainee || latest.division !== division)
+    latest = { trainee, division, parts: teamParts(trainee, division) };
+  return latest.parts;
 }

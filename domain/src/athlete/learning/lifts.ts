@@ -10,6 +10,8 @@ export interface LearnedLift {
   oneRepMaxKg: number;
   /** The athlete said or showed it. Lifting what was planned, with no word on effort, shows nothing. */
   known: boolean;
+  /** Every outing so far left plenty, so the limit is still to be found. */
+  unbounded?: boolean;
   last?: LiftOuting & { day: string; note?: string };
   /** What an outing far from the estimate pointed to, until the next confirms or forgets it. */
   doubtedKg?: number;
@@ -22,7 +24,9 @@ const AFTER_MISS = 0.96;
 const STEP_BACK = 0.92;
 /** From this many reps left, people only know that there were plenty. */
 const PLENTY_LEFT = 4;
-const RISE_WITH_PLENTY = 1.05;
+const RISE_WITH_PLENTY = 1.03;
+/** People misjudge their reps left by about one, which is this much of a 1RM. */
+const MISJUDGED = 1.03;
 /** A set with fewer reps left than this was too near the limit. */
 const FEWEST_LEFT = 2;
 /** Assumed of a set in the athlete's own workout when they did not say. */
@@ -43,9 +47,22 @@ function chosenWeightKg(nowKg: number, outing: LiftOuting): number | undefined {
   return mostKg < plannedLoadKg && !wasEasy ? (nowKg * mostKg) / plannedLoadKg : undefined;
 }
 
+/** Plenty left is only a floor. A guess climbs quickly until a set gets hard. */
+function withPlentyKg({ oneRepMaxKg, known, unbounded }: LearnedLift, floorKg: number): number {
+  const wasMeantToBeEasy = floorKg * MISJUDGED < oneRepMaxKg;
+  if (wasMeantToBeEasy) return oneRepMaxKg;
+  if (!known || unbounded) return Math.max(floorKg, oneRepMaxKg * MOST_RISE);
+  return Math.max(oneRepMaxKg, floorKg > oneRepMaxKg ? floorKg * RISE_WITH_PLENTY : 0);
+}
+
+/** A guess has no weight against the athlete's word. A known lift does not fall for a set that was made with reps left. */
+function judgedKg({ oneRepMaxKg, known, unbounded }: LearnedLift, setKg: number): number {
+  return known && !unbounded ? Math.max(oneRepMaxKg, setKg) : setKg;
+}
+
 /** The 1RM that an outing points to, or undefined when it only agrees with the estimate. */
 function shownKg(lift: LearnedLift, outing: LiftOuting): number | undefined {
-  const { oneRepMaxKg: nowKg, known, last } = lift;
+  const { oneRepMaxKg: nowKg, last } = lift;
   const { loadKg, repsLeft, missedReps, plannedLoadKg } = outing;
   const reps = repsPerSide(exerciseOf(outing.exerciseId), outing.reps);
   if (missedReps > 0) {
@@ -59,19 +76,18 @@ function shownKg(lift: LearnedLift, outing: LiftOuting): number | undefined {
   if (repsLeft !== undefined && repsLeft < FEWEST_LEFT) return setKg;
   if (chosenKg !== undefined) return Math.max(chosenKg, setKg);
   if (repsLeft === undefined) return !plannedLoadKg && setKg > nowKg ? setKg : undefined;
-  const leastKg = repsLeft >= PLENTY_LEFT && setKg * RISE_WITH_PLENTY > nowKg ? setKg : 0;
-  const raisedKg = Math.max(setKg, leastKg * RISE_WITH_PLENTY, nowKg);
-  // A guess has no weight against the athlete's own word. A known lift rises in steps.
-  if (!known && repsLeft === FEWEST_LEFT) return setKg;
+  const raisedKg = repsLeft >= PLENTY_LEFT ? withPlentyKg(lift, setKg) : judgedKg(lift, setKg);
   return plannedLoadKg ? Math.min(raisedKg, nowKg * MOST_RISE) : raisedKg;
 }
 
 function afterOuting(lift: LearnedLift, outing: LiftOuting): LearnedLift {
   const { oneRepMaxKg: nowKg, known, doubtedKg } = lift;
   const seenKg = shownKg(lift, outing);
-  if (seenKg === undefined) return { oneRepMaxKg: nowKg, known };
+  if (seenKg === undefined) return { ...lift, doubtedKg: undefined };
+  const unbounded = (!known || lift.unbounded) && (outing.repsLeft ?? 0) >= PLENTY_LEFT;
   const far = known || outing.sets < 2 ? FAR.known : FAR.guessed;
-  if (seenKg < nowKg * far && seenKg > nowKg / far) return { oneRepMaxKg: seenKg, known: true };
+  if (seenKg < nowKg * far && seenKg > nowKg / far)
+    return { oneRepMaxKg: seenKg, known: true, unbounded };
   if (doubtedKg !== undefined && doubtedKg > nowKg === seenKg > nowKg) {
     const nearerKg = seenKg > nowKg ? Math.min(seenKg, doubtedKg) : Math.max(seenKg, doubtedKg);
     return { oneRepMaxKg: nearerKg, known: true };

@@ -81,11 +81,10 @@ function sightingsIn(log: LogSummary, answers: Answers): Sighting[] {
 const mostMove = (weight: number): number => (weight < 0.5 ? 1.1 : Infinity);
 
 /** A station that was never timed: halfway between the athlete's level and those who run as they do. */
-function untestedSec(part: RacePart, answers: Answers, lapSec: number): number {
-  const run = RACE_RUNS * lapSec;
-  if (part === 'run') return run;
+function untestedSec(part: RacePart, answers: Answers, peers: RaceParts): number {
+  if (part === 'run') return peers.run;
   const levelSec = usualStationSec(part, answers) * STATION_STANDARDS[part].amount;
-  return Math.sqrt(levelSec * fieldPartsLike(openDivision(answers.sex), { run })[part]);
+  return Math.sqrt(levelSec * peers[part]);
 }
 
 export function learnRaceForm(
@@ -107,6 +106,7 @@ export function learnRaceForm(
     lapSecOf(speeds.filter((speed) => speed.source !== 'logs' || speed.day <= day).at(-1));
 
   let lapSec = lapSecOn(since);
+  const peers = (): RaceParts => fieldPartsLike(open, { run: RACE_RUNS * lapSec });
   const followSpeed = (nextSec: number): void => {
     if (form.parts.run) form.parts.run *= nextSec / lapSec;
     lapSec = nextSec;
@@ -117,7 +117,7 @@ export function learnRaceForm(
     if (sightings.length === 0) continue;
     followSpeed(lapSecOn(log.localDate));
     for (const { part, sec, weight } of sightings) {
-      const nowSec = form.parts[part] ?? untestedSec(part, answers, lapSec);
+      const nowSec = form.parts[part] ?? untestedSec(part, answers, peers());
       const most = mostMove(weight);
       form.parts[part] = clamp(nowSec + weight * (sec - nowSec), nowSec / most, nowSec * most);
     }
@@ -126,7 +126,8 @@ export function learnRaceForm(
     else form.testedOn = log.localDate;
   }
   followSpeed(lapSecOf(speeds.at(-1)));
-  if (speeds.length > 0)
-    for (const station of STATION_IDS) form.parts[station] ??= untestedSec(station, answers, lapSec);
+  if (speeds.length === 0) return form;
+  const runners = peers();
+  for (const station of STATION_IDS) form.parts[station] ??= untestedSec(station, answers, runners);
   return form;
 }
