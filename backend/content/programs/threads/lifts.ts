@@ -3,36 +3,36 @@ import { type Level } from '@hyrox/domain/model/vocabulary';
 
 /**
  * Reps, and percent of the one-rep maximum. Each line is a wave of loading weeks, and a lighter week
- * follows it. A plan ends on the last line, so a longer plan starts on an earlier one.
+ * follows it. By Epley's formula a wave goes from about four reps left to under two. A plan ends on the last line, so a longer plan starts on an earlier one.
  */
 // prettier-ignore
 const WAVES: Record<Level, [reps: number, ...percents: number[]][]> = {
   beginner: [
-    [12, 62, 64.5, 67],
-    [10, 66, 68.5, 71],
-    [ 8, 70, 72.5, 75],
-    [12, 63, 65.5, 68],
-    [10, 67, 69.5, 72],
+    [12, 64, 66.5, 69],
+    [10, 68, 70.5, 72.5],
+    [ 8, 71, 73.5, 76],
+    [12, 64, 66.5, 69],
+    [10, 68, 70.5, 72.5],
     [ 8, 71, 73.5, 76],
     [ 6, 77, 79.5],
   ],
   intermediate: [
-    [10, 66, 68.5, 71],
-    [ 8, 70, 72.5, 75],
-    [ 6, 75, 77.5, 80],
-    [10, 67, 69.5, 72],
+    [10, 68, 70.5, 72.5],
     [ 8, 71, 73.5, 76],
-    [ 6, 76, 78.5, 81],
-    [ 4, 82, 85],
+    [ 6, 75, 77.5, 80],
+    [10, 68, 70.5, 72.5],
+    [ 8, 71, 73.5, 76],
+    [ 6, 75, 77.5, 80],
+    [ 4, 81.5, 84],
   ],
   advanced: [
-    [10, 66, 68.5, 71],
-    [ 8, 70, 72.5, 75],
-    [ 5, 77, 79.5, 82],
-    [10, 67, 69.5, 72],
+    [10, 68, 70.5, 72.5],
     [ 8, 71, 73.5, 76],
-    [ 5, 77, 80, 83],
-    [ 4, 82, 85],
+    [ 5, 77, 79.5, 82],
+    [10, 68, 70.5, 72.5],
+    [ 8, 71, 73.5, 76],
+    [ 5, 77, 79.5, 82],
+    [ 4, 81.5, 84],
   ],
 };
 

@@ -2,8 +2,9 @@ import { runningOf } from '../../athlete/running';
 import { exerciseOf } from '../../catalog/exercises';
 import { type Pattern } from '../../model/vocabulary';
 import { type Item } from '../../model/workout';
+import { LIGHTER_WEEK } from '../coachingLimits';
 import { isStation } from '../notation';
-import { isRun, type Judged, labelOf, partOf, percent, type Rule } from './planView';
+import { isRun, type Judged, labelOf, partOf, percent, type PlanView, type Rule, totalMin } from './planView';
 
 // The rules on the threads: what comes back every week, with a little more.
 
@@ -28,20 +29,22 @@ function outingsOf(training: readonly Judged[], patterns: readonly Pattern[]): O
   );
 }
 
-/** Each outing is set against the last of the same exercise and effort. */
-function stepUpShare(outings: readonly Outing[]): number {
+/** Each outing is set against the last of the same exercise and effort. A lighter week is meant to step down. */
+function stepUpShare(outings: readonly Outing[], weeks: PlanView['weeks']): number {
   const steps = outings.flatMap((outing, index) => {
     const last = outings
       .slice(0, index)
       .filter(({ exerciseId, hard }) => exerciseId === outing.exerciseId && hard === outing.hard)
       .at(-1);
-    if (!last) return [];
+    const [before = [], own = []] = weeks.slice(outing.week - 2);
+    if (!last || totalMin(own) <= LIGHTER_WEEK.most * totalMin(before)) return [];
     return (outing.loadKg ?? 0) > (last.loadKg ?? 0) || outing.totalReps > last.totalReps;
   });
-  return steps.length < 3 ? 1 : steps.filter(Boolean).length / steps.length;
+  return steps.length < ANCHOR.weeksOf ? 1 : steps.filter(Boolean).length / steps.length;
 }
 
-const anchorLifts: Rule = ({ training, tuneUps }) => {
+const anchorLifts: Rule = (plan) => {
+ const { training, tuneUps } = plan;
   const lastWeek = Math.max(
     0,
     ...training.map(({ week, phase }) => (phase === 'taper' ? 0 : week)),
@@ -59,7 +62,7 @@ const anchorLifts: Rule = ({ training, tuneUps }) => {
         [...weeks].filter((week) => week >= first && week < first + ANCHOR.weeksOf).length <
         ANCHOR.leastWeeks,
     );
-    const share = stepUpShare(outings);
+    const share = stepUpShare(outings, plan.weeks);
     return [
       !!thin &&
         `The ${name} comes in fewer than ${ANCHOR.leastWeeks} of the ${ANCHOR.weeksOf} weeks from week ${thin}.`,

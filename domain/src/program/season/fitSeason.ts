@@ -23,7 +23,7 @@ export interface Fitted {
 }
 
 /** A session that its week leaves less than this for is better as a rest day. */
-const LEAST_SESSION_MIN = 8;
+const LEAST_SESSION_MIN = 15;
 
 /** With no run in the last 30 days to go by, a runner starts again from this at most. */
 const RESTART_RUN_MIN = 30;
@@ -161,7 +161,7 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
     const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));
     if (budgetMin >= wishMin) return wishes.get(booking);
-    return budgetMin < LEAST_SESSION_MIN ? undefined : fit(booking, slot, budgetMin);
+    return budgetMin < Math.min(LEAST_SESSION_MIN, day.minutes / 2) ? undefined : fit(booking, slot, budgetMin);
   }
 
   for (const booking of bookings) {

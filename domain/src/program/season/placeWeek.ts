@@ -5,15 +5,17 @@ import { TAPER } from '../coachingLimits';
 import { type Day, type Effort, EFFORTS } from './calendar';
 import { type Slot } from './course';
 
-/** What each shortcoming of a day costs. Any one outweighs all those below it. */
+/** What each shortcoming of a day costs. The order matters more than the figures. */
 const COST = {
-  awayFromPinnedDay: 2e7,
-  pinnedLongRunLost: 1e7,
+  awayFromPinnedDay: 1e7,
   keySessionLost: 1e6,
+  pinnedLongRunLost: 5e5,
   standIn: 1e4,
   /** For each minute that a long run would lose. */
   longRunMinute: 50,
   longRunLost: 9000,
+  /** Race week's days hold only a small version of the run into stations. */
+  sharpener: 2000,
   moderate: 600,
   sessionLost: 500,
   minute: 5,
@@ -58,7 +60,7 @@ function dayCost(slot: Slot, day: Day, { days, longRunDay }: WeekRoom): number {
   const isSharpener = slot.hasStations && day.daysOut <= TAPER.days;
   // Lifting early in the week leaves the legs time to recover for the weekend.
   const late = slot.tiresLegs && slot.keyMin ? day.weekday : 0;
-  return lostMin * COST.minute + (isSharpener ? Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late);
+  return lostMin * COST.minute + (isSharpener ? COST.sharpener + Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late);
 }
 
 function lostCostOf({ keyMin, isLongRun }: Slot, { longRunDay }: WeekRoom): number {

@@ -72,22 +72,15 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
 /** Nowhere to run is worse than any other missing kit. */
 export const RUN_NEEDS = ['run', 'run', 'run', 'run'];
 
-const PICK_UPS = { rounds: 4, distanceM: 200, restSec: 60 };
+const PICK_UP_M = 200;
 const PICK_UPS_MIN = 9;
 const RACE_WEEK_RUN_MIN = 35;
 const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 
-export const pickUps = (): BlockSpec =>
-  intervals(
-    'Race-pace pick-ups',
-    {
-      rounds: PICK_UPS.rounds,
-      restSec: PICK_UPS.restSec,
-      minRounds: 2,
-      note: 'Race pace and no faster. Walk between.',
-    },
-    [run(PICK_UPS.distanceM, 'race')],
-  );
+export const pickUps = (rounds: number): BlockSpec =>
+  intervals('Race-pace pick-ups', { rounds, restSec: 60, minRounds: 2, note: 'Race pace and no faster. Walk between.' }, [
+    run(PICK_UP_M, 'race'),
+  ]);
 
 function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
   const easyMin = clamp(maxMin - PICK_UPS_MIN - 7, 5, RACE_WEEK_RUN_MIN);
@@ -97,7 +90,7 @@ function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
     title: 'Easy run with pick-ups',
     purpose: 'A little race pace keeps you sharp while the volume drops.',
     kind: 'run_intervals',
-    blocks: [easyBlock(easy, Math.min(easy.runMin, easyMin), 'Easy run'), pickUps()],
+    blocks: [easyBlock(easy, Math.min(easy.runMin, easyMin), 'Easy run'), pickUps(4)],
   };
 }
 

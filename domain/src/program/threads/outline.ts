@@ -66,7 +66,7 @@ function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): numb
 /** Week 1, then the least busy week in each stretch, for as long as the race is more than a stretch away. */
 function benchmarkWeeks(count: number, busynessOf: (week: number) => number): number[] {
   const weeks = [1];
-  for (let last = 1; count - last > MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
+  for (let last = 1; count - last >= MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
     [last = count] = BENCHMARK_GAPS.map((gap) => last + gap).sort(
       (a, b) => busynessOf(a) - busynessOf(b),
     );
@@ -91,12 +91,11 @@ export function outlineOf(
   const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
   const tested = benchmarkWeeks(count, (week) => {
-    const nearsRace = daysOfWeek(days, week).some(({ daysOut }) => daysOut <= TAPER.days);
-    return (
-      4 * Number(nearsRace) +
-      2 * Number(rehearsalWeeks.includes(week)) +
-      Number(lighterWeeks.includes(week))
-    );
+    const ordinaryDays = daysOfWeek(days, week).filter(({ trains, daysOut }) => trains && daysOut > TAPER.days);
+    if (week === count || ordinaryDays.length < 2) return 4;
+    if (rehearsalWeeks.includes(week)) return 3;
+    // The easy days after the biggest simulation leave no room for a third hard session.
+    return lighterWeeks.includes(week) ? 2 : Number(week === peakWeek + 1);
   });
 
   function phaseOf(week: number): Phase {

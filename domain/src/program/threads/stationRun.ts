@@ -4,7 +4,7 @@ import { raceLoadKg } from '../../catalog/raceStandards';
 import { type StationRunStep } from '../../model/threads';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
-import { stationPlan } from '../../race/stationPlan';
+
 import { blockSec, BLOCK_CHANGE_SEC } from '../../workout/estimate';
 import { TAPER } from '../coachingLimits';
 import { racePaceIn } from '../fitSession';
@@ -14,7 +14,7 @@ import { type Occasion, type Slot } from '../season/course';
 import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
 import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
-import { anchorBlocks } from './strength';
+import { anchorBlocks, ROOMY_FROM_MIN } from './strength';
 import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
 
 const LEAST_RUN_M = 400;
@@ -24,7 +24,7 @@ const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
 /** The runs take at most this share of the week's kilometres. */
 const MOST_OF_WEEK = 0.4;
 /** More race-pace running than this makes a day hard. */
-const MODERATE_RUNNING = { sec: 14 * 60, metres: 2400 };
+const MODERATE_RUNNING = { sec: 14 * 60, metres: 2000 };
 /** A station with its own thread comes every week, at this many times the work. */
 const FOCUS_WORK = 1.5;
 /** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
@@ -33,7 +33,7 @@ const TEAM_WORK = 1.5;
 const STAND_IN_ALLOWANCE = 1.05;
 /** A lift's ramp sets. */
 const RAMP_SEC = 3 * 60;
-const PICK_UPS_FROM_MIN = 40;
+
 /** A sled goes out and back, however little is asked. */
 const LEAST_SLED_M = 25;
 
@@ -96,10 +96,9 @@ function itemsFor(
   step: StationRunStep,
   stations: readonly StationId[],
   week: ThreadWeek,
-  rehearses: boolean,
 ): ItemSpec[] {
   const { runs, runM, stationShare, raceLoadShare, restSec } = step;
-  const { division, trainee } = week.plan;
+  const { division } = week.plan;
   const count = Math.max(runs, stations.length);
   const crowding = Math.min(1, (runs + 1) / count);
   const work = Array.from({ length: count }, (_, index) => {
@@ -107,10 +106,7 @@ function itemsFor(
     const focus = week.focusStations.includes(id) ? FOCUS_WORK : 1;
     const share =
       stationShare * crowding * focus * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
-    const item = raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
-    return rehearses
-      ? { ...item, note: `On race day: ${stationPlan(id, trainee, division).text}` }
-      : item;
+    return raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
   });
   return Array.from({ length: runs }, (_, index) => [
     run(runM, 'race'),
@@ -151,7 +147,8 @@ function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occa
   if (day.daysOut <= TAPER.days) return [];
   if (extras.test) return [stationTest(runsFast, day.minutes)];
   if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
-  return extras.pickUps && runsFast && maxMin >= PICK_UPS_FROM_MIN ? [pickUps()] : [];
+  const rounds = runsFast && maxMin >= ROOMY_FROM_MIN ? 4 : 2;
+  return extras.pickUps && week.boutMin === undefined ? [pickUps(rounds)] : [];
 }
 
 function stationRunSpec(
@@ -177,22 +174,18 @@ function stationRunSpec(
   const step = largestThat(
     (each) =>
       (effort === 'hard' || each.runs * each.runM <= moderateM) &&
-      roughSec(forTime('', {}, itemsFor(each, stations, week, false)), week) <= roomSec,
+      roughSec(forTime('', {}, itemsFor(each, stations, week)), week) <= roomSec,
     isRaceWeek
       ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) }
       : wished,
   );
-  const rehearses = week.phase === 'specific' || week.phase === 'taper';
+
   const note =
     (isRaceWeek
       ? 'Race pace and no faster, even if you feel wonderful.'
       : 'Jog straight out of each station, and be back at race pace within 200 m.') +
     turnsNote(week.plan.division);
-  const block = forTime(
-    'Run into stations',
-    { rounds: 1, note },
-    itemsFor(step, stations, week, rehearses),
-  );
+  const block = forTime('Run into stations', { rounds: 1, note }, itemsFor(step, stations, week));
   const blocks = [...before, block, ...usualKilometres(isRaceWeek ? 0 : extras.spareMin)];
   if (tests)
     return {

@@ -23,7 +23,7 @@ const setsOf = (sets: number, week: ThreadWeek): number =>
 const REST_SEC = { lift: 120, sled: 90 };
 
 /** With less time than this, the lifts come first and the rest only as time allows. */
-const ROOMY_FROM_MIN = 45;
+export const ROOMY_FROM_MIN = 45;
 
 function anchorBlock(
   title: string,
@@ -115,7 +115,7 @@ function strengthSpec(
       ...heading,
       ...STATION_TEST,
       title: 'Test, then squat and deadlift',
-      blocks: [stationTest(false, day.minutes), ...lifts, ...runWalk],
+      blocks: [stationTest(false, day.minutes), ...lifts, ...runWalk, circuitBlock(week, FINISHER_MIN)],
     };
   if (week.lighter)
     return {
@@ -127,7 +127,8 @@ function strengthSpec(
         ...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]),
         ...runWalk,
         ...weakSpots.map(optional),
-        accessory,
+ ...(extras.stations ? [optional(circuitBlock(week, FINISHER_MIN))] : []),
+ accessory,
       ],
     };
   const isTaper = week.phase === 'taper';
