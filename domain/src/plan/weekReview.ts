@@ -21,10 +21,10 @@ export interface WeekReview {
   reasons: string[];
 }
 
-/** "Back squat: up 2.5 kg: you had 3 reps left", for each target that the logs have moved. */
+/** "Back squat · Up 2.5 kg: you had 3 reps left", for each target that the logs have moved. */
 export function reasonsIn(workout: Pick<WorkoutBody, 'blocks'>): string[] {
   const lines = itemsOf(mainBlocksOf(workout)).flatMap(({ exerciseId, reason }) =>
-    reason ? `${exerciseOf(exerciseId).name}, ${reason}` : [],
+    reason ? `${exerciseOf(exerciseId).name} · ${reason}` : [],
   );
   return [...new Set(lines)];
 }
