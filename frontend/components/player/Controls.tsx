@@ -65,7 +65,7 @@ export function Controls({ step, position, lift, onPress, onEnd }: Props): React
           onPress={() => onPress('undo')}
         >
           <Icon name="arrow-undo" size={22} color="ink" />
-          <Text variant="tab" className="text-[12px]">
+          <Text variant="tab" className="!text-[12px]">
             Undo
           </Text>
         </Key>
@@ -80,7 +80,7 @@ export function Controls({ step, position, lift, onPress, onEnd }: Props): React
           <Text variant="title" tone={TONE_ON[face]}>
             {label}
           </Text>
-          <Text variant="tab" tone={TONE_ON[face]} className="text-[12px]">
+          <Text variant="tab" tone={TONE_ON[face]} className="!text-[12px]">
             {lift
               ? `Set ${lift.set.round} of ${lift.block.rounds ?? 1}`
               : lapHint(step, isStarting)}

@@ -22,12 +22,10 @@ export function ResumeBar(): ReactElement | null {
       className="mx-4 mt-2 flex-row items-center"
     >
       <View className="flex-1">
-        <Text variant="tag" tone="accent" oneLine>
+        <Text variant="tag" tone="accent">
           {STATUS_WORDS[live.status]}
         </Text>
-        <Text variant="smallStrong" oneLine>
-          {live.title}
-        </Text>
+        <Text variant="smallStrong">{live.title}</Text>
       </View>
       <LiveClock name="totalSec" label="Total time" />
       <Icon name="chevron-up" color="accent" />

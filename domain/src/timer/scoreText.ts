@@ -1,1 +1,0 @@
-export { scoreText } from '../log/scoreText';
