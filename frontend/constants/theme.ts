@@ -65,9 +65,6 @@ export function colorVariables(theme: ThemeName): Record<`--${string}`, string> 
   );
 }
 
-/** @deprecated The dark theme only. Use `useColors`. */
-export const COLORS = DARK;
-
 export const FONTS = {
   regular: 'Archivo_400Regular',
   bold: 'Archivo_700Bold',

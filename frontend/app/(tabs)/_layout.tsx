@@ -21,9 +21,14 @@ export default function TabsLayout(): ReactElement {
             <View
               role="navigation"
               pointerEvents="box-none"
-              className="absolute w-full max-w-screen self-center"
-              style={{ bottom: gapPx }}
+              className="absolute bottom-0 w-full max-w-screen self-center"
+              style={{ paddingBottom: gapPx }}
             >
+              {/* Content scrolls in behind the bar, and does not come out again in the gap below it. */}
+              <View
+                className="absolute inset-x-0 bottom-0 bg-page"
+                style={{ height: gapPx + TAB_BAR_PX / 2 }}
+              />
               <View onLayout={({ nativeEvent }) => setResumeBarPx(nativeEvent.layout.height)}>
                 {/* Today has a card of its own for it. */}
                 {current !== 'index' && <ResumeBar />}

@@ -21,8 +21,6 @@ export type Surface = keyof typeof SURFACES;
 type Props = {
   children: ReactNode;
   surface?: Surface;
-  /** @deprecated Use `surface="now"`, or nothing. */
-  stripe?: boolean;
   /** Less padding, for rows. */
   dense?: boolean;
   className?: string;
@@ -31,13 +29,12 @@ type Props = {
 export function Card({
   children,
   surface = 'card',
-  stripe = false,
   dense = false,
   className = '',
   onPress,
   label,
 }: Props): ReactElement {
-  const classes = `gap-3 ${dense ? 'px-3.5 py-2.5' : 'p-4'} ${SURFACES[stripe && surface !== 'done' ? 'now' : surface]} ${className}`;
+  const classes = `gap-3 ${dense ? 'px-3.5 py-2.5' : 'p-4'} ${SURFACES[surface]} ${className}`;
   if (!onPress) return <View className={classes}>{children}</View>;
   return (
     <Tap

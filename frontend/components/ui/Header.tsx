@@ -24,7 +24,7 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
   return (
     <View className="px-1 pb-1">
       <View
-        className={`-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between ${back ? '' : '-mb-2'}`}
+        className={`-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between ${back ? '' : '-mb-1'}`}
       >
         {back ? (
           <IconButton

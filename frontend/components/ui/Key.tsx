@@ -7,7 +7,7 @@ import { type Tone } from './Text';
 const FACES = {
   lime: 'bg-lime border-lime-rim border-b-lime-lip',
   raised: 'bg-raised border-rim',
-  tint: 'bg-accent-dim border-accent',
+  tint: 'bg-accent-dim border-lime-lip',
   warning: 'bg-warning-dim border-warning-rim',
 } as const;
 

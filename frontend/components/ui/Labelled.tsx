@@ -18,7 +18,7 @@ export function Labelled({
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View className={`max-w-full gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (

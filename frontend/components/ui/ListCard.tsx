@@ -40,19 +40,20 @@ export function ListCard({
       onPress={onPress}
       className="min-h-18 flex-row items-center"
     >
-      {number !== undefined && (
-        <Text variant="figureSmall" tone="muted" aria-hidden>
-          {String(number).padStart(2, '0')}
-        </Text>
-      )}
-      {icon && (
-        <View className="h-10 w-10 items-center justify-center rounded bg-accent-dim">
-          <Icon name={icon} color="accent" />
-        </View>
-      )}
-      {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="min-w-[60%] flex-1 gap-0.5">
+        {number !== undefined && (
+          <Text variant="figureSmall" tone="muted" aria-hidden>
+            {String(number).padStart(2, '0')}
+          </Text>
+        )}
+        {icon && (
+          <View className="h-10 w-10 items-center justify-center rounded bg-accent-dim">
+            <Icon name={icon} color="accent" />
+          </View>
+        )}
+        {leading}
+        {/* In rem, so that large text moves under the icon in place of breaking beside it. */}
+        <View className="shrink grow basis-[8rem] gap-0.5">
           <Text variant="strong">{title}</Text>
           {detail ? <Text variant="small">{detail}</Text> : null}
         </View>

@@ -5,7 +5,7 @@ import { Field } from './Field';
 import { type LabelledProps } from './Labelled';
 
 /** A number pad has no colon, so its dot or comma is read as one. */
-export const DOT_HINT = 'A dot works as a colon.';
+const DOT_HINT = 'A dot works as a colon.';
 
 const PROBLEMS = {
   whole: 'Enter a whole number.',

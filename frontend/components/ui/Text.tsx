@@ -17,6 +17,9 @@ const VARIANTS = {
   label: 'font-sans text-label uppercase',
   caption: 'font-sans text-caption uppercase',
   tag: 'font-strong text-caption uppercase',
+  /** On a key that keeps its size at any text setting, as the player's do. */
+  keyWord: 'font-strong text-key-word uppercase',
+  keyHint: 'font-strong text-key-hint uppercase',
   tab: 'font-strong text-tab uppercase',
 } as const;
 
@@ -39,7 +42,8 @@ const BARELY_SCALED: readonly Variant[] = [
   'display',
   'title',
   'figure',
-  'figureSmall',
+  'keyWord',
+  'keyHint',
   'tab',
 ];
 const QUIET: readonly Variant[] = ['label', 'caption', 'small'];
