@@ -11,6 +11,7 @@ import { aProfile, logChange } from '../../frontend/test/support/records';
 import { Device, syncAll } from './device';
 
 const STEPS = 30;
+const SYNC_SHARE = 0.22;
 const HOUR = 3_600_000;
 /** In the past, so that no server finds these stamps ahead of its clock. */
 const START = '2025-03-03';
@@ -78,6 +79,7 @@ class ActSimulation {
 
   private async step(device: Device) {
     this.nowMs += Math.ceil(this.random() * 16) * HOUR;
+    if (this.random() < SYNC_SHARE) return device.sync();
     const { plan } = device;
     // The first few, so that devices often act on the same one.
     const open = plan.sessions.filter(
@@ -85,7 +87,6 @@ class ActSimulation {
     );
     const id = this.pick(open.slice(0, 4))?.id;
     const actions: [weight: number, action: () => Promise<unknown>][] = [
-      [4, () => device.sync()],
       [id ? 1 : 0, () => this.tick(device, id)],
       [id ? 1 : 0, () => this.skip(device, id)],
       [id ? 2 : 0, () => this.move(device, id)],
@@ -119,8 +120,8 @@ class ActSimulation {
   }
 
   private async tick(device: Device, id: string) {
-    await device.act(tickSession(id));
-    this.expectLog(sessionIn(device.plan, id).logId, id, true);
+    const { facts } = await device.act(tickSession(id));
+    this.expectLog(facts[0].record.id, id, true);
   }
 
   private async log(device: Device, sessionId: string) {

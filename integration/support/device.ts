@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { SignInAnswer } from '@hyrox/domain/model/api';
 import type { Change } from '@hyrox/domain/model/records';
-import { currentPlan } from '@hyrox/domain/plan/derivePlan';
+import { currentPlan, type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { bareInputs } from '@hyrox/domain/plan/inputs';
 import { type PlanRequest, startPlan } from '@hyrox/domain/plan/startPlan';
 import { type Act } from '@hyrox/domain/plan/writes';
 import { builtInPrograms } from '../../backend/content/programs/catalogue';
 import { type SyncApi, syncApiFor } from '../../frontend/services/api/syncApi';
 import { AccountFolder } from '../../frontend/services/storage/accountFolder';
+import { type Records } from '../../frontend/services/storage/recordIndex';
 import { RecordStore, type StoreView } from '../../frontend/services/storage/recordStore';
 import { syncOnce } from '../../frontend/services/sync/syncOnce';
 import { MemoryDisk } from './memoryDisk';
@@ -23,6 +24,7 @@ export class Device {
   /** What the screens were last shown. */
   view: StoreView;
   store: RecordStore;
+  private derived: { records: Records; today: string; plan: DerivedPlan | undefined } | undefined;
 
   constructor(
     readonly signIn: Pick<SignInAnswer, 'token' | 'userId'>,
@@ -44,13 +46,22 @@ export class Device {
     return { userId: this.signIn.userId, now, newId: randomUUID };
   }
 
+  get today() {
+    return this.origin.now.slice(0, 10);
+  }
+
   private get inputs() {
     const { profile, logs } = this.records;
-    return { ...bareInputs(profile, this.origin.now.slice(0, 10), logs), ...this.records };
+    return { ...bareInputs(profile, this.today, logs), ...this.records };
   }
 
   get plan() {
-    return this.records.profile && currentPlan(this.inputs);
+    const { records } = this;
+    const isCurrent = this.derived?.records === records && this.derived.today === this.today;
+    if (!isCurrent) {
+      this.derived = { records, today: this.today, plan: records.profile && currentPlan(this.inputs) };
+    }
+    return this.derived.plan;
   }
 
   /** Starts the app with nothing but what is on the disk. */

@@ -148,7 +148,7 @@ class Simulation {
   }
 
   private startPlan(device: Device) {
-    const startDate = device.origin.now.slice(0, 10);
+    const startDate = device.today;
     return device.startPlan(this.name(), { startDate, raceDate: shiftDay(startDate, 28) });
   }
 
