@@ -1,3 +1,6 @@
+import { runningOf } from '@hyrox/domain/athlete/running';
+import { shiftDay } from '@hyrox/domain/calendar/days';
+import { keepSession } from '@hyrox/domain/plan/sessionActs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { planRecords } from '../domain/test/support/livedPlan';
 import { configureApi } from '../frontend/services/api/client';
@@ -11,7 +14,7 @@ import {
   logChange,
   manyLogs,
 } from '../frontend/test/support/records';
-import { Device, syncedDevice } from './support/device';
+import { Device, syncAll, syncedDevice } from './support/device';
 
 let api: FakeApi, phone: Device;
 const keyEnding = (end: string) => [...phone.disk.entries.keys()].find((key) => key.endsWith(end));
@@ -151,4 +154,32 @@ test('several changes to one record in one save follow each other', async () => 
   expect(phone.records.workout.workout.title).toBe('Noted');
   await phone.save(workout({ title: 'First' }), workout({ title: 'Second' }));
   expect(phone.records.workout.workout.title).toBe('Second');
+});
+
+test('deleting a log on one device puts the other’s paces and plan back as they were', async () => {
+  const { today } = phone;
+  await phone.startPlan('plan', { startDate: today, raceDate: shiftDay(today, 40) });
+  await phone.sync();
+  const tablet = await syncedDevice(phone.signIn);
+  const shown = ({ plan }: Device) => ({
+    fiveKmSec: runningOf(plan.inputs.trainee).fiveKmSec,
+    sessions: plan.sessions.map(({ id, scheduledDate, status, workoutId }) => {
+      return { id, scheduledDate, status, blocks: plan.workouts[workoutId].blocks };
+    }),
+  });
+  const before = shown(tablet);
+  const sessionId = before.sessions[0].id;
+  const splits = [{ ...logChange().record.splits[0], distanceM: 5000, elapsedSec: 1260 }];
+  const log = logChange({ sessionId, kind: 'benchmark', startedAt: phone.origin.now, splits });
+  await phone.act(keepSession(sessionId));
+  await phone.save(log);
+  await syncAll(phone, tablet);
+  expect(shown(tablet).fiveKmSec).toBeLessThan(before.fiveKmSec);
+  expect(shown(tablet).sessions[0].status).toBe('done');
+
+  await phone.save(logChange({ ...log.record, deleted: true }));
+  await syncAll(phone, tablet);
+  const after = shown(tablet);
+  expect(after.fiveKmSec).toBe(before.fiveKmSec);
+  expect(after.sessions).toEqual(before.sessions);
 });

@@ -111,8 +111,9 @@ export class RecordStore {
       this.startKeys = (start as string[] | undefined) ?? [];
       const keys = await upgradeMonths(this.folder, this.startKeys);
       if (start) await this.readIntoMemory([...outboxKeys, ...keys]);
-      // Without this, a lost start list would send a returning athlete to onboarding.
-      if (!this.index.snapshot().profile) await this.readEverything();
+      // A first sign-in has nothing to read. Otherwise, a lost start list must not lead to onboarding.
+      if (!meta && outboxKeys.length === 0) this.index.historyLoaded = true;
+      else if (!this.index.snapshot().profile) await this.readEverything();
       this.publish();
     });
   }
