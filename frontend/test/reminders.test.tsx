@@ -104,7 +104,9 @@ test('the push error that importing expo-notifications raises in Expo Go is kept
   jest.isolateModules(() => {
     jest.doMock('expo', () => ({ isRunningInExpoGo: () => true }));
     const { LogBox: box } = jest.requireActual<{ LogBox: typeof LogBox }>('react-native');
-    jest.spyOn(box, 'ignoreLogs').mockImplementation((list) => void ignored.push(...(list as RegExp[])));
+    jest
+      .spyOn(box, 'ignoreLogs')
+      .mockImplementation((list) => void ignored.push(...(list as RegExp[])));
     jest.requireActual('expo-notifications/build/warnOfExpoGoPushUsage').warnOfExpoGoPushUsage();
     jest.requireActual('@/services/notifications/device');
   });

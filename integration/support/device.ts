@@ -59,7 +59,11 @@ export class Device {
     const { records } = this;
     const isCurrent = this.derived?.records === records && this.derived.today === this.today;
     if (!isCurrent) {
-      this.derived = { records, today: this.today, plan: records.profile && currentPlan(this.inputs) };
+      this.derived = {
+        records,
+        today: this.today,
+        plan: records.profile && currentPlan(this.inputs),
+      };
     }
     return this.derived.plan;
   }

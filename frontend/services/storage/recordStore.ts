@@ -3,23 +3,20 @@ import { type Change } from '@hyrox/domain/model/records';
 import { mergeAny } from '@hyrox/domain/sync/merge';
 import { isBefore } from '@hyrox/domain/sync/stamps';
 import { createTurns } from '../../utils/inTurn';
-import { type AccountFolder, StorageError } from './accountFolder';
+import { type AccountFolder } from './accountFolder';
 import { clearSynced } from './clearSynced';
 import {
   type Meta,
   META_KEY,
-  type Month,
-  MONTHS,
   NEW_META,
   OUTBOX,
   type OutboxEntry,
   refOf,
   START_KEY,
-  STORE_VERSION,
   SYNCED,
-  VERSION_1_MONTHS,
 } from './layout';
-import { RecordIndex, type Records, startKeysOf, TABLE_TYPES, versionsIn } from './recordIndex';
+import { RecordIndex, type Records, startKeysOf, versionsIn } from './recordIndex';
+import { checkedMeta, everyKey, readInto } from './recordReads';
 import {
   commit,
   type Draft,
@@ -46,12 +43,6 @@ export interface StoreHost {
   show(view: StoreView): void;
   /** Called after a write that another browser tab should read. */
   announce(): void;
-}
-
-function readable(stored: unknown): Meta {
-  const meta = (stored as Meta | undefined) ?? NEW_META;
-  if (meta.version <= STORE_VERSION) return meta;
-  throw new StorageError('Your data was saved by a newer version of the app. Update the app.');
 }
 
 /** One account's records on this device: on disk, mirrored in memory, with the outbox. */
@@ -106,7 +97,7 @@ export class RecordStore {
         this.folder.read([META_KEY, START_KEY]),
         this.folder.keys(OUTBOX),
       ]);
-      this.wasVersion1 = readable(meta).version === 1;
+      this.wasVersion1 = checkedMeta(meta).version === 1;
       if (this.wasVersion1) await raiseVersion(this.folder);
       this.startKeys = (start as string[] | undefined) ?? [];
       const keys = await upgradeMonths(this.folder, this.startKeys);
@@ -121,7 +112,7 @@ export class RecordStore {
   async loadHistory(): Promise<void> {
     if (this.index.historyLoaded) return;
     // Out of turn, so that saves go on while a long history is upgraded.
-    if (this.wasVersion1) await this.everyKey();
+    if (this.wasVersion1) await everyKey(this.folder);
     return this.inTurn(async () => {
       if (this.index.historyLoaded) return;
       await this.readEverything();
@@ -232,30 +223,13 @@ export class RecordStore {
     this.unannounced ||= keys.length > 0;
   }
 
-  /** All but those of whole logs. */
-  private async everyKey(): Promise<string[]> {
-    const tables = TABLE_TYPES.map((type) => `${SYNCED}${type}/`);
-    const keys = await this.folder.keys(OUTBOX, MONTHS, VERSION_1_MONTHS, ...tables);
-    return upgradeMonths(this.folder, keys);
-  }
-
   private async readEverything(index = this.index): Promise<void> {
-    await this.readIntoMemory(await this.everyKey(), index);
+    await this.readIntoMemory(await everyKey(this.folder), index);
     index.historyLoaded = true;
   }
 
   private async readIntoMemory(keys: string[], index = this.index): Promise<void> {
-    const [meta, ...values] = await this.folder.read([META_KEY, ...keys]);
-    this.meta = readable(meta);
-    const entries: OutboxEntry[] = [];
-    keys.forEach((key, at) => {
-      if (!values[at]) return;
-      if (key.startsWith(OUTBOX)) entries.push(values[at] as OutboxEntry);
-      else if (key.startsWith(MONTHS)) index.mergeMonth(values[at] as Month);
-      else index.merge(values[at] as Change);
-    });
-    for (const { change } of entries) index.merge(change);
-    this.outbox = new Map(entries.map((entry) => [refOf(entry.change), entry]));
+    ({ meta: this.meta, outbox: this.outbox } = await readInto(index, this.folder, keys));
     this.index = index;
   }
 
