@@ -118,7 +118,7 @@ export function simulationSpec(rehearsal: Rehearsal, division: Division): Workou
   const note = noteOn(raceShare) + turnsNote(division);
   return {
     family: 'race-simulation',
-    title: `${NAMES.get(raceShare) ?? 'Race'} simulation`,
+    title: `${NAMES.get(raceShare) ?? 'Final'} simulation`,
     purpose: isRelay
       ? 'Your two legs at race effort with a wait between, then a steady tour of the rest.'
       : 'Every run and station in race order, to rehearse your pacing.',

@@ -4,7 +4,16 @@ import { type Pattern } from '../../model/vocabulary';
 import { type Item } from '../../model/workout';
 import { LIGHTER_WEEK } from '../coachingLimits';
 import { isStation } from '../notation';
-import { isRun, type Judged, labelOf, partOf, percent, type PlanView, type Rule, totalMin } from './planView';
+import {
+  isRun,
+  type Judged,
+  labelOf,
+  partOf,
+  percent,
+  type PlanView,
+  type Rule,
+  totalMin,
+} from './planView';
 
 // The rules on the threads: what comes back every week, with a little more.
 
@@ -44,7 +53,7 @@ function stepUpShare(outings: readonly Outing[], weeks: PlanView['weeks']): numb
 }
 
 const anchorLifts: Rule = (plan) => {
- const { training, tuneUps } = plan;
+  const { training, tuneUps } = plan;
   const lastWeek = Math.max(
     0,
     ...training.map(({ week, phase }) => (phase === 'taper' ? 0 : week)),

@@ -26,8 +26,8 @@ export interface Day {
   ceiling: Effort;
   /** A race is near: no lifting, intervals or long run. */
   sparesLegs: boolean;
-  /** A big simulation is near. */
-  barsLongRun: boolean;
+  /** A big simulation is near: no long run, and fewer repeats. */
+  nearsSimulation: boolean;
   /** The share of its planned minutes that a session keeps, on the way back to training. */
   share: number;
   /** Why the ceiling is below hard, for the athlete. */
@@ -35,7 +35,7 @@ export interface Day {
 }
 
 type Restriction = Partial<
-  Pick<Day, 'ceiling' | 'sparesLegs' | 'barsLongRun' | 'share' | 'minutes' | 'reason'>
+  Pick<Day, 'ceiling' | 'sparesLegs' | 'nearsSimulation' | 'share' | 'minutes' | 'reason'>
 >;
 
 /** Tightens the days from `first` to `last`, which may lie outside the plan. */
@@ -46,7 +46,7 @@ export function restrict(days: readonly Day[], first: number, last: number, to: 
       day.reason = to.reason;
     }
     day.sparesLegs ||= to.sparesLegs ?? false;
-    day.barsLongRun ||= to.barsLongRun ?? false;
+    day.nearsSimulation ||= to.nearsSimulation ?? false;
     day.share = Math.min(day.share, to.share ?? 1);
     day.minutes = Math.min(day.minutes, to.minutes ?? Infinity);
   }
@@ -109,7 +109,7 @@ export function calendarOf(request: SeasonRequest): Day[] {
       trains: !isOff && trainingDays.includes(weekday),
       ceiling: 'hard',
       sparesLegs: false,
-      barsLongRun: false,
+      nearsSimulation: false,
       share: 1,
     };
   });

@@ -31,13 +31,15 @@ const RESTART_RUN_MIN = 30;
 const MODERATE = { rpe: 6, liftShareLess: 0.08, mostRaceLoadShare: 1 };
 
 /** The same work with more left in reserve, for a day that cannot be hard. */
-function moderateItem(item: ItemSpec): ItemSpec {
+function moderateItem(item: ItemSpec, hasBarbell: boolean): ItemSpec {
   const { paceZone, rpe = MODERATE.rpe, oneRepMaxShare, raceLoadShare } = item;
   if (paceZone === 'easy') return item;
   return {
     ...item,
     rpe: Math.min(rpe, MODERATE.rpe),
-    ...(oneRepMaxShare && { oneRepMaxShare: oneRepMaxShare - MODERATE.liftShareLess }),
+    // Hand weights are light already, and progress by reps that follow the share.
+    ...(oneRepMaxShare &&
+      hasBarbell && { oneRepMaxShare: oneRepMaxShare - MODERATE.liftShareLess }),
     ...(raceLoadShare && { raceLoadShare: Math.min(raceLoadShare, MODERATE.mostRaceLoadShare) }),
   };
 }
@@ -57,7 +59,9 @@ export function specOf(
     !after || after.week - before.week > 2 || after.offset - before.offset > STATION_GAP_DAYS;
   const spec = slot.spec({ day, effort, maxMin, needsAllStations });
   const isEased = role === 'session' && effort !== slot.efforts[0];
-  return isEased ? { ...withItems(spec, moderateItem), hard: false } : spec;
+  if (!isEased) return spec;
+  const hasBarbell = day.kit.equipment.includes('barbell');
+  return { ...withItems(spec, (item) => moderateItem(item, hasBarbell)), hard: false };
 }
 
 /** Race week's sharpener has only light stations, so it does not count. */
@@ -161,7 +165,9 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
     const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));
     if (budgetMin >= wishMin) return wishes.get(booking);
-    return budgetMin < Math.min(LEAST_SESSION_MIN, day.minutes / 2) ? undefined : fit(booking, slot, budgetMin);
+    return budgetMin < Math.min(LEAST_SESSION_MIN, day.minutes / 2)
+      ? undefined
+      : fit(booking, slot, budgetMin);
   }
 
   for (const booking of bookings) {

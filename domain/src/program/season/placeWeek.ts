@@ -15,14 +15,14 @@ const COST = {
   longRunMinute: 50,
   longRunLost: 9000,
   /** Race week's days hold only a small version of the run into stations. */
-  sharpener: 2000,
+  sharpener: 9500,
   moderate: 600,
   sessionLost: 500,
   minute: 5,
   longRunMidweek: 20,
 };
 
-/** The run into stations keeps the hard day when one of two key sessions must be moderate. */
+/** The run into stations keeps its day and its effort when one of two key sessions must give way. */
 const STATIONS_WEIGHT = 1.5;
 
 /** Race week's sharpest session leaves time to recover, and is still remembered. */
@@ -60,12 +60,15 @@ function dayCost(slot: Slot, day: Day, { days, longRunDay }: WeekRoom): number {
   const isSharpener = slot.hasStations && day.daysOut <= TAPER.days;
   // Lifting early in the week leaves the legs time to recover for the weekend.
   const late = slot.tiresLegs && slot.keyMin ? day.weekday : 0;
-  return lostMin * COST.minute + (isSharpener ? COST.sharpener + Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late);
+  return (
+    lostMin * COST.minute +
+    (isSharpener ? COST.sharpener + Math.abs(day.daysOut - SHARPENER_DAYS_OUT) : late)
+  );
 }
 
-function lostCostOf({ keyMin, isLongRun }: Slot, { longRunDay }: WeekRoom): number {
+function lostCostOf({ keyMin, isLongRun, hasStations }: Slot, { longRunDay }: WeekRoom): number {
   if (isLongRun) return longRunDay ? COST.pinnedLongRunLost : COST.longRunLost;
-  return keyMin ? COST.keySessionLost : COST.sessionLost;
+  return keyMin ? COST.keySessionLost * (hasStations ? STATIONS_WEIGHT : 1) : COST.sessionLost;
 }
 
 function optionsOf(slot: Slot, room: WeekRoom): Option[] {
@@ -73,7 +76,7 @@ function optionsOf(slot: Slot, room: WeekRoom): Option[] {
     const kitCost = standInsNeeded(slot.needs, day.kit) * COST.standIn;
     const isBarred =
       (slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy')) ||
-      (slot.isLongRun && day.barsLongRun);
+      (slot.isLongRun && day.nearsSimulation);
     const allowed = slot.efforts.filter(
       (effort) => !isBarred && EFFORTS.indexOf(effort) <= EFFORTS.indexOf(day.ceiling),
     );

@@ -119,10 +119,12 @@ const FEW_DAYS = 3;
 function restAround(booking: Booking, days: readonly Day[], hasFewDays: boolean): void {
   const { offset } = booking.day;
   const raceShare = shareOf(booking);
-  if (raceShare >= HALF) restrict(days, offset - 1, offset + 1, { barsLongRun: true });
+  if (raceShare >= HALF) restrict(days, offset - 1, offset + 1, { nearsSimulation: true });
   if (raceShare <= HALF) return;
   const reason = 'Your big simulation is close, so keep your legs fresh.';
-  restrict(days, offset - 2, offset - 1, { barsLongRun: true, ceiling: 'moderate', reason });
+  // It is the week's long session.
+  restrict(days, offset - 5, offset - 1, { nearsSimulation: true });
+  restrict(days, offset - 2, offset - 1, { ceiling: 'moderate', reason });
   if (!hasFewDays) restrict(days, offset - 1, offset - 1, { ceiling: 'easy', reason });
   restrict(days, offset + 1, offset + EASY_DAYS_AFTER_SIMULATION, {
     ceiling: 'easy',

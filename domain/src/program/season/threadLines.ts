@@ -9,10 +9,14 @@ import { RACE_PART_LABELS } from '../../text/labels';
 import { clockText } from '../../text/time';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { isStation } from '../notation';
+import { relayLegsOf } from '../raceWork';
 import { startingVolume } from '../threads/runningVolume';
 import { type AnySession, type SeasonRequest, type ThreadLine } from './types';
 
 // The threads as the athlete will meet them, read back from the fitted workouts.
+
+/** Work that time allows only now and then is no thread. */
+const LEAST_STEPS = 2;
 
 type Step = Omit<ThreadLine['steps'][number], 'week'>;
 type Reading = (main: readonly Block[], session: AnySession) => Step | undefined;
@@ -121,7 +125,7 @@ export function threadLinesOf(
       return step ? { week: session.week, ...step } : [];
     });
     const [first] = steps;
-    if (!first) return [];
+    if (!first || steps.length < LEAST_STEPS) return [];
     const top = steps.reduce((best, step) => (step.value >= best.value ? step : best));
     return [{ id, title, shapedBy, steps, summary: `${first.text} → ${top.text}` }];
   }
@@ -152,13 +156,12 @@ export function threadLinesOf(
     ? 'You named it as a weak spot.'
     : 'You have most time to gain here.';
   const qualitySource = `Paces from ${paceSource}.${weakParts.includes('run') ? ` ${weakSource}` : ''}`;
-  const stations = new Set<RacePart>([
-    ...weakParts.filter(isStation),
-    ...(division.relayLegs ?? []),
-    'wall_ball',
-  ]);
-  const stationSource = (part: RacePart): string =>
-    weakParts.includes(part) ? weakSource : 'Sets grow toward the race’s amount.';
+  const legs: readonly RacePart[] = division.raceCategory === 'relay' ? relayLegsOf(division) : [];
+  const stations = new Set<RacePart>([...legs, ...weakParts.filter(isStation), 'wall_ball']);
+  const stationSource = (part: RacePart): string => {
+    if (legs.includes(part)) return 'It is one of your two legs.';
+    return weakParts.includes(part) ? weakSource : 'Sets grow toward the race’s amount.';
+  };
   return [
     ...lifts,
     ...lineOf(
@@ -169,7 +172,7 @@ export function threadLinesOf(
     ),
     ...lineOf('long', 'Long run', longRunSource(request), readLongRun),
     ...lineOf('quality', 'Quality run', qualitySource, readRuns('quality', units)),
-    ...lineOf('sled', 'Sled push', 'From your division’s race load.', readSled(units)),
+    ...lineOf('sled', 'Sled load', 'From your division’s race load.', readSled(units)),
     ...[...stations].flatMap((part) =>
       lineOf(part, RACE_PART_LABELS[part], stationSource(part), readStation(part)),
     ),

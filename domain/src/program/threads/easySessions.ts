@@ -36,6 +36,10 @@ const easyBlock = (
     ? runWalkBlock(runWalk, maxMin)
     : easyRunning(title, Math.min(runMin, inFives(maxMin)), { note });
 
+const RUN_WALK_KEY_MIN = 25;
+
+const hasWalks = ({ runWalk }: EasyRun): boolean => (runWalk?.bouts ?? 1) > 1;
+
 const RUN_WALK_HEADING = {
   title: 'Run and walk',
   purpose: 'Bouts of running that grow each week, until you no longer need the walks.',
@@ -54,13 +58,15 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
     isLongRun: true,
     isEndurance: true,
     tiresLegs: true,
+    // A new runner's next step matters more than the extras of other days.
+    keyMin: long.runWalk && RUN_WALK_KEY_MIN,
     why: 'Half of the race is running, and easy distance is what builds it.',
     spec: ({ maxMin }) => ({
       ...EASY,
       family: 'long-run',
       title: 'Long run',
       purpose: 'Time on your feet, so that the last kilometres of the race feel like the first.',
-      ...(long.runWalk && RUN_WALK_HEADING),
+      ...(hasWalks(long) && RUN_WALK_HEADING),
       titleSuffix,
       kind: 'endurance',
       long: true,
@@ -78,9 +84,11 @@ const RACE_WEEK_RUN_MIN = 35;
 const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 
 export const pickUps = (rounds: number): BlockSpec =>
-  intervals('Race-pace pick-ups', { rounds, restSec: 60, minRounds: 2, note: 'Race pace and no faster. Walk between.' }, [
-    run(PICK_UP_M, 'race'),
-  ]);
+  intervals(
+    'Race-pace pick-ups',
+    { rounds, restSec: 60, minRounds: 2, note: 'Race pace and no faster. Walk between.' },
+    [run(PICK_UP_M, 'race')],
+  );
 
 function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
   const easyMin = clamp(maxMin - PICK_UPS_MIN - 7, 5, RACE_WEEK_RUN_MIN);
@@ -106,7 +114,7 @@ function easyRun(easy: EasyRun, occasion: Occasion): WorkoutSpec {
     family: 'easy-run',
     title,
     purpose: 'Slow enough to talk. It builds your engine and leaves you fresh.',
-    ...(easy.runWalk && RUN_WALK_HEADING),
+    ...(hasWalks(easy) && RUN_WALK_HEADING),
     kind: day.ceiling === 'easy' ? 'recovery' : 'endurance',
     blocks: [easyBlock(easy, Math.min(maxMin, mostMin), title)],
   };

@@ -1,6 +1,7 @@
+import { type StationId } from '../../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { RACE_PART_LABELS } from '../../text/labels';
-import { itemsOf } from '../../workout/items';
+
 import { TAPER } from '../coachingLimits';
 import { emom, intervals, isStation, metres, reps, station } from '../notation';
 import { type Occasion, type Slot } from '../season/course';
@@ -15,9 +16,12 @@ const raceLoadShareOf = (week: ThreadWeek): number =>
   stepOf(week.threads.stationRun, 'stations', week).raceLoadShare;
 
 /** Up to three weak stations share the thread, a week each. */
+const weakStationOf = ({ focusStations, week }: ThreadWeek): StationId | undefined =>
+  focusStations[(week - 1) % focusStations.length];
+
 export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
-  if (week.focusStations.length === 0) return [];
-  const id = turnOf(week.focusStations, week.week);
+  const id = weakStationOf(week);
+  if (!id) return [];
   const step = stepOf(week.threads.weakSpot, THREAD, week);
   const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
   const isRelay = week.plan.division.raceCategory === 'relay';
@@ -35,13 +39,21 @@ export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
   ];
 }
 
-export function wallBallBlock(week: ThreadWeek): BlockSpec {
+/** Nothing in a week when wall balls have their turn as a weak spot. */
+export function wallBallBlocks(week: ThreadWeek): BlockSpec[] {
+  if (weakStationOf(week) === 'wall_ball') return [];
   const step = stepOf(week.threads.wallBalls, THREAD, week);
   const note = 'Unbroken sets, to full depth. Drop your arms while the ball is in the air.';
   const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
-  return intervals('Wall balls', { rounds, minRounds: 1, restSec: REST_SEC, note }, [
-    reps('wall_ball', step.reps, { raceLoadShare: raceLoadShareOf(week), rpe: PRACTICE_RPE }),
-  ]);
+  const item = reps('wall_ball', step.reps, {
+    raceLoadShare: raceLoadShareOf(week),
+    rpe: PRACTICE_RPE,
+  });
+  return [
+    intervals('Wall balls', { rounds, minRounds: Math.min(2, rounds), restSec: REST_SEC, note }, [
+      item,
+    ]),
+  ];
 }
 
 /** The week's circuit, in at most `mostMin`. */
@@ -85,7 +97,7 @@ const PRIMER: WorkoutSpec = {
 function mixedSpec(week: ThreadWeek, { day }: Occasion): WorkoutSpec {
   if (day.daysOut <= TAPER.days) return PRIMER;
   const weakSpots = weakSpotBlocks(week);
-  const hasWallBalls = itemsOf(weakSpots).some(({ exerciseId }) => exerciseId === 'wall_ball');
+
   const lead = weakSpots[0]?.title ?? 'Wall balls';
   return {
     family: 'station-practice',
@@ -97,7 +109,7 @@ function mixedSpec(week: ThreadWeek, { day }: Occasion): WorkoutSpec {
     hard: false,
     blocks: [
       ...weakSpots,
-      ...(hasWallBalls ? [] : [{ ...wallBallBlock(week), optional: weakSpots.length > 0 }]),
+      ...wallBallBlocks(week).map((block) => ({ ...block, optional: weakSpots.length > 0 })),
       circuitBlock(week, Infinity),
       { ...turnOf(week.threads.accessories, week.week + 1), optional: true },
     ],

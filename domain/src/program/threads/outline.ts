@@ -5,11 +5,13 @@ import {
   HALF,
   isWithin,
   MAX_BENCHMARK_GAP_WEEKS,
+  maxHardPerWeek,
   PRE_TAPER,
   TAPER,
 } from '../coachingLimits';
 import { type Day, daysOfWeek } from '../season/calendar';
 import { type Booking } from '../season/course';
+import { type SeasonRequest } from '../season/types';
 import { shareOf } from '../season/simulations';
 
 export interface OutlineWeek extends PlanWeek {
@@ -83,19 +85,26 @@ function rehearsalAim(booking: Booking): string {
 export function outlineOf(
   days: readonly Day[],
   booked: readonly Booking[],
-  hasRace: boolean,
+  { hasRace, template, trainingDays }: SeasonRequest,
 ): Outline {
+  const hasTrials = maxHardPerWeek(template.level) > 2 && trainingDays.length > 3;
   const count = Math.ceil(days.length / 7);
   const rehearsals = booked.filter(({ role }) => role === 'simulation' || role === 'race');
   const rehearsalWeeks = rehearsals.map(({ day }) => day.week);
   const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
   const tested = benchmarkWeeks(count, (week) => {
-    const ordinaryDays = daysOfWeek(days, week).filter(({ trains, daysOut }) => trains && daysOut > TAPER.days);
+    const ordinaryDays = daysOfWeek(days, week).filter(
+      ({ trains, daysOut }) => trains && daysOut > TAPER.days,
+    );
     if (week === count || ordinaryDays.length < 2) return 4;
     if (rehearsalWeeks.includes(week)) return 3;
-    // The easy days after the biggest simulation leave no room for a third hard session.
-    return lighterWeeks.includes(week) ? 2 : Number(week === peakWeek + 1);
+
+    if (lighterWeeks.includes(week)) return 2;
+    // The easy days after the biggest simulation leave no room for a trial, and race week none for a station test.
+    return Number(
+      hasTrials ? week === peakWeek + 1 : (days[7 * week - 1]?.daysOut ?? 0) <= TAPER.days,
+    );
   });
 
   function phaseOf(week: number): Phase {

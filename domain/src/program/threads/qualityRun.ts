@@ -1,3 +1,4 @@
+import { clamp } from '../../model/arithmetic';
 import { type Threads } from '../../model/threads';
 import { type BlockSpec } from '../../model/workoutSpec';
 import { easyRunning, intervals, run } from '../notation';
@@ -9,19 +10,22 @@ type Step = Threads['qualityRun'][number];
 
 /** When running is the weak spot, the quality run has this many times the repeats. */
 const WEAK_RUNNER_REPEATS = 1.5;
-/** Most running stays easy: the repeats take at most this share of the week's kilometres. */
-const MOST_OF_WEEK = 0.25;
+/** Most running stays easy: the repeats take between these shares of the week's kilometres. */
+const SHARE_OF_WEEK = { least: 0.07, most: 0.25 };
 const LIGHT_WEEK_REPEATS = 0.6;
+/** More easy running than this before the repeats would blunt them. */
+const MOST_LEAD_IN_MIN = 25;
+
+const lightened = (repeats: number): number => Math.ceil(repeats * LIGHT_WEEK_REPEATS);
 
 export function qualityStepOf(week: ThreadWeek, weeklyKm: number): Step {
   const step = stepOf(week.threads.qualityRun, 'quality', week);
   const factor = week.isWeakRunner ? WEAK_RUNNER_REPEATS : 1;
-  const affordable = Math.round((MOST_OF_WEEK * 1000 * weeklyKm) / step.distanceM);
-  const repeats = Math.min(Math.round(step.repeats * factor), affordable);
-  return {
-    ...step,
-    repeats: Math.max(2, isLight(week) ? Math.round(repeats * LIGHT_WEEK_REPEATS) : repeats),
-  };
+  const repeatsFor = (share: number): number =>
+    Math.round((share * 1000 * weeklyKm) / step.distanceM);
+  const usual = Math.max(step.repeats, repeatsFor(SHARE_OF_WEEK.least));
+  const repeats = clamp(Math.round(usual * factor), 2, Math.max(2, repeatsFor(SHARE_OF_WEEK.most)));
+  return { ...step, repeats: isLight(week) ? lightened(repeats) : repeats };
 }
 
 const THRESHOLD = {
@@ -51,7 +55,7 @@ export const usualKilometres = (minutes: number): BlockSpec[] =>
     : [
         easyRunning('Easy run', minutes, {
           optional: true,
-          note: 'This keeps your week’s running near what you are used to.',
+          note: 'Part of the week’s kilometres. Slow enough to talk.',
         }),
       ];
 
@@ -67,7 +71,7 @@ export function qualitySlot(step: Step, spareMin: number, week: ThreadWeek): Slo
     why: week.isWeakRunner
       ? 'Running is where you have most time to gain.'
       : 'One faster run a week makes race pace feel easier.',
-    spec: () => ({
+    spec: ({ day }) => ({
       family: 'quality-run',
       title,
       titleSuffix: suffixOf(week),
@@ -76,10 +80,17 @@ export function qualitySlot(step: Step, spareMin: number, week: ThreadWeek): Slo
       focus: 'endurance',
       hard: true,
       blocks: [
-        intervals(title, { rounds: repeats, restSec, minRounds: 2, note }, [
-          run(distanceM, paceZone),
-        ]),
-        ...usualKilometres(spareMin),
+        ...usualKilometres(Math.min(spareMin, MOST_LEAD_IN_MIN)),
+        intervals(
+          title,
+          {
+            rounds: day.nearsSimulation ? lightened(repeats) : repeats,
+            restSec,
+            minRounds: 2,
+            note,
+          },
+          [run(distanceM, paceZone)],
+        ),
       ],
     }),
   };

@@ -4,7 +4,7 @@ import { zonesOf } from '../../athlete/paces';
 import { earliestFirst } from '../../calendar/days';
 import { clamp } from '../../model/arithmetic';
 import { type SeasonRequest } from '../season/types';
-import { positionOf, type ThreadWeek } from './week';
+import { type ThreadWeek } from './week';
 
 export interface StartingVolume extends RunVolume {
   /** It is the athlete's own, not their level's. */
@@ -30,51 +30,61 @@ const RUN_WALK = [
   { bouts: 3, runMin: 8,  walkMin: 2 },
   { bouts: 2, runMin: 12, walkMin: 2 },
   { bouts: 2, runMin: 15, walkMin: 2 },
+  { bouts: 1, runMin: 20, walkMin: 0 },
 ];
 export type RunWalk = (typeof RUN_WALK)[number];
 
 /** Whoever can run this long without a break needs no walks, and may run a time trial. */
 export const RUNNER_FROM_MIN = 20;
 
-/** The run/walk step after so many weeks, or nothing once the athlete is past them all. */
-export function runWalkAfter(weeks: number, longestRunMin: number): RunWalk | undefined {
+function runWalkRowAfter(weeks: number, longestRunMin: number): number {
   const first = RUN_WALK.findIndex(({ runMin }) => runMin >= longestRunMin);
-  return first < 0 ? undefined : RUN_WALK[first + Math.max(0, weeks)];
+  return longestRunMin >= RUNNER_FROM_MIN ? Infinity : first + Math.max(0, weeks);
 }
 
+/** The run/walk step after so many weeks, or nothing once the athlete is past them all. */
+export const runWalkAfter = (weeks: number, longestRunMin: number): RunWalk | undefined =>
+  RUN_WALK[runWalkRowAfter(weeks, longestRunMin)];
+
 /** A loading week adds this share of the kilometres, or this many for someone who runs little. */
-const GROWTH = { share: 0.07, km: 1.5 };
+const GROWTH = { share: 0.07, km: 2 };
 const LONG_RUN_STEP_MIN = 5;
 /** A longer run than this costs a racer more than it gives. */
 const LONGEST_USEFUL_MIN = 120;
 /** When running is the weak spot, it grows this much further. */
 const WEAK_RUNNER_PEAK = 1.4;
+const TAPER_LONG_RUN_SHARE = 0.65;
 
 export interface RunningAims {
   km: number;
   longRunMin: number;
 }
 
-/** `fromPosition` is where the plan stood when the athlete last said how much they run. */
+/** `elapsed` counts the weeks, and the loading weeks, since the athlete said how much they run. */
 export function runningAimsOf(
   start: RunVolume,
-  fromPosition: number,
+  elapsed: { weeks: number; steps: number },
   week: ThreadWeek,
 ): RunningAims {
-  const steps = Math.max(0, positionOf('long', week) - fromPosition);
+  const steps = Math.max(0, elapsed.steps);
   const reach = week.isWeakRunner ? WEAK_RUNNER_PEAK : 1;
   const grownKm = Math.max(
     start.weeklyKm * (1 + GROWTH.share) ** steps,
     start.weeklyKm + GROWTH.km * steps,
   );
   const ownMin = clamp(start.longestRunMin, RUNNER_FROM_MIN, LONGEST_USEFUL_MIN);
-  const peakMin = Math.max(
-    ownMin,
-    Math.min(LONGEST_USEFUL_MIN, reach * week.threads.peakLongRunMin),
+  const peakMin = clamp(reach * week.threads.peakLongRunMin, ownMin, LONGEST_USEFUL_MIN);
+  const weeksPastWalks = runWalkRowAfter(elapsed.weeks, start.longestRunMin) - RUN_WALK.length + 1;
+  const longRunMin = Math.min(
+    peakMin,
+    ownMin + LONG_RUN_STEP_MIN * clamp(weeksPastWalks, 0, steps),
   );
   return {
     km: Math.min(grownKm, Math.max(start.weeklyKm, reach * week.threads.peakWeeklyKm)),
-    longRunMin: Math.min(peakMin, ownMin + LONG_RUN_STEP_MIN * steps),
+    longRunMin:
+      week.phase === 'taper'
+        ? Math.max(RUNNER_FROM_MIN, TAPER_LONG_RUN_SHARE * longRunMin)
+        : longRunMin,
   };
 }
 

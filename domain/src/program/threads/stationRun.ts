@@ -27,6 +27,7 @@ const MOST_OF_WEEK = 0.4;
 const MODERATE_RUNNING = { sec: 14 * 60, metres: 2000 };
 /** A station with its own thread comes every week, at this many times the work. */
 const FOCUS_WORK = 1.5;
+const RELAY_LEG_WORK = 2;
 /** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
 const TEAM_WORK = 1.5;
 /** Stand-ins and whole sled lengths come out a little longer than the work as written. */
@@ -103,9 +104,9 @@ function itemsFor(
   const crowding = Math.min(1, (runs + 1) / count);
   const work = Array.from({ length: count }, (_, index) => {
     const id = stations[index % stations.length] ?? 'wall_ball';
-    const focus = week.focusStations.includes(id) ? FOCUS_WORK : 1;
-    const share =
-      stationShare * crowding * focus * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
+    const focus = division.raceCategory === 'relay' ? RELAY_LEG_WORK : FOCUS_WORK;
+    const own = week.focusStations.includes(id) ? focus : crowding;
+    const share = stationShare * own * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
     return raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
   });
   return Array.from({ length: runs }, (_, index) => [
@@ -144,8 +145,8 @@ export interface Extras {
 /** The blocks that come before the runs. */
 function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): BlockSpec[] {
   const runsFast = week.boutMin === undefined && effort === 'hard';
-  if (day.daysOut <= TAPER.days) return [];
   if (extras.test) return [stationTest(runsFast, day.minutes)];
+  if (day.daysOut <= TAPER.days) return [];
   if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
   const rounds = runsFast && maxMin >= ROOMY_FROM_MIN ? 4 : 2;
   return extras.pickUps && week.boutMin === undefined ? [pickUps(rounds)] : [];
@@ -159,7 +160,7 @@ function stationRunSpec(
 ): WorkoutSpec {
   const { day, effort, maxMin } = occasion;
   const isRaceWeek = day.daysOut <= TAPER.days;
-  const tests = extras.test && !isRaceWeek;
+
   const before = extraOf(extras, week, occasion);
   const roomSec = before.reduce(
     (sec, block) =>
@@ -187,7 +188,7 @@ function stationRunSpec(
     turnsNote(week.plan.division);
   const block = forTime('Run into stations', { rounds: 1, note }, itemsFor(step, stations, week));
   const blocks = [...before, block, ...usualKilometres(isRaceWeek ? 0 : extras.spareMin)];
-  if (tests)
+  if (extras.test)
     return {
       ...STATION_TEST,
       title: 'Test, then run into stations',

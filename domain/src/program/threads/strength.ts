@@ -1,10 +1,11 @@
 import { type Threads } from '../../model/threads';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { intervals, reps, sets } from '../notation';
+import { type Day } from '../season/calendar';
 import { type Occasion, type Slot } from '../season/course';
 import { STATION_TEST, stationTest } from './benchmarks';
 import { runWalkBlock } from './easySessions';
-import { circuitBlock, wallBallBlock, weakSpotBlocks } from './mixed';
+import { circuitBlock, wallBallBlocks, weakSpotBlocks } from './mixed';
 import { type RunWalk } from './runningVolume';
 import { isLight, liftStepOf, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
 
@@ -24,6 +25,8 @@ const REST_SEC = { lift: 120, sled: 90 };
 
 /** With less time than this, the lifts come first and the rest only as time allows. */
 export const ROOMY_FROM_MIN = 45;
+const THREE_SETS_FROM_MIN = 30;
+const ALL_SETS_FROM_MIN = 70;
 
 function anchorBlock(
   title: string,
@@ -83,14 +86,18 @@ export interface StrengthExtras {
 }
 
 /** The opening weeks end in a circuit, while the lifts are still light. */
-const CIRCUIT_WEEKS = 2;
+export const CIRCUIT_WEEKS = 2;
 const FINISHER_MIN = 8;
 
 const optional = (block: BlockSpec): BlockSpec => ({ ...block, optional: true });
 
 /** Time decides the sets once, so that they stay the same from week to week and the loads can be compared. */
-const mostSetsIn = (minutes: number): number =>
-  minutes < ROOMY_FROM_MIN ? 2 : minutes < 70 ? 3 : Infinity;
+function mostSetsOn({ minutes, kit }: Day): number {
+  const spendsTimeOnRamps = kit.equipment.includes('barbell');
+  if (minutes < ROOMY_FROM_MIN)
+    return spendsTimeOnRamps || minutes < THREE_SETS_FROM_MIN ? LEAST_SETS : 3;
+  return minutes < ALL_SETS_FROM_MIN ? 3 : Infinity;
+}
 
 function strengthSpec(
   extras: StrengthExtras,
@@ -99,7 +106,7 @@ function strengthSpec(
 ): WorkoutSpec {
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
-  const lifts = anchorBlocks(week, mostSetsIn(day.minutes));
+  const lifts = anchorBlocks(week, mostSetsOn(day));
   const sled = sledBlock(week, hasSled);
   const runWalk = extras.runWalk ? [runWalkBlock(extras.runWalk, maxMin / 2)] : [];
   const weakSpots = extras.stations ? weakSpotBlocks(week) : [];
@@ -115,7 +122,12 @@ function strengthSpec(
       ...heading,
       ...STATION_TEST,
       title: 'Test, then squat and deadlift',
-      blocks: [stationTest(false, day.minutes), ...lifts, ...runWalk, circuitBlock(week, FINISHER_MIN)],
+      blocks: [
+        stationTest(false, day.minutes),
+        ...lifts,
+        ...runWalk,
+        circuitBlock(week, FINISHER_MIN),
+      ],
     };
   if (week.lighter)
     return {
@@ -127,25 +139,28 @@ function strengthSpec(
         ...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]),
         ...runWalk,
         ...weakSpots.map(optional),
- ...(extras.stations ? [optional(circuitBlock(week, FINISHER_MIN))] : []),
- accessory,
+        ...(extras.stations ? [optional(circuitBlock(week, FINISHER_MIN))] : []),
+        accessory,
       ],
     };
   const isTaper = week.phase === 'taper';
   const hasCircuit = week.week <= CIRCUIT_WEEKS || isTaper;
-  const finisher = hasCircuit ? circuitBlock(week, FINISHER_MIN) : optional(wallBallBlock(week));
+  const finisher = hasCircuit
+    ? [circuitBlock(week, FINISHER_MIN)]
+    : wallBallBlocks(week).map(optional);
+  const keepsSled = hasSled && isRoomy && (!extras.runWalk || maxMin >= ALL_SETS_FROM_MIN);
   return {
     ...heading,
-    title: hasSled && isRoomy ? 'Squat, deadlift and sled' : 'Squat and deadlift',
+    title: keepsSled ? 'Squat, deadlift and sled' : 'Squat and deadlift',
     purpose: 'The stronger your legs, the smaller the share of them that each station takes.',
     kind: 'strength',
     blocks: [
       ...lifts,
-      hasSled && isRoomy ? sled : optional(sled),
+      keepsSled ? sled : optional(sled),
       ...runWalk,
       ...(isRoomy ? weakSpots : weakSpots.map(optional)),
-      ...(extras.stations ? [finisher] : []),
-      ...(isTaper ? [] : [accessory]),
+      ...(extras.stations && (isRoomy || hasCircuit) ? finisher : []),
+      ...(isRoomy && !isTaper ? [accessory] : []),
     ],
   };
 }

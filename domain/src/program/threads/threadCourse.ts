@@ -27,8 +27,8 @@ import {
   type StartingVolume,
 } from './runningVolume';
 import { stationRunSlot, stationRunStepOf } from './stationRun';
-import { strengthSlot } from './strength';
-import { suffixOf, type ThreadWeek } from './week';
+import { CIRCUIT_WEEKS, strengthSlot } from './strength';
+import { isLight, positionOf, suffixOf, type ThreadWeek } from './week';
 
 type Name =
   | 'stations'
@@ -51,8 +51,8 @@ const BY_WORTH = {
   raceWeek: ['stations', 'easy', 'mixed', 'easy-2', 'rest', 'easy-3', 'easy-4'],
 } satisfies Record<string, Name[]>;
 
-/** Weekly kilometres from which an athlete is ready for a second fast session, and needs a fourth run. */
-const KM_FOR = { quality: 15, distance: 40 };
+/** The weekly kilometres that call for another run, and that allow a second fast one. */
+const KM_FOR = { thirdRun: 12, fourthRun: 40, quality: 15 };
 /** The running in a session's warm-up. */
 const WARM_UP_KM = 0.5;
 /** A known runner's week keeps at least this share of their kilometres, however few its days. */
@@ -82,14 +82,14 @@ function namesOf(
   request: SeasonRequest,
 ): Name[] {
   const isRaceWeek = request.hasRace && setting.week === weekOn(request, request.raceDate);
-  const needsDays = runWalk !== undefined || start.weeklyKm >= KM_FOR.distance;
-  const leaning = needsDays
-    ? 'distance'
-    : week.focusStations.length > 0 && !week.isWeakRunner
-      ? 'stations'
-      : 'running';
   const hasQuality =
     maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
+  const needsRunDays =
+    runWalk !== undefined ||
+    start.weeklyKm >= KM_FOR.fourthRun ||
+    (week.isWeakRunner && !hasQuality && aims.km >= KM_FOR.thirdRun);
+  const hasWeakStation = week.focusStations.length > 0 && !week.isWeakRunner;
+  const leaning = needsRunDays ? 'distance' : hasWeakStation ? 'stations' : 'running';
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
   const usual: readonly Name[] = isRaceWeek
     ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0)
@@ -125,7 +125,7 @@ function slotsFor(
   const easyNames = names.filter((name) => name.startsWith('easy'));
   const share = (km: number): ReturnType<typeof shareEasyRunning> =>
     shareEasyRunning(km - fixedKm, has('long') ? aims.longRunMin : 0, easyNames.length, week);
-  const { longRunMin, easyRunMins } = share(aims.km);
+  const { longRunMin, easyRunMins, spareMin: leadInMin } = share(aims.km);
   // Only a runner's own kilometres are worth adding to a session that has other work to do.
   const spareMin = start.isKnown ? share(KEPT_KM_SHARE * aims.km).spareMin : 0;
 
@@ -146,7 +146,9 @@ function slotsFor(
         return strengthSlot(
           {
             stations: !has('mixed'),
-            runWalk: has('long') ? undefined : runWalk,
+            // A new runner needs two outings a week.
+            runWalk:
+              has('long') && (has('easy') || week.week <= CIRCUIT_WEEKS) ? undefined : runWalk,
             test: week.tests && !has('quality') && !has('stations'),
           },
           week,
@@ -154,7 +156,9 @@ function slotsFor(
       case 'long':
         return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
       case 'quality':
-        return week.tests ? trialSlot(trainee, spareMin) : qualitySlot(qualityStep, spareMin, week);
+        return week.tests
+          ? trialSlot(trainee, spareMin)
+          : qualitySlot(qualityStep, isLight(week) ? inFives(leadInMin / 2) : leadInMin, week);
       case 'mixed':
         return mixedSlot(week);
       default: {
@@ -185,7 +189,7 @@ export function threadCourse(
   request: SeasonRequest,
 ): Course {
   const { trainee, division } = request;
-  const { weeks, lastPosition } = outlineOf(days, booked, request.hasRace);
+  const { weeks, lastPosition } = outlineOf(days, booked, request);
   const weakParts = weakSpots(trainee, division);
   const focusStations =
     division.raceCategory === 'relay' ? relayLegsOf(division) : weakParts.filter(isStation);
@@ -193,7 +197,8 @@ export function threadCourse(
   const answeredWeek = weekOn(request, trainee.volumeAnsweredOn ?? request.startDate);
 
   function weekOf({ week: number, shiftOf }: WeekSetting): [ThreadWeek, Runner] {
-    const runWalk = runWalkAfter(number - answeredWeek + shiftOf('long'), start.longestRunMin);
+    const elapsedWeeks = number - answeredWeek + shiftOf('long');
+    const runWalk = runWalkAfter(elapsedWeeks, start.longestRunMin);
     const week: ThreadWeek = {
       ...(weeks[number - 1] as OutlineWeek),
       lastPosition,
@@ -204,9 +209,10 @@ export function threadCourse(
       isWeakRunner: weakParts.includes('run'),
       boutMin: runWalk?.runMin,
     };
+    const steps = positionOf('long', week) - (weeks[answeredWeek - 1]?.position ?? 0);
     return [
       week,
-      { start, runWalk, aims: runningAimsOf(start, weeks[answeredWeek - 1]?.position ?? 0, week) },
+      { start, runWalk, aims: runningAimsOf(start, { weeks: elapsedWeeks, steps }, week) },
     ];
   }
 
