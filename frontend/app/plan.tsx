@@ -41,6 +41,9 @@ function Adjustments({ over, noRace }: { over: boolean; noRace?: boolean }): Rea
         label={noRace ? 'Book a race' : 'Race'}
         onPress={() => router.push('/plan-change')}
       />
+      {!over && (
+        <Chip icon="trending-up" label="Why this plan" onPress={() => router.push('/why-plan')} />
+      )}
     </View>
   );
 }

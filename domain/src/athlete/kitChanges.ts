@@ -37,6 +37,12 @@ function withTripKit(profile: Profile, kitId: string): Profile {
   return isKnown || !kit ? profile : withKitSaved(profile, kit);
 }
 
+/** The usual kit always stays, and so does the travel kit while a trip uses it. */
+export function isRemovable(profile: Profile, kitId: string): boolean {
+  const isNeeded = kitId === TRAVEL_KIT.id && profile.trips.some((trip) => trip.kitId === kitId);
+  return !isNeeded && kitsOf(profile).findIndex(({ id }) => id === kitId) > 0;
+}
+
 /** Its weekdays go back to the usual kit, which itself cannot be removed. Its trips stay, with no kit. */
 export function withKitRemoved(profile: Profile, kitId: string): Profile {
   const [usual, ...others] = kitsOf(profile);

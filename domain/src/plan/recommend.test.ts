@@ -25,8 +25,8 @@ describe('the recommendation', () => {
     [28, '8w-3d', 'join this one at week 5'],
     [56, '8w-3d', 'fits whole'],
     [70, '8w-3d', 'base weeks in front'],
-    [75, '12w-3d', '11 weeks away, so you join this one at week 2'],
-    [200, '16w-3d', '29 weeks away'],
+    [75, '12w-3d', '11 weeks to train, so you join this one at week 2'],
+    [200, '16w-3d', '29 weeks to train'],
   ])('for a race in %s days is %s', (days, id, reason) => {
     const { template, reasons } = inDays(days);
     expect(template.id).toBe(id);
@@ -48,8 +48,13 @@ describe('the recommendation', () => {
   test('asks for four days only of an athlete who has lately trained on four a week', () => {
     const daysBack = (count) => Array.from({ length: count }, (_, back) => shiftDay(TODAY, -back));
     expect(inDays(84, daysBack(16)).template.id).toBe('12w-4d');
-    expect(inDays(84, [...daysBack(8), ...daysBack(8)]).template.id).toBe('12w-3d');
+    expect(inDays(84, [...daysBack(8), ...daysBack(8), '2026-12-01']).template.id).toBe('12w-3d');
     expect(inDays(84, daysBack(60).slice(28)).template.id).toBe('12w-3d');
+  });
+
+  test('two weeks of four days are four days a week, for an athlete who began two weeks ago', () => {
+    const days = [1, 3, 5, 7, 8, 10, 12, 14].map((back) => shiftDay(TODAY, -back));
+    expect(inDays(84, days).reasons[1]).toContain('about 4 days a week');
   });
 });
 

@@ -1,9 +1,12 @@
 import { daysBetween, shiftDay } from '../calendar/days';
+import { type LogSummary } from '../log/logSummary';
+import { clamp } from '../model/arithmetic';
 import { type TemplateSummary } from '../model/program';
 import { type RaceEvent } from '../model/race';
 import { type Level, LEVELS, RACE_CATEGORIES, type RaceCategory } from '../model/vocabulary';
 import { countOf } from '../text/words';
 import { lastWeekOf, MIN_PLAN_DAYS } from '../program/planDates';
+import { suggestedStart } from './afterRace';
 
 /** With no race to aim at: long enough for all four phases, and short enough to commit to. */
 const USUAL_WEEKS = 12;
@@ -13,8 +16,10 @@ const HABIT_DAYS = 28;
 interface Wish {
   level: Level;
   today: string;
+  /** Today unless given. */
+  startDate?: string;
   raceDate?: string;
-  /** The day of each logged workout. */
+  /** The day of each logged or ticked workout. */
   trainedDays: readonly string[];
 }
 
@@ -37,15 +42,24 @@ export function isTooClose(startDate: string, raceDate: string): boolean {
   return daysBetween(startDate, raceDate) < MIN_PLAN_DAYS;
 }
 
+/** The suggested Monday, unless waiting for it leaves too little time. */
+export function usualStart(logs: readonly LogSummary[], today: string, raceDate?: string): string {
+  const monday = suggestedStart(logs, today);
+  return raceDate && isTooClose(monday, raceDate) ? today : monday;
+}
+
+/** The weeks before an athlete's first log say nothing of their habit. */
 function weeklyHabit({ trainedDays, today }: Wish): number {
   const since = shiftDay(today, -HABIT_DAYS);
   const recent = trainedDays.filter((day) => day > since && day <= today);
-  return Math.round(new Set(recent).size / (HABIT_DAYS / 7));
+  const first = trainedDays.reduce((earliest, day) => (day < earliest ? day : earliest), today);
+  const days = clamp(daysBetween(first, today), 7, HABIT_DAYS);
+  return Math.min(7, Math.round((7 * new Set(recent).size) / days));
 }
 
 function lengthReason(weeks: number, weeksLeft: number | undefined): string {
   if (weeksLeft === undefined) return `${weeks} weeks is time to build, peak and taper.`;
-  const away = `Your race is ${countOf(weeksLeft, 'week')} away`;
+  const away = `You have ${countOf(weeksLeft, 'week')} to train`;
   if (weeks === weeksLeft) return `${away}, so this one fits whole.`;
   if (weeks < weeksLeft) return `${away}. Start this one later, or put base weeks in front.`;
   return `${away}, so you join this one at week ${weeks - weeksLeft + 1} and ease in.`;
@@ -74,9 +88,9 @@ export function recommendProgram(
   templates: readonly TemplateSummary[],
   wish: Wish,
 ): Recommendation | undefined {
-  const { raceDate, today } = wish;
+  const { raceDate, today, startDate = today } = wish;
   if (raceDate && isTooClose(today, raceDate)) return undefined;
-  const weeksLeft = raceDate ? lastWeekOf({ startDate: today, raceDate }) : undefined;
+  const weeksLeft = raceDate ? lastWeekOf({ startDate, raceDate }) : undefined;
   const habit = weeklyHabit(wish);
   const weeksOff = ({ weeks }: TemplateSummary): number =>
     Math.abs(weeks - (weeksLeft ?? USUAL_WEEKS));

@@ -1,13 +1,16 @@
 import { LEVELS } from '@hyrox/domain/model/vocabulary';
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { ActivePlanCard } from '@/components/plan/ActivePlanCard';
 import { raceText } from '@/components/plan/planText';
 import { CatalogueState } from '@/components/programs/CatalogueState';
 import { programShape } from '@/components/programs/programText';
+import { RaceGuide } from '@/components/programs/RaceGuide';
 import { RacePicker } from '@/components/programs/RacePicker';
 import { RecommendationCard } from '@/components/programs/RecommendationCard';
 import { TooCloseNotice } from '@/components/programs/TooCloseNotice';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
@@ -15,6 +18,7 @@ import { optionsOf } from '@/components/ui/options';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
+import { Sheet } from '@/components/ui/Sheet';
 import { type PlansTab, usePlansTab } from '@/hooks/programs/usePlansTab';
 
 function Programs({ catalogue, recommendation, others, openProgram }: PlansTab): ReactElement {
@@ -43,6 +47,33 @@ function Programs({ catalogue, recommendation, others, openProgram }: PlansTab):
   );
 }
 
+function RaceLinks({ hasTarget }: PlansTab): ReactElement {
+  const [explaining, setExplaining] = useState(false);
+  return (
+    <View className="flex-row flex-wrap justify-between">
+      <Button
+        label="Which division?"
+        variant="quiet"
+        size="small"
+        onPress={() => setExplaining(true)}
+      />
+      {hasTarget && (
+        <Button
+          label="Edit target race"
+          variant="quiet"
+          size="small"
+          onPress={() => router.push('/plan-change')}
+        />
+      )}
+      {explaining && (
+        <Sheet title="What the race is" onClose={() => setExplaining(false)}>
+          <RaceGuide />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
 export default function PlansScreen(): ReactElement {
   const tab = usePlansTab();
   const { plan, today, finished, filter } = tab;
@@ -55,6 +86,7 @@ export default function PlansScreen(): ReactElement {
         hint={plan && 'Starting another program ends the one you are on.'}
       >
         <RacePicker race={tab.race} today={today} onChange={filter} />
+        <RaceLinks {...tab} />
         <Segments
           label="Race category"
           options={optionsOf(tab.categories)}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { KitContents } from '@/components/kits/KitContents';
+import { SledLaneField } from '@/components/kits/SledLaneField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -16,7 +17,7 @@ const MAX_NAME_LENGTH = 24;
 
 export default function KitSettings(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { kit, setKit, units, isNew, isUsual, asUsual, setAsUsual, nameError, save, remove } =
+  const { kit, setKit, fields, isNew, isUsual, asUsual, setAsUsual, nameError, save, remove } =
     useKitForm(id);
   return (
     <Screen dock={<Button label="Save kit" icon="checkmark-done" onPress={save} />}>
@@ -25,8 +26,7 @@ export default function KitSettings(): ReactElement {
         label="Kits"
         title={isNew ? 'New kit' : 'Edit kit'}
         actions={
-          !isNew &&
-          !isUsual && (
+          remove && (
             <IconButton label="Remove kit" icon="trash-outline" color="warning" onPress={remove} />
           )
         }
@@ -40,8 +40,9 @@ export default function KitSettings(): ReactElement {
         onChangeText={(name) => setKit({ ...kit, name })}
       />
       <Section title="Equipment">
-        <KitContents kit={kit} units={units} onChange={setKit} />
+        <KitContents kit={kit} units={fields.draft.units} onChange={setKit} />
       </Section>
+      {kit.equipment.includes('sled') && <SledLaneField {...fields} />}
       {!isUsual && (
         <Card dense>
           <Toggle

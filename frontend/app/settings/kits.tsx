@@ -1,14 +1,14 @@
-import { TRAVEL_KIT, withTripAdded } from '@hyrox/domain/athlete/kitChanges';
+import { withTripAdded } from '@hyrox/domain/athlete/kitChanges';
 import { kitById, kitsOf } from '@hyrox/domain/athlete/kits';
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { MAX_KITS } from '@hyrox/domain/model/limits';
 import { type EquipmentId } from '@hyrox/domain/model/vocabulary';
+import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { TripSheet } from '@/components/kits/TripSheet';
-import { WeekdayKits } from '@/components/kits/WeekdayKits';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -80,7 +80,7 @@ export default function Kits(): ReactElement {
                   color="warning"
                   onPress={() =>
                     change(({ trips }) => ({
-                      trips: trips.filter(({ from, to }) => from !== trip.from || to !== trip.to),
+                      trips: trips.filter((other) => !sameContent(other, trip)),
                     }))
                   }
                 />
@@ -98,18 +98,17 @@ export default function Kits(): ReactElement {
         title="Kit for each day"
         hint="Sled and machine work goes on the days that have them."
       >
-        <Card dense>
-          <WeekdayKits
-            profile={profile}
-            onChange={(weekdayKits) => change(() => ({ weekdayKits }))}
-          />
-        </Card>
+        <ListCard
+          icon="calendar"
+          title="My week"
+          detail="Each day’s kit, time and classes"
+          onPress={() => router.push('/my-week')}
+        />
       </Section>
       {addingTrip && (
         <TripSheet
           profile={profile}
           today={today}
-          bareKit={TRAVEL_KIT}
           onClose={() => setAddingTrip(false)}
           onAdd={async (trip) =>
             setAddingTrip(!(await change((stored) => withTripAdded(stored, trip, today))))

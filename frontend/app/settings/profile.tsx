@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@hyrox/domain/model/limits';
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import {
   LevelChoice,
@@ -8,12 +9,12 @@ import {
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
-import { NumberField } from '@/components/ui/NumberField';
+import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 
 export default function ProfileSettings(): ReactElement {
-  const { form, set, fiveKmError, save } = useProfileForm();
+  const { draft: form, set, save } = useProfileForm('Profile saved');
   return (
     <Screen dock={<Button label="Save" icon="checkmark-done" onPress={save} />}>
       <Header
@@ -29,14 +30,17 @@ export default function ProfileSettings(): ReactElement {
         value={form.displayName}
         onChangeText={(displayName) => set({ displayName })}
       />
-      <NumberField
-        kind="clock"
-        label="5 km time"
-        placeholder="25:30"
-        hint="Optional. Your run paces come from it."
-        value={form.fiveKmSec}
-        error={fiveKmError}
-        onChange={(fiveKmSec) => set({ fiveKmSec })}
+      <ListCard
+        icon="speedometer"
+        title="Where you are now"
+        detail="5 km time, lifts, last race and goal"
+        onPress={() => router.push('/intake')}
+      />
+      <ListCard
+        icon="calendar"
+        title="My week"
+        detail="Each day’s time, kit and classes"
+        onPress={() => router.push('/my-week')}
       />
       <LevelChoice value={form.level} onChange={(level) => set({ level })} />
       <LoadSetChoice value={form.sex} onChange={(sex) => set({ sex })} />

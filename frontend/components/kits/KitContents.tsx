@@ -1,5 +1,5 @@
+import { type KitDraft } from '@hyrox/domain/athlete/kitForm';
 import { FIXED_WEIGHT_KIT } from '@hyrox/domain/athlete/ownedWeights';
-import type { Kit } from '@hyrox/domain/model/profile';
 import { EQUIPMENT_IDS, type Units } from '@hyrox/domain/model/vocabulary';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
@@ -10,13 +10,15 @@ import { Text } from '@/components/ui/Text';
 import { ownedText, OwnedWeights } from './OwnedWeights';
 
 interface Props {
-  kit: Kit;
+  kit: KitDraft;
   units: Units;
-  onChange: (kit: Kit) => void;
+  /** Opens the weights unasked, for a kit that seldom has them all. */
+  asksWeights?: boolean;
+  onChange: (kit: KitDraft) => void;
 }
 
 /** A kit's equipment, and the weights of whatever comes in fixed ones. */
-export function KitContents({ kit, units, onChange }: Props): ReactElement {
+export function KitContents({ kit, units, asksWeights, onChange }: Props): ReactElement {
   const weighted = FIXED_WEIGHT_KIT.filter((equipment) => kit.equipment.includes(equipment));
   const owned = weighted.flatMap((equipment) => ownedText({ kit, equipment, units }) ?? []);
   return (
@@ -33,7 +35,8 @@ export function KitContents({ kit, units, onChange }: Props): ReactElement {
       {weighted.length > 0 && (
         <Disclosure
           title="Your weights"
-          summary={owned.join(' · ') || 'Any weight. Open to pick yours.'}
+          summary={owned.join(' · ') || 'Pick those that you have, or any weight may be asked for.'}
+          initiallyOpen={asksWeights}
         >
           {weighted.map((equipment) => (
             <OwnedWeights key={equipment} {...{ kit, equipment, units, onChange }} />

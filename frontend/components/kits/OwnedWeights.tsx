@@ -1,11 +1,15 @@
+import {
+  type KitDraft,
+  typedWeightProblem,
+  withTypedWeight,
+  withTypedWeightAdded,
+} from '@hyrox/domain/athlete/kitForm';
 import { usualWeightsKg } from '@hyrox/domain/athlete/loads';
 import { ownedCount, withWeightStepped } from '@hyrox/domain/athlete/ownedWeights';
-import { loadText, toKg, weightUnitOf } from '@hyrox/domain/athlete/units';
-import { LOAD_KG } from '@hyrox/domain/model/limits';
-import type { Kit } from '@hyrox/domain/model/profile';
+import { fromKg, loadText, toKg, weightUnitOf } from '@hyrox/domain/athlete/units';
 import { type EquipmentId, type Units } from '@hyrox/domain/model/vocabulary';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -13,10 +17,10 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Section } from '@/components/ui/Section';
 
 interface Props {
-  kit: Kit;
+  kit: KitDraft;
   equipment: EquipmentId;
   units: Units;
-  onChange: (kit: Kit) => void;
+  onChange: (kit: KitDraft) => void;
 }
 
 const TAP_HINTS: Partial<Record<EquipmentId, string>> = {
@@ -25,30 +29,28 @@ const TAP_HINTS: Partial<Record<EquipmentId, string>> = {
 };
 
 function OtherWeight({ kit, equipment, units, onChange }: Props): ReactElement {
-  const [typed, setTyped] = useState<number>();
-  const [error, setError] = useState<string>();
   const unit = weightUnitOf(units);
-
-  function add(): void {
-    const kg = toKg(typed ?? 0, unit);
-    if (!(kg > 0 && kg <= LOAD_KG.max))
-      return setError(`Enter a weight above 0 and up to ${loadText(LOAD_KG.max, units)}.`);
-    if (ownedCount(kit, equipment, kg) === 0) onChange(withWeightStepped(kit, equipment, kg));
-    setTyped(undefined);
-    setError(undefined);
-  }
-
+  const kg = kit.typedKg?.[equipment];
+  const error = typedWeightProblem(kit, units, [equipment]);
   return (
     <View className="flex-row items-end gap-2">
       <NumberField
         kind="decimal"
         label={`Another weight (${unit})`}
-        value={typed}
-        onChange={setTyped}
+        aria-label={`Another weight (${unit}): ${EQUIPMENT_LABELS[equipment]}`}
+        unit={unit}
+        value={kg && fromKg(kg, unit)}
+        onChange={(typed) => onChange(withTypedWeight(kit, equipment, typed && toKg(typed, unit)))}
         error={error}
         className="flex-1"
       />
-      <Button label="Add" spokenLabel="Add this weight" variant="secondary" onPress={add} />
+      <Button
+        label="Add"
+        spokenLabel="Add this weight"
+        variant="secondary"
+        disabled={kg === undefined || error !== undefined}
+        onPress={() => onChange(withTypedWeightAdded(kit, equipment))}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { TRAVEL_KIT, TRIP_KITS } from '@hyrox/domain/athlete/kitChanges';
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import type { Profile } from '@hyrox/domain/model/profile';
 import { type ReactElement, useState } from 'react';
@@ -6,29 +7,25 @@ import { ChipChoice } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
-import { kitOptions } from './WeekdayKits';
+import { newId } from '@/utils/origin';
+import { kitOptions } from './kitOptions';
 
 type Trip = Profile['trips'][number];
 
 interface Props {
   profile: Profile;
   today: string;
-  /** Offered beside the athlete's own kits. */
-  bareKit: { id: string; name: string };
   onAdd: (trip: Trip) => unknown;
   onClose: () => void;
 }
 
-export function TripSheet({ profile, today, bareKit, onAdd, onClose }: Props): ReactElement {
-  const [trip, setTrip] = useState<Trip>({
+export function TripSheet({ profile, today, onAdd, onClose }: Props): ReactElement {
+  const [trip, setTrip] = useState<Trip>(() => ({
+    id: newId(),
     from: today,
     to: shiftDay(today, 6),
-    kitId: bareKit.id,
-  });
-  const own = kitOptions(profile);
-  const options = own.some(({ value }) => value === bareKit.id)
-    ? own
-    : [{ value: bareKit.id, label: bareKit.name }, ...own];
+    kitId: TRAVEL_KIT.id,
+  }));
   const error =
     trip.to < trip.from || trip.to < today
       ? 'The last day cannot be before the first, or in the past.'
@@ -58,7 +55,7 @@ export function TripSheet({ profile, today, bareKit, onAdd, onClose }: Props): R
       >
         <ChipChoice
           label="Kit on the trip"
-          options={options}
+          options={kitOptions(profile, TRIP_KITS)}
           value={trip.kitId}
           onChange={(kitId) => setTrip({ ...trip, kitId })}
         />

@@ -1,6 +1,6 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Profile } from '@hyrox/domain/model/profile';
-import { JOINTS } from '@hyrox/domain/model/vocabulary';
+import { type Joint, JOINTS } from '@hyrox/domain/model/vocabulary';
 import { countOf, listOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipSet } from '@/components/ui/ChipGroup';
 import { optionsOf } from '@/components/ui/options';
 import { Section } from '@/components/ui/Section';
+import { ask } from '@/utils/feedback';
 import { ExclusionSheet } from './ExclusionSheet';
 
 type Limits = Pick<Profile, 'sparedJoints' | 'excludedExerciseIds'>;
@@ -18,6 +19,18 @@ export function limitWords({ sparedJoints, excludedExerciseIds }: Limits): strin
     sparedJoints.length > 0 && `sparing ${listOf(sparedJoints)}`,
     excludedExerciseIds.length > 0 && `${countOf(excludedExerciseIds.length, 'exercise')} left out`,
   ].filter((words) => words !== false);
+}
+
+/** A treadmill would otherwise stand in for the road, and hurt as much. */
+const RUNS = ['run', 'treadmill_run', 'treadmill_hill_run'];
+
+function askIfRunningHurts(): Promise<boolean | undefined> {
+  return ask({
+    title: 'Does running hurt?',
+    message: 'Jumps and deep knee bends are left out. Running stays, unless it hurts too.',
+    choices: [{ label: 'Running hurts', value: true, variant: 'secondary' }],
+    cancel: 'Running is fine',
+  });
 }
 
 interface Props {
@@ -35,6 +48,14 @@ export function LimitChoices({ limits, onChange }: Props): ReactElement {
         ? excluded.filter((other) => other !== id)
         : [...excluded, id],
     });
+
+  async function spare(joints: Joint[]): Promise<void> {
+    const addsKnees = joints.includes('knees') && !sparedJoints.includes('knees');
+    await onChange({ sparedJoints: joints });
+    if (addsKnees && !excluded.includes('run') && (await askIfRunningHurts()))
+      await onChange({ excludedExerciseIds: [...new Set([...excluded, ...RUNS])] });
+  }
+
   return (
     <>
       <Section
@@ -45,7 +66,7 @@ export function LimitChoices({ limits, onChange }: Props): ReactElement {
           label="Spare my"
           options={optionsOf(JOINTS)}
           values={sparedJoints}
-          onChange={(joints) => void onChange({ sparedJoints: joints })}
+          onChange={(joints) => void spare(joints)}
         />
       </Section>
       <Section title="Never give me" hint="Your plan gives a stand-in instead.">

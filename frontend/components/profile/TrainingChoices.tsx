@@ -41,7 +41,8 @@ export function LoadSetChoice({
     <Section title="Race loads">
       <ChipChoice label="Race loads" options={LOAD_SETS} {...props} />
       <Text variant="small" tone={error ? 'warning' : 'muted'} role={error ? 'alert' : undefined}>
-        {error ?? 'Sets the weight of every sled, bag, bell and ball.'}
+        {error ??
+          'The race has women’s and men’s weights. This sets every sled, bag, bell and ball.'}
       </Text>
     </Section>
   );

@@ -52,7 +52,7 @@ export function ProgramWeeks({
                     <Card
                       key={session.id}
                       dense
-                      surface="raised"
+                      surface="inset"
                       label={`${title}, ${detail}`}
                       onPress={() => show(plan.workouts[session.workoutId])}
                       className="flex-row items-center"

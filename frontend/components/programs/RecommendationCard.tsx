@@ -17,14 +17,14 @@ export function RecommendationCard({
   const badge = caution ? 'Best fit at this level' : 'Recommended';
   return (
     <Card
-      surface="raised"
+      surface="card"
       label={`${badge}: ${template.title}, ${programShape(template)}. ${[...reasons, caution ?? ''].join(' ')}`}
       onPress={onPress}
     >
       <Badge label={badge} variant={caution ? 'accent' : 'solid'} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text variant="figure">{template.title}</Text>
+          <Text variant="heading">{template.title}</Text>
           <Text variant="small">{programShape(template)}</Text>
         </View>
         <Icon name="arrow-forward" size={22} color="accent" />

@@ -1,39 +1,39 @@
 import { type RaceCategory, STATION_IDS } from '@hyrox/domain/model/vocabulary';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
+import { PartnerQuestions } from '@/components/intake/PartnerQuestions';
 import { Card } from '@/components/ui/Card';
 import { ChipSet } from '@/components/ui/ChipGroup';
 import { Labelled } from '@/components/ui/Labelled';
 import { optionsOf } from '@/components/ui/options';
+import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
 import { type PlanStart } from '@/hooks/programs/useStartPlan';
 
-type Props = Pick<PlanStart, 'form' | 'set' | 'errors'>;
+type Props = Pick<PlanStart, 'form' | 'set' | 'errors' | 'answers'>;
 
-function Doubles({ form, set }: Props): ReactElement {
+function Doubles({ form, set, answers }: Props): ReactElement {
+  const { sex, partner } = answers.draft;
   return (
-    <Card dense>
-      <Toggle
-        label="Mixed team"
-        hint="A woman and a man, at the mixed doubles loads."
-        value={form.mixedTeam}
-        onChange={(mixedTeam) => set({ mixedTeam })}
-      />
-      {!form.mixedTeam && (
+    <Section title="Your team">
+      <Card>
+        <PartnerQuestions {...answers} />
+        {(partner?.sex ?? sex) === sex && (
+          <Toggle
+            label="Pro doubles"
+            hint="Builds to the Pro loads."
+            value={form.proLoads ?? false}
+            onChange={(proLoads) => set({ proLoads })}
+          />
+        )}
         <Toggle
-          label="Pro doubles"
-          hint="Builds to the Pro loads."
-          value={form.proLoads ?? false}
-          onChange={(proLoads) => set({ proLoads })}
+          label="I train alone"
+          hint="Timed rests stand in for your partner’s turns."
+          value={form.trainsAlone ?? false}
+          onChange={(trainsAlone) => set({ trainsAlone })}
         />
-      )}
-      <Toggle
-        label="I train alone"
-        hint="Timed rests stand in for your partner’s turns."
-        value={form.trainsAlone ?? false}
-        onChange={(trainsAlone) => set({ trainsAlone })}
-      />
-    </Card>
+      </Card>
+    </Section>
   );
 }
 

@@ -1,13 +1,19 @@
+import { finishedKit, type KitDraft, typedWeightProblem } from '@hyrox/domain/athlete/kitForm';
 import { FULL_GYM } from '@hyrox/domain/athlete/kits';
 import { MAX_TITLE_LENGTH } from '@hyrox/domain/model/limits';
-import type { Kit, Profile } from '@hyrox/domain/model/profile';
-import { type Level, type RaceCategory, type Sex } from '@hyrox/domain/model/vocabulary';
+import type { Profile } from '@hyrox/domain/model/profile';
+import {
+  type Level,
+  type RaceCategory,
+  type Sex,
+  type Units,
+} from '@hyrox/domain/model/vocabulary';
 import { categoriesOf } from '@hyrox/domain/plan/recommend';
 import { useState } from 'react';
 import { currentOrigin, useAccount } from '@/store/account';
 import { saveRecords } from '@/store/records';
 import { currentDay } from '@/utils/currentDay';
-import { attempt } from '@/utils/feedback';
+import { attempt, toast } from '@/utils/feedback';
 import { NO_RACE, type RaceChoice, type RaceParams } from '@/hooks/programs/useRaceChoice';
 import { useUpcomingEvents } from '@/hooks/races/useRaceData';
 
@@ -18,7 +24,8 @@ interface Answers {
   /** No default: a wrong guess would set every load wrong. */
   sex?: Sex;
   place: Place;
-  kits: Record<Place, Kit>;
+  kits: Record<Place, KitDraft>;
+  units: Units;
   defaultDurationMin: number;
   raceDate?: string;
   eventId?: string;
@@ -32,16 +39,18 @@ const FIRST_ANSWERS: Answers = {
     home: { id: 'home', name: 'Home', equipment: ['running_space'], weightsKg: {} },
     gym: FULL_GYM,
   },
+  units: 'metric',
   defaultDurationMin: 60,
   raceCategory: 'open',
 };
 
 function profileOf(
-  { level, place, kits, defaultDurationMin, raceDate, eventId, raceCategory }: Answers,
+  { level, place, kits, units, defaultDurationMin, raceDate, eventId, raceCategory }: Answers,
   sex: Sex,
 ): Profile {
   const { userId, now } = currentOrigin();
   const name = useAccount.getState().email?.split('@')[0] ?? '';
+  const [home, gym] = [finishedKit(kits.home), finishedKit(kits.gym)];
   return {
     // The account's own id, so that two devices never make two profiles.
     id: userId,
@@ -50,11 +59,11 @@ function profileOf(
     level,
     sex,
     equipment: kits[place].equipment,
-    kits: place === 'home' ? [kits.home, kits.gym] : [kits.gym, kits.home],
+    kits: place === 'home' ? [home, gym] : [gym, home],
     weekdayKits: [],
     trips: [],
     defaultDurationMin,
-    units: 'metric',
+    units,
     targetRace: raceDate ? { date: raceDate, eventId, raceCategory } : undefined,
     sparedJoints: [],
     excludedExerciseIds: [],
@@ -74,8 +83,8 @@ interface Onboarding {
   /** Those that the chosen race offers. */
   categories: RaceCategory[];
   errors: { sex?: string; raceDate?: string };
-  /** Resolves false when an answer is missing or wrong. */
-  finish: () => Promise<boolean>;
+  /** Calls `showErrors` when a question about the race is not answered, or wrongly. */
+  finish: (showErrors: () => void) => Promise<unknown>;
 }
 
 export function useOnboarding(): Onboarding {
@@ -103,9 +112,13 @@ export function useOnboarding(): Onboarding {
         ? 'That day has passed. Choose a race that is still to come.'
         : undefined,
     },
-    finish: async () => {
+    finish: async (showErrors) => {
       setTried(true);
-      if (!sex || raceIsPast) return false;
+      if (!sex || raceIsPast) return showErrors();
+      const [weightProblem] = Object.values(answers.kits).flatMap(
+        (kit) => typedWeightProblem(kit, answers.units) ?? [],
+      );
+      if (weightProblem) return toast(weightProblem, { tone: 'error' });
       return attempt(() => saveRecords([{ type: 'profile', record: profileOf(answers, sex) }]));
     },
   };

@@ -1,4 +1,5 @@
-import { type Trainee } from '@hyrox/domain/athlete/trainee';
+import { type PastRace } from '@hyrox/domain/athlete/learning/races';
+import { abilityOf, type Trainee } from '@hyrox/domain/athlete/trainee';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useRecords } from '@/store/records';
 import { traineeIn } from '@/store/trainee';
@@ -10,3 +11,5 @@ export function useTrainee(): Trainee {
   const today = useCalendarDay();
   return useRecords((records) => traineeIn(records, records.profile ?? profile, today));
 }
+
+export const useLastRace = (): PastRace | undefined => abilityOf(useTrainee()).form.lastRace;

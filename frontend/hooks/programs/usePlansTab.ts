@@ -7,8 +7,10 @@ import {
   isTooClose,
   type Recommendation,
   recommendProgram,
+  usualStart,
 } from '@hyrox/domain/plan/recommend';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useRecords } from '@/store/records';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
 import { usePastPlans } from '@/hooks/plan/usePastPlans';
@@ -26,6 +28,8 @@ export interface PlansTab {
   finished: PlanEnrollment[];
   race: RaceChoice;
   raceTooClose: boolean;
+  /** The athlete has a race to aim at, and no plan for it yet. */
+  hasTarget: boolean;
   categories: RaceCategory[];
   category: RaceCategory;
   level: Level;
@@ -34,6 +38,16 @@ export interface PlansTab {
   others: TemplateSummary[];
   filter: (filters: Filters & RaceParams) => void;
   openProgram: (id: string) => void;
+}
+
+/** A race picked here gives way when the athlete's own is set, moved or cleared, as starting a plan does. */
+function useFollowedTarget(date: string | undefined): void {
+  const navigation = useNavigation<{ setParams: (params: RaceParams) => void }>();
+  const seen = useRef(date);
+  useEffect(() => {
+    if (seen.current !== date) navigation.setParams({ eventId: undefined, raceDate: undefined });
+    seen.current = date;
+  }, [navigation, date]);
 }
 
 /** The filters live in the route, so that a link can set them and going back keeps them. */
@@ -46,6 +60,7 @@ export function usePlansTab(): PlansTab {
   const logs = useRecords((records) => records.logs);
   const race = useRaceChoice();
   const catalogue = usePrograms();
+  useFollowedTarget(profile.targetRace?.date);
 
   const categories = categoriesOf(race.event);
   const wanted =
@@ -58,6 +73,7 @@ export function usePlansTab(): PlansTab {
   const recommendation = recommendProgram(shown, {
     level: profile.level,
     today,
+    startDate: usualStart(logs, today, race.date),
     raceDate: race.date,
     trainedDays: logs.map(({ localDate }) => localDate),
   });
@@ -69,6 +85,7 @@ export function usePlansTab(): PlansTab {
     finished,
     race,
     raceTooClose: race.date !== undefined && isTooClose(today, race.date),
+    hasTarget: !plan && (profile.targetRace?.date ?? today) > today,
     categories,
     category,
     level,

@@ -1,5 +1,6 @@
 import { isDay } from '@hyrox/domain/calendar/days';
 import { type RaceEvent } from '@hyrox/domain/model/race';
+import { raceMovedTo } from '@hyrox/domain/plan/changeRace';
 import { useLocalSearchParams } from 'expo-router';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
@@ -19,6 +20,11 @@ export interface RaceChoice {
   params: RaceParams;
 }
 
+/** The athlete's own day of an event stands, unless the event has since moved away from it. */
+function dayAt({ id, date }: RaceEvent, own: string | undefined): string {
+  return own && raceMovedTo({ raceDate: date, raceEventId: id }, own).raceEventId ? own : date;
+}
+
 /** The race in the route's parameters, else the athlete's target race while they have no plan for it. */
 export function useRaceChoice(): RaceChoice {
   const asked = useLocalSearchParams<RaceParams>();
@@ -31,7 +37,8 @@ export function useRaceChoice(): RaceChoice {
   const aimedAt = stillToPlan ? { eventId: targetRace.eventId, raceDate: targetRace.date } : {};
   const { eventId, raceDate } = asked.eventId || asked.raceDate ? asked : aimedAt;
   const event = events?.find(({ id }) => id === eventId);
-  const date = event?.date ?? (raceDate && isDay(raceDate) ? raceDate : undefined);
+  const own = raceDate && isDay(raceDate) ? raceDate : undefined;
+  const date = event ? dayAt(event, own) : own;
   return {
     date,
     event,

@@ -4,14 +4,9 @@ import { View } from 'react-native';
 import { Key } from '@/components/ui/Key';
 import { Labelled } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
+import { type TrainingDaysField } from '@/hooks/profile/useMyWeek';
 
-interface Props {
-  days: readonly number[];
-  error?: string;
-  onChange: (days: number[]) => void;
-}
-
-export function TrainingDays({ days, error, onChange }: Props): ReactElement {
+export function TrainingDays({ days, error, onChange }: TrainingDaysField): ReactElement {
   const toggle = (weekday: number): void =>
     onChange(ISO_WEEKDAYS.filter((each) => days.includes(each) !== (each === weekday)));
   return (
