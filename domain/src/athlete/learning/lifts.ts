@@ -24,7 +24,9 @@ const AFTER_MISS = 0.96;
 const STEP_BACK = 0.92;
 /** From this many reps left, people only know that there were plenty. */
 const PLENTY_LEFT = 4;
-const RISE_WITH_PLENTY = 1.03;
+const RISE_WITH_PLENTY = 1.02;
+/** About what a week or two of training adds, which an easy set cannot show. */
+const LEAST_RISE_WITH_PLENTY = 1.01;
 /** People misjudge their reps left by about one, which is this much of a 1RM. */
 const MISJUDGED = 1.03;
 /** A set with fewer reps left than this was too near the limit. */
@@ -50,9 +52,9 @@ function chosenWeightKg(nowKg: number, outing: LiftOuting): number | undefined {
 /** Plenty left is only a floor. A guess climbs quickly until a set gets hard. */
 function withPlentyKg({ oneRepMaxKg, known, unbounded }: LearnedLift, floorKg: number): number {
   const wasMeantToBeEasy = floorKg * MISJUDGED < oneRepMaxKg;
-  if (wasMeantToBeEasy) return oneRepMaxKg;
+  if (wasMeantToBeEasy && known && !unbounded) return oneRepMaxKg * LEAST_RISE_WITH_PLENTY;
   if (!known || unbounded) return Math.max(floorKg, oneRepMaxKg * MOST_RISE);
-  return Math.max(oneRepMaxKg, floorKg > oneRepMaxKg ? floorKg * RISE_WITH_PLENTY : 0);
+  return Math.max(oneRepMaxKg * LEAST_RISE_WITH_PLENTY, floorKg * RISE_WITH_PLENTY);
 }
 
 /** A guess has no weight against the athlete's word. A known lift does not fall for a set that was made with reps left. */
