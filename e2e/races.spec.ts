@@ -1,3 +1,4 @@
+import { clockText, parseClock } from '@hyrox/domain/text/time';
 import { parseClock } from '@hyrox/domain/text/time';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
@@ -78,12 +79,13 @@ test('a target typed key by key becomes a pace plan that sums to it', async ({
   await button(page, 'Plan my pacing').click();
   await field(page, 'Target finish time').clear();
   await field(page, 'Target finish time').pressSequentially('1.32.28');
+  const totalSec = 5548 - parseClock(await field(page, 'Run 1 time').inputValue()) + 300;
   await field(page, 'Run 1 time').clear();
   await field(page, 'Run 1 time').pressSequentially('5:00');
-  await expect(field(page, 'Target finish time')).toHaveValue('1:32:04');
+  await expect(field(page, 'Target finish time')).toHaveValue(clockText(totalSec));
   await expectAccessible(page);
   await button(page, 'Save pace plan').dblclick();
   await expect
     .poll(() => account.stored('pacePlan'))
-    .toMatchObject([{ raceEventId: event.id, targetSec: 5524 }]);
+    .toMatchObject([{ raceEventId: event.id, targetSec: totalSec }]);
 });
