@@ -70,7 +70,7 @@ test('a draft is swapped, edited, saved and started, and an unwanted exercise is
   await expect(button(page, 'Pause')).toBeVisible();
 });
 
-test('the form, the draft and My Workouts hold together at 320 px and 200% text', async ({
+test('the form, the draft, benchmarks and My Workouts hold together at 320 px and 200% text', async ({
   page,
   newAccount,
 }) => {
@@ -81,10 +81,20 @@ test('the form, the draft and My Workouts hold together at 320 px and 200% text'
   await button(page, /^More options/).click();
   await setTextScale(page, 200);
   await expectAccessible(page, 'form');
+  await page.getByRole('radio', { name: 'Race' }).click();
+  await expectAccessible(page, 'race style');
+  await page.getByRole('radio', { name: 'Partner' }).click();
+  await expectAccessible(page, 'partner style');
   await button(page, 'Generate').click();
   await button(page, 'Regenerate').click();
   await expectAccessible(page, 'draft');
   await button(page, 'Back').click();
+  await button(page, /^Benchmarks/).click();
+  await expectAccessible(page, 'benchmarks');
+  await button(page, /^Lamp Post/).click();
+  await expectAccessible(page, 'benchmark');
+  await page.goBack();
+  await page.goBack();
   await button(page, 'My Workouts').click();
   await expect(button(page, /Not done yet/)).toBeVisible();
   await expectAccessible(page, 'list');

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
 import { optionsOf } from '@/components/ui/options';
@@ -51,6 +52,8 @@ export function GeneratorFormView({
         label="Home or gym"
         title="Generate"
         actions={
+          <>
+          <IconButton label="Open benchmarks" icon="trophy-outline" color="accent" onPress={() => router.push('/benchmarks')} />
           <Button
             label="My Workouts"
             variant="quiet"
@@ -58,7 +61,7 @@ export function GeneratorFormView({
             icon="bookmark-outline"
             className="max-w-48"
             onPress={() => router.push('/workouts')}
-          />
+          /></>
         }
       />
       {advice && (
@@ -117,7 +120,6 @@ export function GeneratorFormView({
         />
       )}
       <ListCard
-        icon="trophy-outline"
         title="Benchmarks"
         detail="Workouts that never change, with your best in each"
         onPress={() => router.push('/benchmarks')}
