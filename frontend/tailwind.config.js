@@ -18,6 +18,8 @@ module.exports = {
     colors: {
       ...Object.fromEntries(Object.keys(THEMES.dark).map((name) => [name, `var(--color-${name})`])),
       transparent: 'transparent',
+      // Tailwind's reset paints placeholders in this.
+      gray: { 400: 'var(--color-muted)' },
     },
     // Spacing is in px and reading text in rem, so that larger text does not also widen the margins.
     spacing: {

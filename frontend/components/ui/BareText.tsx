@@ -11,8 +11,6 @@ export interface BareTextProps {
   /** Screen readers say it when it appears. */
   role?: 'alert';
   'aria-hidden'?: boolean;
-  /** Cuts it short with an ellipsis, in place of wrapping. */
-  oneLine?: boolean;
   /** How far a phone's text setting may enlarge it. */
   maxScale?: number;
 }
@@ -25,7 +23,7 @@ function Announcement({ message }: { message: string }): null {
   return null;
 }
 
-export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps): ReactElement {
+export function BareText({ level, maxScale, ...props }: BareTextProps): ReactElement {
   const { role, children } = props;
   return (
     <>
@@ -33,7 +31,6 @@ export function BareText({ level, oneLine, maxScale, ...props }: BareTextProps):
         {...props}
         {...(props['aria-hidden'] && UNSPOKEN)}
         {...(level && { role: 'heading', 'aria-level': level })}
-        numberOfLines={oneLine ? 1 : undefined}
         maxFontSizeMultiplier={maxScale}
       />
       {role === 'alert' && typeof children === 'string' && <Announcement message={children} />}

@@ -9,7 +9,7 @@ export function BareText(props: BareTextProps): ReactElement {
       dir="auto"
       role={props.role}
       aria-hidden={props['aria-hidden']}
-      className={`bare-text ${props.oneLine ? 'max-w-full truncate' : ''} ${props.className}`}
+      className={`bare-text ${props.className}`}
     >
       {props.children}
     </Tag>

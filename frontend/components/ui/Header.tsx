@@ -22,7 +22,7 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
     </Text>
   );
   return (
-    <View className="px-1 pb-1">
+    <View className="pb-1">
       <View
         className={`-mr-2 min-h-11 flex-row flex-wrap content-center items-center justify-between ${back ? '' : '-mb-1'}`}
       >

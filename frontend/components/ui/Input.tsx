@@ -25,7 +25,7 @@ export function Input({ className = '', invalid, figures, ...props }: Props): Re
       selectionColor={colors.accent}
       keyboardAppearance={useThemeName()}
       maxFontSizeMultiplier={2}
-      className={`min-w-0 py-2.5 text-body text-ink web:placeholder:text-muted ${figures ? 'font-mono' : 'font-sans'} ${fieldBox(invalid)} ${className}`}
+      className={`min-w-0 py-2.5 text-body text-ink ${figures ? 'font-mono' : 'font-sans'} ${fieldBox(invalid)} ${className}`}
       {...props}
     />
   );

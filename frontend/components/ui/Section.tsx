@@ -14,14 +14,10 @@ export function Section({
 }): ReactElement {
   return (
     <View className="gap-2 pt-2">
-      <Text variant="label" level={2} className="px-1">
+      <Text variant="label" level={2}>
         {title}
       </Text>
-      {hint ? (
-        <Text variant="small" className="px-1">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Text variant="small">{hint}</Text> : null}
       {children}
     </View>
   );

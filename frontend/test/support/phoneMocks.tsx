@@ -16,6 +16,12 @@ jest.mock('@react-native-community/datetimepicker', () => require('./fakeDatePic
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// expo-router's test library puts Reanimated's own mock in its place, which lacks these two hooks.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+  useFrameCallback: () => ({ setActive() {} }),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
