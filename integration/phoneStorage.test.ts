@@ -19,7 +19,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
   default: {
     getAllKeys: async () => [...native.disk.keys()],
     async multiGet(keys: string[]) {
-      for (const _key of keys) native.comparisons += native.queued++;
+      keys.forEach(() => (native.comparisons += native.queued++));
       await new Promise(setImmediate);
       native.queued = 0;
       return keys.map((key) => [

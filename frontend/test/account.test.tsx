@@ -119,6 +119,7 @@ describe('a new phone', () => {
     expect(screen.getByText('Your training has not arrived')).toBeOnTheScreen();
     Object.assign(api, { network: 'up', delayMs: 0 });
     await press('Try again');
+    await passTime();
     expect(screen.getByText('Week 2 · Day 1')).toBeOnTheScreen();
   });
 
