@@ -75,13 +75,11 @@ function scheduled(laid: LaidSession, { enrollment, logs }: Layout, inputs: Plan
   return session.tweaks ? refitted(asLaid, enrollment) : asLaid;
 }
 
-/** Every session that is not stored, from the day that the athlete last acted. */
-export function layOutPlan(layout: Layout, inputs: PlanInputs): Season & { laid: Scheduled[] } {
-  const { template, enrollment, standing } = layout;
+function seasonFor({ template, enrollment, standing }: Layout, inputs: PlanInputs): Season {
   const { trainee, logs, today } = inputs;
   const { startDate, settledUntil = startDate } = enrollment;
   const from = settledUntil < today ? settledUntil : today;
-  const season = layOutSeason({
+  return layOutSeason({
     ...enrollment,
     ...{ template, trainee, logs, today },
     from: from < startDate ? startDate : from,
@@ -92,7 +90,28 @@ export function layOutPlan(layout: Layout, inputs: PlanInputs): Season & { laid:
       workout && hasRoomFor(enrollment, session) ? { ...session, workout } : [],
     ),
   });
-  const taken = new Set(standing.map(({ session }) => session.id));
+}
+
+// Laying out is most of the cost of deriving, and a one-tap change or a saved workout moves no session.
+const lastLaid = new WeakMap<ProgramTemplate, { sources: unknown[]; season: Season }>();
+
+function sourcesOf({ enrollment, standing }: Layout, inputs: PlanInputs): unknown[] {
+  const { planEnrollment, planSession, workout, trainee, logs, today } = inputs;
+  const rows = standing.flatMap(({ session }) => [
+    planSession[session.id],
+    workout[session.workoutId],
+  ]);
+  return [planEnrollment[enrollment.id], trainee, logs, today, rows.length, ...rows];
+}
+
+/** Every session that is not stored, from the day that the athlete last acted. */
+export function layOutPlan(layout: Layout, inputs: PlanInputs): Season & { laid: Scheduled[] } {
+  const sources = sourcesOf(layout, inputs);
+  const last = lastLaid.get(layout.template);
+  const isSame = last?.sources.every((source, at) => source === sources[at]);
+  const season = last && isSame ? last.season : seasonFor(layout, inputs);
+  lastLaid.set(layout.template, { sources, season });
+  const taken = new Set(layout.standing.map(({ session }) => session.id));
   const laid = season.sessions.map((each) => scheduled(each, layout, inputs));
   return { ...season, laid: laid.filter(({ session }) => !taken.has(session.id)) };
 }

@@ -38,7 +38,7 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
       className={`flex-row items-start rounded px-1.5 active:opacity-70 ${selected ? 'bg-page' : ''}`}
     >
       <View className="h-11 w-8 justify-center">
-        <Text variant="caption" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
+        <Text variant="keyHint" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
           {week}
         </Text>
       </View>
@@ -50,7 +50,7 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
         ))}
       </View>
       <View className="h-11 w-8 items-end justify-center">
-        <Text variant="caption" tone="muted">
+        <Text variant="keyHint" tone="muted">
           {tally}
         </Text>
       </View>
@@ -133,7 +133,7 @@ export function PlanGrid({ plan, weeks, selectedWeek, onSelect }: Props): ReactE
           <View aria-hidden className="mx-1.5 flex-row px-8 pb-0.5">
             {COLUMNS.map((offset) => (
               <View key={offset} className={COLUMN}>
-                <Text variant="caption" tone="muted">
+                <Text variant="keyHint" tone="muted">
                   {shortDay(shiftDay(startDate, offset)).slice(0, 2)}
                 </Text>
               </View>

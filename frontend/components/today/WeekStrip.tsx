@@ -70,7 +70,7 @@ export const WeekStrip = memo(function WeekStrip({ plan, state }: Props): ReactE
         <View className="flex-row px-2">
           {strip.map((each) => (
             <View key={each.day} className="flex-1 items-center gap-1">
-              <Text variant="caption" tone={each.day === today ? 'accent' : 'muted'}>
+              <Text variant="keyHint" tone={each.day === today ? 'accent' : 'muted'}>
                 {weekdayName(weekdayOf(each.day)).slice(0, 2)}
               </Text>
               <Disc {...each} isToday={each.day === today} />
