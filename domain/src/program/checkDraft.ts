@@ -5,6 +5,9 @@ import { fitSession } from './fitSession';
 import { templateFaults } from './templateFaults';
 import { usualRequest } from './writeOut';
 
+/** Minutes within this many times a limit are the scheduler's to trim for each athlete, and no fault. */
+const TRIMMABLE = 1.3;
+
 /**
  * What is wrong with a template itself. The scheduler keeps every athlete within the upper limits, so
  * their plan would hide a session that passes one. Here the sessions go on the usual days as written.
@@ -23,7 +26,7 @@ export function checkDraft(template: ProgramTemplate): Problem[] {
     const workout = fitSession({ spec, scheduledDate, week }, request);
     return { week, phase, scheduledDate, kind, hard, raceShare, spec, workout };
   });
-  return checkUpperLimits(sessions, request).map(({ rule, message }) => ({
+  return checkUpperLimits(sessions, request, TRIMMABLE).map(({ rule, message }) => ({
     rule,
     message: `As written: ${message}`,
   }));

@@ -29,9 +29,8 @@ function problemsOf(view: PlanView, ...groups: Record<string, Rule>[]): Problem[
 /** The rules against too much, on the sessions from `today`. */
 export function checkUpperLimits(
   sessions: readonly CheckedSession[],
-  season: CheckedSeason,
-): Problem[] {
-  return problemsOf(viewOf(sessions, season), UPPER_LIMITS);
+  season: CheckedSeason, slack?: number): Problem[] {
+  return problemsOf(viewOf(sessions, season, slack), UPPER_LIMITS);
 }
 
 /** The coaching rules, judged on the fitted workouts. Once life has touched a plan, only the upper limits bind. */

@@ -29,6 +29,8 @@ export interface Judged extends CheckedSession {
 }
 
 export interface PlanView extends CheckedSeason {
+  /** A limit on minutes is broken only beyond this many times its figure. */
+  slack: number;
   /** The program's own sessions in date order, without those that were skipped. */
   training: Judged[];
   commitments: Judged[];
@@ -57,7 +59,7 @@ export const isRun = ({ exerciseId, standsInFor }: Item): boolean =>
 
 export const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exerciseId;
 
-export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeason): PlanView {
+export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeason, slack = 1): PlanView {
   const { startDate, raceDate, hasRace, today } = season;
   const judged = sessions
     .filter(
@@ -86,7 +88,8 @@ export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeaso
   );
   return {
     ...season,
-    training: planned.filter(isLive),
+ slack,
+ training: planned.filter(isLive),
     commitments: judged.filter((session) => session.kind === 'commitment' && isLive(session)),
     tuneUps: judged.filter((session) => session.kind === 'race' && isLive(session)),
     weeks,

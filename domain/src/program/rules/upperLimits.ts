@@ -41,14 +41,14 @@ const raceDay: Rule = ({ training, commitments }) =>
     );
   });
 
-const taper: Rule = ({ training, peakMin, isFull }) =>
+const taper: Rule = ({ training, peakMin, isFull, slack }) =>
   [
     { name: 'The last 7 days', after: 0, ...TAPER },
     ...(isFull ? [{ name: 'Days 8 to 14 before the race', after: TAPER.days, ...PRE_TAPER }] : []),
   ].map(({ name, after, days, most }) => {
     const sessions = training.filter(({ daysOut }) => daysOut > after && daysOut <= days);
     return (
-      isOver(sessions, peakMin * most) &&
+      isOver(sessions, peakMin * most * slack) &&
       `${name} hold ${percent(totalMin(sessions) / peakMin)} of the peak week; the most is ${percent(most)}.`
     );
   });
@@ -67,7 +67,7 @@ const freshLegs: Rule = ({ training }) =>
     );
   });
 
-const growth: Rule = ({ weeks, timeOff, startDate }) =>
+const growth: Rule = ({ weeks, timeOff, startDate, slack }) =>
   weeks.map((week, index) => {
     // Weeks cut short by time off say nothing of what the athlete can take.
     const hadWholeWeek = timeOff.every(({ from }) => daysBetween(startDate, from) >= 7);
@@ -76,7 +76,7 @@ const growth: Rule = ({ weeks, timeOff, startDate }) =>
     return (
       hadWholeWeek &&
       biggestMin > 0 &&
-      isOver(ordinary, biggestMin * MAX_GROWTH) &&
+      isOver(ordinary, biggestMin * MAX_GROWTH * slack) &&
       `Week ${index + 1} is ${percent(totalMin(ordinary) / biggestMin - 1)} above the biggest week before it; the most is ${percent(MAX_GROWTH - 1)}.`
     );
   });
@@ -108,7 +108,7 @@ const hardSessions: Rule = ({ weeks, training, commitments, tuneUps, template })
   return [...crowded, ...adjacent];
 };
 
-const longRun: Rule = ({ training, trainee }) => {
+const longRun: Rule = ({ training, trainee, slack }) => {
   const runs = training.filter(({ kind }) => kind === 'endurance');
   return runs.filter(isAhead).map((session) => {
     const { offset, minutes } = session;
@@ -119,7 +119,7 @@ const longRun: Rule = ({ training, trainee }) => {
     const longestMin = Math.max(ownMin, ...recent.map((run) => run.minutes));
     return (
       recent.length > 0 &&
-      minutes > longRunLimitMin(Math.max(RUN_WALK_MIN, longestMin)) &&
+      minutes > slack * longRunLimitMin(Math.max(RUN_WALK_MIN, longestMin)) &&
       `${labelOf(session)} is ${minutes} min, and the longest of the ${LONG_RUN_MEMORY_DAYS} days before is ${longestMin}.`
     );
   });

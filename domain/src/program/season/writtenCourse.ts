@@ -2,10 +2,10 @@ import { STATION_STANDARDS } from '../../catalog/raceStandards';
 import { type Division, type PlanWeek } from '../../model/plan';
 import { type ProgramTemplate, type TemplateSession } from '../../model/program';
 import { type SessionKind } from '../../model/vocabulary';
-import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
+import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { itemsOf } from '../../workout/items';
-import { tiresLegs } from '../coachingLimits';
-import { isStation, station } from '../notation';
+import { isEasyKind, tiresLegs } from '../coachingLimits';
+import { isStation, station, withItems } from '../notation';
 import { lastWeekOf } from '../planDates';
 import { relayLegsOf, simulationSpec } from '../raceWork';
 import { easyRunSlot } from '../threads/easySessions';
@@ -88,35 +88,42 @@ export function writtenSimulations(days: readonly Day[], request: SeasonRequest)
 
 /** What a shorter week keeps first. */
 const KINDS_BY_WORTH: readonly SessionKind[] = [
-  'station_run',
-  'strength',
-  'sled',
-  'benchmark',
+ 'station_run', 'benchmark', 'strength', 'sled',
   'endurance',
   'run_intervals',
   'functional',
   'recovery',
 ];
 
+const KEY_MIN = 25;
+const MODERATE_RPE = 6;
+
+function effortsOf({ kind, hard, blocks }: WorkoutSpec): Slot['efforts'] {
+  if (!hard && isEasyKind({ kind })) return ['easy'];
+  const items = itemsOf(blocks);
+  const isModerate = ({ exerciseId, rpe = Infinity }: ItemSpec): boolean => rpe <= MODERATE_RPE && exerciseId !== 'run';
+  if (!hard && items.every(isModerate)) return ['moderate'];
+  return kind === 'benchmark' || kind === 'run_intervals' ? ['hard'] : ['hard', 'moderate'];
+}
+
+const withEasyRuns = (spec: WorkoutSpec): WorkoutSpec =>
+  withItems(spec, (item) => (item.exerciseId === 'run' ? { ...item, paceZone: 'easy', rpe: undefined } : item));
+
 function slotOf(session: TemplateSession, { division }: SeasonRequest): Slot {
   const spec = specFor(session, division);
   const { kind, purpose, long } = spec;
-  const items = itemsOf(spec.blocks);
-  const isEasy = kind === 'endurance' || kind === 'recovery';
-  const hasFastRuns = items.some(
-    ({ paceZone }) => paceZone === 'threshold' || paceZone === 'interval',
-  );
-  const canEase = !hasFastRuns && kind !== 'benchmark' && kind !== 'run_intervals';
+  const efforts = effortsOf(spec);
   return {
     thread: `day-${session.day}`,
-    efforts: isEasy && !spec.hard ? ['easy'] : canEase ? ['hard', 'moderate'] : ['hard'],
-    needs: items.map(({ exerciseId }) => exerciseId),
+    efforts,
+    needs: itemsOf(spec.blocks).map(({ exerciseId }) => exerciseId),
     wishMin: long ? 120 : 45,
+    keyMin: kind === 'benchmark' || kind === 'station_run' ? KEY_MIN : undefined,
     isLongRun: long,
     isEndurance: kind === 'endurance',
     tiresLegs: long || tiresLegs(spec),
     why: purpose,
-    spec: () => spec,
+    spec: ({ effort }) => (effort === efforts[0] ? spec : withEasyRuns(spec)),
   };
 }
 

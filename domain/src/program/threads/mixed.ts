@@ -23,8 +23,10 @@ export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
   const id = weakStationOf(week);
   if (!id) return [];
   const step = stepOf(week.threads.weakSpot, THREAD, week);
-  const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
-  const isRelay = week.plan.division.raceCategory === 'relay';
+  // Wall balls have a thread for everyone, which this one replaces and must outdo.
+  const sets = step.sets + (id === 'wall_ball' ? Math.ceil(step.sets / 2) : 0);
+  const rounds = isLight(week) ? Math.ceil(sets / 2) : sets;
+ const isRelay = week.plan.division.raceCategory === 'relay';
   const note = `${isRelay ? 'One of your two legs' : 'You have time to gain here'}. Smooth, even sets at race rhythm.`;
   const item = station(id, step.stationShare, {
     raceLoadShare: raceLoadShareOf(week),

@@ -87,7 +87,8 @@ function namesOf(
   const needsRunDays =
     runWalk !== undefined ||
     start.weeklyKm >= KM_FOR.fourthRun ||
-    (week.isWeakRunner && !hasQuality && aims.km >= KM_FOR.thirdRun);
+    // A weak runner's extra run takes turns with station practice, or replaces it if there is no quality run.
+    (week.isWeakRunner && aims.km >= KM_FOR.thirdRun && (!hasQuality || week.week % 2 === 0));
   const hasWeakStation = week.focusStations.length > 0 && !week.isWeakRunner;
   const leaning = needsRunDays ? 'distance' : hasWeakStation ? 'stations' : 'running';
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
@@ -110,7 +111,7 @@ function slotsFor(
   const { start, aims, runWalk } = runner;
   const { trainee } = week.plan;
   const has = (name: Name): boolean => names.includes(name);
-  const stationStep = stationRunStepOf(week, aims.km);
+  const stationStep = stationRunStepOf(week, aims.km, has('quality'));
   const qualityStep = qualityStepOf(week, aims.km);
   const committedMin = sumOf(
     setting.commitments.map(({ kind, minutes }) => (kind === 'run' ? minutes : 0)),
