@@ -23,7 +23,7 @@ export default function IntakeScreen(): ReactElement {
       {intake.division.raceCategory === 'doubles' && (
         <Section title="Your team">
           <Card>
-            <PartnerQuestions {...intake} />
+            <PartnerQuestions {...intake} isMixed={intake.division.sex === 'mixed'} />
           </Card>
         </Section>
       )}

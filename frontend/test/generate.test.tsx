@@ -107,6 +107,7 @@ describe('Generate', () => {
     const app = await open();
     await press(/^More options/);
     await toggle('checkbox', 'Knees');
+    await press('Running is fine');
     await press('Generate');
     await passTime(2000);
     expect(exercisesOf(draft()).flatMap(({ stresses }) => stresses)).not.toContain('knees');

@@ -1,7 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { changeRace } from '@hyrox/domain/plan/changeRace';
+import { router } from 'expo-router';
+import { actOnPlan } from '@/store/plan';
 import { planRecords, startedPlan } from '../../domain/test/support/livedPlan';
 import { press } from './support/athlete';
 import { FakeApi } from './support/fakeApi';
+import { choose } from './support/forms';
 import { pickDay } from './support/phoneControls';
 import { resetSignals } from './support/phoneSignals';
 import { passTime, renderApp } from './support/renderApp';
@@ -39,11 +43,6 @@ async function pickDate(label: string, day: string) {
   await passTime();
 }
 
-async function choose(role: string, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await passTime();
-}
-
 beforeEach(resetSignals);
 
 describe('choosing', () => {
@@ -60,13 +59,15 @@ describe('choosing', () => {
     expect(app.stored('planEnrollment')).toMatchObject([{ templateId: PROGRAM, status: 'active' }]);
   });
 
-  test('with no race, one tap makes a base block of the program’s length, and the first session is named', async () => {
+  test('on a Wednesday it offers Monday, and with no race one tap makes a base block of the program’s length', async () => {
     const app = await renderApp({
       now: '2027-03-03T09:00:00',
       path: '/start-plan?templateId=open-intermediate-8w-4d',
     });
+    expect(screen.getByRole('radio', { name: 'Monday 8 Mar' })).toBeChecked();
+    await choose('checkbox', 'No race yet: a base block to Sat 1 May');
+    await choose('radio', 'Today');
     expect(screen.getByText('Each week of the plan will run Wed to Tue.')).toBeOnTheScreen();
-    await press('No race yet: a base block to Sat 24 Apr');
     await press('Start this plan');
     expect(screen.getByText('Week 1 of 8')).toBeOnTheScreen();
     expect(screen.getByText('Plan started. Your first session is today.')).toBeOnTheScreen();
@@ -125,6 +126,18 @@ describe('choosing', () => {
     fireEvent.press(screen.getAllByRole('button', { name: 'Abandon plan' }).at(-1));
     await passTime();
     expect(screen.getByText(/this leaves 14 days/)).toBeOnTheScreen();
+  });
+
+  test('a race that was picked on Plans, planned for and then moved is not offered again', async () => {
+    await renderApp({ path: '/plans?raceDate=2027-05-29', now: MONDAY });
+    await press(/^Recommended/);
+    await press('Start plan');
+    await press('Start this plan');
+    await act(() => actOnPlan(changeRace({ raceDate: '2027-04-24' })));
+    jest.setSystemTime(new Date('2027-04-26T06:00:00'));
+    act(() => router.back());
+    await passTime(60_000);
+    expect(screen.getByRole('button', { name: /^Choose your race/ })).toBeOnTheScreen();
   });
 
   test('offline, Plans still shows the active plan and says that programs need a connection', async () => {

@@ -30,9 +30,13 @@ describe('changing kits', () => {
     expect(withKitSaved(profile, { ...ONE_BELL, equipment: ['band'] }).equipment).toEqual(['band']);
   });
 
-  it('gives a removed kit’s days and trips back to the usual one, which stays', () => {
+  it('gives a removed kit’s days back to the usual one, which stays, and keeps its trips', () => {
     const removed = withKitRemoved({ ...profile, trips: [trip('01', '03', 'gym')] }, 'gym');
-    expect(removed).toMatchObject({ kits: [ONE_BELL], weekdayKits: [], trips: [] });
+    expect(removed).toMatchObject({
+      kits: [ONE_BELL, TRAVEL_KIT],
+      weekdayKits: [],
+      trips: [trip('01', '03', TRAVEL_KIT.id)],
+    });
     expect(names(withKitRemoved(profile, ONE_BELL.id))).toEqual(['Kit', 'Gym']);
   });
 

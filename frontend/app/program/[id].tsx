@@ -49,7 +49,7 @@ export default function ProgramScreen(): ReactElement {
           </Card>
           <BelowFold>
             <ProgramNeeds outline={outline.value} owned={owned} units={profile.units} />
-            <ProgramWeeks outline={outline.value} trainee={profile} />
+            <ProgramWeeks outline={outline.value} trainee={outline.value.plan.inputs.trainee} />
           </BelowFold>
         </>
       )}

@@ -9,9 +9,18 @@ import { FiveKmField } from './RunningQuestions';
 
 const PARTNER_SEXES = optionsOf(SEXES, { women: 'A woman', men: 'A man' });
 
+type Props = ProfileFields & {
+  /** The plan under way is for a mixed team, though the partner may not be described yet. */
+  isMixed?: boolean;
+};
+
 /** Until they are described, a partner is taken to be like the athlete. */
-export function PartnerQuestions({ draft, change, errors }: ProfileFields): ReactElement {
-  const { sex, level } = draft.partner ?? draft;
+export function PartnerQuestions({ draft, change, errors, isMixed }: Props): ReactElement {
+  const otherSex = draft.sex === 'men' ? 'women' : 'men';
+  const { sex, level } = draft.partner ?? {
+    sex: isMixed ? otherSex : draft.sex,
+    level: draft.level,
+  };
   const set = (fields: Partial<Partner>): void =>
     change((own) => ({ ...own, partner: { sex, level, ...own.partner, ...fields } }));
   return (

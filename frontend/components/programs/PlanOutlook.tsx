@@ -20,7 +20,10 @@ export const PlanOutlook = memo(function PlanOutlook({
   const { division } = enrollment;
   return (
     <>
-      <Section title="Your forecast">
+      <Section
+        title="Your forecast"
+        hint={enrollment.noRace ? 'If you raced at the end of this block.' : undefined}
+      >
         <ForecastPicture
           forecast={forecast(trainee, division, trainingWeeks(trainee, enrollment))}
           goalSec={trainee.goalSec}

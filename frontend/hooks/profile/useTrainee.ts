@@ -1,5 +1,5 @@
 import { type PastRace } from '@hyrox/domain/athlete/learning/races';
-import { abilityOf, type Trainee } from '@hyrox/domain/athlete/trainee';
+import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useRecords } from '@/store/records';
 import { traineeIn } from '@/store/trainee';
@@ -12,4 +12,4 @@ export function useTrainee(): Trainee {
   return useRecords((records) => traineeIn(records, records.profile ?? profile, today));
 }
 
-export const useLastRace = (): PastRace | undefined => abilityOf(useTrainee()).form.lastRace;
+export const useLastRace = (): PastRace | undefined => useTrainee().ability?.form.lastRace;

@@ -64,15 +64,16 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
   }, [saved, draft, typed, removed]);
 
   const layOut = useMemo(() => {
-    if (!requestFor || !inputs || !valid || busy) return undefined;
+    if (!requestFor || !inputs || !valid || tooClose || busy) return undefined;
     const profile = edit(saved);
     return () => planFor(requestFor(profile), withDraft(inputs, profile), currentOrigin());
-  }, [requestFor, inputs, valid, busy, edit, saved]);
+  }, [requestFor, inputs, valid, tooClose, busy, edit, saved]);
   const settled = useSettled(layOut);
   const preview = useMemo(() => settled && outcomeOf(settled), [settled]);
 
   async function begin(request: NonNullable<typeof requestFor>): Promise<void> {
-    if (!(await mayReplace(activePlan())) || !(await saveAnswers(saved, edit))) return;
+    if (!(await mayReplace(activePlan())) || !(await saveAnswers(saved, edit)))
+      return setBusy(false);
     const plan = await beginPlan(request(edit(saved)));
     router.dismissTo('/plans');
     router.push('/plan');
@@ -86,8 +87,8 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
       return toast(Object.values(problems).filter(Boolean).join(' '), { tone: 'error' });
     if (!isAnswered) return;
     setBusy(true);
-    await attempt(() => begin(requestFor));
-    setBusy(false);
+    // Once started it stays busy, so that leaving asks no question.
+    if (!(await attempt(() => begin(requestFor)))) setBusy(false);
   }
 
   const { startDate, trainingDays } = problems;
