@@ -18,7 +18,7 @@ interface Player {
   live?: LiveWorkout;
   /** `position` keeps its identity from tick to tick, so that only the clocks redraw. */
   moment?: Moment;
-  /** `live` as of its last change of position or sets, which no mere second changes. */
+  /** `live` as of its last change of position, which no mere second changes. */
   steady?: LiveWorkout;
   /** The device refused the last write, so the workout would not survive a restart. */
   unsaved: boolean;
@@ -39,7 +39,7 @@ function show(live: LiveWorkout | undefined): void {
     before.live?.blocks === live?.blocks && before.live?.timer.marks === live?.timer.marks;
   const shown = isSame ? before.moment?.position : undefined;
   if (moment && shown && isSamePosition(shown, moment.position)) moment.position = shown;
-  const isSteady = moment?.position === shown && live?.sets === before.live?.sets;
+  const isSteady = moment?.position === shown;
   usePlayer.setState({
     loaded: true,
     live,

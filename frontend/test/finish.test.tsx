@@ -219,6 +219,7 @@ it('logs a draft under its own name, and charts it as a repeat when it is done t
       await choose('I did the whole workout');
     await saveWorkout();
     await app.relaunch('/generate');
+    await press(/^Back to your draft/);
   }
   const [first, second] = app.stored('workoutLog');
   expect([app.stored('workout'), second.workoutId]).toEqual([[], first.workoutId]);

@@ -51,7 +51,7 @@ it('logs a class on a past day from the phone’s own picker, with what it worke
 it('a simulation shows the gap at each Lap, keeps its targets and leads to its debrief', async () => {
   const plan = smallPlan();
   const items = [300, 300].map((targetSec) => ({ exerciseId: 'run', distanceM: 1000, targetSec }));
-  Object.assign(plan.sessions[0], { kind: 'simulation', raceShare: 0.25 });
+  Object.assign(plan.sessions[0], { kind: 'simulation', raceShare: 0.25, spec: undefined });
   plan.workouts['workout-mon1'].blocks[0].items = items;
   const app = await renderApp({ now: '2027-03-01T09:00:00', records: planRecords(plan) });
   await tap(/^Start/);

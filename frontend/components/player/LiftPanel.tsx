@@ -96,11 +96,11 @@ export function LiftPanel({ live, lift, trainee, onOpenSetEnd }: Props): ReactEl
         ) : (
           <View key={set.round} className="-mt-1.5">
             <SetRow
+              {...set}
               exerciseId={exerciseId}
-              set={set}
               last={last}
               units={units}
-              onOpen={() => setCorrectedRound(set.round)}
+              onOpen={setCorrectedRound}
             />
           </View>
         );

@@ -2,23 +2,22 @@ import type { Units } from '@hyrox/domain/model/vocabulary';
 import type { LiftSet } from '@hyrox/domain/timer/liftSets';
 import type { SetFigures } from '@hyrox/domain/timer/liveWorkout';
 import { setGainText, setText } from '@hyrox/domain/timer/stepText';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
 
-interface Props {
+interface Props extends LiftSet {
   exerciseId: string;
-  set: LiftSet;
   last?: SetFigures;
   units: Units;
   /** Opens a finished set, to correct it. */
-  onOpen: () => void;
+  onOpen: (round: number) => void;
 }
 
 /** A set that is over or still to come, beside last time's. */
-export function SetRow({ exerciseId, set, last, units, onOpen }: Props): ReactElement {
+export const SetRow = memo(function SetRow({ exerciseId, last, units, onOpen, ...set }: Props): ReactElement {
   const isDone = set.state === 'done';
   const figures = set.state === 'skipped' ? 'Skipped' : setText(exerciseId, set, units);
   const gain = isDone && last && setGainText(set, last, units);
@@ -51,11 +50,11 @@ export function SetRow({ exerciseId, set, last, units, onOpen }: Props): ReactEl
       {...row}
       surface="done"
       label={`Set ${set.round} done: ${figures}. Change`}
-      onPress={onOpen}
+      onPress={() => onOpen(set.round)}
     >
       {content}
     </Card>
   ) : (
     <Card {...row}>{content}</Card>
   );
-}
+});

@@ -12,7 +12,7 @@ import type { Step } from '@hyrox/domain/timer/steps';
 import { useMemo } from 'react';
 import { useWholeLogs } from '@/hooks/progress/useWholeLogs';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
-import { changeLiveWorkout } from '@/store/player';
+import { changeLiveWorkout, usePlayer } from '@/store/player';
 import { useRecords } from '@/store/records';
 
 export interface Lift {
@@ -39,9 +39,11 @@ function useLastSets(exerciseId: string): Split[] {
 
 export function useLift(live: LiveWorkout, lift: Step, trainee: Trainee): Lift {
   const { item } = lift.set;
+  // Read here and not by the screen, so that a stepper redraws the lift alone.
+  const sets = usePlayer((player) => player.live?.sets);
   const today = useCalendarDay();
   return {
-    sets: liftSetsOf(live, lift),
+    sets: liftSetsOf({ ...live, sets }, lift),
     lastSets: useLastSets(item.exerciseId),
     weightsKg: useMemo(() => weightsAtHandKg(item, trainee, today), [item, trainee, today]),
     change: (round, figures) =>
