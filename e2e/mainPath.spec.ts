@@ -1,3 +1,4 @@
+import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { expectAccessible } from './support/access';
 import { PHONE } from './support/chromium';
 import { expect, test } from './support/fixtures';
@@ -19,25 +20,26 @@ test('a plan is started and trained, and its log outlasts a restart and reaches 
   await button(page, /^Recommended.*12 weeks/).click();
   await button(page, 'Start plan').click();
   await page.getByLabel('Race date').fill('2026-05-23');
+  await button(page, /^Running now/).click();
+  await page.getByLabel('Longest recent run').fill('40');
+  await expect(page.getByText(/^40 min → /)).toBeVisible();
   await button(page, 'Start this plan').click();
-  await syncedPlan(account, { status: 'active' });
-  const wanted = async () =>
-    (await account.stored('planSession')).find(({ week, day }) => week === 3 && day === 2);
-  await expect.poll(wanted).toBeDefined();
-  const session = await wanted();
+  const { sessions } = await syncedPlan(account, { status: 'active' });
+  const session = sessions.find(({ week, thread }) => week === 3 && thread === 'long');
   await look('plan');
 
   await openOn(page, session.scheduledDate, '/');
-  await expect(page.getByText('Week 3 · Day 2')).toBeVisible();
+  await expect(page.getByText(`Week 3 · Day ${session.day}`)).toBeVisible();
   await look('today');
   await button(page, 'Start').click();
-  await expect(button(page, 'Lap')).toBeVisible();
-  await page.clock.setSystemTime(new Date(`${session.scheduledDate}T07:03:00`));
-  await button(page, 'Lap').click();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await page.clock.setSystemTime(new Date(`${session.scheduledDate}T07:30:00`));
   await look('player');
-  await button(page, 'End').click();
+  await button(page, /^End/).click();
   await button(page, 'End workout').click();
   await button(page, 'Save workout').click();
+  // The page's clock is not the server's, so the app asks which is right.
+  await button(page, fullDay(session.scheduledDate)).click();
   await expect.poll(() => account.stored('workoutLog')).toMatchObject([{ sessionId: session.id }]);
   const [{ title }] = await account.stored('workoutLog');
 

@@ -49,12 +49,12 @@ function entrance({ page, server }: World): Stop[] {
   return [
     ['sign-in', '(auth)/sign-in', ['/'], /not affiliated/],
     ['sign-in code', '(auth)/sign-in', [typeEmail, /^Send.*code/i], 'Sign in'],
-    ['onboarding', 'onboarding', [typeCode, 'Sign in', pickBell, /^Your weights/], /^Another weight/],
+    ['onboarding', 'onboarding', [typeCode, 'Sign in', pickBell], /^Another weight/],
     ['Today with no plan', '(tabs)/index', [pickLoads, 'Start training'], 'No plan yet'],
     ['empty Progress', '(tabs)/progress', ['/progress'], 'No workouts logged yet'],
     ['unknown link', '+not-found', ['/nowhere'], 'This link leads nowhere'],
     ['Settings', 'settings/index', ['/settings'], 'Units'],
-    ['profile', 'settings/profile', [/^Profile/], '5 km time'],
+    ['profile', 'settings/profile', [/^Profile/], 'Where you are now'],
     ['kits', 'settings/kits', ['Back', /^Kits/], 'Trips'],
     ['trip sheet', 'settings/kits', ['Add a trip'], 'First day'],
     ['kit', 'settings/kit', ['Close', 'Add a kit'], 'Kit name'],
@@ -79,6 +79,15 @@ const plans = ({ sessionId }: World): Stop[] => [
   ['time off', 'plan-time-off', ['Close', 'Time off'], 'What changes'],
   ['plan change', 'plan-change', ['Back', /^Change date/], 'Rebuild plan'],
   ['session', 'session/[id]', [`/session/${sessionId}`], 'The workout'],
+];
+
+// prettier-ignore
+const answers = (): Stop[] => [
+  ['race guide', '(tabs)/plans', ['/plans', 'Which division?'], 'What the race is'],
+  ['doubles start', 'start-plan', ['/start-plan?templateId=doubles-beginner-8w-3d&raceDate=2026-11-28', /^My week/, /^Saturday, /], 'What grows'],
+  ['why this plan', 'why-plan', ['/why-plan', /^Long run, /], 'Week 2'],
+  ['intake', 'intake', ['Change my answers', /^Running now/, /^Strength now/, /^Racing/], 'Weak spots'],
+  ['my week', 'my-week', ['/my-week', /^Tuesday, /, /^Add a class/], 'What would change'],
 ];
 
 function workouts({ page, sessionId }: World): Stop[] {
@@ -134,6 +143,7 @@ function results({ page, sessionId, logId, eventId, athleteId }: World): Stop[] 
 export const TOURS: Record<string, Tour> = {
   'sign-in and settings': { day: TODAY, signedOut: true, stops: entrance },
   plans: { day: TODAY, stops: plans },
+  'answers and the week': { day: TODAY, stops: answers },
   workouts: { day: TODAY, stops: workouts },
   'results and races': { day: RACE, stops: results },
 };

@@ -53,13 +53,16 @@ function RaceLinks({ hasTarget }: PlansTab): ReactElement {
     <View className="flex-row flex-wrap justify-between">
       <Button
         label="Which division?"
+        icon="help-circle-outline"
         variant="quiet"
         size="small"
         onPress={() => setExplaining(true)}
       />
       {hasTarget && (
         <Button
-          label="Edit target race"
+          label="Edit target"
+          spokenLabel="Edit target race"
+          icon="pencil"
           variant="quiet"
           size="small"
           onPress={() => router.push('/plan-change')}

@@ -1,16 +1,10 @@
 import { kitsOf } from '@hyrox/domain/athlete/kits';
-import {
-  type DistanceUnit,
-  distanceUnitOf,
-  unitsOf,
-  type WeightUnit,
-  weightUnitOf,
-} from '@hyrox/domain/athlete/units';
 import { capitalised } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { LimitChoices, limitWords } from '@/components/profile/LimitChoices';
+import { UnitChoices } from '@/components/profile/UnitChoices';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Header } from '@/components/ui/Header';
@@ -26,8 +20,6 @@ import { useSettings } from '@/hooks/profile/useSettings';
 import { chooseTheme, type ThemeChoice, useThemeChoice } from '@/hooks/shell/useTheme';
 
 const THEME_CHOICES = optionsOf<ThemeChoice>(['dark', 'light', 'system']);
-const DISTANCES = optionsOf<DistanceUnit>(['km', 'mi'], { km: 'Kilometres', mi: 'Miles' });
-const WEIGHTS = optionsOf<WeightUnit>(['kg', 'lb'], { kg: 'Kilograms', lb: 'Pounds' });
 
 export default function Settings(): ReactElement {
   const { profile, email, change, openPrivacy } = useSettings();
@@ -62,24 +54,10 @@ export default function Settings(): ReactElement {
       <Section title="Appearance" hint="Light is easier to read in the sun.">
         <Segments label="Theme" options={THEME_CHOICES} value={theme} onChange={chooseTheme} />
       </Section>
-      <Section title="Units">
-        <Segments
-          label="Distance unit"
-          options={DISTANCES}
-          value={distanceUnitOf(units)}
-          onChange={(distance) =>
-            change((stored) => ({ units: unitsOf(distance, weightUnitOf(stored.units)) }))
-          }
-        />
-        <Segments
-          label="Weight unit"
-          options={WEIGHTS}
-          value={weightUnitOf(units)}
-          onChange={(weight) =>
-            change((stored) => ({ units: unitsOf(distanceUnitOf(stored.units), weight) }))
-          }
-        />
-      </Section>
+      <UnitChoices
+        units={units}
+        onChange={(edit) => change((own) => ({ units: edit(own.units) }))}
+      />
       <Section
         title="Sharing"
         hint="What a finished workout starts with. Both are stand-ins: nothing leaves this device."
