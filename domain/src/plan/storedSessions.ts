@@ -18,7 +18,8 @@ export function logsBySession(
 ): LogsBySession {
   const named = new Map(rows.flatMap(({ id, logId }) => (logId ? [[logId, id] as const] : [])));
   const found = new Map<string, LogSummary>();
-  for (const log of withoutReplacedTicks(logs)) {
+  const ofSessions = logs.filter(({ id, sessionId }) => sessionId !== undefined || named.has(id));
+  for (const log of withoutReplacedTicks(ofSessions)) {
     const id = log.sessionId ?? named.get(log.id);
     if (id !== undefined && !found.has(id)) found.set(id, log);
   }

@@ -2,12 +2,14 @@ import { traineeOf } from '../../src/athlete/trainee';
 import { shiftDay } from '../../src/calendar/days';
 import { type WorkoutLog } from '../../src/model/log';
 import { type Plan } from '../../src/model/plan';
+import { type Profile } from '../../src/model/profile';
+import { type ProgramTemplate } from '../../src/model/program';
 import { type Change } from '../../src/model/records';
 import { type DerivedPlan, derivePlan } from '../../src/plan/derivePlan';
 import { bareInputs } from '../../src/plan/inputs';
 import { keepSession, tickOf, tickSession } from '../../src/plan/sessionActs';
 import { openSessions, sessionOf } from '../../src/plan/sessionStatus';
-import { planFor } from '../../src/plan/startPlan';
+import { planFor, type PlanRequest } from '../../src/plan/startPlan';
 import { type Act, planAfter } from '../../src/plan/writes';
 import { aProfile, SEEDED_AT } from './profile';
 
@@ -22,7 +24,10 @@ export const originOn = (day: string) => ({
 });
 
 /** A plan on its first day. Unless said, it runs its program's length from Monday 1 March 2027 to a Saturday. */
-export function startedPlan(template, { profile = aProfile(), ...request } = {}): LivedPlan {
+export function startedPlan(
+  template: ProgramTemplate,
+  { profile = aProfile(), ...request }: Partial<PlanRequest & { profile: Profile }> = {},
+): LivedPlan {
   const { startDate = '2027-03-01' } = request;
   const plan = planFor(
     {
@@ -40,7 +45,7 @@ export function startedPlan(template, { profile = aProfile(), ...request } = {})
 export function on(plan: LivedPlan, today: string): LivedPlan {
   const { profile, logs, planEnrollment } = plan.inputs;
   const inputs = { ...plan.inputs, today, trainee: traineeOf(profile, logs, today) };
-  return { ...plan, ...derivePlan(inputs, planEnrollment[plan.enrollment.id]) };
+  return { ...plan, ...derivePlan(inputs, planEnrollment[plan.enrollment.id] ?? plan.enrollment) };
 }
 
 export function after(plan: LivedPlan, ...acts: Act[]): LivedPlan {
@@ -81,14 +86,17 @@ export function doneBefore(plan: LivedPlan, day: string, doIt = tickSession): Li
 /** What a device or the server holds of a plan. One that was not derived is stored whole, as format version 1 did. */
 export function planRecords(plan: Plan | LivedPlan): Change[] {
   const { enrollment, sessions, workouts } = plan;
-  const tables =
+  const tables: Partial<Record<string, unknown>> =
     'inputs' in plan
       ? { ...plan.inputs, workoutLog: plan.wholeLogs }
       : { workout: workouts, planSession: sessions, planEnrollment: [enrollment] };
   return ['workout', 'planSession', 'workoutLog', 'planProgram', 'planEnrollment'].flatMap((type) =>
-    Object.values(tables[type] ?? {}).map((record) => ({
-      type,
-      record: { ...record, updatedAt: SEEDED_AT },
-    })),
+    Object.values(tables[type] ?? {}).map(
+      (record) =>
+        ({
+          type,
+          record: { ...record, updatedAt: SEEDED_AT },
+        }) as Change,
+    ),
   );
 }
