@@ -1,7 +1,14 @@
 import { weekdayOf } from '../calendar/days';
 import { type Kit, type Profile } from '../model/profile';
 import { EQUIPMENT_IDS } from '../model/vocabulary';
-import { type Trainee } from './trainee';
+
+/** Where and for how long someone trains. A Profile says so, and so does a Trainee. */
+type Routine = Partial<
+  Pick<
+    Profile,
+    'kits' | 'equipment' | 'trips' | 'weekdayKits' | 'weekdayMinutes' | 'defaultDurationMin'
+  >
+>;
 
 export const FULL_GYM: Kit = {
   id: 'gym',
@@ -11,7 +18,7 @@ export const FULL_GYM: Kit = {
 };
 
 /** The athlete's kits, the usual one first. Without any stored, Home holds the profile's equipment. */
-export function kitsOf({ kits = [], equipment = [] }: Trainee): [Kit, ...Kit[]] {
+export function kitsOf({ kits = [], equipment = [] }: Routine): [Kit, ...Kit[]] {
   const [usual, ...others] = kits;
   return usual
     ? [usual, ...others]
@@ -19,18 +26,18 @@ export function kitsOf({ kits = [], equipment = [] }: Trainee): [Kit, ...Kit[]] 
 }
 
 /** A kit by id; one that was since removed gives way to the usual kit. */
-export function kitById(trainee: Trainee, kitId: string | undefined): Kit {
-  const kits = kitsOf(trainee);
+export function kitById(routine: Routine, kitId: string | undefined): Kit {
+  const kits = kitsOf(routine);
   return kits.find((kit) => kit.id === kitId) ?? kits[0];
 }
 
 /** The kit at hand on a day: a trip's, else that weekday's, else the usual one. */
-export function kitOn(trainee: Trainee, day: string): Kit {
+export function kitOn(routine: Routine, day: string): Kit {
   const weekday = weekdayOf(day);
   const assigned =
-    trainee.trips?.find((trip) => trip.from <= day && day <= trip.to) ??
-    trainee.weekdayKits?.find((entry) => entry.weekday === weekday);
-  return kitById(trainee, assigned?.kitId);
+    routine.trips?.find((trip) => trip.from <= day && day <= trip.to) ??
+    routine.weekdayKits?.find((entry) => entry.weekday === weekday);
+  return kitById(routine, assigned?.kitId);
 }
 
 export function withKits(profile: Profile, kits: [Kit, ...Kit[]]): Profile {
@@ -38,9 +45,9 @@ export function withKits(profile: Profile, kits: [Kit, ...Kit[]]): Profile {
 }
 
 /** The kits that an ordinary week reaches: the usual one, and any that is set for a weekday. */
-export function weeklyKits(trainee: Trainee): Kit[] {
-  return kitsOf(trainee).filter(
-    (kit, index) => index === 0 || trainee.weekdayKits?.some(({ kitId }) => kitId === kit.id),
+export function weeklyKits(routine: Routine): Kit[] {
+  return kitsOf(routine).filter(
+    (kit, index) => index === 0 || routine.weekdayKits?.some(({ kitId }) => kitId === kit.id),
   );
 }
 
@@ -48,7 +55,7 @@ export function weeklyKits(trainee: Trainee): Kit[] {
 const USUAL_SESSION_MIN = 60;
 
 /** The minutes that the athlete has on a weekday. 1 is Monday. */
-export function minutesOn(trainee: Trainee, weekday: number): number {
-  const own = trainee.weekdayMinutes?.find((entry) => entry.weekday === weekday);
-  return own?.minutes ?? trainee.defaultDurationMin ?? USUAL_SESSION_MIN;
+export function minutesOn(routine: Routine, weekday: number): number {
+  const own = routine.weekdayMinutes?.find((entry) => entry.weekday === weekday);
+  return own?.minutes ?? routine.defaultDurationMin ?? USUAL_SESSION_MIN;
 }

@@ -1,7 +1,7 @@
 import { type Exercise } from '../model/exercise';
 import { type LearnedLift } from './learning/lifts';
 import { relatedOneRepMaxKg } from './relatedLifts';
-import { abilityOf, type Trainee } from './trainee';
+import { type Trainee } from './trainee';
 
 export { loadForReps } from '../log/liftOutings';
 
@@ -9,7 +9,7 @@ export type Lift = Pick<LearnedLift, 'oneRepMaxKg' | 'known' | 'last'>;
 
 /** What the athlete can lift in an exercise, for one implement. Undefined for unloaded work. */
 export function liftOf(exercise: Exercise, trainee: Trainee): Lift | undefined {
-  const { lifts } = abilityOf(trainee);
+  const { lifts } = trainee.ability;
   const own = lifts[exercise.id];
   if (own?.known || own?.doubtedKg) return own;
   const related = relatedOneRepMaxKg(exercise, trainee, lifts);

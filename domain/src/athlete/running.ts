@@ -1,6 +1,6 @@
 import { type RunSpeed } from './learning/runSpeed';
 import { USUAL_RUNNING, usualFiveKmSec } from './levels';
-import { abilityOf, type Trainee } from './trainee';
+import { type Trainee } from './trainee';
 
 export interface Running {
   fiveKmSec: number;
@@ -13,7 +13,7 @@ export interface Running {
 }
 
 export function runningOf(trainee: Trainee): Running {
-  const { speed, volume } = abilityOf(trainee);
+  const { speed, volume } = trainee.ability;
   const { weeklyKm, longestRunMin } = volume ?? USUAL_RUNNING[trainee.level];
   return {
     fiveKmSec: speed?.fiveKmSec ?? usualFiveKmSec(trainee),

@@ -5,7 +5,7 @@ import { type Level, type PaceZone, type StationId } from '../model/vocabulary';
 import { type Item } from '../model/workout';
 import { loadFactor, USUAL_UNBROKEN_WALL_BALLS, usualStationSec } from './levels';
 import { zonesOf } from './paces';
-import { abilityOf, type Trainee } from './trainee';
+import { type Trainee } from './trainee';
 
 export { isPacedRun } from '../log/splits';
 
@@ -27,7 +27,7 @@ export const isErg = ({ station }: Exercise): boolean => station === 'ski' || st
 
 /** Seconds a metre or rep for this athlete, in a race alone at Open loads. */
 export function stationSecPerUnit(station: StationId, trainee: Trainee): number {
-  const ownSec = abilityOf(trainee).form.parts[station];
+  const ownSec = trainee.ability.form.parts[station];
   return ownSec ? ownSec / STATION_STANDARDS[station].amount : usualStationSec(station, trainee);
 }
 

@@ -35,7 +35,7 @@ export interface Trainee
     > {
   /** The athlete's own split of the goal, from the pace plan saved for their next race. */
   ownTargets?: Segment[];
-  ability?: Ability;
+  ability: Ability;
 }
 
 /** A goal that a race has met no longer stands, so that no plan aims slower than the athlete has been. */
@@ -54,11 +54,4 @@ export function traineeOf(
 ): Trainee {
   const own = ability(profile, logs, today);
   return { ...profile, goalSec: standingGoalSec(profile, own), ability: own };
-}
-
-const bare = new WeakMap<Trainee, Ability>();
-export function abilityOf(trainee: Trainee): Ability {
-  if (trainee.ability) return trainee.ability;
-  if (!bare.has(trainee)) bare.set(trainee, ability(trainee, [], '2027-01-01'));
-  return bare.get(trainee) as Ability;
 }

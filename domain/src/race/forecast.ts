@@ -1,5 +1,5 @@
 import { zonesOf } from '../athlete/paces';
-import { abilityOf, type Trainee } from '../athlete/trainee';
+import { type Trainee } from '../athlete/trainee';
 import { daysBetween } from '../calendar/days';
 import {
   fieldParts,
@@ -71,7 +71,7 @@ function partsAt(today: RaceParts, division: Division, finishSec: number): RaceP
 }
 
 function gainScale(trainee: Trainee, weeks: number): number {
-  const isFirstTimer = !abilityOf(trainee).form.lastRace;
+  const isFirstTimer = !trainee.ability.form.lastRace;
   const time = Math.sqrt(Math.min(MOST_WEEKS, Math.max(0, weeks)) / GAIN_WEEKS);
   return time * (isFirstTimer ? FIRST_TIMER_ALLOWANCE : 1);
 }
@@ -116,7 +116,7 @@ export function trainingWeeks(
   trainee: Trainee,
   { startDate, raceDate }: { startDate: string; raceDate: string },
 ): number {
-  const { speed, form } = abilityOf(trainee);
+  const { speed, form } = trainee.ability;
   const measuredOn = [
     form.lastRace?.day,
     form.simulation && form.simulation.raceShare >= 0.5 ? form.simulation.day : undefined,

@@ -1,5 +1,5 @@
 import { runningOf } from '../athlete/running';
-import { abilityOf, type Trainee } from '../athlete/trainee';
+import { type Trainee } from '../athlete/trainee';
 import { dayAndMonth } from '../calendar/dayLabels';
 import { type TimedPart } from '../catalog/fieldSplits';
 import { type Division } from '../model/plan';
@@ -31,7 +31,7 @@ export function verdictText({ verdict, todaySec }: Forecast, goalSec: number): s
 }
 
 function runningBasis(trainee: Trainee): string | undefined {
-  const { speed, form } = abilityOf(trainee);
+  const { speed, form } = trainee.ability;
   const time = clockText(runningOf(trainee).fiveKmSec);
   if (!speed)
     return form.parts.run ? undefined : `A 5 km time of ${time}, guessed from your level.`;
@@ -42,7 +42,7 @@ function runningBasis(trainee: Trainee): string | undefined {
 
 /** What a forecast rests on, a sentence apiece. */
 export function forecastBasis(trainee: Trainee, division: Division): string[] {
-  const { lastRace, simulation, testedOn } = abilityOf(trainee).form;
+  const { lastRace, simulation, testedOn } = trainee.ability.form;
   const splits = lastRace?.hasSplits ? ', with its splits' : '';
   return [
     lastRace && `Your last race, ${clockText(lastRace.finishSec)}${splits}.`,

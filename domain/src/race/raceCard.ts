@@ -1,4 +1,4 @@
-import { abilityOf, type Trainee } from '../athlete/trainee';
+import { type Trainee } from '../athlete/trainee';
 import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { type RacePart } from '../model/vocabulary';
@@ -57,7 +57,7 @@ export function raceCard(trainee: Trainee, division: Division, weeks: number): R
       part === 'run' || isTeammates ? undefined : stationPlan(part, trainee, division, workSec);
     return [{ label: target.label, part, workSec, clockSec: clock[at] ?? 0, plan, isTeammates }];
   });
-  const { simulation } = abilityOf(trainee).form;
+  const { simulation } = trainee.ability.form;
   const isUnlikely = verdict === 'out_of_reach' || (verdict === 'stretch' && !!simulation);
   return {
     totalSec: totalSecOf(targets),

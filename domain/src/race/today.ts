@@ -1,7 +1,7 @@
 import { carriedOver } from '../athlete/learning/raceForm';
 import { zonesOf } from '../athlete/paces';
 import { secPerUnit, stationSecPerUnit } from '../athlete/speeds';
-import { abilityOf, type Trainee, traineeOf } from '../athlete/trainee';
+import { type Trainee, traineeOf } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
 import {
   fieldParts,
@@ -26,7 +26,7 @@ const RELAY_OVER_SOLO = 0.88;
 const MOST_SHARE = 0.7;
 
 function openParts(trainee: Trainee): RaceParts {
-  const { parts } = abilityOf(trainee).form;
+  const { parts } = trainee.ability.form;
   const work: Partial<RaceParts> = { run: parts.run ?? RACE_RUNS * zonesOf(trainee).race };
   for (const station of STATION_IDS)
     work[station] = stationSecPerUnit(station, trainee) * STATION_STANDARDS[station].amount;
@@ -58,7 +58,7 @@ export function ownShareOf(station: StationId, trainee: Trainee, division: Divis
 }
 
 function partsIn(field: RaceField, trainee: Trainee): RaceParts {
-  const { lastRace } = abilityOf(trainee).form;
+  const { lastRace } = trainee.ability.form;
   const parts = openParts(trainee);
   if (!lastRace || lastRace.field) return carriedOver(parts, openDivision(trainee.sex), field);
   // A result with no division named was run in this one. A bare finish time has this field's shares.
@@ -74,7 +74,7 @@ function teamParts(trainee: Trainee, division: Division): RaceParts {
   }
   const own = partsIn(division, trainee);
   const partner = partnerOf(trainee, division);
-  const { lastRace } = abilityOf(trainee).form;
+  const { lastRace } = trainee.ability.form;
   const racedAsPair = lastRace && (lastRace.field ?? division).raceCategory === 'doubles';
   if (!partner) return own;
   const other = partsIn(division, partner);
