@@ -7,6 +7,7 @@ import { type Exercise } from '../model/exercise';
 import { type Level, type Pattern } from '../model/vocabulary';
 import { type Item } from '../model/workout';
 import { repsToFailure, sidesOf } from './lifting';
+import { remembered } from './remember';
 import { isWithinReach, type Setting } from './setting';
 
 /** A main lift as a program writes it. */
@@ -164,7 +165,9 @@ function workingSet(form: Form, step: AnchorStep, setting: Setting, keepLast: bo
 
 /** A main lift in the form that this kit allows. Undefined when the athlete's limits leave none. */
 export function fitAnchor(step: AnchorStep, setting: Setting, keepLast = false): Item | undefined {
-  const form = chooseForm(step.exerciseId, setting);
+  const form = remembered(setting, `form ${step.exerciseId}`, () =>
+    chooseForm(step.exerciseId, setting),
+  );
   if (!form) return undefined;
   const { exercise } = form;
   const set = workingSet(form, step, setting, keepLast);

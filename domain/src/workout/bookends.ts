@@ -7,6 +7,7 @@ import { type Block, type Item } from '../model/workout';
 import { type BookendMin } from './bookendTime';
 import { roundSec } from './doses';
 import { itemsOf } from './items';
+import { remembered } from './remember';
 import { isWithinReach, type Setting } from './setting';
 import { isEasy, withPace } from './targets';
 
@@ -162,6 +163,16 @@ export function bookend(
   setting: Setting,
 ): Block {
   const work = itemsOf(main);
+  const key = work.map((item) => item.exerciseId + (isEasy(item) ? '-' : '+')).join('');
+  return remembered(setting, role + minutes + key, () => bookendFor(role, work, minutes, setting));
+}
+
+function bookendFor(
+  role: BlockRole,
+  work: readonly Item[],
+  minutes: number,
+  setting: Setting,
+): Block {
   const { rounds, items } =
     role === 'warmup'
       ? warmUp(work, minutes, setting)

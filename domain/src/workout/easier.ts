@@ -13,7 +13,7 @@ import { shorten } from './shorten';
 import { zoneOf } from './targets';
 
 /** An easier session keeps this share of each block's time. */
-export const EASIER_VOLUME = 0.8;
+const EASIER_VOLUME = 0.8;
 const EASIER_LOAD = 0.85;
 const MIN_RPE = 2;
 

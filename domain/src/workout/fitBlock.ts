@@ -12,6 +12,7 @@ import { inPlaceOf } from './inPlaceOf';
 import { loadReason, rampSetsFor } from './lifting';
 import { wordedBlock } from './naming';
 import { idealItem, prescribe } from './prescribe';
+import { remembered } from './remember';
 import { replacementsFor, standInExercises } from './replace';
 import { isWithinReach, type Setting } from './setting';
 
@@ -195,6 +196,12 @@ export function withExerciseSwapped(
 
 /** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
 export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
+  const { division, racePaceSecPerKm, rpe, racing, tweaks } = setting;
+  const key = JSON.stringify([spec, division, racePaceSecPerKm, rpe, racing, tweaks]);
+  return remembered(setting, key, () => concreteBlock(spec, setting));
+}
+
+function concreteBlock(spec: BlockSpec, setting: BlockSetting): Block {
   const { minRounds: _minRounds, optional: _optional, ...structure } = spec;
   const planned = spec.items.map((item) => plannedItem(item, spec, setting));
   const shell: Block = { order: 0, role: 'main', ...structure, items: planned };

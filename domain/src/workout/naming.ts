@@ -38,7 +38,7 @@ const lostItsRunning = (items: readonly Item[]): boolean =>
   items.some(({ standsInFor }) => standsInFor === 'run') && !items.some(isRun);
 
 /** "run", "ride", or "cardio" for a mixture. */
-export function cardioNoun(items: readonly Item[]): string {
+function cardioNoun(items: readonly Item[]): string {
   const [movement = '', ...others] = new Set(
     items.map((item) => exerciseOf(item.exerciseId).movement),
   );

@@ -7,9 +7,10 @@ import { implementText } from './describe';
 import { roundSec } from './doses';
 import { itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
+import { remembered } from './remember';
 import { isWithinReach, type Setting } from './setting';
 import { neighbouringExercises, similarExercises } from './similar';
-import { standInsFor } from './standIns';
+import { type StandIn, standInsFor, WALK_FROM_SEC } from './standIns';
 import { isEasy } from './targets';
 
 /** Where in a block the planned item stood. */
@@ -47,9 +48,24 @@ function movedKg(planned: Item, exercise: Exercise, setting: Setting): number | 
 
 /** The exercises of the best stand-in that the kit allows; for a sled, the heaviest. Empty when the table has none. */
 export function standInExercises(planned: Item, setting: Setting): Exercise[] {
+  const { exerciseId, loadKg, raceLoadShare } = planned;
+  const [easy, isLong] = [isEasy(planned), itemSec(planned, setting.trainee) >= WALK_FROM_SEC];
+  return remembered(
+    setting,
+    `stand-ins ${exerciseId} ${loadKg} ${raceLoadShare} ${easy} ${isLong}`,
+    () =>
+      bestStandIn(
+        { exerciseId, loadKg, raceLoadShare },
+        standInsFor(exerciseOf(exerciseId), easy, isLong),
+        setting,
+      ),
+  );
+}
+
+function bestStandIn(planned: Item, standIns: readonly StandIn[], setting: Setting): Exercise[] {
   const original = exerciseOf(planned.exerciseId);
   let best: { exercises: Exercise[]; kg: number } | undefined;
-  for (const ids of standInsFor(original, isEasy(planned), itemSec(planned, setting.trainee))) {
+  for (const ids of standIns) {
     const kg = movedKg(planned, exerciseOf(ids[0] ?? ''), setting);
     if (kg !== undefined && (!best || kg > best.kg)) best = { exercises: ids.map(exerciseOf), kg };
     // Each list ends with what needs no weight, and what follows that only spares a joint.

@@ -24,7 +24,7 @@ const EASY_RUN = [
 describe('stand-ins', () => {
   it('name only exercises in the library', () => {
     const named = EXERCISES.flatMap((each) =>
-      [true, false].flatMap((easy) => standInsFor(each, easy, 600).flat()),
+      [true, false].flatMap((easy) => standInsFor(each, easy, true).flat()),
     );
     expect(named.filter((id) => !findExercise(id))).toEqual([]);
   });

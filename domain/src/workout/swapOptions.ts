@@ -5,7 +5,7 @@ import { itemSec } from './estimate';
 import { inPlaceOf } from './inPlaceOf';
 import { type Setting } from './setting';
 import { similarExercises } from './similar';
-import { partTrainedBy, standInsFor } from './standIns';
+import { partTrainedBy, standInsFor, WALK_FROM_SEC } from './standIns';
 import { isEasy } from './targets';
 
 const MAX_OPTIONS = 5;
@@ -30,9 +30,11 @@ export function swapOptions(
   const isLongCardio = planned.uses.includes('engine') && sec > MAX_FLOOR_CARDIO_SEC;
   // A stand-in's job is still that of the station or run that it replaces.
   const part = item.standsInFor ?? partTrainedBy(planned);
-  const standIns = standInsFor(part ? exerciseOf(part) : planned, isEasy(item), sec).map(
-    ([lead = '']) => exerciseOf(lead),
-  );
+  const standIns = standInsFor(
+    part ? exerciseOf(part) : planned,
+    isEasy(item),
+    sec >= WALK_FROM_SEC,
+  ).map(([lead = '']) => exerciseOf(lead));
   // A sled push is filed with the presses, which would be no swap for it.
   const similar = planned.station && planned.category === 'sled' ? [] : similarExercises(planned);
   const suits = (exercise: Exercise): boolean =>

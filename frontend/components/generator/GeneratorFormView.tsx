@@ -53,15 +53,21 @@ export function GeneratorFormView({
         title="Generate"
         actions={
           <>
-          <IconButton label="Open benchmarks" icon="trophy-outline" color="accent" onPress={() => router.push('/benchmarks')} />
-          <Button
-            label="My Workouts"
-            variant="quiet"
-            size="small"
-            icon="bookmark-outline"
-            className="max-w-48"
-            onPress={() => router.push('/workouts')}
-          /></>
+            <IconButton
+              label="Open benchmarks"
+              icon="trophy-outline"
+              color="accent"
+              onPress={() => router.push('/benchmarks')}
+            />
+            <Button
+              label="My Workouts"
+              variant="quiet"
+              size="small"
+              icon="bookmark-outline"
+              className="max-w-48"
+              onPress={() => router.push('/workouts')}
+            />
+          </>
         }
       />
       {advice && (
