@@ -8,14 +8,18 @@ import { relatedOneRepMaxKg } from '../relatedLifts';
 
 export interface LearnedLift {
   oneRepMaxKg: number;
-  /** The athlete said or showed it. Lifting what was planned, with no word on effort, shows nothing. */
+  /** The athlete said or showed it. */
   known: boolean;
-  /** Every outing so far left plenty, so the limit is still to be found. */
+  /** No outing has been hard yet, so the limit is still to be found. */
   unbounded?: boolean;
   last?: LiftOuting & { day: string; note?: string };
   /** What an outing far from the estimate pointed to, until the next confirms or forgets it. */
   doubtedKg?: number;
 }
+
+/** About what a week of training adds to a lift. A set that was made as planned cannot show it. */
+export const WEEKLY_STRENGTH_GAIN = 0.007;
+const AFTER_A_WEEK = 1 + WEEKLY_STRENGTH_GAIN;
 
 /** One outing raises the estimate by at most this, unless the athlete chose the heavier weight. */
 const MOST_RISE = 1.1;
@@ -25,8 +29,6 @@ const STEP_BACK = 0.92;
 /** From this many reps left, people only know that there were plenty. */
 const PLENTY_LEFT = 4;
 const RISE_WITH_PLENTY = 1.02;
-/** About what a week or two of training adds, which an easy set cannot show. */
-const LEAST_RISE_WITH_PLENTY = 1.01;
 /** People misjudge their reps left by about one, which is this much of a 1RM. */
 const MISJUDGED = 1.03;
 /** A set with fewer reps left than this was too near the limit. */
@@ -52,9 +54,9 @@ function chosenWeightKg(nowKg: number, outing: LiftOuting): number | undefined {
 /** Plenty left is only a floor. A guess climbs quickly until a set gets hard. */
 function withPlentyKg({ oneRepMaxKg, known, unbounded }: LearnedLift, floorKg: number): number {
   const wasMeantToBeEasy = floorKg * MISJUDGED < oneRepMaxKg;
-  if (wasMeantToBeEasy && known && !unbounded) return oneRepMaxKg * LEAST_RISE_WITH_PLENTY;
+  if (wasMeantToBeEasy && known && !unbounded) return oneRepMaxKg * AFTER_A_WEEK;
   if (!known || unbounded) return Math.max(floorKg, oneRepMaxKg * MOST_RISE);
-  return Math.max(oneRepMaxKg * LEAST_RISE_WITH_PLENTY, floorKg * RISE_WITH_PLENTY);
+  return Math.max(oneRepMaxKg * AFTER_A_WEEK, floorKg * RISE_WITH_PLENTY);
 }
 
 /** A guess has no weight against the athlete's word. A known lift does not fall for a set that was made with reps left. */
@@ -77,7 +79,8 @@ function shownKg(lift: LearnedLift, outing: LiftOuting): number | undefined {
   const chosenKg = chosenWeightKg(nowKg, outing);
   if (repsLeft !== undefined && repsLeft < FEWEST_LEFT) return setKg;
   if (chosenKg !== undefined) return Math.max(chosenKg, setKg);
-  if (repsLeft === undefined) return !plannedLoadKg && setKg > nowKg ? setKg : undefined;
+  if (repsLeft === undefined && plannedLoadKg) return nowKg * AFTER_A_WEEK;
+  if (repsLeft === undefined) return setKg > nowKg ? setKg : undefined;
   const raisedKg = repsLeft >= PLENTY_LEFT ? withPlentyKg(lift, setKg) : judgedKg(lift, setKg);
   return plannedLoadKg ? Math.min(raisedKg, nowKg * MOST_RISE) : raisedKg;
 }
@@ -86,7 +89,10 @@ function afterOuting(lift: LearnedLift, outing: LiftOuting): LearnedLift {
   const { oneRepMaxKg: nowKg, known, doubtedKg } = lift;
   const seenKg = shownKg(lift, outing);
   if (seenKg === undefined) return { ...lift, doubtedKg: undefined };
-  const unbounded = (!known || lift.unbounded) && (outing.repsLeft ?? 0) >= PLENTY_LEFT;
+  const unbounded =
+    (!known || lift.unbounded) &&
+    !outing.missedReps &&
+    (outing.repsLeft ?? PLENTY_LEFT) >= PLENTY_LEFT;
   const far = known || outing.sets < 2 ? FAR.known : FAR.guessed;
   if (seenKg < nowKg * far && seenKg > nowKg / far)
     return { oneRepMaxKg: seenKg, known: true, unbounded };
