@@ -1,24 +1,18 @@
-import { mondayOf, shiftDay } from '../calendar/days';
+import { daysBetween, mondayOf, shiftDay } from '../calendar/days';
 import { type LogSummary } from '../log/logSummary';
 
 /** Consecutive Monday-to-Sunday weeks with a log. This week breaks nothing until it is over. */
 export function weekStreak(logs: readonly LogSummary[], today: string): number {
-  const thisMonday = mondayOf(today);
-  const thisSunday = shiftDay(thisMonday, 6);
-  const newestFirst = [...new Set(logs.map((log) => log.localDate))]
-    .filter((day) => day <= thisSunday)
-    .sort()
-    .reverse();
-  const [latest = ''] = newestFirst;
-  let streak = latest >= thisMonday ? 1 : 0;
-  let countedFrom = thisMonday;
-  for (const day of newestFirst) {
-    if (day >= countedFrom) continue;
-    countedFrom = shiftDay(countedFrom, -7);
-    if (day < countedFrom) break;
-    streak += 1;
+  const monday = mondayOf(today);
+  const weeksAgo = new Set<number>();
+  let previous = '';
+  for (const { localDate } of logs) {
+    if (localDate !== previous) weeksAgo.add(Math.ceil(daysBetween(localDate, monday) / 7));
+    previous = localDate;
   }
-  return streak;
+  let earlier = 0;
+  while (weeksAgo.has(earlier + 1)) earlier += 1;
+  return earlier + Number(weeksAgo.has(0));
 }
 
 export interface TrainedDay {

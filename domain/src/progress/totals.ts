@@ -48,6 +48,18 @@ export function logsOfLastWeeks(
   return logsBetween(logs, shiftDay(monday, -7 * (weeks - 1)), shiftDay(monday, 6));
 }
 
+/** The head of a newest-first history that holds its last weeks, found without reading the rest. */
+export function latestWeeksOf(
+  logs: readonly LogSummary[],
+  today: string,
+  weeks: number,
+): LogSummary[] {
+  // A week to spare, since the order is by instant and a log's day is local.
+  const from = shiftDay(mondayOf(today), -7 * weeks);
+  const end = logs.findIndex(({ startedAt }) => startedAt < from);
+  return logs.slice(0, end < 0 ? undefined : end);
+}
+
 /** The period before the last `weeks`, as far into it as today is into this one. */
 export function logsOfPeriodBefore(
   logs: readonly LogSummary[],

@@ -10,11 +10,14 @@ export function Loop({ drawing, framesPerSec, size }: LoopProps): ReactElement {
     const elements = holder.current.querySelectorAll('path');
     let request = 0;
     let startMs: number | undefined;
+    let shown: number | undefined;
     const play = (nowMs: number): void => {
       const frame = Math.round(((nowMs - (startMs ??= nowMs)) * framesPerSec) / 1000);
-      drawing.layers.forEach(({ paths }, index) =>
-        elements[index]?.setAttribute('d', paths[frame % paths.length] ?? ''),
-      );
+      if (frame !== shown)
+        drawing.layers.forEach(({ paths }, index) =>
+          elements[index]?.setAttribute('d', paths[frame % paths.length] ?? ''),
+        );
+      shown = frame;
       request = requestAnimationFrame(play);
     };
     // A screen behind the one in front is not displayed, so this stops its figures too.

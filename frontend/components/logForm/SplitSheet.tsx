@@ -86,9 +86,7 @@ export function SplitSheet({ split, splits, units, onChange, onClose }: Props): 
       {isLoaded && otherSetsOf(splits, split).length > 0 && (
         <Toggle label="This load in every set" value={loadsAll} onChange={setLoadsAll} />
       )}
-      {isLift && (
-        <RepsLeftKeys value={shown.repsLeft} onChange={(repsLeft) => enter({ repsLeft })} />
-      )}
+      {isLift && <RepsLeftKeys value={shown.repsLeft} onChange={enter} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Add one like it"

@@ -2,7 +2,7 @@ import type { Position } from '@hyrox/domain/timer/moment';
 import type { Mark } from '@hyrox/domain/timer/replay';
 import { isRest, type Step, takesLap, takesSkip } from '@hyrox/domain/timer/steps';
 import type { TimerAction } from '@hyrox/domain/timer/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { type Face, Key, TONE_ON } from '@/components/ui/Key';
@@ -47,6 +47,33 @@ interface Props {
   onEnd: () => unknown;
 }
 
+type ClockKeysProps = Pick<Props, 'onPress' | 'onEnd'> & { paused: boolean; canSkip: boolean };
+
+const ClockKeys = memo(function ClockKeys({
+  paused,
+  canSkip,
+  onPress,
+  onEnd,
+}: ClockKeysProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      <WordKey
+        label={paused ? 'Resume' : 'Pause'}
+        face={paused ? 'lime' : 'raised'}
+        className="flex-[3]"
+        onPress={() => onPress(paused ? 'resume' : 'pause')}
+      />
+      <WordKey
+        label="Skip"
+        disabled={!canSkip}
+        className="flex-[2]"
+        onPress={() => onPress('skip')}
+      />
+      <WordKey label="End" face="warning" className="flex-[2]" onPress={onEnd} />
+    </View>
+  );
+});
+
 /** Each key keeps its place and size at any step and text size, so that it can be hit without looking. */
 export function Controls({ step, position, lift, onPress, onEnd }: Props): ReactElement {
   const { status, undoable, isStarting } = position;
@@ -87,21 +114,7 @@ export function Controls({ step, position, lift, onPress, onEnd }: Props): React
           </Text>
         </Key>
       </View>
-      <View className="flex-row gap-2">
-        <WordKey
-          label={paused ? 'Resume' : 'Pause'}
-          face={paused ? 'lime' : 'raised'}
-          className="flex-[3]"
-          onPress={() => onPress(paused ? 'resume' : 'pause')}
-        />
-        <WordKey
-          label="Skip"
-          disabled={!takesSkip(step)}
-          className="flex-[2]"
-          onPress={() => onPress('skip')}
-        />
-        <WordKey label="End" face="warning" className="flex-[2]" onPress={onEnd} />
-      </View>
+      <ClockKeys paused={paused} canSkip={takesSkip(step)} onPress={onPress} onEnd={onEnd} />
     </>
   );
 }

@@ -1,32 +1,30 @@
+import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Units } from '@hyrox/domain/model/vocabulary';
-import type { Block } from '@hyrox/domain/model/workout';
-import { isRest, type Step } from '@hyrox/domain/timer/steps';
-import { nextWork, stepName } from '@hyrox/domain/timer/stepText';
+import type { Item } from '@hyrox/domain/model/workout';
 import { itemTarget } from '@hyrox/domain/workout/describe';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
-  blocks: readonly Block[];
-  step: Step;
+  /** Undefined when nothing follows. */
+  next: Item | undefined;
+  leads: boolean;
   units: Units;
 }
 
-/** Larger during a rest, when it is what the athlete needs to read. */
-export function NextStep({ blocks, step, units }: Props): ReactElement {
-  const next = nextWork(blocks, step);
-  const target = next && itemTarget(next.set.item, units);
-  const leads = isRest(step);
+/** It `leads` during a rest, when it is what the athlete needs to read. */
+export const NextStep = memo(function NextStep({ next, leads, units }: Props): ReactElement {
+  const target = next && itemTarget(next, units);
   return (
     <Card dense surface={leads ? 'now' : 'card'} className="flex-row items-center">
       <View accessible className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-baseline gap-x-3">
           <Text variant="label">Next</Text>
           <Text variant={leads ? 'title' : 'heading'} className="shrink">
-            {next ? stepName(next) : 'Finish'}
+            {next ? exerciseOf(next.exerciseId).name : 'Finish'}
           </Text>
         </View>
         {target ? (
@@ -35,9 +33,7 @@ export function NextStep({ blocks, step, units }: Props): ReactElement {
           </Text>
         ) : null}
       </View>
-      {next && (
-        <ExerciseFigure moving exerciseId={next.set.item.exerciseId} size={leads ? 88 : 56} />
-      )}
+      {next && <ExerciseFigure moving exerciseId={next.exerciseId} size={leads ? 88 : 56} />}
     </Card>
   );
-}
+});

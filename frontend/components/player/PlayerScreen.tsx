@@ -2,7 +2,7 @@ import { fractionDone } from '@hyrox/domain/timer/fractionDone';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import type { Position } from '@hyrox/domain/timer/moment';
 import { isRest, liftToLog, type Step } from '@hyrox/domain/timer/steps';
-import { lastSetInRow } from '@hyrox/domain/timer/stepText';
+import { lastSetInRow, nextWork } from '@hyrox/domain/timer/stepText';
 import { type ReactElement, useRef } from 'react';
 import { type ScrollView, useWindowDimensions, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
@@ -38,6 +38,7 @@ export function PlayerScreen({
   const { blocks } = live;
   const { units } = trainee;
   const lift = liftToLog(blocks, step);
+  const next = nextWork(blocks, lift ? lastSetInRow(lift) : step);
   const showDownTo = (y: number): void =>
     scroll.current?.scrollTo({ y: Math.max(0, y + COVERED_PX - height), animated: false });
   const dock = (
@@ -81,12 +82,13 @@ export function PlayerScreen({
           <CurrentStep step={step} side={position.side} units={units} />
         </View>
       )}
-      <NextStep blocks={blocks} step={lift ? lastSetInRow(lift) : step} units={units} />
+      <NextStep next={next?.set.item} leads={!lift && isRest(step)} units={units} />
       <StepNotes
-        blocks={blocks}
-        step={step}
+        block={step.block}
+        item={(lift ?? (isRest(step) ? next : undefined) ?? step).set.item}
+        isLastBlock={step.blockIndex === blocks.length - 1}
         units={units}
-        onSkipBlock={() => press('skip_block')}
+        onPress={press}
       />
       {!lift && <SplitsSoFar splits={splits} units={units} />}
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { KeyRow } from '@/components/ui/KeyRow';
 import { Labelled } from '@/components/ui/Labelled';
 
@@ -12,11 +12,11 @@ const OPTIONS = Array.from({ length: MOST + 1 }, (_, value) => {
 
 interface Props {
   value: number | undefined;
-  /** Undefined when the chosen key is pressed again. */
-  onChange: (repsLeft: number | undefined) => void;
+  /** `repsLeft` is undefined when the chosen key is pressed again. */
+  onChange: (figures: { repsLeft: number | undefined }) => void;
 }
 
-export function RepsLeftKeys({ value, onChange }: Props): ReactElement {
+export const RepsLeftKeys = memo(function RepsLeftKeys({ value, onChange }: Props): ReactElement {
   const chosen = value === undefined ? undefined : Math.min(MOST, value);
   return (
     <Labelled label="Reps left · optional">
@@ -24,8 +24,8 @@ export function RepsLeftKeys({ value, onChange }: Props): ReactElement {
         label="Reps left"
         options={OPTIONS}
         value={chosen}
-        onChange={(pressed) => onChange(pressed === chosen ? undefined : pressed)}
+        onChange={(pressed) => onChange({ repsLeft: pressed === chosen ? undefined : pressed })}
       />
     </Labelled>
   );
-}
+});

@@ -54,7 +54,7 @@ export function SetEditor({
           onChange={(count) => onChange({ reps: count })}
         />
       </View>
-      <RepsLeftKeys value={repsLeft} onChange={(left) => onChange({ repsLeft: left })} />
+      <RepsLeftKeys value={repsLeft} onChange={onChange} />
       {exercise.equipment === 'barbell' && <Plates loadKg={loadKg} units={units} />}
     </>
   );

@@ -1,25 +1,30 @@
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import type { Units } from '@hyrox/domain/model/vocabulary';
-import type { Block } from '@hyrox/domain/model/workout';
-import { isRest, type Step } from '@hyrox/domain/timer/steps';
-import { blockText, nextWork, workText } from '@hyrox/domain/timer/stepText';
+import type { Block, Item } from '@hyrox/domain/model/workout';
+import { blockText, workText } from '@hyrox/domain/timer/stepText';
 import { standInText } from '@hyrox/domain/workout/describe';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
-  blocks: readonly Block[];
-  step: Step;
+  block: Block;
+  /** The work at hand, or in a rest the work to come. */
+  item: Item;
+  isLastBlock: boolean;
   units: Units;
-  onSkipBlock: () => void;
+  onPress: (action: 'skip_block') => void;
 }
 
 /** What is read up close, so it comes last, where a small screen scrolls. */
-export function StepNotes({ blocks, step, units, onSkipBlock }: Props): ReactElement {
-  const { block } = step;
-  const { item } = ((isRest(step) && nextWork(blocks, step)) || step).set;
+export const StepNotes = memo(function StepNotes({
+  block,
+  item,
+  isLastBlock,
+  units,
+  onPress,
+}: Props): ReactElement {
   const howTo = [
     standInText(item)?.concat('.'),
     item.note ?? exerciseOf(item.exerciseId).instructions,
@@ -35,12 +40,12 @@ export function StepNotes({ blocks, step, units, onSkipBlock }: Props): ReactEle
         <Text variant="smallStrong" className="min-w-[8rem] flex-1">
           {blockText(block)}
         </Text>
-        {step.blockIndex < blocks.length - 1 && (
+        {!isLastBlock && (
           <Button
             label={block.role === 'warmup' ? 'Skip warm-up' : 'Skip block'}
             variant="quiet"
             size="small"
-            onPress={onSkipBlock}
+            onPress={() => onPress('skip_block')}
           />
         )}
       </View>
@@ -53,4 +58,4 @@ export function StepNotes({ blocks, step, units, onSkipBlock }: Props): ReactEle
       )}
     </View>
   );
-}
+});

@@ -8,7 +8,7 @@ import {
   withSetChanged,
 } from '@hyrox/domain/timer/liftSets';
 import type { LiveWorkout, SetFigures } from '@hyrox/domain/timer/liveWorkout';
-import type { Step } from '@hyrox/domain/timer/steps';
+import { liftToLog, type Step } from '@hyrox/domain/timer/steps';
 import { useMemo } from 'react';
 import { useWholeLogs } from '@/hooks/progress/useWholeLogs';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
@@ -20,7 +20,15 @@ export interface Lift {
   /** The sets of this lift's last outing, in order. */
   lastSets: Split[];
   weightsKg: number[];
-  change: (round: number, figures: SetFigures) => void;
+}
+
+/** Changes a set of the lift in view: the open one, unless `round` names another. */
+export function changeSet(figures: SetFigures, round?: number): void {
+  const step = usePlayer.getState().moment?.position.step;
+  changeLiveWorkout((live) => {
+    const lift = step && liftToLog(live.blocks, step);
+    return lift ? { sets: withSetChanged(live, lift, round ?? lift.set.round, figures) } : {};
+  });
 }
 
 function useLastSets(exerciseId: string): Split[] {
@@ -46,7 +54,5 @@ export function useLift(live: LiveWorkout, lift: Step, trainee: Trainee): Lift {
     sets: liftSetsOf({ ...live, sets }, lift),
     lastSets: useLastSets(item.exerciseId),
     weightsKg: useMemo(() => weightsAtHandKg(item, trainee, today), [item, trainee, today]),
-    change: (round, figures) =>
-      changeLiveWorkout((present) => ({ sets: withSetChanged(present, lift, round, figures) })),
   };
 }

@@ -3,6 +3,7 @@ import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { daysOfWeek, type TrainedDay, weekStreak } from '@hyrox/domain/progress/streak';
 import {
   type CategoryVolume,
+  latestWeeksOf,
   logsOfLastWeeks,
   logsOfPeriodBefore,
   type Totals,
@@ -44,15 +45,16 @@ export function useProgress(): Progress {
   const overall = useMemo(
     () => ({
       streak: weekStreak(logs, today),
-      days: daysOfWeek(logs, today),
-      weeks: weeklyTotals(logs, today, WEEKS_CHARTED),
+      days: daysOfWeek(latestWeeksOf(logs, today, 1), today),
+      weeks: weeklyTotals(latestWeeksOf(logs, today, WEEKS_CHARTED), today, WEEKS_CHARTED),
     }),
     [logs, today],
   );
   const period = useMemo(() => {
-    const recent = logsOfLastWeeks(logs, today, periodWeeks);
-    const before = totalsOf(logsOfPeriodBefore(logs, today, periodWeeks));
-    return { totals: totalsOf(recent), before, volume: volumeByCategory(recent) };
+    const recent = latestWeeksOf(logs, today, 2 * periodWeeks);
+    const within = logsOfLastWeeks(recent, today, periodWeeks);
+    const before = totalsOf(logsOfPeriodBefore(recent, today, periodWeeks));
+    return { totals: totalsOf(within), before, volume: volumeByCategory(within) };
   }, [logs, today, periodWeeks]);
 
   return { logs, loaded, units, periodWeeks, setPeriodWeeks, ...overall, ...period };
