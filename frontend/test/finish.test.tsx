@@ -187,6 +187,15 @@ it('offers no Save after Start and End alone', async () => {
   expect(screen.getByText('No workout in progress')).toBeOnTheScreen();
 });
 
+it('leads from a workout that recorded nothing to logging it without the timer', async () => {
+  const app = await startWorkout();
+  await endWorkout();
+  await press('Log it without the timer');
+  await press('Save as planned');
+  await passTime(2000);
+  expect(app.stored('workoutLog')).toMatchObject([{ workoutId: 'workout', totalDistanceM: 3000 }]);
+});
+
 it('names the target that failed, sends a correction again, and withdraws a deleted log', async () => {
   await finishThreeRuns(SHARE_BOTH, () => changeStandIn('activity', () => ({ failing: true })));
   await press('Save workout');

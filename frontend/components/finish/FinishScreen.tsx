@@ -20,13 +20,23 @@ import { FinishHeader } from './FinishHeader';
 import { LiftGains } from './LiftGains';
 
 export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
-  const { editing, trainee, sharing, hasWork, question, undoable, answer, undo, discard, close } =
-    useFinish(live);
+  const {
+    editing,
+    trainee,
+    sharing,
+    hasWork,
+    question,
+    undoable,
+    answer,
+    undo,
+    discard,
+    ...empty
+  } = useFinish(live);
   const { log, form, units, change } = editing;
   const dock = hasWork ? (
     <SaveDock label="Save workout" editing={editing} />
   ) : (
-    <Button label="Close without saving" onPress={close} />
+    <Button label="Close without saving" onPress={empty.close} />
   );
   return (
     <Screen dock={dock}>
@@ -77,7 +87,14 @@ export function FinishScreen({ live }: { live: LiveWorkout }): ReactElement {
           </BelowFold>
         </>
       ) : (
-        <Notice message="None of the main work was done, so there is nothing to log. If you trained without the timer, log it from Progress or from the session." />
+        <Notice message="None of the main work was recorded, so there is nothing to save.">
+          <Button
+            label="Log it without the timer"
+            variant="quiet"
+            size="small"
+            onPress={empty.logWithoutTimer}
+          />
+        </Notice>
       )}
     </Screen>
   );

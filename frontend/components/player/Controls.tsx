@@ -23,7 +23,7 @@ interface WordKeyProps {
 function WordKey({ face = 'raised', className, ...key }: WordKeyProps): ReactElement {
   return (
     <Key {...key} face={face} className={`h-12 ${className}`}>
-      <Text variant="tab" tone={TONE_ON[face]} className="!text-[15px] !leading-[20px]">
+      <Text variant="keyWord" tone={TONE_ON[face]}>
         {key.label}
       </Text>
     </Key>
@@ -92,9 +92,7 @@ export function Controls({ step, position, lift, onPress, onEnd }: Props): React
           onPress={() => onPress('undo')}
         >
           <Icon name="arrow-undo" size={22} color="ink" />
-          <Text variant="tab" className="!text-[12px]">
-            Undo
-          </Text>
+          <Text variant="keyHint">Undo</Text>
         </Key>
         <Key
           large
@@ -107,7 +105,7 @@ export function Controls({ step, position, lift, onPress, onEnd }: Props): React
           <Text variant="title" tone={TONE_ON[face]}>
             {label}
           </Text>
-          <Text variant="tab" tone={TONE_ON[face]} className="!text-[12px]">
+          <Text variant="keyHint" tone={TONE_ON[face]}>
             {lift
               ? `Set ${lift.set.round} of ${lift.block.rounds ?? 1}`
               : lapHint(step, isStarting)}

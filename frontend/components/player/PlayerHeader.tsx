@@ -24,7 +24,7 @@ export function PlayerHeader({ title, fraction, speaks, onToggleSpeech }: Props)
           className="-ml-3"
           onPress={goBack}
         />
-        <Text variant="tab" tone="accent" level={1} className="flex-1 !text-[12px]">
+        <Text variant="keyHint" tone="accent" level={1} className="flex-1">
           {title}
         </Text>
         <IconButton

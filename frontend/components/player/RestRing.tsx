@@ -42,7 +42,7 @@ export function RestRing({ rest, paused }: { rest: Step; paused: boolean }): Rea
         tone={paused ? 'muted' : 'data'}
         runsOut={!paused}
       />
-      <Text variant="tab" tone={paused ? 'warning' : 'muted'} className="!text-[12px]">
+      <Text variant="keyHint" tone={paused ? 'warning' : 'muted'}>
         {paused ? 'Paused' : `${stepName(rest)} · ${clockText(lengthSec)}`}
       </Text>
     </View>

@@ -19,13 +19,13 @@ export function ResumeBar(): ReactElement | null {
       surface="now"
       label={`Back to workout: ${live.title}, ${STATUS_WORDS[live.status]}`}
       onPress={resume}
-      className="mx-4 mt-2 flex-row items-center"
+      className="mx-4 mb-1.5 mt-2 flex-row items-center"
     >
       <View className="flex-1">
-        <Text variant="tag" tone="accent">
+        <Text variant="keyHint" tone="accent">
           {STATUS_WORDS[live.status]}
         </Text>
-        <Text variant="smallStrong">{live.title}</Text>
+        <Text variant="keyWord">{live.title}</Text>
       </View>
       <LiveClock name="totalSec" label="Total time" />
       <Icon name="chevron-up" color="accent" />

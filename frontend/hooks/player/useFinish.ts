@@ -33,6 +33,7 @@ export interface Finish {
   discard: () => Promise<void>;
   /** Leaves without a question, for a workout that holds nothing. */
   close: () => Promise<void>;
+  logWithoutTimer: () => Promise<void>;
 }
 
 /** The ended workout. It outlasts Save and Discard, so that the screen does not blank as it slides away. */
@@ -66,6 +67,14 @@ const goToToday = (): void => router.dismissTo('/');
 
 async function close(): Promise<void> {
   goToToday();
+  await setLiveWorkout(undefined);
+}
+
+async function logWithoutTimer(): Promise<void> {
+  const { sessionId, workoutId, oneOff } = usePlayer.getState().live?.logFields ?? {};
+  const ofWorkout = oneOff ? {} : { workoutId };
+  goToToday();
+  router.push({ pathname: '/log-training', params: sessionId ? { sessionId } : ofWorkout });
   await setLiveWorkout(undefined);
 }
 
@@ -119,5 +128,6 @@ export function useFinish(live: LiveWorkout): Finish {
     undo,
     discard,
     close,
+    logWithoutTimer,
   };
 }
