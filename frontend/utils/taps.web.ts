@@ -1,28 +1,47 @@
 import { type GestureResponderEvent } from 'react-native';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH_PX } from '@/constants/taps';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH_PX, isSecondTap, type Touch } from './doubleTap';
 
-/** A clear patch over the spot just tapped. It keeps a second tap from the browser's own inputs too. */
-const cover = document.createElement('div');
-cover.style.cssText = `position: fixed; z-index: 2147483647; translate: -50% -50%; border-radius: 50%; padding: ${DOUBLE_TAP_REACH_PX}px; touch-action: manipulation`;
-let timer: ReturnType<typeof setTimeout> | undefined;
+let lastTouch: Touch | undefined;
 
-function liftLater(): void {
-  clearTimeout(timer);
-  timer = setTimeout(() => cover.remove(), DOUBLE_TAP_MS);
+/** A click made by a key has a count of zero, and no touch. */
+function touchOf(event: unknown): Touch | undefined {
+  if (!(event instanceof MouseEvent) || event.detail === 0) return undefined;
+  return { pageX: event.pageX, pageY: event.pageY, timestamp: event.timeStamp };
 }
 
-// A busy page hears of a touch late, and of its click later still.
-cover.addEventListener('pointerdown', liftLater);
+// Ahead of every control, the browser's own included.
+window.addEventListener(
+  'click',
+  (event) => {
+    const touch = touchOf(event);
+    if (!touch || !isSecondTap(touch, lastTouch)) return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+  { capture: true },
+);
+
+/**
+ * A clear patch over the spot just tapped. Fields, sliders and pickers answer a touch before any
+ * click, so only this keeps the second tap from them. A test's click waits until it lifts.
+ */
+const cover = document.createElement('div');
+cover.style.cssText = `position: fixed; z-index: 2147483647; translate: -50% -50%; padding: ${DOUBLE_TAP_REACH_PX + 1}px; touch-action: manipulation`;
 // The field that the first tap opened keeps its focus.
 cover.addEventListener('mousedown', (event) => event.preventDefault());
+let lifting: ReturnType<typeof setTimeout> | undefined;
+
+function coverBriefly({ pageX, pageY }: Touch): void {
+  cover.style.left = `${pageX}px`;
+  cover.style.top = `${pageY}px`;
+  document.body.append(cover);
+  clearTimeout(lifting);
+  lifting = setTimeout(() => cover.remove(), DOUBLE_TAP_MS);
+}
 
 export function admitTap({ nativeEvent }: GestureResponderEvent, repeats: boolean): boolean {
-  // A click made by a key has a count of zero.
-  if (repeats || !(nativeEvent instanceof MouseEvent) || nativeEvent.detail === 0) return true;
-  cover.style.left = `${nativeEvent.clientX}px`;
-  cover.style.top = `${nativeEvent.clientY}px`;
-  document.body.append(cover);
-  liftLater();
+  lastTouch = repeats ? undefined : touchOf(nativeEvent);
+  if (lastTouch) coverBriefly(lastTouch);
   return true;
 }
 

@@ -37,7 +37,7 @@ export function Header({ label, title, subtitle, back = false, actions }: Props)
         ) : (
           labelText
         )}
-        <View className="flex-row">{actions}</View>
+        <View className="max-w-full flex-row flex-wrap items-center">{actions}</View>
       </View>
       {back && <View className="pb-1.5 pt-1">{labelText}</View>}
       <Text variant={back ? 'title' : 'display'} level={1} className="pointer-events-none">

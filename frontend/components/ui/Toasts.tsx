@@ -34,7 +34,6 @@ export function Toasts(): ReactElement | null {
       style={{ height: floorY ?? '80%' }}
     >
       <Appear key={message} motion="rise" style={{ width: '100%', maxWidth: 528 }}>
-        {' '}
         <View
           role={failed ? 'alert' : 'status'}
           pointerEvents={action ? 'auto' : 'none'}
