@@ -180,7 +180,7 @@ describe('Generate', () => {
   it('logs a draft as one workout, however often it is done before it is saved', async () => {
     const app = await open({ profile: { defaultDurationMin: 10 } });
     await press('Generate');
-    for (const _time of [1, 2]) {
+    for (let time = 0; time < 2; time++) {
       await playFor(8 * 60_000);
       await app.relaunch('/generate');
       await press(/^Back to your draft/);
@@ -211,6 +211,19 @@ describe('Generate', () => {
     await app.relaunch('/generate');
     await press(/^Back to your draft/);
     expect(screen.getByRole('heading', { name: 'From My Workouts' })).toBeOnTheScreen();
+  });
+
+  it('asks before it resumes a draft that was edited after its start', async () => {
+    const app = await open();
+    await generate('strength');
+    await press('Start');
+    await app.relaunch('/edit?draft=1');
+    await type('Rounds', '9');
+    await press('Save');
+    await app.relaunch('/generate');
+    await press(/^Back to your draft/);
+    await press('Start');
+    expect(screen.getByText(/has changed since you started it/)).toBeOnTheScreen();
   });
 
   it('marks an exercise that was ruled out after its block was locked', async () => {

@@ -11,7 +11,7 @@ import { type GeneratorRequest } from './request';
 import { type Making, sizedBlock } from './sizing';
 import { type Idea, mainSecOf } from './whole';
 
-export const DESIGNS: readonly Design[] = [...ENDURANCE, ...STAMINA, ...STRENGTH];
+const DESIGNS: readonly Design[] = [...ENDURANCE, ...STAMINA, ...STRENGTH];
 
 const WEIGHTS = ['barbell', 'dumbbell', 'kettlebell', 'sandbag'] as const;
 const MOST_BLOCKS = 3;

@@ -12,7 +12,7 @@ export const kitOf = (equipment = [], weightsKg = {}) => ({
 
 export const ONE_BELL = kitOf(['kettlebell'], { kettlebell: [12] });
 
-export const TODAY = '2027-01-11';
+const TODAY = '2027-01-11';
 
 export const traineeOf = (fields = {}, logs = []) =>
   traineeFrom({ level: 'intermediate', sex: 'women', units: 'metric', ...fields }, logs, TODAY);

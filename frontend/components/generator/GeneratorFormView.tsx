@@ -97,14 +97,14 @@ export function GeneratorFormView({
         <View className="flex-row flex-wrap gap-2">
           <Select
             label="Level"
-            className="min-w-[9rem] flex-1"
+            className="shrink grow basis-[9rem]"
             options={optionsOf(LEVELS)}
             value={choices.level}
             onChange={(level) => choose({ level })}
           />
           <Select
             label="Focus"
-            className="min-w-[9rem] flex-1"
+            className="shrink grow basis-[9rem]"
             options={optionsOf(TRAINING_FOCUSES)}
             value={choices.focus}
             onChange={(focus) => choose({ focus })}

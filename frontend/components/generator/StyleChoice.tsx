@@ -44,14 +44,14 @@ function Partner({ choices: { partner }, choose }: GeneratorForm): ReactElement 
       <View className="flex-row flex-wrap gap-2">
         <Select
           label="Partner’s level"
-          className="min-w-[9rem] flex-1"
+          className="shrink grow basis-[9rem]"
           options={optionsOf(LEVELS)}
           value={partner.level}
           onChange={(level) => choose({ partner: { ...partner, level } })}
         />
         <Select
           label="Partner’s loads"
-          className="min-w-[9rem] flex-1"
+          className="shrink grow basis-[9rem]"
           options={optionsOf(SEXES, LOAD_LABELS)}
           value={partner.sex}
           onChange={(sex) => choose({ partner: { ...partner, sex } })}
