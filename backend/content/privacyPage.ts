@@ -2,7 +2,7 @@
 const SECTIONS: Record<string, string[]> = {
   'What the server stores': [
     'Your email address, when your account was made, and the day on which each signed-in device was last used.',
-    'What you enter or import, so that it reaches your other devices: your profile and fitness answers (such as sex, lifts, race times and joints to spare), your plans and time off (such as illness), your workouts, logs, notes and pace plans.',
+    'What you enter or import, so that it reaches your other devices: your profile and fitness answers (such as sex, lifts, race times and joints to spare), your plans and time off (such as illness), your workouts, logs (with an imported one’s average heart rate), notes and pace plans.',
     'The messages that you send through Contact.',
     'If you sign in through a provider such as Google or Apple, your id there. For Apple, also a token that is kept only to be revoked when you delete your account.',
     'To limit sign-in attempts, hashes of your email and network address, for up to a day.',
@@ -20,6 +20,7 @@ const SECTIONS: Record<string, string[]> = {
   ],
   'On your device': [
     'The app keeps a copy of your training, so that it works offline. Signing out removes that copy, once the server has all of it.',
+    'A watch file that you import is read on your device, and is neither kept nor uploaded. Its positions are never stored or sent. The log made from it syncs like any other: its title, sport, start, time, distance, laps and average heart rate.',
   ],
   'Deleting your account': [
     'Your data is kept until you delete your account, in Settings, under Account and sync. It is erased from the server at once, and from each device when that next connects.',

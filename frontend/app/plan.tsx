@@ -6,6 +6,7 @@ import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement, useCallback, useRef } from 'react';
 import { type ScrollView, View } from 'react-native';
+import { PlanFiles } from '@/components/files/PlanFiles';
 import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { PlanGrid } from '@/components/plan/PlanGrid';
@@ -116,6 +117,7 @@ function Progress({ plan }: { plan: DerivedPlan }): ReactElement {
         <Section title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}>
           <PlanGrid {...{ plan, weeks }} selectedWeek={shownWeek} onSelect={showFromGrid} />
         </Section>
+        {active && <PlanFiles plan={plan} />}
         {active && <Upkeep notices={plan.notices} />}
       </BelowFold>
       {chosen && (

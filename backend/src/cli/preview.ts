@@ -6,9 +6,9 @@ import { v4 as newId } from 'uuid';
 import { answerTo } from './previewAnswers';
 import { requestOf } from './previewRequest';
 
-function answerLine(line: string): object {
+async function answerLine(line: string): Promise<object> {
   try {
-    return answerTo(requestOf(line), { userId: '', now: new Date().toISOString(), newId });
+    return await answerTo(requestOf(line), { userId: '', now: new Date().toISOString(), newId });
   } catch (error) {
     if (error instanceof Refusal) return { error: error.message };
     // A fault of ours must not cost the editor the lines after it.
@@ -21,7 +21,7 @@ async function* answers(input: Readable): AsyncGenerator<string> {
   for await (const text of createInterface({ input, crlfDelay: Infinity })) {
     // Trimming also takes off a byte order mark.
     const line = text.trim();
-    if (line) yield `${JSON.stringify(answerLine(line))}\n`;
+    if (line) yield `${JSON.stringify(await answerLine(line))}\n`;
   }
 }
 

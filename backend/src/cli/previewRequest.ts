@@ -1,5 +1,6 @@
 import { Refusal } from '@hyrox/domain/model/origin';
 import { z } from 'zod';
+import { activityAskSchema, watchFileAskSchema } from './previewFiles';
 import { planAskSchema } from './previewPlan';
 import { debriefAskSchema, forecastAskSchema, pacingAskSchema } from './previewRace';
 import { workoutAskSchema } from './previewWorkout';
@@ -15,10 +16,12 @@ const requestSchema = z.discriminatedUnion(
     forecastAskSchema,
     pacingAskSchema,
     debriefAskSchema,
+    activityAskSchema,
+    watchFileAskSchema,
   ],
   {
     error:
-      'expected an object whose "ask" is exercises, programs, template, workout, plan, forecast, pacing or debrief',
+      'expected an object whose "ask" is exercises, programs, template, workout, plan, forecast, pacing, debrief, activity or watchFile',
   },
 );
 export type Request = z.infer<typeof requestSchema>;

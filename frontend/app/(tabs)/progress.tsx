@@ -42,6 +42,11 @@ export default function ProgressTab(): ReactElement {
         color="accent"
         onPress={() => router.push('/log-training')}
       />
+      <IconButton
+        label="Import from a watch"
+        icon="watch"
+        onPress={() => router.push('/import-files')}
+      />
       <IconButton label="History" icon="list" onPress={() => router.push('/history')} />
     </>
   );

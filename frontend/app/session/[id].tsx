@@ -4,6 +4,7 @@ import { sessionLabel, sessionTiming } from '@hyrox/domain/plan/todayState';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
+import { SendToWatch } from '@/components/files/SendToWatch';
 import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { ClosedSession } from '@/components/session/ClosedSession';
 import { Reasons } from '@/components/session/Reasons';
@@ -81,6 +82,7 @@ export default function SessionScreen(): ReactElement {
           {sessionChoices(plan, session, moving.open).map(({ label, act }) => (
             <Chip key={label} label={label} onPress={act} />
           ))}
+          {isPlayed && <SendToWatch day={session.scheduledDate} workout={workout} />}
         </View>
       )}
       {isRace && open && (

@@ -2,6 +2,7 @@ import { kitsOf } from '@hyrox/domain/athlete/kits';
 import { capitalised } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { FileSettings } from '@/components/files/FileSettings';
 import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { LimitChoices, limitWords } from '@/components/profile/LimitChoices';
 import { UnitChoices } from '@/components/profile/UnitChoices';
@@ -81,6 +82,7 @@ export default function Settings(): ReactElement {
           onPress={() => router.push('/settings/services')}
         />
       </Section>
+      <FileSettings />
       <Section title="Reminders">
         <ReminderSettings {...reminders} />
       </Section>

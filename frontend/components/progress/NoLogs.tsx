@@ -18,6 +18,11 @@ export function NoLogs({ loaded }: { loaded: boolean }): ReactElement {
         label="Log training"
         onPress={() => router.push('/log-training')}
       />
+      <Button
+        variant="quiet"
+        label="Import from a watch"
+        onPress={() => router.push('/import-files')}
+      />
     </EmptyState>
   );
 }
