@@ -25,15 +25,15 @@ test('a plan is started and trained, and its log outlasts a restart and reaches 
   await expect(page.getByText(/^40 min → /)).toBeVisible();
   await button(page, 'Start this plan').click();
   const { sessions } = await syncedPlan(account, { status: 'active' });
-  const session = sessions.find(({ week, thread }) => week === 3 && thread === 'long');
+  const session = sessions.find(({ week, thread }) => week === 1 && thread === 'long');
   await look('plan');
 
   await openOn(page, session.scheduledDate, '/');
-  await expect(page.getByText(`Week 3 · Day ${session.day}`)).toBeVisible();
+  await expect(page.getByText(`Week 1 · Day ${session.day}`)).toBeVisible();
   await look('today');
   await button(page, 'Start').click();
   await expect(button(page, 'Pause')).toBeVisible();
-  await page.clock.setSystemTime(new Date(`${session.scheduledDate}T07:30:00`));
+  await page.clock.setSystemTime(new Date(`${session.scheduledDate}T07:10:00`));
   await look('player');
   await button(page, /^End/).click();
   await button(page, 'End workout').click();

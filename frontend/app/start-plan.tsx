@@ -2,7 +2,6 @@ import { type ProgramTemplate } from '@hyrox/domain/model/program';
 import { listOf } from '@hyrox/domain/text/words';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { IntakeQuestions } from '@/components/intake/IntakeQuestions';
 import { planSize } from '@/components/plan/PlanPreview';
 import { CatalogueState } from '@/components/programs/CatalogueState';
@@ -17,7 +16,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { TrainingDays } from '@/components/week/TrainingDays';
 import { WeekDays, weekText } from '@/components/week/WeekDays';
 import { useProgram } from '@/hooks/programs/usePrograms';
 import { type PlanStart, useStartPlan } from '@/hooks/programs/useStartPlan';
@@ -42,7 +40,8 @@ function Answers({ answers, blanks, removeBlanks }: PlanStart): ReactElement {
 
 function StartForm({ template }: { template: ProgramTemplate }): ReactElement {
   const state = useStartPlan(template);
-  const { form, set, errors, answers } = state;
+  const { dates, answers } = state;
+  const { form } = dates;
   const plan = state.preview?.value;
   return (
     <Screen
@@ -56,28 +55,21 @@ function StartForm({ template }: { template: ProgramTemplate }): ReactElement {
           <Button
             label="Start this plan"
             busy={state.busy}
-            disabled={state.tooClose}
+            disabled={dates.tooClose}
             onPress={state.start}
           />
         </>
       }
     >
       <Header back label={template.title} title="Start plan" subtitle={programShape(template)} />
-      <View className="gap-5">
-        <PlanDates {...state} />
-        <TrainingDays
-          days={form.trainingDays}
-          error={errors.trainingDays}
-          onChange={(trainingDays) => set({ trainingDays })}
-        />
-      </View>
+      <PlanDates dates={dates} refusal={state.preview?.refusal} />
       <Disclosure
         title="My week"
         summary={`${weekText(answers.draft, form.trainingDays)}. Set each day’s time, kit and classes.`}
       >
         <WeekDays fields={answers} trainingDays={form.trainingDays} />
       </Disclosure>
-      <TeamQuestions category={template.raceCategory} {...state} />
+      <TeamQuestions category={template.raceCategory} {...dates} answers={answers} />
       <Answers {...state} />
       {plan && <PlanOutlook plan={plan} />}
     </Screen>

@@ -7,7 +7,9 @@ import {
 } from '@hyrox/domain/athlete/units';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { clockText } from '@hyrox/domain/text/time';
+import { router } from 'expo-router';
 import { type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { NumberField } from '@/components/ui/NumberField';
 import { Toggle } from '@/components/ui/Toggle';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
@@ -81,6 +83,13 @@ export function RunningQuestions(fields: ProfileFields): ReactElement {
             value={draft.longestRunMin}
             error={errors.longestRunMin}
             onChange={(longestRunMin) => set({ longestRunMin })}
+          />
+          <Button
+            label="Or import your recent runs"
+            icon="watch-outline"
+            variant="quiet"
+            size="small"
+            onPress={() => router.push('/import-files')}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 import { dayAndMonth, shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { mondayOf, shiftDay } from '@hyrox/domain/calendar/days';
 import { countOf } from '@hyrox/domain/text/words';
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipChoice } from '@/components/ui/ChipGroup';
@@ -9,7 +9,8 @@ import { DateField } from '@/components/ui/DateField';
 import { Labelled } from '@/components/ui/Labelled';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
-import { type PlanStart } from '@/hooks/programs/useStartPlan';
+import { TrainingDays } from '@/components/week/TrainingDays';
+import { type PlanForm } from '@/hooks/programs/usePlanForm';
 import { TooCloseNotice } from './TooCloseNotice';
 
 const WHEN_EARLY = [
@@ -25,7 +26,7 @@ function startHint(startDate: string, today: string): string | undefined {
   return `Each week of the plan will run ${from} to ${to}.`;
 }
 
-function StartDate({ form: { startDate }, set, errors, today, monday }: PlanStart): ReactElement {
+function StartDate({ form: { startDate }, set, errors, today, monday }: PlanForm): ReactElement {
   const offered = monday > today ? monday : shiftDay(monday, 7);
   return (
     <View className="gap-2">
@@ -50,12 +51,17 @@ function StartDate({ form: { startDate }, set, errors, today, monday }: PlanStar
   );
 }
 
-export function PlanDates(state: PlanStart): ReactElement {
-  const { form, set, errors, today, raceName, fullLengthDate, spareWeeks, tooClose } = state;
-  const refusal = state.preview?.refusal;
+interface Props {
+  dates: PlanForm;
+  /** Why the scheduler gives no plan for them. */
+  refusal: string | undefined;
+}
+
+export const PlanDates = memo(function PlanDates({ dates, refusal }: Props): ReactElement {
+  const { form, set, errors, today, raceName, fullLengthDate, spareWeeks, tooClose } = dates;
   return (
-    <>
-      <View className="items-stretch gap-2">
+    <View className="gap-5">
+      <View className="gap-2">
         <DateField
           label="Race date"
           value={form.noRace ? undefined : form.raceDate}
@@ -72,7 +78,7 @@ export function PlanDates(state: PlanStart): ReactElement {
           />
         </View>
       </View>
-      <StartDate {...state} />
+      <StartDate {...dates} />
       {form.raceDate && tooClose ? (
         <TooCloseNotice startDate={form.startDate} raceDate={form.raceDate} />
       ) : null}
@@ -94,6 +100,11 @@ export function PlanDates(state: PlanStart): ReactElement {
           />
         </Labelled>
       )}
-    </>
+      <TrainingDays
+        days={form.trainingDays}
+        error={errors.trainingDays}
+        onChange={(trainingDays) => set({ trainingDays })}
+      />
+    </View>
   );
-}
+});

@@ -32,7 +32,7 @@ function Leg({ station, index }: { station: StationId; index: number }): ReactEl
       accessible
       role="img"
       aria-label={`${index + 1}: run 1 km, then ${name}, ${work}`}
-      className="min-w-32 grow basis-[45%] gap-1"
+      className="min-w-[8rem] max-w-full grow basis-[45%] gap-1"
     >
       <View className="flex-row items-center gap-1.5">
         <Text variant="mono" tone="accent">
@@ -44,7 +44,7 @@ function Leg({ station, index }: { station: StationId; index: number }): ReactEl
       </View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <ExerciseFigure exerciseId={station} size={FIGURE_PX} />
-        <View className="min-w-16 flex-1">
+        <View className="min-w-[4.25rem] flex-1">
           <Text variant="smallStrong">{name}</Text>
           <Text variant="small">{work}</Text>
         </View>

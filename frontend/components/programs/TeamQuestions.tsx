@@ -8,9 +8,10 @@ import { Labelled } from '@/components/ui/Labelled';
 import { optionsOf } from '@/components/ui/options';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
-import { type PlanStart } from '@/hooks/programs/useStartPlan';
+import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
+import { type PlanForm } from '@/hooks/programs/usePlanForm';
 
-type Props = Pick<PlanStart, 'form' | 'set' | 'errors' | 'answers'>;
+type Props = Pick<PlanForm, 'form' | 'set' | 'errors'> & { answers: ProfileFields };
 
 function Doubles({ form, set, answers }: Props): ReactElement {
   const { sex, partner } = answers.draft;

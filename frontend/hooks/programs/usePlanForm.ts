@@ -33,6 +33,8 @@ export interface PlanForm {
   form: PlanFields;
   set: (fields: Partial<PlanFields>) => void;
   problems: Problems;
+  /** The problems to show: a question is not called unanswered until Start is tried. */
+  errors: Problems;
   raceName: string | undefined;
   /** The first Monday that is clear of the easy week after a race. */
   monday: string;
@@ -71,7 +73,7 @@ function divisionOf(form: PlanFields, { raceCategory }: ProgramTemplate, own: Pr
 const saturdayOnOrBefore = (day: string): string => shiftDay(mondayOf(shiftDay(day, 2)), -2);
 
 /** The dates, days and team of a plan about to start. The days and team of the last plan carry over. */
-export function usePlanForm(template: ProgramTemplate): PlanForm {
+export function usePlanForm(template: ProgramTemplate, tried: boolean): PlanForm {
   const today = useCalendarDay();
   const { date, event } = useRaceChoice();
   const logs = useRecords((records) => records.logs);
@@ -105,6 +107,7 @@ export function usePlanForm(template: ProgramTemplate): PlanForm {
     return {
       ...{ today, form, problems, fullLengthDate },
       set: (fields) => setEdits((before) => ({ ...before, ...fields })),
+      errors: tried ? problems : { ...problems, raceDate: undefined, relayLegs: undefined },
       raceName: race?.raceName,
       monday: suggestedStart(logs, today),
       spareWeeks: raceDate ? lastWeekOf({ startDate, raceDate }) - weeks : 0,
@@ -117,5 +120,5 @@ export function usePlanForm(template: ProgramTemplate): PlanForm {
             })
           : undefined,
     };
-  }, [template, last, edits, date, event, logs, today]);
+  }, [template, tried, last, edits, date, event, logs, today]);
 }

@@ -17,8 +17,9 @@ import { activePlan, beginPlan } from '@/store/plan';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 import { type PlanForm, usePlanForm } from './usePlanForm';
 
-export interface PlanStart extends PlanForm {
-  errors: PlanForm['problems'];
+export interface PlanStart {
+  /** The same object while only answers are typed. */
+  dates: PlanForm;
   answers: ProfileFields;
   /** The saved answers that were left blank here. They stay, unless the athlete says to remove them. */
   blanks: string[];
@@ -47,11 +48,11 @@ function announceStart({ sessions: [first] }: DerivedPlan, today: string): void 
 }
 
 export function useStartPlan(template: ProgramTemplate): PlanStart {
-  const dates = usePlanForm(template);
+  const [tried, setTried] = useState(false);
+  const dates = usePlanForm(template, tried);
   const answers = useProfileDraft();
   const inputs = usePlanInputs();
   const [removed, setRemoved] = useState<string[]>([]);
-  const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   useLeaveGuard(answers.dirty && !busy);
   const { requestFor, problems, tooClose, today } = dates;
@@ -91,10 +92,8 @@ export function useStartPlan(template: ProgramTemplate): PlanStart {
     if (!(await attempt(() => begin(requestFor)))) setBusy(false);
   }
 
-  const { startDate, trainingDays } = problems;
   return {
-    ...{ ...dates, answers, blanks, busy, start },
-    errors: tried ? problems : { startDate, trainingDays },
+    ...{ dates, answers, blanks, busy, start },
     removeBlanks: () => setRemoved([...removed, ...blanks]),
     preview: requestFor && !tooClose ? preview : undefined,
   };
