@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { shiftDay } from '@hyrox/domain/calendar/days';
-import { pickWeighted, seededRandom } from '@hyrox/domain/generator/random';
+import { seededRandom } from '@hyrox/domain/generator/random';
+import { pickWeighted } from './pickWeighted';
 import { Refusal } from '@hyrox/domain/model/origin';
 import { changeRace, raceMovedTo } from '@hyrox/domain/plan/changeRace';
 import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';

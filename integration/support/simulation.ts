@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { shiftDay } from '@hyrox/domain/calendar/days';
-import { pickWeighted, seededRandom } from '@hyrox/domain/generator/random';
+import { seededRandom } from '@hyrox/domain/generator/random';
+import { pickWeighted } from './pickWeighted';
 import { skipSession, tickSession } from '@hyrox/domain/plan/sessionActs';
 import { MAX_STAMP_LEAD_MS } from '@hyrox/domain/sync/latest';
 import { ApiError } from '../../frontend/services/api/apiError';
