@@ -1,4 +1,4 @@
-import { type ProgramTemplate } from '@hyrox/domain/model/program';
+import { type ProgramTemplate, templateSummarySchema } from '@hyrox/domain/model/program';
 import { type Db } from '../repository/connection/connection';
 import { withSetupLock } from '../repository/connection/migrate';
 import {
@@ -16,7 +16,11 @@ const PROGRAM_PREFIX = 'program ';
 const SAMPLES = 'sample races';
 
 async function seedProgram(tx: Db, program: ProgramTemplate, seeded?: Seed): Promise<void> {
-  const sourceHash = sha256(JSON.stringify(program));
+  // Sessions that follow from threads are slow to work out, and a start with nothing to seed needs none.
+  const source = program.threads
+    ? [templateSummarySchema.parse(program), program.threads]
+    : program;
+  const sourceHash = sha256(JSON.stringify(source));
   if (seeded?.sourceHash === sourceHash) return;
   const ours = !seeded || (await deleteUnedited(tx, program.id, seeded.revision));
   const revision = ours ? await insertTemplate(tx, program) : undefined;

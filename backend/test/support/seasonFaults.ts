@@ -16,6 +16,7 @@ import {
   type SeasonRequest,
 } from '@hyrox/domain/program/season/types';
 import { itemSec } from '@hyrox/domain/workout/estimate';
+import { itemsOf, mainBlocksOf } from '@hyrox/domain/workout/items';
 import { validateWorkout } from '@hyrox/domain/workout/validate';
 import { between, oneOf } from './seasonCases';
 
@@ -103,4 +104,27 @@ export function lifeFaults(seed: number, start: SeasonRequest): string[] {
     faults.push(...checkSeason([...kept, ...sessions], request).map(({ message }) => message));
   }
   return faults;
+}
+
+export const mainOf = ({ workout }: LaidSession): Block[] => mainBlocksOf(workout);
+
+export const itemsIn = (sessions: readonly LaidSession[]): Item[] =>
+  itemsOf(sessions.flatMap(mainOf));
+
+/** For each anchor lift, the share of all its outings, lighter ones too, that add load or reps to the same exercise. */
+export function stepUpShares(sessions: readonly LaidSession[]): number[] {
+  return [0, 1].map((index) => {
+    const outings = sessions.flatMap((session) => {
+      const { items: [lift] = [], rounds = 1 } =
+        mainOf(session).filter(({ items }) => items[0]?.anchor)[index] ?? {};
+      return lift
+        ? { id: lift.exerciseId, kg: lift.loadKg ?? 0, reps: rounds * (lift.reps ?? 0) }
+        : [];
+    });
+    const stepUps = outings.filter(({ id, kg, reps }, at) => {
+      const last = outings[at - 1];
+      return last?.id === id && (kg > last.kg || reps > last.reps);
+    });
+    return stepUps.length / (outings.length - 1);
+  });
 }

@@ -29,7 +29,9 @@ function problemsOf(view: PlanView, ...groups: Record<string, Rule>[]): Problem[
 /** The rules against too much, on the sessions from `today`. */
 export function checkUpperLimits(
   sessions: readonly CheckedSession[],
-  season: CheckedSeason, slack?: number): Problem[] {
+  season: CheckedSeason,
+  slack?: number,
+): Problem[] {
   return problemsOf(viewOf(sessions, season, slack), UPPER_LIMITS);
 }
 

@@ -39,23 +39,35 @@ export function usualRequest(template: ProgramTemplate): SeasonRequest {
   };
 }
 
-/** A program of threads, with the sessions and aims that a usual athlete gets from them. */
-export function writtenOut(program: Omit<ProgramTemplate, 'sessions'>): ProgramTemplate {
+type Program = Omit<ProgramTemplate, 'sessions' | 'weekAims'>;
+
+function usualWeeksOf(program: Program): Pick<ProgramTemplate, 'sessions' | 'weekAims'> {
   const { course, bookings } = bookSeason(usualRequest({ ...program, sessions: [] }));
   const sessions = course.weeks.flatMap(({ week, phase, lighter }) =>
     bookings
       .filter(({ day }) => day.week === week)
-      .flatMap((booking, index) =>
-        booking.slot
-          ? {
-              week,
-              day: index + 1,
-              phase,
-              ...(lighter && { lighter }),
-              workoutSpec: specOf(booking, booking.slot, booking.day.minutes, bookings),
-            }
-          : [],
-      ),
+      .flatMap((booking, index) => {
+        if (!booking.slot) return [];
+        const workoutSpec = specOf(booking, booking.slot, booking.day.minutes, bookings);
+        return { week, day: index + 1, phase, ...(lighter && { lighter }), workoutSpec };
+      }),
   );
-  return { ...program, sessions, weekAims: course.weeks.map(({ aim }) => aim) };
+  return { sessions, weekAims: course.weeks.map(({ aim }) => aim) };
+}
+
+/**
+ * A program of threads, with the sessions and aims that a usual athlete gets from them. Those are worked
+ * out when first read, since a whole catalogue takes half a second and most callers need one program.
+ */
+export function writtenOut(program: Program): ProgramTemplate {
+  let usual: ReturnType<typeof usualWeeksOf> | undefined;
+  return {
+    ...program,
+    get sessions() {
+      return (usual ??= usualWeeksOf(program)).sessions;
+    },
+    get weekAims() {
+      return (usual ??= usualWeeksOf(program)).weekAims;
+    },
+  };
 }

@@ -59,7 +59,11 @@ export const isRun = ({ exerciseId, standsInFor }: Item): boolean =>
 
 export const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exerciseId;
 
-export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeason, slack = 1): PlanView {
+export function viewOf(
+  sessions: readonly CheckedSession[],
+  season: CheckedSeason,
+  slack = 1,
+): PlanView {
   const { startDate, raceDate, hasRace, today } = season;
   const judged = sessions
     .filter(
@@ -88,8 +92,8 @@ export function viewOf(sessions: readonly CheckedSession[], season: CheckedSeaso
   );
   return {
     ...season,
- slack,
- training: planned.filter(isLive),
+    slack,
+    training: planned.filter(isLive),
     commitments: judged.filter((session) => session.kind === 'commitment' && isLive(session)),
     tuneUps: judged.filter((session) => session.kind === 'race' && isLive(session)),
     weeks,

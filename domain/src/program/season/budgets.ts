@@ -53,9 +53,9 @@ export function budgetsOf(
     )
     .map(({ week }) => 7 * (week - 1));
   const knownLoads = new Map<number, Load>();
-  function biggestBefore(day: number): Load | undefined {
+  function biggestBefore(day: number, weeks = usualWeeks): Load | undefined {
     let biggest: Load | undefined;
-    for (const first of usualWeeks.filter((offset) => offset + 7 <= day)) {
+    for (const first of weeks.filter((offset) => offset + 7 <= day)) {
       const load = knownLoads.get(first) ?? loadFrom(first);
       knownLoads.set(first, load);
       if (load.ownMin > (biggest?.ownMin ?? 0)) biggest = load;
@@ -107,9 +107,10 @@ export function budgetsOf(
     });
   });
   const [preTaper, taper] = [days.length - PRE_TAPER.days, days.length - TAPER.days];
+  const allWeeks = course.weeks.map(({ week }) => 7 * (week - 1));
   const tapers = [
-    weekAt(preTaper, 'preTaper', () => biggestBefore(preTaper)),
-    weekAt(taper, 'taper', () => biggestBefore(taper)),
+    weekAt(preTaper, 'preTaper', () => biggestBefore(preTaper, allWeeks)),
+    weekAt(taper, 'taper', () => biggestBefore(taper, allWeeks)),
   ];
   return [...weekly, ...beforeTuneUps, ...(request.hasRace ? tapers : [])];
 }

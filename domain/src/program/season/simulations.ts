@@ -1,5 +1,12 @@
 import { STATION_IDS } from '../../model/vocabulary';
-import { EASY_DAYS_AFTER_SIMULATION, HALF, isWithin, PRE_TAPER, TUNE_UP } from '../coachingLimits';
+import {
+  EASY_DAYS_AFTER_SIMULATION,
+  HALF,
+  isWithin,
+  maxHardPerWeek,
+  PRE_TAPER,
+  TUNE_UP,
+} from '../coachingLimits';
 import { type Day, restrict } from './calendar';
 import { type Booking, keyOf, type SimulationWish } from './course';
 import { fixedSlot } from './fixtures';
@@ -92,6 +99,8 @@ function chooseDays(
     day.ceiling === 'hard' &&
     !day.sparesLegs &&
     day.date >= request.from &&
+    fixed.filter((other) => other.effort === 'hard' && other.day.week === day.week).length <
+      maxHardPerWeek(request.template.level) &&
     chosen.every(([, other]) => other.week !== day.week && other.offset - day.offset > 1) &&
     fixed.every(
       (other) =>

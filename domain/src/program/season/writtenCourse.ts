@@ -88,7 +88,10 @@ export function writtenSimulations(days: readonly Day[], request: SeasonRequest)
 
 /** What a shorter week keeps first. */
 const KINDS_BY_WORTH: readonly SessionKind[] = [
- 'station_run', 'benchmark', 'strength', 'sled',
+  'station_run',
+  'benchmark',
+  'strength',
+  'sled',
   'endurance',
   'run_intervals',
   'functional',
@@ -101,13 +104,16 @@ const MODERATE_RPE = 6;
 function effortsOf({ kind, hard, blocks }: WorkoutSpec): Slot['efforts'] {
   if (!hard && isEasyKind({ kind })) return ['easy'];
   const items = itemsOf(blocks);
-  const isModerate = ({ exerciseId, rpe = Infinity }: ItemSpec): boolean => rpe <= MODERATE_RPE && exerciseId !== 'run';
+  const isModerate = ({ exerciseId, rpe = Infinity }: ItemSpec): boolean =>
+    rpe <= MODERATE_RPE && exerciseId !== 'run';
   if (!hard && items.every(isModerate)) return ['moderate'];
   return kind === 'benchmark' || kind === 'run_intervals' ? ['hard'] : ['hard', 'moderate'];
 }
 
 const withEasyRuns = (spec: WorkoutSpec): WorkoutSpec =>
-  withItems(spec, (item) => (item.exerciseId === 'run' ? { ...item, paceZone: 'easy', rpe: undefined } : item));
+  withItems(spec, (item) =>
+    item.exerciseId === 'run' ? { ...item, paceZone: 'easy', rpe: undefined } : item,
+  );
 
 function slotOf(session: TemplateSession, { division }: SeasonRequest): Slot {
   const spec = specFor(session, division);

@@ -26,7 +26,7 @@ export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
   // Wall balls have a thread for everyone, which this one replaces and must outdo.
   const sets = step.sets + (id === 'wall_ball' ? Math.ceil(step.sets / 2) : 0);
   const rounds = isLight(week) ? Math.ceil(sets / 2) : sets;
- const isRelay = week.plan.division.raceCategory === 'relay';
+  const isRelay = week.plan.division.raceCategory === 'relay';
   const note = `${isRelay ? 'One of your two legs' : 'You have time to gain here'}. Smooth, even sets at race rhythm.`;
   const item = station(id, step.stationShare, {
     raceLoadShare: raceLoadShareOf(week),

@@ -66,10 +66,16 @@ function largestThat(
 }
 
 /** The week's step, within what the athlete can run. With no quality run, a weak runner's extra work goes here. */
-export function stationRunStepOf(week: ThreadWeek, weeklyKm: number, hasQuality: boolean): StationRunStep {
+export function stationRunStepOf(
+  week: ThreadWeek,
+  weeklyKm: number,
+  hasQuality: boolean,
+): StationRunStep {
   const usual = stepOf(week.threads.stationRun, 'stations', week);
   const runsMore = week.isWeakRunner && !hasQuality && week.boutMin === undefined && week.week > 1;
-  const step = runsMore ? { ...usual, runs: Math.min(STATION_IDS.length, Math.round(usual.runs * FOCUS_WORK)) } : usual;
+  const step = runsMore
+    ? { ...usual, runs: Math.min(STATION_IDS.length, Math.round(usual.runs * FOCUS_WORK)) }
+    : usual;
   const { boutMin = Infinity } = week;
   const boutM = (60_000 * boutMin) / racePaceIn(week.week, week.plan);
   if (boutM < LEAST_RUN_M && week.week < 3)
