@@ -125,12 +125,15 @@ const longRun: Rule = ({ training, trainee, slack }) => {
   });
 };
 
-const aroundTuneUps: Rule = ({ training, commitments, tuneUps }) =>
+const aroundTuneUps: Rule = ({ training, weeks, commitments, tuneUps }) =>
   tuneUps.flatMap((race) => {
     const weekFrom = (daysBefore: number): Judged[] =>
-      training.filter(
-        ({ offset }) => race.offset - offset <= daysBefore && race.offset - offset > daysBefore - 7,
-      );
+      weeks
+        .flat()
+        .filter(
+          ({ offset }) =>
+            race.offset - offset <= daysBefore && race.offset - offset > daysBefore - 7,
+        );
     const usualMin = totalMin([...weekFrom(21), ...weekFrom(14)]) / 2;
     const tooHard = [...training, ...commitments].filter(
       ({ hard, offset, isAhead: ahead }) =>

@@ -6,13 +6,12 @@ import { daysOfWeek } from './calendar';
 import { type Booking } from './course';
 import { type SeasonRequest } from './types';
 
-/** The most minutes that the program's sessions may take from day `first` to day `last`. */
+/** The most minutes that some seven days of the program's sessions may take. */
 export interface Budget {
-  first: number;
-  last: number;
+  within: readonly Booking[];
   /** Simulations and benchmarks are left out of the count. */
   sparesTests?: boolean;
-  /** Asked for once the days before `first` are fitted. */
+  /** Asked for once the days before them are fitted. */
   maxMin: () => number;
 }
 
@@ -32,15 +31,19 @@ export function budgetsOf(
   request: SeasonRequest,
   minutesOf: (booking: Booking) => number,
 ): Budget[] {
-  function sumIn(first: number, last: number, roles: readonly Booking['role'][]): number {
-    const within = bookings.filter(
-      ({ day, role }) => first <= day.offset && day.offset <= last && roles.includes(role),
-    );
-    return sumOf(within.map(minutesOf));
-  }
+  const byDay = days.map((): Booking[] => []);
+  for (const booking of bookings) byDay[booking.day.offset]?.push(booking);
+  const weekFrom = (first: number, ...roles: Booking['role'][]): Booking[] =>
+    byDay
+      .slice(Math.max(0, first), Math.max(0, first + 7))
+      .flat()
+      .filter(({ role }) => roles.includes(role));
+  const ownFrom = (first: number): Booking[] => weekFrom(first, 'session', 'simulation');
+  const committedFrom = (first: number): number =>
+    sumOf(weekFrom(first, 'commitment').map(minutesOf));
   const loadFrom = (first: number): Load => ({
-    ownMin: sumIn(first, first + 6, ['session', 'simulation']),
-    committedMin: sumIn(first, first + 6, ['commitment']),
+    ownMin: sumOf(ownFrom(first).map(minutesOf)),
+    committedMin: committedFrom(first),
   });
 
   /** A week cut short by time off or recovery says nothing of what the athlete can take. */
@@ -69,14 +72,13 @@ export function budgetsOf(
     name: keyof typeof LEAST,
     loadOf: () => Load | undefined,
   ): Budget => ({
-    first,
-    last: first + 6,
+    within: ownFrom(first),
     maxMin: () => {
       const load = loadOf();
       if (!load?.ownMin) return Infinity;
       const { ownMin, committedMin } = load;
       const [share, least] = [AIM[name], LEAST[name]];
-      const leftMin = share * (ownMin + committedMin) - sumIn(first, first + 6, ['commitment']);
+      const leftMin = share * (ownMin + committedMin) - committedFrom(first);
       return Math.max(least * ownMin, Math.min(share * ownMin, leftMin));
     },
   });
@@ -88,7 +90,7 @@ export function budgetsOf(
   const weekly = course.weeks.flatMap(({ week, lighter }): Budget[] => {
     const first = 7 * (week - 1);
     const maxMin = (): number => AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity);
-    const growth = { first, last: first + 6, sparesTests: true, maxMin };
+    const growth = { within: ownFrom(first), sparesTests: true, maxMin };
     const before = (): Load | undefined =>
       usualWeeks.includes(first - 7) && !isNearTuneUp(week - 1)
         ? loadFrom(first - 7)

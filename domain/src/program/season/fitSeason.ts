@@ -136,15 +136,9 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     );
   }
 
-  function shareOfBudget(booking: Booking, { first, last, sparesTests, maxMin }: Budget): number {
+  function shareOfBudget(booking: Booking, { sparesTests, maxMin, within }: Budget): number {
     if (sparesTests && isTest(booking)) return Infinity;
-    const members = bookings.filter(
-      (each) =>
-        first <= each.day.offset &&
-        each.day.offset <= last &&
-        (each.role === 'session' || each.role === 'simulation') &&
-        !(sparesTests && isTest(each)),
-    );
+    const members = within.filter((each) => !(sparesTests && isTest(each)));
     const gives = (each: Booking): boolean =>
       each === booking || (!settled.has(each) && each.role === 'session');
     const open = members.filter(gives);
@@ -160,7 +154,7 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     const wishMin = wishMinOf(booking);
     if (role !== 'session') return wishes.get(booking);
     const shares = budgets
-      .filter(({ first, last }) => first <= day.offset && day.offset <= last)
+      .filter(({ within }) => within.includes(booking))
       .map((budget) => shareOfBudget(booking, budget));
     const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
     const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));

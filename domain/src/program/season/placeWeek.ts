@@ -72,8 +72,10 @@ function lostCostOf({ keyMin, isLongRun, hasStations }: Slot, { longRunDay }: We
 }
 
 function optionsOf(slot: Slot, room: WeekRoom): Option[] {
+  const kits = [...new Set(room.days.map(({ kit }) => kit))];
+  const standIns = kits.map((kit) => standInsNeeded(slot.needs, kit));
   const options = room.days.flatMap((day): Option[] => {
-    const kitCost = standInsNeeded(slot.needs, day.kit) * COST.standIn;
+    const kitCost = (standIns[kits.indexOf(day.kit)] ?? 0) * COST.standIn;
     const isBarred =
       (slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy')) ||
       (slot.isLongRun && day.nearsSimulation);
@@ -83,7 +85,9 @@ function optionsOf(slot: Slot, room: WeekRoom): Option[] {
     const cost = kitCost + dayCost(slot, day, room);
     const easedCost = COST.moderate * (slot.hasStations ? STATIONS_WEIGHT : 1);
     const held = allowed.map((effort) => ({
-      ...{ slot, day, effort },
+      slot,
+      day,
+      effort,
       cost: cost + (effort === slot.efforts[0] ? 0 : easedCost),
     }));
     const lost = { slot, day, effort: undefined, cost: kitCost + lostCostOf(slot, room) };

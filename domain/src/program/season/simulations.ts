@@ -81,7 +81,7 @@ export function shareOf({ kept, slot, day, effort }: Booking): number {
 }
 
 function isReplacedByTuneUp(day: Day, raceShare: number, booked: readonly Booking[]): boolean {
-  const days = raceShare > HALF ? TUNE_UP.replacesWithinDays : TUNE_UP.daysAfter + 2;
+  const days = raceShare > HALF ? TUNE_UP.replacesWithinDays : 7;
   return booked.some(
     ({ role, day: { offset } }) => role === 'race' && Math.abs(offset - day.offset) <= days,
   );
@@ -107,13 +107,13 @@ function chooseDays(
         other.key !== keyOf(day.week, THREAD) &&
         Math.abs(other.day.offset - day.offset) > Number(other.effort === 'hard'),
     );
-  const keptDates = fixed.flatMap(({ kept, role }) =>
-    role === THREAD && kept ? (kept.plannedDate ?? kept.scheduledDate) : [],
-  );
   let next: Day | undefined;
   for (const wish of [...wishes].reverse()) {
     const options = wish.days(next);
     const { raceShare = HALF } = wish.spec(1);
+    const keptDates = request.kept
+      .filter((kept) => (kept.raceShare ?? 0) >= Math.min(raceShare, HALF))
+      .map((kept) => kept.plannedDate ?? kept.scheduledDate);
     const keptDay = options.find(({ date }) => keptDates.includes(date));
     const day = keptDay ?? bestDay(options.filter(isFree), raceShare, request);
     if (day && !keptDay && !isReplacedByTuneUp(day, raceShare, fixed)) chosen.unshift([wish, day]);

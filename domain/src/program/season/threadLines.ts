@@ -1,12 +1,15 @@
 import { liftOf } from '../../athlete/lifts';
 import { runningOf } from '../../athlete/running';
+import { type Trainee } from '../../athlete/trainee';
 import { loadText, paceText, targetDistanceText, totalDistanceText } from '../../athlete/units';
 import { exerciseOf } from '../../catalog/exercises';
+import { oneRepMaxOf } from '../../log/liftOutings';
 import { type RacePart, type Units } from '../../model/vocabulary';
 import { type Block, type Item } from '../../model/workout';
 import { weakSpots } from '../../race/forecast';
 import { RACE_PART_LABELS } from '../../text/labels';
 import { clockText } from '../../text/time';
+import { itemSec } from '../../workout/estimate';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { isStation } from '../notation';
 import { relayLegsOf } from '../raceWork';
@@ -18,7 +21,8 @@ import { type AnySession, type SeasonRequest, type ThreadLine } from './types';
 /** Work that time allows only now and then is no thread. */
 const LEAST_STEPS = 2;
 
-type Step = Omit<ThreadLine['steps'][number], 'week'>;
+/** `rank` picks the top step, where `value` would not. */
+type Step = Omit<ThreadLine['steps'][number], 'week'> & { rank?: number };
 type Reading = (main: readonly Block[], session: AnySession) => Step | undefined;
 
 const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exerciseId;
@@ -32,11 +36,13 @@ const readLift =
     const block = anchorOf(main, index);
     const { reps = 0, loadKg } = block?.items[0] ?? {};
     const load = loadKg ? ` at ${loadText(loadKg, units)}` : '';
+    const value = loadKg ? oneRepMaxOf(loadKg, reps) : reps;
     // Weight counts before reps, as it does for the athlete.
     return (
       block && {
         text: `${block.rounds ?? 1} × ${reps}${load}`,
-        value: loadKg ? loadKg + reps / 100 : reps,
+        value,
+        rank: (loadKg ?? 0) + reps / 100,
       }
     );
   };
@@ -80,27 +86,32 @@ const readSled =
   };
 
 const readStation =
-  (part: RacePart): Reading =>
+  (part: RacePart, trainee: Trainee): Reading =>
   (main) => {
     const block = main.find(
       ({ format, items }) => format === 'interval' && items.every((item) => partOf(item) === part),
     );
-    const { reps, distanceM, durationSec } = block?.items[0] ?? {};
-    const amount = reps ?? distanceM ?? durationSec;
-    if (!block || !amount) return undefined;
+    const [item] = block?.items ?? [];
+    if (!block || !item) return undefined;
     const { rounds = 1 } = block;
-    return {
-      text: `${rounds} × ${amount}${reps ? '' : distanceM ? ' m' : ' s'}`,
-      value: rounds * amount,
-    };
+    // A stand-in may be counted one week and timed the next, so it is always given by its time.
+    if (item.standsInFor) {
+      const sec = 5 * Math.round(itemSec(item, trainee) / 5);
+      return { text: `${rounds} × ${clockText(sec)}`, value: rounds * sec };
+    }
+    const amount = item.reps ? `${item.reps}` : `${item.distanceM} m`;
+    return { text: `${rounds} × ${amount}`, value: rounds * itemSec(item, trainee) };
   };
 
 function liftSource(exerciseId: string, { trainee }: SeasonRequest): string {
   const lift = liftOf(exerciseOf(exerciseId), trainee);
   if (!lift) return 'It grows by reps and harder forms, since your kit has no weight for it.';
-  return lift.known
-    ? `From your own lifting: a best of about ${loadText(Math.round(lift.oneRepMaxKg), trainee.units)} for one rep.`
-    : 'From your level, until you give a recent set or log one.';
+  if (lift.last) return 'From the sets that you have logged.';
+  const given = trainee.lifts?.find(({ id }) => id === exerciseId) ?? trainee.lifts?.[0];
+  if (!lift.known) return 'From your level, until you give a recent set or log one.';
+  return given
+    ? `From your ${exerciseOf(given.id).name.toLowerCase()} of ${loadText(given.loadKg, trainee.units)} × ${given.reps}.`
+    : 'From related lifts that you have logged.';
 }
 
 function longRunSource(request: SeasonRequest): string {
@@ -126,7 +137,9 @@ export function threadLinesOf(
     });
     const [first] = steps;
     if (!first || steps.length < LEAST_STEPS) return [];
-    const top = steps.reduce((best, step) => (step.value >= best.value ? step : best));
+    const top = steps.reduce((best, step) =>
+      (step.rank ?? step.value) >= (best.rank ?? best.value) ? step : best,
+    );
     return [{ id, title, shapedBy, steps, summary: `${first.text} → ${top.text}` }];
   }
 
@@ -174,7 +187,7 @@ export function threadLinesOf(
     ...lineOf('quality', 'Quality run', qualitySource, readRuns('quality', units)),
     ...lineOf('sled', 'Sled load', 'From your division’s race load.', readSled(units)),
     ...[...stations].flatMap((part) =>
-      lineOf(part, RACE_PART_LABELS[part], stationSource(part), readStation(part)),
+      lineOf(part, RACE_PART_LABELS[part], stationSource(part), readStation(part, trainee)),
     ),
   ];
 }

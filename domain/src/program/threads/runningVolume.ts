@@ -1,7 +1,7 @@
 import { learnRunVolume, type RunVolume } from '../../athlete/learning/runVolume';
 import { USUAL_RUNNING } from '../../athlete/levels';
 import { zonesOf } from '../../athlete/paces';
-import { earliestFirst } from '../../calendar/days';
+import { earliestFirst, shiftDay } from '../../calendar/days';
 import { clamp } from '../../model/arithmetic';
 import { type SeasonRequest } from '../season/types';
 import { type ThreadWeek } from './week';
@@ -11,13 +11,24 @@ export interface StartingVolume extends RunVolume {
   isKnown: boolean;
 }
 
+/** Far enough back to show that the last four weeks were logged from their start. */
+const LOOK_BACK_DAYS = 56;
+
+const knownVolumes = new WeakMap<SeasonRequest, StartingVolume>();
+
 /** The athlete's running when the plan began. What the plan adds is never counted as usual, or growth would compound. */
-export function startingVolume({ trainee, logs, startDate }: SeasonRequest): StartingVolume {
+export function startingVolume(request: SeasonRequest): StartingVolume {
+  const known = knownVolumes.get(request);
+  if (known) return known;
+  const { trainee, logs, startDate } = request;
+  const since = shiftDay(startDate, -LOOK_BACK_DAYS);
   const runs = logs
-    .filter(({ runSec, localDate }) => runSec && localDate < startDate)
+    .filter(({ localDate }) => since <= localDate && localDate < startDate)
     .sort((a, b) => earliestFirst(a.localDate, b.localDate));
   const own = learnRunVolume(trainee, runs, startDate);
-  return { ...(own ?? USUAL_RUNNING[trainee.level]), isKnown: own !== undefined };
+  const volume = { ...(own ?? USUAL_RUNNING[trainee.level]), isKnown: own !== undefined };
+  knownVolumes.set(request, volume);
+  return volume;
 }
 
 /** From no running to 20 minutes without a break. Each row is a week's. */

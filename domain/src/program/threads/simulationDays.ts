@@ -36,7 +36,15 @@ export function simulationWishes(
       isFull && half
         ? daysOfWeek(days, Math.min(half.week - 1, Math.max(2, half.week - 2))).reverse()
         : [],
-    () => within(HALF_SIMULATION_DAYS),
+    (next) => {
+      // The week before the biggest simulation is a lighter one.
+      const early = within(HALF_SIMULATION_DAYS).filter(
+        ({ week }) => !next || week < next.week - 1,
+      );
+      return early.some(({ weekday }) => weekday === next?.weekday)
+        ? early
+        : within(HALF_SIMULATION_DAYS);
+    },
     () => (biggest.length >= 7 ? biggest : within(LATE_SIMULATION_DAYS)),
   ];
   const { longestRunMin } = startingVolume(request);

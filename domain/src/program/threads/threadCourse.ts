@@ -95,8 +95,18 @@ function namesOf(
   const usual: readonly Name[] = isRaceWeek
     ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0)
     : BY_WORTH[leaning];
+  // Runs into stations can wait a week for a runner whose usual kilometres need the day.
+  const opensWithTrial =
+    week.week === 1 &&
+    !hasQuality &&
+    start.isKnown &&
+    start.weeklyKm >= KM_FOR.quality &&
+    setting.freeCount > 2;
   return usual
     .filter((name) => name !== 'quality' || hasQuality)
+    .map((name) =>
+      name === 'stations' && opensWithTrial && !runWalk && !setting.rehearses ? 'quality' : name,
+    )
     .slice(0, setting.dayCount)
     .filter((name) => !replaced.includes(name) && !(name === 'stations' && setting.rehearses))
     .slice(0, setting.freeCount);
@@ -117,8 +127,9 @@ function slotsFor(
     setting.commitments.map(({ kind, minutes }) => (kind === 'run' ? minutes : 0)),
   );
   const fixedKm =
-    WARM_UP_KM +
-    (stationStep.runs * stationStep.runM) / 1000 +
+    (has('stations') || setting.rehearses
+      ? WARM_UP_KM + (stationStep.runs * stationStep.runM) / 1000
+      : 0) +
     (has('quality')
       ? WARM_UP_KM + (week.tests ? TRIAL_M : qualityStep.repeats * qualityStep.distanceM) / 1000
       : 0) +
