@@ -2,6 +2,7 @@ import { exerciseOf } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
 import { LEVELS } from '../model/vocabulary';
 import { idealItem, prescribe } from '../workout/prescribe';
+import { remembered } from '../workout/remember';
 import { isWithinReach, type Setting } from '../workout/setting';
 import { type BlockDesign, type Chosen } from './designs/design';
 import { loadShares } from './intent';
@@ -123,7 +124,11 @@ function bestFor(
       if (!suitsFormat(exercise, block, sec) || beside.some((other) => clashes(exercise, other)))
         continue;
       const share = Math.min(
-        ...settings.map((setting) => loadShare(exercise, block, setting, ease)),
+        ...settings.map((setting) =>
+          remembered(setting, `share ${exercise.id} ${block.format}`, () =>
+            loadShare(exercise, block, setting, ease),
+          ),
+        ),
       );
       if (share === 0) continue;
       const isBar = exercise.equipment === 'barbell';
@@ -164,4 +169,4 @@ export function chooseExercises(block: BlockDesign, choosing: Choosing): Chosen[
 
 /** Whether there is a run or a machine to build a workout round. */
 export const hasEngine = (setting: Setting): boolean =>
-  ROLES.engine.flat().some((id) => isWithinReach(exerciseOf(id), setting));
+  ROLES.engine.some((ids) => ids.some((id) => isWithinReach(exerciseOf(id), setting)));

@@ -77,9 +77,7 @@ export function shapesOf(wanted: readonly StationId[], making: Making): Shape[] 
   for (const share of SHARES) {
     const stationsSec = wanted.map((station) => secOf(stationIntent(station, share, making)));
     for (let count = 1; count <= wanted.length; count++) {
-      const stations = STATION_IDS.filter(
-        (station) => wanted.indexOf(station) >= 0 && wanted.indexOf(station) < count,
-      );
+      const stations = STATION_IDS.filter((station) => wanted.slice(0, count).includes(station));
       for (const [index, runM] of RUNS_M.entries()) {
         const roundSec =
           sumOf(stationsSec.slice(0, count)) + count * (runsSec[index] ?? 0) + ROUND_REST_SEC;
