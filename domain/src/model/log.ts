@@ -119,7 +119,7 @@ export const workoutLogSchema = z.object({
   family: idSchema.optional(),
   kind: z.enum(SESSION_KINDS).optional(),
   raceShare: z.number().min(0).max(1).optional(),
-  /** The goal that a race result met and so cleared, in case the result is corrected. */
+  /** Format version 1: the goal that a race result met, and so cleared. */
   metGoalSec: z.int().positive().optional(),
   startedAt: instantSchema,
   endedAt: instantSchema,
