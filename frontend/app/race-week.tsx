@@ -58,7 +58,7 @@ export default function RaceWeekScreen(): ReactElement {
             <Text variant="figure" tone="accent">
               {clockText(card.totalSec)}
             </Text>
-            <Text variant="caption">{trainee.goalSec ? 'Your goal' : 'Your forecast'}</Text>
+            <Text variant="caption">{card.aimsAtGoal ? 'Your goal' : 'Your forecast'}</Text>
           </Card>
           {card.fallback ? <Notice message={card.fallback} /> : null}
           <Section

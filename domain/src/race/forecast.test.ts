@@ -126,7 +126,7 @@ describe('a full simulation', () => {
 
   it('puts a fallback on the race card when the goal is unlikely, and leaves only the weeks after it', () => {
     expect(raceCard(man({ goalSec: 5400 }, [slow]), OPEN, 3).fallback).toMatch(
-      /fallback is 1:4\d:\d\d.*sled pull/,
+      /goal of 1:30:00 .* fallback of 1:4\d:\d\d.*sled pull/,
     );
     expect(raceCard(man({ goalSec: 6400 }, [slow]), OPEN, 3).fallback).toBeUndefined();
     expect(

@@ -11,6 +11,7 @@ import {
   TIMED_PARTS,
   type TimedPart,
 } from '../catalog/fieldSplits';
+import { clamp } from '../model/arithmetic';
 import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { type Level, type RacePart, STATION_IDS } from '../model/vocabulary';
@@ -81,10 +82,26 @@ function verdictOn(gain: number, scale: number): Verdict {
   return gain <= GAIN.stretch * scale ? 'stretch' : 'out_of_reach';
 }
 
+/** A partner is not training on this plan, so they are asked for only a little more than they run today. */
+const PARTNER_GAIN = 0.97;
+/** The stations cannot make up more than this share of themselves for slower runs. */
+const MOST_MADE_UP = 0.15;
+
+/** Doubles: runs no quicker than the partner can hold, and the difference found in the stations. */
+function atPartnersPace(parts: RaceParts, partner: Trainee | undefined): RaceParts {
+  const leastSec = partner ? RACE_RUNS * zonesOf(partner).race * PARTNER_GAIN : 0;
+  const restSec = finishOf(parts) - parts.run;
+  const slowerSec = clamp(leastSec - parts.run, 0, MOST_MADE_UP * restSec);
+  return partsOf((part) =>
+    part === 'run' ? parts.run + slowerSec : parts[part] * (1 - slowerSec / restSec),
+  );
+}
+
 /** The 16 targets of this athlete's race at a finish time. */
 export function targetsFor(trainee: Trainee, division: Division, finishSec: number): Segment[] {
   const today = partsToday(trainee, division);
-  const segments = segmentsShaped(partsAt(today, division, finishSec), finishSec);
+  const parts = atPartnersPace(partsAt(today, division, finishSec), partnerOf(trainee, division));
+  const segments = segmentsShaped(parts, finishSec);
   const legs = division.raceCategory === 'relay' && division.relayLegs;
   return legs ? relayTargets(segments, today, legs) : segments;
 }
@@ -125,9 +142,14 @@ export function trainingWeeks(
   return Math.max(0, Math.round(daysBetween(measuredOn, raceDate) / 7));
 }
 
-/** The one set of 16 targets, for pacing, simulations, the race card and the debrief. */
+/**
+ * The one set of 16 targets, for pacing, simulations, the race card and the debrief. They are the
+ * goal's, or the forecast's when the goal is out of reach and the athlete has not split it themselves.
+ */
 export function raceTargets(trainee: Trainee, division: Division, weeks: number): Segment[] {
-  return forecast(trainee, division, weeks).goalSegments;
+  const { verdict, raceDaySec, goalSegments } = forecast(trainee, division, weeks);
+  const keepsGoal = verdict !== 'out_of_reach' || trainee.ownTargets;
+  return keepsGoal ? goalSegments : targetsFor(trainee, division, raceDaySec);
 }
 
 export interface RacePaces {
@@ -137,21 +159,11 @@ export interface RacePaces {
 
 /** Race-pace work moves from today's pace to the goal's, or to the forecast's when the goal is out of reach. */
 export function racePaces(trainee: Trainee, division: Division, weeks: number): RacePaces {
-  const { verdict, raceDaySec, goalSegments } = forecast(trainee, division, weeks);
-  const segments =
-    verdict === 'out_of_reach' ? targetsFor(trainee, division, raceDaySec) : goalSegments;
-  const partner = partnerOf(trainee, division);
-  // Eight kilometres between stations are never quicker than a runner's threshold, nor than a partner can hold.
-  const zones = zonesOf(trainee);
-  const ownLimit = division.raceCategory === 'relay' ? zones.interval : zones.threshold;
-  const quickest = Math.max(ownLimit, partner ? zonesOf(partner).race : 0);
+  const targets = raceTargets({ ...trainee, ownTargets: undefined }, division, weeks);
   const ownLeg = STATION_IDS.indexOf(division.relayLegs?.[0] ?? 'ski');
-  const aimSec = segments[2 * ownLeg]?.targetSec ?? 0;
-  const todaySec = Math.round(partsToday(trainee, division).run / RACE_RUNS);
-  return {
-    todaySecPerKm: Math.max(quickest, todaySec),
-    raceDaySecPerKm: Math.max(quickest, Math.min(todaySec, aimSec)),
-  };
+  const todaySecPerKm = Math.round(partsToday(trainee, division).run / RACE_RUNS);
+  const aimSec = targets[2 * ownLeg]?.targetSec ?? todaySecPerKm;
+  return { todaySecPerKm, raceDaySecPerKm: Math.min(todaySecPerKm, aimSec) };
 }
 
 /** A station this much slower than the field's at the same finish is a weakness in its own right. */

@@ -3,7 +3,7 @@ import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { type RacePart } from '../model/vocabulary';
 import { clockText } from '../text/time';
-import { forecast, targetsFor } from './forecast';
+import { forecast, raceTargets, targetsFor } from './forecast';
 import { cumulativeSec, RACE_ORDER, roxzoneSecIn, totalSecOf, workSecOf } from './segments';
 import { type StationPlan, stationPlan } from './stationPlan';
 
@@ -21,6 +21,8 @@ export interface RaceCardRow {
 
 export interface RaceCard {
   totalSec: number;
+  /** Otherwise the targets are the forecast's. */
+  aimsAtGoal: boolean;
   roxzoneSec: number;
   rows: RaceCardRow[];
   /** A slower finish to race for, and when to switch to it. */
@@ -33,18 +35,28 @@ const HALF_MINUTE = 30;
 /** A nearer fallback would be run at the goal's own pace. */
 const LEAST_FALLBACK_SEC = 90;
 
-function fallbackText(goal: readonly Segment[], slower: readonly Segment[]): string {
+/** The goal and a slower finish, whichever of them the targets are for, and when to switch. */
+function fallbackText(
+  goal: readonly Segment[],
+  slower: readonly Segment[],
+  aimsAtGoal: boolean,
+): string {
   const [goalClock = 0, slowerClock = 0] = [goal, slower].map(
     (one) => cumulativeSec(one)[CHECK_AT],
   );
-  const switchSec = HALF_MINUTE * Math.ceil((goalClock + slowerClock) / 2 / HALF_MINUTE);
-  const lap = clockText(slower[0]?.targetSec ?? 0);
-  return `Your fallback is ${clockText(totalSecOf(slower))}. If the clock is past ${clockText(switchSec)} as you leave the sled pull, or the goal’s pace already hurts, switch to runs of ${lap}.`;
+  const switchAt = clockText(HALF_MINUTE * Math.ceil((goalClock + slowerClock) / 2 / HALF_MINUTE));
+  const [goalLap, slowerLap] = [goal, slower].map((one) => clockText(one[0]?.targetSec ?? 0));
+  const [goalTime, slowerTime] = [goal, slower].map((one) => clockText(totalSecOf(one)));
+  return aimsAtGoal
+    ? `Your fallback is ${slowerTime}. If the clock is past ${switchAt} as you leave the sled pull, or the goal’s pace already hurts, switch to runs of ${slowerLap}.`
+    : `Your goal of ${goalTime} is out of reach, so these targets are for your fallback of ${slowerTime}. Switch to the goal’s runs of ${goalLap} only if you leave the sled pull before ${switchAt} and feel fresh.`;
 }
 
 /** What the athlete takes to the start line. */
 export function raceCard(trainee: Trainee, division: Division, weeks: number): RaceCard {
-  const { goalSegments: targets, verdict, raceDaySec } = forecast(trainee, division, weeks);
+  const { goalSegments, verdict, raceDaySec } = forecast(trainee, division, weeks);
+  const targets = raceTargets(trainee, division, weeks);
+  const aimsAtGoal = totalSecOf(targets) === trainee.goalSec;
   const clock = cumulativeSec(targets);
   const legs = division.raceCategory === 'relay' ? division.relayLegs : undefined;
   const rows = RACE_ORDER.flatMap((part, at): RaceCardRow[] => {
@@ -61,11 +73,12 @@ export function raceCard(trainee: Trainee, division: Division, weeks: number): R
   const isUnlikely = verdict === 'out_of_reach' || (verdict === 'stretch' && !!simulation);
   return {
     totalSec: totalSecOf(targets),
+    aimsAtGoal,
     roxzoneSec: roxzoneSecIn(targets),
     rows,
     fallback:
-      isUnlikely && raceDaySec - totalSecOf(targets) >= LEAST_FALLBACK_SEC
-        ? fallbackText(targets, targetsFor(trainee, division, raceDaySec))
+      isUnlikely && raceDaySec - totalSecOf(goalSegments) >= LEAST_FALLBACK_SEC
+        ? fallbackText(goalSegments, targetsFor(trainee, division, raceDaySec), aimsAtGoal)
         : undefined,
   };
 }
