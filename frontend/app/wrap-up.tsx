@@ -76,7 +76,7 @@ function Finished({ plan }: { plan: DerivedPlan }): ReactElement {
           {
             icon: 'time',
             tone: 'data',
-            value: minutesText(totals.activeSec / 60),
+            value: minutesText(totals.activeSec / 60).replace(/ (h|m)(in)?/g, '$1'),
             caption: 'Time',
           },
           result

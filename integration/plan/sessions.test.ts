@@ -165,6 +165,23 @@ describe('moving', () => {
     ]);
   });
 
+  test('leaves the rest of the week on its days, until the training days change', () => {
+    const moved = after(inWeek3, moveSession(todays.id, '2027-03-16'));
+    expect(sessionOn(moved, WEEK_3)).toBeUndefined();
+    expect(shown(moved, '2027-03-17', '2027-03-22')).toEqual(
+      shown(inWeek3, '2027-03-17', '2027-03-22'),
+    );
+    expect(moveWarnings(inWeek3, todays.id, '2027-03-16', originOn(WEEK_3))[0]).toMatch(
+      /^Hard days back to back/,
+    );
+    const days = shown(after(moved, changeTrainingDays([2, 4, 7])), WEEK_3, '2027-03-22');
+    expect(days.map(({ scheduledDate }) => scheduledDate)).toEqual([
+      '2027-03-16',
+      '2027-03-18',
+      '2027-03-21',
+    ]);
+  });
+
   test('a skipped session’s day is free, and the skip stays where it was', () => {
     const other = sessionOn(inWeek3, '2027-03-17');
     const skipped = after(inWeek3, skipSession(other.id));

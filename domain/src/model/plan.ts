@@ -135,6 +135,8 @@ export const planSessionSchema = z.object({
   budgetMin: z.int().positive().optional(),
   /** Its day has passed, so it is history and is never laid out again. */
   settled: z.boolean().optional(),
+  /** It shares a week with a move, and keeps its day until the plan itself is changed. */
+  pinned: z.boolean().optional(),
   /** The day it was last opened in the player. For that day it keeps its place. */
   startedOn: dateSchema.optional(),
   /** The athlete's verdict, on which its thread takes the next step early. */

@@ -87,7 +87,11 @@ function displacedActs(plan: DerivedPlan, raceDate: string, newId: () => string)
         : [];
     const inTaper = daysBetween(scheduledDate, raceDate) <= PRE_TAPER.days;
     if (!isMoved(session) || !inTaper || scheduledDate < plan.inputs.today) return [];
-    const record = { ...rowOf(plan, session), ...placeOn(plan.enrollment, plannedDate) };
+    const record = {
+      ...rowOf(plan, session),
+      pinned: undefined,
+      ...placeOn(plan.enrollment, plannedDate),
+    };
     return [{ type: 'planSession', record }];
   });
 }

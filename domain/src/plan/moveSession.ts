@@ -9,6 +9,7 @@ import {
   PRE_TAPER,
   tiresLegs,
 } from '../program/coachingLimits';
+import { weekOn } from '../program/planDates';
 import { itemsOf } from '../workout/items';
 import { type DerivedPlan } from './derivePlan';
 import { tweaksOn } from './layOutPlan';
@@ -24,6 +25,7 @@ import {
   sessionOf,
   titleOf,
 } from './sessionStatus';
+import { pinned } from './settle';
 import { timeOffOn } from './timeOff';
 import { placeOn } from './weeks';
 import { type Act, planAfter } from './writes';
@@ -35,6 +37,8 @@ export interface MoveOption {
   day: string;
   /** The title of the session that would take this one's day. */
   swapsWith: string | undefined;
+  /** The title of a commitment that it would share the day with. */
+  besides: string | undefined;
 }
 
 export function canMove({ enrollment }: DerivedPlan, session: PlanSession): boolean {
@@ -76,10 +80,12 @@ export const moveSession =
       { ...placeOn(plan.enrollment, to), tweaks: tweaksOn(to, each) },
     ];
     const other = displacedOn(plan, day);
-    return changeRows(plan, [
-      dated(session, day),
-      ...(other ? [dated(other, session.scheduledDate)] : []),
-    ]);
+    const moved = [dated(session, day), ...(other ? [dated(other, session.scheduledDate)] : [])];
+    const { bookkeeping, facts } = changeRows(plan, moved);
+    const pins = pinned(plan, [session.week, weekOn(plan.enrollment, day)]).filter(
+      ({ record }) => record.id !== session.id && record.id !== other?.id,
+    );
+    return { bookkeeping: [...bookkeeping, ...pins], facts };
   };
 
 /** The nearby days that a session can go to. */
@@ -91,7 +97,8 @@ export function moveOptions(plan: DerivedPlan, sessionId: string): MoveOption[] 
     .filter((day) => canMoveTo(plan, session, day))
     .map((day) => {
       const other = displacedOn(plan, day);
-      return { day, swapsWith: other && titleOf(plan, other) };
+      const own = plan.sessions.find((each) => each.scheduledDate === day && isCommitment(each));
+      return { day, swapsWith: other && titleOf(plan, other), besides: own && titleOf(plan, own) };
     });
 }
 
@@ -137,7 +144,6 @@ export function moveWarnings(
 ): string[] {
   const after = planAfter(plan, moveSession(sessionId, day), origin);
   const movedIds = [sessionId, displacedOn(plan, day)?.id];
-  const movedDays = [day, sessionOf(plan, sessionId).scheduledDate];
   const warnings = after.sessions
     .filter(({ id }) => movedIds.includes(id))
     .flatMap((session) =>
@@ -151,7 +157,11 @@ export function moveWarnings(
               : undefined,
           ],
     );
-  const others = changedSessions(plan, after).filter((change) => !movedDays.includes(change.day));
+  const unmoved = (each: DerivedPlan): DerivedPlan => ({
+    ...each,
+    sessions: each.sessions.filter(({ id }) => !movedIds.includes(id)),
+  });
+  const others = changedSessions(unmoved(plan), unmoved(after));
   return [...new Set(warnings), ...others.map(({ text }) => text)].filter(
     (warning) => warning !== undefined,
   );

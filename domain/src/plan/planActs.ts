@@ -12,7 +12,7 @@ import { type Profile } from '../model/profile';
 import { type DerivedPlan, isActive, replacedPlans } from './derivePlan';
 import { templateOf } from './inputs';
 import { isDone } from './sessionStatus';
-import { settle, storedEnrollment } from './settle';
+import { settle, settleForLayout, storedEnrollment } from './settle';
 import { timeOffId } from './timeOff';
 import { type Act, type Writes } from './writes';
 
@@ -21,7 +21,7 @@ export function relaid(plan: DerivedPlan, fields: Partial<PlanEnrollment>): Writ
   if (!isActive(plan)) throw new Refusal('That plan has ended.');
   if (!templateOf(plan.inputs, plan.enrollment))
     throw new Refusal('This plan’s program is not on this device yet. Connect, and try again.');
-  const { bookkeeping, enrollment } = settle(plan);
+  const { bookkeeping, enrollment } = settleForLayout(plan);
   return { bookkeeping, facts: [{ type: 'planEnrollment', record: { ...enrollment, ...fields } }] };
 }
 
@@ -138,7 +138,7 @@ export const changeProfile =
     // A plan of format version 1 stays as it was stored for as long as it can.
     const settles = settledUntil || (reshapes && templateOf(plan.inputs, plan.enrollment));
     return {
-      bookkeeping: settles ? settle(plan).bookkeeping : [],
+      bookkeeping: settles ? (reshapes ? settleForLayout : settle)(plan).bookkeeping : [],
       facts: [{ type: 'profile', record: profile }],
     };
   };

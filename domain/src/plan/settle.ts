@@ -1,7 +1,7 @@
 import { type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Change } from '../model/records';
 import { type DerivedPlan } from './derivePlan';
-import { isHandEdited } from './sessionStatus';
+import { isHandEdited, openSessions } from './sessionStatus';
 import { stands } from './storedSessions';
 import { isExcused } from './timeOff';
 import { weekSpan } from '../program/planDates';
@@ -59,4 +59,23 @@ export function settle(plan: DerivedPlan, all = false): Settlement {
   const weeks = plan.weeks.filter(({ week }) => all || weekSpan(before, week).from <= today);
   const enrollment = { ...before, settledUntil: today, weeks, notices: [] };
   return { bookkeeping: [...rows, { type: 'planEnrollment', record: enrollment }], enrollment };
+}
+
+/** Keeps the open sessions of these weeks on their days, so that a move changes nothing else in them. */
+export function pinned(plan: DerivedPlan, weeks: readonly number[]): Change[] {
+  return openSessions(plan)
+    .filter(
+      ({ key, week, scheduledDate }) =>
+        key && weeks.includes(week) && scheduledDate >= plan.inputs.today,
+    )
+    .flatMap((session) => stored(plan, { ...rowOf(plan, session), pinned: true }));
+}
+
+/** Before a change to what the layout depends on: the past is stored, and every pin let go. */
+export function settleForLayout(plan: DerivedPlan): Settlement {
+  const { bookkeeping, enrollment } = settle(plan);
+  const unpinned = Object.values(plan.inputs.planSession)
+    .filter((row) => row.pinned && row.scheduledDate >= plan.inputs.today)
+    .map((row): Change => ({ type: 'planSession', record: { ...row, pinned: undefined } }));
+  return { bookkeeping: [...bookkeeping, ...unpinned], enrollment };
 }

@@ -50,6 +50,7 @@ function holdsAct(row: PlanSession, today: string): boolean {
   return (
     row.status === 'skipped' ||
     row.startedOn === today ||
+    row.pinned === true ||
     isHandEdited(row) ||
     isMoved(row) ||
     (!row.key && row.tweaks !== undefined)

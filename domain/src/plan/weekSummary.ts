@@ -3,7 +3,7 @@ import { sumOf } from '../model/arithmetic';
 import { type PlanSession, type PlanWeek } from '../model/plan';
 import { type Phase } from '../model/vocabulary';
 import { type DerivedPlan } from './derivePlan';
-import { isCommitment, isDone, isMissed, plannedMinOf } from './sessionStatus';
+import { isCommitment, isDone, isOpen, plannedMinOf } from './sessionStatus';
 import { isExcused, timeOffOn } from './timeOff';
 import { lastWeekOf, weekOn, weekSpan } from '../program/planDates';
 
@@ -74,11 +74,12 @@ export function byPhase(weeks: readonly WeekSummary[]): PhaseSpan[] {
   return spans;
 }
 
-export type DayStatus = PlanSession['status'] | 'missed' | 'time_off' | 'rest';
+export type DayStatus = PlanSession['status'] | 'missed' | 'unlogged' | 'time_off' | 'rest';
 
 export function statusOf(plan: DerivedPlan, session: PlanSession): DayStatus {
   if (isExcused(plan, session)) return 'time_off';
-  return isMissed(session, plan.inputs.today) ? 'missed' : session.status;
+  if (!isOpen(session) || session.scheduledDate >= plan.inputs.today) return session.status;
+  return isCommitment(session) ? 'unlogged' : 'missed';
 }
 
 export interface WeekDay {

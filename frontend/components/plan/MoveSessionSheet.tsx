@@ -1,10 +1,16 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
+import { type MoveOption } from '@hyrox/domain/plan/moveSession';
 import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { type SessionMove } from '@/hooks/plan/useMoveSession';
+
+function dayText({ swapsWith, besides }: MoveOption): string {
+  if (swapsWith) return `Swap with ${swapsWith}`;
+  return besides ? `On the same day as ${besides}` : 'Free day';
+}
 
 export function MoveSessionSheet({ moving, moveTo, close }: SessionMove): ReactElement | null {
   if (!moving) return null;
@@ -21,7 +27,7 @@ export function MoveSessionSheet({ moving, moveTo, close }: SessionMove): ReactE
           <ListCard
             key={option.day}
             title={shortDay(option.day)}
-            detail={option.swapsWith ? `Swap with ${option.swapsWith}` : 'Free day'}
+            detail={dayText(option)}
             onPress={() => moveTo(option)}
           />
         ))}
