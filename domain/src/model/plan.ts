@@ -103,7 +103,6 @@ export type PlanEnrollment = z.infer<typeof planEnrollmentSchema>;
 
 /** The program as it stood at enrolment, so that the plan can be derived offline. `id` is the enrollment's. */
 export const planProgramSchema = z.object({ ...syncedFields, template: programTemplateSchema });
-export type PlanProgram = z.infer<typeof planProgramSchema>;
 
 export const planSessionSchema = z.object({
   ...syncedFields,

@@ -7,11 +7,10 @@ import { type Change } from '../model/records';
 import { PRE_TAPER } from '../program/coachingLimits';
 import { type DerivedPlan } from './derivePlan';
 import { RACE_GAP_DAYS, relaid } from './planActs';
-import { MAX_PLAN_WEEKS, MIN_PLAN_DAYS } from '../program/planDates';
 import { isDone, isHandEdited, isOpen } from './sessionStatus';
 import { rowOf } from './settle';
 import { isMoved } from './storedSessions';
-import { lastWeekOf } from '../program/planDates';
+import { lastWeekOf, MAX_PLAN_WEEKS, MIN_PLAN_DAYS } from '../program/planDates';
 import { placeOn } from './weeks';
 import { type Act } from './writes';
 

@@ -1,4 +1,3 @@
-import { FULL_GYM } from '../../src/athlete/kits';
 import { shiftDay } from '../../src/calendar/days';
 import { workoutLogSchema } from '../../src/model/log';
 import { type Plan, planEnrollmentSchema, planSessionSchema } from '../../src/model/plan';
@@ -6,8 +5,7 @@ import { workoutSchema } from '../../src/model/workout';
 import { inCalendarOrder } from '../../src/plan/weeks';
 import { summariseLog } from '../../src/log/logSummary';
 
-export const NOW = '2027-03-01T08:00:00.000Z';
-export const TRAINEE = { level: 'intermediate', sex: 'women', units: 'metric', kits: [FULL_GYM] };
+const NOW = '2027-03-01T08:00:00.000Z';
 
 const DATES = { startDate: '2027-03-01', raceDate: '2027-04-03' };
 const PHASES = ['base', 'base', 'build', 'specific', 'taper'];
@@ -28,7 +26,7 @@ const DAYS = [
 ];
 
 /**
- * Five weeks from Monday 1 March 2027, with sessions `mon1`, `wed1`, `sat1`, `mon2` and so on. They
+ * A plan of format version 1. Five weeks from Monday 1 March 2027, with sessions `mon1`, `wed1`, `sat1`, `mon2` and so on. They
  * last 40, 50 and 60 minutes, the long run 5 more each week. `race` takes the last Saturday, 3 April.
  */
 export function smallPlan(): Plan {
@@ -105,16 +103,4 @@ export function trained(plan: Plan, done: Record<string, object | null>) {
     return { ...session, status: 'done' as const, logId };
   });
   return { plan: { ...plan, sessions }, logs };
-}
-
-export function withTimeOff(plan: Plan, from: string, to: string): Plan {
-  return {
-    ...plan,
-    enrollment: { ...plan.enrollment, timeOff: [{ from, to, reason: 'illness' }] },
-    sessions: plan.sessions.map((each) =>
-      from <= each.scheduledDate && each.scheduledDate <= to
-        ? { ...each, status: 'skipped' }
-        : each,
-    ),
-  };
 }
