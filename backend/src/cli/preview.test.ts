@@ -75,7 +75,7 @@ test('a draft is told what the scheduler would have hidden', async () => {
   const [{ problems }] = await ask({ ...plan, templateId: undefined, template });
   expect(problems.map(({ message }) => message)).toEqual(
     expect.arrayContaining([
-      'There is no exercise "moonwalk".',
+      'Week 1, day 2: There is no exercise "moonwalk".',
       'As written: Week 2 has 3 hard sessions; the most is 2.',
     ]),
   );

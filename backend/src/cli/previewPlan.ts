@@ -20,6 +20,7 @@ import { isMainWork } from '@hyrox/domain/log/splits';
 import { type Workout } from '@hyrox/domain/model/workout';
 import { plannedRpe } from '@hyrox/domain/workout/effort';
 import { isLift } from '@hyrox/domain/workout/plannedSplits';
+import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { sessionFields } from '@hyrox/domain/workout/logAsPlanned';
 import { z } from 'zod';
 import { builtInPrograms } from '../../content/programs/catalogue';
@@ -49,8 +50,15 @@ export function builtIn(templateId: string): ProgramTemplate {
   return template;
 }
 
+/** As in the database, changing a built-in program's sessions alone clears the threads that would override them. */
+function asEdited(template: ProgramTemplate): ProgramTemplate {
+  const sources = builtInPrograms().filter(({ threads }) => sameContent(threads, template.threads));
+  const isEdited = sources.every(({ sessions }) => !sameContent(sessions, template.sessions));
+  return sources.length > 0 && isEdited ? { ...template, threads: undefined } : template;
+}
+
 function templateOf({ template, templateId }: PlanAsk): ProgramTemplate {
-  if (template) return template;
+  if (template) return asEdited(template);
   if (templateId === undefined) throw new Refusal('Give a "templateId" or a whole "template".');
   return builtIn(templateId);
 }

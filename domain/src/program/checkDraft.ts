@@ -14,7 +14,7 @@ const TRIMMABLE = 1.3;
  */
 export function checkDraft(template: ProgramTemplate): Problem[] {
   const faults = templateFaults(template).map((message) => ({ rule: 'template', message }));
-  if (faults.length > 0 || template.threads) return faults;
+  if (template.threads) return faults;
   const request = usualRequest(template);
   const sessions = template.sessions.map(({ week, day, phase, workoutSpec: spec }) => {
     const place = template.sessions.filter(
@@ -26,8 +26,9 @@ export function checkDraft(template: ProgramTemplate): Problem[] {
     const workout = fitSession({ spec, scheduledDate, week }, request);
     return { week, phase, scheduledDate, kind, hard, raceShare, spec, workout };
   });
-  return checkUpperLimits(sessions, request, TRIMMABLE).map(({ rule, message }) => ({
-    rule,
-    message: `As written: ${message}`,
-  }));
+  const passed = checkUpperLimits(sessions, request, TRIMMABLE);
+  return [
+    ...faults,
+    ...passed.map(({ rule, message }) => ({ rule, message: `As written: ${message}` })),
+  ];
 }

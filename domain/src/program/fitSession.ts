@@ -38,9 +38,6 @@ interface RaceAims extends RacePaces {
   lastWeek: number;
 }
 
-/** Even run targets differ by this much, so that they sum to the finish. */
-const ROUNDING_SEC = 1;
-
 // A forecast costs more than a fit, and every session of a plan asks for the same one.
 const knownAims = new WeakMap<PlanSetting, RaceAims>();
 
@@ -49,14 +46,11 @@ function aimsOf(setting: PlanSetting): RaceAims {
   if (!aims) {
     const { trainee, division } = setting;
     const weeks = trainingWeeks(trainee, setting);
-    const paces = racePaces(trainee, division, weeks);
-    // A goal that is out of reach, or beyond a partner, must not set the pace of a rehearsal.
-    const targets = raceTargets(trainee, division, weeks).map((segment) =>
-      segment.kind === 'run' && segment.targetSec < paces.raceDaySecPerKm - ROUNDING_SEC
-        ? { ...segment, targetSec: paces.raceDaySecPerKm }
-        : segment,
-    );
-    aims = { ...paces, targets, lastWeek: lastWeekOf(setting) };
+    aims = {
+      ...racePaces(trainee, division, weeks),
+      targets: raceTargets(trainee, division, weeks),
+      lastWeek: lastWeekOf(setting),
+    };
     knownAims.set(setting, aims);
   }
   return aims;
