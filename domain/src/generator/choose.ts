@@ -7,7 +7,6 @@ import { isWithinReach, type Setting } from '../workout/setting';
 import { type BlockDesign, type Chosen } from './designs/design';
 import { loadShares } from './intent';
 import { oneOf, type Random } from './random';
-import { type Ease } from './request';
 import { type Role, ROLES, SECOND_CHOICES } from './roles';
 
 export interface Choosing {
@@ -17,7 +16,8 @@ export interface Choosing {
   elsewhere: readonly Exercise[];
   /** About how long the block will be. */
   sec: number;
-  ease?: Ease;
+  /** The block takes lighter loads. */
+  light?: boolean;
   random: Random;
 }
 
@@ -30,7 +30,7 @@ const PENALTY = {
   gentle: 1.5,
   levelBelow: 0.4,
 };
-const LOAD_SHARE = { light: 0.55, heavy: 1.4 };
+const LOAD_SHARE = { light: 0.65, heavy: 1.4 };
 /** A shorter block would be mostly sled. */
 const SLED_FROM_SEC = 14 * 60;
 /** A role whose best is one exercise alone takes the next best this often, or every workout would have it. */
@@ -66,6 +66,8 @@ const LOOK_ALIKES = [
   ['squat', 'thruster'],
   ['press', 'thruster'],
   ['push_up', 'burpee'],
+  ['push_up', 'thruster'],
+  ['burpee', 'climber'],
   ['swing', 'deadlift', 'clean'],
 ];
 
@@ -82,12 +84,12 @@ function loadShare(
   exercise: Exercise,
   { format }: BlockDesign,
   setting: Setting,
-  ease?: Ease,
+  light = false,
 ): number {
   if (!isWithinReach(exercise, setting)) return 0;
   if (!exercise.baseKg) return 1;
   const ideal = idealItem(
-    { exerciseId: exercise.id, ...loadShares(exercise, { trainee: setting.trainee, ease }) },
+    { exerciseId: exercise.id, ...loadShares(exercise, setting.trainee, light) },
     format,
     setting,
   );
@@ -106,7 +108,7 @@ function tooEasy(
   if (gentle) return PENALTY.gentle;
   const isFloorLift =
     format === 'straight' && !baseKg && pattern !== 'core' && pattern !== 'mobility';
-  return isFloorLift && minLevel === 'beginner' ? PENALTY.levelBelow : 0;
+  return isFloorLift ? PENALTY.levelBelow * (level - LEVELS.indexOf(minLevel)) : 0;
 }
 
 function bestFor(
@@ -116,7 +118,7 @@ function bestFor(
   choosing: Choosing,
   isPiece = false,
 ): Exercise | undefined {
-  const { settings, elsewhere, sec, ease, random } = choosing;
+  const { settings, elsewhere, sec, light, random } = choosing;
   const scored: { exercise: Exercise; score: number }[] = [];
   for (const [rank, ids] of ROLES[role].entries()) {
     if (scored.filter(({ score }) => score < rank).length > 1) break;
@@ -125,8 +127,8 @@ function bestFor(
         continue;
       const share = Math.min(
         ...settings.map((setting) =>
-          remembered(setting, `share ${exercise.id} ${block.format}`, () =>
-            loadShare(exercise, block, setting, ease),
+          remembered(setting, `share ${exercise.id} ${block.format} ${light}`, () =>
+            loadShare(exercise, block, setting, light),
           ),
         ),
       );

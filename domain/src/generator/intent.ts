@@ -1,8 +1,9 @@
 import { LEVEL_SCALE } from '../athlete/levels';
 import { liftOf } from '../athlete/lifts';
+import { type Trainee } from '../athlete/trainee';
 import { loadForReps } from '../log/liftOutings';
 import { type Exercise } from '../model/exercise';
-import { type PaceZone } from '../model/vocabulary';
+import { LEVELS, type PaceZone } from '../model/vocabulary';
 import { type BlockSpec, type ItemSpec } from '../model/workoutSpec';
 import { roundDose } from '../workout/doses';
 import { sidesOf } from '../workout/lifting';
@@ -24,6 +25,11 @@ const LIFT_REPS = { both: 10, aSide: 8 };
 const OVER_CIRCUIT_LOAD = 1.15;
 const REPS_LEFT = { strength: 2, usual: 3 };
 const BEGINNER_TEMPO = 'The sets are short, so take 3 s to lower each rep.';
+/** A rep that takes this long already has its tempo. */
+const SLOW_FORM_SEC = 4;
+const SLOW_TEMPO = 'Take 3 s to lower each rep, and pause for 1 s.';
+/** Partners share a station, so each does less of it than they would alone. */
+const TURN_SHARE = 0.7;
 const REST_MINUTE = { durationSec: 45, rpe: 2 };
 const MOBILITY_RPE = 3;
 /** The effort of the work between runs in each zone. */
@@ -39,15 +45,21 @@ function zoneWithin(zone: PaceZone, request: GeneratorRequest): PaceZone {
   return mostRpe(request) <= RPE.easy ? 'easy' : zone;
 }
 
+/** An eased day, or a block at a talking effort, takes lighter loads. */
+export const isLight = ({ zone }: Pick<BlockDesign, 'zone'>, { ease }: GeneratorRequest): boolean =>
+  !!ease || zone === 'easy';
+
 export function loadShares(
   { station, equipment, baseKg }: Exercise,
-  { trainee, ease }: Pick<GeneratorRequest, 'trainee' | 'ease'>,
+  { level }: Trainee,
+  light: boolean,
 ): Partial<ItemSpec> {
-  const share = ease ? EASED_LOAD_SHARE : 1;
+  // The race's ball is light enough for any day.
+  const share = light && station !== 'wall_ball' ? EASED_LOAD_SHARE : 1;
   if (!baseKg) return {};
   if (!station) return { baseLoadShare: share };
   const base = equipment === 'sled' || equipment === 'sandbag' ? HEAVY_STATION_SHARE : 1;
-  return { raceLoadShare: share * base * LEVEL_SCALE[trainee.level] };
+  return { raceLoadShare: share * base * LEVEL_SCALE[level] };
 }
 
 /** Fewer reps than a usual set, with the load that leaves two. The level scales the reps until the athlete's own lifts are known. */
@@ -58,7 +70,7 @@ function liftIntent({ exercise, mainReps }: Chosen, request: GeneratorRequest): 
   const reps = (isBar && mainReps) || (exercise.perSide ? LIFT_REPS.aSide : LIFT_REPS.both);
   const heavier =
     loadForReps(1, reps, REPS_LEFT.strength) / loadForReps(1, usualReps, REPS_LEFT.usual);
-  const leastShare = exercise.uses.includes('circuit') ? OVER_CIRCUIT_LOAD : 1;
+  const leastShare = exercise.uses.includes('circuit') ? OVER_CIRCUIT_LOAD : 0;
   const known = liftOf(exercise, trainee)?.known;
   const scale = known ? 1 : LEVEL_SCALE[trainee.level];
   return {
@@ -84,9 +96,12 @@ function amountOf(
       : { durationSec: 60 * Math.max(1, Math.round(distanceM / METRES_PER_MIN)) };
   if (variant.workSec) return {};
   if (rung) return { reps: Math.round(rung * scale) };
-  // Burpee jumps and lunges are reps, though they are measured in metres.
+  // Holds, burpee jumps and lunges scale as reps do, though they are not measured in them.
   const isCounted =
-    measure === 'reps' || station === 'burpee_broad_jump' || station === 'sandbag_lunge';
+    measure === 'reps' ||
+    pattern === 'core' ||
+    station === 'burpee_broad_jump' ||
+    station === 'sandbag_lunge';
   const isDistance = measure === 'distanceM' && !isCounted && exercise.equipment !== 'sled';
   const turns = isDistance
     ? Math.round(sets * size)
@@ -97,6 +112,17 @@ function amountOf(
   return { [measure]: roundDose(exercise, measure, amount, request.trainee) };
 }
 
+function effortOf(
+  { pattern }: Exercise,
+  { format, zone }: BlockDesign,
+  request: GeneratorRequest,
+): number {
+  if (pattern === 'mobility') return MOBILITY_RPE;
+  const isSupport = format === 'straight' && (pattern === 'core' || pattern === 'carry');
+  const wanted = zone ? ZONE_WORK_RPE[zone] : isSupport ? RPE.steady : RPE.hard;
+  return Math.min(mostRpe(request, format === 'straight'), wanted);
+}
+
 function itemIntent(
   chosen: Chosen,
   block: BlockDesign,
@@ -105,38 +131,53 @@ function itemIntent(
   request: GeneratorRequest,
 ): ItemSpec {
   const { exercise, role, piece } = chosen;
-  const { id: exerciseId, uses, measure, baseKg, station, pattern } = exercise;
+  const { id: exerciseId, uses, measure, baseKg, station, minLevel, dose, secPerUnit } = exercise;
+  const { trainee, style } = request;
   if (role === 'rest') return { exerciseId, ...REST_MINUTE };
   const isLifting = block.format === 'straight';
+  const inTurns =
+    style === 'partner' &&
+    !isLifting &&
+    !piece &&
+    !variant.workSec &&
+    block.format !== 'emom' &&
+    measure !== 'durationSec';
   const sets =
     block.format === 'emom'
-      ? Math.max(1, MINUTE_WORK_SEC / (exercise.dose * exercise.secPerUnit))
-      : chosen.sets;
+      ? Math.max(1, MINUTE_WORK_SEC / (dose * secPerUnit))
+      : (chosen.sets ?? 1) * (inTurns && (chosen.sets ?? 1) > 1 ? TURN_SHARE : 1);
   const item: ItemSpec = {
     exerciseId,
     ...amountOf({ ...chosen, sets }, variant, rung, request),
-    ...loadShares(exercise, request),
+    ...loadShares(exercise, trainee, isLight(block, request)),
+    ...(inTurns && { inTurns }),
   };
-  if (uses.includes('engine')) item.paceZone = zoneWithin(block.zone ?? 'race', request);
-  else if (pattern === 'mobility') item.rpe = MOBILITY_RPE;
-  else
-    item.rpe = Math.min(
-      mostRpe(request, isLifting),
-      block.zone ? ZONE_WORK_RPE[block.zone] : RPE.hard,
-    );
-  if (request.style === 'partner' && !isLifting && !piece && !variant.workSec && !item.durationSec)
-    item.inTurns = true;
-  const isLoadedLift =
-    isLifting && baseKg && !station && measure === 'reps' && uses.includes('lift');
-  return isLoadedLift ? { ...item, ...liftIntent(chosen, request) } : item;
+  if (uses.includes('engine'))
+    return { ...item, paceZone: zoneWithin(block.zone ?? 'race', request) };
+  item.rpe = effortOf(exercise, block, request);
+  if (!isLifting || station || measure !== 'reps' || !uses.includes('lift')) return item;
+  if (baseKg) return { ...item, ...liftIntent(chosen, request) };
+  const isBelowLevel = LEVELS.indexOf(minLevel) < LEVELS.indexOf(trainee.level);
+  return isBelowLevel && secPerUnit < SLOW_FORM_SEC ? { ...item, note: SLOW_TEMPO } : item;
 }
 
 const PARTNER_NOTES = {
   sets: 'You go, I go: one lifts while the other rests.',
-  clock: 'You go, I go: one works while the other rests.',
+  relay: 'You go, I go: one works while the other rests.',
+  circuit: 'Start one exercise apart, so that each takes over the other’s place and weight.',
   turns:
-    'You go, I go: each does the amount shown while the other rests. Cardio and timed work are done together, at the slower one’s pace.',
+    'You go, I go: each does the amount shown while the other rests. Do the cardio together, at the slower one’s pace; with one treadmill or machine, start one exercise apart.',
 };
+
+function partnerWay(
+  { format, moves }: BlockDesign,
+  { workSec }: Variant,
+): keyof typeof PARTNER_NOTES {
+  if (format === 'straight') return 'sets';
+  if (format === 'emom') return 'circuit';
+  if (!workSec) return 'turns';
+  return moves.length === 1 ? 'relay' : 'circuit';
+}
 
 /** A designed block with its exercises, as intent for the fitter. */
 export function blockIntent(
@@ -150,10 +191,8 @@ export function blockIntent(
   const items = ladder.flatMap((rung) =>
     chosen.map((each) => itemIntent(each, block, variant, rung, request)),
   );
-  const isPartner = request.style === 'partner';
-  const how = isPartner
-    ? PARTNER_NOTES[format === 'straight' ? 'sets' : workSec ? 'clock' : 'turns']
-    : block.note;
+  const way = request.style === 'partner' ? partnerWay(block, variant) : undefined;
+  const how = way ? PARTNER_NOTES[way] : block.note;
   const isSlow = format === 'straight' && request.trainee.level === 'beginner' && items[0]?.reps;
   const note = isSlow ? `${how} ${BEGINNER_TEMPO}` : how;
   return {
@@ -161,7 +200,7 @@ export function blockIntent(
     note,
     format,
     workSec,
-    restSec: (isPartner && workSec) || variant.restSec,
+    restSec: way === 'relay' ? workSec : variant.restSec,
     items,
   };
 }

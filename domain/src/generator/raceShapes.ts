@@ -103,7 +103,7 @@ export function shapesOf(wanted: readonly StationId[], making: Making): Shape[] 
 /** A run's share of the race against a station's. The race itself is 1. */
 const RUN_BIAS: Record<TrainingFocus, number> = { endurance: 1.6, stamina: 1.1, strength: 0.7 };
 /** The most of any one station, over all rounds, against the race's. */
-const MOST_WORK: Record<Level, number> = { beginner: 0.75, intermediate: 1, advanced: 1.25 };
+const MOST_WORK: Record<Level, number> = { beginner: 0.55, intermediate: 1, advanced: 1.25 };
 /** With no run or machine, floor cardio takes the run's place, and is kept to about two minutes. */
 const MOST_FLOOR_RUN_M = 400;
 /** A stand-in for more of a station than this is minutes of one exercise. */
@@ -119,7 +119,7 @@ const FAULT = {
   runsOnFloor: 0.9,
   few: 0.3,
   repeated: 0.2,
-  leftOut: 0.12,
+  leftOut: 0.15,
   standIn: 0.06,
   poorStandIn: 0.14,
 };

@@ -1,13 +1,6 @@
 const RUNS = [['run'], ['treadmill_run']];
 const MACHINES = [['row', 'ski', 'bike']];
-const LOW_IMPACT = [
-  'step_jack',
-  'fast_march',
-  'shadow_boxing',
-  'knee_to_elbow',
-  'skater_step',
-  'box_step_up',
-];
+const LOW_IMPACT = ['step_jack', 'fast_march', 'shadow_boxing', 'knee_to_elbow', 'box_step_up'];
 const HAND_HINGES = [
   'kb_deadlift',
   'kb_romanian_deadlift',
@@ -33,7 +26,7 @@ const TABLE = {
   engine: [...RUNS, ...MACHINES],
   easyEngine: [...RUNS, ...MACHINES, ['treadmill_incline_walk', 'brisk_walk']],
   cardio: [...MACHINES, ['skipping', 'fast_skip'], ['jumping_jack', 'high_knees', 'mountain_climber', 'skater_hop'], LOW_IMPACT],
-  lowImpact: [[...LOW_IMPACT, 'mountain_climber'], ['side_step', 'heel_curl']],
+  lowImpact: [LOW_IMPACT, ['side_step', 'heel_curl']],
   rest: [['walk']],
 
   legs: [

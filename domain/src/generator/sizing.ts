@@ -1,6 +1,7 @@
 import { zonesOf } from '../athlete/paces';
 import { type Trainee, traineeOf } from '../athlete/trainee';
 import { exerciseOf } from '../catalog/exercises';
+import { sumOf } from '../model/arithmetic';
 import { type Format } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { type BlockSpec } from '../model/workoutSpec';
@@ -12,9 +13,9 @@ import { type Setting } from '../workout/setting';
 import { unbrokenRunSec, withPace } from '../workout/targets';
 import { chooseExercises } from './choose';
 import { type BlockDesign, type Chosen, type Variant } from './designs/design';
-import { blockIntent, loadShares } from './intent';
+import { blockIntent, isLight, loadShares } from './intent';
 import { oneOf, type Random } from './random';
-import { type Ease, type GeneratorRequest, isRunItem, settingOf } from './request';
+import { type GeneratorRequest, isRunItem, settingOf } from './request';
 
 /** What every block of one workout is made with. */
 export interface Making {
@@ -42,11 +43,11 @@ export function withPartnerLoad(
   item: Item,
   format: Format,
   partner: Setting,
-  ease?: Ease,
+  light = false,
   baseLoadShare?: number,
 ): Item {
   const { exerciseId } = item;
-  const shares = loadShares(exerciseOf(exerciseId), { trainee: partner.trainee, ease });
+  const shares = loadShares(exerciseOf(exerciseId), partner.trainee, light);
   const ideal = idealItem(
     { exerciseId, ...shares, ...(baseLoadShare && { baseLoadShare }) },
     format,
@@ -57,22 +58,26 @@ export function withPartnerLoad(
 }
 
 /** With a partner, runs go at the slower one's pace. */
-function fitForBoth(spec: BlockSpec, { request, setting, partnerSetting: partner }: Making): Block {
+function fitForBoth(
+  spec: BlockSpec,
+  light: boolean,
+  { setting, partnerSetting: partner }: Making,
+): Block {
   const own = fitBlock(spec, setting);
   if (!partner) return own;
   const isSlower = zonesOf(partner.trainee).fiveKm > zonesOf(setting.trainee).fiveKm;
   const items = own.items.map((item, index) =>
     isRunItem(item) && isSlower && !spec.workSec
       ? withPace(item, partner.trainee)
-      : withPartnerLoad(item, spec.format, partner, request.ease, spec.items[index]?.baseLoadShare),
+      : withPartnerLoad(item, spec.format, partner, light, spec.items[index]?.baseLoadShare),
   );
   return { ...own, items };
 }
 
 /** A block may miss its time by this share of the whole workout's. An AMRAP's minutes are free, so it has no need to. */
 const SLACK = 0.045;
-const AMRAP_ROUNDS = { least: 1.4, good: 2.3 };
-const USUAL_SETS = { least: 3, most: 5 };
+const AMRAP_ROUNDS = { least: 1.4, good: 2.3, most: 6.5 };
+const USUAL_SETS = { least: 3, most: 5, mostOfSupport: 4 };
 /** The most rest that a set earns without a bar or sled. */
 const MOST_REST_SEC = { handWeights: 120, bodyweight: 90 };
 /** From this length, two moves are too few for a conditioning block. */
@@ -83,6 +88,14 @@ const LONG_BLOCK = { fromSec: 25 * 60, leastM: 400 };
 
 const formOf = ({ items, workSec, rounds }: Block): string =>
   [items.length, items[0]?.distanceM, workSec, rounds].join();
+
+/** Endurance work is mostly running or machines. */
+const LEAST_ENGINE_SHARE = 0.5;
+
+function engineShare(block: Block, trainee: Trainee): number {
+  const engineSec = sumOf(block.items.map((item) => (item.paceZone ? itemSec(item, trainee) : 0)));
+  return (engineSec * (block.rounds ?? 1)) / blockSec(block, trainee);
+}
 
 /** How many things a coach would rather change. `like` is an earlier part, whose form this one should keep. */
 function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
@@ -95,11 +108,17 @@ function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
           !items.some(isBarOrSled) &&
             restSec > MOST_REST_SEC[isLoaded ? 'handWeights' : 'bodyweight'],
           items.some(isBarOrSled) && restSec < MOST_REST_SEC.bodyweight,
+          !items[0]?.anchor && rounds > USUAL_SETS.mostOfSupport,
+          !!items[0]?.anchor && rounds > USUAL_SETS.mostOfSupport && items.length > 2,
           items.length === 1 && !items.some(isBarOrSled),
         ]
       : [
           items.length === 2 && blockSec(block, trainee) >= THREE_MOVES_FROM_SEC,
           format === 'amrap' && expectedRounds(block, trainee) < AMRAP_ROUNDS.good,
+          format === 'amrap' && expectedRounds(block, trainee) > AMRAP_ROUNDS.most,
+          format === 'interval' &&
+            !block.workSec &&
+            engineShare(block, trainee) < LEAST_ENGINE_SHARE,
           format === 'interval' &&
             (items[0]?.distanceM ?? Infinity) < LONG_BLOCK.leastM &&
             items.length > 1 &&
@@ -121,7 +140,12 @@ function waysOf(
   const [least, most] = design.count;
   const takes = (design.takes ?? [design.moves.length]).filter((take) => take <= chosen.length);
   const whole =
-    takes.length > 0 && fitForBoth(blockIntent(design, chosen, variant, making.request), making);
+    takes.length > 0 &&
+    fitForBoth(
+      blockIntent(design, chosen, variant, making.request),
+      isLight(design, making.request),
+      making,
+    );
   if (
     !whole ||
     whole.items.some((item) => isRunItem(item) && itemSec(item, trainee) > unbrokenRunSec(trainee))
@@ -160,7 +184,7 @@ export function sizedBlock(
     settings,
     elsewhere,
     sec,
-    ease: making.request.ease,
+    light: isLight(design, making.request),
     random,
   });
   const { trainee } = setting;

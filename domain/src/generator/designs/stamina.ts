@@ -17,8 +17,8 @@ export const STAMINA: readonly Design[] = ([
     title: '{lead} and grind', minutes: [15, 90], turns: 3, partner: true,
     purpose: 'Round after round of station work, with the engine never quite recovered.',
     blocks: [{
-      format: 'amrap', zone: 'race', count: [8, 30], splitsAtMin: 30, takes: [3, 4], variants: metres(200, 400, 500, 600, 800),
-      moves: [engine, move('legs'), move('upper'), move('burpee', 0.75)], note: EVEN_ROUNDS,
+      format: 'amrap', zone: 'race', count: [8, 30], splitsAtMin: 30, takes: [3, 4, 5], variants: metres(200, 400, 500, 600, 800),
+      moves: [engine, move('legs'), move('upper'), move('burpee', 0.75), move('hinge')], note: EVEN_ROUNDS,
     }],
   },
   {
@@ -72,7 +72,7 @@ export const STAMINA: readonly Design[] = ([
     }],
   },
   {
-    title: 'Chipper', minutes: [20, 45], turns: 1, hard: true, partner: true,
+    title: 'Chipper', minutes: [20, 45], turns: 1, hard: true,
     purpose: 'One long list, done once: practice for breaking up big sets as in the race.',
     blocks: [{
       format: 'for_time', zone: 'race', count: [1, 1], takes: [6, 7],

@@ -30,21 +30,21 @@ const long = (block: BlockDesign): BlockDesign => ({
 // prettier-ignore
 export const STRENGTH: readonly Design[] = ([
   {
-    title: '{lead} day', minutes: [25, 80], turns: 2, onlyFor: 'weights',
+    title: '{lead} day', minutes: [25, 65], turns: 2, onlyFor: 'weights',
     purpose: 'The stronger your legs, the smaller the share of them that the sled and wall balls take.',
     blocks: [
       heavy(mainLift('squat', 8)),
       superset('Hinge and upper body', 25, move('secondHinge'), move('row'), move('press')),
-      superset('Accessories', 45, move('lunge'), move('carry'), move('brace'), move('press')),
+      superset('Accessories', 45, move('lunge'), move('carry'), move('brace')),
     ],
   },
   {
-    title: '{lead} day', minutes: [25, 80], turns: 2, onlyFor: 'weights',
+    title: '{lead} day', minutes: [25, 65], turns: 2, onlyFor: 'weights',
     purpose: 'Strong hips and back, for the sled pull, the carry and the last runs.',
     blocks: [
       heavy(mainLift('deadlift', 8)),
       superset('Legs and upper body', 25, move('lunge'), move('press'), move('row')),
-      superset('Accessories', 45, move('carry'), move('bridge'), move('brace'), move('row')),
+      superset('Accessories', 45, move('carry'), move('bridge'), move('brace')),
     ],
   },
   ...(['squat', 'deadlift'] as const).map((role): Omit<Design, 'focus'> => ({
@@ -60,11 +60,11 @@ export const STRENGTH: readonly Design[] = ([
       },
     ],
   })),
-  ...(['squat', 'deadlift'] as const).map((role): Omit<Design, 'focus'> => ({
-    title: '{lead} fives', minutes: [10, 20], turns: 1, onlyFor: 'barbell',
-    purpose: 'One lift, done heavy and well: the most strength for the least time.',
-    blocks: [{ ...heavy(mainLift(role, 5)), count: [2, 5], moves: [mainLift(role, 5), move('brace')] }],
-  })),
+  ...(['squat', 'deadlift'] as const).flatMap((role) => [5, 8].map((reps): Omit<Design, 'focus'> => ({
+    title: '{lead} and done', minutes: [10, 20], turns: 1, onlyFor: reps === 5 ? 'barbell' : 'weights',
+    purpose: 'One lift, done well: the most strength for the least time.',
+    blocks: [{ ...heavy(mainLift(role, reps)), count: [2, 5], moves: [mainLift(role, reps), move('brace')], variants: rests(60, 90, 120) }],
+  }))),
   {
     title: '{lead} and sleds', minutes: [35, 90], turns: 2, onlyFor: 'weights',
     purpose: 'Leg strength first, then the two stations that need it most.',
@@ -78,10 +78,10 @@ export const STRENGTH: readonly Design[] = ([
     ],
   },
   {
-    title: 'Full-body strength', minutes: [10, 65], turns: 2,
-    purpose: 'Each main movement once, paired so that one muscle rests while another works.',
+    title: 'Full-body strength', minutes: [10, 60], turns: 2,
+    purpose: 'Big lifts in turn, so that one muscle rests while another works.',
     blocks: [
-      { ...superset('Squat first', 0, mainLift('squat', 10), move('row'), move('press'), move('brace')), takes: [1, 2, 3, 4] },
+      superset('Squat first', 0, mainLift('squat', 8), move('row'), move('press'), move('brace')),
       superset('Hinge first', 30, move('secondHinge'), move('press'), move('brace')),
       superset('Accessories', 50, move('lunge'), move('carry'), move('brace')),
     ],
@@ -90,12 +90,24 @@ export const STRENGTH: readonly Design[] = ([
     title: 'Strength supersets', minutes: [10, 45], turns: 2,
     purpose: 'A lot of strength work in little time, built round the hips.',
     blocks: [
-      { ...superset('Hinge first', 0, mainLift('deadlift', 8), move('press'), move('brace'), move('row')), takes: [1, 2, 3, 4] },
+      superset('Hinge first', 0, mainLift('deadlift', 8), move('press'), move('row'), move('brace')),
       superset('Legs and pull', 25, move('lunge'), move('row'), move('carry')),
     ],
   },
   {
-    title: 'Long full-body strength', minutes: [55, 90], turns: 3,
+    title: 'Full-body strength and a finisher', minutes: [55, 90], turns: 5,
+    purpose: 'Every main movement with time to do it well, then conditioning on tired muscles, as in the race.',
+    blocks: [
+      { ...long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('press'), move('mobility'))), share: 1.1 },
+      { ...long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('lunge'), move('carry'), move('mobility'))), share: 1.1 },
+      {
+        title: 'Finisher', format: 'emom', zone: 'race', count: [3, 6], note: 'Three minutes of work, then one to walk.',
+        moves: [move('cardio'), move('burpee'), move('hinge'), move('rest')],
+      },
+    ],
+  },
+  {
+    title: 'Long full-body strength', minutes: [90, 90], turns: 1,
     purpose: 'Every main movement, with time to rest and do each set well.',
     blocks: [
       long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('mobility'), move('press'))),
