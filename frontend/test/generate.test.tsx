@@ -28,9 +28,11 @@ async function generate(focus) {
   await press('Generate');
 }
 
-async function playFor(ms) {
+/** Waits out the warm-up of a strength draft, and does its first set. */
+async function playOneSet() {
   await press('Start');
-  await lockFor(ms);
+  await lockFor(20 * 60_000);
+  await press('Log set');
   await endWorkout();
   await saveWorkout();
 }
@@ -148,7 +150,7 @@ describe('Generate', () => {
       record: { ...record, updatedAt: SEEDED_AT },
     }));
     const app = await open({ now: `${session.scheduledDate}T09:00:00`, records });
-    await press('Generate');
+    await generate('strength');
     await press('Use as today’s session');
     await passTime(2000);
 
@@ -163,18 +165,14 @@ describe('Generate', () => {
     await app.relaunch('/generate');
     await press(/^Back to your draft/);
     expect(screen.getByRole('button', { name: 'This is today’s session' })).toBeDisabled();
-    await playFor(20 * 60_000);
+    await playOneSet();
     expect(app.stored('workoutLog')).toMatchObject([{ sessionId: session.id }]);
   });
 
   it('spares the legs after a leg day that was played without being saved', async () => {
     const app = await open({ profile: { equipment: ['barbell'] } });
     await generate('strength');
-    await press('Start');
-    await lockFor(20 * 60_000);
-    await press('Log set');
-    await endWorkout();
-    await saveWorkout();
+    await playOneSet();
     screen.unmount();
     await app.relaunch('/generate');
     expect(app.stored('workout')).toEqual([]);
@@ -182,10 +180,10 @@ describe('Generate', () => {
   });
 
   it('logs a draft as one workout, however often it is done before it is saved', async () => {
-    const app = await open({ profile: { defaultDurationMin: 10 } });
-    await press('Generate');
+    const app = await open();
+    await generate('strength');
     for (let time = 0; time < 2; time++) {
-      await playFor(5 * 60_000);
+      await playOneSet();
       await app.relaunch('/generate');
       await press(/^Back to your draft/);
     }

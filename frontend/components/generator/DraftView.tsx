@@ -24,6 +24,7 @@ interface Props {
 
 /** The warm-up and the first main block. */
 const BLOCKS_IN_VIEW = 2;
+const ROWS_IN_VIEW = 3;
 
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, isTodaysSession, goBackOne, replaceToday } =
@@ -93,6 +94,7 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
       >
         <BlockList
           blocks={blocks}
+          rowsAtMost={isSettled ? undefined : ROWS_IN_VIEW}
           trainee={request.trainee}
           blockAction={lockButton}
           onSwap={setSwapping}

@@ -19,6 +19,8 @@ interface Props {
   trainee: Trainee;
   /** Sets the race standard that the exercise sheet shows; Open without it. */
   division?: Division;
+  /** Shows only so many rows of each block, for a first frame. */
+  rowsAtMost?: number;
   /** A control for a main block's heading. */
   blockAction?: (block: Block, blockIndex: number) => ReactNode;
   /** Puts a swap button on each exercise of the main work. */
@@ -32,6 +34,7 @@ export function BlockList({
   blocks,
   trainee,
   division,
+  rowsAtMost,
   blockAction,
   onSwap,
   sheetExtra,
@@ -49,7 +52,7 @@ export function BlockList({
           number={mainBlocks.indexOf(block) + 1}
           action={blockAction?.(block, blockIndex)}
         >
-          {block.items.map((written, itemIndex) => {
+          {block.items.slice(0, rowsAtMost).map((written, itemIndex) => {
             const item = asPlayed(written, block);
             const place = { item, blockIndex, itemIndex };
             const plain = block.role !== 'main';

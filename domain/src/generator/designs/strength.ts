@@ -98,8 +98,8 @@ export const STRENGTH: readonly Design[] = ([
     title: 'Full-body strength and a finisher', minutes: [55, 90], turns: 5,
     purpose: 'Every main movement with time to do it well, then conditioning on tired muscles, as in the race.',
     blocks: [
-      { ...long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('press'), move('mobility'))), share: 1.1 },
-      { ...long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('lunge'), move('carry'), move('mobility'))), share: 1.1 },
+      { ...long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('press'), move('mobility'))), share: 1.3 },
+      { ...long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('lunge'), move('carry'), move('mobility'))), share: 1.3 },
       {
         title: 'Finisher', format: 'emom', zone: 'race', count: [3, 6], note: 'Three minutes of work, then one to walk.',
         moves: [move('cardio'), move('burpee'), move('hinge'), move('rest')],
