@@ -11,7 +11,6 @@ import {
   MINUTE_MS,
   saveWorkout,
   startWorkout,
-  tap,
   type,
 } from './support/training';
 

@@ -23,7 +23,7 @@ export interface CategoryVolume {
 }
 
 /** Both ends included. */
-export function logsBetween(logs: readonly LogSummary[], from: string, to: string): LogSummary[] {
+function logsBetween(logs: readonly LogSummary[], from: string, to: string): LogSummary[] {
   return logs.filter((log) => from <= log.localDate && log.localDate <= to);
 }
 

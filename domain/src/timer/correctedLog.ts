@@ -11,7 +11,7 @@ import { editedSplit, timed } from './splitEdits';
 import { lasting, tenths, totalSec } from './splits';
 
 const SCORE_PARTS = ['timeSec', 'minutes', 'rounds', 'reps'] as const;
-const MS_PER_DAY = 24 * 3600 * MS_PER_SEC;
+export const MS_PER_DAY = 24 * 3600 * MS_PER_SEC;
 
 const replacing = <T extends { blockOrder: number }>(
   all: readonly T[],

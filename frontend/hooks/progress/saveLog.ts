@@ -3,8 +3,7 @@ import { shiftDay } from '@hyrox/domain/calendar/days';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import { hasDebrief } from '@hyrox/domain/timer/againstTarget';
-import { correctedLog } from '@hyrox/domain/timer/correctedLog';
-import { millisecondsInDay } from 'date-fns/constants';
+import { correctedLog, MS_PER_DAY } from '@hyrox/domain/timer/correctedLog';
 import { router } from 'expo-router';
 import { afterSessionLogged } from '@/hooks/session/sessionActions';
 import { keepSession } from '@/store/plan';
@@ -35,7 +34,7 @@ export async function storeNewLog(log: WorkoutLog): Promise<void> {
 
 /** With the phone's date days away from the server's, the athlete says which is right. */
 export async function onTrueDay(log: WorkoutLog): Promise<WorkoutLog | undefined> {
-  const daysOff = (serverNowMs() - Date.now()) / millisecondsInDay;
+  const daysOff = (serverNowMs() - Date.now()) / MS_PER_DAY;
   if (Math.abs(daysOff) < 1) return log;
   const days = Math.round(daysOff);
   const [phoneDay, trueDay] = [logDay(log), shiftDay(logDay(log), days)];
