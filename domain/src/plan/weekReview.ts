@@ -17,7 +17,7 @@ export interface WeekReview {
   verdict: string;
   /** What the scheduler changed in the week that follows. */
   changes: DerivedPlan['changes'];
-  /** Why that week's loads and paces differ from last time's. */
+  /** Why that week's loads and paces differ from last time's. Today's session gives its own. */
   reasons: string[];
 }
 
@@ -62,7 +62,9 @@ export function dueReview(plan: DerivedPlan): WeekReview | undefined {
   if (week < 1 || week === lastWeekOf(enrollment) || enrollment.reviewedWeeks.includes(week))
     return undefined;
   const summary = summariseWeek(plan, week);
-  const ahead = plan.sessions.filter((session) => session.week === week + 1 && isOpen(session));
+  const ahead = plan.sessions.filter(
+    (session) => session.week === week + 1 && isOpen(session) && session.scheduledDate > today,
+  );
   return {
     summary,
     verdict: verdictOn(plan, summary),
