@@ -8,6 +8,8 @@ import { openOn } from './support/planSteps';
 import { button } from './support/training';
 import { twelveWeeks } from './support/trainingDay';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function downloaded(page: Page, ...labels: (string | RegExp)[]) {
   const coming = page.waitForEvent('download');
   for (const label of labels) await button(page, label).click();
@@ -66,7 +68,7 @@ test('offline, a session goes to a watch and comes back done, and the plan goes 
   const { title, estDurationMin } = plan.workouts[session.workoutId];
   await account.pushPlan(plan);
   await account.open(page);
-  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
 
   await openOn(page, session.scheduledDate, `/session/${session.id}`);

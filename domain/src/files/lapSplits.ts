@@ -8,14 +8,17 @@ import { isEasy } from '../workout/targets';
 import { type Lap, totalOf } from './outing';
 import { isRun, restStep, roundsOf, stepsOfRound, type WatchStep } from './watchSteps';
 
-/** A thumb on the lap button, and a GPS on a track, are this far out. */
-const AMOUNT_MARGIN = 0.1;
+/** A thumb on the lap button, and a GPS on a track, are this far out. Nobody measures an easy stretch. */
+const AMOUNT_MARGIN = { work: 0.1, easy: 0.5 };
 
 /** Further from the planned pace, the laps are some other run that the watch cut at each kilometre. */
 const PACE_MARGIN = 0.15;
 
 /** A rest may be stretched this far before it is more likely part of something else. */
 const LONGEST_REST = { times: 2, plusSec: 120 };
+
+/** Against a hard run's seconds a metre, so that length only settles a tie. */
+const LENGTH_WEIGHT = 0.001;
 
 function mainSteps(blocks: readonly Block[]): WatchStep[] {
   const main = blocks.filter(({ role }) => role === 'main');
@@ -44,40 +47,46 @@ function lapCounts(step: WatchStep, laps: readonly Lap[], from: number): number[
   const measure = step.sec ? 'sec' : 'distanceM';
   const wanted = step[measure];
   if (!wanted) return first ? [1] : [];
+  const margin = AMOUNT_MARGIN[step.set && isEasy(step.set.item) ? 'easy' : 'work'];
   const counts: number[] = [];
   for (let count = 1; from + count <= laps.length; count++) {
     const total = totalOf(laps.slice(from, from + count));
-    if (total[measure] > wanted * (1 + AMOUNT_MARGIN)) break;
-    if (total[measure] >= wanted * (1 - AMOUNT_MARGIN) && isAtItsPace(step, total))
+    if (total[measure] > wanted * (1 + margin)) break;
+    if (total[measure] >= wanted * (1 - margin) && isAtItsPace(step, total))
       counts.push(count);
   }
   return counts;
 }
 
+/** Hard runs are the quickest laps. Any other step is the one nearest its length. */
+function misfitOf(step: WatchStep, { sec, distanceM }: Lap): number {
+  if (isHardRun(step)) return sec / distanceM;
+  const share = step.sec ? sec / step.sec : distanceM / (step.distanceM ?? NaN);
+  return LENGTH_WEIGHT * Math.min(1, Math.abs(share - 1) || 0);
+}
+
 interface Match {
   /** The index of each step's first lap, then of the lap after the last step. */
   bounds: number[];
-  /** The paces of its hard runs added up. */
-  slowness: number;
+  misfit: number;
 }
 
-/** Of all the ways to lay the steps on the laps, the one whose hard runs are the quickest. */
+/** Of all the ways to lay the steps on the laps, the one that fits best. */
 function bestMatch(steps: readonly WatchStep[], laps: readonly Lap[]): Match | undefined {
   // By the lap that comes next. The main work may begin after any number of warm-up laps.
-  let matches = new Map(laps.map((_, at): [number, Match] => [at, { bounds: [at], slowness: 0 }]));
+  let matches = new Map(laps.map((_, at): [number, Match] => [at, { bounds: [at], misfit: 0 }]));
   for (const step of steps) {
     const next = new Map<number, Match>();
     for (const [from, match] of matches)
       for (const count of lapCounts(step, laps, from)) {
         const to = from + count;
-        const { sec, distanceM } = totalOf(laps.slice(from, to));
-        const slowness = match.slowness + (isHardRun(step) ? sec / distanceM : 0);
-        if (slowness < (next.get(to)?.slowness ?? Infinity))
-          next.set(to, { bounds: [...match.bounds, to], slowness });
+        const misfit = match.misfit + misfitOf(step, totalOf(laps.slice(from, to)));
+        if (misfit < (next.get(to)?.misfit ?? Infinity))
+          next.set(to, { bounds: [...match.bounds, to], misfit });
       }
     matches = next;
   }
-  return [...matches.values()].sort((a, b) => a.slowness - b.slowness)[0];
+  return [...matches.values()].sort((a, b) => a.misfit - b.misfit)[0];
 }
 
 /** A watch cannot say what was lifted, so a lift leaves no split. */

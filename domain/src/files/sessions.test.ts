@@ -122,6 +122,13 @@ describe('laps and that day’s session', () => {
     expect([zone, Math.round(secPerKm)]).toEqual(['threshold', 282]);
   });
 
+  it('an easy stretch before the repeats need not be as long as planned', () => {
+    const easy = once(run({ durationSec: 1500, paceZone: 'easy' }));
+    const laps = [...lapsOf(3, 390), ...Array(6).fill([rep, jog]).flat()];
+    const [log] = imported(workoutOf(easy, { ...REPEATS.blocks[1], order: 1 }), [outingOf(laps)]);
+    expect(mainOf(log).map(({ distanceM }) => distanceM)).toEqual([3000, ...Array(6).fill(850)]);
+  });
+
   it('an easy run that the watch cut into kilometres is no set of 1 km repeats', () => {
     const items = [run({ distanceM: 1000, paceZone: 'interval', paceSecPerKm: 290 })];
     const workout = workoutOf({ format: 'interval', rounds: 5, restSec: 120, items });
