@@ -24,6 +24,8 @@ const project = (platform) => ({
       {
         configFile: `${__dirname}/babel.config.js`,
         caller: { name: 'metro', bundler: 'metro', platform },
+        // Metro loads an `import()` itself, and jest cannot.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
       },
     ],
   },

@@ -52,8 +52,7 @@ function lapCounts(step: WatchStep, laps: readonly Lap[], from: number): number[
   for (let count = 1; from + count <= laps.length; count++) {
     const total = totalOf(laps.slice(from, from + count));
     if (total[measure] > wanted * (1 + margin)) break;
-    if (total[measure] >= wanted * (1 - margin) && isAtItsPace(step, total))
-      counts.push(count);
+    if (total[measure] >= wanted * (1 - margin) && isAtItsPace(step, total)) counts.push(count);
   }
   return counts;
 }
