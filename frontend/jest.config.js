@@ -6,6 +6,7 @@ const NEEDS_BABEL = [
   '@expo',
   '@react-navigation',
   '@gorhom',
+  'nanoid',
   'nativewind',
   'p-limit',
   'uuid',
