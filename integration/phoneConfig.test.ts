@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { expect, test } from 'vitest';
-import { COLORS, FONTS } from '../frontend/constants/theme';
+import { FONTS, THEMES } from '../frontend/constants/theme';
 import { EXPO_ENV, ROOT } from '../scripts/run.js';
 
 const FRONTEND = join(ROOT, 'frontend');
@@ -107,8 +107,8 @@ test('every icon and notification sound exists, in the theme’s colours', () =>
   ];
   expect(files.filter((file) => !existsSync(join(FRONTEND, file)))).toEqual([]);
   expect([config.backgroundColor, notifications.color, notifications.defaultChannel]).toEqual([
-    COLORS.page,
-    COLORS.accent,
+    THEMES.dark.page,
+    THEMES.dark.accent,
     'reminders',
   ]);
 });

@@ -6,8 +6,6 @@ import { type Evidence, evidenceOf } from './evidence';
 import { isTimedWork, racePartOf } from './splits';
 import { asOneRun } from './timedWork';
 
-export { isMainWork, isTimedWork } from './splits';
-
 const KEPT_FIELDS = [
   'id',
   'workoutId',
