@@ -2,7 +2,13 @@ import { readdirSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import { type Page } from '@playwright/test';
 import { ROOT } from '../scripts/run.js';
-import { accessFaults, setTextScale } from './support/access';
+import {
+  accessFaults,
+  contrastFaults,
+  followSystemTheme,
+  setTextScale,
+  showTheme,
+} from './support/access';
 import { expect, test } from './support/fixtures';
 import { TOURS, walk } from './support/tours';
 
@@ -28,8 +34,16 @@ async function faultsAtEachSize(page: Page) {
   return faults;
 }
 
+async function faultsInEachTheme(page: Page) {
+  await showTheme(page, 'dark');
+  const inDark = await faultsAtEachSize(page);
+  await showTheme(page, 'light');
+  const inLight = await contrastFaults(page);
+  return [...inDark, ...inLight.map((fault) => `light: ${fault}`)];
+}
+
 for (const [title, tour] of Object.entries(TOURS))
-  test(`${title}: each view is accessible at 320 and 390 px and at 200% text, and asks only our server`, async ({
+  test(`${title}: each view is accessible at 320 and 390 px, at 200% text and in both themes, and asks only our server`, async ({
     page,
     context,
     server,
@@ -39,8 +53,9 @@ for (const [title, tour] of Object.entries(TOURS))
     context.on('request', (request) => {
       if (/^(http|ws)/.test(request.url())) origins.add(new URL(request.url()).origin);
     });
+    await followSystemTheme(page);
     await walk(tour, page, server, async (name) =>
-      expect.soft(await faultsAtEachSize(page), name).toEqual([]),
+      expect.soft(await faultsInEachTheme(page), name).toEqual([]),
     );
     expect([...origins]).toEqual([server.url]);
   });
@@ -80,7 +95,9 @@ test('the checks find each kind of fault on a page made to have them', async ({ 
     <div style="width: 50px"><div dir="auto" style="width: 90px">Spilt</div></div>
     <div dir="auto" style="width: 20px; overflow: hidden">Clipped</div>
     <div dir="auto" style="width: 40px; overflow-wrap: anywhere">Kettlebell</div>
+    <p style="color: #bbb">Faint</p>
   </main>`);
+  expect(await contrastFaults(page)).toEqual([expect.stringMatching(/^color-contrast.*Faint/)]);
   expect(await accessFaults(page, ['button-name'])).toEqual([
     expect.stringMatching(/^button-name/),
     '"" is 30×30',

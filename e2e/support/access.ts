@@ -20,14 +20,21 @@ export async function accessFaults(page: Page, axeRules?: string[]) {
   ];
 }
 
+export const contrastFaults = (page: Page) => axeFindings(page, ['color-contrast']);
+
 export async function expectAccessible(page: Page, name = page.url()) {
   expect.soft(await accessFaults(page), name).toEqual([]);
 }
 
-/** Lets a test change the app's theme with `page.emulateMedia({ colorScheme })`. Call it before opening the app. */
+/** Lets a test change the app's theme with `showTheme`. Call it before opening the app. */
 export function followSystemTheme(page: Page) {
   const stored = JSON.stringify({ state: { choice: 'system' }, version: 0 });
   return page.addInitScript((text) => localStorage.setItem('theme', text), stored);
+}
+
+export async function showTheme(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
 }
 
 /** Scales reading text as a browser's or a phone's text size setting does. */

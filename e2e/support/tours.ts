@@ -1,6 +1,9 @@
+import { type Item } from '@hyrox/domain/model/workout';
 import { expect, type Page } from '@playwright/test';
+import { aRecording, fitOf } from '../../domain/test/support/watchFiles';
 import { createAccount, freshEmail } from './account';
 import { type AppServer } from './appServer';
+import { chooseFiles } from './files';
 import { trainUntil } from './trainedAthlete';
 import { button, field, fixRandom } from './training';
 import { HOME_AND_GYM } from './trainingDay';
@@ -9,6 +12,24 @@ const START = '2026-08-03';
 /** The Monday of week 9, by when there are benchmarks and a simulation to show. */
 const TODAY = '2026-09-28';
 const RACE = '2026-10-24';
+
+const STATION_TIMES = Object.entries({
+  SkiErg: '4:50',
+  'Sled Push': '3:10',
+  'Sled Pull': '7:05',
+  'Burpee Broad Jump': '6:20',
+  Row: '5:10',
+  'Farmers Carry': '2:15',
+  'Sandbag Lunges': '4:55',
+  'Wall Balls': '7:30',
+});
+/** A table as pasted from a results page. */
+const RESULT = [
+  ...STATION_TIMES.map(
+    ([name, time], leg) => `Running ${leg + 1}\t5:${leg + 10}\n${name}\t${time}`,
+  ),
+  'Overall Time\t1:28:40',
+].join('\n');
 
 type Name = string | RegExp;
 /** A path opens it; anything else is the name of a button to press, or a step of its own. */
@@ -30,10 +51,17 @@ async function athleteOn(day: string, page: Page, server: AppServer) {
   const [event] = (await account.call('/events')).events;
   const [athlete] = (await account.call('/search?q=ruderstrom')).athletes;
   await account.open(page);
+  const ahead = plan.sessions.filter(({ scheduledDate }) => scheduledDate >= day);
+  const holding = (wanted: (item: Item) => boolean) =>
+    ahead.find(({ workoutId }) =>
+      plan.workouts[workoutId]?.blocks.some(({ items }) => items.some(wanted)),
+    )?.id;
   return {
     eventId: event.id,
     athleteId: athlete.id,
-    sessionId: plan.sessions.find(({ scheduledDate }) => scheduledDate >= day).id,
+    sessionId: ahead[0].id,
+    liftSessionId: holding(({ anchor }) => anchor),
+    stationSessionId: holding(({ exerciseId }) => exerciseId === 'sled_push'),
     logId: logs.findLast(({ kind }) => kind === 'run_intervals').id,
   };
 }
@@ -44,13 +72,12 @@ function entrance({ page, server }: World): Stop[] {
   const typeCode = async () =>
     page.getByRole('textbox', { name: /code/i }).fill(await server.codeFor(email));
   const pickBell = () => page.getByRole('checkbox', { name: 'Kettlebell' }).click();
-  const pickLoads = () => page.getByRole('radio', { name: /^Women/ }).click();
   // prettier-ignore
   return [
     ['sign-in', '(auth)/sign-in', ['/'], /not affiliated/],
     ['sign-in code', '(auth)/sign-in', [typeEmail, /^Send.*code/i], 'Sign in'],
     ['onboarding', 'onboarding', [typeCode, 'Sign in', pickBell], /^Another weight/],
-    ['Today with no plan', '(tabs)/index', [pickLoads, 'Start training'], 'No plan yet'],
+    ['Today with no plan', '(tabs)/index', [pick(page, /^Women/), 'Start training'], 'No plan yet'],
     ['empty Progress', '(tabs)/progress', ['/progress'], 'No workouts logged yet'],
     ['unknown link', '+not-found', ['/nowhere'], 'This link leads nowhere'],
     ['Settings', 'settings/index', ['/settings'], 'Units'],
@@ -67,7 +94,7 @@ function entrance({ page, server }: World): Stop[] {
 
 // prettier-ignore
 const plans = ({ sessionId }: World): Stop[] => [
-  ['Today', '(tabs)/index', [], 'Race readiness'],
+  ['Today', '(tabs)/index', [], 'Start'],
   ['Plans', '(tabs)/plans', ['/plans'], 'Recommended'],
   ['race sheet', '(tabs)/plans', [/^Choose your race/], /Sample$/],
   ['program', 'program/[id]', ['/program/relay-advanced-8w-5d'], /^Week 2/],
@@ -76,8 +103,9 @@ const plans = ({ sessionId }: World): Stop[] => [
   ['plan', 'plan', ['/plan'], 'Abandon plan'],
   ['session options', 'plan', [/^Options for .*Today/], 'Move or swap'],
   ['move sheet', 'plan', ['Move or swap'], /^Planned for/],
-  ['time off', 'plan-time-off', ['Close', 'Time off'], 'What changes'],
-  ['plan change', 'plan-change', ['Back', /^Change date/], 'Rebuild plan'],
+  ['time off', 'plan-time-off', ['Close', 'Time off or trip'], 'What would change'],
+  ['plan change', 'plan-change', ['Back', 'Race'], 'Rebuild plan'],
+  ['tune-up race', 'plan-tune-up', ['Add a tune-up race'], 'Add to the plan'],
   ['session', 'session/[id]', [`/session/${sessionId}`], 'The workout'],
 ];
 
@@ -104,38 +132,66 @@ function workouts({ page, sessionId }: World): Stop[] {
     ['editor', 'edit', [`/edit?sessionId=${sessionId}`], 'Add block'],
     ['item sheet', 'edit', [/^Edit /], 'Done'],
     ['exercise picker', 'edit', ['Done', 'Add exercise', search], /single-leg deadlift/],
-    ['player', 'player', ['/workout/workout', 'Start', lapAfter(page, 300)], 'Last split'],
+    ['player', 'player', ['/workout/workout', 'Start', passTo(page, 300), 'Lap'], 'Last split'],
     ['split sheet', 'player', [/^Last split/], 'Splits, latest first'],
     ['workout under way', '(tabs)/index', ['/'], 'Test piece'],
-    ['finish', 'finish', ['/player', lapAfter(page, 610), lapAfter(page, 930)], 'Save workout'],
+    ['finish', 'finish', ['/player', passTo(page, 610), 'Lap', passTo(page, 930), 'Lap'], 'Save workout'],
   ];
 }
 
-function lapAfter(page: Page, sec: number): Step {
-  return async () => {
-    await page.clock.setFixedTime(Date.parse(`${TODAY}T09:00:00Z`) + sec * 1000);
-    await button(page, 'Lap').click();
-  };
+// prettier-ignore
+const lifts = ({ page, liftSessionId, stationSessionId }: World): Stop[] => [
+  ['benchmarks', 'benchmarks', ['/benchmarks'], 'The Fifty'],
+  ['benchmark', 'benchmark/[id]', ['/benchmark/one-bell'], 'Blocks'],
+  ['station guide', 'session/[id]', [`/session/${stationSessionId}`, /^Sled push/, 'Race technique', 'How to pace it'], 'What the judge asks'],
+  ['log a session', 'log-training', [`/log-training?sessionId=${liftSessionId}`], 'Save as planned'],
+  ['player on a lift', 'player', [`/session/${liftSessionId}`, /^Start/, passTo(page, 10), /^Skip (the )?warm-up/, passTo(page, 60)], 'Log set'],
+  ['rest between sets', 'player', [passTo(page, 100), 'Log set'], /^Set 2/],
+  ['partner options', '(tabs)/generate', ['/generate', pick(page, 'Partner')], 'Partner’s loads'],
+  ['draft over a live workout', '(tabs)/generate', ['Generate'], 'Regenerate'],
+];
+
+function pick(page: Page, name: Name): Step {
+  return () => page.getByRole('radio', { name }).click();
 }
 
-function results({ page, sessionId, logId, eventId, athleteId }: World): Stop[] {
-  const search = () => field(page, 'Search events, athletes and results').fill('ruderstrom');
-  const enterTime = () => field(page, 'Finish time').fill('1:28:40');
+function passTo(page: Page, sec: number): Step {
+  return () => page.clock.setFixedTime(Date.parse(`${TODAY}T09:00:00Z`) + sec * 1000);
+}
+
+function raceDay({ page, sessionId }: World): Stop[] {
+  const pasteResult = () => field(page, 'Paste the table from your results page').fill(RESULT);
   // prettier-ignore
   return [
-    ['race day', '(tabs)/index', [], 'Pace plan'],
-    ['race result', 'race-result', [`/race-result?sessionId=${sessionId}`, /^Splits/], 'Run 1'],
-    ['wrap-up', 'wrap-up', [enterTime, 'Save result'], 'Benchmarks'],
-    ['Progress', '(tabs)/progress', ['/progress'], 'All workouts'],
-    ['history', 'history', ['History'], 'Oct 2026'],
+    ['race day', '(tabs)/index', [], 'Enter your result'],
+    ['forecast', 'forecast', ['/forecast'], 'Your races'],
+    ['race card', 'race-week', [/^Race card/], 'Run 8'],
+    ['station plan', 'race-week', [/Wall balls .*Change$/], 'Your own sets'],
+    ['race morning', 'race-week', ['Close', pick(page, 'Morning')], 'Your wave time'],
+    ['race checklist', 'race-week', [pick(page, 'Checklist')], 'Plan the journey'],
+    ['pacing', 'pacing', ['/pacing'], 'Run 8'],
+    ['race result', 'race-result', [`/race-result?sessionId=${sessionId}`, /^Splits/, pasteResult], 'Run 1'],
+    ['wrap-up', 'wrap-up', ['Save result'], 'See every week'],
+    ['debrief', 'debrief/[id]', [/^How the race went/], 'Segment by segment'],
+  ];
+}
+
+function results({ page, logId, eventId, athleteId }: World): Stop[] {
+  const search = () => field(page, 'Search events, athletes and results').fill('ruderstrom');
+  const pickRun = () =>
+    chooseFiles(page, { 'run.fit': fitOf(aRecording({ start: `${TODAY}T06:00:00Z` })) });
+  // prettier-ignore
+  return [
+    ['Progress', '(tabs)/progress', ['/progress', /^Forecast, week by week/], 'All workouts'],
+    ['log training', 'log-training', ['Log training'], 'What did you do?'],
+    ['import', 'import-files', ['Back', 'Import from a watch', pickRun], 'Save 1 workout'],
+    ['history', 'history', ['/history'], 'Sep 2026'],
     ['log', 'log/[id]', [`/log/${logId}`], 'Splits'],
-    ['log edit', 'log-edit', ['Edit log'], 'Active time'],
-    ['readiness', 'readiness', ['/readiness'], 'Rehearsed'],
+    ['log edit', 'log-edit', ['Edit log'], 'Save changes'],
     ['Races', '(tabs)/races', ['/races'], 'Upcoming events'],
     ['search', '(tabs)/races', [search], 'Athletes'],
     ['event', 'race/[id]', [`/race/${eventId}`], /Wave/],
     ['athlete', 'racer/[id]', [`/racer/${athleteId}`], 'Country'],
-    ['pacing', 'pacing', ['/pacing'], 'Run 8'],
   ];
 }
 
@@ -145,7 +201,9 @@ export const TOURS: Record<string, Tour> = {
   plans: { day: TODAY, stops: plans },
   'answers and the week': { day: TODAY, stops: answers },
   workouts: { day: TODAY, stops: workouts },
-  'results and races': { day: RACE, stops: results },
+  'benchmarks and lifts': { day: TODAY, stops: lifts },
+  'race day': { day: RACE, stops: raceDay },
+  'results and races': { day: TODAY, stops: results },
 };
 
 function take(page: Page, step: Step) {
