@@ -30,6 +30,10 @@
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
+      /* It grows with its text, as a phone's does. */
+      textarea {
+        field-sizing: content;
+      }
       :focus-visible {
         outline: 2px solid var(--color-ink);
         outline-offset: -2px;

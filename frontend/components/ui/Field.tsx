@@ -16,7 +16,7 @@ export function Field({
       <Input
         aria-label={label}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`px-3.5 ${input.multiline ? 'h-32' : ''}`}
+        className={`px-3.5 ${input.multiline ? 'min-h-32' : ''}`}
         invalid={Boolean(error)}
         figures={figures}
         {...input}
