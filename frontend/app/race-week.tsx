@@ -54,7 +54,7 @@ export default function RaceWeekScreen(): ReactElement {
       />
       {page === 'card' && (
         <>
-          <Card surface="now" className="items-center gap-1">
+          <Card surface="now" className="items-center !gap-1">
             <Text variant="figure" tone="accent">
               {clockText(card.totalSec)}
             </Text>

@@ -50,7 +50,7 @@ export default function DebriefScreen(): ReactElement {
         subtitle={fullDay(logDay(log))}
         actions={<IconButton label="Correct it" icon="create-outline" onPress={edit} />}
       />
-      <Card surface="now" className="items-center gap-1">
+      <Card surface="now" className="items-center !gap-1">
         <Text variant="figure" tone="accent">
           {clockText(timeSec)}
         </Text>

@@ -37,7 +37,7 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
       onPress={() => onSelect(week)}
       className={`flex-row items-start rounded px-1.5 active:opacity-70 ${selected ? 'bg-page' : ''}`}
     >
-      <View className="h-11 w-8 justify-center">
+      <View className="h-11 w-5 justify-center">
         <Text variant="keyHint" tone={days.some(({ day }) => day === today) ? 'accent' : 'muted'}>
           {week}
         </Text>
@@ -49,7 +49,7 @@ function WeekRow({ week, label, days, tally, today, selected, onSelect }: RowPro
           </View>
         ))}
       </View>
-      <View className="h-11 w-8 items-end justify-center">
+      <View className="h-11 w-7 items-end justify-center">
         <Text variant="keyHint" tone="muted">
           {tally}
         </Text>
@@ -130,7 +130,7 @@ export function PlanGrid({ plan, weeks, selectedWeek, onSelect }: Props): ReactE
             <PhaseMark phase={phase} />
             <Text variant="small">{spanText(span)}</Text>
           </View>
-          <View aria-hidden className="mx-1.5 flex-row px-8 pb-0.5">
+          <View aria-hidden className="mx-1.5 flex-row pb-0.5 pl-5 pr-7">
             {COLUMNS.map((offset) => (
               <View key={offset} className={COLUMN}>
                 <Text variant="keyHint" tone="muted">

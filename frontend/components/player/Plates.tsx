@@ -27,8 +27,8 @@ export function Plates({ loadKg, units }: { loadKg: number; units: Units }): Rea
         <View className="h-1 w-3 rounded-full bg-outline" />
       </View>
       <Text variant="small" className="shrink">
-        {plates.length > 0 ? <Text variant="mono">{plates.join(' + ')}</Text> : 'Empty bar'}
-        {plates.length > 0 ? ` a side, bar ${bar}` : ''}
+        {plates.length > 0 ? <Text variant="mono">{`${plates.join(' + ')} `}</Text> : 'Empty bar'}
+        {plates.length > 0 ? `a side, bar ${bar}` : ''}
       </Text>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -8,10 +8,14 @@ import { LiveClock } from './LiveClock';
 
 const STATUS_WORDS = { running: 'In progress', paused: 'Paused', ended: 'Not saved yet' } as const;
 
+/** On a shorter screen the bar is one line, or with a dock above it little else would show. */
+const LEAST_HEIGHT_FOR_TITLE_PX = 700;
+
 /** The way back to the live workout. It shows nothing when there is none. */
 export function ResumeBar(): ReactElement | null {
   const live = useLiveWorkout();
   const resume = useResumeWorkout();
+  const showsTitle = useWindowDimensions().height >= LEAST_HEIGHT_FOR_TITLE_PX;
   if (!live) return null;
   return (
     <Card
@@ -19,13 +23,13 @@ export function ResumeBar(): ReactElement | null {
       surface="now"
       label={`Back to workout: ${live.title}, ${STATUS_WORDS[live.status]}`}
       onPress={resume}
-      className="mx-4 mb-1.5 mt-2 flex-row items-center"
+      className="mx-4 mb-1.5 flex-row items-center !py-1"
     >
       <View className="flex-1">
         <Text variant="keyHint" tone="accent">
           {STATUS_WORDS[live.status]}
         </Text>
-        <Text variant="keyWord">{live.title}</Text>
+        {showsTitle && <Text variant="keyHint">{live.title}</Text>}
       </View>
       <LiveClock name="totalSec" label="Total time" />
       <Icon name="chevron-up" color="accent" />

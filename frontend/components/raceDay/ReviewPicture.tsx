@@ -37,7 +37,7 @@ export function ReviewPicture({ rows }: { rows: readonly ReviewRow[] }): ReactEl
               </Text>
             </View>
             <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text variant="small" className="min-w-[9.5rem] shrink">
+              <Text variant="small" className="w-[9.5rem] max-w-full">
                 {`Target ${clockText(targetSec)}${last}`}
               </Text>
               <View aria-hidden className="h-4 min-w-24 grow justify-center rounded-full bg-page">
