@@ -166,8 +166,10 @@ const PARTNER_NOTES = {
   relay: 'You go, I go: one works while the other rests.',
   circuit: 'Start one exercise apart, so that each takes over the other’s place and weight.',
   turns:
-    'You go, I go: each does the amount shown while the other rests. Do the cardio together, at the slower one’s pace; with one treadmill or machine, start one exercise apart.',
+    'You go, I go: each does the amount shown while the other rests. Do the cardio together, at the slower one’s pace.',
 };
+
+const ONE_MACHINE_NOTE = ' With one machine between you, start one exercise apart.';
 
 function partnerWay(
   { format, moves }: BlockDesign,
@@ -192,7 +194,10 @@ export function blockIntent(
     chosen.map((each) => itemIntent(each, block, variant, rung, request)),
   );
   const way = request.style === 'partner' ? partnerWay(block, variant) : undefined;
-  const how = way ? PARTNER_NOTES[way] : block.note;
+  const sharesMachine =
+    way === 'turns' &&
+    chosen.some(({ piece, exercise }) => piece && exercise.equipment !== 'running_space');
+  const how = way ? PARTNER_NOTES[way] + (sharesMachine ? ONE_MACHINE_NOTE : '') : block.note;
   const isSlow = format === 'straight' && request.trainee.level === 'beginner' && items[0]?.reps;
   const note = isSlow ? `${how} ${BEGINNER_TEMPO}` : how;
   return {

@@ -37,11 +37,11 @@ const TABLE = {
   upper: [
     ['sled_pull', 'farmers_carry', 'ski', 'row'],
     ['db_farmers_carry', 'kb_suitcase_carry', 'sandbag_carry', 'kb_row', 'db_row', 'sandbag_row', 'band_row', 'db_push_press', 'kb_push_press', 'sandbag_push_press'],
-    ['push_up', 'hand_release_push_up', 'incline_push_up'],
-    ['knee_push_up', 'shoulder_tap'],
+    ['push_up', 'hand_release_push_up', 'incline_push_up', 'burpee_broad_jump'],
+    ['knee_push_up'],
   ],
   push: [['push_up', 'hand_release_push_up', 'db_push_press', 'kb_push_press', 'sandbag_push_press', 'burpee'], ['incline_push_up', 'knee_push_up', 'step_back_burpee']],
-  hinge: [['kb_swing', 'db_snatch', 'db_deadlift', 'sandbag_clean'], ['kb_deadlift', 'db_romanian_deadlift', 'sandbag_deadlift', 'ball_clean', 'band_good_morning'], ['sit_up', 'v_up', 'single_leg_bridge', 'glute_bridge']],
+  hinge: [['kb_swing', 'db_snatch', 'db_deadlift', 'sandbag_clean'], ['kb_deadlift', 'db_romanian_deadlift', 'sandbag_deadlift', 'ball_clean', 'band_good_morning'], ['sit_up', 'v_up', 'bicycle_crunch'], ['glute_bridge']],
   burpee: [['burpee_broad_jump', 'burpee'], ['step_back_burpee', 'mountain_climber']],
   core: [['sit_up', 'v_up', 'hanging_knee_raise', 'plank', 'shoulder_tap', 'bicycle_crunch'], ['dead_bug', 'glute_bridge', 'side_plank']],
 
@@ -84,7 +84,7 @@ export const SECOND_CHOICES: Partial<Record<Role, readonly Role[]>> = {
   cardio: ['lowImpact'],
   lowImpact: ['core'],
   legs: ['hinge', 'upper', 'core', 'lowImpact'],
-  upper: ['core', 'lowImpact'],
+  upper: ['hinge', 'core', 'lowImpact'],
   push: ['upper', 'core', 'lowImpact'],
   hinge: ['core', 'lowImpact'],
   burpee: ['push', 'cardio', 'core'],

@@ -89,12 +89,12 @@ const LONG_BLOCK = { fromSec: 25 * 60, leastM: 400 };
 const formOf = ({ items, workSec, rounds }: Block): string =>
   [items.length, items[0]?.distanceM, workSec, rounds].join();
 
-/** Endurance work is mostly running or machines. */
-const LEAST_ENGINE_SHARE = 0.5;
+/** Endurance work is mostly running or machines. Stamina work needs stations that are more than tokens. */
+const ENGINE_SHARE = { leastOfEndurance: 0.5, mostOfStamina: 0.62 };
 
 function engineShare(block: Block, trainee: Trainee): number {
   const engineSec = sumOf(block.items.map((item) => (item.paceZone ? itemSec(item, trainee) : 0)));
-  return (engineSec * (block.rounds ?? 1)) / blockSec(block, trainee);
+  return (engineSec * expectedRounds(block, trainee)) / blockSec(block, trainee);
 }
 
 /** How many things a coach would rather change. `like` is an earlier part, whose form this one should keep. */
@@ -116,9 +116,10 @@ function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
           items.length === 2 && blockSec(block, trainee) >= THREE_MOVES_FROM_SEC,
           format === 'amrap' && expectedRounds(block, trainee) < AMRAP_ROUNDS.good,
           format === 'amrap' && expectedRounds(block, trainee) > AMRAP_ROUNDS.most,
+          format === 'amrap' && engineShare(block, trainee) > ENGINE_SHARE.mostOfStamina,
           format === 'interval' &&
             !block.workSec &&
-            engineShare(block, trainee) < LEAST_ENGINE_SHARE,
+            engineShare(block, trainee) < ENGINE_SHARE.leastOfEndurance,
           format === 'interval' &&
             (items[0]?.distanceM ?? Infinity) < LONG_BLOCK.leastM &&
             items.length > 1 &&

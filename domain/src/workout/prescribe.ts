@@ -14,6 +14,8 @@ import { withPace } from './targets';
 
 /** A set with a heavy weight keeps at least this share of its reps. */
 const LEAST_REPS_SHARE = 0.7;
+/** A weight only a little light needs the slower tempo, but no more reps. */
+const SLOW_BELOW_SHARE = 0.8;
 const LIGHT_NOTE = 'Your weight is light for this, so take 3 s to lower it.';
 
 /** However strong the athlete, a weight moved when out of breath is at most this much over its base. */
@@ -62,6 +64,7 @@ function asStrengthSet(
   const lift = liftOf(exercise, trainee);
   if (loadKg < targetKg * LIGHT_SHARE)
     return { ...item, reps: Math.max(reps, exercise.dose), note: item.note ?? LIGHT_NOTE };
+  if (loadKg < targetKg * SLOW_BELOW_SHARE) return { ...item, note: item.note ?? LIGHT_NOTE };
   if (!lift?.known) return item;
   const mostReps = Math.max(1, Math.floor(repsToFailure(lift.oneRepMaxKg, loadKg)) - 1);
   return { ...item, reps: Math.min(reps, mostReps * sidesOf(exercise)) };

@@ -10,7 +10,7 @@ export const STAMINA: readonly Design[] = ([
     purpose: 'Trains you to keep moving between stations when your legs want to stop.',
     blocks: [{
       format: 'amrap', zone: 'race', count: [5, 30], splitsAtMin: 30, takes: [2, 4], variants: metres(200, 300, 400, 500),
-      moves: [engine, move('legs', 1.3), engine, move('upper')], note: EVEN_ROUNDS,
+      moves: [engine, move('legs', 1.6), engine, move('upper', 1.6)], note: EVEN_ROUNDS,
     }],
   },
   {
@@ -18,7 +18,7 @@ export const STAMINA: readonly Design[] = ([
     purpose: 'Round after round of station work, with the engine never quite recovered.',
     blocks: [{
       format: 'amrap', zone: 'race', count: [8, 30], splitsAtMin: 30, takes: [3, 4, 5], variants: metres(200, 400, 500, 600, 800),
-      moves: [engine, move('legs'), move('upper'), move('burpee', 0.75), move('hinge')], note: EVEN_ROUNDS,
+      moves: [engine, move('legs', 1.3), move('upper', 1.3), move('burpee'), move('hinge', 1.3)], note: EVEN_ROUNDS,
     }],
   },
   {

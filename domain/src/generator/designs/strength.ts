@@ -102,7 +102,7 @@ export const STRENGTH: readonly Design[] = ([
       { ...long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('lunge'), move('carry'), move('mobility'))), share: 1.3 },
       {
         title: 'Finisher', format: 'emom', zone: 'race', count: [3, 6], note: 'Three minutes of work, then one to walk.',
-        moves: [move('cardio'), move('burpee'), move('hinge'), move('rest')],
+        moves: [move('cardio'), move('burpee'), move('carry'), move('rest')],
       },
     ],
   },
