@@ -27,6 +27,9 @@ export default {
     never('no-cycles', '', { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     ...folderOrder,
     never('every-domain-folder-has-a-place', `^(?!${inDomain(DOMAIN_FOLDERS)})domain/src/`, {}),
+    never('threads-know-no-scheduler', '^domain/src/program/threads/', {
+      path: '^domain/src/program/season/',
+    }),
     never('domain-is-pure', '^domain/src/(?!files/)', {
       pathNot: '^domain/|node_modules/(zod|date-fns)/',
     }),

@@ -192,7 +192,7 @@ describe('race work', () => {
     };
     const { threads } = layOutSeason(requestFor('open-intermediate-12w-4d', answers));
     const line = (id) => threads.find((thread) => thread.id === id);
-    expect(line('squat').summary).toMatch(/^4 × \d+ at 60 kg → 4 × \d at 72.5 kg$/);
+    expect(line('squat').summary).toMatch(/^4 × \d+ at 60 kg → 4 × \d at 77.5 kg$/);
     expect(line('long').summary).toMatch(/^45 min → [78]\d min$/);
     expect(line('long').shapedBy).toContain('your longest run of 45 min');
   });

@@ -13,7 +13,7 @@ import {
   STATION_IDS,
 } from '@hyrox/domain/model/vocabulary';
 import { defaultTrainingDays } from '@hyrox/domain/program/planDates';
-import { type SeasonRequest } from '@hyrox/domain/program/season/types';
+import { type SeasonRequest } from '@hyrox/domain/program/seasonTypes';
 import { builtInPrograms } from '../../content/programs/catalogue';
 
 export const MONDAY = '2027-01-11';
@@ -31,7 +31,7 @@ export function oneOf<T>(random: Random, options: readonly T[]): T {
   return options[between(random, 0, options.length - 1)] as T;
 }
 
-export const kit = (equipment: EquipmentId[], weightsKg: Kit['weightsKg'] = {}): Kit => ({
+const kit = (equipment: EquipmentId[], weightsKg: Kit['weightsKg'] = {}): Kit => ({
   id: 'home',
   name: 'Home',
   equipment,
@@ -74,7 +74,7 @@ const maybe = <T>(random: Random, odds: number, value: T): T | undefined =>
   random() < odds ? value : undefined;
 
 /** Who the athlete is: their running, lifts, goal, weak spots and joints. */
-export function someAthlete(random: Random, { level }: ProgramTemplate): Answers {
+function someAthlete(random: Random, { level }: ProgramTemplate): Answers {
   const [fastest, slowest] = FIVE_KM_MIN[level];
   const [weeklyKm, longestRunMin] = oneOf(random, [
     [0, 0],

@@ -14,7 +14,7 @@ import {
   type KeptSession,
   type LaidSession,
   type SeasonRequest,
-} from '@hyrox/domain/program/season/types';
+} from '@hyrox/domain/program/seasonTypes';
 import { itemSec } from '@hyrox/domain/workout/estimate';
 import { itemsOf, mainBlocksOf } from '@hyrox/domain/workout/items';
 import { validateWorkout } from '@hyrox/domain/workout/validate';

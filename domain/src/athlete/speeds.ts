@@ -7,8 +7,6 @@ import { loadFactor, USUAL_UNBROKEN_WALL_BALLS, usualStationSec } from './levels
 import { zonesOf } from './paces';
 import { type Trainee } from './trainee';
 
-export { isPacedRun } from '../log/splits';
-
 /** A machine's time in each zone, against its time in a race. */
 const MACHINE_ZONE_FACTOR: Record<PaceZone, number> = {
   easy: 1.15,

@@ -60,4 +60,3 @@ export const exerciseSchema = z.object({
   harder: z.string(),
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
-export type Use = Exercise['uses'][number];

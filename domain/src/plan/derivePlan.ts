@@ -1,5 +1,5 @@
 import { type Plan, type PlanEnrollment, type PlanSession, type PlanWeek } from '../model/plan';
-import { type Season } from '../program/season/types';
+import { type Season } from '../program/seasonTypes';
 import { currentEnrollment, type PlanInputs, templateOf } from './inputs';
 import { layOutPlan, refitted, settingOf } from './layOutPlan';
 import { isDone, isFinal, isOpen, openSessions } from './sessionStatus';

@@ -4,7 +4,7 @@ import { type Workout, type WorkoutBody } from '../model/workout';
 import { type Tweaks } from '../model/workoutSpec';
 import { fitSession, type PlanSetting } from '../program/fitSession';
 import { layOutSeason } from '../program/season/layOutSeason';
-import { type LaidSession, type Season } from '../program/season/types';
+import { type LaidSession, type Season } from '../program/seasonTypes';
 import { type PlanInputs } from './inputs';
 import { isHandEdited, isOpen } from './sessionStatus';
 import { hasRoomFor, type LogsBySession, withStatus } from './storedSessions';

@@ -5,7 +5,7 @@ import { type ProgramTemplate } from '../model/program';
 import { defaultTrainingDays } from './planDates';
 import { bookSeason } from './season/bookSeason';
 import { specOf } from './season/fitSeason';
-import { type SeasonRequest } from './season/types';
+import { type SeasonRequest } from './seasonTypes';
 
 /** Any Monday would do. */
 const START_DATE = '2027-01-04';

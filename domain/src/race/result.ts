@@ -22,7 +22,7 @@ const ROUNDING_SEC = 2 * RACE_RUNS;
 const MAX_ROXZONE_SHARE = 0.3;
 
 /** The finish time less all 16 splits. */
-export function roxzoneSecOf({ finishSec, splitsSec }: RaceResult): number | undefined {
+function roxzoneSecOf({ finishSec, splitsSec }: RaceResult): number | undefined {
   const isWhole = splitsSec.length === RACE_ORDER.length && splitsSec.every(Boolean);
   return isWhole ? Math.max(0, finishSec - sumOf(splitsSec.map(Number))) : undefined;
 }

@@ -1,4 +1,4 @@
-import { type SeasonChange } from '@hyrox/domain/program/season/types';
+import { type SeasonChange } from '@hyrox/domain/program/seasonTypes';
 import { type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -1,4 +1,4 @@
-import { type ThreadLine } from '@hyrox/domain/program/season/types';
+import { type ThreadLine } from '@hyrox/domain/program/seasonTypes';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';

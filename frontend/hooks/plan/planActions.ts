@@ -1,7 +1,7 @@
 import { type RaceEvent } from '@hyrox/domain/model/race';
 import { changeRace } from '@hyrox/domain/plan/changeRace';
 import { answerReview, declineChange, noteOnPlan, removeTuneUp } from '@hyrox/domain/plan/planActs';
-import { type SeasonChange } from '@hyrox/domain/program/season/types';
+import { type SeasonChange } from '@hyrox/domain/program/seasonTypes';
 import { actOnPlan } from '@/store/plan';
 import { attempt } from '@/utils/feedback';
 import { applyAct, withChanges } from './usePlanEdit';

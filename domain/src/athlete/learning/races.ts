@@ -39,7 +39,7 @@ export const lapsOf = (splitsSec: Splits): number[] =>
   splitsSec.flatMap((sec, index) => (index % 2 === 0 && sec ? sec : []));
 
 /** The mean of the laps, odd ones aside. */
-export function typicalLapSec(lapsSec: readonly number[]): number {
+function typicalLapSec(lapsSec: readonly number[]): number {
   const middleSec = median(lapsSec);
   const usual = lapsSec.filter((sec) => sec < middleSec * ODD_LAP && sec > middleSec / ODD_LAP);
   return usual.length > 0 ? sumOf(usual) / usual.length : middleSec;

@@ -7,7 +7,7 @@ import { isHard } from '../../workout/effort';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { FULL_PLAN_WEEKS } from '../coachingLimits';
 import { lastWeekOf } from '../planDates';
-import { type AnySession, type KeptSession, type SeasonRequest } from '../season/types';
+import { type AnySession, type KeptSession, type SeasonRequest } from '../seasonTypes';
 
 export type CheckedSession = AnySession & Partial<Pick<KeptSession, 'status'>>;
 

@@ -3,8 +3,8 @@ import { type SessionKind } from '../../model/vocabulary';
 import { maxHardPerWeek } from '../coachingLimits';
 import { simulationWishes } from '../threads/simulationDays';
 import { threadCourse } from '../threads/threadCourse';
-import { calendarOf, type Day, daysOfWeek } from './calendar';
-import { type Booking, type Course, keyOf, type Slot, type WeekSetting } from './course';
+import { calendarOf, type Day, daysOfWeek } from '../seasonDays';
+import { type Booking, type Course, keyOf, type Slot, type WeekSetting } from '../course';
 import { commitmentBookings, keptBookings, tuneUpBookings } from './fixtures';
 import {
   type Diary,
@@ -16,7 +16,7 @@ import {
 } from './lessons';
 import { placeWeek } from './placeWeek';
 import { bookSimulations } from './simulations';
-import { type SeasonChange, type SeasonRequest } from './types';
+import { type SeasonChange, type SeasonRequest } from '../seasonTypes';
 import { writtenCourse, writtenSimulations } from './writtenCourse';
 
 /** A season with every session on its day, before any is fitted. */

@@ -2,9 +2,9 @@ import { daysBetween } from '../../calendar/days';
 import { sumOf } from '../../model/arithmetic';
 import { PRE_TAPER, TAPER } from '../coachingLimits';
 import { type Bookings } from './bookSeason';
-import { daysOfWeek } from './calendar';
-import { type Booking } from './course';
-import { type SeasonRequest } from './types';
+import { daysOfWeek } from '../seasonDays';
+import { type Booking } from '../course';
+import { type SeasonRequest } from '../seasonTypes';
 
 /** The most minutes that some seven days of the program's sessions may take. */
 export interface Budget {

@@ -12,9 +12,9 @@ import { withItems } from '../notation';
 import { startingVolume } from '../threads/runningVolume';
 import { type Bookings } from './bookSeason';
 import { type Budget, budgetsOf } from './budgets';
-import { type Booking, type Slot } from './course';
+import { type Booking, type Slot } from '../course';
 import { isMissed } from './lessons';
-import { type SeasonRequest } from './types';
+import { type SeasonRequest } from '../seasonTypes';
 
 export interface Fitted {
   spec: WorkoutSpec;

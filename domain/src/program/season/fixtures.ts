@@ -7,9 +7,9 @@ import { type WorkoutSpec } from '../../model/workoutSpec';
 import { maxHardPerWeek, TAPER } from '../coachingLimits';
 import { seconds, sets } from '../notation';
 import { raceSpec } from '../raceWork';
-import { type Day } from './calendar';
-import { type Booking, keyOf, type Slot } from './course';
-import { type KeptSession, type SeasonRequest } from './types';
+import { type Day } from '../seasonDays';
+import { type Booking, keyOf, type Slot } from '../course';
+import { type KeptSession, type SeasonRequest } from '../seasonTypes';
 
 // What has its day before the program's sessions are given theirs.
 

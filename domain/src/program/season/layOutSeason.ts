@@ -3,11 +3,11 @@ import { fitSession } from '../fitSession';
 import { raceSpec } from '../raceWork';
 import { closingTest } from '../threads/benchmarks';
 import { bookSeason } from './bookSeason';
-import { type Booking } from './course';
+import { type Booking } from '../course';
 import { fitSeason, type Fitted } from './fitSeason';
 import { noticesOf } from './notices';
 import { threadLinesOf } from './threadLines';
-import { type LaidSession, type Season, type SeasonRequest } from './types';
+import { type LaidSession, type Season, type SeasonRequest } from '../seasonTypes';
 
 const RACE_KEY = 'race';
 

@@ -2,9 +2,9 @@ import { daysBetween } from '../../calendar/days';
 import { type LogSummary } from '../../log/logSummary';
 import { sumOf } from '../../model/arithmetic';
 import { weekdayName } from '../../calendar/dayLabels';
-import { type Day, restrict } from './calendar';
-import { type Booking } from './course';
-import { type SeasonChange, type SeasonRequest } from './types';
+import { type Day, restrict } from '../seasonDays';
+import { type Booking } from '../course';
+import { type SeasonChange, type SeasonRequest } from '../seasonTypes';
 
 // What the weeks already lived teach those to come. Loads and paces are learned elsewhere, in ability.
 

@@ -12,7 +12,7 @@ import { itemsOf } from '../../workout/items';
 import { noRunningNotice, planLimitsNotice } from '../../workout/notices';
 import { PEAK_GUIDE_MIN } from '../coachingLimits';
 import { lastWeekOf } from '../planDates';
-import { type AnySession, type SeasonRequest } from './types';
+import { type AnySession, type SeasonRequest } from '../seasonTypes';
 
 function lengthNotice(request: SeasonRequest): string | undefined {
   const { template, hasRace } = request;

@@ -2,8 +2,8 @@ import { canDo } from '../../athlete/loads';
 import { exerciseOf } from '../../catalog/exercises';
 import { type Kit } from '../../model/profile';
 import { TAPER } from '../coachingLimits';
-import { type Day, type Effort, EFFORTS } from './calendar';
-import { type Slot } from './course';
+import { type Day, type Effort, EFFORTS } from '../seasonDays';
+import { type Slot } from '../course';
 
 /** What each shortcoming of a day costs. The order matters more than the figures. */
 const COST = {

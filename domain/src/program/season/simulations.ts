@@ -7,11 +7,11 @@ import {
   PRE_TAPER,
   TUNE_UP,
 } from '../coachingLimits';
-import { type Day, restrict } from './calendar';
-import { type Booking, keyOf, type SimulationWish } from './course';
+import { type Day, restrict } from '../seasonDays';
+import { type Booking, keyOf, shareOf, type SimulationWish } from '../course';
 import { fixedSlot } from './fixtures';
 import { standInsNeeded } from './placeWeek';
-import { type SeasonRequest } from './types';
+import { type SeasonRequest } from '../seasonTypes';
 
 const THREAD = 'simulation';
 const RACE_NEEDS = ['run', 'run', 'run', 'run', ...STATION_IDS];
@@ -73,11 +73,6 @@ function wasOrWillBeDone(
 ): boolean {
   if (status === 'done' || status === 'skipped') return status === 'done';
   return date >= request.today || request.logs.some(({ localDate }) => localDate === date);
-}
-
-export function shareOf({ kept, slot, day, effort }: Booking): number {
-  const spec = kept ?? slot?.spec({ day, effort, maxMin: Infinity, needsAllStations: true });
-  return spec?.raceShare ?? 0;
 }
 
 function isReplacedByTuneUp(day: Day, raceShare: number, booked: readonly Booking[]): boolean {

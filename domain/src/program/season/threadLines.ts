@@ -14,7 +14,7 @@ import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { isStation } from '../notation';
 import { relayLegsOf } from '../raceWork';
 import { startingVolume } from '../threads/runningVolume';
-import { type AnySession, type SeasonRequest, type ThreadLine } from './types';
+import { type AnySession, type SeasonRequest, type ThreadLine } from '../seasonTypes';
 
 // The threads as the athlete will meet them, read back from the fitted workouts.
 

@@ -11,9 +11,9 @@ import { relayLegsOf, simulationSpec } from '../raceWork';
 import { easyRunSlot } from '../threads/easySessions';
 import { LIGHTER_AIM, BASE_AIM } from '../threads/outline';
 import { runWalkAfter, startingVolume } from '../threads/runningVolume';
-import { type Day, daysOfWeek } from './calendar';
-import { type Course, type SimulationWish, type Slot } from './course';
-import { type SeasonRequest } from './types';
+import { type Day, daysOfWeek } from '../seasonDays';
+import { type Course, type SimulationWish, type Slot } from '../course';
+import { type SeasonRequest } from '../seasonTypes';
 
 // A program without threads: its sessions are taken as they are written, week by week.
 

@@ -5,7 +5,7 @@ import { clamp } from '../../model/arithmetic';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { TAPER } from '../coachingLimits';
 import { easyRunning, intervals, run, seconds, sets } from '../notation';
-import { type Occasion, type Slot } from '../season/course';
+import { type Occasion, type Slot } from '../course';
 import { inFives, type RunWalk } from './runningVolume';
 
 const EASY = { focus: 'endurance', hard: false } as const;

@@ -4,7 +4,7 @@ import { RACE_PART_LABELS } from '../../text/labels';
 
 import { TAPER } from '../coachingLimits';
 import { emom, intervals, isStation, metres, reps, station } from '../notation';
-import { type Occasion, type Slot } from '../season/course';
+import { type Occasion, type Slot } from '../course';
 import { isLight, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
 
 const THREAD = 'mixed';

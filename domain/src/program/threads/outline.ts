@@ -9,10 +9,9 @@ import {
   PRE_TAPER,
   TAPER,
 } from '../coachingLimits';
-import { type Day, daysOfWeek } from '../season/calendar';
-import { type Booking } from '../season/course';
-import { type SeasonRequest } from '../season/types';
-import { shareOf } from '../season/simulations';
+import { type Day, daysOfWeek } from '../seasonDays';
+import { type Booking, shareOf } from '../course';
+import { type SeasonRequest } from '../seasonTypes';
 
 export interface OutlineWeek extends PlanWeek {
   /** The loading weeks before it. A lighter week and the taper stay at the last one's. */

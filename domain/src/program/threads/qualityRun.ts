@@ -2,7 +2,7 @@ import { clamp } from '../../model/arithmetic';
 import { type Threads } from '../../model/threads';
 import { type BlockSpec } from '../../model/workoutSpec';
 import { easyRunning, intervals, run } from '../notation';
-import { type Slot } from '../season/course';
+import { type Slot } from '../course';
 import { RUN_NEEDS } from './easySessions';
 import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
 

@@ -3,7 +3,7 @@ import { USUAL_RUNNING } from '../../athlete/levels';
 import { zonesOf } from '../../athlete/paces';
 import { earliestFirst, shiftDay } from '../../calendar/days';
 import { clamp } from '../../model/arithmetic';
-import { type SeasonRequest } from '../season/types';
+import { type SeasonRequest } from '../seasonTypes';
 import { type ThreadWeek } from './week';
 
 export interface StartingVolume extends RunVolume {

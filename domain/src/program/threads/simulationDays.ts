@@ -8,9 +8,9 @@ import {
 import { withEffortAtMost } from '../notation';
 import { lastWeekOf } from '../planDates';
 import { simulationSpec } from '../raceWork';
-import { type Day, daysOfWeek } from '../season/calendar';
-import { type SimulationWish } from '../season/course';
-import { type SeasonRequest } from '../season/types';
+import { type Day, daysOfWeek } from '../seasonDays';
+import { type SimulationWish } from '../course';
+import { type SeasonRequest } from '../seasonTypes';
 import { NEW_RUNNER_RPE } from './benchmarks';
 import { runWalkAfter, startingVolume } from './runningVolume';
 

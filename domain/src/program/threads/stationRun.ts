@@ -10,7 +10,7 @@ import { TAPER } from '../coachingLimits';
 import { racePaceIn } from '../fitSession';
 import { forTime, isStation, run, seconds } from '../notation';
 import { raceStation, turnsNote } from '../raceWork';
-import { type Occasion, type Slot } from '../season/course';
+import { type Occasion, type Slot } from '../course';
 import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
 import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';

@@ -1,12 +1,13 @@
 import { type Threads } from '../../model/threads';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { intervals, reps, sets } from '../notation';
-import { type Day } from '../season/calendar';
-import { type Occasion, type Slot } from '../season/course';
+import { type Day } from '../seasonDays';
+import { type Occasion, type Slot } from '../course';
 import { STATION_TEST, stationTest } from './benchmarks';
 import { runWalkBlock } from './easySessions';
 import { circuitBlock, wallBallBlocks, weakSpotBlocks } from './mixed';
 import { type RunWalk } from './runningVolume';
+import { strengthAfter } from './strengthGain';
 import { isLight, liftStepOf, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
 
 const THREAD = 'strength';
@@ -36,7 +37,10 @@ function anchorBlock(
 ): BlockSpec {
   const step = liftStepOf(lift.steps, THREAD, week);
   const light = isLight(week);
-  const oneRepMaxShare = step.oneRepMaxShare - (light ? LIGHT.shareLess : 0);
+  const share = step.oneRepMaxShare - (light ? LIGHT.shareLess : 0);
+  // A week that holds the step gains nothing either.
+  const gainWeeks = week.unshownWeeks + Math.min(0, week.shiftOf(THREAD));
+  const oneRepMaxShare = Math.round(1000 * share * strengthAfter(gainWeeks)) / 1000;
   const rounds = setsOf(Math.min(step.sets, mostSets), week);
   const note = light
     ? 'Crisp reps, well short of failure.'

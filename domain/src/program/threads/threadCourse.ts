@@ -7,9 +7,10 @@ import { maxHardPerWeek } from '../coachingLimits';
 import { isStation, withEffortAtMost } from '../notation';
 import { weekOn } from '../planDates';
 import { relayLegsOf } from '../raceWork';
-import { type Day } from '../season/calendar';
-import { type Booking, type Course, type Slot, type WeekSetting } from '../season/course';
-import { type SeasonRequest } from '../season/types';
+import { type Day } from '../seasonDays';
+import { type Booking, type Course, type Slot, type WeekSetting } from '../course';
+import { type SeasonRequest } from '../seasonTypes';
+import { unshownWeeksOf } from './strengthGain';
 import { NEW_RUNNER_RPE, TRIAL_M, trialSlot } from './benchmarks';
 import { easyRunSlot, longRunSlot, offFeetSlot } from './easySessions';
 import { mixedSlot } from './mixed';
@@ -208,6 +209,8 @@ export function threadCourse(
   const start = startingVolume(request);
   const answeredWeek = weekOn(request, trainee.volumeAnsweredOn ?? request.startDate);
 
+  const unshownWeeksBefore = unshownWeeksOf(request);
+
   function weekOf({ week: number, shiftOf }: WeekSetting): [ThreadWeek, Runner] {
     const elapsedWeeks = number - answeredWeek + shiftOf('long');
     const runWalk = runWalkAfter(elapsedWeeks, start.longestRunMin);
@@ -219,6 +222,7 @@ export function threadCourse(
       shiftOf,
       focusStations,
       isWeakRunner: weakParts.includes('run'),
+      unshownWeeks: unshownWeeksBefore(number),
       boutMin: runWalk?.runMin,
     };
     const steps = positionOf('long', week) - (weeks[answeredWeek - 1]?.position ?? 0);

@@ -12,6 +12,8 @@ export interface ThreadWeek extends OutlineWeek, Pick<Outline, 'lastPosition'> {
   /** The stations with a thread of their own: the weak spots, or a relay athlete's legs. */
   focusStations: readonly StationId[];
   isWeakRunner: boolean;
+  /** The weeks of training before this one whose strength no log has shown yet. */
+  unshownWeeks: number;
   /** The longest that the athlete can run without a break by now, while that is under 20 minutes. */
   boutMin: number | undefined;
 }

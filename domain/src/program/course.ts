@@ -1,8 +1,8 @@
-import { type PlanWeek } from '../../model/plan';
-import { type Commitment } from '../../model/profile';
-import { type WorkoutSpec } from '../../model/workoutSpec';
-import { type Day, type Effort } from './calendar';
-import { type KeptSession } from './types';
+import { type PlanWeek } from '../model/plan';
+import { type Commitment } from '../model/profile';
+import { type WorkoutSpec } from '../model/workoutSpec';
+import { type Day, type Effort } from './seasonDays';
+import { type KeptSession } from './seasonTypes';
 
 // What a program asks of the scheduler, whether it is made of threads or written out.
 
@@ -78,3 +78,9 @@ export interface Booking {
 }
 
 export const keyOf = (week: number, thread: string): string => `w${week}-${thread}`;
+
+/** How much of the race a booked simulation covers. */
+export function shareOf({ kept, slot, day, effort }: Booking): number {
+  const spec = kept ?? slot?.spec({ day, effort, maxMin: Infinity, needsAllStations: true });
+  return spec?.raceShare ?? 0;
+}

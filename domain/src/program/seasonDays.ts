@@ -1,8 +1,8 @@
-import { kitOn, minutesOn } from '../../athlete/kits';
-import { daysBetween, shiftDay, weekdayOf } from '../../calendar/days';
-import { type Kit } from '../../model/profile';
-import { DAY_BEFORE_MAX_MIN, TAPER, TUNE_UP } from '../coachingLimits';
-import { type SeasonRequest } from './types';
+import { kitOn, minutesOn } from '../athlete/kits';
+import { daysBetween, shiftDay, weekdayOf } from '../calendar/days';
+import { type Kit } from '../model/profile';
+import { DAY_BEFORE_MAX_MIN, TAPER, TUNE_UP } from './coachingLimits';
+import { type SeasonRequest } from './seasonTypes';
 
 export const EFFORTS = ['easy', 'moderate', 'hard'] as const;
 export type Effort = (typeof EFFORTS)[number];

@@ -1,15 +1,15 @@
-import { type Trainee } from '../../athlete/trainee';
-import { type LogSummary } from '../../log/logSummary';
+import { type Trainee } from '../athlete/trainee';
+import { type LogSummary } from '../log/logSummary';
 import {
   type Division,
   type PlanSession,
   type PlanWeek,
   type TimeOff,
   type TuneUp,
-} from '../../model/plan';
-import { type ProgramTemplate } from '../../model/program';
-import { type WorkoutBody } from '../../model/workout';
-import { type WorkoutSpec } from '../../model/workoutSpec';
+} from '../model/plan';
+import { type ProgramTemplate } from '../model/program';
+import { type WorkoutBody } from '../model/workout';
+import { type WorkoutSpec } from '../model/workoutSpec';
 
 type Scheduled = Pick<
   PlanSession,
