@@ -1,5 +1,6 @@
 import { exerciseOf } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
+import { type Kit } from '../model/profile';
 import { LEVELS } from '../model/vocabulary';
 import { idealItem, prescribe } from '../workout/prescribe';
 import { remembered } from '../workout/remember';
@@ -172,3 +173,8 @@ export function chooseExercises(block: BlockDesign, choosing: Choosing): Chosen[
 /** Whether there is a run or a machine to build a workout round. */
 export const hasEngine = (setting: Setting): boolean =>
   ROLES.engine.some((ids) => ids.some((id) => isWithinReach(exerciseOf(id), setting)));
+
+const WEIGHTS = ['barbell', 'dumbbell', 'kettlebell', 'sandbag'] as const;
+
+export const hasWeights = ({ equipment }: Kit): boolean =>
+  WEIGHTS.some((id) => equipment.includes(id));

@@ -1,7 +1,7 @@
 import { sumOf } from '../model/arithmetic';
 import { type Block } from '../model/workout';
 import { BLOCK_CHANGE_SEC, estimateSec } from '../workout/estimate';
-import { chooseExercises, hasEngine } from './choose';
+import { chooseExercises, hasEngine, hasWeights } from './choose';
 import { type BlockDesign, type Design } from './designs/design';
 import { ENDURANCE } from './designs/endurance';
 import { STAMINA } from './designs/stamina';
@@ -13,7 +13,6 @@ import { type Idea, mainSecOf } from './whole';
 
 const DESIGNS: readonly Design[] = [...ENDURANCE, ...STAMINA, ...STRENGTH];
 
-const WEIGHTS = ['barbell', 'dumbbell', 'kettlebell', 'sandbag'] as const;
 const MOST_BLOCKS = 3;
 const PART_NAMES = ['Part A', 'Part B', 'Part C'];
 const REST_BETWEEN_PARTS_SEC = 120;
@@ -33,7 +32,7 @@ function suitsLength(
 function suits({ focus, hard, partner, onlyFor }: Design, { request, setting }: Making): boolean {
   const { ease, style, trainee, kit } = request;
   const isFor = {
-    weights: WEIGHTS.some((id) => kit.equipment.includes(id)),
+    weights: hasWeights(kit),
     barbell: kit.equipment.includes('barbell') && trainee.level !== 'beginner',
     no_engine: !hasEngine(setting),
     eased_day: !!ease,

@@ -9,7 +9,7 @@ import { itemSec } from '../workout/estimate';
 import { idealItem } from '../workout/prescribe';
 import { isWithinReach, type Setting } from '../workout/setting';
 import { unbrokenRunSec } from '../workout/targets';
-import { hasEngine } from './choose';
+import { hasEngine, hasWeights } from './choose';
 import { EASED_LOAD_SHARE } from './intent';
 import { mostRpe, RPE } from './request';
 import { type Making } from './sizing';
@@ -24,7 +24,7 @@ export interface Shape {
   rounds: number;
 }
 
-const RUNS_M = [200, 250, 400, 500, 600, 750, 1000];
+const RUNS_M = [100, 150, 200, 250, 400, 500, 600, 750, 1000];
 const SHARES = [0.15, 0.25, 0.5, 0.75, 1];
 const MOST_ROUNDS = 16;
 export const ROUND_REST_SEC = 60;
@@ -40,9 +40,13 @@ export const isSimulation = ({ stations, runM, share, rounds }: Shape): boolean 
 export const isAtHand = (station: StationId, setting: Setting): boolean =>
   isWithinReach(exerciseOf(station), setting);
 
-/** Missing, and with a stand-in that feels little like it. */
-export const isHardToMimic = (station: StationId, setting: Setting): boolean =>
-  ['ski', 'row', 'sled_pull', 'farmers_carry'].includes(station) && !isAtHand(station, setting);
+/** Missing, and with a stand-in that feels little like it. A weight can be pulled and carried, but is no machine. */
+export function isHardToMimic(station: StationId, setting: Setting): boolean {
+  const poor = hasWeights(setting.kit)
+    ? ['ski', 'row']
+    : ['ski', 'row', 'sled_pull', 'farmers_carry'];
+  return poor.includes(station) && !isAtHand(station, setting);
+}
 
 export function runIntent(distanceM: number, { request }: Making): ItemSpec {
   return { exerciseId: 'run', distanceM, paceZone: request.ease ? 'easy' : 'race' };
@@ -101,13 +105,15 @@ export function shapesOf(wanted: readonly StationId[], making: Making): Shape[] 
 }
 
 /** A run's share of the race against a station's. The race itself is 1. */
-const RUN_BIAS: Record<TrainingFocus, number> = { endurance: 1.6, stamina: 1.1, strength: 0.7 };
+const RUN_BIAS: Record<TrainingFocus, number> = { endurance: 1.6, stamina: 1.1, strength: 0.6 };
 /** The most of any one station, over all rounds, against the race's. */
 const MOST_WORK: Record<Level, number> = { beginner: 0.55, intermediate: 1, advanced: 1.25 };
-/** With no run or machine, floor cardio takes the run's place, and is kept to about two minutes. */
-const MOST_FLOOR_RUN_M = 400;
+/** With no run or machine, floor cardio takes the run's place, and is kept short. A real run is not. */
+const MOST_FLOOR_RUN_SEC = 55;
+const LEAST_RUN_M = 200;
 /** A stand-in for more of a station than this is minutes of one exercise. */
 const STAND_IN_SHARE = 0.25;
+const MOST_FLOOR_ROUNDS = 4;
 const LEAST_STATIONS = 3;
 /** More runs than this make each too short to settle into. */
 const MOST_RUNS = 10;
@@ -121,7 +127,7 @@ const FAULT = {
   repeated: 0.2,
   leftOut: 0.15,
   standIn: 0.06,
-  poorStandIn: 0.14,
+  poorStandIn: 0.22,
 };
 
 const over = (amount: number, most: number): number => Math.max(0, amount / most - 1);
@@ -131,25 +137,41 @@ export function faultsOf(shape: Shape, chosen: number, making: Making): number {
   const { stations, runM, share, rounds } = shape;
   const { request, setting } = making;
   const { trainee } = setting;
-  const ofAnyShape =
-    (itemSec(runIntent(runM, making), trainee) > unbrokenRunSec(trainee) ? FAULT.serious : 0) +
-    FAULT.tooMuch * over(rounds * share, MOST_WORK[trainee.level]);
-  if (isSimulation(shape)) return ofAnyShape + (hasEngine(setting) ? 0 : FAULT.runsOnFloor);
-  const bias = RUN_BIAS[request.stations?.includes('run') ? 'endurance' : request.focus];
+  const runSec = itemSec(runIntent(runM, making), trainee);
+  const tooMuch = over(rounds * share, MOST_WORK[trainee.level]);
   const standIns = stations
     .filter((station) => !isAtHand(station, setting))
     .map((station) => (isHardToMimic(station, setting) ? FAULT.poorStandIn : FAULT.standIn));
+  const ofStations =
+    FAULT.serious * Math.max(0, chosen - stations.length) +
+    FAULT.few * Math.max(0, LEAST_STATIONS - stations.length * (chosen ? rounds : 1)) ** 2;
+  if (!hasEngine(setting)) {
+    // On a floor, a few real movements in short rounds beat a long list that only mimics the race.
+    if (isSimulation(shape) && share === 1) return FAULT.runsOnFloor + FAULT.tooMuch * tooMuch;
+    const longStandIns = FAULT.tooMuch * over(share, STAND_IN_SHARE);
+    return (
+      ofStations +
+      tooMuch +
+      longStandIns +
+      sumOf(standIns) +
+      FAULT.tooMuch * over(runSec, MOST_FLOOR_RUN_SEC) +
+      over(rounds, MOST_FLOOR_ROUNDS)
+    );
+  }
+  const ofAnyShape =
+    (runSec > unbrokenRunSec(trainee) ? FAULT.serious : 0) + FAULT.tooMuch * tooMuch;
+  if (isSimulation(shape)) return ofAnyShape;
+  const bias = RUN_BIAS[request.stations?.includes('run') ? 'endurance' : request.focus];
   return (
     ofAnyShape +
+    ofStations +
     Math.abs(Math.log(runM / RACE_RUN_M / share / bias)) +
+    (runM < LEAST_RUN_M ? FAULT.tooMuch : 0) +
     (chosen
-      ? FAULT.serious * (chosen - stations.length)
-      : FAULT.leftOut * (STATION_IDS.length - stations.length)) +
-    FAULT.few * Math.max(0, LEAST_STATIONS - stations.length * (chosen ? rounds : 1)) ** 2 +
-    (rounds > 1 && !chosen ? FAULT.repeated : 0) +
+      ? 0
+      : FAULT.leftOut * (STATION_IDS.length - stations.length) +
+        (rounds > 1 ? FAULT.repeated : 0)) +
     sumOf(standIns) * (1 + over(share, STAND_IN_SHARE)) +
-    (hasEngine(setting)
-      ? over(stations.length * rounds, MOST_RUNS)
-      : FAULT.tooMuch * over(runM, MOST_FLOOR_RUN_M))
+    over(stations.length * rounds, MOST_RUNS)
   );
 }

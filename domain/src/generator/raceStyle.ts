@@ -1,4 +1,4 @@
-import { STATION_IDS } from '../model/vocabulary';
+import { STATION_IDS, type StationId } from '../model/vocabulary';
 import { type BlockSpec } from '../model/workoutSpec';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
@@ -55,18 +55,28 @@ function blockOf({ stations, runM, share, rounds }: Shape, making: Making): Bloc
   };
 }
 
+const LOADED_STATIONS: readonly StationId[] = [
+  'sled_push',
+  'sled_pull',
+  'farmers_carry',
+  'sandbag_lunge',
+];
+
+/** When not all stations fit: those at hand tend to stay, as do the heavy ones for strength, and those hard to mimic go. */
+function claimOf(station: StationId, { request, setting }: Making): number {
+  if (isHardToMimic(station, setting)) return -1;
+  // Its stand-in is a lunge, which the race has already.
+  if (station === 'sled_push' && !isAtHand(station, setting)) return -0.6;
+  const suitsFocus = request.focus === 'strength' && LOADED_STATIONS.includes(station);
+  return (isAtHand(station, setting) ? 0.6 : 0) + (suitsFocus ? 0.9 : 0);
+}
+
 /** Runs, or their stand-in, alternating with stations in race order. */
 export function* raceIdeas(making: Making): Generator<Idea> {
   const { request, setting, random } = making;
   const chosen = STATION_IDS.filter((station) => request.stations?.includes(station));
-  // When not all fit, those at hand tend to stay, and those that are hard to mimic to go.
   const wanted = (chosen.length > 0 ? chosen : STATION_IDS)
-    .map((station) => ({
-      station,
-      place:
-        random() +
-        0.7 * (Number(isHardToMimic(station, setting)) - Number(isAtHand(station, setting))),
-    }))
+    .map((station) => ({ station, place: random() - claimOf(station, making) }))
     .sort((a, b) => a.place - b.place)
     .map(({ station }) => station);
   const ranked = shapesOf(wanted, making)

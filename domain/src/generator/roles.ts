@@ -41,7 +41,7 @@ const TABLE = {
     ['knee_push_up'],
   ],
   push: [['push_up', 'hand_release_push_up', 'db_push_press', 'kb_push_press', 'sandbag_push_press', 'burpee'], ['incline_push_up', 'knee_push_up', 'step_back_burpee']],
-  hinge: [['kb_swing', 'db_snatch', 'db_deadlift', 'sandbag_clean'], ['kb_deadlift', 'db_romanian_deadlift', 'sandbag_deadlift', 'ball_clean', 'band_good_morning'], ['sit_up', 'v_up', 'bicycle_crunch'], ['glute_bridge']],
+  hinge: [['kb_swing', 'db_snatch', 'db_deadlift', 'sandbag_clean'], ['kb_deadlift', 'db_romanian_deadlift', 'sandbag_deadlift', 'ball_clean', 'band_good_morning'], ['sit_up', 'v_up', 'bicycle_crunch'], ['single_leg_bridge', 'glute_bridge']],
   burpee: [['burpee_broad_jump', 'burpee'], ['step_back_burpee', 'mountain_climber']],
   core: [['sit_up', 'v_up', 'hanging_knee_raise', 'plank', 'shoulder_tap', 'bicycle_crunch'], ['dead_bug', 'glute_bridge', 'side_plank']],
 

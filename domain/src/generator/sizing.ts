@@ -86,6 +86,9 @@ const THREE_MOVES_FROM_SEC = 10 * 60;
 /** In a long block, shorter runs than this are all starting and stopping. */
 const LONG_BLOCK = { fromSec: 25 * 60, leastM: 400 };
 
+/** Easy work needs no rest, so it is broken up as little as may be. */
+const MOST_EASY_PIECES = 2;
+
 const formOf = ({ items, workSec, rounds }: Block): string =>
   [items.length, items[0]?.distanceM, workSec, rounds].join();
 
@@ -124,6 +127,7 @@ function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
             (items[0]?.distanceM ?? Infinity) < LONG_BLOCK.leastM &&
             items.length > 1 &&
             blockSec(block, trainee) >= LONG_BLOCK.fromSec,
+          items.length === 1 && items[0]?.paceZone === 'easy' && rounds > MOST_EASY_PIECES,
           !!like && formOf(block) !== formOf(like),
         ];
   return faults.filter(Boolean).length;

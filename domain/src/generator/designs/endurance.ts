@@ -91,11 +91,11 @@ export const ENDURANCE: readonly Design[] = ([
     }],
   },
   {
-    title: '{lead} easy, with breaks', minutes: [35, 90], turns: 1,
+    title: '{lead} at a talking pace', minutes: [35, 90], turns: 1,
     purpose: 'Builds the aerobic base that the whole race rests on.',
     blocks: [{
-      format: 'interval', zone: 'easy', count: [2, 5], moves: [easyEngine], variants: resting(60, minutes(2, 3, 5, 8, 10, 12, 15, 20)),
-      note: 'A talking pace. Use each minute’s break to walk and drink.',
+      format: 'interval', zone: 'easy', count: [1, 5], moves: [easyEngine], variants: resting(60, minutes(2, 3, 5, 8, 10, 12, 15, 20, 25, 30, 35, 40, 45)),
+      note: 'Slow enough to talk in full sentences, all the way.',
     }],
   },
   {
