@@ -240,12 +240,12 @@ describe('the race style', () => {
     }
   });
 
-  it('reaches a full simulation for someone who can finish one in the time', () => {
-    const titles = many(
-      { style: 'race', durationMin: 90, trainee: { level: 'advanced', sex: 'men' } },
-      5,
-    ).map(({ title }) => title);
-    expect(titles).toContain('Full simulation');
+  it('reaches a full simulation with any kit, for someone who can finish one in the time', () => {
+    const trainee = { level: 'advanced', sex: 'men' };
+    for (const kit of [FULL_GYM, kitOf(['sandbag'], { sandbag: [15] })])
+      expect(
+        many({ style: 'race', durationMin: 90, trainee, kit }, 12).map(({ title }) => title),
+      ).toContain('Full simulation');
   });
 
   it('has the chosen stations and no others, or says which had no time', () => {

@@ -122,7 +122,6 @@ const MOST_RUNS = 10;
 const FAULT = {
   serious: 3,
   tooMuch: 2,
-  runsOnFloor: 0.9,
   few: 0.3,
   repeated: 0.2,
   leftOut: 0.15,
@@ -147,7 +146,6 @@ export function faultsOf(shape: Shape, chosen: number, making: Making): number {
     FAULT.few * Math.max(0, LEAST_STATIONS - stations.length * (chosen ? rounds : 1)) ** 2;
   if (!hasEngine(setting)) {
     // On a floor, a few real movements in short rounds beat a long list that only mimics the race.
-    if (isSimulation(shape) && share === 1) return FAULT.runsOnFloor + FAULT.tooMuch * tooMuch;
     const longStandIns = FAULT.tooMuch * over(share, STAND_IN_SHARE);
     return (
       ofStations +

@@ -83,8 +83,13 @@ export function* raceIdeas(making: Making): Generator<Idea> {
     .map((shape) => ({ shape, faults: faultsOf(shape, chosen.length, making) }))
     .sort((a, b) => a.faults - b.faults);
   const mostFaults = (ranked[0]?.faults ?? 0) + IN_TURN.worseBy;
-  const good = ranked.filter(({ faults }, rank) => rank < IN_TURN.count && faults <= mostFaults);
-  for (const { shape } of [...rotated(good, request.seed), ...ranked.slice(good.length)]) {
+  // Whoever has time for the whole race is offered it, whatever the kit.
+  const isWhole = (shape: Shape): boolean => isSimulation(shape) && shape.share === 1;
+  const good = ranked.filter(
+    ({ shape, faults }, rank) => isWhole(shape) || (rank < IN_TURN.count && faults <= mostFaults),
+  );
+  const others = ranked.filter((each) => !good.includes(each));
+  for (const { shape } of [...rotated(good, request.seed), ...others]) {
     const left = chosen
       .filter((station) => !shape.stations.includes(station))
       .map((station) => RACE_PART_LABELS[station]);
