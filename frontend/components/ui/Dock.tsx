@@ -3,5 +3,9 @@ import { View } from 'react-native';
 
 /** Controls pinned under a screen's content. */
 export function Dock({ children }: { children: ReactNode }): ReactElement {
-  return <View testID="dock" className="gap-2 bg-page px-4 pb-3 pt-2">{children}</View>;
+  return (
+    <View testID="dock" className="gap-2 bg-page px-4 pb-3 pt-2">
+      {children}
+    </View>
+  );
 }
