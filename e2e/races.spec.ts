@@ -1,5 +1,4 @@
 import { clockText, parseClock } from '@hyrox/domain/text/time';
-import { parseClock } from '@hyrox/domain/text/time';
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/fixtures';
 import { button, field } from './support/training';

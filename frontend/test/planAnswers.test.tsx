@@ -53,7 +53,7 @@ describe('starting a plan', () => {
     ]);
     await press('Why this plan');
     expect(screen.getByRole('button', { name: /^Back squat, .* kg → .* kg$/ })).toBeOnTheScreen();
-    expect(screen.getAllByText(/^From your own lifting/)).not.toEqual([]);
+    expect(screen.getAllByText('From your back squat of 120 kg × 5.')).not.toEqual([]);
   });
 
   test('an answer left blank stays in the profile, with its day, unless she removes it', async () => {
