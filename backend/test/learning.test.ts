@@ -53,18 +53,16 @@ async function threeWeeks(change) {
     logOn(
       session.scheduledDate,
       mainOf(session).flatMap(({ rounds, items }) =>
-        items
-          .filter(isSquat)
-          .flatMap(({ reps, loadKg }) =>
-            Array.from({ length: rounds }, (_, set) =>
-              split('back_squat', 30, {
-                round: set + 1,
-                reps,
-                loadKg,
-                ...change({ reps, loadKg, set, ...session }),
-              }),
-            ),
+        items.filter(isSquat).flatMap(({ reps, loadKg }) =>
+          Array.from({ length: rounds }, (_, set) =>
+            split('back_squat', 30, {
+              round: set + 1,
+              reps,
+              loadKg,
+              ...change({ reps, loadKg, set, ...session }),
+            }),
           ),
+        ),
       ),
     ),
   );

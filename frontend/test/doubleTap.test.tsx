@@ -1,6 +1,6 @@
-import { planChanges } from '@hyrox/domain/plan/changes';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { planRecords } from '../../domain/test/support/livedPlan';
 import { smallPlan } from '../../domain/test/support/smallPlan';
 import { press } from './support/athlete';
 import { passTime, renderApp } from './support/renderApp';
@@ -15,7 +15,7 @@ async function doubleTap(name: string) {
 
 describe('a double tap', () => {
   it('on Skip leaves an Undo that brings the session back', async () => {
-    const records = planChanges(undefined, smallPlan());
+    const records = planRecords(smallPlan());
     const app = await renderApp({ now: '2027-03-03T09:00:00', records });
     const status = () => app.stored('planSession').find(({ id }) => id === 'wed1').status;
     await doubleTap('Skip');

@@ -17,7 +17,13 @@ interface Props extends LiftSet {
 }
 
 /** A set that is over or still to come, beside last time's. */
-export const SetRow = memo(function SetRow({ exerciseId, last, units, onOpen, ...set }: Props): ReactElement {
+export const SetRow = memo(function SetRow({
+  exerciseId,
+  last,
+  units,
+  onOpen,
+  ...set
+}: Props): ReactElement {
   const isDone = set.state === 'done';
   const figures = set.state === 'skipped' ? 'Skipped' : setText(exerciseId, set, units);
   const gain = isDone && last && setGainText(set, last, units);

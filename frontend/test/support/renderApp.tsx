@@ -26,7 +26,7 @@ interface Options {
   signedIn?: boolean;
   /** Fields over `aProfile()`, or null for an account that has not been through onboarding. */
   profile?: Partial<Profile> | null;
-  /** On the server, and on the device when signed in. For a plan: `planChanges(undefined, plan)`. */
+  /** On the server, and on the device when signed in. For a plan: `planRecords(plan)`. */
   records?: Change[];
   api?: FakeApi;
 }
