@@ -1,12 +1,12 @@
 import { type RaceField } from '@hyrox/domain/catalog/fieldSplits';
-import { type WorkoutLog } from '@hyrox/domain/model/log';
+import { type LogSummary } from '@hyrox/domain/log/logSummary';
 import { type Segment } from '@hyrox/domain/model/pacePlan';
 import { raceTargets } from '@hyrox/domain/race/forecast';
 import { plannedRace } from '@hyrox/domain/race/plannedRace';
 import { type RaceResult } from '@hyrox/domain/race/result';
 import { type RaceEntry, raceLog } from '@hyrox/domain/workout/raceLog';
 import { currentOrigin } from './account';
-import { type FoundSession, keepSession } from './plan';
+import { type FoundSession, keepSession, planIn } from './plan';
 import { editProfile } from './profile';
 import { loadLogs, saveRecords, useRecords } from './records';
 import { traineeIn } from './trainee';
@@ -20,45 +20,61 @@ function targetsOn(day: string, { plan: { enrollment, inputs } }: FoundSession):
   return raceTargets(trainee, division, weeks);
 }
 
-async function save(record: WorkoutLog): Promise<string> {
-  await saveRecords([{ type: 'workoutLog', record }]);
-  return record.id;
-}
-
-// One id a race, so that a result entered twice, or on two devices, counts once.
-
-export async function saveSessionResult(sessionId: string, result: DatedResult): Promise<string> {
-  const found = await keepSession(sessionId);
-  const { enrollmentId, workoutId } = found?.session ?? {};
-  const links = {
-    sessionId,
-    enrollmentId,
-    workoutId,
-    targets: found && targetsOn(result.day, found),
-  };
-  return save(raceLog({ ...result, ...links, id: `${sessionId}-result` }, currentOrigin()));
-}
-
-export function savePastResult(result: DatedResult): Promise<string> {
-  const held = useRecords
+/** The saved result of a race, which is known by its day and category however it was entered. */
+function savedResult({ day, division: { raceCategory } }: DatedResult): LogSummary | undefined {
+  return useRecords
     .getState()
-    .logs.find(
-      ({ kind, localDate, division }) =>
-        kind === 'race' &&
-        localDate === result.day &&
-        (division ?? result.division).raceCategory === result.division.raceCategory,
-    );
-  if (held) return correctResult(held.id, result);
-  const id = `race-${result.day}-${result.division.raceCategory}`;
-  return save(raceLog({ ...result, id }, currentOrigin()));
+    .logs.filter(
+      ({ kind, asPlanned, localDate }) => kind === 'race' && !asPlanned && localDate === day,
+    )
+    .find(({ division }) => (division?.raceCategory ?? raceCategory) === raceCategory);
 }
 
-export async function correctResult(id: string, result: DatedResult): Promise<string> {
+function plannedSessionId({ day, division }: DatedResult): string | undefined {
+  const plan = planIn(useRecords.getState());
+  const race = plan?.sessions.find(
+    ({ kind, scheduledDate }) => kind === 'race' && scheduledDate === day,
+  );
+  const planned = plan && plannedRace(plan.enrollment, day, plan.inputs.trainee).division;
+  return planned?.raceCategory === division.raceCategory ? race?.id : undefined;
+}
+
+type Links = Pick<RaceEntry, 'sessionId' | 'enrollmentId' | 'workoutId' | 'targets'>;
+
+async function write(id: string, result: DatedResult, links: Links = {}): Promise<string> {
   const [held] = await loadLogs([id]);
   const { sessionId, enrollmentId, workoutId, targets } = held ?? {};
-  const links = { id, sessionId, enrollmentId, workoutId, targets };
-  return save({ ...held, ...raceLog({ ...result, ...links }, currentOrigin()) });
+  const entry = { ...result, id, sessionId, enrollmentId, workoutId, targets, ...links };
+  await saveRecords([
+    { type: 'workoutLog', record: { ...held, ...raceLog(entry, currentOrigin()) } },
+  ]);
+  return id;
 }
+
+/** Saves a race with a day, and closes the plan's session for it. Entered again, it still counts once. */
+export async function saveResult(
+  result: DatedResult,
+  sessionId = plannedSessionId(result),
+): Promise<string> {
+  const saved = savedResult(result);
+  const found = sessionId === undefined ? undefined : await keepSession(sessionId);
+  const links = found && {
+    sessionId,
+    enrollmentId: found.session.enrollmentId,
+    workoutId: found.session.workoutId,
+    targets: targetsOn(result.day, found),
+  };
+  // A plan's race has one id on every device.
+  const id = saved?.id ?? (found ? `${sessionId}-result` : currentOrigin().newId());
+  return write(
+    id,
+    { ...result, notes: result.notes || saved?.notes },
+    saved?.sessionId ? {} : links,
+  );
+}
+
+export const correctResult = (id: string, result: DatedResult): Promise<string> =>
+  write(id, result);
 
 /** A race whose day is not given stays among the profile's answers. Undefined removes it. */
 export function setUndatedResult(

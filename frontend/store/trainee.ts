@@ -8,23 +8,35 @@ import { type Records } from '@/services/storage/recordIndex';
 import { currentDay } from '@/utils/currentDay';
 import { useRecords } from './records';
 
+type NextRace = RaceLink & Pick<PacePlan, 'raceCategory'>;
+
 /** The race of the plan that was started last, or else the profile's, while it is still to come. */
-export function nextRaceIn(records: Records, today: string): RaceLink | undefined {
+export function nextRaceIn(records: Records, today: string): NextRace | undefined {
   const [plan] = Object.values(records.planEnrollment)
     .filter(({ status, noRace, raceDate }) => status === 'active' && !noRace && raceDate >= today)
     .sort((a, b) => earliestFirst(b.createdAt ?? '', a.createdAt ?? ''));
   if (plan) {
     const { id: enrollmentId, raceEventId, raceName, raceDate } = plan;
-    return { enrollmentId, raceEventId, raceName, raceDate };
+    return {
+      enrollmentId,
+      raceEventId,
+      raceName,
+      raceDate,
+      raceCategory: plan.division.raceCategory,
+    };
   }
   const target = records.profile?.targetRace;
   const isAhead = target && target.date >= today;
-  return isAhead ? { raceEventId: target.eventId, raceDate: target.date } : undefined;
+  return isAhead
+    ? { raceEventId: target.eventId, raceDate: target.date, raceCategory: target.raceCategory }
+    : undefined;
 }
 
 export function nextPacePlanIn(records: Records, today: string): PacePlan | undefined {
   const race = nextRaceIn(records, today);
-  return race && pacePlanFor(Object.values(records.pacePlan), race);
+  const saved = race && pacePlanFor(Object.values(records.pacePlan), race);
+  // One for another category of the same event is another race's.
+  return (saved?.raceCategory ?? race?.raceCategory) === race?.raceCategory ? saved : undefined;
 }
 
 let latest: { sources: unknown[]; trainee: Trainee } | undefined;

@@ -20,6 +20,7 @@ export interface Trainee
         | 'quiet'
         | 'goalSec'
         | 'goalAnsweredOn'
+        | 'targetRace'
         | 'weakSpots'
         | 'partner'
         | 'stationChoices'
@@ -38,13 +39,17 @@ export interface Trainee
   ability: Ability;
 }
 
-/** A goal that a race has met no longer stands, so that no plan aims slower than the athlete has been. */
+/** A goal that a race in its category has met no longer stands, so that no plan aims slower than the athlete has been. */
 function standingGoalSec(
-  { goalSec, goalAnsweredOn = '' }: Pick<Trainee, 'goalSec' | 'goalAnsweredOn'>,
+  { goalSec = 0, goalAnsweredOn = '', targetRace }: Omit<Trainee, 'ability'>,
   { form: { lastRace } }: Ability,
 ): number | undefined {
-  const racedSince = lastRace?.day && lastRace.day >= goalAnsweredOn;
-  return racedSince && lastRace.finishSec <= (goalSec ?? 0) ? undefined : goalSec;
+  const raced = lastRace?.field?.raceCategory;
+  const counts =
+    lastRace?.day &&
+    lastRace.day >= goalAnsweredOn &&
+    raced === (targetRace?.raceCategory ?? raced);
+  return (counts && lastRace.finishSec <= goalSec) || goalSec === 0 ? undefined : goalSec;
 }
 
 export function traineeOf(

@@ -1,8 +1,10 @@
 import { type Origin } from '../model/origin';
 import { type PlanEnrollment, type PlanSession } from '../model/plan';
+import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
+import { withTargetRace } from './changeRace';
 import { derivePlan } from './derivePlan';
-import { type PlanInputs, type PlanRecords } from './inputs';
+import { currentEnrollment, type PlanInputs, type PlanRecords } from './inputs';
 import { tickOf } from './sessionActs';
 import { isBareTick } from './storedSessions';
 
@@ -13,10 +15,34 @@ function bareTicksIn({ planSession, planEnrollment, workout }: PlanRecords): Pla
   );
 }
 
+/** Format version 1 stored what it had learned in every profile. */
+type FirstProfile = Profile & { timeFactors?: unknown; paceOffer?: unknown };
+
+const isFirstFormat = (profile: FirstProfile | undefined): boolean =>
+  profile?.timeFactors !== undefined;
+
+/** Version 1 dated no answer, copied a logged race's splits, and kept onboarding's race whatever the plan did. */
+function profileUpgrade({ profile, logs, planEnrollment }: PlanInputs): Change[] {
+  if (!isFirstFormat(profile)) return [];
+  const { timeFactors: _learned, paceOffer: _offer, ...answers }: FirstProfile = profile;
+  const splits = answers.lastRaceSplitsSec?.join();
+  const isLogged =
+    splits && logs.some(({ evidence }) => evidence?.raceSplitsSec?.join() === splits);
+  const record: Profile = {
+    ...answers,
+    ...(answers.fiveKmSec && {
+      fiveKmAnsweredOn: answers.fiveKmAnsweredOn ?? answers.updatedAt.slice(0, 10),
+    }),
+    ...(isLogged && { lastRaceSplitsSec: undefined, lastRaceDivision: undefined }),
+  };
+  const plan = currentEnrollment(planEnrollment);
+  return [{ type: 'profile', record: plan ? withTargetRace(record, plan) : record }];
+}
+
 /** How many records `planUpgrades` would bring up to date. */
-export function upgradeCount(records: PlanRecords): number {
+export function upgradeCount(records: PlanRecords & { profile?: Profile }): number {
   const withProgram = Object.values(records.planEnrollment).filter(({ template }) => template);
-  return withProgram.length + bareTicksIn(records).length;
+  return withProgram.length + bareTicksIn(records).length + Number(isFirstFormat(records.profile));
 }
 
 function programMovedOut({ template, ...enrollment }: PlanEnrollment): Change[] {
@@ -44,12 +70,13 @@ function ticksAsLogs(inputs: PlanInputs, enrollment: PlanEnrollment, origin: Ori
 }
 
 /**
- * The bookkeeping that brings plans of format version 1 up to date: a program becomes a record of
- * its own, and a tick a log. Every device makes the same ids, and none is left to do a second time.
+ * The bookkeeping that brings format version 1 up to date: a program becomes a record of its own,
+ * a tick a log, and a profile answers alone. Every device makes the same ids, and none is left to do a second time.
  */
 export function planUpgrades(inputs: PlanInputs, origin: Origin): Change[] {
-  return Object.values(inputs.planEnrollment).flatMap((enrollment) => [
+  const ofPlans = Object.values(inputs.planEnrollment).flatMap((enrollment) => [
     ...ticksAsLogs(inputs, enrollment, origin),
     ...programMovedOut(enrollment),
   ]);
+  return [...ofPlans, ...profileUpgrade(inputs)];
 }

@@ -147,3 +147,14 @@ it('ends a goal that a race met, and keeps one that it missed', () => {
     5400,
   ]);
 });
+
+it('keeps a goal that only a race in another category met', () => {
+  const scores = [{ blockOrder: 0, format: 'for_time', timeSec: 4900 }];
+  const tuneUp = summaryOn('2027-01-25', [], {
+    kind: 'race',
+    scores,
+    division: { ...OPEN, raceCategory: 'doubles' },
+  });
+  const targetRace = { date: '2027-04-03', raceCategory: 'open' };
+  expect(man({ goalSec: 5400, targetRace }, [tuneUp]).goalSec).toBe(5400);
+});

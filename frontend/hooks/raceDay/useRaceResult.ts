@@ -8,12 +8,7 @@ import { useProfile } from '@/hooks/profile/useProfile';
 import { afterSessionLogged } from '@/hooks/session/sessionActions';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
-import {
-  correctResult,
-  savePastResult,
-  saveSessionResult,
-  setUndatedResult,
-} from '@/store/raceResults';
+import { correctResult, saveResult, setUndatedResult } from '@/store/raceResults';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 import {
   type ResultForm,
@@ -83,12 +78,12 @@ export function useRaceResult(params: ResultParams): RaceResultScreen {
     if (!day) await setUndatedResult(result);
     else if (log) await correctResult(log.id, { ...result, day });
     else if (session) {
-      const id = await saveSessionResult(session.id, { ...result, day });
+      const id = await saveResult({ ...result, day }, session.id);
       leave();
       if (!afterSessionLogged(session.id)) router.push(`/debrief/${id}`);
       return;
     } else {
-      await savePastResult({ ...result, day });
+      await saveResult({ ...result, day });
       if (isCorrectingUndated) await setUndatedResult(undefined);
     }
     toast('Result saved');

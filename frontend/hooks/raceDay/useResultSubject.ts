@@ -58,10 +58,12 @@ function offered(params: ResultParams, blank: ResultForm): ResultForm {
 export function useResultSubject(params: ResultParams): ResultSubject {
   const { sessionId, logId } = params;
   const profile = useProfile();
-  const log = useRecords(({ logs }) =>
+  const named = useRecords(({ logs }) =>
     logs.find((each) => each.id === logId || (sessionId && each.sessionId === sessionId)),
   );
-  const found = usePlanSession(sessionId ?? log?.sessionId);
+  const found = usePlanSession(sessionId ?? named?.sessionId);
+  // A race that was only ticked has no result yet.
+  const log = named?.asPlanned ? undefined : named;
   const blank: ResultForm = {
     title: '',
     day: undefined,
