@@ -55,7 +55,7 @@ test('an edit and a tick stay on both devices when the other, not yet synced, ch
   await button(phone, 'Edit').click();
   await field(phone, 'Name').fill('My own session');
   await button(phone, 'Save').click();
-  await expect(phone).toHaveURL(/session/);
+  await expect(phone).toHaveURL(new RegExp(`${edited}$`));
   await phone.goto(ticked);
   await button(phone, 'Mark done').click();
   await expect(text(phone, 'Marked done.')).toBeVisible();

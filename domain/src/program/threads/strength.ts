@@ -190,7 +190,7 @@ export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
     tiresLegs: true,
     why: isLight(week)
       ? 'A little lifting keeps the strength that you have built.'
-      : 'The same two lifts as last time, with a little more.',
+      : 'These two lifts come back each week, with a little more.',
     spec: (occasion) => strengthSpec(extras, week, occasion),
   };
 }
