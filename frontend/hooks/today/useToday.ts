@@ -31,7 +31,7 @@ export interface Today {
 /** False for the first frame of an athlete who has a plan, so that deriving it never holds up the screen. */
 export function useMayDerive(): boolean {
   const hasPlan = useRecords(({ planEnrollment }) => Object.keys(planEnrollment).length > 0);
-  return usePainted() || !hasPlan;
+  return usePainted(true) || !hasPlan;
 }
 
 export function useToday(): Today {
