@@ -1,3 +1,4 @@
+import { isMainWork } from '../log/splits';
 import { earliestFirst } from '../calendar/days';
 import { exerciseOf } from '../catalog/exercises';
 import { finishSecOf } from '../log/logSummary';
@@ -70,7 +71,7 @@ function testOf(log: WorkoutLog, splits: Split[]): BenchmarkMove {
 
 /** A For Time is one test; efforts with rest between them are one each. Easy running is none. */
 function testsIn(log: WorkoutLog): BenchmarkMove[] {
-  const main = log.splits.filter(({ role = 'main' }) => role === 'main');
+  const main = log.splits.filter(isMainWork);
   const isOneGo = ([first]: Split[]): boolean =>
     log.scores.some(
       ({ blockOrder, format }) => blockOrder === first?.blockOrder && format === 'for_time',

@@ -1,6 +1,6 @@
 import { type PastRace } from '../athlete/learning/races';
 import { type TimedPart } from '../catalog/fieldSplits';
-import { isTimedWork, racePartOf } from '../log/splits';
+import { isMainWork, isTimedWork, racePartOf } from '../log/splits';
 import { amountOf, isPossible } from '../log/timedWork';
 import { finishSecOf } from '../log/logSummary';
 import { RACE_RUN_M, STATION_STANDARDS } from '../catalog/raceStandards';
@@ -44,7 +44,7 @@ function doneIn(split: Split, part: RacePart): Done {
 function segmentsDone({ splits }: WorkoutLog): (Done | undefined)[] {
   const places: (Done | undefined)[] = RACE_ORDER.map(() => undefined);
   let laps = 0;
-  for (const split of splits.filter(({ role = 'main' }) => role === 'main')) {
+  for (const split of splits.filter(isMainWork)) {
     const part = racePartOf(split);
     if (!part || (split.standsInFor ?? part) !== part) continue;
     const at = part === 'run' ? 2 * laps++ : RACE_ORDER.indexOf(part);

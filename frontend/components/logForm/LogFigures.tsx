@@ -1,3 +1,4 @@
+import { isMainWork } from '@hyrox/domain/log/splits';
 import { fromKg, totalDistanceText, weightUnitOf } from '@hyrox/domain/athlete/units';
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import type { Units } from '@hyrox/domain/model/vocabulary';
@@ -15,7 +16,7 @@ export function LogFigures({ log, units }: { log: WorkoutLog; units: Units }): R
   const { activeSec, totalDistanceM, splits, rpe } = log;
   const unit = weightUnitOf(units);
   const lifted = Math.round(fromKg(liftedKg(splits), unit));
-  const sets = splits.filter(({ role = 'main' }) => role === 'main').length;
+  const sets = splits.filter(isMainWork).length;
   const figures: (Figure | false)[] = [
     { value: clockText(activeSec), caption: 'Time', tone: 'accent' },
     totalDistanceM >= MIN_DISTANCE_M && {
