@@ -72,11 +72,13 @@ export function nearestKg(
   maxKg = Infinity,
 ): number | undefined {
   let best: number | undefined;
-  for (const kg of weightsKg) {
-    if (kg > maxKg) continue;
-    const gain = best === undefined ? 1 : Math.abs(best - targetKg) - Math.abs(kg - targetKg);
-    if (gain > 0 || (gain === 0 && kg < (best ?? 0))) best = kg;
-  }
+  let bestGap = Infinity;
+  weightsKg.forEach((kg) => {
+    const gap = Math.abs(kg - targetKg);
+    if (kg > maxKg || gap > bestGap || (gap === bestGap && kg > (best ?? 0))) return;
+    best = kg;
+    bestGap = gap;
+  });
   return best;
 }
 

@@ -19,8 +19,18 @@ export function planWorkout(id: string, body: WorkoutBody, enrollment: PlanEnrol
   const { title, purpose, notices, focus, level, estDurationMin, blocks } = body;
   const { userId: ownerId, updatedAt } = enrollment;
   return {
-    ...{ id, ownerId, source: 'plan', updatedAt, deleted: false },
-    ...{ title, purpose, notices, focus, level, estDurationMin, blocks },
+    id,
+    ownerId,
+    source: 'plan',
+    updatedAt,
+    deleted: false,
+    title,
+    purpose,
+    notices,
+    focus,
+    level,
+    estDurationMin,
+    blocks,
   };
 }
 
@@ -61,12 +71,15 @@ function scheduled(laid: LaidSession, { enrollment, logs }: Layout, inputs: Plan
   const row = inputs.planSession[id];
   const session = withStatus(
     {
-      ...fields,
-      ...{ id, enrollmentId: enrollment.id, updatedAt: enrollment.updatedAt, deleted: false },
+      id,
+      enrollmentId: enrollment.id,
+      updatedAt: enrollment.updatedAt,
+      deleted: false,
       plannedDate: laid.scheduledDate,
       workoutId: `${id}-fitted`,
       status: 'upcoming',
       tweaks: row && tweaksOn(laid.scheduledDate, row),
+      ...fields,
     },
     enrollment,
     logs,

@@ -37,7 +37,10 @@ export function withStatus(
 ): PlanSession {
   const logId = logs.get(session.id)?.id;
   if (logId || isBareTick(session)) return { ...session, status: 'done', logId };
-  const open: PlanSession = { ...session, status: 'upcoming', logId: undefined };
+  const isUntouched = session.status === 'upcoming' && session.logId === undefined;
+  const open: PlanSession = isUntouched
+    ? session
+    : { ...session, status: 'upcoming', logId: undefined };
   const isSkipped = session.status === 'skipped' || isExcused({ enrollment }, open);
   return isSkipped ? { ...open, status: 'skipped' } : open;
 }

@@ -50,12 +50,10 @@ export function station(
 ): ItemSpec {
   const { measure, amount, loadKg } = STATION_STANDARDS[id];
   const { least, step } = STATION_AMOUNTS[id];
-  return {
-    exerciseId: id,
-    [measure]: Math.round(Math.max(least, Math.round((amount * share) / step) * step)),
-    ...(loadKg && raceLoadShare && { raceLoadShare }),
-    ...detail,
-  };
+  const item: ItemSpec = { exerciseId: id };
+  item[measure] = Math.round(Math.max(least, Math.round((amount * share) / step) * step));
+  if (loadKg && raceLoadShare) item.raceLoadShare = raceLoadShare;
+  return Object.assign(item, detail);
 }
 
 type Layout = Omit<BlockSpec, 'format' | 'title' | 'items'>;

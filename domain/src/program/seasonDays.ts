@@ -4,7 +4,7 @@ import { type Kit } from '../model/profile';
 import { DAY_BEFORE_MAX_MIN, TAPER, TUNE_UP } from './coachingLimits';
 import { type SeasonRequest } from './seasonTypes';
 
-export const EFFORTS = ['easy', 'moderate', 'hard'] as const;
+const EFFORTS = ['easy', 'moderate', 'hard'] as const;
 export type Effort = (typeof EFFORTS)[number];
 
 /** A day of the plan, with all that limits a session on it. */
@@ -34,6 +34,9 @@ export interface Day {
   reason?: string;
 }
 
+export const allows = ({ ceiling }: Day, effort: Effort): boolean =>
+  EFFORTS.indexOf(effort) <= EFFORTS.indexOf(ceiling);
+
 type Restriction = Partial<
   Pick<Day, 'ceiling' | 'sparesLegs' | 'nearsSimulation' | 'share' | 'minutes' | 'reason'>
 >;
@@ -41,7 +44,7 @@ type Restriction = Partial<
 /** Tightens the days from `first` to `last`, which may lie outside the plan. */
 export function restrict(days: readonly Day[], first: number, last: number, to: Restriction): void {
   for (const day of days.slice(Math.max(0, first), Math.max(0, last + 1))) {
-    if (to.ceiling && EFFORTS.indexOf(to.ceiling) < EFFORTS.indexOf(day.ceiling)) {
+    if (to.ceiling && to.ceiling !== day.ceiling && allows(day, to.ceiling)) {
       day.ceiling = to.ceiling;
       day.reason = to.reason;
     }

@@ -4,7 +4,7 @@ import { shiftDay } from '../calendar/days';
 import { type ProgramTemplate } from '../model/program';
 import { defaultTrainingDays } from './planDates';
 import { bookSeason } from './season/bookSeason';
-import { specOf } from './season/fitSeason';
+import { carriesStations, specOf } from './season/fitSeason';
 import { type SeasonRequest } from './seasonTypes';
 
 /** Any Monday would do. */
@@ -43,12 +43,13 @@ type Program = Omit<ProgramTemplate, 'sessions' | 'weekAims'>;
 
 function usualWeeksOf(program: Program): Pick<ProgramTemplate, 'sessions' | 'weekAims'> {
   const { course, bookings } = bookSeason(usualRequest({ ...program, sessions: [] }));
+  const withStations = bookings.filter(carriesStations);
   const sessions = course.weeks.flatMap(({ week, phase, lighter }) =>
     bookings
       .filter(({ day }) => day.week === week)
       .flatMap((booking, index) => {
         if (!booking.slot) return [];
-        const workoutSpec = specOf(booking, booking.slot, booking.day.minutes, bookings);
+        const workoutSpec = specOf(booking, booking.slot, booking.day.minutes, withStations);
         return { week, day: index + 1, phase, ...(lighter && { lighter }), workoutSpec };
       }),
   );

@@ -163,8 +163,14 @@ export function bookend(
   setting: Setting,
 ): Block {
   const work = itemsOf(main);
-  const key = work.map((item) => item.exerciseId + (isEasy(item) ? '-' : '+')).join('');
-  return remembered(setting, role + minutes + key, () => bookendFor(role, work, minutes, setting));
+  // Only what the work demands shapes them, and which run or machine it uses at what effort.
+  const traits = work.map((item) => {
+    const exercise = exerciseOf(item.exerciseId);
+    const isEngine = isPacedRun(exercise) || MACHINES.includes(exercise.id);
+    return role === 'warmup' && isEngine ? exercise.id + isEasy(item) : demandOf(exercise);
+  });
+  const key = role + minutes + [...new Set(traits)].join();
+  return remembered(setting, key, () => bookendFor(role, work, minutes, setting));
 }
 
 function bookendFor(

@@ -26,13 +26,11 @@ const STEPS = {
 const TRACK_SEC_PER_METRE = 0.5;
 
 function toSteps(table: Steps, amount: number, round: Rounding): number {
-  const [, ...steps] = table.find(([below]) => amount < below) ?? [];
-  let best = Infinity;
-  for (const step of steps) {
+  const steps = table.find((row) => amount < row[0])?.slice(1) ?? [];
+  return steps.reduce((best, step) => {
     const rounded = Math.max(1, round(amount / step)) * step;
-    if (Math.abs(rounded - amount) < Math.abs(best - amount)) best = rounded;
-  }
-  return best;
+    return Math.abs(rounded - amount) < Math.abs(best - amount) ? rounded : best;
+  }, Infinity);
 }
 
 export const roundSec = (sec: number, round: Rounding = Math.round): number =>

@@ -58,19 +58,15 @@ function withPartnerSec(item: Item, trainee: Trainee): number {
 
 /** One self-paced pass through the items, with the changeovers between them. */
 function passSec(items: readonly Item[], trainee: Trainee): number {
-  let sec = 0;
-  let previous: Item | undefined;
-  for (const item of items) {
-    sec += withPartnerSec(item, trainee);
-    sec += previous ? changeoverSec(previous, item) : 0;
-    previous = item;
-  }
-  return sec;
+  return items.reduce((sec, item, index) => {
+    const previous = index > 0 && items[index - 1];
+    return sec + withPartnerSec(item, trainee) + (previous ? changeoverSec(previous, item) : 0);
+  }, 0);
 }
 
 function betweenPassesSec({ items, restSec }: Block): number {
-  const [first, last] = [items[0], items.at(-1)];
-  return restSec || (first && last ? changeoverSec(last, first) : 0);
+  const last = items.at(-1);
+  return restSec || (items[0] && last ? changeoverSec(last, items[0]) : 0);
 }
 
 function allPassesSec(block: Block, trainee: Trainee): number {

@@ -194,10 +194,15 @@ export function withExerciseSwapped(
   };
 }
 
+const mayRunAtRacePace = ({ exerciseId, paceZone = 'race' }: ItemSpec): boolean =>
+  paceZone === 'race' && exerciseOf(exerciseId).category === 'run';
+
 /** A block's intent as concrete work for this athlete and kit, whatever time it takes. */
 export function fitBlock(spec: BlockSpec, setting: BlockSetting): Block {
   const { division, racePaceSecPerKm, rpe, racing, tweaks } = setting;
-  const key = JSON.stringify([spec, division, racePaceSecPerKm, rpe, racing, tweaks]);
+  // Race pace moves every week, and most blocks have no use for it.
+  const pace = tweaks?.swaps || spec.items.some(mayRunAtRacePace) ? racePaceSecPerKm : undefined;
+  const key = JSON.stringify([spec, division, pace, rpe, racing, tweaks]);
   return remembered(setting, key, () => concreteBlock(spec, setting));
 }
 

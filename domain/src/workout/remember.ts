@@ -25,6 +25,9 @@ export function remembered<T>({ trainee, kit, allows }: Setting, key: string, ma
     memory = { kit, allows, answers: new Map() };
     memories.set(trainee, [memory, ...own].slice(0, MOST_KITS));
   }
-  if (!memory.answers.has(key)) memory.answers.set(key, make());
-  return memory.answers.get(key) as T;
+  const known = memory.answers.get(key);
+  if (known !== undefined) return known as T;
+  const answer = make();
+  memory.answers.set(key, answer);
+  return answer;
 }

@@ -90,7 +90,7 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
     .filter(({ effort }) => effort === 'hard')
     .map(({ day }) => day.offset)
     .concat(context.outsideHardDays);
-  const hardCount = hardDays.filter((offset) => week.some((day) => day.offset === offset)).length;
+  const hardCount = hardDays.filter((offset) => Math.floor(offset / 7) + 1 === number).length;
   const placings = placeWeek(slots.filter((slot) => !isUsedUp(slot)).slice(0, days.length), {
     days,
     hardDays: new Set(hardDays),

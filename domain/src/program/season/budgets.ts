@@ -31,13 +31,14 @@ export function budgetsOf(
   request: SeasonRequest,
   minutesOf: (booking: Booking) => number,
 ): Budget[] {
-  const byDay = days.map((): Booking[] => []);
-  for (const booking of bookings) byDay[booking.day.offset]?.push(booking);
-  const weekFrom = (first: number, ...roles: Booking['role'][]): Booking[] =>
-    byDay
-      .slice(Math.max(0, first), Math.max(0, first + 7))
-      .flat()
-      .filter(({ role }) => roles.includes(role));
+  const spans = new Map<number, Booking[]>();
+  function weekFrom(first: number, ...roles: Booking['role'][]): Booking[] {
+    const span =
+      spans.get(first) ??
+      bookings.filter(({ day }) => first <= day.offset && day.offset < first + 7);
+    spans.set(first, span);
+    return span.filter(({ role }) => roles.includes(role));
+  }
   const ownFrom = (first: number): Booking[] => weekFrom(first, 'session', 'simulation');
   const committedFrom = (first: number): number =>
     sumOf(weekFrom(first, 'commitment').map(minutesOf));
@@ -83,13 +84,14 @@ export function budgetsOf(
     },
   });
 
+  const tuneUps = bookings.filter(({ role }) => role === 'race');
   const isNearTuneUp = (week: number): boolean =>
-    bookings.some(
-      ({ role, day }) => role === 'race' && (day.week === week || day.week === week + 1),
-    );
+    tuneUps.some(({ day }) => day.week === week || day.week === week + 1);
   const weekly = course.weeks.flatMap(({ week, lighter }): Budget[] => {
     const first = 7 * (week - 1);
-    const maxMin = (): number => AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity);
+    let mostMin: number | undefined;
+    const maxMin = (): number =>
+      (mostMin ??= AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity));
     const growth = { within: ownFrom(first), sparesTests: true, maxMin };
     const before = (): Load | undefined =>
       usualWeeks.includes(first - 7) && !isNearTuneUp(week - 1)

@@ -44,17 +44,17 @@ function moderateItem(item: ItemSpec, hasBarbell: boolean): ItemSpec {
   };
 }
 
-/** A booking's intent within `maxMin`. `bookings` are the season's, in date order. */
+/** A booking's intent within `maxMin`. `withStations` are the season's that carry stations, in date order. */
 export function specOf(
   booking: Booking,
   slot: Slot,
   maxMin: number,
-  bookings: readonly Booking[],
+  withStations: readonly Booking[],
 ): WorkoutSpec {
   const { day, effort, role } = booking;
-  const withStations = slot.hasStations ? bookings.filter(carriesStations) : [];
   const index = withStations.indexOf(booking);
-  const [before, after] = [withStations[index - 1]?.day ?? day, withStations[index + 1]?.day];
+  const before = withStations[index - 1]?.day ?? day;
+  const after = withStations[index + 1]?.day;
   const needsAllStations =
     !after || after.week - before.week > 2 || after.offset - before.offset > STATION_GAP_DAYS;
   const spec = slot.spec({ day, effort, maxMin, needsAllStations });
@@ -65,13 +65,14 @@ export function specOf(
 }
 
 /** Race week's sharpener has only light stations, so it does not count. */
-const carriesStations = ({ slot, kept, day }: Booking): boolean =>
+export const carriesStations = ({ slot, kept, day }: Booking): boolean =>
   day.daysOut > 7 &&
   (kept ? kept.thread === 'stations' || kept.kind === 'simulation' : !!slot?.hasStations);
 
 /** Fits the sessions in date order, each to its share of the budgets that it falls in. */
 export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking, Fitted> {
   const { bookings, diary } = season;
+  const withStations = bookings.filter(carriesStations);
   const fitted = new Map<Booking, Fitted>();
   const wishes = new Map<Booking, Fitted>();
   const settled = new Set<Booking>();
@@ -79,18 +80,18 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
   const runs: { offset: number; minutes: number; isLong: boolean }[] = [];
 
   function longRunLimitOn(offset: number): number {
-    const recent = runs.filter((run) => offset - run.offset <= LONG_RUN_MEMORY_DAYS);
     const startsFromOwn = offset < LONG_RUN_MEMORY_DAYS && !runs.some(({ isLong }) => isLong);
-    const longestMin = Math.max(
+    const longestMin = runs.reduce(
+      (most, run) =>
+        offset - run.offset <= LONG_RUN_MEMORY_DAYS ? Math.max(most, run.minutes) : most,
       startsFromOwn ? ownLongestMin : 0,
-      ...recent.map((run) => run.minutes),
     );
     return longRunLimitMin(longestMin || Math.min(ownLongestMin, RESTART_RUN_MIN));
   }
 
   function fit(booking: Booking, slot: Slot, budgetMin?: number): Fitted {
     const { date, week, minutes } = booking.day;
-    const spec = specOf(booking, slot, budgetMin ?? minutes, bookings);
+    const spec = specOf(booking, slot, budgetMin ?? minutes, withStations);
     return {
       spec,
       budgetMin,
@@ -105,10 +106,11 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
   function wishMinOf(booking: Booking): number {
     const { slot, kept, role } = booking;
     if (!slot || (kept && role !== 'session')) return kept?.workout.estDurationMin ?? 0;
-    const wish =
-      wishes.get(booking) ??
-      fit(booking, slot, role === 'session' ? dayLimitOf(booking) : undefined);
-    wishes.set(booking, wish);
+    let wish = wishes.get(booking);
+    if (!wish) {
+      wish = fit(booking, slot, role === 'session' ? dayLimitOf(booking) : undefined);
+      wishes.set(booking, wish);
+    }
     return wish.workout.estDurationMin;
   }
 
@@ -138,7 +140,7 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
 
   function shareOfBudget(booking: Booking, { sparesTests, maxMin, within }: Budget): number {
     if (sparesTests && isTest(booking)) return Infinity;
-    const members = within.filter((each) => !(sparesTests && isTest(each)));
+    const members = sparesTests ? within.filter((each) => !isTest(each)) : within;
     const gives = (each: Booking): boolean =>
       each === booking || (!settled.has(each) && each.role === 'session');
     const open = members.filter(gives);
@@ -148,14 +150,16 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     return Math.min(roomMin - keptMin, shareOf(booking, open, roomMin));
   }
 
-  const budgets = budgetsOf(season, request, minutesOf);
+  const budgets = new Map<Booking, Budget[]>();
+  for (const budget of budgetsOf(season, request, minutesOf))
+    for (const booking of budget.within)
+      budgets.set(booking, [...(budgets.get(booking) ?? []), budget]);
+
   function fitWithinBudgets(booking: Booking, slot: Slot): Fitted | undefined {
     const { day, role } = booking;
     const wishMin = wishMinOf(booking);
     if (role !== 'session') return wishes.get(booking);
-    const shares = budgets
-      .filter(({ within }) => within.includes(booking))
-      .map((budget) => shareOfBudget(booking, budget));
+    const shares = (budgets.get(booking) ?? []).map((budget) => shareOfBudget(booking, budget));
     const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
     const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));
     if (budgetMin >= wishMin) return wishes.get(booking);

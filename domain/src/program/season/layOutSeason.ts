@@ -69,12 +69,15 @@ export function layOutSeason(request: SeasonRequest): Season {
   if (!request.kept.some(({ key }) => key === RACE_KEY))
     laid.push(finaleOf(request, weeks.length, season.days.length));
 
-  const sessions = laid.map((session, index): LaidSession => {
+  const counted = new Map<number, number>();
+  const sessions = laid.map((session): LaidSession => {
     const { week, scheduledDate } = session;
-    const earlier = [...laid.slice(Math.max(0, index - 14), index), ...request.kept].filter(
-      (other) => other.week === week && other.scheduledDate <= scheduledDate,
+    const laidCount = (counted.get(week) ?? 0) + 1;
+    counted.set(week, laidCount);
+    const kept = request.kept.filter(
+      (each) => each.week === week && each.scheduledDate <= scheduledDate,
     );
-    return { ...session, day: earlier.length + 1, phase: weeks[week - 1]?.phase ?? 'base' };
+    return { day: laidCount + kept.length, phase: weeks[week - 1]?.phase ?? 'base', ...session };
   });
   const all = [...request.kept, ...sessions].sort((a, b) => a.week - b.week);
   return {

@@ -2,7 +2,7 @@ import { canDo } from '../../athlete/loads';
 import { exerciseOf } from '../../catalog/exercises';
 import { type Kit } from '../../model/profile';
 import { TAPER } from '../coachingLimits';
-import { type Day, type Effort, EFFORTS } from '../seasonDays';
+import { allows, type Day, type Effort } from '../seasonDays';
 import { type Slot } from '../course';
 
 /** What each shortcoming of a day costs. The order matters more than the figures. */
@@ -48,9 +48,8 @@ interface Option extends Placing {
   cost: number;
 }
 
-function dayCost(slot: Slot, day: Day, { days, longRunDay }: WeekRoom): number {
-  const mostMin = Math.min(slot.wishMin, Math.max(...days.map(({ minutes }) => minutes)));
-  const lostMin = Math.max(0, mostMin - day.minutes);
+function dayCost(slot: Slot, day: Day, longestMin: number, { longRunDay }: WeekRoom): number {
+  const lostMin = Math.max(0, Math.min(slot.wishMin, longestMin) - day.minutes);
   if (slot.isLongRun)
     return (
       (longRunDay && day.weekday !== longRunDay ? COST.awayFromPinnedDay : 0) +
@@ -72,28 +71,28 @@ function lostCostOf({ keyMin, isLongRun, hasStations }: Slot, { longRunDay }: We
 }
 
 function optionsOf(slot: Slot, room: WeekRoom): Option[] {
-  const kits = [...new Set(room.days.map(({ kit }) => kit))];
-  const standIns = kits.map((kit) => standInsNeeded(slot.needs, kit));
-  const options = room.days.flatMap((day): Option[] => {
-    const kitCost = (standIns[kits.indexOf(day.kit)] ?? 0) * COST.standIn;
+  const longestMin = Math.max(...room.days.map(({ minutes }) => minutes));
+  const easedCost = COST.moderate * (slot.hasStations ? STATIONS_WEIGHT : 1);
+  const kitCosts = new Map<Kit, number>();
+  const options: Option[] = [];
+  for (const day of room.days) {
+    const kitCost = kitCosts.get(day.kit) ?? standInsNeeded(slot.needs, day.kit) * COST.standIn;
+    kitCosts.set(day.kit, kitCost);
     const isBarred =
       (slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy')) ||
       (slot.isLongRun && day.nearsSimulation);
-    const allowed = slot.efforts.filter(
-      (effort) => !isBarred && EFFORTS.indexOf(effort) <= EFFORTS.indexOf(day.ceiling),
-    );
-    const cost = kitCost + dayCost(slot, day, room);
-    const easedCost = COST.moderate * (slot.hasStations ? STATIONS_WEIGHT : 1);
-    const held = allowed.map((effort) => ({
-      slot,
-      day,
-      effort,
-      cost: cost + (effort === slot.efforts[0] ? 0 : easedCost),
-    }));
-    const lost = { slot, day, effort: undefined, cost: kitCost + lostCostOf(slot, room) };
-    const mayBeLost = slot.isLongRun || allowed.every((effort) => effort === 'hard');
-    return mayBeLost ? [...held, lost] : held;
-  });
+    const allowed = isBarred ? [] : slot.efforts.filter((effort) => allows(day, effort));
+    const cost = kitCost + dayCost(slot, day, longestMin, room);
+    for (const effort of allowed)
+      options.push({
+        slot,
+        day,
+        effort,
+        cost: cost + (effort === slot.efforts[0] ? 0 : easedCost),
+      });
+    if (slot.isLongRun || allowed.every((effort) => effort === 'hard'))
+      options.push({ slot, day, effort: undefined, cost: kitCost + lostCostOf(slot, room) });
+  }
   return options.sort((a, b) => a.cost - b.cost);
 }
 
@@ -123,10 +122,11 @@ export function placeWeek(slots: readonly Slot[], room: WeekRoom): Placing[] {
 
   function search(cost: number, ownHardDays: readonly number[]): void {
     const index = chosen.length;
-    if (cost + (leastFrom[index] ?? 0) >= best.cost) return;
     if (index === slots.length) best = { cost, placings: [...chosen] };
     const hasHardLeft = ownHardDays.length - room.keptHardDays.length < room.hardLeft;
     for (const option of options[index] ?? []) {
+      // Options come cheapest first, so once one is too dear the rest are too.
+      if (cost + option.cost + (leastFrom[index + 1] ?? 0) >= best.cost) return;
       const { offset } = option.day;
       const isHard = option.effort === 'hard';
       if (chosen.some(({ day }) => day === option.day)) continue;

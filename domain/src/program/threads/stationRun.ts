@@ -133,13 +133,17 @@ function roughSec(block: BlockSpec, week: ThreadWeek): number {
       const raceKg = isStation(exerciseId) ? raceLoadKg(exerciseId, division) : undefined;
       const isSled = exerciseOf(exerciseId).equipment === 'sled';
       return {
-        ...{ exerciseId, reps, durationSec, inTurns, paceSecPerKm },
+        exerciseId,
+        reps,
+        durationSec,
+        inTurns,
+        paceSecPerKm,
         distanceM: isSled ? Math.max(LEAST_SLED_M, distanceM ?? 0) : distanceM,
         loadKg: raceKg && raceKg * raceLoadShare,
       };
     },
   );
-  return STAND_IN_ALLOWANCE * blockSec({ ...block, order: 0, role: 'main', items }, trainee);
+  return STAND_IN_ALLOWANCE * blockSec({ order: 0, role: 'main', ...block, items }, trainee);
 }
 
 /** What the session takes on besides, when the week has no other day for it. */

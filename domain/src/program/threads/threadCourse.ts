@@ -215,7 +215,6 @@ export function threadCourse(
     const elapsedWeeks = number - answeredWeek + shiftOf('long');
     const runWalk = runWalkAfter(elapsedWeeks, start.longestRunMin);
     const week: ThreadWeek = {
-      ...(weeks[number - 1] as OutlineWeek),
       lastPosition,
       threads,
       plan: request,
@@ -224,6 +223,7 @@ export function threadCourse(
       isWeakRunner: weakParts.includes('run'),
       unshownWeeks: unshownWeeksBefore(number),
       boutMin: runWalk?.runMin,
+      ...(weeks[number - 1] as OutlineWeek),
     };
     const steps = positionOf('long', week) - (weeks[answeredWeek - 1]?.position ?? 0);
     return [
