@@ -1,9 +1,13 @@
+import { shiftDay } from '@hyrox/domain/calendar/days';
 import { Refusal } from '@hyrox/domain/model/origin';
 import { type PlanSession } from '@hyrox/domain/model/plan';
+import { type Change } from '@hyrox/domain/model/records';
 import { type Workout } from '@hyrox/domain/model/workout';
 import { type DerivedPlan, derivePlan, isActive } from '@hyrox/domain/plan/derivePlan';
 import { currentEnrollment, type PlanInputs } from '@hyrox/domain/plan/inputs';
+import { besidePlan } from '@hyrox/domain/plan/planActs';
 import { keepSession as keep } from '@hyrox/domain/plan/sessionActs';
+import { unsettled } from '@hyrox/domain/plan/settle';
 import { type PlanRequest, startPlan } from '@hyrox/domain/plan/startPlan';
 import { undoOf } from '@hyrox/domain/plan/undo';
 import { planUpgrades } from '@hyrox/domain/plan/upgrade';
@@ -13,13 +17,14 @@ import { currentDay } from '@/utils/currentDay';
 import { createTurns } from '@/utils/inTurn';
 import { currentOrigin } from './account';
 import { saveBookkeeping, saveRecords, useRecords } from './records';
+import { serverNowMs } from './sync';
 import { traineeIn } from './trainee';
 
 let latest: { inputs: PlanInputs; plans: Map<string, DerivedPlan> } | undefined;
 
 /** The same object until something that a plan depends on changes. Undefined before onboarding. */
 export function inputsIn(records: Records, today = currentDay()): PlanInputs | undefined {
-  const { planEnrollment, planProgram, planSession, workout, logs, profile } = records;
+  const { planEnrollment, planProgram, planSession, workout, pacePlan, logs, profile } = records;
   if (!profile) return (latest = undefined);
   const trainee = traineeIn(records, profile, today);
   const inputs = {
@@ -27,6 +32,7 @@ export function inputsIn(records: Records, today = currentDay()): PlanInputs | u
     planProgram,
     planSession,
     workout,
+    pacePlan,
     logs,
     profile,
     trainee,
@@ -108,6 +114,9 @@ function planNow(enrollmentId: string | undefined): DerivedPlan {
   return plan;
 }
 
+export const hasRunningPlan = (): boolean =>
+  currentEnrollment(useRecords.getState().planEnrollment)?.status === 'active';
+
 /** Does an act on the current plan, or on the one named. Rejects with a message for the athlete. */
 export function actOnPlan(act: Act, enrollmentId?: string): Promise<PlanEdit> {
   return inTurn(async () => {
@@ -123,6 +132,12 @@ export function actOnPlan(act: Act, enrollmentId?: string): Promise<PlanEdit> {
       undo: () => inTurn(() => saveRecords(undoOf(before, writes, currentInputs()))),
     };
   });
+}
+
+/** Saves what a plan follows without holding it: logs and pace plans. */
+export async function saveBesidePlan(changes: Change[]): Promise<void> {
+  if (hasRunningPlan()) await actOnPlan(besidePlan(changes));
+  else await saveRecords(changes);
 }
 
 /** Call it before a session is played or logged. Undefined when that session has left its plan. */
@@ -144,4 +159,14 @@ export function beginPlan(request: PlanRequest): Promise<DerivedPlan> {
 /** Brings plans of format version 1 up to date. */
 export function upgradePlans(): Promise<void> {
   return inTurn(() => saveBookkeeping(planUpgrades(currentInputs(), currentOrigin())));
+}
+
+/** Call it after a sync, when the server's clock can say that a day has not come. */
+export function unsettleDaysToCome(): Promise<void> {
+  return inTurn(async () => {
+    const [today, serverDay] = [currentDay(), new Date(serverNowMs()).toISOString().slice(0, 10)];
+    const isBehind = shiftDay(today, 1) < serverDay;
+    const changes = isBehind ? [] : unsettled(useRecords.getState(), today);
+    if (changes.length > 0) await saveBookkeeping(changes);
+  });
 }

@@ -6,9 +6,9 @@ import { plannedRace } from '@hyrox/domain/race/plannedRace';
 import { type RaceResult } from '@hyrox/domain/race/result';
 import { type RaceEntry, raceLog } from '@hyrox/domain/workout/raceLog';
 import { currentOrigin } from './account';
-import { type FoundSession, keepSession, planIn } from './plan';
+import { type FoundSession, keepSession, planIn, saveBesidePlan } from './plan';
 import { editProfile } from './profile';
-import { loadLogs, saveRecords, useRecords } from './records';
+import { loadLogs, useRecords } from './records';
 import { traineeIn } from './trainee';
 
 type DatedResult = RaceResult & Pick<RaceEntry, 'title' | 'day' | 'division' | 'notes'>;
@@ -45,7 +45,7 @@ async function write(id: string, result: DatedResult, links: Links = {}): Promis
   const [held] = await loadLogs([id]);
   const { sessionId, enrollmentId, workoutId, targets } = held ?? {};
   const entry = { ...result, id, sessionId, enrollmentId, workoutId, targets, ...links };
-  await saveRecords([
+  await saveBesidePlan([
     { type: 'workoutLog', record: { ...held, ...raceLog(entry, currentOrigin()) } },
   ]);
   return id;

@@ -1,10 +1,9 @@
-import type { WorkoutLog } from '@hyrox/domain/model/log';
 import {
   SHARE_TARGET_IDS,
   shareFields,
   type ShareTargetId,
-  targetsChosen,
   targetsOwed,
+  toBeShared,
 } from '@hyrox/domain/timer/shareStatus';
 import { create } from 'zustand';
 import {
@@ -19,6 +18,7 @@ import { createTurns } from '@/utils/inTurn';
 import { useAccount } from './account';
 import { usePlayer } from './player';
 import { loadLogs, saveBookkeeping } from './records';
+import { forgetSent, noteSent, outdatedShares } from './sentShares';
 
 /** Kept on this device alone: a log that syncs in from another is shared by that one, and so only once. */
 const QUEUE_SLOT = 'shareQueue';
@@ -62,8 +62,8 @@ export function queueShare(logId: string): Promise<void> {
   return inTurn(async () => writeSlot(QUEUE_SLOT, [...new Set([...(await readQueue()), logId])]));
 }
 
-export async function queueWithdrawal(log: WorkoutLog): Promise<void> {
-  const added = targetsChosen(log).map((targetId) => ({ logId: log.id, targetId }));
+export async function queueWithdrawal(logId: string, targetIds: ShareTargetId[]): Promise<void> {
+  const added = targetIds.map((targetId) => ({ logId, targetId }));
   if (added.length === 0) return;
   await inTurn(async () => writeSlot(WITHDRAWALS_SLOT, [...(await readWithdrawals()), ...added]));
 }
@@ -87,6 +87,7 @@ async function share(logId: string): Promise<boolean> {
     byTarget[id] = await request(id, (target) => target.publish(log));
   // Read again, so that an edit or a deletion made while a target was answering is not undone.
   const [latest] = await loadLogs([logId]);
+  await noteSent(log);
   if (!latest) return false;
   const record = { ...latest, ...shareFields(byTarget) };
   if (SHARE_TARGET_IDS.some((id) => byTarget[id] !== latest.shareStatusByTarget?.[id]))
@@ -116,6 +117,19 @@ export function sendQueuedShares(): Promise<void> {
     await sendWithdrawals(userId);
     await refresh();
   }).catch(console.warn);
+}
+
+/** A target that this device wrote to is out of another device's reach, so its changes are passed on from here. */
+export async function passOnChanges(): Promise<void> {
+  const { corrected, deleted } = await inTurn(outdatedShares);
+  if (corrected.length + deleted.length === 0) return;
+  for (const log of await loadLogs(corrected.map(({ logId }) => logId))) {
+    await queueShare(log.id);
+    await saveBookkeeping([{ type: 'workoutLog', record: toBeShared(log) }]);
+  }
+  for (const { logId, targetIds } of deleted) await queueWithdrawal(logId, targetIds);
+  await inTurn(() => forgetSent([...corrected, ...deleted]));
+  await sendQueuedShares();
 }
 
 export async function setStandIn(id: ShareTargetId, change: Partial<StandIn>): Promise<void> {

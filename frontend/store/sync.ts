@@ -36,3 +36,10 @@ export async function resendSetAside(): Promise<void> {
   await records.setRefusals(setAside.map(({ change }) => ({ change })));
   await syncNow();
 }
+
+/** Calls `listener` each time this device and the server are level. Returns what stops that. */
+export function afterEachSync(listener: () => unknown): () => void {
+  return useSync.subscribe(({ syncing, error, lastSyncAt }, before) => {
+    if (before.syncing && !syncing && !error && lastSyncAt) listener();
+  });
+}

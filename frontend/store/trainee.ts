@@ -1,43 +1,10 @@
-import { type Trainee, traineeOf } from '@hyrox/domain/athlete/trainee';
-import { earliestFirst } from '@hyrox/domain/calendar/days';
+import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import { Refusal } from '@hyrox/domain/model/origin';
-import { type PacePlan } from '@hyrox/domain/model/pacePlan';
 import { type Profile } from '@hyrox/domain/model/profile';
-import { pacePlanFor, type RaceLink } from '@hyrox/domain/race/pacePlans';
+import { nextPacePlanIn, pacedTrainee } from '@hyrox/domain/plan/nextRace';
 import { type Records } from '@/services/storage/recordIndex';
 import { currentDay } from '@/utils/currentDay';
 import { useRecords } from './records';
-
-type NextRace = RaceLink & Pick<PacePlan, 'raceCategory'>;
-
-/** The race of the plan that was started last, or else the profile's, while it is still to come. */
-export function nextRaceIn(records: Records, today: string): NextRace | undefined {
-  const [plan] = Object.values(records.planEnrollment)
-    .filter(({ status, noRace, raceDate }) => status === 'active' && !noRace && raceDate >= today)
-    .sort((a, b) => earliestFirst(b.createdAt ?? '', a.createdAt ?? ''));
-  if (plan) {
-    const { id: enrollmentId, raceEventId, raceName, raceDate } = plan;
-    return {
-      enrollmentId,
-      raceEventId,
-      raceName,
-      raceDate,
-      raceCategory: plan.division.raceCategory,
-    };
-  }
-  const target = records.profile?.targetRace;
-  const isAhead = target && target.date >= today;
-  return isAhead
-    ? { raceEventId: target.eventId, raceDate: target.date, raceCategory: target.raceCategory }
-    : undefined;
-}
-
-export function nextPacePlanIn(records: Records, today: string): PacePlan | undefined {
-  const race = nextRaceIn(records, today);
-  const saved = race && pacePlanFor(Object.values(records.pacePlan), race);
-  // One for another category of the same event is another race's.
-  return (saved?.raceCategory ?? race?.raceCategory) === race?.raceCategory ? saved : undefined;
-}
 
 let latest: { sources: unknown[]; trainee: Trainee } | undefined;
 
@@ -45,10 +12,8 @@ let latest: { sources: unknown[]; trainee: Trainee } | undefined;
 export function traineeIn(records: Records, profile: Profile, today: string): Trainee {
   const paced = nextPacePlanIn(records, today);
   const sources = [profile, records.logs, today, paced];
-  if (!latest?.sources.every((source, at) => source === sources[at])) {
-    const own = paced && { goalSec: paced.targetSec, ownTargets: paced.segments };
-    latest = { sources, trainee: { ...traineeOf(profile, records.logs, today), ...own } };
-  }
+  if (!latest?.sources.every((source, at) => source === sources[at]))
+    latest = { sources, trainee: pacedTrainee(profile, records.logs, today, paced) };
   return latest.trainee;
 }
 

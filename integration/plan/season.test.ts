@@ -20,7 +20,7 @@ import {
   skipSession,
   tickSession,
 } from '@hyrox/domain/plan/sessionActs';
-import { sessionOf } from '@hyrox/domain/plan/sessionStatus';
+import { openSessions, sessionOf } from '@hyrox/domain/plan/sessionStatus';
 import { startPlan } from '@hyrox/domain/plan/startPlan';
 import { todayState } from '@hyrox/domain/plan/todayState';
 import { summariseWeeks } from '@hyrox/domain/plan/weekSummary';
@@ -191,6 +191,10 @@ describe('the end of a plan', () => {
 
   test('cannot come by ticking or a stray tap on a race that is weeks away', () => {
     expect(() => after(inWeek3, tickSession(raceId))).toThrow('still to come');
+    const raceEve = doneBefore(inWeek3, '2027-05-21');
+    const rest = openSessions(raceEve).filter(({ id }) => id !== raceId);
+    const ready = after(raceEve, ...rest.map(({ id }) => tickSession(id)));
+    expect(() => after(ready, tickSession(raceId))).toThrow('still to come');
   });
 
   test('by a tick can be undone', () => {

@@ -5,7 +5,9 @@ import { type PlanEnrollment } from '../model/plan';
 import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
 import { PRE_TAPER } from '../program/coachingLimits';
+import { pacePlanFor } from '../race/pacePlans';
 import { type DerivedPlan } from './derivePlan';
+import { raceLinkOf } from './nextRace';
 import { RACE_GAP_DAYS, relaid } from './planActs';
 import { isDone, isHandEdited, isOpen } from './sessionStatus';
 import { rowOf } from './settle';
@@ -95,6 +97,14 @@ function displacedActs(plan: DerivedPlan, raceDate: string, newId: () => string)
   });
 }
 
+/** A pace plan for a date of the athlete's own goes where that race goes. An event's stays with its event. */
+function pacePlanMoved({ enrollment, inputs }: DerivedPlan, moved: PlanEnrollment): Change[] {
+  const paced = pacePlanFor(Object.values(inputs.pacePlan), raceLinkOf(enrollment));
+  return paced && !paced.raceEventId && !moved.raceEventId && !moved.noRace
+    ? [{ type: 'pacePlan', record: { ...paced, ...raceLinkOf(moved) } }]
+    : [];
+}
+
 /** Moves, books, renames or clears the race. With `noRace`, the plan goes on as a base block. */
 export const changeRace =
   (race: Race): Act =>
@@ -112,11 +122,13 @@ export const changeRace =
       ),
     };
     const { bookkeeping, facts } = relaid(plan, fields);
+    const moved = { ...plan.enrollment, ...fields };
     return {
       bookkeeping,
       facts: [
         ...(isNewDate ? displacedActs(plan, raceDate, origin.newId) : []),
-        { type: 'profile', record: withTargetRace(profile, { ...plan.enrollment, ...fields }) },
+        { type: 'profile', record: withTargetRace(profile, moved) },
+        ...pacePlanMoved(plan, moved),
         ...facts,
       ],
     };

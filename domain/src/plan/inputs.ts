@@ -1,5 +1,6 @@
 import { type Trainee, traineeOf } from '../athlete/trainee';
 import { type LogSummary } from '../log/logSummary';
+import { type PacePlan } from '../model/pacePlan';
 import { type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Profile } from '../model/profile';
 import { type ProgramTemplate } from '../model/program';
@@ -11,11 +12,12 @@ export interface PlanRecords {
   planProgram: Record<string, { template: ProgramTemplate }>;
   planSession: Record<string, PlanSession>;
   workout: Record<string, Workout>;
+  pacePlan: Record<string, PacePlan>;
   /** Newest first. */
   logs: readonly LogSummary[];
 }
 
-/** All that a plan is derived from. `trainee` is `profile` with what the logs show. */
+/** All that a plan is derived from. `trainee` is `profile` with what the logs show, and the next race's pace plan. */
 export interface PlanInputs extends PlanRecords {
   profile: Profile;
   trainee: Trainee;
@@ -24,7 +26,13 @@ export interface PlanInputs extends PlanRecords {
 
 /** For an athlete with no plan yet. `logs` are newest first. */
 export function bareInputs(profile: Profile, today: string, logs: LogSummary[] = []): PlanInputs {
-  const tables = { planEnrollment: {}, planProgram: {}, planSession: {}, workout: {} };
+  const tables = {
+    planEnrollment: {},
+    planProgram: {},
+    planSession: {},
+    workout: {},
+    pacePlan: {},
+  };
   return { ...tables, logs, profile, today, trainee: traineeOf(profile, logs, today) };
 }
 

@@ -9,6 +9,7 @@ import {
   type TuneUp,
 } from '../model/plan';
 import { type Profile } from '../model/profile';
+import { type Change } from '../model/records';
 import { type DerivedPlan, isActive, replacedPlans } from './derivePlan';
 import { templateOf } from './inputs';
 import { isDone } from './sessionStatus';
@@ -142,6 +143,11 @@ export const changeProfile =
       facts: [{ type: 'profile', record: profile }],
     };
   };
+
+/** For a log or a pace plan, which the weeks ahead follow and the days that have passed must not. */
+export const besidePlan =
+  (facts: Change[]): Act =>
+  (plan) => ({ bookkeeping: plan.enrollment.settledUntil ? settle(plan).bookkeeping : [], facts });
 
 function ended(plan: DerivedPlan, status: 'completed' | 'abandoned', now: string): Writes {
   const { bookkeeping, enrollment } = settle(plan, status === 'completed');

@@ -29,13 +29,12 @@ export function openSessions({ sessions }: Pick<Plan, 'sessions'>): PlanSession[
   return sessions.filter((session) => isOpen(session) && !isCommitment(session));
 }
 
-/** A race that is still to come can be ticked only as the last thing left, since that ends the plan. */
+/** A race cannot be done before its day. A closing test can, but only as the last thing left, since it ends the plan. */
 export function canTick(plan: Plan, session: PlanSession, today: string): boolean {
-  const isRace = session.kind === 'race' || isFinal(session, plan.enrollment);
-  return (
-    isOpen(session) &&
-    (!isRace || session.scheduledDate <= today || openSessions(plan).length === 1)
-  );
+  const mayBeEarly =
+    session.kind !== 'race' &&
+    (!isFinal(session, plan.enrollment) || openSessions(plan).length === 1);
+  return isOpen(session) && (mayBeEarly || session.scheduledDate <= today);
 }
 
 export function sessionOf(plan: Plan, sessionId: string): PlanSession {

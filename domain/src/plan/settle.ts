@@ -1,6 +1,8 @@
+import { shiftDay } from '../calendar/days';
 import { type PlanEnrollment, type PlanSession } from '../model/plan';
 import { type Change } from '../model/records';
 import { type DerivedPlan } from './derivePlan';
+import { currentEnrollment, type PlanRecords } from './inputs';
 import { isHandEdited, openSessions } from './sessionStatus';
 import { stands } from './storedSessions';
 import { isExcused } from './timeOff';
@@ -78,4 +80,20 @@ export function settleForLayout(plan: DerivedPlan): Settlement {
     .filter((row) => row.pinned && row.scheduledDate >= plan.inputs.today)
     .map((row): Change => ({ type: 'planSession', record: { ...row, pinned: undefined } }));
   return { bookkeeping: [...bookkeeping, ...unpinned], enrollment };
+}
+
+/** Takes back what an act under a clock that ran ahead stored as history, for the days that have not come. */
+export function unsettled(records: PlanRecords, today: string): Change[] {
+  const enrollment = currentEnrollment(records.planEnrollment);
+  // Another device may be in tomorrow already.
+  if (enrollment?.status !== 'active' || (enrollment.settledUntil ?? '') <= shiftDay(today, 1))
+    return [];
+  const rows = Object.values(records.planSession).filter(
+    (row) => row.enrollmentId === enrollment.id && row.settled && row.scheduledDate >= today,
+  );
+  const weeks = enrollment.weeks.filter(({ week }) => weekSpan(enrollment, week).from <= today);
+  return [
+    ...rows.map((row): Change => ({ type: 'planSession', record: { ...row, settled: undefined } })),
+    { type: 'planEnrollment', record: { ...enrollment, settledUntil: today, weeks } },
+  ];
 }

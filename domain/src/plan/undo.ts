@@ -8,7 +8,11 @@ type Fields = Record<string, unknown>;
 
 function recordIn(inputs: PlanInputs, { type, record }: Change): Fields | undefined {
   if (type === 'profile') return inputs.profile;
-  const isTable = type === 'planEnrollment' || type === 'planSession' || type === 'workout';
+  const isTable =
+    type === 'planEnrollment' ||
+    type === 'planSession' ||
+    type === 'workout' ||
+    type === 'pacePlan';
   return isTable ? inputs[type][record.id] : undefined;
 }
 

@@ -39,10 +39,20 @@ function profileUpgrade({ profile, logs, planEnrollment }: PlanInputs): Change[]
   return [{ type: 'profile', record: plan ? withTargetRace(record, plan) : record }];
 }
 
+/** Version 1 knew the pace plan of an athlete's own date only by its training plan, which a new program replaces. */
+function datedPacePlans({ pacePlan, planEnrollment }: PlanRecords): Change[] {
+  return Object.values(pacePlan).flatMap((paced) => {
+    const raceDate = planEnrollment[paced.enrollmentId ?? '']?.raceDate;
+    const isUndated = raceDate && !paced.raceDate && !paced.raceEventId;
+    return isUndated ? [{ type: 'pacePlan', record: { ...paced, raceDate } }] : [];
+  });
+}
+
 /** How many records `planUpgrades` would bring up to date. */
 export function upgradeCount(records: PlanRecords & { profile?: Profile }): number {
   const withProgram = Object.values(records.planEnrollment).filter(({ template }) => template);
-  return withProgram.length + bareTicksIn(records).length + Number(isFirstFormat(records.profile));
+  const due = [...withProgram, ...bareTicksIn(records), ...datedPacePlans(records)];
+  return due.length + Number(isFirstFormat(records.profile));
 }
 
 function programMovedOut({ template, ...enrollment }: PlanEnrollment): Change[] {
@@ -71,12 +81,13 @@ function ticksAsLogs(inputs: PlanInputs, enrollment: PlanEnrollment, origin: Ori
 
 /**
  * The bookkeeping that brings format version 1 up to date: a program becomes a record of its own,
- * a tick a log, and a profile answers alone. Every device makes the same ids, and none is left to do a second time.
+ * a tick a log, a pace plan gets its day, and a profile holds answers alone.
+ * Every device makes the same ids, and none is left to do a second time.
  */
 export function planUpgrades(inputs: PlanInputs, origin: Origin): Change[] {
   const ofPlans = Object.values(inputs.planEnrollment).flatMap((enrollment) => [
     ...ticksAsLogs(inputs, enrollment, origin),
     ...programMovedOut(enrollment),
   ]);
-  return [...ofPlans, ...profileUpgrade(inputs)];
+  return [...ofPlans, ...datedPacePlans(inputs), ...profileUpgrade(inputs)];
 }

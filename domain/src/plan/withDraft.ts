@@ -7,9 +7,9 @@ import { withWrites } from './writes';
 export function withDraft(inputs: PlanInputs, draft: Profile): PlanInputs {
   const { profile, trainee, today } = inputs;
   const record = answered({ ...profile, goalSec: trainee.goalSec }, draft, today);
-  const ownTargets = draft.goalSec === trainee.goalSec ? trainee.ownTargets : undefined;
+  const pacePlan = draft.goalSec === trainee.goalSec ? inputs.pacePlan : {};
   return withWrites(
-    { ...inputs, trainee: { ...trainee, ownTargets } },
+    { ...inputs, pacePlan },
     { bookkeeping: [], facts: [{ type: 'profile', record }] },
   );
 }

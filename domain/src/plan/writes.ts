@@ -1,10 +1,10 @@
 import { summariseLog } from '../log/logSummary';
 import { type Origin } from '../model/origin';
 import { type Change } from '../model/records';
-import { traineeOf } from '../athlete/trainee';
 import { earliestFirst } from '../calendar/days';
 import { type DerivedPlan, derivePlan } from './derivePlan';
 import { type PlanInputs } from './inputs';
+import { nextPacePlanIn, pacedTrainee } from './nextRace';
 
 export interface Writes {
   /** Derived records that must be stored first. They lose to any act, on any device. */
@@ -17,7 +17,7 @@ export interface Writes {
 export type Act = (plan: DerivedPlan, origin: Origin) => Writes;
 
 function withChange(inputs: PlanInputs, { type, record }: Change): PlanInputs {
-  if (type === 'pacePlan' || type === 'supportMessage') return inputs;
+  if (type === 'supportMessage') return inputs;
   if (type === 'profile') return { ...inputs, profile: record };
   if (type === 'workoutLog') {
     const others = inputs.logs.filter(({ id }) => id !== record.id);
@@ -32,11 +32,12 @@ function withChange(inputs: PlanInputs, { type, record }: Change): PlanInputs {
 export function withWrites(inputs: PlanInputs, { bookkeeping, facts }: Writes): PlanInputs {
   const next = [...bookkeeping, ...facts].reduce(withChange, inputs);
   const { profile, logs, today } = next;
-  if (profile === inputs.profile && logs === inputs.logs) return next;
-  // A saved pace plan sets the goal, and is neither in the profile nor in the logs.
-  const { goalSec, ownTargets } = inputs.trainee;
-  const paced = ownTargets && { goalSec, ownTargets };
-  return { ...next, trainee: { ...traineeOf(profile, logs, today), ...paced } };
+  const paced = nextPacePlanIn(next, today);
+  const isSameAthlete =
+    profile === inputs.profile &&
+    logs === inputs.logs &&
+    paced?.segments === inputs.trainee.ownTargets;
+  return isSameAthlete ? next : { ...next, trainee: pacedTrainee(profile, logs, today, paced) };
 }
 
 /** What an act would make of a plan, with nothing saved. */

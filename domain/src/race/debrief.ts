@@ -2,6 +2,7 @@ import { lapsOf } from '../athlete/learning/races';
 import { TIMED_PARTS, type TimedPart } from '../catalog/fieldSplits';
 import { median, sumOf } from '../model/arithmetic';
 import { type Segment } from '../model/pacePlan';
+import { roxzoneSecOf } from './result';
 import { RACE_ORDER, roxzoneSecIn, workSecOf } from './segments';
 
 export interface Debrief {
@@ -36,10 +37,8 @@ export function debrief(
     const sec = splitsSec[at];
     return sec ? sec - workSecOf(target) : 0;
   });
-  const roxzoneOverSec =
-    totalSec && splitsSec.every(Boolean)
-      ? totalSec - sumOf(splitsSec.map(Number)) - roxzoneSecIn(targets)
-      : 0;
+  const roxzoneSec = totalSec && roxzoneSecOf(totalSec, splitsSec);
+  const roxzoneOverSec = roxzoneSec ? roxzoneSec - roxzoneSecIn(targets) : 0;
   const lostSec = (part: TimedPart): number =>
     part === 'roxzone' ? roxzoneOverSec : sumOf(overSec.filter((_, at) => RACE_ORDER[at] === part));
   const fadePct = runFadePct(lapsOf(splitsSec));

@@ -22,7 +22,15 @@ export function pacePlanFor(plans: readonly PacePlan[], race: RaceLink): PacePla
 /** With its prefix, as long as an id may be. */
 const MAX_KEY_LENGTH = 95;
 
-/** One id a race, so that a double tap or a second device replaces its plan rather than adding another. */
-export function pacePlanId({ raceEventId, raceDate }: RaceLink): string {
-  return `pace-${(raceEventId ?? raceDate ?? 'no-race').slice(-MAX_KEY_LENGTH)}`;
+/**
+ * One id a race, so that a second device replaces its plan rather than adding another. A plan that
+ * followed its race to another day keeps the id of the first, which is then taken.
+ */
+export function pacePlanId(
+  race: RaceLink,
+  plans: readonly PacePlan[],
+  newId: () => string,
+): string {
+  const own = `pace-${(race.raceEventId ?? race.raceDate ?? 'no-race').slice(-MAX_KEY_LENGTH)}`;
+  return pacePlanFor(plans, race)?.id ?? (plans.some(({ id }) => id === own) ? newId() : own);
 }

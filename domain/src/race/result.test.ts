@@ -87,11 +87,13 @@ it('logs the same distance with or without splits, and learns only from those gi
 });
 
 it('keeps a pace plan with its race, through a new program or a move off the event', () => {
-  const saved = (link) => ({ ...link, id: pacePlanId(link), updatedAt: '2027-01-10T10:00:00Z' });
+  const saved = (link) => ({ ...link, id: pacePlanId(link, [], () => 'new'), updatedAt: '2027-01-10T10:00:00Z' });
   const atEvent = { raceEventId: 'leeds', raceDate: '2027-04-03', enrollmentId: 'first' };
   const ownDate = { raceDate: '2027-04-10', enrollmentId: 'first' };
   const plans = [saved(atEvent), saved(ownDate)];
   expect(pacePlanFor(plans, { ...ownDate, enrollmentId: 'second' }).id).toBe('pace-2027-04-10');
   expect(pacePlanFor(plans, { raceEventId: 'leeds' }).id).toBe('pace-leeds');
   expect(pacePlanFor(plans, {})).toBeUndefined();
+  const moved = { ...plans[1], raceDate: '2027-04-17' };
+  expect(pacePlanId({ raceDate: '2027-04-10' }, [moved], () => 'new')).toBe('new');
 });

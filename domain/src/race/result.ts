@@ -22,7 +22,10 @@ const ROUNDING_SEC = 2 * RACE_RUNS;
 const MAX_ROXZONE_SHARE = 0.3;
 
 /** The finish time less all 16 splits. */
-function roxzoneSecOf({ finishSec, splitsSec }: RaceResult): number | undefined {
+export function roxzoneSecOf(
+  finishSec: number,
+  splitsSec: readonly (number | null)[],
+): number | undefined {
   const isWhole = splitsSec.length === RACE_ORDER.length && splitsSec.every(Boolean);
   return isWhole ? Math.max(0, finishSec - sumOf(splitsSec.map(Number))) : undefined;
 }
@@ -42,7 +45,7 @@ export function resultProblem(result: RaceResult): string | undefined {
   const sum = `The splits add up to ${clockText(workSec)}`;
   if (workSec > finishSec + ROUNDING_SEC)
     return `${sum}, more than the finish time of ${clockText(finishSec)}.`;
-  return (roxzoneSecOf(result) ?? 0) > finishSec * MAX_ROXZONE_SHARE
+  return (roxzoneSecOf(finishSec, splitsSec) ?? 0) > finishSec * MAX_ROXZONE_SHARE
     ? `${sum}, far short of the finish time of ${clockText(finishSec)}.`
     : undefined;
 }

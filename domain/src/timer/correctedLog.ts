@@ -96,12 +96,12 @@ function onlyPiece({ splits }: WorkoutLog): Split | undefined {
 const swapped = ({ splits }: WorkoutLog, from: Split, to: Split): Split[] =>
   splits.map((split) => (split === from ? to : split));
 
-/** Laps keep their times. Only a workout of one piece can say where the difference went. */
+/** Laps keep their times. Only a workout of one piece that no Lap timed can say where the difference went. */
 function withDuration(log: WorkoutLog, activeSec: number | undefined): WorkoutLog {
   if (activeSec === undefined || activeSec === log.activeSec) return log;
   const piece = onlyPiece(log);
   const pieceSec = piece ? piece.elapsedSec + activeSec - log.activeSec : 0;
-  if (!piece || pieceSec < 1) return { ...log, activeSec };
+  if (!piece?.byClock || pieceSec < 1) return { ...log, activeSec };
   const resized = log.splits.length === 1 ? timed(piece, pieceSec) : lasting(piece, pieceSec);
   return { ...retimed(log, swapped(log, piece, resized)), activeSec };
 }

@@ -203,16 +203,19 @@ describe('a correction', () => {
     });
   });
 
-  it('of a trial’s forgotten Lap gives its time, by the split, the score or the duration', () => {
+  it('of a trial’s forgotten Lap gives its time, by the split or the score, and the duration leaves it', () => {
     const log = played(trial, [600 + 2400, 'lap']);
     for (const right of [
       withSplit(log, 1, { elapsedSec: 1500 }),
       correctedLog(log, { scores: { 1: { timeSec: 1500 } } }),
-      correctedLog(log, { activeSec: 2100 }),
     ])
       expect([right.activeSec, right.scores[0].timeSec, runTaught(right).sec]).toEqual([
         2100, 1500, 1500,
       ]);
+    expect(correctedLog(log, { activeSec: 3600 })).toMatchObject({
+      splits: log.splits,
+      scores: log.scores,
+    });
   });
 
   it('to a load changes that set, or every set of the exercise; and a set can be added', () => {

@@ -1,3 +1,4 @@
+import { isTimedWork } from '@hyrox/domain/log/splits';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import { coversDistance } from '@hyrox/domain/timer/otherTraining';
 import type { ReactElement } from 'react';
@@ -15,6 +16,8 @@ const USUAL_SEC = 45 * 60;
 export function TotalFields({ editing }: { editing: LogEditing }): ReactElement {
   const { original, log, form, problems, units, today, change } = editing;
   const isEstimated = log.splits.some((split) => split.distanceIsEstimate);
+  const keepsLaps =
+    form.activeSec !== undefined && !log.activity && original.splits.some(isTimedWork);
   return (
     <Card>
       <View className="flex-row flex-wrap gap-3">
@@ -22,6 +25,7 @@ export function TotalFields({ editing }: { editing: LogEditing }): ReactElement 
           kind="clock"
           label="Duration"
           placeholder="45:00"
+          hint={keepsLaps ? 'Lapped times stay. Tap a split to change one.' : undefined}
           className="grow basis-[7.5rem]"
           usualSec={original.activeSec || USUAL_SEC}
           value={form.activeSec ?? (log.activeSec || undefined)}

@@ -1,6 +1,6 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { type RaceResult } from '@hyrox/domain/model/race';
-import { sumOf } from '@hyrox/domain/model/arithmetic';
+import { roxzoneSecOf } from '@hyrox/domain/race/result';
 import { RACE_ORDER, segmentLabel } from '@hyrox/domain/race/segments';
 import { clockText } from '@hyrox/domain/text/time';
 import { router } from 'expo-router';
@@ -20,7 +20,7 @@ function claim({ eventName, eventDate, category, totalSec, splits }: RaceResult)
 export function ResultCard({ result, open }: { result: RaceResult; open: boolean }): ReactElement {
   const { eventName, eventDate, totalSec, splits } = result;
   const whole = splits.length === RACE_ORDER.length;
-  const roxzoneSec = totalSec - sumOf(splits);
+  const roxzoneSec = roxzoneSecOf(totalSec, splits) ?? 0;
   return (
     <Disclosure title={eventName} summary={placingText(result)} initiallyOpen={open}>
       <FactRow name="Date" value={fullDay(eventDate)} />
@@ -31,7 +31,7 @@ export function ResultCard({ result, open }: { result: RaceResult; open: boolean
           value={clockText(sec)}
         />
       ))}
-      {whole && roxzoneSec > 0 && <FactRow name="Roxzone" value={clockText(roxzoneSec)} />}
+      {roxzoneSec > 0 && <FactRow name="Roxzone" value={clockText(roxzoneSec)} />}
       {splits.length === 0 && <Text variant="small">No splits were published.</Text>}
       <Button variant="secondary" label="This is my result" onPress={() => claim(result)} />
     </Disclosure>

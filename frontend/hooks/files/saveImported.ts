@@ -5,8 +5,7 @@ import { countOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { storeNewLog } from '@/hooks/progress/saveLog';
 import { afterSessionLogged } from '@/hooks/session/sessionActions';
-import { keepSession } from '@/store/plan';
-import { saveRecords } from '@/store/records';
+import { keepSession, saveBesidePlan } from '@/store/plan';
 import { currentTrainee } from '@/store/trainee';
 import { toast } from '@/utils/feedback';
 
@@ -18,7 +17,7 @@ export async function saveImported(logs: readonly WorkoutLog[], leave: () => voi
   // Each log can change the plan, so the sessions are first fixed as they were offered.
   for (const { sessionId = '' } of closers) await keepSession(sessionId);
   const others = logs.filter(({ sessionId }) => !sessionId);
-  await saveRecords(others.map((record) => ({ type: 'workoutLog', record })));
+  await saveBesidePlan(others.map((record) => ({ type: 'workoutLog', record })));
   for (const log of closers) await storeNewLog(log);
 
   const lastSessionId = closers.at(-1)?.sessionId;

@@ -2,8 +2,9 @@ import { replacedPlans } from '@hyrox/domain/plan/derivePlan';
 import { upgradeCount } from '@hyrox/domain/plan/upgrade';
 import { useEffect } from 'react';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
-import { activePlan, planIn, upgradePlans } from '@/store/plan';
+import { activePlan, planIn, unsettleDaysToCome, upgradePlans } from '@/store/plan';
 import { useRecords } from '@/store/records';
+import { afterEachSync } from '@/store/sync';
 import { ask, attempt } from '@/utils/feedback';
 
 const TOLD_SLOT = 'toldOfLostPlan';
@@ -36,6 +37,7 @@ function useLostPlanNotice(): void {
 /** For the root. Plans of format version 1 may be on the device already, or arrive by sync. */
 export function usePlanUpkeep(): void {
   useLostPlanNotice();
+  useEffect(() => afterEachSync(() => unsettleDaysToCome().catch(console.warn)), []);
   const dueCount = useRecords((records) => (records.historyLoaded ? upgradeCount(records) : 0));
   useEffect(() => {
     if (dueCount > 0) upgradePlans().catch(console.warn);

@@ -6,8 +6,8 @@ import { hasDebrief } from '@hyrox/domain/timer/againstTarget';
 import { correctedLog, MS_PER_DAY } from '@hyrox/domain/timer/correctedLog';
 import { router } from 'expo-router';
 import { afterSessionLogged } from '@/hooks/session/sessionActions';
-import { keepSession } from '@/store/plan';
-import { loadLogs, saveRecords, useRecords } from '@/store/records';
+import { keepSession, saveBesidePlan } from '@/store/plan';
+import { loadLogs, useRecords } from '@/store/records';
 import { queueShare, sendQueuedShares } from '@/store/sharing';
 import { serverNowMs } from '@/store/sync';
 import { currentDay } from '@/utils/currentDay';
@@ -16,7 +16,7 @@ import { ask, toast } from '@/utils/feedback';
 export async function storeLog(log: WorkoutLog, replaced: WorkoutLog[] = []): Promise<void> {
   if (log.shareStatus === 'pending') await queueShare(log.id);
   const records = [log, ...replaced.map((old) => ({ ...old, deleted: true }))];
-  await saveRecords(records.map((record) => ({ type: 'workoutLog', record })));
+  await saveBesidePlan(records.map((record) => ({ type: 'workoutLog', record })));
   void sendQueuedShares();
 }
 

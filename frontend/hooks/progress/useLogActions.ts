@@ -1,6 +1,8 @@
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import { withWorkFilledIn } from '@hyrox/domain/progress/splitWork';
-import { loadLogs, saveRecords, useRecords } from '@/store/records';
+import { targetsChosen } from '@hyrox/domain/timer/shareStatus';
+import { saveBesidePlan } from '@/store/plan';
+import { loadLogs, useRecords } from '@/store/records';
 import { queueWithdrawal, sendQueuedShares } from '@/store/sharing';
 import { askToDestroy, attempt, toast } from '@/utils/feedback';
 
@@ -16,10 +18,10 @@ async function remove(logId: string): Promise<boolean> {
   if (!(await askToDestroy('Delete this log?', message, 'Delete'))) return false;
   return attempt(async () => {
     const log = await storedLog(logId);
-    await saveRecords([
+    await saveBesidePlan([
       { type: 'workoutLog', record: { ...log, deleted: true, notes: undefined } },
     ]);
-    await queueWithdrawal(log);
+    await queueWithdrawal(log.id, targetsChosen(log));
     void sendQueuedShares();
     toast('Log deleted');
   });

@@ -1,12 +1,12 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { RACE_CATEGORIES, type RaceCategory } from '@hyrox/domain/model/vocabulary';
+import { nextRaceIn } from '@hyrox/domain/plan/nextRace';
 import { type RaceLink } from '@hyrox/domain/race/pacePlans';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useRaceEvent, useUpcomingEvents } from '@/hooks/races/useRaceData';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useRecords } from '@/store/records';
-import { nextRaceIn } from '@/store/trainee';
 
 export interface RaceOption {
   value: string;

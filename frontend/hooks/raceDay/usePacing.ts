@@ -15,7 +15,8 @@ import { totalSecOf } from '@hyrox/domain/race/segments';
 import { useState } from 'react';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import { currentOrigin } from '@/store/account';
-import { saveRecords, useRecords } from '@/store/records';
+import { saveBesidePlan } from '@/store/plan';
+import { useRecords } from '@/store/records';
 import { askToDestroy, attempt, toast, toastWithUndo } from '@/utils/feedback';
 import { type PacedRace, usePacedRace } from './usePacedRace';
 import { useRaceAhead } from './useRaceAhead';
@@ -40,7 +41,8 @@ interface Pacing extends Omit<PacedRace, 'chooseRace'> {
 export function usePacing(eventId: string | undefined): Pacing {
   const { trainee, division: own, weeks, enrollment } = useRaceAhead();
   const { races, race, chooseRace } = usePacedRace(eventId);
-  const saved = useRecords((records) => pacePlanFor(Object.values(records.pacePlan), race.link));
+  const plans = Object.values(useRecords((records) => records.pacePlan));
+  const saved = pacePlanFor(plans, race.link);
   const ready = useRecords((records) => records.historyLoaded);
   const [edited, setEdited] = useState<PaceDraft>();
   const [tried, setTried] = useState(false);
@@ -76,11 +78,11 @@ export function usePacing(eventId: string | undefined): Pacing {
     setTried(true);
     const problem = draftProblem(draft);
     if (problem) throw new Refusal(problem);
-    const { userId, now } = currentOrigin();
+    const { userId, now, newId } = currentOrigin();
     const { division, segments } = draft;
     const record: PacePlan = {
       ...race.link,
-      id: saved?.id ?? pacePlanId(race.link),
+      id: pacePlanId(race.link, plans, newId),
       userId,
       updatedAt: now,
       deleted: false,
@@ -89,7 +91,7 @@ export function usePacing(eventId: string | undefined): Pacing {
       segments,
       targetSec: totalSecOf(segments),
     };
-    await saveRecords([{ type: 'pacePlan', record }]);
+    await saveBesidePlan([{ type: 'pacePlan', record }]);
     setEdited(undefined);
     setTried(false);
     toast('Pace plan saved');
@@ -101,7 +103,7 @@ export function usePacing(eventId: string | undefined): Pacing {
       !(await askToDestroy('Delete this pace plan?', 'This cannot be undone.', 'Delete'))
     )
       return;
-    await saveRecords([{ type: 'pacePlan', record: { ...saved, deleted: true } }]);
+    await saveBesidePlan([{ type: 'pacePlan', record: { ...saved, deleted: true } }]);
     setEdited(undefined);
   }
 

@@ -2,10 +2,10 @@ import { type PlanSession } from '@hyrox/domain/model/plan';
 import { type DerivedPlan, isActive } from '@hyrox/domain/plan/derivePlan';
 import { canMove } from '@hyrox/domain/plan/moveSession';
 import { canReopen } from '@hyrox/domain/plan/sessionActs';
-import { canTick, isDone, isOpen, isRaceDue } from '@hyrox/domain/plan/sessionStatus';
+import { canTick, isDone, isOpen, isRaceDue, openSessions } from '@hyrox/domain/plan/sessionStatus';
 import { isExcused } from '@hyrox/domain/plan/timeOff';
 import { router } from 'expo-router';
-import { openLogging, openResult, reopen, skip, tick } from './sessionActions';
+import { finish, openLogging, openResult, reopen, skip, tick } from './sessionActions';
 
 export interface SessionChoice {
   label: string;
@@ -28,7 +28,12 @@ export function sessionChoices(
     [open && canTick(plan, session, today), 'Mark done', () => tick(id)],
     [open && !isRace && scheduledDate <= today, 'Log with figures', () => openLogging(id)],
     [open && isRace && scheduledDate > today, 'Change the race', () => router.push('/plan-change')],
-    [open && (!isRace || canTick(plan, session, today)), 'Skip', () => skip(id)],
+    [
+      open && isRace && scheduledDate > today && openSessions(plan).length === 1,
+      'Finish the plan now',
+      finish,
+    ],
+    [open && (!isRace || isRaceDue(session, today)), 'Skip', () => skip(id)],
     [logId !== undefined, 'See the log', () => router.push(`/log/${logId}`)],
     [canReopen(plan, session), isDone(session) ? 'Undo done' : 'Undo skip', () => reopen(id)],
     [

@@ -4,7 +4,8 @@ import { useLiveWorkoutDuties } from '@/hooks/player/useLiveWorkoutDuties';
 import { clearDeliveredCues } from '@/services/notifications/device';
 import { useAccount } from '@/store/account';
 import { loadLiveWorkout, storeLiveWorkout, tickTimer, usePlayer } from '@/store/player';
-import { sendQueuedShares, useSharing } from '@/store/sharing';
+import { passOnChanges, sendQueuedShares, useSharing } from '@/store/sharing';
+import { afterEachSync } from '@/store/sync';
 import { runTimerOutputs, updateDevices } from '@/store/timerOutputs';
 import { attempt } from '@/utils/feedback';
 import { useOnline } from './useOnline';
@@ -32,10 +33,12 @@ export function useBackgroundDuties(): void {
   useEffect(() => {
     if (!userId) return;
     const stopOutputs = runTimerOutputs();
+    const stopPassingOn = afterEachSync(() => passOnChanges().catch(console.warn));
     const appState = AppState.addEventListener('change', onAppState);
     void onOpen();
     return () => {
       stopOutputs();
+      stopPassingOn();
       appState.remove();
     };
   }, [userId]);

@@ -109,6 +109,7 @@ export function startKeysOf(records: Records): string[] {
   );
   const refs = [
     ...(records.profile ? [`profile/${records.profile.id}`] : []),
+    ...Object.keys(records.pacePlan).map((id) => `pacePlan/${id}`),
     ...active.flatMap(({ id }) => [`planEnrollment/${id}`, `planProgram/${id}`]),
     ...sessions.flatMap(({ id, workoutId, plannedWorkoutId }) => [
       `planSession/${id}`,
