@@ -140,6 +140,7 @@ describe('with the server running', () => {
     [result(`'a-1003', 'open', 5000, 3, '{300,290}'`), 'splits must be empty, or 16 positive'],
     [result(`'a-1003', 'open', 5040, 3, array_fill(600, '{16}')`), 'add up to 9600 s'],
     [`update race_events set date = '04/03/2027'`, '"04/03/2027"'],
+    [`update race_events set date = '04/03/27'`, 'its date reads as 2004-03-27'],
     [`insert into event_import values ('x', 'X', 'X', '04/03/27', '{open}')`, 'date "04/03/27" as'],
   ])('%s is refused with its reason', async (script, reason) => {
     await expect(server.sql(script)).rejects.toThrow(reason);

@@ -11,12 +11,19 @@ function stopRequested(): Promise<void> {
   });
 }
 
+/** The lines of one turn of the event loop go out in one write, which costs more than a refusal. */
+function print(line: string): void {
+  process.stdout.cork();
+  process.stdout.write(`${line}\n`);
+  setImmediate(() => process.stdout.uncork());
+}
+
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   console.log(
     `Opening the database in ${settings.databaseUrl ? 'DATABASE_URL' : settings.dataDir}`,
   );
-  const server = await startServer(settings);
+  const server = await startServer(settings, { print });
   const stop = stopRequested();
   if (!settings.smtpUrl) console.log('No mail is set up, so sign-in codes are printed here.');
   console.log(`Ready at ${server.url}`);

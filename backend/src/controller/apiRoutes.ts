@@ -13,7 +13,7 @@ import { raceRoutes } from './raceController';
 import { socialRoutes } from './socialController';
 import { syncRoutes } from './syncController';
 import { templateRoutes } from './templateController';
-import { limitEach, limitLargeUploads, refuseWhenBehind } from './workLimits';
+import { type Guard, limitEach, limitLargeUploads, refuseWhenBehind } from './workLimits';
 
 /** Load balancers commonly wait 3 s for a health check. */
 const HEALTH_TIMEOUT_MS = 2000;
@@ -26,18 +26,16 @@ function accountOf(request: FastifyRequest): string | undefined {
   return request.getDecorator<Session | null>('session')?.user.id;
 }
 
-async function guardRoutes(api: Api, context: Context): Promise<void> {
-  api.decorateRequest('session', null);
-  // By token first, so that one device's flood does not even queue for its session.
-  limitEach(api, bearerToken);
-  api.addHook('onRequest', async (request) => {
+function sessionGuards(context: Context): Guard[] {
+  const requireSession: Guard = async (request) => {
     if (request.routeOptions.schema?.security?.length === 0) return;
     request.setDecorator('session', await authenticate(context, bearerToken(request)));
-  });
+  };
+  // By token first, so that one device's flood does not even queue for its session.
+  return [limitEach(bearerToken), requireSession, limitEach(accountOf), limitLargeUploads()];
+}
 
-  limitEach(api, accountOf);
-  limitLargeUploads(api);
-
+async function limitRate(api: Api, context: Context): Promise<void> {
   // Counted by account where there is one, because a whole gym shares one network address.
   await api.register(rateLimit, {
     hook: 'preParsing',
@@ -68,8 +66,30 @@ function serviceRoutes(api: Api, context: Context): void {
   api.get('/openapi.json', { schema: { ...PUBLIC, hide: true } }, () => api.swagger());
 }
 
+async function guardedRoutes(
+  api: Api,
+  context: Context,
+  { accounts, content }: Pools,
+): Promise<void> {
+  api.decorateRequest('session', null);
+  await limitRate(api, context);
+  const guards = sessionGuards(context);
+  const groups = [
+    { pool: accounts, controllers: [authRoutes, socialRoutes, syncRoutes] },
+    { pool: content, controllers: [templateRoutes, raceRoutes] },
+  ];
+  for (const { pool, controllers } of groups) {
+    await api.register(async (scope) => {
+      // First of all, so that a refused request has cost no query.
+      scope.addHook('onRequest', refuseWhenBehind([accounts, pool]));
+      for (const guard of guards) scope.addHook('onRequest', guard);
+      for (const routes of controllers)
+        routes(scope.withTypeProvider(), { ...context, db: pool.db });
+    });
+  }
+}
+
 export async function apiRoutes(api: Api, context: Context, pools: Pools): Promise<void> {
-  const { accounts, content } = pools;
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
@@ -79,17 +99,5 @@ export async function apiRoutes(api: Api, context: Context, pools: Pools): Promi
   });
   // A busy server is still healthy, so these stand outside the limits.
   for (const routes of [serviceRoutes, privacyRoutes]) routes(api, context);
-  await api.register(async (scope) => {
-    const guarded: Api = scope.withTypeProvider();
-    refuseWhenBehind(guarded, accounts.waiting);
-    await guardRoutes(guarded, context);
-    for (const routes of [authRoutes, socialRoutes, syncRoutes]) routes(guarded, context);
-    await guarded.register(async (inner) => {
-      const reading: Api = inner.withTypeProvider();
-      refuseWhenBehind(reading, content.waiting);
-      for (const routes of [templateRoutes, raceRoutes]) {
-        routes(reading, { ...context, db: content.db });
-      }
-    });
-  });
+  await api.register((scope) => guardedRoutes(scope.withTypeProvider(), context, pools));
 }

@@ -1,5 +1,5 @@
 import { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
-import { Failure, type FailureCode, serverBusy } from '../service/failure';
+import { Failure, type FailureCode, SERVER_BUSY } from '../service/failure';
 import { isDatabaseOutage } from '../service/healthService';
 
 const STATUS: Record<FailureCode, number> = {
@@ -27,7 +27,7 @@ function failureOf(error: FastifyError, request: FastifyRequest): Failure | unde
   if (error instanceof Failure) return error;
   if (error.code === 'FST_ERR_HANDLER_TIMEOUT' || isDatabaseOutage(error)) {
     request.log.error({ err: error }, 'The database or the mail server did not answer.');
-    return serverBusy();
+    return SERVER_BUSY;
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {

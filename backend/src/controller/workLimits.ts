@@ -1,9 +1,9 @@
 import { finished } from 'node:stream';
-import { type FastifyReply, type FastifyRequest } from 'fastify';
-import { Failure, serverBusy } from '../service/failure';
-import { type Api } from './api';
+import { type FastifyReply, type FastifyRequest, type onRequestAsyncHookHandler } from 'fastify';
+import { type Pools } from '../service/context';
+import { Failure, SERVER_BUSY } from '../service/failure';
 
-/** Enough to ride out a burst, and few enough that the last in the queue is served in about 50 ms. */
+/** Enough to ride out a burst, and few enough that a request of several queries is still quick. */
 const MAX_WAITING_QUERIES = 64;
 /** An account's requests in progress share this, so it can have about 50, or two of 40 logs. */
 const BYTES_PER_ACCOUNT = 512 * 1024;
@@ -12,6 +12,9 @@ const LEAST_BYTES_PER_REQUEST = 10 * 1024;
 const LARGE_BODY_BYTES = BYTES_PER_ACCOUNT / 2;
 /** Each can hold about 100 MB while it is checked. */
 const MAX_LARGE_UPLOADS = 8;
+
+/** Runs as a request arrives, and throws to refuse it. */
+export type Guard = onRequestAsyncHookHandler;
 
 /** Holds `amount` under `key` until the request ends. False when that would pass the limit. */
 type Admit = (key: string, reply: FastifyReply, amount?: number) => boolean;
@@ -38,20 +41,17 @@ function bodyBytes({ headers, routeOptions }: FastifyRequest): number {
 }
 
 /** Waiting queries are the measure, since a slow network or mail server holds requests but costs no work. */
-export function refuseWhenBehind(api: Api, waitingQueries: () => number): void {
-  api.addHook('onRequest', (_request, _reply, done) =>
-    done(waitingQueries() >= MAX_WAITING_QUERIES ? serverBusy() : undefined),
-  );
+export function refuseWhenBehind(pools: Pools[keyof Pools][]): Guard {
+  return async () => {
+    if (pools.some((pool) => pool.waiting() >= MAX_WAITING_QUERIES)) throw SERVER_BUSY;
+  };
 }
 
 /** Bounds the work in progress for each sender, and refuses the rest before its body is read. */
-export function limitEach(
-  api: Api,
-  senderOf: (request: FastifyRequest) => string | undefined,
-): void {
+export function limitEach(senderOf: (request: FastifyRequest) => string | undefined): Guard {
   const admitBytes = inProgressUpTo(BYTES_PER_ACCOUNT);
   const admitLarge = inProgressUpTo(1);
-  api.addHook('onRequest', async (request, reply) => {
+  return async (request, reply) => {
     const sender = senderOf(request);
     if (!sender) return;
     const bytes = bodyBytes(request);
@@ -62,12 +62,12 @@ export function limitEach(
     if (!admitted) {
       throw new Failure('rate_limited', 'Your account is busy. Try again in a moment.', 1);
     }
-  });
+  };
 }
 
-export function limitLargeUploads(api: Api): void {
+export function limitLargeUploads(): Guard {
   const admit = inProgressUpTo(MAX_LARGE_UPLOADS);
-  api.addHook('onRequest', async (request, reply) => {
-    if (bodyBytes(request) > LARGE_BODY_BYTES && !admit('all accounts', reply)) throw serverBusy();
-  });
+  return async (request, reply) => {
+    if (bodyBytes(request) > LARGE_BODY_BYTES && !admit('all accounts', reply)) throw SERVER_BUSY;
+  };
 }

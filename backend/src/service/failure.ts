@@ -32,6 +32,9 @@ export function found<T>(value: T | undefined, noun: string): T {
 
 const BUSY_RETRY_SEC = 2;
 
-export function serverBusy(): Failure {
-  return new Failure('unavailable', 'The server is busy. Try again in a moment.', BUSY_RETRY_SEC);
-}
+/** Made once, because taking a stack trace would be a large part of what a refusal costs. */
+export const SERVER_BUSY = new Failure(
+  'unavailable',
+  'The server is busy. Try again in a moment.',
+  BUSY_RETRY_SEC,
+);
