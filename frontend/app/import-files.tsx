@@ -1,6 +1,5 @@
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { OfferCard } from '@/components/files/OfferCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useImportFiles } from '@/hooks/files/useImportFiles';
 
 const CARDS_IN_VIEW = 4;

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView } from 'react-native';
 import { KitContents } from '@/components/kits/KitContents';
 import {
   LevelChoice,
@@ -19,6 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useAccountActions } from '@/hooks/account/useAccountActions';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { type Place, useOnboarding } from '@/hooks/profile/useOnboarding';

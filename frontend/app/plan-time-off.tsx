@@ -2,7 +2,6 @@ import { HOTEL_KIT, TRAVEL_KIT } from '@hyrox/domain/athlete/kitChanges';
 import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { capitalised } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChangePreview } from '@/components/plan/ChangePreview';
 import { NoPlan } from '@/components/plan/NoPlan';
 import { spanText } from '@/components/plan/planText';
@@ -15,6 +14,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useActivePlan } from '@/hooks/plan/useActivePlan';
 import { type TimeOffForm, type TimeOffState, useTimeOff } from '@/hooks/plan/useTimeOff';
 

@@ -24,6 +24,22 @@
       #root {
         display: flex;
       }
+      /* A phone's defaults for a view. */
+      .view {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      button.view {
+        touch-action: manipulation;
+        user-select: none;
+      }
       .bare-text {
         position: relative;
         text-align: start;

@@ -17,3 +17,8 @@ export function isSecondTap(touch: Touch, first: Touch | undefined): boolean {
     Math.hypot(touch.pageX - first.pageX, touch.pageY - first.pageY) < DOUBLE_TAP_REACH_PX
   );
 }
+
+/** In a browser. A click made by a key has a count of zero, and no touch. */
+export function touchOfClick({ detail, pageX, pageY, timeStamp }: MouseEvent): Touch | undefined {
+  return detail === 0 ? undefined : { pageX, pageY, timestamp: timeStamp };
+}

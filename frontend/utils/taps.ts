@@ -1,5 +1,4 @@
 import { selectionAsync } from 'expo-haptics';
-import { type GestureResponderEvent } from 'react-native';
 import { isSecondTap, type Touch } from './doubleTap';
 
 let lastTouch: Touch | undefined;
@@ -8,8 +7,7 @@ let lastTouch: Touch | undefined;
  * Whether a press may act. The second half of a double tap may not, whichever control is under
  * the finger by then. A screen reader's press has no touch, and always may.
  */
-export function admitTap(event: GestureResponderEvent | undefined, repeats: boolean): boolean {
-  const touch = event?.nativeEvent;
+export function admitTap(touch: Touch | undefined, repeats: boolean): boolean {
   if (touch && isSecondTap(touch, lastTouch)) return false;
   lastTouch = repeats ? undefined : touch;
   return true;

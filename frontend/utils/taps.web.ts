@@ -1,19 +1,18 @@
-import { type GestureResponderEvent } from 'react-native';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH_PX, isSecondTap, type Touch } from './doubleTap';
+import {
+  DOUBLE_TAP_MS,
+  DOUBLE_TAP_REACH_PX,
+  isSecondTap,
+  type Touch,
+  touchOfClick,
+} from './doubleTap';
 
 let lastTouch: Touch | undefined;
-
-/** A click made by a key has a count of zero, and no touch. */
-function touchOf(event: unknown): Touch | undefined {
-  if (!(event instanceof MouseEvent) || event.detail === 0) return undefined;
-  return { pageX: event.pageX, pageY: event.pageY, timestamp: event.timeStamp };
-}
 
 // Ahead of every control, the browser's own included.
 window.addEventListener(
   'click',
   (event) => {
-    const touch = touchOf(event);
+    const touch = touchOfClick(event);
     if (!touch || !isSecondTap(touch, lastTouch)) return;
     event.preventDefault();
     event.stopPropagation();
@@ -39,8 +38,8 @@ function coverBriefly({ pageX, pageY }: Touch): void {
   lifting = setTimeout(() => cover.remove(), DOUBLE_TAP_MS);
 }
 
-export function admitTap({ nativeEvent }: GestureResponderEvent, repeats: boolean): boolean {
-  lastTouch = repeats ? undefined : touchOf(nativeEvent);
+export function admitTap(touch: Touch | undefined, repeats: boolean): boolean {
+  lastTouch = repeats ? undefined : touch;
   if (lastTouch) coverBriefly(lastTouch);
   return true;
 }

@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { CodeStep } from '@/components/account/CodeStep';
 import { EmailStep } from '@/components/account/EmailStep';
 import { FirstSync } from '@/components/account/FirstSync';
@@ -9,6 +8,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useGate } from '@/hooks/shell/useGate';
 import { useSignIn } from '@/hooks/account/useSignIn';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { DraftView } from '@/components/generator/DraftView';
 import { GeneratorFormView } from '@/components/generator/GeneratorFormView';
+import { View } from '@/components/ui/View';
 import { useGenerate } from '@/hooks/generator/useGenerate';
 
 /** The form waits behind the draft, undrawn, so that going back finds it as it was left. */

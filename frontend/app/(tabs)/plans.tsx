@@ -1,7 +1,6 @@
 import { LEVELS } from '@hyrox/domain/model/vocabulary';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { ActivePlanCard } from '@/components/plan/ActivePlanCard';
 import { raceText } from '@/components/plan/planText';
 import { CatalogueState } from '@/components/programs/CatalogueState';
@@ -19,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { type PlansTab, usePlansTab } from '@/hooks/programs/usePlansTab';
 
 function Programs({ catalogue, recommendation, others, openProgram }: PlansTab): ReactElement {

@@ -3,7 +3,6 @@ import { isCommitment, isMissed, isOpen } from '@hyrox/domain/plan/sessionStatus
 import { sessionLabel, sessionTiming } from '@hyrox/domain/plan/todayState';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SendToWatch } from '@/components/files/SendToWatch';
 import { MoveSessionSheet } from '@/components/plan/MoveSessionSheet';
 import { ClosedSession } from '@/components/session/ClosedSession';
@@ -19,6 +18,7 @@ import { Header } from '@/components/ui/Header';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useMoveSession } from '@/hooks/plan/useMoveSession';
 import { move } from '@/hooks/session/sessionActions';
 import { sessionChoices } from '@/hooks/session/sessionChoices';

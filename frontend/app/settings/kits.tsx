@@ -7,7 +7,6 @@ import { sameContent } from '@hyrox/domain/sync/sameContent';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { TripSheet } from '@/components/kits/TripSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +17,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useCalendarDay } from '@/hooks/shell/useCalendarDay';
 import { useSettings } from '@/hooks/profile/useSettings';
 

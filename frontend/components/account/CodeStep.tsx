@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/View';
 import { type SignInForm } from '@/hooks/account/useSignIn';
 
 export function CodeStep({ form }: { form: SignInForm }): ReactElement {

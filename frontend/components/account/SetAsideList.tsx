@@ -1,9 +1,9 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type SyncStatus } from '@/hooks/account/useSyncStatus';
 
 /** A long list has one cause, which the first few show. */

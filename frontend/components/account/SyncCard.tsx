@@ -1,10 +1,10 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type SyncStatus } from '@/hooks/account/useSyncStatus';
 import { wallTimeAt } from '@/utils/wallClock';
 

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';

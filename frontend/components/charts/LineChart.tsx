@@ -1,7 +1,7 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';
 import { Gridlines, HEIGHT, Joined, plotOf } from './plot';

@@ -6,11 +6,11 @@ import { overrunsClock } from '@hyrox/domain/workout/estimate';
 import { asPlayed } from '@hyrox/domain/workout/items';
 import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { ItemSheet } from './ItemSheet';
 import { messageFor, Problem } from './Problem';
 

@@ -8,11 +8,11 @@ import {
 } from '@hyrox/domain/workout/edits';
 import type { BlockField, WorkoutProblem } from '@hyrox/domain/workout/validate';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChipChoice } from '@/components/ui/ChipGroup';
 import { NumberField } from '@/components/ui/NumberField';
 import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { messageFor } from './Problem';
 
 const MEANINGS: Record<Format, string> = {

@@ -1,13 +1,13 @@
 import { MAX_TITLE_LENGTH } from '@hyrox/domain/model/limits';
 import { minutesText } from '@hyrox/domain/text/time';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useEditor } from '@/hooks/editor/useEditor';
 import type { EditorSubject } from '@/hooks/editor/useEditorSubject';
 import { BlockCard } from './BlockCard';

@@ -3,12 +3,13 @@ import { equipmentText, searchExercises } from '@hyrox/domain/catalog/searchExer
 import type { Exercise } from '@hyrox/domain/model/exercise';
 import { searchForm } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { MAX_OWN_NAME_LENGTH, useOwnExercises } from '@/hooks/editor/useOwnExercises';
 import { Problem } from './Problem';
 

@@ -4,9 +4,9 @@ import { spanText } from '@hyrox/domain/workout/describe';
 import { type EditedItem, withUnread } from '@hyrox/domain/workout/edits';
 import type { ItemField, WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { LoadField } from './LoadField';
 import { messageFor, Problem } from './Problem';
 

@@ -11,9 +11,9 @@ import {
 } from '@hyrox/domain/workout/edits';
 import type { WorkoutProblem } from '@hyrox/domain/workout/validate';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { ExercisePicker } from './ExercisePicker';
 import { ItemFields } from './ItemFields';
 import { ReorderButtons } from './ReorderButtons';

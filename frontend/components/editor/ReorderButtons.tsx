@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/View';
 
 interface Props {
   /** What is moved, for screen readers: "block 2". */

@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text, type Tone } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 export function Fact({
   label,

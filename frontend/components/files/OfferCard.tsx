@@ -8,7 +8,6 @@ import { clockText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { ACTIVITY_LABELS } from '@hyrox/domain/timer/otherTraining';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipGroup';
@@ -17,6 +16,7 @@ import { type Figure, FigureStrip } from '@/components/ui/Figures';
 import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 
 const SPORTS = optionsOf(Object.keys(ACTIVITY_LABELS) as Activity[], ACTIVITY_LABELS);
 

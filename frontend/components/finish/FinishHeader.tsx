@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
+import { View } from '@/components/ui/View';
 import { goBack } from '@/utils/navigation';
 
 interface Props {

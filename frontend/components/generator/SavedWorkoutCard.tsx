@@ -2,11 +2,11 @@ import type { Workout } from '@hyrox/domain/model/workout';
 import { summaryLine } from '@hyrox/domain/workout/myWorkouts';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { WorkoutActions } from '@/hooks/generator/useMyWorkouts';
 
 interface Props extends WorkoutActions {

@@ -1,7 +1,6 @@
 import { LEVELS, RACE_PARTS, SEXES } from '@hyrox/domain/model/vocabulary';
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChipSet } from '@/components/ui/ChipGroup';
 import { optionsOf } from '@/components/ui/options';
@@ -9,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { GeneratorForm } from '@/hooks/generator/useGeneratorForm';
 
 const STYLES = optionsOf(['solo', 'race', 'partner'] as const);

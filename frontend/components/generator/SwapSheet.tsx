@@ -2,12 +2,12 @@ import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import { type Swap, swapsAt } from '@hyrox/domain/generator/draftChanges';
 import { itemTarget } from '@hyrox/domain/workout/describe';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 import { type ItemPlace } from '@/components/workout/BlockList';
 import type { DraftActions } from '@/hooks/generator/useDraftActions';
 

@@ -2,9 +2,9 @@ import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import type { WorkoutBody } from '@hyrox/domain/model/workout';
 import { kitToGather } from '@hyrox/domain/workout/kitList';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { TimelineBar } from '@/components/workout/TimelineBar';
 
 /** A workout at a glance: its shape, its point, the kit to gather and anything that gave way. */

@@ -1,7 +1,7 @@
 import { capitalised } from '@hyrox/domain/text/words';
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Disclosure } from '@/components/ui/Disclosure';
+import { View } from '@/components/ui/View';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
 import { useLastRace } from '@/hooks/profile/useTrainee';
 import { RaceQuestions, raceSummary } from './RaceQuestions';

@@ -8,12 +8,12 @@ import { clockText } from '@hyrox/domain/text/time';
 import { listOf } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { FinishField } from '@/components/raceDay/FinishField';
 import { Chip } from '@/components/ui/Chip';
 import { ChipSet } from '@/components/ui/ChipGroup';
 import { Labelled } from '@/components/ui/Labelled';
 import { optionsOf } from '@/components/ui/options';
+import { View } from '@/components/ui/View';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
 
 const MOST_WEAK_SPOTS = 3;

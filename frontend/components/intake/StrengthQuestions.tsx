@@ -4,10 +4,10 @@ import { fromKg, loadText, toKg, weightUnitOf } from '@hyrox/domain/athlete/unit
 import { exerciseOf } from '@hyrox/domain/catalog/exercises';
 import { type Profile } from '@hyrox/domain/model/profile';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { SledLaneField } from '@/components/kits/SledLaneField';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
 
 export function strengthSummary(draft: Profile): (string | false)[] {

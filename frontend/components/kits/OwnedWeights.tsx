@@ -10,11 +10,11 @@ import { fromKg, loadText, toKg, weightUnitOf } from '@hyrox/domain/athlete/unit
 import { type EquipmentId, type Units } from '@hyrox/domain/model/vocabulary';
 import { EQUIPMENT_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { NumberField } from '@/components/ui/NumberField';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 
 interface Props {
   kit: KitDraft;

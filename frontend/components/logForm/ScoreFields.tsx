@@ -3,11 +3,11 @@ import { shownScore } from '@hyrox/domain/timer/correctedLog';
 import type { ScoreEntry } from '@hyrox/domain/timer/logForm';
 import { isEasyAmrap, scoredBlocksOf } from '@hyrox/domain/timer/scores';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { NumberField } from '@/components/ui/NumberField';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 import type { LogEditing } from '@/hooks/progress/useLogForm';
 
 const LABELS = {

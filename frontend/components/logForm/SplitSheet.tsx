@@ -5,13 +5,13 @@ import { splitName } from '@hyrox/domain/progress/splitWork';
 import { hasAny, type SplitEntry, splitProblems } from '@hyrox/domain/timer/logForm';
 import { otherSetsOf, withSetAdded, withSplitEdited } from '@hyrox/domain/timer/splitEdits';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { LoadField } from '@/components/editor/LoadField';
 import { RepsLeftKeys } from '@/components/player/RepsLeftKeys';
 import { Button } from '@/components/ui/Button';
 import { NumberField } from '@/components/ui/NumberField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 import { askToDestroy } from '@/utils/feedback';
 
 interface Props {

@@ -2,10 +2,10 @@ import { isTimedWork } from '@hyrox/domain/log/splits';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import { coversDistance } from '@hyrox/domain/timer/otherTraining';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { NumberField } from '@/components/ui/NumberField';
+import { View } from '@/components/ui/View';
 import type { LogEditing } from '@/hooks/progress/useLogForm';
 import { DistanceField } from './DistanceField';
 

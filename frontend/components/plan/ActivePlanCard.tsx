@@ -4,12 +4,12 @@ import { lastWeekOf, weekOn } from '@hyrox/domain/program/planDates';
 import { completionOf } from '@hyrox/domain/plan/wrapUp';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { raceText } from './planText';
 
 function placeText({ enrollment }: DerivedPlan, today: string): string {

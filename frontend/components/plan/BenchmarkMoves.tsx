@@ -1,11 +1,11 @@
 import { type BenchmarkMove } from '@hyrox/domain/plan/wrapUp';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 function Difference({ gainedSec }: { gainedSec: number }): ReactElement {
   if (gainedSec === 0) return <Badge label="The same" variant="muted" />;

@@ -2,8 +2,8 @@ import { type SessionKind } from '@hyrox/domain/model/vocabulary';
 import { type DayStatus, type WeekDay } from '@hyrox/domain/plan/weekSummary';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 
 export const KIND_ICONS: Record<SessionKind, IconName> = {

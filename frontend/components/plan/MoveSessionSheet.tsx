@@ -1,10 +1,10 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type MoveOption } from '@hyrox/domain/plan/moveSession';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type SessionMove } from '@/hooks/plan/useMoveSession';
 
 function dayText({ swapsWith, besides }: MoveOption): string {

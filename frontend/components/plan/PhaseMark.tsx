@@ -1,7 +1,7 @@
 import { type Phase } from '@hyrox/domain/model/vocabulary';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useColors } from '@/hooks/shell/useTheme';
 import { PHASE_LOOKS } from './planText';
 

@@ -4,12 +4,12 @@ import { isOpen, titleOf } from '@hyrox/domain/plan/sessionStatus';
 import { lastWeekOf } from '@hyrox/domain/program/planDates';
 import { askedOf, summariseWeeks } from '@hyrox/domain/plan/weekSummary';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { countOf } from '@hyrox/domain/text/words';
+import { View } from '@/components/ui/View';
 import { WeeksChart } from './WeeksChart';
 
 export function planSize(plan: DerivedPlan): string {

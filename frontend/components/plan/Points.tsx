@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** A few short sentences, each behind a mark. */
 export function Points({

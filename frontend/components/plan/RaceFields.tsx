@@ -2,10 +2,10 @@ import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { MAX_TITLE_LENGTH } from '@hyrox/domain/model/limits';
 import { raceMovedTo } from '@hyrox/domain/plan/changeRace';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { Select } from '@/components/ui/Select';
+import { View } from '@/components/ui/View';
 import { type RaceForm } from '@/hooks/plan/useRaceForms';
 import { useUpcomingEvents } from '@/hooks/races/useRaceData';
 

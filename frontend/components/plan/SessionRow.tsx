@@ -5,10 +5,10 @@ import { titleOf } from '@hyrox/domain/plan/sessionStatus';
 import { statusOf } from '@hyrox/domain/plan/weekSummary';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { DayMark, markOf, STATUS_LABELS } from './DayMark';
 import { workText } from './planText';
 

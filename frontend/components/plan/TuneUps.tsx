@@ -3,12 +3,12 @@ import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { capitalised } from '@hyrox/domain/text/words';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { dropTuneUp } from '@/hooks/plan/planActions';
 
 export function TuneUps({ plan }: { plan: DerivedPlan }): ReactElement {

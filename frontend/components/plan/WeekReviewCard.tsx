@@ -1,11 +1,11 @@
 import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { dueReview } from '@hyrox/domain/plan/weekReview';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureStrip } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { closeReview } from '@/hooks/plan/planActions';
 import { Lessons } from './Lessons';
 import { Points } from './Points';

@@ -1,9 +1,9 @@
 import { type WeekSummary } from '@hyrox/domain/plan/weekSummary';
 import { minutesText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { BarChart } from '@/components/charts/BarChart';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { PhaseMark } from './PhaseMark';
 import { PHASE_LOOKS, weekKind } from './planText';
 

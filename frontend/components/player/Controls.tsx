@@ -3,10 +3,10 @@ import type { Mark } from '@hyrox/domain/timer/replay';
 import { isRest, type Step, takesLap, takesSkip } from '@hyrox/domain/timer/steps';
 import type { TimerAction } from '@hyrox/domain/timer/timer';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { type Face, Key, TONE_ON } from '@/components/ui/Key';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const UNDO_LABELS: Partial<Record<Mark['kind'], string>> = { lap: 'Undo lap', set: 'Undo set' };
 

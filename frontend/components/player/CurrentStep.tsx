@@ -3,9 +3,10 @@ import type { Position } from '@hyrox/domain/timer/moment';
 import { isRest, type Step } from '@hyrox/domain/timer/steps';
 import { stepName, targetParts } from '@hyrox/domain/timer/stepText';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const FIGURE_PX = 104;
 /** On a narrow screen, or with large text, the name needs the whole width. */

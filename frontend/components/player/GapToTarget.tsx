@@ -2,8 +2,8 @@ import type { Split } from '@hyrox/domain/model/log';
 import { clockText } from '@hyrox/domain/text/time';
 import { secBehind, signedText } from '@hyrox/domain/timer/againstTarget';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 function standing(sec: number): string {
   if (sec === 0) return 'On target';

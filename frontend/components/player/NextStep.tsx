@@ -3,10 +3,10 @@ import type { Units } from '@hyrox/domain/model/vocabulary';
 import type { Item } from '@hyrox/domain/model/workout';
 import { itemTarget } from '@hyrox/domain/workout/describe';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   /** Undefined when nothing follows. */

@@ -1,8 +1,8 @@
 import type { Units } from '@hyrox/domain/model/vocabulary';
 import { barLoading } from '@hyrox/domain/timer/liftSets';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const PLATE_PX = { shortest: 12, tallest: 32 };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { goBack } from '@/utils/navigation';
 import { LiveClock } from './LiveClock';
 

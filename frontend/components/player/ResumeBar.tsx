@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useLiveWorkout, useResumeWorkout } from '@/hooks/player/useLiveWorkout';
 import { LiveClock } from './LiveClock';
 

@@ -5,8 +5,8 @@ import type { Units } from '@hyrox/domain/model/vocabulary';
 import { type LiftSet, steppedKg } from '@hyrox/domain/timer/liftSets';
 import type { SetFigures } from '@hyrox/domain/timer/liveWorkout';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Stepper } from '@/components/ui/Stepper';
+import { View } from '@/components/ui/View';
 import { Plates } from './Plates';
 import { RepsLeftKeys } from './RepsLeftKeys';
 

@@ -3,10 +3,10 @@ import type { LiftSet } from '@hyrox/domain/timer/liftSets';
 import type { SetFigures } from '@hyrox/domain/timer/liveWorkout';
 import { setGainText, setText } from '@hyrox/domain/timer/stepText';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
+import { View } from '@/components/ui/View';
 
 interface Props extends LiftSet {
   exerciseId: string;

@@ -4,12 +4,12 @@ import { isMainWork } from '@hyrox/domain/log/splits';
 import { splitName } from '@hyrox/domain/progress/splitWork';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { SplitTable } from '@/components/progress/SplitTable';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   splits: readonly Split[];

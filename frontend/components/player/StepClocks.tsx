@@ -2,8 +2,8 @@ import type { Position } from '@hyrox/domain/timer/moment';
 import { capEndMs, isRest, ownEndMs, type Step } from '@hyrox/domain/timer/steps';
 import { placeText, roundText } from '@hyrox/domain/timer/stepText';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { LiveClock } from './LiveClock';
 
 /** The large clock is the one to act on: the step's own, or an AMRAP's time left during self-paced work. */

@@ -4,9 +4,9 @@ import type { Block, Item } from '@hyrox/domain/model/workout';
 import { blockText, workText } from '@hyrox/domain/timer/stepText';
 import { standInText } from '@hyrox/domain/workout/describe';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   block: Block;

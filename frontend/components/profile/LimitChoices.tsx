@@ -3,11 +3,11 @@ import type { Profile } from '@hyrox/domain/model/profile';
 import { type Joint, JOINTS } from '@hyrox/domain/model/vocabulary';
 import { countOf, listOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipSet } from '@/components/ui/ChipGroup';
 import { optionsOf } from '@/components/ui/options';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 import { ask } from '@/utils/feedback';
 import { ExclusionSheet } from './ExclusionSheet';
 

@@ -2,12 +2,12 @@ import { type DerivedPlan } from '@hyrox/domain/plan/derivePlan';
 import { forecast, trainingWeeks } from '@hyrox/domain/race/forecast';
 import { forecastBasis } from '@hyrox/domain/race/forecastText';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { PlanPreview } from '@/components/plan/PlanPreview';
 import { ForecastPicture } from '@/components/raceDay/ForecastPicture';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** What a plan that is not started yet would bring: the forecast, what grows, and its weeks. */
 export const PlanOutlook = memo(function PlanOutlook({

@@ -7,7 +7,6 @@ import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { PhaseMark } from '@/components/plan/PhaseMark';
 import { PHASE_LOOKS, weekKind, workText } from '@/components/plan/planText';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +14,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { BlockList } from '@/components/workout/BlockList';
 
 export function ProgramWeeks({

@@ -9,10 +9,10 @@ import {
 import { RACE_PART_LABELS } from '@hyrox/domain/text/labels';
 import { capitalised } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const FIGURE_PX = 56;
 

@@ -1,11 +1,11 @@
 import { type Recommendation } from '@hyrox/domain/plan/recommend';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Points } from '@/components/plan/Points';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { programShape } from './programText';
 
 export function RecommendationCard({

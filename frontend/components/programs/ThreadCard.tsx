@@ -1,10 +1,10 @@
 import { type ThreadLine } from '@hyrox/domain/program/seasonTypes';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const BAR_PX = { none: 3, lowest: 12, highest: 44 };
 

@@ -3,11 +3,11 @@ import { type Units } from '@hyrox/domain/model/vocabulary';
 import { changeText, outingText, type PersonalBest } from '@hyrox/domain/progress/threads';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const BESTS_SHOWN = 5;
 

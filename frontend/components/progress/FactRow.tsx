@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** A name at the left and its value at the right. They wrap onto two lines where they must. */
 export function FactRow({ name, value }: { name: string; value: string }): ReactElement {

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 
 interface Props {

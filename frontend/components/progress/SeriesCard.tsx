@@ -4,12 +4,12 @@ import { type SplitSeries, trendText } from '@hyrox/domain/progress/splitSeries'
 import { splitName, splitWorkText } from '@hyrox/domain/progress/splitWork';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { SplitChart } from '@/components/charts/SplitChart';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipGroup';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** More than this, as in a simulation, would push the chart off the screen. */
 const MAX_CHIPS = 3;

@@ -4,11 +4,11 @@ import { isMainWork } from '@hyrox/domain/log/splits';
 import { splitDetail, splitName } from '@hyrox/domain/progress/splitWork';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** A whole race fits; a long AMRAP's hundreds of splits come a page at a time. */
 const PAGE = 20;

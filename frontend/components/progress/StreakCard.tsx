@@ -2,10 +2,10 @@ import { weekdayName } from '@hyrox/domain/calendar/dayLabels';
 import { type TrainedDay } from '@hyrox/domain/progress/streak';
 import { countOf, listOf } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   streak: number;

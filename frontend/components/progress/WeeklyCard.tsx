@@ -2,12 +2,12 @@ import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type WeekTotals } from '@hyrox/domain/progress/totals';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { type Bar, BarChart } from '@/components/charts/BarChart';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/ChipGroup';
 import { optionsOf } from '@/components/ui/options';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const MEASURES = ['minutes', 'sessions'] as const;
 type Measure = (typeof MEASURES)[number];

@@ -2,11 +2,11 @@ import { type Forecast } from '@hyrox/domain/race/forecast';
 import { partLabel, VERDICT_LABELS, verdictText } from '@hyrox/domain/race/forecastText';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { FigureStrip } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { TimeBars } from './TimeBars';
 
 interface Props {

@@ -2,9 +2,9 @@ import { type StationId } from '@hyrox/domain/model/vocabulary';
 import { type RaceCardRow } from '@hyrox/domain/race/raceCard';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   rows: readonly RaceCardRow[];

@@ -1,10 +1,10 @@
 import { FOOD_CREDIT, RACE_MORNING, timeOfDayText } from '@hyrox/domain/race/raceMorning';
 import { minutesText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   waveMinute: number | undefined;

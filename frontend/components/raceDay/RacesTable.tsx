@@ -5,10 +5,11 @@ import { partLabel } from '@hyrox/domain/race/forecastText';
 import { clockText } from '@hyrox/domain/text/time';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 const dayText = (day: string): string =>
   day ? `${dayAndMonth(day)} ${day.slice(2, 4)}` : 'Earlier';

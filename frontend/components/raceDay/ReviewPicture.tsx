@@ -1,9 +1,10 @@
 import { type ReviewRow, signedText } from '@hyrox/domain/race/review';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** A smaller gap than this is not drawn as if it were a large one. */
 const LEAST_SCALE_SEC = 30;

@@ -10,9 +10,9 @@ import {
 import { cumulativeSec } from '@hyrox/domain/race/segments';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useDeferredValue } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { TimeRow } from './TimeRow';
 
 /** The rows that can be on screen when it opens; the rest follow once these are drawn. */

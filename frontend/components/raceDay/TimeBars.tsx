@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 export interface TimeBar {
   label: string;

@@ -1,8 +1,8 @@
 import { clockText, parseClock } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   label: string;

@@ -2,9 +2,9 @@ import { type RaceResult, type StartlistEntry } from '@hyrox/domain/model/race';
 import { clockText } from '@hyrox/domain/text/time';
 import { capitalised } from '@hyrox/domain/text/words';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { openAthlete, pbText } from './RaceRows';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 /** Each press of "More" adds this many. */
 const STEP = 20;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { ConnectedServices } from '@/hooks/player/useConnectedServices';
 
 export function WatchCard({

@@ -2,7 +2,6 @@ import { isActive } from '@hyrox/domain/plan/derivePlan';
 import { isDone } from '@hyrox/domain/plan/sessionStatus';
 import { statusOf } from '@hyrox/domain/plan/weekSummary';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { STATUS_LABELS } from '@/components/plan/DayMark';
 import { resultText } from '@/components/plan/planText';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
+import { View } from '@/components/ui/View';
 import { sessionChoices } from '@/hooks/session/sessionChoices';
 import { type SessionView } from '@/hooks/session/useSession';
 

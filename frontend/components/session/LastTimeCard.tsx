@@ -1,11 +1,11 @@
 import { shortDay } from '@hyrox/domain/calendar/dayLabels';
 import { type LastTime } from '@hyrox/domain/plan/lastTime';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { resultText } from '@/components/plan/planText';
 import { Points } from '@/components/plan/Points';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 export function LastTimeCard({ last: { log, steps } }: { last: LastTime }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { reasonsIn } from '@hyrox/domain/plan/weekReview';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SURFACES } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type SessionView } from '@/hooks/session/useSession';
 
 /** Which targets the logs have moved and why, with the way to decline that. */

@@ -4,10 +4,10 @@ import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { runMetres } from '@hyrox/domain/workout/estimate';
 import { kitToGather } from '@hyrox/domain/workout/kitList';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { TimelineBar } from '@/components/workout/TimelineBar';
 import { type SessionView } from '@/hooks/session/useSession';
 

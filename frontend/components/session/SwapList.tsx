@@ -1,8 +1,8 @@
 import { type Item } from '@hyrox/domain/model/workout';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 import { type SessionTweaks } from '@/hooks/session/sessionTweaks';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type SessionTweaks } from '@/hooks/session/sessionTweaks';
 
 function Row({ label, children }: { label: string; children: ReactNode }): ReactElement {

@@ -1,9 +1,10 @@
 import { BlurView } from 'expo-blur';
 import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useThemeName } from '@/hooks/shell/useTheme';
 
 export const TABS: readonly { name: string; label: string; icon: IconName }[] = [

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 
 interface Props {

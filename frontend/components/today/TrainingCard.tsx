@@ -7,13 +7,13 @@ import { doseText, implementText } from '@hyrox/domain/workout/describe';
 import { mainBlocksOf } from '@hyrox/domain/workout/items';
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Reasons } from '@/components/session/Reasons';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { openLogging, skip } from '@/hooks/session/sessionActions';
 import { type SessionView } from '@/hooks/session/useSession';
 

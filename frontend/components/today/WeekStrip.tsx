@@ -7,7 +7,6 @@ import { type WeekDay } from '@hyrox/domain/plan/weekSummary';
 import { lastWeekOf } from '@hyrox/domain/program/planDates';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { KIND_ICONS, markOf, markText } from '@/components/plan/DayMark';
 import { weekKind } from '@/components/plan/planText';
 import { SURFACES } from '@/components/ui/Card';
@@ -15,6 +14,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
+import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 
 const SIGNS: Partial<Record<WeekDay['status'], [IconName, ColorName]>> = {

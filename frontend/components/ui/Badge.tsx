@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 const VARIANTS = {
   solid: { surface: 'bg-lime', tone: 'on-lime' },

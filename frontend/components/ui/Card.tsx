@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Tap } from './Tap';
+import { View } from './View';
 
 const RIM = 'rounded-md border-2 border-b-6';
 

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Chip } from './Chip';
 import { type ChoiceProps, type Option } from './options';
+import { View } from './View';
 
 /** Wrapping chips of which one is selected. */
 export function ChipChoice<T extends string | number>({

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { SURFACES } from './Card';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './View';
 
 /** Controls pinned under a screen's content. */
 export function Dock({ children }: { children: ReactNode }): ReactElement {

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   icon: IconName;

@@ -1,9 +1,9 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useColors } from '@/hooks/shell/useTheme';
 import { SURFACES } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
+import { View } from './View';
 
 export interface Figure {
   value: string;

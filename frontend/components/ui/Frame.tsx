@@ -1,9 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { Dock } from './Dock';
 import { ToastFloor } from './ToastFloor';
+import { View } from './View';
 
 /** How much of the screen's foot the tab bar floats over, home indicator included. Zero outside the tabs. */
 export const TabBarRoom = createContext(0);

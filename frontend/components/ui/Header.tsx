@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { goBack } from '@/utils/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   /** The small spaced line above the title. */

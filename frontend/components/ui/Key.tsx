@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { feelTap } from '@/utils/taps';
 import { Tap, type TapProps } from './Tap';
 import { type Tone } from './Text';
+import { View } from './View';
 
 const FACES = {
   lime: 'bg-lime border-lime-rim border-b-lime-lip',

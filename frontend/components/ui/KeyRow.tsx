@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Key } from './Key';
 import { type ChoiceProps } from './options';
 import { Text } from './Text';
+import { View } from './View';
 
 /** Five keys of 44 px fill a card on the narrowest phone. */
 const MOST_ABREAST = 5;

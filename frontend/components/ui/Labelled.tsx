@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface LabelledProps {
   label: string;

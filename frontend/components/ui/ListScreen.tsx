@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { FlatList, type FlatListProps, View } from 'react-native';
+import { FlatList, type FlatListProps } from 'react-native';
 import { Frame, type FrameProps, useContentPadding } from './Frame';
+import { View } from './View';
 
 interface Props<T> extends FrameProps, FlatListProps<T> {
   /** A Header and whatever else scrolls away above the rows. */

@@ -1,7 +1,8 @@
 import { type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/hooks/shell/useTheme';
 import { Text } from './Text';
+import { View } from './View';
 
 export function Loading({ label }: { label: string }): ReactElement {
   return (

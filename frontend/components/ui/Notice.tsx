@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   message: string;

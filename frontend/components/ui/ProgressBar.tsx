@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';
+import { View } from './View';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import { View } from './View';
 
 const MAX_QUERY_LENGTH = 100;
 

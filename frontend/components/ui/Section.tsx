@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A group of cards or controls under a small spaced heading. */
 export function Section({

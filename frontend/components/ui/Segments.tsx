@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Key } from './Key';
 import { type ChoiceProps } from './options';
 import { Text } from './Text';
+import { View } from './View';
 
 /** A phone measures a percent minimum against the row's parent, so that two would not fit. */
 const HALF = 'web:min-w-[45%] native:basis-[45%]';

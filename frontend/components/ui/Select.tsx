@@ -1,11 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { FONTS } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';
 import { fieldBox } from './Input';
 import { Labelled } from './Labelled';
 import { type ChoiceProps } from './options';
+import { View } from './View';
 
 // iOS draws a wheel; elsewhere it is a drop-down.
 const DROP_DOWN = { minHeight: 48, paddingHorizontal: 10, borderWidth: 0 };

@@ -1,8 +1,9 @@
 import { type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { Appear } from './Appear';
 import { Dock } from './Dock';
 import { SheetHeading, type SheetProps } from './SheetHeading';
+import { View } from './View';
 
 /** In a browser the sheet is a modal dialog: it traps focus, closes on Escape, and loads no gesture code. */
 export function Sheet({ title, onClose, children, dock }: SheetProps): ReactElement {

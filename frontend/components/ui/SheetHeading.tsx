@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface SheetProps {
   title: string;

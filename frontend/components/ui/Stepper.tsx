@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Key } from './Key';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   /** Shown above it. Its keys are called "Less" and "More", then this. */

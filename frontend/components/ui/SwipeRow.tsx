@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface SwipeRowProps {
   /** Shortcuts only: each must also be reachable by a visible control. */

@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Appear } from './Appear';
 import { Icon } from './Icon';
+import { View } from './View';
 
 const SIZES = {
   small: { box: 'h-7 w-7', lip: '', iconPx: 16 },

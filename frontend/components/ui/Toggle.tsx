@@ -1,8 +1,8 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { feelTap } from '@/utils/taps';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   label: string;

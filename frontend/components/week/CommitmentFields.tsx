@@ -6,13 +6,13 @@ import {
 } from '@hyrox/domain/athlete/weekForm';
 import { type Commitment } from '@hyrox/domain/model/profile';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { optionsOf } from '@/components/ui/options';
 import { Segments } from '@/components/ui/Segments';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 
 /** A name has to fit on a row of the plan. */
 const MAX_NAME_LENGTH = 40;

@@ -11,7 +11,6 @@ import {
 } from '@hyrox/domain/athlete/weekForm';
 import { weekdayName } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { kitOptions } from '@/components/kits/kitOptions';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/ChipGroup';
@@ -19,6 +18,7 @@ import { Labelled } from '@/components/ui/Labelled';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
+import { View } from '@/components/ui/View';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
 import { newId } from '@/utils/origin';
 import { CommitmentFields } from './CommitmentFields';

@@ -1,9 +1,9 @@
 import { ISO_WEEKDAYS, weekdayName } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Key } from '@/components/ui/Key';
 import { Labelled } from '@/components/ui/Labelled';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type TrainingDaysField } from '@/hooks/profile/useMyWeek';
 
 export function TrainingDays({ days, error, onChange }: TrainingDaysField): ReactElement {

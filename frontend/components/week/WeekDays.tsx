@@ -6,10 +6,10 @@ import { type Profile } from '@hyrox/domain/model/profile';
 import { minutesText } from '@hyrox/domain/text/time';
 import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type ProfileFields } from '@/hooks/profile/useProfileDraft';
 import { DayFields } from './DayFields';
 

@@ -4,10 +4,10 @@ import { countOf } from '@hyrox/domain/text/words';
 import { blockHeading, blockName, formatHint } from '@hyrox/domain/workout/describe';
 import { blockMin } from '@hyrox/domain/workout/estimate';
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { SURFACES } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   block: Block;

@@ -3,7 +3,7 @@ import { type Division } from '@hyrox/domain/model/plan';
 import { type Block, type Item } from '@hyrox/domain/model/workout';
 import { asPlayed, mainBlocksOf } from '@hyrox/domain/workout/items';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { BlockCard } from './BlockCard';
 import { ExerciseSheet } from './ExerciseSheet';
 import { ItemRow } from './ItemRow';

@@ -6,7 +6,6 @@ import { type Item } from '@hyrox/domain/model/workout';
 import { itemTarget, standInText } from '@hyrox/domain/workout/describe';
 import { paceAdvice, standardText } from '@hyrox/domain/workout/guidance';
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { Fact } from '@/components/figures/Fact';
 import { StationGuide } from '@/components/figures/StationGuide';
@@ -14,6 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   item: Item;

@@ -5,11 +5,11 @@ import { capitalised } from '@hyrox/domain/text/words';
 import { doseText, intensityText, rampText, standInText } from '@hyrox/domain/workout/describe';
 import { ruledOutText } from '@hyrox/domain/workout/notices';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ExerciseFigure } from '@/components/figures/ExerciseFigure';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Text, type Tone } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface Props {
   item: Item;

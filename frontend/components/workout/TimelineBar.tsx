@@ -4,7 +4,7 @@ import { blockName } from '@hyrox/domain/workout/describe';
 import { blockMin } from '@hyrox/domain/workout/estimate';
 import { isEasy } from '@hyrox/domain/workout/targets';
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 
 /** Height and colour both say how hard a block is, so the bar reads as the session's profile. */
 function lookOf({ role, items }: Block): string {
