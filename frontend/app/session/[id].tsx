@@ -13,9 +13,9 @@ import { TweakBar } from '@/components/session/TweakBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { ListCard } from '@/components/ui/ListCard';
+import { MissingScreen } from '@/components/ui/MissingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -43,16 +43,13 @@ export default function SessionScreen(): ReactElement {
   const moving = useMoveSession();
   if (!view)
     return (
-      <Screen>
-        <Header back label="Session" title="Not found" />
-        <EmptyState
-          icon="calendar-outline"
-          title="This session is not in your plan"
-          message="The plan may have changed or ended."
-        >
-          <Button label="Go to Today" onPress={() => router.replace('/')} />
-        </EmptyState>
-      </Screen>
+      <MissingScreen
+        header={{ label: 'Session', title: 'Not found' }}
+        icon="calendar-outline"
+        title="This session is not in your plan"
+        message="The plan may have changed or ended."
+        wayOut={{ label: 'Go to Today', onPress: () => router.replace('/') }}
+      />
     );
 
   const { plan, session, workout, open, today } = view;

@@ -4,10 +4,9 @@ import { type ReactElement } from 'react';
 import { PastResults } from '@/components/generator/PastResults';
 import { WorkoutOverview } from '@/components/generator/WorkoutOverview';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Loading } from '@/components/ui/Loading';
+import { MissingScreen } from '@/components/ui/MissingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { BlockList } from '@/components/workout/BlockList';
@@ -21,24 +20,14 @@ export default function WorkoutScreen(): ReactElement {
   const { workout, loaded, trainee, results, start, duplicate, remove } = useSavedWorkout(id);
   if (!workout)
     return (
-      <Screen>
-        <Header back label="My Workouts" title="Workout" />
-        {loaded ? (
-          <EmptyState
-            icon="help-circle-outline"
-            title="This workout is not here"
-            message="It was deleted, or belongs to another account. Past results stay in your history."
-          >
-            <Button
-              label="Open My Workouts"
-              variant="secondary"
-              onPress={() => router.dismissTo('/workouts')}
-            />
-          </EmptyState>
-        ) : (
-          <Loading label="Loading the workout" />
-        )}
-      </Screen>
+      <MissingScreen
+        header={{ label: 'My Workouts', title: 'Workout' }}
+        loading={!loaded && 'Loading the workout'}
+        icon="help-circle-outline"
+        title="This workout is not here"
+        message="It was deleted, or belongs to another account. Past results stay in your history."
+        wayOut={{ label: 'Open My Workouts', onPress: () => router.dismissTo('/workouts') }}
+      />
     );
 
   const duplicateButton = (

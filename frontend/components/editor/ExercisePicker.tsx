@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { MAX_OWN_NAME_LENGTH, useOwnExercises } from '@/hooks/editor/useOwnExercises';
@@ -69,14 +70,7 @@ export function ExercisePicker({ onPick }: { onPick: (exercise: Exercise) => voi
           No exercise matches. Try one word, such as “squat”, or add it below.
         </Text>
       )}
-      {found.length > count && (
-        <Button
-          variant="quiet"
-          size="small"
-          label={`Show more (${found.length - count} left)`}
-          onPress={() => setCount(count + 3 * PAGE)}
-        />
-      )}
+      <ShowMore left={found.length - count} onPress={() => setCount(count + 3 * PAGE)} />
       {isNew && (
         <Card surface="inset">
           <Text variant="strong">{`Add “${name}” as your own exercise`}</Text>

@@ -1,10 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
-import { Loading } from '@/components/ui/Loading';
-import { Screen } from '@/components/ui/Screen';
+import { MissingScreen } from '@/components/ui/MissingScreen';
 
 interface Props {
   title: string;
@@ -15,19 +11,13 @@ interface Props {
 /** A log's screen while the log is being read, or when it cannot be. */
 export function LogUnavailable({ title, gone, error }: Props): ReactElement {
   return (
-    <Screen>
-      <Header back label="Workout log" title={title} />
-      {gone || error ? (
-        <EmptyState
-          icon="document"
-          title={gone ? 'Log not found' : 'Could not read this log'}
-          message={error ?? 'It may have been deleted on this or another device.'}
-        >
-          <Button label="Open history" onPress={() => router.replace('/history')} />
-        </EmptyState>
-      ) : (
-        <Loading label="Reading the log" />
-      )}
-    </Screen>
+    <MissingScreen
+      header={{ label: 'Workout log', title }}
+      loading={!gone && !error && 'Reading the log'}
+      icon="document"
+      title={gone ? 'Log not found' : 'Could not read this log'}
+      message={error ?? 'It may have been deleted on this or another device.'}
+      wayOut={{ label: 'Open history', onPress: () => router.replace('/history') }}
+    />
   );
 }

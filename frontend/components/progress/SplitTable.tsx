@@ -6,6 +6,7 @@ import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -69,14 +70,7 @@ export function SplitTable({ splits, units, first = PAGE, onOpen }: Props): Reac
           })}
         </View>
       )}
-      {rows.length > rowCount && (
-        <Button
-          variant="quiet"
-          size="small"
-          label={`Show more (${rows.length - rowCount} left)`}
-          onPress={() => setRowCount(rowCount + 2 * PAGE)}
-        />
-      )}
+      <ShowMore left={rows.length - rowCount} onPress={() => setRowCount(rowCount + 2 * PAGE)} />
       {rows.length <= rowCount && rows.length < splits.length && (
         <Button
           variant="quiet"

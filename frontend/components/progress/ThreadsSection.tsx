@@ -3,9 +3,9 @@ import { type Units } from '@hyrox/domain/model/vocabulary';
 import { changeText, outingText, type Thread, valueText } from '@hyrox/domain/progress/threads';
 import { type ReactElement, useState } from 'react';
 import { LineChart } from '@/components/charts/LineChart';
-import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Section } from '@/components/ui/Section';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
 
 /** Two anchor lifts, a pace and a test: what a plan's week holds. */
@@ -50,14 +50,7 @@ export function ThreadsSection({
           <Text variant="small">{CHARTED[thread.measure]}</Text>
         </Disclosure>
       ))}
-      {threads.length > count && (
-        <Button
-          variant="quiet"
-          size="small"
-          label={`Show more (${threads.length - count} left)`}
-          onPress={() => setCount(count + 3 * FIRST_THREADS)}
-        />
-      )}
+      <ShowMore left={threads.length - count} onPress={() => setCount(count + 3 * FIRST_THREADS)} />
     </Section>
   );
 }
