@@ -159,3 +159,14 @@ test('a Wi-Fi portal that answers for the server signs nobody out and loses noth
   await button(page, 'Sync now').click();
   await expect.poll(() => account.stored('workoutLog')).toHaveLength(1);
 });
+
+test('the browser is asked to keep the storage that holds unsynced logs', async ({
+  page,
+  newAccount,
+}) => {
+  let asked = false;
+  await page.exposeFunction('askToPersist', () => (asked = true));
+  await page.addInitScript('navigator.storage.persist = () => askToPersist()');
+  await (await newAccount()).open(page);
+  await expect.poll(() => asked).toBe(true);
+});
