@@ -1,9 +1,9 @@
 import { type Trainee, traineeOf } from '@hyrox/domain/athlete/trainee';
 import { findExercise } from '@hyrox/domain/catalog/exercises';
-import { summariseLog } from '@hyrox/domain/log/logSummary';
+import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
 import { dateSchema, weekdaySchema } from '@hyrox/domain/model/fields';
 import { DURATION_MIN, FIVE_KM_SEC } from '@hyrox/domain/model/limits';
-import { workoutLogSchema } from '@hyrox/domain/model/log';
+import { type WorkoutLog, workoutLogSchema } from '@hyrox/domain/model/log';
 import { type Origin, Refusal } from '@hyrox/domain/model/origin';
 import { type Division, divisionSchema } from '@hyrox/domain/model/plan';
 import {
@@ -83,7 +83,8 @@ export type Athlete = z.infer<typeof athleteSchema>;
 /** Spread its `shape` into an ask. */
 export const historySchema = z.object({
   today: daySchema.optional(),
-  logs: z.array(workoutLogSchema).default([]),
+  // Compiled at the first log, because checking a long history is most of the work of an answer.
+  logs: z.array(z.lazy(() => z.compile(workoutLogSchema))).default([]),
 });
 
 const USUAL_KIT_ID = 'usual';
@@ -135,12 +136,16 @@ export function profileOf(athlete: Athlete): Profile {
   });
 }
 
+export function summariesOf(logs: WorkoutLog[]): LogSummary[] {
+  return logs.filter(({ deleted }) => !deleted).map(summariseLog);
+}
+
 /** The athlete as they stand on `today`. Without that day, on the day of their latest log. */
 export function traineeIn(
   { athlete, today, logs }: { athlete: Athlete } & z.infer<typeof historySchema>,
   origin: Origin,
+  summaries = summariesOf(logs),
 ): Trainee {
-  const summaries = logs.filter(({ deleted }) => !deleted).map(summariseLog);
   const latest = summaries.map(({ localDate }) => localDate).sort();
   return traineeOf(
     profileOf(athlete),

@@ -2,13 +2,12 @@ import { kitOn, kitsOf } from '@hyrox/domain/athlete/kits';
 import { adviceFor } from '@hyrox/domain/generator/advice';
 import { generateWorkout, REGENERATIONS_APART } from '@hyrox/domain/generator/generate';
 import { checkRequest, type GeneratorRequest, STYLES } from '@hyrox/domain/generator/request';
-import { summariseLog } from '@hyrox/domain/log/logSummary';
 import { type Origin } from '@hyrox/domain/model/origin';
 import { RACE_PARTS, TRAINING_FOCUSES } from '@hyrox/domain/model/vocabulary';
 import { type WorkoutBody } from '@hyrox/domain/model/workout';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { z } from 'zod';
-import { athleteSchema, historySchema, traineeIn } from './previewAthlete';
+import { athleteSchema, historySchema, summariesOf, traineeIn } from './previewAthlete';
 
 export const workoutAskSchema = z.strictObject({
   ask: z.literal('workout'),
@@ -37,8 +36,8 @@ function regenerated(request: GeneratorRequest): WorkoutBody {
 
 export function workoutAnswer(ask: z.infer<typeof workoutAskSchema>, origin: Origin): object {
   const { athlete, durationMin, focus, seed, style, today, stations = athlete.weakSpots } = ask;
-  const trainee = traineeIn(ask, origin);
-  const logs = ask.logs.filter(({ deleted }) => !deleted).map(summariseLog);
+  const logs = summariesOf(ask.logs);
+  const trainee = traineeIn(ask, origin, logs);
   const advice = today ? adviceFor({ logs }, today) : undefined;
   const body = regenerated({
     trainee,
