@@ -36,6 +36,7 @@ export async function activityAnswer(
   );
   const logs = offersOf(fresh, { choices: {}, logs: [], now: origin.now }).map((offer) => {
     const log = logOfOffer(offer, offer.day ?? dayOfDate(new Date(origin.now)), origin);
+    // The watch's clock was wrong, and the app would ask the athlete for the day.
     return offer.asksDay ? { ...log, localDate: undefined, needsDay: true } : log;
   });
   return { logs, refused: refused.length > 0 ? refused : undefined };

@@ -3,16 +3,21 @@ import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type LogSummary, summariseLog } from '@hyrox/domain/log/logSummary';
 import { type StampClock } from '@hyrox/domain/sync/stamps';
 
-// The keys of an account's folder and what each holds. docs/sync.md describes the format.
+// The keys under `account/<userId>/`, each of which holds JSON. docs/sync.md says when to migrate.
 
 export const STORE_VERSION = 2;
 
 export const META_KEY = 'meta';
+/** The keys that Today needs. The rest is read after the first paint. */
 export const START_KEY = 'start';
+/** Then `<type>/<id>`: the server's version of a record, or its tombstone. */
 export const SYNCED = 'synced/';
+/** Then `<type>/<id>`: a saved version, until a download shows it back. */
 export const OUTBOX = 'outbox/';
+/** Then `<YYYY-MM>`. */
 export const MONTHS = 'summaries/';
 export const VERSION_1_MONTHS = 'months/';
+/** Then a name: what never leaves the device, such as the live workout and drafts. */
 export const SLOTS = 'slots/';
 
 export interface Meta extends StampClock {
