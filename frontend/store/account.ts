@@ -1,7 +1,9 @@
 import { type SignInAnswer } from '@hyrox/domain/model/api';
 import { type Origin } from '@hyrox/domain/model/origin';
 import { create } from 'zustand';
+import { apiAddress } from '@/services/api/address';
 import { deleteMe } from '@/services/api/authApi';
+import { configureApi } from '@/services/api/client';
 import { AccountFolder } from '@/services/storage/accountFolder';
 import { deviceStore } from '@/services/storage/deviceStore';
 import {
@@ -103,6 +105,12 @@ export async function resumeAccount(): Promise<void> {
   }
   leave({ status: 'loading' });
   await enter(signIn);
+}
+
+/** At the app's start. Calling it again does no harm. */
+export function startAccount(): void {
+  configureApi({ baseURL: apiAddress() });
+  void resumeAccount().then(finishSignOuts);
 }
 
 /** Closes the account and keeps its token, as quitting the app does. */

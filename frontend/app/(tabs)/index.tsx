@@ -12,7 +12,6 @@ import { LiveCard } from '@/components/today/LiveCard';
 import { NoPlanCard } from '@/components/today/NoPlanCard';
 import { EventNotice, MissedNotice, SimulationNotice } from '@/components/today/PlanNotices';
 import { WeekStrip } from '@/components/today/WeekStrip';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,17 +73,15 @@ function Day(): ReactElement {
       {!plan && <NoPlanCard daysToRace={day.daysToTarget} easyWeek={day.easyWeek} />}
       {state && !live && <MissedNotice state={state} />}
       {plan && state && !isUnderWay && <DayCard plan={plan} state={state} view={view} />}
-      <BelowFold>
-        <AroundTheDay {...day} view={isUnderWay ? undefined : view} />
-        <LoggedToday logs={day.otherLogs} />
-        <Button
-          label="Log other training"
-          icon="add"
-          variant="quiet"
-          size="small"
-          onPress={() => router.push('/log-training')}
-        />
-      </BelowFold>
+      <AroundTheDay {...day} view={isUnderWay ? undefined : view} />
+      <LoggedToday logs={day.otherLogs} />
+      <Button
+        label="Log other training"
+        icon="add"
+        variant="quiet"
+        size="small"
+        onPress={() => router.push('/log-training')}
+      />
     </>
   );
 }

@@ -1,15 +1,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { apiAddress } from '@/services/api/address';
-import { configureApi } from '@/services/api/client';
+import { usePainted } from '@/hooks/shell/usePainted';
 import { watchConnection } from '@/services/api/connection';
 import { prefetchLists } from '@/services/api/queries';
 import { askToKeepStorage } from '@/services/storage/deviceStore';
 import { listenToOtherTabs } from '@/services/storage/otherTabs';
 import { findOpenAccount } from '@/services/sync/openAccount';
 import { finishSignOuts } from '@/services/sync/signOuts';
-import { resumeAccount, suspendAccount, useAccount } from '@/store/account';
+import { resumeAccount, startAccount, suspendAccount, useAccount } from '@/store/account';
 import { syncNow, useSync } from '@/store/sync';
 import { toast } from '@/utils/feedback';
 
@@ -30,8 +29,7 @@ async function afterFirstPaint(): Promise<void> {
 /** Opens the stored account, and syncs it at the start, on reconnecting and on returning to the app. */
 export function useAccountLifecycle(): void {
   useEffect(() => {
-    configureApi({ baseURL: apiAddress() });
-    void resumeAccount().then(finishSignOuts);
+    startAccount();
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') catchUp();
@@ -50,11 +48,12 @@ export function useAccountLifecycle(): void {
   }, []);
 
   const userId = useAccount((account) => (account.status === 'ready' ? account.userId : undefined));
+  const painted = usePainted();
   useEffect(() => {
-    if (!userId) return;
+    if (!userId || !painted) return;
     const timer = setTimeout(() => void afterFirstPaint(), FIRST_PAINT_MS);
     return () => clearTimeout(timer);
-  }, [userId]);
+  }, [userId, painted]);
 
   const isShortOfSpace = useSync(({ logsFrom, lastSyncAt }) => !!logsFrom && !!lastSyncAt);
   useEffect(() => {
