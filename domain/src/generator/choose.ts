@@ -1,180 +1,163 @@
+import { canDo } from '../athlete/loads';
 import { exerciseOf } from '../catalog/exercises';
 import { type Exercise } from '../model/exercise';
-import { type Kit } from '../model/profile';
 import { LEVELS } from '../model/vocabulary';
-import { idealItem, prescribe } from '../workout/prescribe';
 import { remembered } from '../workout/remember';
 import { isWithinReach, type Setting } from '../workout/setting';
-import { type BlockDesign, type Chosen } from './designs/design';
-import { loadShares } from './intent';
-import { oneOf, type Random } from './random';
-import { type Role, ROLES, SECOND_CHOICES } from './roles';
+import { type BlockDesign, type Move, whoIs } from './designs/design';
+import { ENGINE, SPARE } from './designs/moves';
+import { isEngine, type Use, type Work, workFor } from './intent';
+import { type Making } from './making';
+import { shuffled } from './random';
 
-export interface Choosing {
-  /** One for each person who will do the workout. */
-  settings: readonly Setting[];
-  /** The exercises of the workout's other blocks. */
-  elsewhere: readonly Exercise[];
-  /** About how long the block will be. */
-  sec: number;
-  /** The block takes lighter loads. */
-  light?: boolean;
-  random: Random;
+/** A move with its exercise. */
+export interface Chosen extends Work {
+  move: Move;
+  exercise: Exercise;
+  /** An intermediate's amount. */
+  base: number;
+  partnerLoadKg?: number;
 }
 
-/** In ranks, so a repeat is worse than one step down in kit. */
-const PENALTY = {
-  load: 2.5,
-  repeat: 1.5,
-  sameMovement: 0.5,
-  secondBar: 2.5,
-  gentle: 1.5,
-  levelBelow: 0.4,
-};
-const LOAD_SHARE = { light: 0.65, heavy: 1.4 };
-/** A shorter block would be mostly sled. */
-const SLED_FROM_SEC = 14 * 60;
-/** A role whose best is one exercise alone takes the next best this often, or every workout would have it. */
-const NEXT_BEST_CHANCE = 0.35;
-const VARIED_ROLES: readonly Role[] = [
-  'legs',
-  'upper',
-  'push',
-  'hinge',
-  'cardio',
-  'row',
-  'press',
-  'lunge',
-];
+/** Under the first share of the load wanted, a later exercise may suit the weight better. Under the second, none is better. */
+const LOAD_SHARE = { right: { beginner: 0.6, trained: 0.75 }, least: 0.4 };
 
-/** A score counts reps, a minute has no room for a sled, and a ladder needs reps that need not be even. */
-function suitsFormat(
-  { measure, uses, equipment, perSide }: Exercise,
-  block: BlockDesign,
-  sec: number,
-): boolean {
-  const [variant] = block.variants ?? [];
-  if (variant?.ladder && !variant.durationSec) return measure === 'reps' && !perSide;
-  if (block.format === 'emom' || variant?.workSec) return equipment !== 'sled';
-  if (equipment === 'sled') return block.format === 'straight' || sec >= SLED_FROM_SEC;
-  const isScored =
-    block.format === 'for_time' ||
-    (block.format === 'amrap' && block.moves[0]?.role !== 'lowImpact');
-  return !isScored || measure !== 'durationSec' || uses.includes('engine');
-}
+/** Versions of one movement tire the same muscles, so a workout has one of them. The two sleds are not versions. */
+export const movementOf = ({ id, movement, equipment }: Exercise): string =>
+  equipment === 'sled' || id === 'shuttle_run' ? id : movement;
 
-const LOOK_ALIKES = [
-  ['squat', 'thruster'],
-  ['press', 'thruster'],
-  ['push_up', 'burpee'],
-  ['push_up', 'thruster'],
-  ['burpee', 'climber'],
-  ['swing', 'deadlift', 'clean'],
-];
+/** It takes the variant's distance or time. */
+export const isPiece = ({ move, exercise }: Chosen): boolean =>
+  !!move.piece && (isEngine(exercise) || !!move.part || exercise.movement === 'walk');
 
-const areAlike = (a: string, b: string): boolean =>
-  a === b || LOOK_ALIKES.some((movements) => movements.includes(a) && movements.includes(b));
+/** Whether there is a run or a machine to build a workout round. */
+export const hasEngine = (setting: Setting): boolean =>
+  Object.keys(ENGINE.options).some((id) => isWithinReach(exerciseOf(id), setting));
 
-/** Two versions of one movement tire the same muscles. The race's own stations may always meet. */
-const clashes = (a: Exercise, b: Exercise): boolean =>
-  a === b ||
-  (areAlike(a.movement, b.movement) && !(a.station && b.station) && a.pattern !== 'mobility');
-
-/** The load at hand as a share of the load wanted; 0 when the exercise cannot be done. */
-function loadShare(
+function asChosen(
+  move: Move,
   exercise: Exercise,
-  { format }: BlockDesign,
-  setting: Setting,
-  light = false,
-): number {
-  if (!isWithinReach(exercise, setting)) return 0;
-  if (!exercise.baseKg) return 1;
-  const ideal = idealItem(
-    { exerciseId: exercise.id, ...loadShares(exercise, setting.trainee, light) },
-    format,
-    setting,
-  );
-  return (prescribe(ideal, format, setting)?.loadKg ?? 0) / (ideal.loadKg ?? 1);
+  base: number,
+  use: Use,
+  making: Making,
+): Chosen | undefined {
+  const { setting, partner, request } = making;
+  const workOf = (person: Setting): Work | undefined =>
+    isWithinReach(exercise, person)
+      ? remembered(person, `${exercise.id} ${base} ${use.format === 'straight'}`, () =>
+          workFor(exercise, base, use, person, request),
+        )
+      : undefined;
+  const own = workOf(setting);
+  const other = own && partner && workOf(partner);
+  if (!own || (partner && !other)) return undefined;
+  const { item, amount, loadShare } = own;
+  return { item, amount, loadShare, move, exercise, base, partnerLoadKg: other?.item.loadKg };
 }
 
-/** A trained athlete is not given the easy version, and without a load needs the hardest there is. */
-function tooEasy(
-  { gentle, baseKg, minLevel, pattern }: Exercise,
-  role: Role,
-  { format }: BlockDesign,
-  settings: readonly Setting[],
-): number {
-  const level = Math.min(...settings.map(({ trainee }) => LEVELS.indexOf(trainee.level)));
-  if (level === 0 || role === 'lowImpact') return 0;
-  if (gentle) return PENALTY.gentle;
-  const isFloorLift =
-    format === 'straight' && !baseKg && pattern !== 'core' && pattern !== 'mobility';
-  return isFloorLift ? PENALTY.levelBelow * (level - LEVELS.indexOf(minLevel)) : 0;
-}
-
-function bestFor(
-  role: Role,
-  block: BlockDesign,
-  beside: readonly Exercise[],
-  choosing: Choosing,
-  isPiece = false,
-): Exercise | undefined {
-  const { settings, elsewhere, sec, light, random } = choosing;
-  const scored: { exercise: Exercise; score: number }[] = [];
-  for (const [rank, ids] of ROLES[role].entries()) {
-    if (scored.filter(({ score }) => score < rank).length > 1) break;
-    for (const exercise of ids.map(exerciseOf)) {
-      if (!suitsFormat(exercise, block, sec) || beside.some((other) => clashes(exercise, other)))
-        continue;
-      const share = Math.min(
-        ...settings.map((setting) =>
-          remembered(setting, `share ${exercise.id} ${block.format} ${light}`, () =>
-            loadShare(exercise, block, setting, light),
-          ),
-        ),
-      );
-      if (share === 0) continue;
-      const isBar = exercise.equipment === 'barbell';
-      // Running is the thread of a workout, so it stays from block to block.
-      const others = isPiece && exercise.category === 'run' ? [] : elsewhere;
-      const score =
-        rank +
-        tooEasy(exercise, role, block, settings) +
-        (share < LOAD_SHARE.light || share > LOAD_SHARE.heavy ? PENALTY.load : 0) +
-        (others.includes(exercise) ? PENALTY.repeat : 0) +
-        (others.some((other) => clashes(exercise, other)) ? PENALTY.sameMovement : 0) +
-        (isBar && beside.some(({ equipment }) => equipment === 'barbell') ? PENALTY.secondBar : 0);
-      scored.push({ exercise, score });
-    }
+/** The first exercise whose weight is about right. Failing that, a light weight beats none, except that push-ups beat a light press. */
+function firstOf(
+  move: Move,
+  { options }: Move,
+  isFree: (exercise: Exercise) => boolean,
+  use: Use,
+  making: Making,
+): Chosen | undefined {
+  let light: Chosen | undefined;
+  for (const [id, base] of Object.entries(options)) {
+    const exercise = exerciseOf(id);
+    const chosen = isFree(exercise) && asChosen(move, exercise, base, use, making);
+    if (!chosen) continue;
+    if (!exercise.baseKg) return exercise.pattern === 'push' ? chosen : (light ?? chosen);
+    if (chosen.loadShare >= LOAD_SHARE.right[whoIs(making.setting.trainee)]) return chosen;
+    if (chosen.loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
   }
-  const [best, next] = scored.sort((a, b) => a.score - b.score);
-  const isClose = best && next && next.score - best.score <= 1;
-  const taken = isClose && VARIED_ROLES.includes(role) && random() < NEXT_BEST_CHANCE ? next : best;
-  return oneOf(
-    scored.filter(({ score }) => score === taken?.score),
-    random,
-  )?.exercise;
+  return light;
 }
 
-/** An exercise for each of a block's moves, as far as the first that cannot be filled. Sets only go without it. */
-export function chooseExercises(block: BlockDesign, choosing: Choosing): Chosen[] {
+/** The kit and level allow one of its exercises, and only the athlete's or today's limits do not. */
+function isLimited({ options }: Move, { setting }: Making): boolean {
+  const { kit, trainee } = setting;
+  return Object.keys(options)
+    .map(exerciseOf)
+    .some(
+      (exercise) =>
+        canDo(exercise, kit) &&
+        LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
+        !isWithinReach(exercise, setting),
+    );
+}
+
+/** The exercise for a move. `beside` are those of its block, and `taken` the movements of the whole workout. */
+export function chooseFor(
+  move: Move,
+  beside: readonly Chosen[],
+  taken: ReadonlySet<string>,
+  use: Use,
+  making: Making,
+): Chosen | undefined {
+  const { setting, partner } = making;
+  // The same move twice in a block is the same run again, but each machine of a list is another.
+  const again = beside.find((other) => other.move === move);
+  if (again && move.piece) return again;
+  const hasBar = beside.some(({ exercise }) => exercise.equipment === 'barbell');
+  const isNew = (exercise: Exercise): boolean =>
+    move.piece && (isEngine(exercise) || move.part)
+      ? !beside.some((other) => other.exercise === exercise)
+      : !taken.has(movementOf(exercise)) && !(hasBar && exercise.equipment === 'barbell');
+  const takesGentle = [setting, partner].some((person) => person?.trainee.level === 'beginner');
+  const usual = firstOf(
+    move,
+    move,
+    (each) => isNew(each) && (takesGentle || !each.gentle),
+    use,
+    making,
+  );
+  if (usual || !isLimited(move, making)) return usual;
+  return (
+    firstOf(move, move, isNew, use, making) ??
+    (move.piece ? undefined : firstOf(move, SPARE, isNew, use, making))
+  );
+}
+
+function filled(
+  menu: readonly Move[],
+  block: BlockDesign,
+  elsewhere: readonly Exercise[],
+  making: Making,
+): Chosen[] | undefined {
+  const taken = new Set(elsewhere.map(movementOf));
   const chosen: Chosen[] = [];
-  for (const move of block.moves) {
-    const beside = chosen.map(({ exercise }) => exercise);
-    let exercise = move.piece ? chosen.find(({ role }) => role === move.role)?.exercise : undefined;
-    for (const role of [move.role, ...(SECOND_CHOICES[move.role] ?? [])])
-      exercise ??= bestFor(role, block, beside, choosing, move.piece);
-    if (exercise) chosen.push({ ...move, exercise });
-    else if (block.format !== 'straight' || move.mainReps) break;
+  for (const [place, move] of menu.entries()) {
+    if (move.who && move.who !== whoIs(making.setting.trainee)) continue;
+    const next = chooseFor(move, chosen, taken, block, making);
+    if (next) {
+      chosen.push(next);
+      taken.add(movementOf(next.exercise));
+    } else if (place < (block.fewest ?? menu.length)) return undefined;
   }
   return chosen;
 }
 
-/** Whether there is a run or a machine to build a workout round. */
-export const hasEngine = (setting: Setting): boolean =>
-  ROLES.engine.some((ids) => ids.some((id) => isWithinReach(exerciseOf(id), setting)));
+/** How near a menu is to using a weight or a machine in two moves, or in one of two. */
+function kitUse(menu: readonly Chosen[]): number {
+  const uses = menu.filter(
+    ({ move, exercise }) => exercise.baseKg || (!move.piece && isEngine(exercise)),
+  );
+  return uses.length / (menu.length > 2 ? 2 : 1);
+}
 
-const WEIGHTS = ['barbell', 'dumbbell', 'kettlebell', 'sandbag'] as const;
-
-export const hasWeights = ({ equipment }: Kit): boolean =>
-  WEIGHTS.some((id) => equipment.includes(id));
+/** One of the block's menus, with no movement of `elsewhere`. Whoever has weights gets a menu that uses them. */
+export function chooseMenu(
+  block: BlockDesign,
+  elsewhere: readonly Exercise[],
+  making: Making,
+): Chosen[] | undefined {
+  let best: Chosen[] | undefined;
+  for (const menu of shuffled(block.menus, making.random)) {
+    const chosen = filled(menu, block, elsewhere, making);
+    if (chosen && kitUse(chosen) >= 1) return chosen;
+    if (chosen && (!best || kitUse(chosen) > kitUse(best))) best = chosen;
+  }
+  return best;
+}

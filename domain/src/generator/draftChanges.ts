@@ -5,9 +5,9 @@ import { blockSec, estimateMin } from '../workout/estimate';
 import { suitedToFormat, withExerciseSwapped } from '../workout/fitBlock';
 import { askedOf, itemsOf, mainBlocksOf } from '../workout/items';
 import { swapOptions } from '../workout/swapOptions';
-import { seededRandom } from './random';
+import { workFor } from './intent';
+import { makingOf } from './making';
 import { type GeneratorRequest, settingOf } from './request';
-import { makingOf, withPartnerLoad } from './sizing';
 import { leadWord, noticesOf } from './whole';
 
 type Role = Block['role'];
@@ -89,7 +89,7 @@ export function swapsAt(
   const block = workout.blocks[blockIndex];
   const old = block?.items[itemIndex];
   if (!block || !old) return [];
-  const { setting, partnerSetting } = makingOf(request, seededRandom(request.seed));
+  const { setting, partner } = makingOf(request);
   // Lifts are not repeated in a workout, but a station may come in another part.
   const beside = block.format === 'straight' ? itemsOf(mainBlocksOf(workout)) : block.items;
   const inUse = new Set(beside.map(({ exerciseId }) => exerciseId));
@@ -100,7 +100,9 @@ export function swapsAt(
       // The athlete chose it, so it stands in for nothing, except in a rehearsal of the race.
       const { replaces: _replaces, standsInFor: _standsInFor, ...own } = item;
       if (request.style === 'race') return item;
-      return partnerSetting ? withPartnerLoad(own, block.format, partnerSetting) : own;
+      const exercise = exerciseOf(id);
+      const theirs = partner && workFor(exercise, exercise.dose, block, partner, request);
+      return theirs?.item.loadKg ? { ...own, partnerLoadKg: theirs.item.loadKg } : own;
     });
     const next = suitedToFormat({ ...swapped, items }, setting);
     const item = next.items[itemIndex];

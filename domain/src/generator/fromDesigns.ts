@@ -1,128 +1,112 @@
-import { sumOf } from '../model/arithmetic';
-import { type Block } from '../model/workout';
-import { BLOCK_CHANGE_SEC, estimateSec } from '../workout/estimate';
-import { chooseExercises, hasEngine, hasWeights } from './choose';
-import { type BlockDesign, type Design } from './designs/design';
+import { type Exercise } from '../model/exercise';
+import { type Chosen, chooseMenu, hasEngine } from './choose';
+import {
+  type BlockDesign,
+  type Design,
+  type DesignsByFocus,
+  isWithin,
+  whoIs,
+} from './designs/design';
 import { ENDURANCE } from './designs/endurance';
+import { FLOOR_ENDURANCE } from './designs/floor';
 import { STAMINA } from './designs/stamina';
 import { STRENGTH } from './designs/strength';
+import { type Making } from './making';
 import { rotated, shuffled } from './random';
-import { type GeneratorRequest } from './request';
-import { type Making, sizedBlock } from './sizing';
-import { type Idea, mainSecOf } from './whole';
+import { waysOf } from './sizing';
+import { bestTimed } from './timing';
+import { type Idea } from './whole';
 
-const DESIGNS: readonly Design[] = [...ENDURANCE, ...STAMINA, ...STRENGTH];
+const DESIGNS: DesignsByFocus = {
+  endurance: [...ENDURANCE, ...FLOOR_ENDURANCE],
+  stamina: STAMINA,
+  strength: STRENGTH,
+};
 
-const MOST_BLOCKS = 3;
-const PART_NAMES = ['Part A', 'Part B', 'Part C'];
-const REST_BETWEEN_PARTS_SEC = 120;
-/** A beginner's longest hard workout, against the design's. */
-const BEGINNER_HARD_SHARE = 0.7;
+/** Other menus may fit the time and the caps where the first did not. */
+const TRIES_EACH = 3;
+/** A design that is set in a way that it does not suit is at least this strained. */
+const STRETCHED_STRAIN = 1.15;
 
-function suitsLength(
-  { minutes: [least, most], hard }: Design,
-  { durationMin, trainee }: GeneratorRequest,
-): boolean {
-  return (
-    durationMin >= least &&
-    durationMin <= most * (hard && trainee.level === 'beginner' ? BEGINNER_HARD_SHARE : 1)
-  );
-}
-
-function suits({ focus, hard, partner, onlyFor }: Design, { request, setting }: Making): boolean {
-  const { ease, style, trainee, kit } = request;
+/** The designs that suit the request, whatever their length. */
+export function designsFor({ request, setting }: Making): Design[] {
+  const { focus, ease, style, trainee } = request;
   const isFor = {
-    weights: hasWeights(kit),
-    barbell: kit.equipment.includes('barbell') && trainee.level !== 'beginner',
+    solo: style !== 'partner',
+    partners: style === 'partner',
     no_engine: !hasEngine(setting),
     eased_day: !!ease,
   };
-  return (
-    focus === request.focus &&
-    (!onlyFor || isFor[onlyFor]) &&
-    (!ease || (!hard && (focus !== 'strength' || onlyFor === 'eased_day'))) &&
-    (style !== 'partner' || !!partner)
+  return DESIGNS[focus].filter(
+    ({ onlyFor, who, hard }) =>
+      (!onlyFor || isFor[onlyFor]) &&
+      (!who || who === whoIs(trainee)) &&
+      (!ease || (!hard && (focus !== 'strength' || onlyFor === 'eased_day'))),
   );
 }
 
-const blocksAt = ({ blocks }: Design, durationMin: number): BlockDesign[] =>
-  blocks.filter(({ fromMin = 0 }) => durationMin >= fromMin);
+const isPlainCardio = ({ pattern, movement }: Exercise): boolean =>
+  pattern === 'cardio' && movement !== 'burpee' && movement !== 'crawl';
 
-function canBeFilled(block: BlockDesign, { setting, random }: Making): boolean {
-  const fewest = block.takes?.[0] ?? block.moves.length;
-  const shortest = { ...block, moves: block.moves.slice(0, fewest) };
-  return (
-    chooseExercises(shortest, { settings: [setting], elsewhere: [], sec: Infinity, random })
-      .length === fewest
-  );
-}
-
-/** The designs that suit the request, the kit and the athlete's limits, whatever their length. */
-export function designsFor(making: Making): Design[] {
-  const { durationMin } = making.request;
-  return DESIGNS.filter(
-    (design) =>
-      suits(design, making) &&
-      blocksAt(design, durationMin).every((block) => canBeFilled(block, making)),
-  );
-}
-
-function ideaFrom(design: Design, making: Making): Idea | undefined {
-  const { request, setting } = making;
-  const mainSec = mainSecOf(request.durationMin);
-  const written = blocksAt(design, request.durationMin);
-  const [first] = written;
-  const parts = first?.splitsAtMin
-    ? Math.min(MOST_BLOCKS, Math.ceil(mainSec / 60 / first.splitsAtMin))
-    : 1;
-  const blocks = first && parts > 1 ? Array<BlockDesign>(parts).fill(first) : written;
-  const gapSec = parts > 1 ? REST_BETWEEN_PARTS_SEC : BLOCK_CHANGE_SEC;
-  const main: Block[] = [];
-  for (const [index, block] of blocks.entries()) {
-    // Parts are all one length. Otherwise, what one block misses of its time passes to the next.
-    const done = parts > 1 ? [] : main;
-    const left = parts > 1 ? blocks : blocks.slice(index);
-    const leftSec =
-      mainSec -
-      estimateSec(done, setting.trainee) -
-      gapSec * (left.length - (done.length > 0 ? 0 : 1));
-    const sec = (leftSec * (block.share ?? 1)) / sumOf(left.map(({ share = 1 }) => share));
-    const sized = sec > 0 && sizedBlock(block, sec, main, making, parts > 1 ? main[0] : undefined);
-    if (!sized) return undefined;
-    if (parts > 1)
-      Object.assign(
-        sized,
-        { title: PART_NAMES[index] },
-        index < parts - 1 && { restAfterSec: gapSec },
-      );
-    main.push(sized);
+/** Each block's exercises, as far as the first block that cannot be filled. */
+function menusOf({ blocks }: Design, making: Making): [BlockDesign, Chosen[]][] {
+  const menus: [BlockDesign, Chosen[]][] = [];
+  let elsewhere: Exercise[] = [];
+  for (const block of blocks) {
+    const menu = chooseMenu(block, elsewhere, making);
+    if (!menu) break;
+    menus.push([block, menu]);
+    // Floor cardio may come back after a block without it, which beats reaching for an obscure kind.
+    elsewhere = [
+      ...elsewhere.filter((each) => !isPlainCardio(each)),
+      ...menu.map(({ exercise }) => exercise),
+    ];
   }
-  return { title: design.title, purpose: design.purpose, main };
+  return menus;
 }
 
-/** Other exercises may fit the time and the caps where the first did not. A design gets this many tries for each of its turns. */
-const TRIES_EACH = 2;
+/** The design with exercises and amounts that fill the time, once for each try that does. */
+function* ideasOf(design: Design, making: Making, stretched: boolean): Generator<Idea> {
+  const { title, purpose, blocks } = design;
+  const tries = Math.min(TRIES_EACH, Math.max(...blocks.map(({ menus }) => menus.length)));
+  for (let tried = 0; tried < tries; tried++) {
+    const menus = menusOf(design, making);
+    if (menus.length === 0) return;
+    if (menus.length < blocks.length) continue;
+    const timed = bestTimed(
+      menus.map(([block, menu]) => waysOf(block, menu, making, stretched)),
+      making,
+    );
+    if (timed)
+      yield {
+        title,
+        purpose,
+        main: timed.main,
+        strain: timed.strain * (stretched ? STRETCHED_STRAIN : 1),
+      };
+  }
+}
+
+/** Each design as often as its turns, spread evenly through the list. */
+function inTurns(designs: readonly Design[]): Design[] {
+  return designs
+    .flatMap((design, index) => {
+      const { turns = 1 } = design;
+      return Array.from({ length: turns }, (_, turn) => ({
+        design,
+        place: (turn + (index + 0.5) / designs.length) / turns,
+      }));
+    })
+    .sort((a, b) => a.place - b.place)
+    .map(({ design }) => design);
+}
 
 /** Ideas for a workout, starting with the design whose turn it is. Each is made only when asked for. */
-export function* designedIdeas(making: Making): Generator<Idea> {
-  const possible = designsFor(making);
-  const designs = possible.filter((design) => suitsLength(design, making.request));
-  // Each design's turns are spread evenly through the list.
-  const turns = designs
-    .flatMap((design, index) =>
-      Array.from({ length: design.turns }, (_, turn) => ({
-        design,
-        place: (turn + (index + 0.5) / designs.length) / design.turns,
-      })),
-    )
-    .sort((a, b) => a.place - b.place);
-  const inTurn = rotated(turns, making.request.seed)[0]?.design;
-  // The most varied designs are the fallback, so that two seeds do not fall back on one workout.
-  const others = shuffled(designs, making.random).sort((a, b) => b.turns - a.turns);
-  const ofOtherLengths = possible.filter(({ hard }) => !hard);
-  for (const design of new Set([...(inTurn ? [inTurn] : []), ...others, ...ofOtherLengths]))
-    for (let tries = 0; tries < TRIES_EACH * design.turns; tries++) {
-      const idea = ideaFrom(design, making);
-      if (idea) yield idea;
-    }
+export function* ideasFrom(designs: readonly Design[], making: Making): Generator<Idea> {
+  const { durationMin, seed } = making.request;
+  const suited = designs.filter(({ minutes }) => isWithin(durationMin, minutes));
+  const inOrder = new Set(rotated(inTurns(suited), seed));
+  for (const design of inOrder) yield* ideasOf(design, making, false);
+  for (const design of new Set([...inOrder, ...shuffled(designs, making.random)]))
+    yield* ideasOf(design, making, true);
 }

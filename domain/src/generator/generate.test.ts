@@ -7,8 +7,13 @@ import { median } from '../model/arithmetic';
 import { LEVELS, STATION_IDS, TRAINING_FOCUSES } from '../model/vocabulary';
 import { blockSec } from '../workout/estimate';
 import { fitWorkout } from '../workout/fit';
+import { ENDURANCE } from './designs/endurance';
+import { FLOOR_ENDURANCE } from './designs/floor';
+import { SPARE } from './designs/moves';
+import { lastResort, stationsFor } from './designs/race';
+import { STAMINA } from './designs/stamina';
+import { STRENGTH } from './designs/strength';
 import { generateWorkout } from './generate';
-import { ROLES } from './roles';
 
 const requestOf = ({ trainee = {}, ...fields }) => ({
   kit: FULL_GYM,
@@ -33,11 +38,12 @@ describe('the spec’s rules', () => {
       );
   });
 
-  it('rest on roles that name only real exercises', () => {
+  it('rest on designs that name only real exercises', () => {
+    const moves = [...ENDURANCE, ...FLOOR_ENDURANCE, ...STAMINA, ...STRENGTH]
+      .flatMap(({ blocks }) => blocks.flatMap(({ menus }) => menus.flat()))
+      .concat(SPARE, STATION_IDS.map(lastResort), Object.values(stationsFor('strength')));
     expect(
-      Object.values(ROLES)
-        .flat(2)
-        .filter((id) => !findExercise(id)),
+      moves.flatMap(({ options }) => Object.keys(options)).filter((id) => !findExercise(id)),
     ).toEqual([]);
   });
 
@@ -68,15 +74,13 @@ describe('the spec’s rules', () => {
       );
     const bells = { kit: kitOf(['kettlebell']), durationMin: 25 };
     expect(figures('kb_swing', bells, 'loadKg')).toEqual([14, 24, 28]);
-    expect(figures('kb_goblet_squat', { ...bells, focus: 'strength' }, 'reps')).toEqual([
-      6, 10, 12,
-    ]);
+    expect(figures('kb_row', { ...bells, focus: 'strength' }, 'reps')).toEqual([12, 20, 24]);
   });
 
   it('load strength sets more than conditioning', () => {
     const [strength, stamina] = ['strength', 'stamina'].map((focus) =>
       median(
-        itemsCalled('kb_goblet_squat', many({ focus, kit: kitOf(['kettlebell']) })).map(
+        itemsCalled('db_lunge', many({ focus, kit: kitOf(['dumbbell']) })).map(
           ({ loadKg }) => loadKg,
         ),
       ),
@@ -122,7 +126,7 @@ describe('in a full gym, from 40 to 90 minutes', () => {
 
   it('every strength workout opens on a barbell squat or deadlift, with ramp sets', () => {
     for (const workout of across({ focus: 'strength' })) {
-      expect(['back_squat', 'deadlift']).toContain(mainItems(workout)[0].exerciseId);
+      expect(['back_squat', 'front_squat', 'deadlift']).toContain(mainItems(workout)[0].exerciseId);
       expect(mainItems(workout)[0].rampSets.length).toBeGreaterThan(0);
     }
   });
@@ -271,7 +275,7 @@ describe('the partner style', () => {
 
   it('takes stations in turns, and runs at the slower one’s pace', () => {
     const [workout] = workouts('endurance').filter(
-      ({ title }) => title === 'Partner run into stations',
+      ({ title }) => title === 'Run into stations with a partner',
     );
     const [run, station] = mainItems(workout);
     // A beginner woman's 33-minute 5 km, and the race's 45 s a kilometre more.

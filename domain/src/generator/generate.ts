@@ -1,22 +1,30 @@
 import { Refusal } from '../model/origin';
-import { type WorkoutBody } from '../model/workout';
+import { type Block, type WorkoutBody } from '../model/workout';
 import { askedOf, mainBlocksOf } from '../workout/items';
-import { designedIdeas } from './fromDesigns';
+import { designsFor, ideasFrom } from './fromDesigns';
+import { makingOf } from './making';
 import { raceIdeas } from './raceStyle';
-import { seededRandom } from './random';
 import { checkRequest, type GeneratorRequest } from './request';
-import { makingOf } from './sizing';
-import { volumeShare } from './volume';
-import { wholeWorkout } from './whole';
+import { type Idea, wholeWorkout } from './whole';
 
-/** After this many workouts that are on time but overdo something, the one that overdoes it least is taken. */
-const MOST_OVERDONE = 8;
+/** After this many ideas that are strained, the least strained is taken. */
+const MOST_STRAINED = 7;
+/** Having an earlier draft's exercises is a slight strain. Having its amounts too is the last resort. */
+const REPEAT_STRAIN = { exercises: 1.05, work: 100 };
 
 /** A regeneration differs from this many drafts before it. */
 export const REGENERATIONS_APART = 4;
 
-const workOf = (workout: WorkoutBody): string =>
-  JSON.stringify(mainBlocksOf(workout).map(({ format, items }) => [format, items.map(askedOf)]));
+const exercisesOf = (main: readonly Block[]): string =>
+  main.map(({ format, items }) => [format, ...items.map(({ exerciseId }) => exerciseId)]).join();
+const workOf = (main: readonly Block[]): string =>
+  JSON.stringify(main.map(({ format, items }) => [format, items.map(askedOf)]));
+
+function repeatStrain({ main }: Idea, earlier: readonly Block[][]): number {
+  const alike = earlier.filter((other) => exercisesOf(other) === exercisesOf(main));
+  if (alike.some((other) => workOf(other) === workOf(main))) return REPEAT_STRAIN.work;
+  return alike.length > 0 ? REPEAT_STRAIN.exercises : 0;
+}
 
 /** Differs from each of `earlier`, if it can. Throws a `Refusal` when the athlete's limits leave too little to fill the time. */
 export function generateWorkout(
@@ -24,25 +32,18 @@ export function generateWorkout(
   earlier: readonly WorkoutBody[] = [],
 ): WorkoutBody {
   checkRequest(request);
-  const making = makingOf(request, seededRandom(request.seed));
-  const isRace = request.style === 'race';
-  const seen = new Set(earlier.map(workOf));
-  let repeat: WorkoutBody | undefined;
-  const overdone: { workout: WorkoutBody; share: number }[] = [];
-  for (const idea of isRace ? raceIdeas(making) : designedIdeas(making)) {
-    const workout = wholeWorkout(idea, making);
-    if (!workout) continue;
-    if (seen.has(workOf(workout))) {
-      repeat ??= workout;
-      continue;
-    }
-    // The race sets its own amounts.
-    const share = isRace ? 0 : volumeShare(idea.main, making.setting.trainee);
-    if (share <= 1) return workout;
-    if (overdone.push({ workout, share }) >= MOST_OVERDONE) break;
+  const making = makingOf(request);
+  const earlierMains = earlier.map(mainBlocksOf);
+  const ideas =
+    request.style === 'race' ? raceIdeas(making) : ideasFrom(designsFor(making), making);
+  let best: Idea | undefined;
+  let strained = 0;
+  for (const idea of ideas) {
+    const strain = Math.max(idea.strain, repeatStrain(idea, earlierMains));
+    if (strain < (best?.strain ?? Infinity)) best = { ...idea, strain };
+    if (strain <= 1 || (strain < REPEAT_STRAIN.work && ++strained >= MOST_STRAINED)) break;
   }
-  const nearest = overdone.sort((a, b) => a.share - b.share)[0]?.workout ?? repeat;
-  if (nearest) return nearest;
+  if (best) return wholeWorkout(best, making);
   throw new Refusal(
     `Too few exercises are left to fill ${request.durationMin} minutes. Choose less time, add some kit or allow more exercises.`,
   );

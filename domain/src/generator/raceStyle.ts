@@ -1,106 +1,185 @@
-import { STATION_IDS, type StationId } from '../model/vocabulary';
-import { type BlockSpec } from '../model/workoutSpec';
+import { sumOf } from '../model/arithmetic';
+import { STATION_IDS, type StationId, type TrainingFocus } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
-import { fitBlock } from '../workout/fitBlock';
+import { itemsOf } from '../workout/items';
 import { asRehearsal } from '../workout/rehearsal';
-import { type Setting } from '../workout/setting';
-import {
-  faultsOf,
-  isAtHand,
-  isHardToMimic,
-  isSimulation,
-  ROUND_REST_SEC,
-  runIntent,
-  type Shape,
-  shapesOf,
-  stationIntent,
-} from './raceShapes';
-import { rotated } from './random';
-import { type Making } from './sizing';
+import { type Chosen, chooseFor, hasEngine, movementOf } from './choose';
+import { type Design, isWithin, type Move } from './designs/design';
+import { ENGINE } from './designs/moves';
+// prettier-ignore
+import { FLOOR_RUNS, FLOOR_WAYS, lastResort, LIFT_FIRST, type Shape, SHAPES, STATION_ORDER, stationsFor, WAYS } from './designs/race';
+import { ideasFrom } from './fromDesigns';
+import { type Making } from './making';
+import { isAtHand, simulations } from './simulations';
 import { type Idea } from './whole';
 
-const SIMULATIONS: Partial<Record<number, string>> = {
-  0.25: 'Quarter',
-  0.5: 'Half',
-  0.75: 'Three-quarter',
-  1: 'Full',
-};
+const SIMULATION_EVERY = 3;
+/** How far being at hand moves a station up its order, and how far chance does on each try. */
+const PLACES = { atHand: 3, chances: [3, 5, 8] };
+const LEG_STATIONS: readonly StationId[] = ['sled_push', 'sandbag_lunge', 'wall_ball'];
+const THREE_SETS_FROM_MIN = 20;
+const PART_NAMES = ['Part A', 'Part B', 'Part C'];
 
-/** The best shapes take turns, so that a regeneration differs: up to this many, and none this much worse than the best. */
-const IN_TURN = { count: 5, worseBy: 0.5 };
+/** What a race-style workout is made from. */
+interface Race {
+  focus: TrainingFocus;
+  /** The stations that can be done or stood in for, the most wanted first. */
+  moves: ReadonlyMap<StationId, Move>;
+  onFloor: boolean;
+  liftsFirst: boolean;
+}
 
-function titleOf(shape: Shape, setting: Setting): string {
-  const { stations, share } = shape;
-  if (isSimulation(shape)) return `${SIMULATIONS[share]} simulation`;
-  if (stations.length > 2 || !stations.every((station) => isAtHand(station, setting)))
-    return '{lead} into stations';
-  const names = stations.map((station) =>
-    station === 'ski' ? RACE_PART_LABELS.ski : RACE_PART_LABELS[station].toLowerCase(),
+const nameOf = (station: StationId): string =>
+  station === 'ski' ? RACE_PART_LABELS.ski : RACE_PART_LABELS[station].toLowerCase();
+
+/** Each wanted station that the kit can do or stand in for, with no movement twice. */
+function stationMoves(
+  wanted: readonly StationId[],
+  isNamed: boolean,
+  focus: TrainingFocus,
+  making: Making,
+): Map<StationId, Move> {
+  const [moves, beside] = [new Map<StationId, Move>(), [] as Chosen[]];
+  const engine = chooseFor(ENGINE, [], new Set(), WAYS[focus], making);
+  const taken = new Set(engine && [movementOf(engine.exercise)]);
+  const realFirst = [...wanted].sort(
+    (a, b) => Number(isAtHand(b, making)) - Number(isAtHand(a, making)),
   );
-  return `{lead} into ${listOf(names)}`;
+  for (const station of realFirst) {
+    const pick = (move?: Move): Chosen | undefined =>
+      move && chooseFor(move, beside, taken, WAYS[focus], making);
+    const chosen =
+      pick(stationsFor(focus)[station]) ?? pick(isNamed ? lastResort(station) : undefined);
+    if (!chosen) continue;
+    const { exercise, base } = chosen;
+    moves.set(station, { options: { [exercise.id]: base }, part: station });
+    beside.push(chosen);
+    taken.add(movementOf(exercise));
+  }
+  return new Map([...moves].sort(([a], [b]) => wanted.indexOf(a) - wanted.indexOf(b)));
 }
 
-function blockOf({ stations, runM, share, rounds }: Shape, making: Making): BlockSpec {
-  return {
-    title: 'Race order',
-    note: 'Go at a pace that you could hold for the whole race. Press Lap after each part.',
-    format: 'for_time',
-    rounds,
-    ...(rounds > 1 && { restSec: ROUND_REST_SEC }),
-    items: stations.flatMap((station) => [
-      runIntent(runM, making),
-      stationIntent(station, share, making),
-    ]),
-  };
+/** `count` stations in race order. Leg stations are passed over once they are half of them. */
+function drawStations(count: number, chance: number, { moves }: Race, making: Making): StationId[] {
+  const ranked = [...moves.keys()]
+    .map((station, place) => ({
+      station,
+      place: place - making.random() * chance - (isAtHand(station, making) ? PLACES.atHand : 0),
+    }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ station }) => station);
+  const extraLegs = ranked.filter((id) => LEG_STATIONS.includes(id)).slice(Math.ceil(count / 2));
+  const first = [...ranked.filter((id) => !extraLegs.includes(id)), ...extraLegs].slice(0, count);
+  return STATION_IDS.filter((station) => first.includes(station));
 }
 
-const LOADED_STATIONS: readonly StationId[] = [
-  'sled_push',
-  'sled_pull',
-  'farmers_carry',
-  'sandbag_lunge',
-];
+function titleOf(stations: readonly StationId[], { focus }: Race, making: Making): string {
+  if (stations.length <= 2 && stations.every((station) => isAtHand(station, making)))
+    return `{lead} into ${listOf(stations.map(nameOf))}`;
+  return `{lead} into ${focus === 'strength' ? 'heavy stations' : 'stations'}`;
+}
 
-/** When not all stations fit: those at hand tend to stay, as do the heavy ones for strength, and those hard to mimic go. */
-function claimOf(station: StationId, { request, setting }: Making): number {
-  if (isHardToMimic(station, setting)) return -1;
-  // Its stand-in is a lunge, which the race has already.
-  if (station === 'sled_push' && !isAtHand(station, setting)) return -0.6;
-  const suitsFocus = request.focus === 'strength' && LOADED_STATIONS.includes(station);
-  return (isAtHand(station, setting) ? 0.6 : 0) + (suitsFocus ? 0.9 : 0);
+function designOf(shape: Shape, chance: number, race: Race, making: Making): Design {
+  const { focus, moves, onFloor, liftsFirst } = race;
+  const stations = drawStations(sumOf(shape.stations), chance, race, making);
+  const { purpose, ...way } = { ...WAYS[focus], ...(onFloor && FLOOR_WAYS[focus]) };
+  const runs = (onFloor ? FLOOR_RUNS[focus] : [ENGINE]).map((run): Move => ({
+    ...run,
+    part: 'run',
+  }));
+  const left = [...stations];
+  const blocks = shape.stations.map((count, part) => {
+    const menu = left
+      .splice(0, count)
+      .flatMap((id, place) => [runs[place % runs.length], moves.get(id)]);
+    return {
+      ...way,
+      title: shape.stations.length === 1 ? 'Race order' : PART_NAMES[part],
+      menus: [menu.filter((move) => move !== undefined)],
+      count: shape.rounds,
+    };
+  });
+  const { minutes } = shape;
+  return liftsFirst
+    ? {
+        title: LIFT_FIRST.title,
+        purpose: LIFT_FIRST.purpose,
+        minutes,
+        blocks: [LIFT_FIRST.block, ...blocks],
+      }
+    : { title: titleOf(stations, race, making), purpose, minutes, blocks };
+}
+
+/** Heavy stations and floor cardio only add up to something when they are repeated. */
+function leastRounds(stations: number, { focus, onFloor }: Race, durationMin: number): number {
+  if (focus !== 'strength') return onFloor ? (stations === 1 ? 3 : 2) : 1;
+  return stations <= 2 && durationMin >= THREE_SETS_FROM_MIN ? 3 : 2;
+}
+
+/** The shapes that there are stations for, with the rounds and minutes that they have in this race. */
+function shapesFor(race: Race, durationMin: number): Shape[] {
+  const liftMin = race.liftsFirst ? LIFT_FIRST.takesMin : 0;
+  return SHAPES.flatMap(({ stations, rounds, minutes }): Shape[] => {
+    const least = Math.max(rounds[0], leastRounds(sumOf(stations), race, durationMin));
+    const hasRoom = !race.liftsFirst || stations.length < PART_NAMES.length;
+    return hasRoom && sumOf(stations) <= race.moves.size && least <= rounds[1]
+      ? [
+          {
+            stations,
+            rounds: [least, rounds[1]],
+            minutes: [minutes[0] + liftMin, minutes[1] + 2 * liftMin],
+          },
+        ]
+      : [];
+  });
+}
+
+function* stationRepeats(making: Making): Generator<Idea> {
+  const { stations = [], durationMin, ease } = making.request;
+  const named = STATION_IDS.filter((station) => stations.includes(station));
+  const focus = stations.includes('run') ? 'endurance' : making.request.focus;
+  const liftsFirst =
+    focus === 'strength' && named.length === 0 && !ease && durationMin >= LIFT_FIRST.fromMin;
+  // The row's heavy stand-in is the deadlift, which is also the lift.
+  const usual = STATION_ORDER[focus].filter((id) => !liftsFirst || id !== 'row');
+  const moves = stationMoves(named.length > 0 ? named : usual, named.length > 0, focus, making);
+  const race = { focus, moves, liftsFirst, onFloor: !hasEngine(making.setting) };
+  const shapes = shapesFor(race, durationMin);
+  const ideasIn = (some: readonly Shape[]): Generator<Idea> =>
+    ideasFrom(
+      PLACES.chances.flatMap((chance) =>
+        some.map((shape) => designOf(shape, chance, race, making)),
+      ),
+      making,
+    );
+  if (named.length === 0) {
+    yield* ideasIn(shapes.filter(({ minutes }) => isWithin(durationMin, minutes)));
+    return yield* ideasIn(shapes);
+  }
+  // As many of the named stations as there is time for.
+  for (let count = moves.size, isFound = false; count > 0 && !isFound; count--)
+    for (const idea of ideasIn(shapes.filter((shape) => sumOf(shape.stations) === count))) {
+      const done = itemsOf(idea.main).map((item) => item.standsInFor ?? item.exerciseId);
+      const left = listOf(
+        named.filter((id) => !done.includes(id)).map((id) => RACE_PART_LABELS[id]),
+      );
+      isFound = true;
+      yield left
+        ? { ...idea, notice: `No time for everything you chose. Left out: ${left}.` }
+        : idea;
+    }
 }
 
 /** Runs, or their stand-in, alternating with stations in race order. */
 export function* raceIdeas(making: Making): Generator<Idea> {
-  const { request, setting, random } = making;
-  const chosen = STATION_IDS.filter((station) => request.stations?.includes(station));
-  const wanted = (chosen.length > 0 ? chosen : STATION_IDS)
-    .map((station) => ({ station, place: random() - claimOf(station, making) }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ station }) => station);
-  const ranked = shapesOf(wanted, making)
-    .map((shape) => ({ shape, faults: faultsOf(shape, chosen.length, making) }))
-    .sort((a, b) => a.faults - b.faults);
-  const mostFaults = (ranked[0]?.faults ?? 0) + IN_TURN.worseBy;
-  // Whoever has time for the whole race is offered it, whatever the kit.
-  const isWhole = (shape: Shape): boolean => isSimulation(shape) && shape.share === 1;
-  const good = ranked.filter(
-    ({ shape, faults }, rank) => isWhole(shape) || (rank < IN_TURN.count && faults <= mostFaults),
-  );
-  const others = ranked.filter((each) => !good.includes(each));
-  for (const { shape } of [...rotated(good, request.seed), ...others]) {
-    const left = chosen
-      .filter((station) => !shape.stations.includes(station))
-      .map((station) => RACE_PART_LABELS[station]);
-    yield {
-      title: titleOf(shape, setting),
-      purpose: 'Rehearses the race’s rhythm: run, station, and straight back to running.',
-      main: [asRehearsal(fitBlock(blockOf(shape, making), setting), setting)],
-      notice:
-        left.length > 0
-          ? `No time for everything you chose. Left out: ${listOf(left)}.`
-          : undefined,
-    };
-  }
+  const { request, setting } = making;
+  const { stations = [], focus, ease, seed } = request;
+  const isWholeRace = stations.length === 0 || STATION_IDS.every((id) => stations.includes(id));
+  const simulates = isWholeRace && focus !== 'strength' && !ease && seed % SIMULATION_EVERY === 0;
+  for (const ideas of [simulates ? simulations(making) : [], stationRepeats(making)])
+    for (const idea of ideas)
+      yield focus === 'strength'
+        ? idea
+        : { ...idea, main: idea.main.map((block) => asRehearsal(block, setting)) };
 }

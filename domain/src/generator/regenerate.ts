@@ -2,12 +2,14 @@ import { exerciseOf } from '../catalog/exercises';
 import { Refusal } from '../model/origin';
 import { type Block, type WorkoutBody } from '../model/workout';
 import { blockSec } from '../workout/estimate';
-import { askedOf, mainBlocksOf } from '../workout/items';
+import { askedOf, itemsOf, mainBlocksOf } from '../workout/items';
 import { withMain } from './draftChanges';
+import { chooseMenu } from './choose';
 import { designsFor } from './fromDesigns';
-import { seededRandom, shuffled } from './random';
+import { type Making, makingOf } from './making';
+import { shuffled } from './random';
 import { type GeneratorRequest } from './request';
-import { type Making, makingOf, sizedBlock } from './sizing';
+import { blockOf, waysOf } from './sizing';
 
 /** What the athlete wants kept in a draft. */
 export interface Kept {
@@ -34,30 +36,37 @@ function inPlaceOfBlock(
   others: readonly Block[],
   making: Making,
 ): Block | undefined {
-  const { request, setting, random } = making;
+  const { request, random } = making;
+  const elsewhere = itemsOf(others).map(({ exerciseId }) => exerciseOf(exerciseId));
+  const mostMissSec = Math.max(30, MOST_MISS * request.durationMin * 60);
   const designs = shuffled(
-    designsFor(making).flatMap(({ blocks }) => blocks),
+    [...new Set(designsFor(making).flatMap(({ blocks }) => blocks))],
     random,
-  );
-  let best: { block: Block; likeness: number } | undefined;
-  for (const design of designs.sort(
-    (a, b) => Number(b.format === old.format) - Number(a.format === old.format),
-  )) {
-    if (best && design.format !== old.format) break;
-    const block = sizedBlock(design, sec, others, making);
-    const isOnTime =
-      block &&
-      Math.abs(blockSec(block, setting.trainee) - sec) <=
-        Math.max(30, MOST_MISS * request.durationMin * 60);
-    if (!isOnTime || workOf(block) === workOf(old)) continue;
-    const likeness = Number(opensAlike(block, old));
-    if (!best || likeness > best.likeness) best = { block, likeness };
-    if (likeness > 0) break;
+  ).sort((a, b) => Number(b.format === old.format) - Number(a.format === old.format));
+  let best: Block | undefined;
+  for (const stretched of [false, true]) {
+    for (const design of designs) {
+      if (best && (opensAlike(best, old) || design.format !== old.format)) break;
+      const menu = chooseMenu(design, elsewhere, making);
+      const [way] = (menu ? waysOf(design, menu, making, stretched) : [])
+        .filter(
+          (each) => Math.abs(each.sec - sec) <= mostMissSec && workOf(each.written) !== workOf(old),
+        )
+        .sort((a, b) => Math.abs(a.sec - sec) - Math.abs(b.sec - sec));
+      if (way && (!best || opensAlike(way.written, old))) best = blockOf(way);
+    }
+    if (best) break;
   }
-  const { order, restAfterSec, title } = old;
-  // "Part B" is its place in the workout, whatever it holds.
-  const isPart = !!restAfterSec || others.some((other) => other.restAfterSec);
-  return best && { ...best.block, order, restAfterSec, ...(isPart && { title }) };
+  const { order, restAfterSec } = old;
+  // A design's title says where it stands in that design, which is not where it stands now.
+  return (
+    best && {
+      ...best,
+      order,
+      restAfterSec,
+      ...(best.format !== 'straight' && { title: undefined }),
+    }
+  );
 }
 
 /** New work in every main block that is not locked, each of about its own length. */
@@ -66,11 +75,13 @@ export function regenerateAround(
   { lockedOrders, editedRoles }: Kept,
   request: GeneratorRequest,
 ): WorkoutBody {
-  const making = makingOf(request, seededRandom(request.seed));
+  const making = makingOf(request);
   const { trainee } = making.setting;
   const before = mainBlocksOf(workout);
   const main = [...before];
-  let owedSec = 0;
+  // A draft that is a little off its time is brought nearer to it. One that was edited to another length keeps that.
+  const offMin = request.durationMin - workout.estDurationMin;
+  let owedSec = Math.abs(offMin) <= request.durationMin / 10 ? (offMin * 60) / 2 : 0;
   for (const [index, old] of before.entries()) {
     if (lockedOrders.includes(old.order) || blockSec(old, trainee) < SHORTEST_SEC) continue;
     const sec = blockSec(old, trainee) + owedSec;

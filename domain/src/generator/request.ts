@@ -8,8 +8,8 @@ import { type Exercise } from '../model/exercise';
 import { DURATION_MIN } from '../model/limits';
 import { Refusal } from '../model/origin';
 import { type Kit, type Partner } from '../model/profile';
-import { type Level, type RacePart, type TrainingFocus } from '../model/vocabulary';
-import { type BlockSetting } from '../workout/fitBlock';
+import { type RacePart, type TrainingFocus } from '../model/vocabulary';
+import { type Setting } from '../workout/setting';
 
 export const STYLES = ['race', 'partner'] as const;
 export type Style = (typeof STYLES)[number];
@@ -47,25 +47,12 @@ export function nearestDurationMin(minutes: number): number {
   return clamp(Math.round(minutes / step) * step, min, max);
 }
 
-/** Past each length, conditioning drops to a steady effort, and then to one that allows talking. */
-const LONG_MIN: Record<Level, { steady: number; easy: number }> = {
-  beginner: { steady: 0, easy: 50 },
-  intermediate: { steady: 45, easy: 70 },
-  advanced: { steady: 60, easy: 75 },
-};
 export const RPE = { hard: 8, steady: 7, easy: 6, raceWeek: 5 };
 
-/** The hardest effort that the level, the length and today allow. */
-export function mostRpe(
-  { ease, durationMin, trainee }: GeneratorRequest,
-  isLifting = false,
-): number {
+/** The hardest effort that the level and today allow. A beginner is still learning the movements. */
+export function mostRpe({ ease, trainee }: GeneratorRequest): number {
   if (ease) return ease === 'race_week' ? RPE.raceWeek : RPE.easy;
-  // Sets have their rest, so length does not blunt them. A beginner is still learning the lifts.
-  if (isLifting) return trainee.level === 'beginner' ? RPE.steady : RPE.hard;
-  const { steady, easy } = LONG_MIN[trainee.level];
-  if (durationMin > easy) return RPE.easy;
-  return durationMin > steady ? RPE.steady : RPE.hard;
+  return trainee.level === 'beginner' ? RPE.steady : RPE.hard;
 }
 
 function tiresLegs(exercise: Exercise, ease: Ease): boolean {
@@ -83,7 +70,7 @@ function tiresLegs(exercise: Exercise, ease: Ease): boolean {
 /** Someone who does not run yet gets short runs in a workout of up to this length, and none in a longer one. */
 const NON_RUNNER_MOST_MIN = 30;
 
-export function settingOf(request: GeneratorRequest, trainee = request.trainee): BlockSetting {
+export function settingOf(request: GeneratorRequest, trainee = request.trainee): Setting {
   const { kit, quiet, ease, durationMin } = request;
   const runs = runningOf(trainee).longestRunMin > 0 || durationMin <= NON_RUNNER_MOST_MIN;
   return {
@@ -91,7 +78,6 @@ export function settingOf(request: GeneratorRequest, trainee = request.trainee):
     trainee: { ...trainee, quiet: false },
     kit,
     division: openDivision(trainee.sex),
-    rpe: mostRpe(request),
     allows: (exercise) =>
       (!quiet || exercise.quiet) &&
       !(ease && tiresLegs(exercise, ease)) &&

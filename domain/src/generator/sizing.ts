@@ -1,209 +1,178 @@
-import { zonesOf } from '../athlete/paces';
-import { type Trainee, traineeOf } from '../athlete/trainee';
-import { exerciseOf } from '../catalog/exercises';
+import { type Trainee } from '../athlete/trainee';
 import { sumOf } from '../model/arithmetic';
-import { type Format } from '../model/vocabulary';
-import { type Block, type Item } from '../model/workout';
-import { type BlockSpec } from '../model/workoutSpec';
+import { ROUNDS } from '../model/limits';
+import { type Block } from '../model/workout';
+import { roundSec } from '../workout/doses';
 import { blockSec, expectedRounds, itemSec } from '../workout/estimate';
-import { type BlockSetting, fitBlock, isBarOrSled } from '../workout/fitBlock';
-import { itemsOf } from '../workout/items';
-import { idealItem, prescribe } from '../workout/prescribe';
-import { type Setting } from '../workout/setting';
-import { unbrokenRunSec, withPace } from '../workout/targets';
-import { chooseExercises } from './choose';
-import { type BlockDesign, type Chosen, type Variant } from './designs/design';
-import { blockIntent, isLight, loadShares } from './intent';
-import { oneOf, type Random } from './random';
-import { type GeneratorRequest, isRunItem, settingOf } from './request';
+import { isBarOrSled } from '../workout/fitBlock';
+import { unbrokenRunSec } from '../workout/targets';
+import { type Chosen, isPiece } from './choose';
+import { type BlockDesign, isWithin, type Range, type Variant, whoIs } from './designs/design';
+import { isEngine } from './intent';
+import { type Making } from './making';
+import { type GeneratorRequest, isRunItem } from './request';
+import { sharingOf } from './sharing';
+import { writeBlock } from './writeBlock';
 
-/** What every block of one workout is made with. */
-export interface Making {
-  request: GeneratorRequest;
-  setting: BlockSetting;
-  partnerSetting?: BlockSetting;
-  random: Random;
+/** One way to set a block. */
+export interface Way {
+  written: Block;
+  /** Rounds, or an AMRAP's minutes. */
+  count: number;
+  restSec?: number;
+  sec: number;
+  /** How many times over, or under, its design's rounds or minutes it is. */
+  stretch: number;
 }
 
-export function makingOf(request: GeneratorRequest, random: Random): Making {
-  const { trainee, style, partner } = request;
-  const setting = settingOf(request);
-  if (style !== 'partner') return { request, setting, random };
-  const { level, sex, units } = trainee;
-  // With no logs, the day changes nothing.
-  const partnerSetting = settingOf(
-    request,
-    traineeOf({ level, sex, units, ...partner }, [], '2000-01-01'),
+export function blockOf({ written, count, restSec }: Omit<Way, 'sec' | 'stretch'>): Block {
+  if (written.format === 'amrap') return { ...written, timeCapSec: count * 60 };
+  const hasRest = count > 1 || written.format === 'interval';
+  return { ...written, rounds: count, restSec: hasRest ? restSec : undefined };
+}
+
+/** Fewer rounds are no test of pace, and more are tedious. */
+const AMRAP_ROUNDS: Range = [2.5, 6.5];
+const ROUND_MINUTES = [6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 22, 24, 25, 30];
+/** Partners who swap places should each take about as long. */
+const SWAP_SHARE: Range = [0.4, 0.58];
+/** Where a design's own counts cannot fill the time, they may go this far past them. */
+const STRETCH = 3;
+
+/** The rests that a set earns. A beginner's sets are short and light, and need less. */
+const SET_RESTS_SEC = {
+  heavy: { beginner: [90, 120], trained: [120, 150, 180] },
+  loaded: { beginner: [60, 90], trained: [90, 120] },
+  light: { beginner: [60, 90], trained: [60, 90] },
+};
+/** A workout shorter than this has time for only the shortest rests. */
+const SHORT = { underMin: 25, restsSec: [60, 90] };
+const SHORTEST = { underMin: 15, restsSec: [45, 60] };
+const BEGINNER_MOST_SETS = 4;
+/** Two lifts do not earn the longer rest. */
+const LONGER_REST_FROM_LIFTS = 3;
+/** Shorter runs on a treadmill are all starting and stopping. Only a short workout may have them by distance. */
+const TREADMILL = { leastSec: 60, leastM: 300, fromMin: 35 };
+
+/** Over 1 outside the range. */
+const pastRange = (value: number, [least, most]: Range): number =>
+  Math.max(value / most, least / value);
+
+function setRestsSec({ items }: Block, { trainee, durationMin }: GeneratorRequest): number[] {
+  const isShort = durationMin < SHORT.underMin;
+  if (items.some((item) => isBarOrSled(item) && (item.anchor || (item.raceLoadShare && !isShort))))
+    return SET_RESTS_SEC.heavy[whoIs(trainee)];
+  if (isShort) return (durationMin < SHORTEST.underMin ? SHORTEST : SHORT).restsSec;
+  const rests =
+    SET_RESTS_SEC[items.some(({ loadKg }) => loadKg) ? 'loaded' : 'light'][whoIs(trainee)];
+  return items.length < LONGER_REST_FROM_LIFTS ? rests.slice(0, 1) : rests;
+}
+
+function restsOf(
+  block: Block,
+  inTurns: boolean,
+  request: GeneratorRequest,
+): (number | undefined)[] {
+  const { format, items, restSec } = block;
+  const { trainee } = request;
+  const rests = format === 'straight' ? setRestsSec(block, request) : [restSec];
+  if (!inTurns) return rests;
+  // One's rest lasts as long as the other's set.
+  const setSec = roundSec(sumOf(items.map((item) => itemSec(item, trainee))), Math.ceil);
+  return [...new Set(rests.map((sec = 0) => Math.max(sec, setSec)))];
+}
+
+function countRange({ format, count }: BlockDesign, { level }: Trainee): Range {
+  const isCapped = format === 'straight' && level === 'beginner';
+  return isCapped ? [count[0], Math.min(count[1], BEGINNER_MOST_SETS)] : count;
+}
+
+/** Whether the runs or machines take their due part of a round, beside the other moves. */
+function isBalanced(
+  block: Block,
+  chosen: readonly Chosen[],
+  range: Range | undefined,
+  trainee: Trainee,
+): boolean {
+  const pieces = chosen.map((each) => isPiece(each) && isEngine(each.exercise));
+  if (!range || !pieces.includes(true)) return true;
+  const pieceSec = sumOf(
+    block.items.map((item, place) => (pieces[place] ? itemSec(item, trainee) : 0)),
   );
-  return { request, setting, partnerSetting, random };
+  const roundSec = blockSec({ ...block, format: 'for_time', rounds: 1 }, trainee);
+  return isWithin(pieceSec / roundSec, range);
 }
 
-/** The item with the partner's load beside the athlete's. `baseLoadShare` is its intent, for a lift. */
-export function withPartnerLoad(
-  item: Item,
-  format: Format,
-  partner: Setting,
-  light = false,
-  baseLoadShare?: number,
-): Item {
-  const { exerciseId } = item;
-  const shares = loadShares(exerciseOf(exerciseId), partner.trainee, light);
-  const ideal = idealItem(
-    { exerciseId, ...shares, ...(baseLoadShare && { baseLoadShare }) },
-    format,
-    partner,
-  );
-  const partnerLoadKg = ideal.loadKg && prescribe(ideal, format, partner)?.loadKg;
-  return partnerLoadKg ? { ...item, partnerLoadKg } : item;
+/** The athlete can do each run without a break, and a treadmill has time to get up to speed. */
+function areRunsFit({ items }: Block, { trainee, durationMin }: GeneratorRequest): boolean {
+  return items.filter(isRunItem).every((run) => {
+    const { exerciseId, distanceM = Infinity, durationSec = Infinity } = run;
+    const isBrief =
+      durationSec < TREADMILL.leastSec ||
+      (distanceM < TREADMILL.leastM && durationMin >= TREADMILL.fromMin);
+    return itemSec(run, trainee) <= unbrokenRunSec(trainee) && (exerciseId === 'run' || !isBrief);
+  });
 }
 
-/** With a partner, runs go at the slower one's pace. */
-function fitForBoth(
-  spec: BlockSpec,
-  light: boolean,
-  { setting, partnerSetting: partner }: Making,
-): Block {
-  const own = fitBlock(spec, setting);
-  if (!partner) return own;
-  const isSlower = zonesOf(partner.trainee).fiveKm > zonesOf(setting.trainee).fiveKm;
-  const items = own.items.map((item, index) =>
-    isRunItem(item) && isSlower && !spec.workSec
-      ? withPace(item, partner.trainee)
-      : withPartnerLoad(item, spec.format, partner, light, spec.items[index]?.baseLoadShare),
-  );
-  return { ...own, items };
-}
-
-/** A block may miss its time by this share of the whole workout's. An AMRAP's minutes are free, so it has no need to. */
-const SLACK = 0.045;
-const AMRAP_ROUNDS = { least: 1.4, good: 2.3, most: 6.5 };
-const USUAL_SETS = { least: 3, most: 5, mostOfSupport: 4 };
-/** The most rest that a set earns without a bar or sled. */
-const MOST_REST_SEC = { handWeights: 120, bodyweight: 90 };
-/** From this length, two moves are too few for a conditioning block. */
-const THREE_MOVES_FROM_SEC = 10 * 60;
-
-/** In a long block, shorter runs than this are all starting and stopping. */
-const LONG_BLOCK = { fromSec: 25 * 60, leastM: 400 };
-
-/** Easy work needs no rest, so it is broken up as little as may be. */
-const MOST_EASY_PIECES = 2;
-
-const formOf = ({ items, workSec, rounds }: Block): string =>
-  [items.length, items[0]?.distanceM, workSec, rounds].join();
-
-/** Endurance work is mostly running or machines. Stamina work needs stations that are more than tokens. */
-const ENGINE_SHARE = { leastOfEndurance: 0.5, mostOfStamina: 0.62 };
-
-function engineShare(block: Block, trainee: Trainee): number {
-  const engineSec = sumOf(block.items.map((item) => (item.paceZone ? itemSec(item, trainee) : 0)));
-  return (engineSec * expectedRounds(block, trainee)) / blockSec(block, trainee);
-}
-
-/** How many things a coach would rather change. `like` is an earlier part, whose form this one should keep. */
-function awkwardness(block: Block, trainee: Trainee, like?: Block): number {
-  const { format, items, rounds = 1, restSec = 0 } = block;
-  const isLoaded = items.some(({ loadKg }) => loadKg);
-  const faults =
-    format === 'straight'
-      ? [
-          rounds < USUAL_SETS.least || rounds > USUAL_SETS.most,
-          !items.some(isBarOrSled) &&
-            restSec > MOST_REST_SEC[isLoaded ? 'handWeights' : 'bodyweight'],
-          items.some(isBarOrSled) && restSec < MOST_REST_SEC.bodyweight,
-          !items[0]?.anchor && rounds > USUAL_SETS.mostOfSupport,
-          !!items[0]?.anchor && rounds > USUAL_SETS.mostOfSupport && items.length > 2,
-          items.length === 1 && !items.some(isBarOrSled),
-        ]
-      : [
-          items.length === 2 && blockSec(block, trainee) >= THREE_MOVES_FROM_SEC,
-          format === 'amrap' && expectedRounds(block, trainee) < AMRAP_ROUNDS.good,
-          format === 'amrap' && expectedRounds(block, trainee) > AMRAP_ROUNDS.most,
-          format === 'amrap' && engineShare(block, trainee) > ENGINE_SHARE.mostOfStamina,
-          format === 'interval' &&
-            !block.workSec &&
-            engineShare(block, trainee) < ENGINE_SHARE.leastOfEndurance,
-          format === 'interval' &&
-            (items[0]?.distanceM ?? Infinity) < LONG_BLOCK.leastM &&
-            items.length > 1 &&
-            blockSec(block, trainee) >= LONG_BLOCK.fromSec,
-          items.length === 1 && items[0]?.paceZone === 'easy' && rounds > MOST_EASY_PIECES,
-          !!like && formOf(block) !== formOf(like),
-        ];
-  return faults.filter(Boolean).length;
-}
-
-/** Each way to set the block with one variant. */
-function waysOf(
+function waysWith(
   design: BlockDesign,
   chosen: readonly Chosen[],
   variant: Variant,
   making: Making,
-): Block[] {
-  const { trainee } = making.setting;
-  const ways: Block[] = [];
-  const [least, most] = design.count;
-  const takes = (design.takes ?? [design.moves.length]).filter((take) => take <= chosen.length);
-  const whole =
-    takes.length > 0 &&
-    fitForBoth(
-      blockIntent(design, chosen, variant, making.request),
-      isLight(design, making.request),
-      making,
-    );
+  stretched: boolean,
+): Way[] {
+  const { request, partner } = making;
+  const { trainee, kit } = making.setting;
+  const sharing = partner && sharingOf(design, chosen, variant, kit);
+  if (partner && !sharing) return [];
+  const written = writeBlock(design, chosen, variant, sharing, making);
+  const pieceShare = sharing === 'swap' ? SWAP_SHARE : design.pieceShare;
   if (
-    !whole ||
-    whole.items.some((item) => isRunItem(item) && itemSec(item, trainee) > unbrokenRunSec(trainee))
+    !areRunsFit(written, request) ||
+    (!stretched && !isBalanced(written, chosen, pieceShare, trainee))
   )
-    return ways;
-  for (const take of takes) {
-    const items = whole.items.filter((_, index) => index % chosen.length < take);
-    for (let count = least; count <= most; count++)
-      ways.push(
-        design.format === 'amrap'
-          ? { ...whole, items, timeCapSec: count * 60 }
-          : { ...whole, items, rounds: count },
+    return [];
+
+  const range = countRange(design, trainee);
+  const [from, to] = stretched ? [1, Math.min(ROUNDS.max, range[1] * STRETCH)] : range;
+  const isAmrap = design.format === 'amrap';
+  const roundsAMinute = isAmrap && expectedRounds(blockOf({ written, count: 1 }), trainee);
+  const ways: Way[] = [];
+  for (const restSec of restsOf(written, sharing === 'sets', request)) {
+    // Each round adds the same time, so two estimates give them all.
+    const firstSec = blockSec(blockOf({ written, count: 1, restSec }), trainee);
+    const eachSec = blockSec(blockOf({ written, count: 2, restSec }), trainee) - firstSec;
+    for (let count = from; count <= to; count++) {
+      const sec = firstSec + (count - 1) * eachSec;
+      if (sec > request.durationMin * 60) break;
+      const stretch = Math.max(
+        pastRange(count, range),
+        roundsAMinute ? pastRange(count * roundsAMinute, AMRAP_ROUNDS) : 0,
       );
+      if (stretched || (stretch <= 1 && (!isAmrap || ROUND_MINUTES.includes(count))))
+        ways.push({ written, count, restSec, sec, stretch });
+    }
   }
   return ways;
 }
 
-function lowest(blocks: readonly Block[], scoreOf: (block: Block) => number): Block[] {
-  const scores = blocks.map(scoreOf);
-  const least = Math.min(...scores);
-  return blocks.filter((_, index) => scores[index] === least);
-}
-
-/** A designed block with exercises, set to take about `sec`. */
-export function sizedBlock(
+/** Every way to set a block with these exercises. `stretched` also gives those that a coach would not choose. */
+export function waysOf(
   design: BlockDesign,
-  sec: number,
-  others: readonly Block[],
+  menu: readonly Chosen[],
   making: Making,
-  like?: Block,
-): Block | undefined {
-  const { setting, partnerSetting, random } = making;
-  const elsewhere = itemsOf(others).map(({ exerciseId }) => exerciseOf(exerciseId));
-  const settings = partnerSetting ? [setting, partnerSetting] : [setting];
-  const chosen = chooseExercises(design, {
-    settings,
-    elsewhere,
-    sec,
-    light: isLight(design, making.request),
-    random,
-  });
-  const { trainee } = setting;
-  const ways = (design.variants ?? [{}])
-    .flatMap((variant) => waysOf(design, chosen, variant, making))
-    .filter(
-      (block) => block.format !== 'amrap' || expectedRounds(block, trainee) >= AMRAP_ROUNDS.least,
-    );
-  const slackSec = design.format === 'amrap' ? 0 : SLACK * making.request.durationMin * 60;
-  const onTime = lowest(ways, (block) =>
-    Math.max(slackSec, Math.abs(blockSec(block, trainee) - sec)),
+  stretched: boolean,
+): Way[] {
+  const { trainee, durationMin } = making.request;
+  const variants = (design.variants ?? [{}]).filter(
+    ({ who, minutes, forPartners }) =>
+      (!forPartners || making.partner) &&
+      (!who || who === whoIs(trainee)) &&
+      (!minutes || isWithin(durationMin, minutes)),
   );
-  return oneOf(
-    lowest(onTime, (block) => awkwardness(block, trainee, like)),
-    random,
-  );
+  const ways: Way[] = [];
+  for (let take = Math.min(design.fewest ?? Infinity, menu.length); take <= menu.length; take++)
+    for (const variant of variants)
+      ways.push(...waysWith(design, menu.slice(0, take), variant, making, stretched));
+  return ways;
 }

@@ -10,14 +10,22 @@ import { isRunItem } from './request';
 /** The most reps of one movement in an intermediate's workout. A metre of lunges, jumps or sled counts as a rep. */
 // prettier-ignore
 const MOST_REPS: Partial<Record<string, number>> = {
-  squat: 180, thruster: 150, lunge: 160, knees: 300, burpee: 100, push_up: 100, press: 100,
-  swing: 160, deadlift: 130, clean: 110, row: 150, sit_up: 130, sled: 250, bridge: 160,
+  squat: 150, thruster: 120, lunge: 130, knees: 240, burpee: 85, push_up: 85, press: 100,
+  swing: 160, deadlift: 110, clean: 110, row: 130, sit_up: 110, sled: 260,
+};
+/** The most minutes of jumping, and at each pace but easy. */
+const MOST_MIN: Partial<Record<string, number>> = {
+  jumping: 16,
+  interval: 20,
+  threshold: 32,
+  race: 65,
 };
 /** Reps against the clock come slower than in a counted set. */
 const TIMED_PACE = 0.75;
-const MOST_JUMPING_SEC = 10 * 60;
 /** Running in all, against the athlete's longest run, and for someone who does not run yet. */
 const MOST_RUNNING = { ofLongest: 1.4, leastSec: 12 * 60 };
+/** More runs than this are all starting and stopping. */
+const MOST_RUNS = { outdoors: 14, treadmill: 11 };
 
 const bendsKnees = ({ pattern }: Exercise): boolean => pattern === 'squat' || pattern === 'lunge';
 
@@ -40,8 +48,14 @@ export function volumeShare(blocks: readonly Block[], trainee: Trainee): number 
       const reps = amount ? rounds * amount : (sec * TIMED_PACE) / exercise.secPerUnit;
       for (const cap of [exercise.movement, bendsKnees(exercise) ? 'knees' : ''])
         add(cap, reps / ((MOST_REPS[cap] ?? Infinity) * scale));
-      if (exercise.jumps) add('jumping', sec / (MOST_JUMPING_SEC * scale));
-      if (isRunItem(item)) add('running', sec / mostRunSec);
+      for (const cap of [exercise.jumps ? 'jumping' : '', item.paceZone ?? ''])
+        add(cap, sec / 60 / ((MOST_MIN[cap] ?? Infinity) * scale));
+      if (!isRunItem(item)) continue;
+      add('running', sec / mostRunSec);
+      add(
+        'runs',
+        rounds / MOST_RUNS[exercise.equipment === 'treadmill' ? 'treadmill' : 'outdoors'],
+      );
     }
   }
   return Math.max(0, ...shares.values());

@@ -1,12 +1,13 @@
 import { exerciseOf } from '../catalog/exercises';
+import { clamp } from '../model/arithmetic';
 import { type Block, type WorkoutBody } from '../model/workout';
 import { withBookends } from '../workout/bookends';
-import { type BookendMin, bookendSec, leanBookends, toppedUp } from '../workout/bookendTime';
+import { type BookendMin, bookendSec, leanBookends } from '../workout/bookendTime';
 import { estimateMin, estimateSec } from '../workout/estimate';
 import { itemsOf } from '../workout/items';
 import { standInNotices } from '../workout/notices';
+import { type Making } from './making';
 import { type Ease, type GeneratorRequest, settingOf } from './request';
-import { type Making } from './sizing';
 
 /** A workout's main work and its words. */
 export interface Idea {
@@ -14,18 +15,46 @@ export interface Idea {
   purpose: string;
   main: Block[];
   notice?: string;
+  /** Up to 1, a coach would write it. Over that, it overdoes something by this much. */
+  strain: number;
 }
 
-/** Inside the promised tenth, with room for rounding to the minute. */
-const TIME_TOLERANCE = 0.08;
-/** For each this many minutes, the warm-up and cool-down may each give or take one, to suit the main work. */
-const SPARE_MINUTE_EACH = 30;
+/** Inside the promised tenth, with room for rounding to the minute. Running over is worse than ending early. */
+const TIME_TOLERANCE = { under: 0.08, over: 0.03, leastSec: 50 };
+/** To suit the main work, the warm-up and cool-down together may lose, or gain, a minute for each this many. */
+const MINUTES_FOR_ONE = { less: 30, more: 18 };
 
 export const mainSecOf = (durationMin: number): number =>
   durationMin * 60 - bookendSec(leanBookends(durationMin * 60));
 
-const isOnTime = (sec: number, durationMin: number): boolean =>
-  Math.abs(sec / (durationMin * 60) - 1) <= TIME_TOLERANCE;
+const bookendGiveMin = (durationMin: number): [less: number, more: number] => [
+  Math.floor(durationMin / MINUTES_FOR_ONE.less),
+  Math.floor(durationMin / MINUTES_FOR_ONE.more),
+];
+
+/** The seconds by which the main work may be under, and over, `mainSecOf`. */
+export function timeAllowed(durationMin: number): [under: number, over: number] {
+  const [less, more] = bookendGiveMin(durationMin);
+  const { under, over, leastSec } = TIME_TOLERANCE;
+  return [
+    60 * more + Math.max(leastSec, durationMin * 60 * under),
+    60 * less + Math.max(leastSec, durationMin * 60 * over),
+  ];
+}
+
+/** How far a workout misses its time, in whole minutes, when its main work is this much over `mainSecOf`. */
+export function missMin(overSec: number, durationMin: number): number {
+  const [less, more] = bookendGiveMin(durationMin);
+  return Math.round(Math.max(0, overSec / 60 - less, -overSec / 60 - more / 2));
+}
+
+function bookendsBeside(overSec: number, durationMin: number): BookendMin {
+  const { warmUp, coolDown } = leanBookends(durationMin * 60);
+  const [less, more] = bookendGiveMin(durationMin);
+  const spareMin = clamp(Math.round(-overSec / 60), -less, more);
+  const cooler = spareMin > 0 ? Math.ceil(spareMin / 2) : 0;
+  return { warmUp: warmUp + spareMin - cooler, coolDown: coolDown + cooler };
+}
 
 /** By movement. */
 // prettier-ignore
@@ -63,27 +92,18 @@ export function noticesOf(
   return notices.length > 0 ? notices : undefined;
 }
 
-/** The idea with its warm-up and cool-down. Undefined when that misses the time asked for. */
+/** The idea with its warm-up and cool-down. */
 export function wholeWorkout(
   { title, purpose, main, notice }: Idea,
   { request, setting }: Making,
-): WorkoutBody | undefined {
+): WorkoutBody {
   const { durationMin, focus, style } = request;
   const { trainee } = setting;
-  const usual = leanBookends(durationMin * 60);
-  const give = Math.floor(durationMin / SPARE_MINUTE_EACH);
-  const moved = (by: number): BookendMin => ({
-    warmUp: usual.warmUp + by,
-    coolDown: usual.coolDown + by,
-  });
-  const spareSec = durationMin * 60 - estimateSec(main, trainee) - bookendSec(moved(-give));
-  const ends = toppedUp(moved(-give), moved(give), spareSec);
-  const blocks = withBookends(main, ends, setting);
-  if (!isOnTime(estimateSec(blocks, trainee), durationMin)) return undefined;
+  const overSec = estimateSec(main, trainee) - mainSecOf(durationMin);
+  const blocks = withBookends(main, bookendsBeside(overSec, durationMin), setting);
   const named = title.replace('{lead}', leadWord(main));
   return {
-    title:
-      style === 'partner' ? `Partner ${named.charAt(0).toLowerCase()}${named.slice(1)}` : named,
+    title: style === 'partner' ? `${named} with a partner` : named,
     purpose,
     focus,
     level: trainee.level,

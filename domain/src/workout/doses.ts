@@ -16,7 +16,7 @@ type Steps = readonly (readonly [below: number, ...steps: number[]])[];
 // prettier-ignore
 const STEPS = {
   reps:      [[6, 1], [12, 2], [20, 4, 5], [100, 5], [Infinity, 10]],
-  sidedReps: [[12, 2], [24, 4, 10], [Infinity, 10]],
+  sidedReps: [[12, 2], [26, 4, 10], [Infinity, 10]],
   lane:      [[30, 5], [Infinity, 10, 25]],
   track:     [[100, 10], [200, 50], [Infinity, 100, 250]],
   seconds:   [[51, 5], [180, 15], [Infinity, 60]],

@@ -2,6 +2,38 @@ import { entries, reps } from './entries';
 
 export const BODYWEIGHT_PULLS = entries('bodyweight', undefined, [
   {
+    id: 'doorway_row',
+    name: 'Doorway row',
+    pattern: 'pull',
+    movement: 'row',
+    uses: ['lift', 'circuit'],
+    serves: ['sled_pull', 'row'],
+    stresses: [],
+    ...reps(15, 2.5),
+    instructions:
+      'Grip a solid door frame or post with both hands, feet close to it. Lean back to straight arms, then pull your chest to it.',
+    cues: ['Body in one line', 'Elbows past your ribs'],
+    easier: 'Stand further back',
+    harder: 'Use one arm',
+  },
+  {
+    id: 'one_arm_doorway_row',
+    name: 'One-arm doorway row',
+    pattern: 'pull',
+    movement: 'row',
+    uses: ['lift'],
+    serves: ['sled_pull', 'row'],
+    stresses: [],
+    minLevel: 'intermediate',
+    ...reps(20, 3),
+    perSide: true,
+    instructions:
+      'Grip a solid door frame or post with one hand, feet close to it. Lean back to a straight arm, then pull your chest to it.',
+    cues: ['Shoulders stay square', 'Lower slowly'],
+    easier: 'Use both arms',
+    harder: 'Bend your knees and hold it lower',
+  },
+  {
     id: 'prone_pull',
     name: 'Prone pull',
     pattern: 'pull',

@@ -1,4 +1,4 @@
-import { bandBetweenHands, bandFromFeet, box, pullUpBar, pullUpBarEnd } from '../apparatus';
+import { bandBetweenHands, bandFromFeet, box, pullUpBar, pullUpBarEnd, wall } from '../apparatus';
 import { bag, barbell, bell, bells, dumbbell, dumbbells } from '../loads';
 import {
   alternating,
@@ -25,6 +25,13 @@ const leaningOnBox = (arm: Limb): Pose =>
   pose([-14, 44], 72, [arm, hand(34, 26)], [foot(-22), foot(4)]);
 const ONE_ARM_ROW = using(cycle(0.8, leaningOnBox(DOWN), leaningOnBox(ROWED)), box(28, 54, 26));
 const ON_DUMBBELL = hand(22, 3);
+
+const ON_DOOR_FRAME = hand(12, 72);
+const doorwayRow = (arms: Limbs): Movement =>
+  using(
+    cycle(1, pose([-10, 45.5], -18, arms, foot(4)), pose([0, 47.5], -4, arms, foot(4))),
+    wall(13),
+  );
 
 const prone = (lean: number, arms: Limbs, legs: Limbs = aim(-88)): Pose =>
   rounded(pose([0, 2.5], lean, arms, legs), (lean - 90) / 8);
@@ -76,6 +83,8 @@ export const PULLS: Record<string, Movement> = {
     fromFront(cycle(0.9, astride(7, aim(25, -165)), astride(7, aim(88)))),
     bandBetweenHands,
   ),
+  doorway_row: doorwayRow(ON_DOOR_FRAME),
+  one_arm_doorway_row: doorwayRow([ON_DOOR_FRAME, DOWN]),
   prone_pull: PRONE_PULL,
   paused_prone_pull: paused(PRONE_PULL),
   prone_y_raise: cycle(1, prone(88, aim(88)), prone(82, aim(124))),

@@ -1,22 +1,33 @@
-import { type Exercise } from '../../model/exercise';
-import { type Format, type PaceZone, type TrainingFocus } from '../../model/vocabulary';
-import { type Role } from '../roles';
+import {
+  type Format,
+  type Level,
+  type PaceZone,
+  type RacePart,
+  type TrainingFocus,
+} from '../../model/vocabulary';
 
 export type Range = readonly [least: number, most: number];
 
-/** One place in a block. Its role says which exercises can fill it. */
-export interface Move {
-  role: Role;
-  /** How many of the exercise's usual sets make one turn; 1 unless given. */
-  sets?: number;
-  /** A main lift, built up to and logged set by set. These are its reps with a barbell. */
-  mainReps?: number;
-  /** It takes the variant's distance or time, and is the same exercise throughout the block. */
-  piece?: boolean;
-}
+export const isWithin = (value: number, [least, most]: Range): boolean =>
+  value >= least && value <= most;
 
-export interface Chosen extends Move {
-  exercise: Exercise;
+/** Only for beginners, or only for everyone else. */
+export type Who = 'beginner' | 'trained';
+
+export const whoIs = ({ level }: { level: Level }): Who =>
+  level === 'beginner' ? level : 'trained';
+
+/** One line of a whiteboard. */
+export interface Move {
+  /** The exercises that can do its job, best first, each with an intermediate's reps, metres or seconds. */
+  options: Readonly<Record<string, number>>;
+  /** A run or machine here takes the variant's distance or time, and may come again and again. */
+  piece?: boolean;
+  /** A main lift, built up to and logged set by set. */
+  anchor?: boolean;
+  /** The part of the race that it is, or stands in for. */
+  part?: RacePart;
+  who?: Who;
 }
 
 /** One way to set a block. The generator takes one that fills the time. */
@@ -25,30 +36,36 @@ export interface Variant {
   durationSec?: number;
   workSec?: number;
   restSec?: number;
-  /** Multiplies every move's `sets`. */
+  /** Multiplies every amount but a piece's. */
   size?: number;
-  /** The moves come once for each rung: these reps, or this many times the piece. */
+  /** The moves come once for each rung: an intermediate's reps, or this many times the piece. */
   ladder?: readonly number[];
+  who?: Who;
+  forPartners?: boolean;
+  /** The lengths of workout that it suits. */
+  minutes?: Range;
+  /** In place of the block's. */
+  zone?: PaceZone;
 }
 
 export interface BlockDesign {
+  /** Straight sets without one are named for their lifts. */
   title?: string;
   note?: string;
   format: Format;
-  moves: readonly Move[];
-  /** How many of the first moves may be used; all of them unless given. */
-  takes?: readonly number[];
+  /** Each is a whole whiteboard. The generator takes one that the kit can fill. */
+  menus: readonly (readonly Move[])[];
+  /** The moves after this many may be left off. */
+  fewest?: number;
   /** Rounds, or an AMRAP's minutes. */
   count: Range;
   variants?: readonly Variant[];
-  /** For runs and machines. */
+  /** The pace of its pieces. */
   zone?: PaceZone;
-  /** Its part of the main time, against the other blocks'; 1 unless given. */
-  share?: number;
-  /** Only in a workout of at least this length. */
-  fromMin?: number;
-  /** Past this many minutes it comes again, up to three times, with a rest and other exercises. */
-  splitsAtMin?: number;
+  /** The effort of its other moves. */
+  rpe?: number;
+  /** How much of its time the pieces should take, beside other moves. */
+  pieceShare?: Range;
 }
 
 /** One idea for a session. */
@@ -56,27 +73,36 @@ export interface Design {
   /** "{lead}" becomes a word for the first exercise, such as Run or Deadlift. */
   title: string;
   purpose: string;
-  focus: TrainingFocus;
+  /** The lengths that it suits. */
   minutes: Range;
-  /** How often it comes up, against the other designs that suit. */
-  turns: number;
+  /** How often it comes up, against the other designs that suit; 1 unless given. */
+  turns?: number;
   blocks: readonly BlockDesign[];
-  /** It is only worth doing hard: never on an eased day, and shorter for a beginner. */
+  who?: Who;
+  /** It is only worth doing hard, so never on an eased day. */
   hard?: boolean;
-  /** It works as "you go, I go". */
-  partner?: boolean;
-  /** `weights` are any to squat with; `barbell` also means past beginner level. */
-  onlyFor?: 'weights' | 'barbell' | 'no_engine' | 'eased_day';
+  onlyFor?: 'solo' | 'partners' | 'no_engine' | 'eased_day';
 }
 
-export const move = (role: Role, sets?: number): Move => ({ role, sets });
-export const piece = (role: Role): Move => ({ role, piece: true });
-export const mainLift = (role: Role, mainReps: number): Move => ({ role, mainReps });
+export type DesignsByFocus = Record<TrainingFocus, readonly Design[]>;
+
+/** These exercises, and after them those of the other moves. */
+export function move(options: Move['options'], ...others: Move[]): Move {
+  // The first spread sets the order, and the last has the say on amounts.
+  return { options: Object.assign({ ...options }, ...others.map((each) => each.options), options) };
+}
+
+export const piece = (of: Move): Move => ({ ...of, piece: true });
+export const main = (of: Move): Move => ({ ...of, anchor: true });
 
 export const metres = (...distances: number[]): Variant[] =>
   distances.map((distanceM) => ({ distanceM }));
 export const minutes = (...lengths: number[]): Variant[] =>
   lengths.map((min) => ({ durationSec: min * 60 }));
-export const rests = (...seconds: number[]): Variant[] => seconds.map((restSec) => ({ restSec }));
-export const resting = (restSec: number, variants: readonly Variant[]): Variant[] =>
-  variants.map((variant) => ({ ...variant, restSec }));
+export const clock = (workSec: number, restSec: number, who?: Who): Variant => ({
+  workSec,
+  restSec,
+  who,
+});
+export const each = (shared: Variant, variants: readonly Variant[]): Variant[] =>
+  variants.map((variant) => ({ ...shared, ...variant }));

@@ -1,127 +1,159 @@
-import { type BlockDesign, type Design, mainLift, type Move, move, rests } from './design';
+import {
+  type BlockDesign,
+  type Design,
+  each,
+  main,
+  minutes,
+  type Move,
+  piece,
+  move,
+} from './design';
+import { EASY_CIRCUIT } from './floor';
+// prettier-ignore
+import {
+  BAR_DEADLIFT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
+  PLANK, PULL, PUSH, ROW, SIDE_PLANK, SQUAT, TRUNK,
+} from './lifts';
+import {
+  BURPEES,
+  CARRY,
+  CRAWL,
+  MACHINE,
+  RUN,
+  SLED_PULL,
+  SLED_PUSH,
+  SPRINT,
+  SWINGS,
+  WALL_BALLS,
+} from './moves';
 
-const heavy = (lift: Move): BlockDesign => ({
-  title: 'Main lift',
-  format: 'straight',
-  count: [3, 5],
-  takes: [1, 2],
-  moves: [lift, move('mobility')],
-  variants: rests(90, 120, 150),
-  note: 'End each set with two good reps still in you.',
-});
-
-const superset = (title: string, fromMin: number, ...moves: Move[]): BlockDesign => ({
-  title,
-  fromMin,
-  moves,
-  format: 'straight',
-  count: [2, 5],
-  takes: [2, 3, 4, 5].filter((count) => count <= moves.length),
-  variants: rests(60, 90, 120),
-  note: 'Go through the list, then rest. End each set with two good reps still in you.',
-});
-
-const long = (block: BlockDesign): BlockDesign => ({
-  ...block,
-  count: [2, 6],
-  variants: rests(60, 90, 120, 150),
-});
+const TWO_LEFT = 'End each set with two good reps still in you.';
 
 // prettier-ignore
-export const STRENGTH: readonly Design[] = ([
+const heavy = (lift: Move): BlockDesign =>
+  ({ title: 'Main lift', format: 'straight', count: [3, 5], menus: [[main(lift)]], note: TWO_LEFT });
+
+/** The moves after the first `fewest` join when there is time and kit for them. */
+// prettier-ignore
+const sets = (fewest: number, ...menus: Move[][]): BlockDesign =>
+  ({ format: 'straight', count: [3, 4], fewest, menus, note: `Go through the list, then rest. ${TWO_LEFT}` });
+
+const opening = (fewest: number, ...menus: Move[][]): BlockDesign =>
+  sets(
+    fewest,
+    ...menus.map((menu) => menu.map((lift, place) => (place === 0 ? main(lift) : lift))),
+  );
+
+// prettier-ignore
+const SLEDS: BlockDesign = {
+  title: 'Sleds', format: 'straight', count: [3, 4], menus: [[SLED_PUSH, SLED_PULL]],
+  note: 'Short steps and steady pressure. Floors differ, so go by effort too.',
+};
+// prettier-ignore
+const FINISHER: BlockDesign = {
+  title: 'Finisher', format: 'amrap', count: [6, 10], rpe: 8, variants: [{ size: 0.7 }],
+  menus: [[SPRINT, WALL_BALLS, BURPEES], [SPRINT, SWINGS, BURPEES], [SPRINT, CARRY, BURPEES]],
+  note: 'Quick and tidy. Stop a set before your form goes.',
+};
+const OFF_THE_LEGS = piece(move(MACHINE.options, RUN));
+// prettier-ignore
+const AEROBIC: BlockDesign = {
+  title: 'Conditioning', format: 'interval', zone: 'race', rpe: 6, count: [3, 5],
+  menus: [[OFF_THE_LEGS, CARRY, BURPEES], [RUN, CARRY, BURPEES], [OFF_THE_LEGS, BURPEES, CRAWL]], variants: each({ restSec: 15 }, minutes(2, 3, 4)),
+  note: 'Steady from the first round to the last: the hard work is done.',
+};
+
+const SQUAT_AND_PULL = opening(2, [BAR_SQUAT, PULL, PLANK], [BAR_SQUAT, ROW, TRUNK]);
+const HINGE_AND_PUSH = sets(
+  2,
+  [BAR_HINGE, PUSH, SIDE_PLANK],
+  [BAR_HINGE, OVERHEAD, TRUNK],
+  [BAR_HINGE, PUSH, CARRY],
+);
+export const DEADLIFT_AND_PUSH = opening(
+  2,
+  [BAR_DEADLIFT, PUSH, TRUNK],
+  [BAR_DEADLIFT, OVERHEAD, PLANK],
+);
+const SQUAT_SECOND = sets(2, [SQUAT, PULL, SIDE_PLANK], [SQUAT, ROW, CARRY], [SQUAT, ROW, TRUNK]);
+const ONE_LEG = sets(
+  3,
+  [LUNGE, CARRY, TRUNK, CALVES],
+  [LUNGE, OVERHEAD, CARRY, SIDE_PLANK],
+  [LUNGE, HIPS, SIDE_PLANK, CALVES],
+  [LUNGE, TRUNK, CALVES],
+);
+const LONG_SQUAT: BlockDesign = {
+  ...opening(3, [BAR_SQUAT, PULL, PLANK, CALVES], [BAR_SQUAT, PUSH, TRUNK, CALVES]),
+  count: [4, 5],
+};
+const LONG_HINGE: BlockDesign = {
+  ...sets(3, [BAR_HINGE, PUSH, LUNGE, TRUNK], [BAR_HINGE, ROW, LUNGE, SIDE_PLANK]),
+  count: [4, 4],
+};
+
+const LEGS =
+  'The stronger your legs, the smaller the share of them that the sled and wall balls take.';
+const HIPS_AND_BACK = 'Strong hips and back, for the sled pull, the carry and the last runs.';
+const FULL_BODY = {
+  title: 'Full-body strength',
+  purpose: 'Squat, hinge, push and pull in turn, so that one muscle rests while another works.',
+};
+const SHORT = {
+  title: 'Short strength circuit',
+  purpose: 'The biggest lifts, with no time lost between them.',
+  minutes: [10, 15],
+} as const;
+// prettier-ignore
+const SHORT_LISTS = [[SQUAT, PUSH, ROW], [SQUAT, ROW, OVERHEAD], [HINGE, PUSH, LUNGE], [LUNGE, PUSH, ROW], [SQUAT, OVERHEAD, HINGE], [HINGE, OVERHEAD, SQUAT]];
+const AND_CONDITIONING = {
+  title: 'Strength, then conditioning',
+  purpose: 'The lifts while you are fresh, then steady work on tired muscles, as in the race.',
+};
+
+/** A heavy barbell lift, its accessories, and the words for it. */
+// prettier-ignore
+const LIFT_DAYS = [
+  { lift: HEAVY_SQUAT, purpose: LEGS, second: [BAR_HINGE, PULL, OVERHEAD], third: [LUNGE, CARRY, TRUNK, PUSH] },
+  { lift: HEAVY_FRONT_SQUAT, purpose: LEGS, second: [BAR_HINGE, PUSH, ROW], third: [LUNGE, OVERHEAD, CARRY, SIDE_PLANK] },
+  { lift: HEAVY_DEADLIFT, purpose: HIPS_AND_BACK, second: [BAR_PRESS, LUNGE, PULL], third: [SQUAT, PUSH, CARRY, SIDE_PLANK] },
+];
+
+// prettier-ignore
+export const STRENGTH: readonly Design[] = [
+  ...LIFT_DAYS.flatMap(({ lift, purpose, second, third }): Design[] => [
+    { title: '{lead} and done', minutes: [20, 25], who: 'trained', purpose: 'One lift, done well: the most strength for the least time.', blocks: [heavy(lift)] },
+    { title: '{lead} day', minutes: [35, 50], who: 'trained', purpose, blocks: [heavy(lift), sets(3, second)] },
+    { title: '{lead} day', minutes: [55, 75], who: 'trained', purpose, blocks: [heavy(lift), sets(3, second), sets(3, third)] },
+    {
+      title: '{lead} and a finisher', minutes: [50, 65], who: 'trained', blocks: [heavy(lift), sets(3, second), FINISHER],
+      purpose: 'Heavy work while you are fresh, then a short push while you are not.',
+    },
+  ]),
   {
-    title: '{lead} day', minutes: [25, 65], turns: 2, onlyFor: 'weights',
-    purpose: 'The stronger your legs, the smaller the share of them that the sled and wall balls take.',
-    blocks: [
-      heavy(mainLift('squat', 8)),
-      superset('Hinge and upper body', 25, move('secondHinge'), move('row'), move('press')),
-      superset('Accessories', 45, move('lunge'), move('carry'), move('brace')),
-    ],
-  },
-  {
-    title: '{lead} day', minutes: [25, 65], turns: 2, onlyFor: 'weights',
-    purpose: 'Strong hips and back, for the sled pull, the carry and the last runs.',
-    blocks: [
-      heavy(mainLift('deadlift', 8)),
-      superset('Legs and upper body', 25, move('lunge'), move('press'), move('row')),
-      superset('Accessories', 45, move('carry'), move('bridge'), move('brace')),
-    ],
-  },
-  ...(['squat', 'deadlift'] as const).map((role): Omit<Design, 'focus'> => ({
-    title: '{lead} and a finisher', minutes: [30, 65], turns: 1, onlyFor: 'barbell',
-    purpose: 'Heavy work while you are fresh, then a short push while you are not.',
-    blocks: [
-      { ...heavy(mainLift(role, 5)), share: 2, takes: [1] },
-      { ...superset('Upper body', 40, move('press'), move('row'), move('brace')), share: 1.6 },
-      {
-        title: 'Finisher', format: 'amrap', zone: 'race', count: [5, 10],
-        moves: [move('cardio'), move(role === 'squat' ? 'hinge' : 'legs'), move('burpee', 0.6)],
-        note: 'Quick and tidy. Stop a set before your form goes.',
-      },
-    ],
-  })),
-  ...(['squat', 'deadlift'] as const).flatMap((role) => [5, 8].map((reps): Omit<Design, 'focus'> => ({
-    title: '{lead} and done', minutes: [10, 20], turns: 1, onlyFor: reps === 5 ? 'barbell' : 'weights',
-    purpose: 'One lift, done well: the most strength for the least time.',
-    blocks: [{ ...heavy(mainLift(role, reps)), count: [2, 5], moves: [mainLift(role, reps), move('brace')], variants: rests(60, 90, 120) }],
-  }))),
-  {
-    title: '{lead} and sleds', minutes: [35, 90], turns: 2, onlyFor: 'weights',
+    title: '{lead} and sleds', minutes: [55, 90], turns: 3,
     purpose: 'Leg strength first, then the two stations that need it most.',
-    blocks: [
-      heavy(mainLift('squat', 8)),
-      {
-        title: 'Sleds', format: 'straight', count: [2, 5], share: 1.4, variants: rests(120, 180),
-        moves: [move('sledPush'), move('sledPull')], note: 'Short steps and steady pressure. Floors differ, so go by effort too.',
-      },
-      superset('Accessories', 55, move('carry'), move('press'), move('brace'), move('secondHinge')),
-    ],
+    blocks: [SQUAT_AND_PULL, SLEDS, sets(3, [HINGE, PUSH, CARRY, SIDE_PLANK], [HINGE, OVERHEAD, CARRY, TRUNK])],
   },
+  { ...SHORT, who: 'beginner', blocks: [{ ...sets(3, ...SHORT_LISTS), count: [2, 4] }] },
+  { ...SHORT, who: 'trained', blocks: [{ ...sets(2, ...SHORT_LISTS), count: [2, 5] }] },
   {
-    title: 'Full-body strength', minutes: [10, 60], turns: 2,
-    purpose: 'Big lifts in turn, so that one muscle rests while another works.',
-    blocks: [
-      superset('Squat first', 0, mainLift('squat', 8), move('row'), move('press'), move('brace')),
-      superset('Hinge first', 30, move('secondHinge'), move('press'), move('brace')),
-      superset('Accessories', 50, move('lunge'), move('carry'), move('brace')),
-    ],
+    ...FULL_BODY, minutes: [15, 25], turns: 3,
+    blocks: [{ ...sets(4, [SQUAT, PUSH, HINGE, ROW], [HINGE, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
   },
-  {
-    title: 'Strength supersets', minutes: [10, 45], turns: 2,
-    purpose: 'A lot of strength work in little time, built round the hips.',
-    blocks: [
-      superset('Hinge first', 0, mainLift('deadlift', 8), move('press'), move('row'), move('brace')),
-      superset('Legs and pull', 25, move('lunge'), move('row'), move('carry')),
-    ],
-  },
-  {
-    title: 'Full-body strength and a finisher', minutes: [55, 90], turns: 5,
-    purpose: 'Every main movement with time to do it well, then conditioning on tired muscles, as in the race.',
-    blocks: [
-      { ...long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('press'), move('mobility'))), share: 1.3 },
-      { ...long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('lunge'), move('carry'), move('mobility'))), share: 1.3 },
-      {
-        title: 'Finisher', format: 'emom', zone: 'race', count: [3, 6], note: 'Three minutes of work, then one to walk.',
-        moves: [move('cardio'), move('burpee'), move('carry'), move('rest')],
-      },
-    ],
-  },
-  {
-    title: 'Long full-body strength', minutes: [90, 90], turns: 1,
-    purpose: 'Every main movement, with time to rest and do each set well.',
-    blocks: [
-      long(superset('Squat first', 0, mainLift('squat', 8), move('row'), move('brace'), move('mobility'), move('press'))),
-      long(superset('Hinge first', 0, move('secondHinge'), move('press'), move('brace'), move('mobility'), move('row'))),
-      long(superset('Accessories', 0, move('lunge'), move('carry'), move('bridge'), move('brace'), move('mobility'))),
-    ],
-  },
-  {
-    title: 'Upper body and core', minutes: [10, 90], turns: 5, onlyFor: 'eased_day',
+  { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
+  { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
+  { ...FULL_BODY, minutes: [45, 90], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH, ONE_LEG] },
+  { ...FULL_BODY, minutes: [45, 90], blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND, ONE_LEG] },
+  { ...AND_CONDITIONING, minutes: [65, 90], turns: 3, blocks: [LONG_SQUAT, LONG_HINGE, AEROBIC] },
+  { ...AND_CONDITIONING, minutes: [65, 90], turns: 3, onlyFor: 'no_engine', blocks: [LONG_SQUAT, LONG_HINGE, { ...EASY_CIRCUIT, count: [3, 6] }] },
+  ...([[10, 30, 1], [30, 55, 2], [55, 90, 3]] as const).map(([from, to, count]): Design => ({
+    title: 'Upper body and core', minutes: [from, to], onlyFor: 'eased_day',
     purpose: 'Useful strength work that leaves your legs alone.',
     blocks: [
-      long(superset('Push and pull', 0, move('press'), move('row'), move('brace'), move('mobility'), move('core'))),
-      long(superset('Carry and core', 25, move('carry'), move('brace'), move('mobility'), move('core'), move('mobility'))),
-      long(superset('Second push and pull', 45, move('row'), move('press'), move('mobility'), move('brace'), move('mobility'))),
-    ],
-  },
-] satisfies Omit<Design, 'focus'>[]).map((design) => ({ ...design, focus: 'strength', partner: true }));
+      sets(2, [PULL, PUSH, PLANK, CALVES], [ROW, OVERHEAD, TRUNK], [PUSH, ROW, SIDE_PLANK]),
+      sets(2, [CARRY, OVERHEAD, TRUNK], [OVERHEAD, TRUNK, HIPS], [PUSH, CARRY, PLANK], [TRUNK, HIPS, CALVES], [PLANK, HIPS]),
+      { ...EASY_CIRCUIT, menus: [[SPRINT, SWINGS, CARRY, SPRINT], ...EASY_CIRCUIT.menus] },
+    ].slice(0, count),
+  })),
+];

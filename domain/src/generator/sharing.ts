@@ -1,0 +1,53 @@
+import { type Kit } from '../model/profile';
+import { type Chosen, isPiece } from './choose';
+import { type BlockDesign, type Variant } from './designs/design';
+import { isEngine } from './intent';
+
+/** How two people share a block. */
+// prettier-ignore
+export const SHARING_NOTES = {
+  sets: 'You go, I go: one does the set while the other rests.',
+  follow: 'You go, I go: one leads, and the other follows one exercise behind. Rest at the end of the list.',
+  oneApart: 'Start one exercise apart, and move on at the same time.',
+  twoApart: 'Start two exercises apart, and move on at the same time.',
+  turns: 'You go, I go: each does the amount shown while the other rests. Do timed work side by side.',
+  together: 'Run together, at the slower one’s pace. At the stations it is you go, I go: each does the amount shown.',
+  swap: 'One starts on the machine and the other on the floor work. Swap when you have both finished.',
+};
+export type Sharing = keyof typeof SHARING_NOTES;
+
+/** A longer list would leave the other standing for minutes. */
+const MOST_LIFTS_IN_TURN = 2;
+/** A longer effort does not earn a rest as long as itself, unless it is fast. */
+const MOST_RELAY_SEC = 120;
+
+/** Whether two people this far apart in the list would want the one machine, rope or weight at once. */
+function clashes(chosen: readonly Chosen[], apart: number, { weightsKg }: Kit): boolean {
+  return chosen.some(({ exercise }, place) => {
+    const { equipment } = exercise;
+    const isOnlyOne = equipment && (isEngine(exercise) || weightsKg[equipment]?.length);
+    return isOnlyOne && chosen[(place + apart) % chosen.length]?.exercise.equipment === equipment;
+  });
+}
+
+/** Undefined where two people have no good way to share the block. */
+export function sharingOf(
+  design: BlockDesign,
+  chosen: readonly Chosen[],
+  { workSec, zone = design.zone, ladder }: Variant,
+  kit: Kit,
+): Sharing | undefined {
+  const { format } = design;
+  const pieces = chosen.filter(isPiece);
+  if (ladder) return undefined;
+  if (format === 'straight') return chosen.length > MOST_LIFTS_IN_TURN ? 'follow' : 'sets';
+  if (chosen.length === 1)
+    return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'sets' : undefined;
+  if (format === 'emom' || workSec || pieces.length === chosen.length) {
+    if (!clashes(chosen, 1, kit)) return 'oneApart';
+    return clashes(chosen, 2, kit) ? undefined : 'twoApart';
+  }
+  if (pieces.length === 0) return 'turns';
+  if (pieces[0]?.exercise.equipment === 'running_space') return 'together';
+  return pieces.length === 1 ? 'swap' : undefined;
+}

@@ -1,0 +1,147 @@
+import { LEVEL_SCALE } from '../athlete/levels';
+import { LIGHT_SHARE } from '../athlete/loads';
+import { zonesOf } from '../athlete/paces';
+import { type Exercise } from '../model/exercise';
+import { type Pattern } from '../model/vocabulary';
+import { type Block, type Item } from '../model/workout';
+import { capitalised, listOf } from '../text/words';
+import { roundDose, roundSec } from '../workout/doses';
+import { suitedToFormat } from '../workout/fitBlock';
+import { sidesOf } from '../workout/lifting';
+import { withPace } from '../workout/targets';
+import { type Chosen, isPiece } from './choose';
+import { type BlockDesign, type Variant } from './designs/design';
+import { isEngine } from './intent';
+import { type Making } from './making';
+import { mostRpe, RPE } from './request';
+import { type Sharing, SHARING_NOTES } from './sharing';
+
+/** A bike shows no useful distance, so a piece in metres becomes the whole minutes that running it takes. */
+const METRES_PER_MIN = 200;
+const WALK_RPE = { rest: 2, brisk: 3 };
+/** The times that a coach would write for a turn of floor work. */
+const TURNS_SEC = [30, 45, 60, 75, 90];
+const TURN_ROUNDS_DOWN_SEC = 7;
+/** A rep that takes this long already has its tempo. */
+const SLOW_FORM_SEC = 4;
+const TEMPO_NOTE = 'Take 3 s to lower each rep.';
+const PAUSE_NOTE = 'Your weight is light for this, so take 3 s to lower it and pause for 2 s.';
+const LEG_PATTERNS: readonly Pattern[] = ['squat', 'hinge', 'lunge'];
+
+function amountOf(
+  chosen: Chosen,
+  variant: Variant,
+  rung: number,
+  { setting }: Making,
+): Partial<Item> {
+  const { exercise, amount } = chosen;
+  const { measure } = exercise;
+  const { distanceM, durationSec, workSec, size = 1 } = variant;
+  if (workSec) return { durationSec: workSec };
+  if (variant.ladder && !durationSec)
+    return {
+      reps:
+        sidesOf(exercise) *
+        Math.round((rung * LEVEL_SCALE[setting.trainee.level]) / sidesOf(exercise)),
+    };
+  if (isPiece(chosen) && durationSec) return { durationSec: durationSec * rung };
+  if (isPiece(chosen) && distanceM)
+    return measure === 'distanceM'
+      ? { distanceM }
+      : { durationSec: 60 * Math.max(1, Math.round(distanceM / METRES_PER_MIN)) };
+  if (measure === 'durationSec')
+    return {
+      durationSec:
+        TURNS_SEC.find((sec) => sec >= amount * size - TURN_ROUNDS_DOWN_SEC) ??
+        roundSec(amount * size),
+    };
+  // A carry goes by whole lengths. So does a sled, whose one length is already half the race's.
+  const lengths = exercise.equipment === 'sled' ? size / 2 : size;
+  const isByLength = exercise.equipment === 'sled' || exercise.pattern === 'carry';
+  const times = isByLength ? Math.max(1, Math.round(lengths)) : size;
+  return { [measure]: roundDose(exercise, measure, amount * times, setting.trainee) };
+}
+
+function effortOf(
+  { movement, pattern, equipment }: Exercise,
+  design: BlockDesign,
+  { request }: Making,
+): number {
+  if (movement === 'walk') return equipment ? WALK_RPE.brisk : WALK_RPE.rest;
+  const isLifting = design.format === 'straight' && pattern !== 'core' && pattern !== 'cardio';
+  return Math.min(mostRpe(request), design.rpe ?? (isLifting ? RPE.hard : RPE.steady));
+}
+
+/** Legs soon outgrow hand weights, and a slow descent keeps them hard. */
+const wantsTempo = ({ pattern, equipment, uses, secPerUnit, station }: Exercise): boolean =>
+  LEG_PATTERNS.includes(pattern) &&
+  uses.includes('lift') &&
+  equipment !== 'barbell' &&
+  !station &&
+  secPerUnit < SLOW_FORM_SEC;
+
+function itemOf(
+  chosen: Chosen,
+  design: BlockDesign,
+  { zone: pieceZone = design.zone ?? 'race' }: Variant,
+  amount: Partial<Item>,
+  sharing: Sharing | undefined,
+  making: Making,
+): Item {
+  const { move, exercise, partnerLoadKg } = chosen;
+  const { request, setting, partner } = making;
+  const { loadKg, raceLoadShare, note } = chosen.item;
+  const item: Item = { exerciseId: exercise.id, ...amount };
+  if (move.part && move.part !== exercise.id)
+    Object.assign(item, { replaces: move.part, standsInFor: move.part });
+  const takesTurns = sharing === 'turns' || sharing === 'together';
+  if (takesTurns && !isPiece(chosen) && !item.durationSec) item.inTurns = true;
+  if (isEngine(exercise)) {
+    // A short turn on a machine between other moves is quicker than a long piece.
+    const zone = move.piece || move.part ? pieceZone : 'threshold';
+    item.paceZone = request.ease ? 'easy' : zone;
+    const isSlower = partner && zonesOf(partner.trainee).fiveKm > zonesOf(setting.trainee).fiveKm;
+    const runsTogether = sharing === 'together';
+    return withPace(item, (isSlower && runsTogether ? partner : setting).trainee);
+  }
+  item.rpe = effortOf(exercise, design, making);
+  if (loadKg) item.loadKg = loadKg;
+  if (raceLoadShare) item.raceLoadShare = raceLoadShare;
+  if (partnerLoadKg) item.partnerLoadKg = partnerLoadKg;
+  if (move.anchor && loadKg) item.anchor = true;
+  if (design.format === 'straight' && !request.ease && wantsTempo(exercise))
+    item.note = chosen.loadShare < LIGHT_SHARE ? PAUSE_NOTE : TEMPO_NOTE;
+  else if (note) item.note = note;
+  return item;
+}
+
+/** "Squat, pull and core". */
+function liftsTitle(chosen: readonly Chosen[]): string {
+  const words = chosen.map(({ exercise: { movement, pattern } }) =>
+    movement === 'calf' ? 'calves' : pattern,
+  );
+  return capitalised(listOf([...new Set(words)]));
+}
+
+/** The block as it goes on the whiteboard, but for its rounds or minutes. */
+export function writeBlock(
+  design: BlockDesign,
+  chosen: readonly Chosen[],
+  variant: Variant,
+  sharing: Sharing | undefined,
+  making: Making,
+): Block {
+  const { format } = design;
+  const { workSec, restSec, ladder = [1] } = variant;
+  const items = ladder.flatMap((rung) =>
+    chosen.map((each) =>
+      itemOf(each, design, variant, amountOf(each, variant, rung, making), sharing, making),
+    ),
+  );
+  const title = design.title ?? (format === 'straight' ? liftsTitle(chosen) : undefined);
+  const note = sharing ? SHARING_NOTES[sharing] : design.note;
+  return suitedToFormat(
+    { order: 0, role: 'main', title, note, format, workSec, restSec, items },
+    making.setting,
+  );
+}
