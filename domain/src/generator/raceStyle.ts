@@ -84,7 +84,7 @@ function designOf(shape: Shape, chance: number, race: Race, making: Making): Des
   const { focus, moves, onFloor, liftsFirst } = race;
   const stations = drawStations(sumOf(shape.stations), chance, race, making);
   const { purpose, ...way } = { ...WAYS[focus], ...(onFloor && FLOOR_WAYS[focus]) };
-  const runs = (onFloor ? FLOOR_RUNS[focus] : [ENGINE]).map((run): Move => ({
+  const runs = (onFloor ? FLOOR_RUNS : [ENGINE]).map((run): Move => ({
     ...run,
     part: 'run',
   }));

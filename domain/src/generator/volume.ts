@@ -11,7 +11,7 @@ import { isRunItem } from './request';
 // prettier-ignore
 const MOST_REPS: Partial<Record<string, number>> = {
   squat: 150, thruster: 120, lunge: 130, knees: 240, burpee: 85, push_up: 85, press: 100,
-  swing: 160, deadlift: 110, clean: 110, row: 130, sit_up: 110, sled: 260,
+  swing: 140, deadlift: 110, clean: 110, row: 130, sit_up: 110, sled: 260,
 };
 /** The most minutes of jumping, and at each pace but easy. */
 const MOST_MIN: Partial<Record<string, number>> = {

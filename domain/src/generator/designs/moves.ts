@@ -10,11 +10,14 @@ export const WALK = piece(move({ brisk_walk: 120, treadmill_incline_walk: 120 })
 
 // prettier-ignore
 const ANY_CARDIO = move({
-  jumping_jack: 45, jog_on_spot: 45, mountain_climber: 35, skater_step: 30, shadow_boxing: 45, knee_to_elbow: 45,
-  high_knees: 35, skater_hop: 24, shuffle_touch: 16, line_hop: 35, scissor_jump: 50, kick_through: 16,
+  jumping_jack: 45, jog_on_spot: 45, skater_step: 30, shadow_boxing: 45, knee_to_elbow: 45,
+  high_knees: 35, skater_hop: 24, shuffle_touch: 16, line_hop: 35, mountain_climber: 35, scissor_jump: 50, kick_through: 16,
   shadow_skipping: 45, fast_march: 45, side_step: 45,
 });
-export const SKIPPING = move({ skipping: 45, jumping_jack: 45, high_knees: 35 }, ANY_CARDIO);
+export const SKIPPING = move(
+  { skipping: 45, jumping_jack: 45, high_knees: 35, mountain_climber: 35 },
+  ANY_CARDIO,
+);
 export const HIGH_KNEES = move({ jog_on_spot: 45, high_knees: 35 }, ANY_CARDIO);
 export const SKATERS = move({ skater_step: 30, skater_hop: 24 }, ANY_CARDIO);
 export const CLIMBERS = move({ mountain_climber: 35 }, ANY_CARDIO);
@@ -52,6 +55,7 @@ export const BROAD_JUMPS = move({ burpee_broad_jump: 15 }, BURPEES);
 export const PUSH_UPS = move({ incline_push_up: 12, knee_push_up: 12, push_up: 10 });
 export const SIT_UPS = move({ sit_up: 15 });
 export const CRAWL = move({ bear_crawl: 35 });
+export const SKI_HINGES = move({ fast_hinge: 25 });
 export const UP_DOWNS = move({ plank_up_down: 12 });
 export const ANY_ROWS = move(ROWS.options, move({ doorway_row: 15 }));
 export const REST = move({ walk: 45 });

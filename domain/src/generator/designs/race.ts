@@ -48,11 +48,7 @@ export const lastResort = (station: StationId): Move =>
   move(STATIONS[station].options, station === 'farmers_carry' ? POOR_CARRIES : POOR_MACHINES);
 
 /** With nowhere to run and no machine, these take the runs' place in turn. */
-export const FLOOR_RUNS: Record<TrainingFocus, readonly Move[]> = {
-  endurance: [piece(SKIPPING), piece(SHUFFLES)],
-  stamina: [piece(SKIPPING), piece(SHUFFLES)],
-  strength: [piece(SKIPPING)],
-};
+export const FLOOR_RUNS = [SKIPPING, SHUFFLES].map(piece);
 
 /** How many stations each block has, and how often it is gone through. */
 export interface Shape {
@@ -137,7 +133,7 @@ export const FLOOR_WAYS: Record<TrainingFocus, Partial<Way>> = {
   },
   strength: {
     purpose: 'Heavy stations with your heart rate up, and rest to keep every round strong.',
-    variants: [{ durationSec: 30 }, { durationSec: 45 }],
+    variants: [{ durationSec: 30 }, { durationSec: 45, minutes: [10, 20] }],
     note: 'Go straight from the cardio to the station, and rest only at the end of the round.',
   },
 };

@@ -127,7 +127,7 @@ export const STAMINA: readonly Design[] = [
   { title: 'Odd and even minutes', minutes: [10, 15], purpose: BY_THE_CLOCK, blocks: [emom(undefined, COUPLETS, [3, 5])] },
   { title: 'Every minute on the minute', minutes: [10, 20], purpose: BY_THE_CLOCK, blocks: [emom(undefined, TRIPLETS, [2, 5])] },
   { title: 'Every minute on the minute', minutes: [20, 30], turns: 2, purpose: BY_THE_CLOCK, blocks: [emom(undefined, inMinutes(ANY), [3, 6])] },
-  { title: 'Four on, one off', minutes: [30, 50], turns: 2, purpose: BY_THE_CLOCK, blocks: [emom(undefined, withRest(inMinutes(ANY)), [4, 7])] },
+  { title: 'Four on, one off', minutes: [30, 45], turns: 2, purpose: BY_THE_CLOCK, blocks: [emom(undefined, withRest(inMinutes(ANY)), [4, 6])] },
   {
     title: 'Rounds for time', minutes: [25, 45], onlyFor: 'solo',
     purpose: 'Hard rounds on a short rest, to practise holding your pace as you tire.',

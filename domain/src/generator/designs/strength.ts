@@ -83,14 +83,11 @@ const ONE_LEG = sets(
   [LUNGE, HIPS, SIDE_PLANK, CALVES],
   [LUNGE, TRUNK, CALVES],
 );
-const LONG_SQUAT: BlockDesign = {
-  ...opening(3, [BAR_SQUAT, PULL, PLANK, CALVES], [BAR_SQUAT, PUSH, TRUNK, CALVES]),
-  count: [4, 5],
-};
-const LONG_HINGE: BlockDesign = {
-  ...sets(3, [BAR_HINGE, PUSH, LUNGE, TRUNK], [BAR_HINGE, ROW, LUNGE, SIDE_PLANK]),
-  count: [4, 4],
-};
+// prettier-ignore
+const LONG_PAIRS: readonly (readonly BlockDesign[])[] = [
+  [opening(3, [BAR_SQUAT, PULL, PLANK, CALVES]), sets(3, [BAR_HINGE, PUSH, LUNGE, TRUNK], [BAR_HINGE, OVERHEAD, LUNGE, TRUNK])],
+  [opening(3, [BAR_DEADLIFT, PUSH, TRUNK, CALVES], [BAR_DEADLIFT, OVERHEAD, TRUNK, CALVES]), sets(3, [SQUAT, ROW, LUNGE, SIDE_PLANK])],
+].map((blocks) => blocks.map((block, place) => ({ ...block, count: [4, place === 0 ? 5 : 4] })));
 
 const LEGS =
   'The stronger your legs, the smaller the share of them that the sled and wall balls take.';
@@ -145,8 +142,10 @@ export const STRENGTH: readonly Design[] = [
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
   { ...FULL_BODY, minutes: [45, 90], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH, ONE_LEG] },
   { ...FULL_BODY, minutes: [45, 90], blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND, ONE_LEG] },
-  { ...AND_CONDITIONING, minutes: [65, 90], turns: 3, blocks: [LONG_SQUAT, LONG_HINGE, AEROBIC] },
-  { ...AND_CONDITIONING, minutes: [65, 90], turns: 3, onlyFor: 'no_engine', blocks: [LONG_SQUAT, LONG_HINGE, { ...EASY_CIRCUIT, count: [3, 6] }] },
+  ...LONG_PAIRS.flatMap((lifts): Design[] => [
+    { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, blocks: [...lifts, AEROBIC] },
+    { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, onlyFor: 'no_engine', blocks: [...lifts, { ...EASY_CIRCUIT, count: [3, 6] }] },
+  ]),
   ...([[10, 30, 1], [30, 55, 2], [55, 90, 3]] as const).map(([from, to, count]): Design => ({
     title: 'Upper body and core', minutes: [from, to], onlyFor: 'eased_day',
     purpose: 'Useful strength work that leaves your legs alone.',
