@@ -7,7 +7,7 @@ const USAGE = `Usage: hyrox-training [command]
   sql FILE   Run a SQL file on the database, as one transaction.
 
 Settings are environment variables, such as PORT, HOST, DATA_DIR and DATABASE_URL.
-docs/server.md lists them all.`;
+See docs/server.md.`;
 
 /** Each command loads only its own code, so `preview` starts without the server. */
 async function run([command = 'serve', ...rest]: string[]): Promise<void> {

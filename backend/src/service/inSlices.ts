@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** The longest that one athlete's batch keeps the others' requests waiting, plus one record. */
-const SLICE_MS = 2;
+const SLICE_MS = 1;
 /** A request needs a turn for each of its queries. A rest gives it several, and the database a core. */
 const REST_MS = 1;
 
