@@ -12,7 +12,7 @@ const MAX_OVERSHOOT = 1.15;
 export const LIGHT_SHARE = 0.7;
 
 /** A 35 lb bell is the 16 kg bell of a gym that counts in pounds. */
-const SAME_WEIGHT = 0.97;
+export const SAME_WEIGHT = 0.97;
 
 /** Rounding up never takes a station further past its race load than this. */
 const MAX_OVER_RACE_LOAD = 1.2;

@@ -7,12 +7,12 @@ import { loadFactor, USUAL_UNBROKEN_WALL_BALLS, usualStationSec } from './levels
 import { zonesOf } from './paces';
 import { type Trainee } from './trainee';
 
-/** A machine's time in each zone, against its time in a race. */
+/** A machine's time in each zone, against its time on a race's tired legs. */
 const MACHINE_ZONE_FACTOR: Record<PaceZone, number> = {
-  easy: 1.15,
+  easy: 1.1,
   race: 1,
-  threshold: 0.98,
-  interval: 0.94,
+  threshold: 0.94,
+  interval: 0.88,
 };
 
 /** For exercises without race data, against the catalog's intermediate speed. */

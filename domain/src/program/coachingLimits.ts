@@ -27,6 +27,9 @@ export const longRunLimitMin = (longestMin: number): number =>
 
 export const STATION_GAP_DAYS = 14;
 
+/** Race loads belong in this many weeks before the taper. Sooner, the athlete has not built up to them. */
+export const RACE_LOAD_WEEKS = 5;
+
 export const QUARTER = 0.25;
 export const HALF = 0.5;
 /** Days before the race. Each window is eight days wide, so it holds every weekday. */
@@ -35,6 +38,8 @@ export const BIGGEST_SIMULATION_DAYS = { least: 21, most: 28 } as const;
 export const EASY_DAYS_AFTER_SIMULATION = 2;
 
 export const MAX_BENCHMARK_GAP_WEEKS = 6;
+/** From this near the race, a time trial costs more freshness than its result is worth. */
+export const LAST_TRIAL_DAYS_OUT = 12;
 
 export const maxHardPerWeek = (level: Level): number => (level === 'beginner' ? 2 : 3);
 

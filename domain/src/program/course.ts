@@ -1,5 +1,6 @@
 import { type PlanWeek } from '../model/plan';
 import { type Commitment } from '../model/profile';
+import { type StationId } from '../model/vocabulary';
 import { type WorkoutSpec } from '../model/workoutSpec';
 import { type Day, type Effort } from './seasonDays';
 import { type KeptSession } from './seasonTypes';
@@ -13,6 +14,12 @@ export interface Occasion {
   maxMin: number;
   /** The stations that it leaves out would go untrained for too long. */
   needsAllStations: boolean;
+  /** For a strength session, how many the plan has before it. */
+  liftsBefore: number;
+  /** The loaded stations that today has the kit for, and the week's run into stations has not. */
+  gymStations: readonly StationId[];
+  /** The stations for which today is the last chance to meet race load. */
+  raceLoadStations: readonly StationId[];
 }
 
 /** A session that a week wants, before it has a day. */
@@ -26,20 +33,24 @@ export interface Slot {
   wishMin: number;
   /** Set for a key session, without which a week loses its purpose: a budget cuts it below this last. */
   keyMin?: number;
+  /** With less, it is no longer this session. */
+  leastMin?: number;
   isLongRun?: boolean;
   /** The long-run rule limits it. */
   isEndurance?: boolean;
   tiresLegs?: boolean;
   /** It carries the week's stations. */
   hasStations?: boolean;
+  /** How much of the race a simulation covers. */
+  raceShare?: number;
   why: string;
   spec: (occasion: Occasion) => WorkoutSpec;
 }
 
 /** A simulation, and the days on which it may fall. */
 export interface SimulationWish {
-  /** Best first, where nothing else decides. `next` is the day of the simulation after it. */
-  days: (next: Day | undefined) => readonly Day[];
+  /** Best first, where nothing else decides. `later` are the days of the simulations after it, in order. */
+  days: (later: readonly Day[]) => readonly Day[];
   spec: (mostShare: number, week?: number) => WorkoutSpec;
 }
 
@@ -60,7 +71,7 @@ export interface Course {
   /** In order of worth, at most one for each free day. */
   slotsOf: (setting: WeekSetting) => Slot[];
   /** What stands in for a session that its day cannot hold. */
-  easySlot: (setting: WeekSetting) => Slot;
+  easySlot: (setting: WeekSetting, lost: Slot) => Slot;
   /** Whether a step is still to come after this week, which a lesson could move. */
   takesStepsAfter: (week: number) => boolean;
 }
@@ -74,13 +85,12 @@ export interface Booking {
   role: 'session' | 'simulation' | 'commitment' | 'race';
   /** For a kept session, the slot that it has used up, if the week still has it. */
   slot?: Slot;
+  /** Its slot's place in its week's order of worth, from 0. */
+  worth?: number;
   kept?: KeptSession;
 }
 
 export const keyOf = (week: number, thread: string): string => `w${week}-${thread}`;
 
 /** How much of the race a booked simulation covers. */
-export function shareOf({ kept, slot, day, effort }: Booking): number {
-  const spec = kept ?? slot?.spec({ day, effort, maxMin: Infinity, needsAllStations: true });
-  return spec?.raceShare ?? 0;
-}
+export const shareOf = ({ kept, slot }: Booking): number => (kept ?? slot)?.raceShare ?? 0;

@@ -1,7 +1,8 @@
-import { RACE_RUN_M } from '../catalog/raceStandards';
+import { RACE_RUN_M, raceLoadKg } from '../catalog/raceStandards';
 import { type Division } from '../model/plan';
 import { STATION_IDS, type StationId } from '../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../model/workoutSpec';
+import { HARD_RPE } from '../workout/targets';
 import { forTime, run, seconds, station } from './notation';
 
 // The race itself, and its rehearsals.
@@ -40,16 +41,27 @@ export function raceSpec(division: Division): WorkoutSpec {
   };
 }
 
+/** A lighter ball or bag than the lightest that is raced with teaches the wrong rhythm. */
+const LEAST_KG: Partial<Record<StationId, number>> = { wall_ball: 4, sandbag_lunge: 10 };
+
+/** A program's share of race load, for this station. */
+export function loadShareOf(id: StationId, share: number, division: Division): number {
+  const leastKg = LEAST_KG[id];
+  const leastShare = leastKg ? leastKg / (raceLoadKg(id, division) ?? leastKg) : 0;
+  return Math.max(share, Math.round(100 * leastShare) / 100);
+}
+
 /** A share of a station as this division does it: in doubles, the athlete's turns of that much. */
 export function raceStation(
   id: StationId,
   share: number,
-  detail: Pick<ItemSpec, 'raceLoadShare' | 'rpe'>,
-  { raceCategory }: Division,
+  loadShare: number,
+  division: Division,
 ): ItemSpec {
-  return raceCategory === 'doubles'
-    ? station(id, share / 2, { ...detail, inTurns: true })
-    : station(id, share, detail);
+  const raceLoadShare = loadShareOf(id, loadShare, division);
+  return division.raceCategory === 'doubles'
+    ? station(id, share / 2, { raceLoadShare, rpe: HARD_RPE, inTurns: true })
+    : station(id, share, { raceLoadShare, rpe: HARD_RPE });
 }
 
 export function turnsNote({ raceCategory, trainsAlone }: Division): string {
@@ -92,7 +104,7 @@ function relayBlocks({ raceShare, raceLoadShare }: Rehearsal, division: Division
       { rounds: 1, note: `${noteOn(raceShare)} The walk is your wait for teammates: stay warm.` },
       legs.flatMap((id) => [
         run(toHundredM(legShare), 'race'),
-        station(id, legShare, { raceLoadShare, rpe: RELAY_RPE }),
+        { ...raceStation(id, legShare, raceLoadShare, division), rpe: RELAY_RPE },
         seconds('walk', legShare < 1 ? 180 : 360, { rpe: 2 }),
       ]),
     ),
@@ -101,7 +113,7 @@ function relayBlocks({ raceShare, raceLoadShare }: Rehearsal, division: Division
       { rounds: 1, note: 'Steady. Know every station, in case a teammate has to swap.' },
       STATION_IDS.filter((id) => !legs.includes(id)).flatMap((id) => [
         run(toHundredM(tourShare), 'easy'),
-        station(id, tourShare, { raceLoadShare, rpe: 6 }),
+        { ...raceStation(id, tourShare, raceLoadShare, division), rpe: 6 },
       ]),
     ),
   ];
@@ -113,7 +125,7 @@ export function simulationSpec(rehearsal: Rehearsal, division: Division): Workou
   const runM = NAMES.has(raceShare) ? RACE_RUN_M * raceShare : toHundredM(raceShare);
   const items = STATION_IDS.flatMap((id) => [
     run(runM, 'race'),
-    raceStation(id, raceShare, { raceLoadShare, rpe: 8 }, division),
+    raceStation(id, raceShare, raceLoadShare, division),
   ]);
   const note = noteOn(raceShare) + turnsNote(division);
   return {

@@ -4,7 +4,7 @@ import { shiftDay } from '../calendar/days';
 import { type ProgramTemplate } from '../model/program';
 import { defaultTrainingDays } from './planDates';
 import { bookSeason } from './season/bookSeason';
-import { carriesStations, specOf } from './season/fitSeason';
+import { specWriter } from './season/occasions';
 import { type SeasonRequest } from './seasonTypes';
 
 /** Any Monday would do. */
@@ -42,14 +42,16 @@ export function usualRequest(template: ProgramTemplate): SeasonRequest {
 type Program = Omit<ProgramTemplate, 'sessions' | 'weekAims'>;
 
 function usualWeeksOf(program: Program): Pick<ProgramTemplate, 'sessions' | 'weekAims'> {
-  const { course, bookings } = bookSeason(usualRequest({ ...program, sessions: [] }));
-  const withStations = bookings.filter(carriesStations);
+  const request = usualRequest({ ...program, sessions: [] });
+  const season = bookSeason(request);
+  const { course, bookings } = season;
+  const specOf = specWriter(season, request);
   const sessions = course.weeks.flatMap(({ week, phase, lighter }) =>
     bookings
       .filter(({ day }) => day.week === week)
       .flatMap((booking, index) => {
         if (!booking.slot) return [];
-        const workoutSpec = specOf(booking, booking.slot, booking.day.minutes, withStations);
+        const workoutSpec = specOf(booking, booking.slot, booking.day.minutes);
         return { week, day: index + 1, phase, ...(lighter && { lighter }), workoutSpec };
       }),
   );

@@ -48,6 +48,8 @@ const FORMS: Partial<Record<Pattern, readonly (readonly string[])[]>> = {
 /** As shares of 1RM: a form needs a weight of at most the first to start on, and the second to stay hard. */
 const START_SHARE = 0.72;
 const HARD_SHARE = 0.6;
+/** A plan's first step allows five reps with this share. */
+const FIVE_REPS_SHARE = 0.76;
 
 /** Hand weights are not for triples: their step is reckoned as a set of at least this many. */
 const HAND_WEIGHT_REPS = 8;
@@ -87,8 +89,24 @@ function formOf(exerciseId: string, setting: Setting): Form | undefined {
   const isForgiven = lightestKg <= forgivenKg(exercise, setting.trainee) && !shown.last?.missedReps;
   const oneRepMaxKg = Math.max(shown.oneRepMaxKg, isForgiven ? lightestKg / START_SHARE : 0);
   if (lightestKg > oneRepMaxKg * START_SHARE * NEAR && !shown.last) return undefined;
-  const topShare = Math.max(...weightsKg) / oneRepMaxKg;
-  return { exercise, lift: { ...shown, oneRepMaxKg }, weightsKg, topShare };
+  const lift = { ...shown, oneRepMaxKg };
+  const usableKg = withinReach(exercise, weightsKg, lift);
+  return { exercise, lift, weightsKg: usableKg, topShare: Math.max(...usableKg) / oneRepMaxKg };
+}
+
+const mostRepsOf = ({ perSide }: Exercise): number => (perSide ? REPS.mostASide : REPS.most);
+
+/** Where no sensible count of reps leads from one weight to the next, the heavier ones are left out. */
+function withinReach(
+  exercise: Exercise,
+  weightsKg: readonly number[],
+  lift: Lift,
+): readonly number[] {
+  const mostKg = Math.max(lift.oneRepMaxKg * FIVE_REPS_SHARE, lift.last?.loadKg ?? 0);
+  const lighterKg = weightsKg.filter((kg) => kg <= mostKg);
+  const nextKg = Math.min(...weightsKg.filter((kg) => kg > mostKg));
+  const reps = repsToFailure(oneRepMaxOf(nextKg, NEXT_WEIGHT.leastReps), Math.max(...lighterKg));
+  return reps > mostRepsOf(exercise) ? lighterKg : weightsKg;
 }
 
 /** It rests on the kit and the athlete, never on the week's step, so the exercise stays the same. */
@@ -163,15 +181,20 @@ function workingSet(form: Form, step: AnchorStep, setting: Setting, keepLast: bo
   return lightSet(form, step.oneRepMaxShare, exercise.perSide ? aSide : both);
 }
 
+const formFor = (exerciseId: string, setting: Setting): Form | undefined =>
+  remembered(setting, `form ${exerciseId}`, () => chooseForm(exerciseId, setting));
+
+/** Whether the kit has heavier weights for this lift than the athlete can use. Without them it rises by reps. */
+export const risesByWeight = (exerciseId: string, setting: Setting): boolean =>
+  (formFor(exerciseId, setting)?.topShare ?? 0) >= 1;
+
 /** A main lift in the form that this kit allows. Undefined when the athlete's limits leave none. */
 export function fitAnchor(step: AnchorStep, setting: Setting, keepLast = false): Item | undefined {
-  const form = remembered(setting, `form ${step.exerciseId}`, () =>
-    chooseForm(step.exerciseId, setting),
-  );
+  const form = formFor(step.exerciseId, setting);
   if (!form) return undefined;
   const { exercise } = form;
   const set = workingSet(form, step, setting, keepLast);
-  const most = exercise.perSide ? REPS.mostASide : REPS.most;
+  const most = mostRepsOf(exercise);
   const reps = Math.round(
     clamp(set.reps, Math.min(step.reps, REPS.least), Math.max(most, step.reps)),
   );

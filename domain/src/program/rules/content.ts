@@ -1,14 +1,12 @@
 import { kitOn } from '../../athlete/kits';
-import { canDo, chooseStationLoad } from '../../athlete/loads';
-import { isRuledOut } from '../../athlete/ruledOut';
 import { loadText } from '../../athlete/units';
-import { exerciseOf } from '../../catalog/exercises';
-import { openDivision, raceLoadKg } from '../../catalog/raceStandards';
+import { raceLoadKg } from '../../catalog/raceStandards';
 import { MAX_RACE_LOAD_SHARE } from '../../model/threads';
-import { type Format, type SessionKind, STATION_IDS, type StationId } from '../../model/vocabulary';
+import { type Format, type SessionKind, STATION_IDS } from '../../model/vocabulary';
 import { FORMAT_LABELS, KIND_LABELS, RACE_PART_LABELS } from '../../text/labels';
 import { itemsOf } from '../../workout/items';
-import { STATION_GAP_DAYS } from '../coachingLimits';
+import { HALF, RACE_LOAD_WEEKS, STATION_GAP_DAYS, TUNE_UP } from '../coachingLimits';
+import { loadToReachKg, reachesLoad, stationsLoadedBy } from '../raceLoads';
 import { isRun, type Judged, partOf, percent, type PlanView, type Rule } from './planView';
 
 // The rules on what a plan holds.
@@ -29,10 +27,14 @@ const HOLDS: Partial<Record<SessionKind, (session: Judged) => boolean>> = {
 };
 const NEEDED_FORMATS: readonly Format[] = ['amrap', 'emom', 'for_time', 'interval'];
 
-const mix: Rule = ({ training, tuneUps, isFull, hasRace }) => {
+const mix: Rule = ({ training, commitments, tuneUps, isFull, hasRace }) => {
   if (!isFull || !hasRace) return [];
+  // A club run takes the place of the run that it resembles.
+  const clubRuns = commitments
+    .filter(({ items }) => items.some(isRun))
+    .map(({ hard }): SessionKind => (hard ? 'run_intervals' : 'endurance'));
   const kinds = (Object.keys(HOLDS) as SessionKind[]).filter(
-    (kind) => kind !== 'simulation' || tuneUps.length === 0,
+    (kind) => !clubRuns.includes(kind) && (kind !== 'simulation' || tuneUps.length === 0),
   );
   return [
     ...kinds
@@ -65,45 +67,35 @@ const stations: Rule = ({ training, tuneUps }) => {
   });
 };
 
-/** Weights made in pounds come this near to their metric twins. */
-const SAME_WEIGHT = 0.97;
-
-function stationLoads(
-  { training, trainee, template, division }: PlanView,
-  station: StationId,
-): (string | false)[] {
-  const raceKg = raceLoadKg(station, division);
-  const isProBeginner = division.raceCategory === 'pro' && template.level === 'beginner';
-  const neededKg = isProBeginner ? raceLoadKg(station, openDivision(trainee.sex)) : raceKg;
-  if (!raceKg || !neededKg || division.raceCategory === 'relay') return [];
-  const exercise = exerciseOf(station);
-  const heaviestKg = (sessions: readonly Judged[]): number =>
-    Math.max(
-      0,
-      ...itemsOf(sessions).map(({ exerciseId, loadKg = 0 }) =>
-        exerciseId === station ? loadKg : 0,
-      ),
-    );
-  const beforeTaper = training.filter(({ phase }) => phase !== 'taper');
-  const kitHoldsIt = (): boolean =>
-    beforeTaper.some(({ scheduledDate }) => {
-      const kit = kitOn(trainee, scheduledDate);
-      const choice =
-        canDo(exercise, kit) && chooseStationLoad(exercise, neededKg, 1, { kit, trainee });
-      return !!choice && choice.loadKg >= neededKg * SAME_WEIGHT;
-    });
-  const name = RACE_PART_LABELS[station];
-  return [
-    heaviestKg(beforeTaper) < neededKg * SAME_WEIGHT &&
-      !isRuledOut(exercise, trainee) &&
-      kitHoldsIt() &&
-      `${name} does not reach ${loadText(neededKg, trainee.units)} before the taper.`,
-    heaviestKg(training) > raceKg * MAX_RACE_LOAD_SHARE &&
-      `${name} passes its race load by more than ${percent(MAX_RACE_LOAD_SHARE - 1)}.`,
-  ];
+/** Nothing is loaded in the easy days around a race or a big simulation. */
+function isRestful({ offset }: Judged, { training, tuneUps }: PlanView): boolean {
+  return [...tuneUps, ...training.filter(({ raceShare = 0 }) => raceShare > HALF)].some(
+    (other) => other.offset !== offset && Math.abs(other.offset - offset) <= TUNE_UP.daysBefore,
+  );
 }
 
-const raceLoads: Rule = (plan) =>
-  plan.isFull && plan.hasRace ? STATION_IDS.flatMap((station) => stationLoads(plan, station)) : [];
+/** It binds where the last weeks before the taper train with that weight at hand. Elsewhere the plan has a notice. */
+const raceLoads: Rule = (plan) => {
+  const { training, trainee, division } = plan;
+  if (!plan.isFull || !plan.hasRace || division.raceCategory === 'relay') return [];
+  const beforeTaper = training.filter(({ phase }) => phase !== 'taper');
+  const lastWeek = beforeTaper.at(-1)?.week ?? 0;
+  const kits = beforeTaper
+    .filter((session) => session.week > lastWeek - RACE_LOAD_WEEKS && !isRestful(session, plan))
+    .map(({ scheduledDate }) => kitOn(trainee, scheduledDate));
+  const atHand = [...new Set(kits)].flatMap((kit) => stationsLoadedBy(kit, plan));
+  return STATION_IDS.flatMap((station) => {
+    const name = RACE_PART_LABELS[station];
+    const mostKg = (raceLoadKg(station, division) ?? Infinity) * MAX_RACE_LOAD_SHARE;
+    return [
+      atHand.includes(station) &&
+        !reachesLoad(station, itemsOf(beforeTaper), plan) &&
+        `${name} does not reach ${loadText(loadToReachKg(station, plan) ?? 0, trainee.units)} before the taper.`,
+      itemsOf(training).some(
+        ({ exerciseId, loadKg = 0 }) => exerciseId === station && loadKg > mostKg,
+      ) && `${name} passes its race load by more than ${percent(MAX_RACE_LOAD_SHARE - 1)}.`,
+    ];
+  });
+};
 
 export const CONTENT_RULES: Record<string, Rule> = { mix, stations, race_loads: raceLoads };

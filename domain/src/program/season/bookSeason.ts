@@ -76,8 +76,10 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
     keptKeys.has(keyOf(number, thread)) ||
     own.some(({ kept }) => kept && !kept.key && THREAD_OF_KIND[kept.kind] === thread);
   const slots = course.slotsOf(setting);
-  for (const booking of own)
-    booking.slot ??= slots.find(({ thread }) => keyOf(number, thread) === booking.key);
+  for (const booking of own) {
+    booking.worth = slots.findIndex(({ thread }) => keyOf(number, thread) === booking.key);
+    booking.slot ??= slots[booking.worth];
+  }
 
   const fresh = commitments.filter(
     ({ key, day }) => !keptKeys.has(key) && day.date >= request.from,
@@ -105,7 +107,8 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
     day,
     effort: effort ?? 'easy',
     role: 'session',
-    slot: effort ? slot : course.easySlot(setting),
+    worth: slots.indexOf(slot),
+    slot: effort ? slot : course.easySlot(setting, slot),
   }));
   return [...fresh, ...sessions];
 }

@@ -1,7 +1,8 @@
 import { daysBetween } from '../../calendar/days';
-import { sumOf } from '../../model/arithmetic';
-import { PRE_TAPER, TAPER } from '../coachingLimits';
+import { clamp, sumOf } from '../../model/arithmetic';
+import { LIGHTER_WEEK, MAX_GROWTH, PRE_TAPER, TAPER, TUNE_UP } from '../coachingLimits';
 import { type Bookings } from './bookSeason';
+import { type Room } from './shareMinutes';
 import { daysOfWeek } from '../seasonDays';
 import { type Booking } from '../course';
 import { type SeasonRequest } from '../seasonTypes';
@@ -12,14 +13,22 @@ export interface Budget {
   /** Simulations and benchmarks are left out of the count. */
   sparesTests?: boolean;
   /** Asked for once the days before them are fitted. */
-  maxMin: () => number;
+  room: () => Room;
 }
 
-/** Inside the coaching limits, by enough that rounding keeps a week clear of both ends. */
-const AIM = { growth: 1.13, lighter: 0.82, preTaper: 0.8, taper: 0.54, beforeTuneUp: 0.74 };
-
-/** However much the athlete's own commitments take, the program keeps these shares. */
-const LEAST = { lighter: 0.72, preTaper: 0.55, taper: 0.4, beforeTuneUp: 0.5 };
+/**
+ * Shares of another week. The aim is far enough inside the limit that rounding keeps a week clear of
+ * both ends. However much the athlete's own commitments take, the program keeps the least.
+ */
+// prettier-ignore
+const SHARES = {
+  lighter:      { least: 0.76, aim: 0.82, most: LIGHTER_WEEK.most },
+  preTaper:     { least: 0.55, aim: 0.8,  most: PRE_TAPER.most },
+  taper:        { least: 0.4,  aim: 0.54, most: TAPER.most },
+  beforeTuneUp: { least: 0.5,  aim: 0.74, most: TUNE_UP.most },
+};
+const GROWTH_AIM = 1.13;
+const UNLIMITED: Room = { aimMin: Infinity, mostMin: Infinity };
 
 interface Load {
   ownMin: number;
@@ -70,17 +79,17 @@ export function budgetsOf(
   /** Seven days at a share of another load, both with the athlete's commitments and without. */
   const weekAt = (
     first: number,
-    name: keyof typeof LEAST,
+    name: keyof typeof SHARES,
     loadOf: () => Load | undefined,
   ): Budget => ({
     within: ownFrom(first),
-    maxMin: () => {
+    room: () => {
       const load = loadOf();
-      if (!load?.ownMin) return Infinity;
+      if (!load?.ownMin) return UNLIMITED;
       const { ownMin, committedMin } = load;
-      const [share, least] = [AIM[name], LEAST[name]];
-      const leftMin = share * (ownMin + committedMin) - committedFrom(first);
-      return Math.max(least * ownMin, Math.min(share * ownMin, leftMin));
+      const { least, aim, most } = SHARES[name];
+      const leftMin = aim * (ownMin + committedMin) - committedFrom(first);
+      return { aimMin: clamp(leftMin, least * ownMin, aim * ownMin), mostMin: most * ownMin };
     },
   });
 
@@ -89,10 +98,12 @@ export function budgetsOf(
     tuneUps.some(({ day }) => day.week === week || day.week === week + 1);
   const weekly = course.weeks.flatMap(({ week, lighter }): Budget[] => {
     const first = 7 * (week - 1);
-    let mostMin: number | undefined;
-    const maxMin = (): number =>
-      (mostMin ??= AIM.growth * (biggestBefore(first)?.ownMin ?? Infinity));
-    const growth = { within: ownFrom(first), sparesTests: true, maxMin };
+    let biggestMin: number | undefined;
+    const room = (): Room => {
+      biggestMin ??= biggestBefore(first)?.ownMin ?? Infinity;
+      return { aimMin: GROWTH_AIM * biggestMin, mostMin: MAX_GROWTH * biggestMin };
+    };
+    const growth = { within: ownFrom(first), sparesTests: true, room };
     const before = (): Load | undefined =>
       usualWeeks.includes(first - 7) && !isNearTuneUp(week - 1)
         ? loadFrom(first - 7)

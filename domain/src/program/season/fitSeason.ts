@@ -1,19 +1,15 @@
 import { sumOf } from '../../model/arithmetic';
 import { type WorkoutBody } from '../../model/workout';
-import { type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
-import {
-  LONG_RUN_MEMORY_DAYS,
-  longRunLimitMin,
-  RUN_WALK_MIN,
-  STATION_GAP_DAYS,
-} from '../coachingLimits';
+import { type WorkoutSpec } from '../../model/workoutSpec';
+import { LONG_RUN_MEMORY_DAYS, longRunLimitMin, RUN_WALK_MIN } from '../coachingLimits';
 import { fitSession } from '../fitSession';
-import { withItems } from '../notation';
 import { startingVolume } from '../threads/runningVolume';
 import { type Bookings } from './bookSeason';
 import { type Budget, budgetsOf } from './budgets';
 import { type Booking, type Slot } from '../course';
 import { isMissed } from './lessons';
+import { specWriter } from './occasions';
+import { type Claim, LAST_RESORT_MIN, shareMinutes } from './shareMinutes';
 import { type SeasonRequest } from '../seasonTypes';
 
 export interface Fitted {
@@ -23,56 +19,15 @@ export interface Fitted {
 }
 
 /** A session that its week leaves less than this for is better as a rest day. */
-const LEAST_SESSION_MIN = 15;
+const LEAST_SESSION_MIN = 20;
 
 /** With no run in the last 30 days to go by, a runner starts again from this at most. */
 const RESTART_RUN_MIN = 30;
 
-const MODERATE = { rpe: 6, liftShareLess: 0.08, mostRaceLoadShare: 1 };
-
-/** The same work with more left in reserve, for a day that cannot be hard. */
-function moderateItem(item: ItemSpec, hasBarbell: boolean): ItemSpec {
-  const { paceZone, rpe = MODERATE.rpe, oneRepMaxShare, raceLoadShare } = item;
-  if (paceZone === 'easy') return item;
-  return {
-    ...item,
-    rpe: Math.min(rpe, MODERATE.rpe),
-    // Hand weights are light already, and progress by reps that follow the share.
-    ...(oneRepMaxShare &&
-      hasBarbell && { oneRepMaxShare: oneRepMaxShare - MODERATE.liftShareLess }),
-    ...(raceLoadShare && { raceLoadShare: Math.min(raceLoadShare, MODERATE.mostRaceLoadShare) }),
-  };
-}
-
-/** A booking's intent within `maxMin`. `withStations` are the season's that carry stations, in date order. */
-export function specOf(
-  booking: Booking,
-  slot: Slot,
-  maxMin: number,
-  withStations: readonly Booking[],
-): WorkoutSpec {
-  const { day, effort, role } = booking;
-  const index = withStations.indexOf(booking);
-  const before = withStations[index - 1]?.day ?? day;
-  const after = withStations[index + 1]?.day;
-  const needsAllStations =
-    !after || after.week - before.week > 2 || after.offset - before.offset > STATION_GAP_DAYS;
-  const spec = slot.spec({ day, effort, maxMin, needsAllStations });
-  const isEased = role === 'session' && effort !== slot.efforts[0];
-  if (!isEased) return spec;
-  const hasBarbell = day.kit.equipment.includes('barbell');
-  return { ...withItems(spec, (item) => moderateItem(item, hasBarbell)), hard: false };
-}
-
-/** Race week's sharpener has only light stations, so it does not count. */
-export const carriesStations = ({ slot, kept, day }: Booking): boolean =>
-  day.daysOut > 7 &&
-  (kept ? kept.thread === 'stations' || kept.kind === 'simulation' : !!slot?.hasStations);
-
 /** Fits the sessions in date order, each to its share of the budgets that it falls in. */
 export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking, Fitted> {
   const { bookings, diary } = season;
-  const withStations = bookings.filter(carriesStations);
+  const specOf = specWriter(season, request);
   const fitted = new Map<Booking, Fitted>();
   const wishes = new Map<Booking, Fitted>();
   const settled = new Set<Booking>();
@@ -91,7 +46,7 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
 
   function fit(booking: Booking, slot: Slot, budgetMin?: number): Fitted {
     const { date, week, minutes } = booking.day;
-    const spec = specOf(booking, slot, budgetMin ?? minutes, withStations);
+    const spec = specOf(booking, slot, budgetMin ?? minutes);
     return {
       spec,
       budgetMin,
@@ -126,28 +81,24 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     return kind === 'simulation' || kind === 'benchmark';
   }
 
-  /** The key sessions have their least first. What remains is shared in proportion to the wishes. */
-  function shareOf(booking: Booking, open: readonly Booking[], roomMin: number): number {
-    const leastOf = (each: Booking): number => Math.min(each.slot?.keyMin ?? 0, wishMinOf(each));
-    const leastMin = sumOf(open.map(leastOf));
-    if (roomMin <= leastMin) return leastMin && (roomMin * leastOf(booking)) / leastMin;
-    const moreMin = sumOf(open.map(wishMinOf)) - leastMin;
-    if (roomMin >= leastMin + moreMin) return Infinity;
-    return (
-      leastOf(booking) + ((roomMin - leastMin) * (wishMinOf(booking) - leastOf(booking))) / moreMin
-    );
-  }
+  const claimOf = (booking: Booking): Claim => ({
+    leastMin: booking.slot?.leastMin ?? LEAST_SESSION_MIN,
+    keyMin: booking.slot?.keyMin,
+    wishMin: wishMinOf(booking),
+  });
 
-  function shareOfBudget(booking: Booking, { sparesTests, maxMin, within }: Budget): number {
+  function shareOf(booking: Booking, { sparesTests, room, within }: Budget): number {
     if (sparesTests && isTest(booking)) return Infinity;
     const members = sparesTests ? within.filter((each) => !isTest(each)) : within;
-    const gives = (each: Booking): boolean =>
-      each === booking || (!settled.has(each) && each.role === 'session');
-    const open = members.filter(gives);
-    const roomMin = maxMin() - sumOf(members.filter((each) => !gives(each)).map(minutesOf));
+    const gives = (each: Booking): boolean => !settled.has(each) && each.role === 'session';
+    const open = members.filter(gives).sort((a, b) => (a.worth ?? 0) - (b.worth ?? 0));
+    const spentMin = sumOf(members.filter((each) => !gives(each)).map(minutesOf));
+    const { aimMin, mostMin } = room();
+    const left = { aimMin: aimMin - spentMin, mostMin: mostMin - spentMin };
     // A later session that was kept has a share like any other, so keeping it changes nothing else.
     const keptMin = sumOf(open.map(({ kept }) => kept?.workout.estDurationMin ?? 0));
-    return Math.min(roomMin - keptMin, shareOf(booking, open, roomMin));
+    const shareMin = shareMinutes(open.map(claimOf), left)[open.indexOf(booking)] ?? 0;
+    return Math.min(left.mostMin - keptMin, shareMin);
   }
 
   const budgets = new Map<Booking, Budget[]>();
@@ -159,11 +110,11 @@ export function fitSeason(season: Bookings, request: SeasonRequest): Map<Booking
     const { day, role } = booking;
     const wishMin = wishMinOf(booking);
     if (role !== 'session') return wishes.get(booking);
-    const shares = (budgets.get(booking) ?? []).map((budget) => shareOfBudget(booking, budget));
+    const shares = (budgets.get(booking) ?? []).map((budget) => shareOf(booking, budget));
     const wayBackMin = day.share < 1 ? Math.max(RUN_WALK_MIN, day.share * wishMin) : Infinity;
     const budgetMin = Math.floor(Math.min(dayLimitOf(booking), wayBackMin, ...shares));
     if (budgetMin >= wishMin) return wishes.get(booking);
-    return budgetMin < Math.min(LEAST_SESSION_MIN, day.minutes / 2)
+    return budgetMin < Math.min(LAST_RESORT_MIN, day.minutes / 2)
       ? undefined
       : fit(booking, slot, budgetMin);
   }

@@ -19,6 +19,7 @@ export const fixedSlot = (thread: string, why: string, spec: WorkoutSpec): Slot 
   needs: [],
   wishMin: 0,
   hasStations: spec.kind === 'simulation' || spec.kind === 'race',
+  raceShare: spec.raceShare,
   why,
   spec: () => spec,
 });
@@ -96,8 +97,10 @@ export function commitmentBookings(
   const rehearsals = fixed.filter(({ role }) => role === 'simulation' || role === 'race');
   const isNear = (day: Day, days: number): boolean =>
     rehearsals.some((rehearsal) => Math.abs(rehearsal.day.offset - day.offset) <= days);
-  const ownCount = rehearsals.filter(({ day }) => week.includes(day)).length;
-  let hardLeft = ownCount > 0 ? maxHardPerWeek(template.level) - ownCount : Infinity;
+  const own = fixed.filter(({ day, role }) => role !== 'commitment' && day.week === week[0]?.week);
+  const hardCount = own.filter(({ effort }) => effort === 'hard').length;
+  const rehearses = own.some((booking) => rehearsals.includes(booking));
+  let hardLeft = rehearses ? maxHardPerWeek(template.level) - hardCount : Infinity;
   const commitmentsOn = (day: Day): Commitment[] =>
     trainee.commitments?.filter(({ weekday }) => weekday === day.weekday) ?? [];
   return week.flatMap((day) =>

@@ -83,7 +83,7 @@ export function layOutSeason(request: SeasonRequest): Season {
   return {
     weeks,
     sessions,
-    notices: noticesOf(all, request),
+    notices: noticesOf(all, weeks, request),
     threads: threadLinesOf(all, request),
     changes: season.changes,
   };

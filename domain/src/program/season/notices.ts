@@ -1,17 +1,21 @@
-import { kitOn, minutesOn } from '../../athlete/kits';
+import { FULL_GYM, minutesOn, weeklyKits } from '../../athlete/kits';
 import { runningOf } from '../../athlete/running';
 import { type Trainee } from '../../athlete/trainee';
 import { loadText } from '../../athlete/units';
 import { weekdayName } from '../../calendar/dayLabels';
+import { shiftDay } from '../../calendar/days';
 import { raceLoadKg } from '../../catalog/raceStandards';
 import { sumOf } from '../../model/arithmetic';
+import { type PlanWeek } from '../../model/plan';
 import { type Level } from '../../model/vocabulary';
+import { RACE_PART_LABELS } from '../../text/labels';
 import { minutesText } from '../../text/time';
-import { countOf } from '../../text/words';
-import { itemsOf } from '../../workout/items';
+import { countOf, listOf } from '../../text/words';
+import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { noRunningNotice, planLimitsNotice } from '../../workout/notices';
-import { PEAK_GUIDE_MIN } from '../coachingLimits';
-import { lastWeekOf } from '../planDates';
+import { LIGHTER_WEEK, PEAK_GUIDE_MIN, TAPER } from '../coachingLimits';
+import { lastWeekOf, weekOn } from '../planDates';
+import { reachesLoad, stationsLoadedBy } from '../raceLoads';
 import { type AnySession, type SeasonRequest } from '../seasonTypes';
 
 function lengthNotice(request: SeasonRequest): string | undefined {
@@ -38,18 +42,57 @@ function loadGapNotice(
   return `This plan rehearses the stations at ${Math.round(share * 100)}% of Pro loads, so the race will be heavier than your training: its sled push is ${sledText}. Consider racing Open first.`;
 }
 
-function sledNotice(
+/** The loads that the plan never reaches, for lack of kit or of a day to use it on. */
+function raceLoadNotice(
   sessions: readonly AnySession[],
-  { trainee }: SeasonRequest,
+  request: SeasonRequest,
 ): string | undefined {
-  const training = sessions.filter(({ kind }) => kind !== 'race');
-  if (
-    training.some(({ scheduledDate }) => kitOn(trainee, scheduledDate).equipment.includes('sled'))
-  )
-    return undefined;
-  const week = training.filter(({ kind }) => kind === 'simulation').at(-2)?.week;
-  return week
-    ? `You have no sled, so your heaviest kit stands in. One gym visit by week ${week}, to push and pull race weight, would pay.`
+  const { trainee, division, hasRace, today } = request;
+  const training = sessions.filter(({ kind, phase }) => kind !== 'race' && phase !== 'taper');
+  const lastWeek = training.at(-1)?.week ?? 0;
+  const isLate = weekOn(request, today) > lastWeek;
+  if (!hasRace || isLate || division.raceCategory === 'relay') return undefined;
+  const items = itemsOf(training.flatMap(({ workout }) => mainBlocksOf(workout)));
+  const missed = stationsLoadedBy(FULL_GYM, request).filter(
+    (id) => !reachesLoad(id, items, request),
+  );
+  if (missed.length === 0) return undefined;
+  const week = Math.max(
+    weekOn(request, today),
+    training.filter(({ kind }) => kind === 'simulation').at(-2)?.week ?? lastWeek,
+  );
+  const isOwned = weeklyKits(trainee).some((kit) =>
+    stationsLoadedBy(kit, request).some((id) => missed.includes(id)),
+  );
+  const cause = isOwned
+    ? 'Your week leaves no free day with the kit for'
+    : 'Your kit does not reach';
+  const names = listOf(missed.map((id) => RACE_PART_LABELS[id].toLowerCase()));
+  return `${cause} race weight in the ${names}, so lighter work stands in. One gym visit by week ${week}, to try it, would pay.`;
+}
+
+/** A simulation can make its week so big that a lighter week, or the taper, cannot keep its usual share of it. */
+function simulationWeekNotice(
+  sessions: readonly AnySession[],
+  weeks: readonly PlanWeek[],
+  request: SeasonRequest,
+): string | undefined {
+  const own = sessions.filter(({ kind }) => kind !== 'race' && kind !== 'commitment');
+  const minutesOf = (some: readonly AnySession[]): number =>
+    sumOf(some.map(({ workout }) => workout.estDurationMin));
+  const minutesIn = (week: number): number => minutesOf(own.filter((each) => each.week === week));
+  const taperFrom = shiftDay(request.raceDate, -TAPER.days);
+  const taperMin = minutesOf(
+    sessions.filter(({ kind, scheduledDate }) => kind !== 'race' && scheduledDate >= taperFrom),
+  );
+  const big = own.find(({ kind, week, scheduledDate }) => {
+    if (kind !== 'simulation' || scheduledDate < request.today) return false;
+    const dwarfsNext =
+      weeks[week]?.lighter && minutesIn(week + 1) < LIGHTER_WEEK.least * minutesIn(week);
+    return dwarfsNext || taperMin < TAPER.least * minutesIn(week);
+  });
+  return big && request.timeOff.length === 0
+    ? `Its simulation makes week ${big.week} far bigger than your usual days allow, so the easy weeks after it are a larger drop than usual. Take them as extra recovery.`
     : undefined;
 }
 
@@ -91,14 +134,19 @@ export function smallWeekNotice(
 }
 
 /** What the athlete should know before trusting this plan. */
-export function noticesOf(sessions: readonly AnySession[], request: SeasonRequest): string[] {
+export function noticesOf(
+  sessions: readonly AnySession[],
+  weeks: readonly PlanWeek[],
+  request: SeasonRequest,
+): string[] {
   const { trainee, trainingDays, template, hasRace } = request;
   return [
     lengthNotice(request),
     noRunningNotice(trainee),
     planLimitsNotice(trainee),
     loadGapNotice(sessions, request),
-    sledNotice(sessions, request),
+    raceLoadNotice(sessions, request),
+    simulationWeekNotice(sessions, weeks, request),
     hasRace ? smallWeekNotice(trainee, trainingDays, template.level) : undefined,
   ].filter((notice) => notice !== undefined);
 }

@@ -102,17 +102,19 @@ function chooseDays(
         other.key !== keyOf(day.week, THREAD) &&
         Math.abs(other.day.offset - day.offset) > Number(other.effort === 'hard'),
     );
-  let next: Day | undefined;
+  const later: Day[] = [];
   for (const wish of [...wishes].reverse()) {
-    const options = wish.days(next);
+    const options = wish.days(later);
     const { raceShare = HALF } = wish.spec(1);
     const keptDates = request.kept
       .filter((kept) => (kept.raceShare ?? 0) >= Math.min(raceShare, HALF))
       .map((kept) => kept.plannedDate ?? kept.scheduledDate);
     const keptDay = options.find(({ date }) => keptDates.includes(date));
     const day = keptDay ?? bestDay(options.filter(isFree), raceShare, request);
-    if (day && !keptDay && !isReplacedByTuneUp(day, raceShare, fixed)) chosen.unshift([wish, day]);
-    next = day ?? options[0];
+    const isBooked = day && !keptDay && !isReplacedByTuneUp(day, raceShare, fixed);
+    if (isBooked) chosen.unshift([wish, day]);
+    const mark = isBooked ? day : (keptDay ?? options[0]);
+    if (mark) later.unshift(mark);
   }
   return chosen;
 }

@@ -24,6 +24,8 @@ export function runWalkBlock({ bouts, runMin, walkMin }: RunWalk, maxMin: number
 export interface EasyRun {
   runMin: number;
   runWalk?: RunWalk;
+  /** It stands in for a quality run, so it keeps a little speed. */
+  hasPickUps?: boolean;
 }
 
 const easyBlock = (
@@ -36,7 +38,7 @@ const easyBlock = (
     ? runWalkBlock(runWalk, maxMin)
     : easyRunning(title, Math.min(runMin, inFives(maxMin)), { note });
 
-const RUN_WALK_KEY_MIN = 25;
+const LONG_RUN_KEPT = { leastMin: 25, share: 0.6 };
 
 const hasWalks = ({ runWalk }: EasyRun): boolean => (runWalk?.bouts ?? 1) > 1;
 
@@ -58,8 +60,8 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
     isLongRun: true,
     isEndurance: true,
     tiresLegs: true,
-    // A new runner's next step matters more than the extras of other days.
-    keyMin: long.runWalk && RUN_WALK_KEY_MIN,
+    // It matters more than the extras of other days.
+    keyMin: Math.max(LONG_RUN_KEPT.leastMin, LONG_RUN_KEPT.share * long.runMin),
     why: 'Half of the race is running, and easy distance is what builds it.',
     spec: ({ maxMin }) => ({
       ...EASY,
@@ -90,13 +92,13 @@ export const pickUps = (rounds: number): BlockSpec =>
     [run(PICK_UP_M, 'race')],
   );
 
-function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
+function runWithPickUps(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
   const easyMin = clamp(maxMin - PICK_UPS_MIN - 7, 5, RACE_WEEK_RUN_MIN);
   return {
     ...EASY,
     family: 'race-week-run',
     title: 'Easy run with pick-ups',
-    purpose: 'A little race pace keeps you sharp while the volume drops.',
+    purpose: 'A little race pace keeps you sharp, without making the day hard.',
     kind: 'run_intervals',
     blocks: [easyBlock(easy, Math.min(easy.runMin, easyMin), 'Easy run'), pickUps(4)],
   };
@@ -104,7 +106,8 @@ function raceWeekRun(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
 
 function easyRun(easy: EasyRun, occasion: Occasion): WorkoutSpec {
   const { day, maxMin } = occasion;
-  if (day.daysOut <= TAPER.days && day.ceiling !== 'easy') return raceWeekRun(easy, occasion);
+  const keepsSpeed = easy.hasPickUps || day.daysOut <= TAPER.days;
+  if (keepsSpeed && day.ceiling !== 'easy') return runWithPickUps(easy, occasion);
   const isShakeOut = day.sparesLegs && day.ceiling === 'easy';
   const mostMin =
     day.ceiling === 'easy' ? RECOVERY_MIN[isShakeOut ? 'dayBefore' : 'other'] : Infinity;

@@ -3,17 +3,22 @@ import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/wor
 import { RACE_PART_LABELS } from '../../text/labels';
 
 import { TAPER } from '../coachingLimits';
-import { emom, intervals, isStation, metres, reps, station } from '../notation';
+import { emom, intervals, isStation, metres, reps, sets, station } from '../notation';
+import { loadShareOf } from '../raceWork';
 import { type Occasion, type Slot } from '../course';
-import { isLight, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
+import { isLight, stepOf, suffixOf, type ThreadWeek, topLoadShareOf, turnOf } from './week';
 
 const THREAD = 'mixed';
 /** Station practice is about rhythm, and leaves the legs fit for tomorrow. */
 const PRACTICE_RPE = 6;
 const REST_SEC = 60;
 
-const raceLoadShareOf = (week: ThreadWeek): number =>
-  stepOf(week.threads.stationRun, 'stations', week).raceLoadShare;
+const raceLoadShareOf = (id: StationId, week: ThreadWeek): number =>
+  loadShareOf(
+    id,
+    stepOf(week.threads.stationRun, 'stations', week).raceLoadShare,
+    week.plan.division,
+  );
 
 /** Up to three weak stations share the thread, a week each. */
 const weakStationOf = ({ focusStations, week }: ThreadWeek): StationId | undefined =>
@@ -24,12 +29,12 @@ export function weakSpotBlocks(week: ThreadWeek): BlockSpec[] {
   if (!id) return [];
   const step = stepOf(week.threads.weakSpot, THREAD, week);
   // Wall balls have a thread for everyone, which this one replaces and must outdo.
-  const sets = step.sets + (id === 'wall_ball' ? Math.ceil(step.sets / 2) : 0);
-  const rounds = isLight(week) ? Math.ceil(sets / 2) : sets;
+  const count = step.sets + (id === 'wall_ball' ? Math.ceil(step.sets / 2) : 0);
+  const rounds = isLight(week) ? Math.ceil(count / 2) : count;
   const isRelay = week.plan.division.raceCategory === 'relay';
   const note = `${isRelay ? 'One of your two legs' : 'You have time to gain here'}. Smooth, even sets at race rhythm.`;
   const item = station(id, step.stationShare, {
-    raceLoadShare: raceLoadShareOf(week),
+    raceLoadShare: raceLoadShareOf(id, week),
     rpe: PRACTICE_RPE,
   });
   return [
@@ -48,7 +53,7 @@ export function wallBallBlocks(week: ThreadWeek): BlockSpec[] {
   const note = 'Unbroken sets, to full depth. Drop your arms while the ball is in the air.';
   const rounds = isLight(week) ? Math.ceil(step.sets / 2) : step.sets;
   const item = reps('wall_ball', step.reps, {
-    raceLoadShare: raceLoadShareOf(week),
+    raceLoadShare: raceLoadShareOf('wall_ball', week),
     rpe: PRACTICE_RPE,
   });
   return [
@@ -58,13 +63,37 @@ export function wallBallBlocks(week: ThreadWeek): BlockSpec[] {
   ];
 }
 
-/** The week's circuit, in at most `mostMin`. */
-export function circuitBlock(week: ThreadWeek, mostMin: number): BlockSpec {
-  const block = turnOf(week.threads.circuits, week.week);
+/** Enough of a station to know how it feels. */
+const TASTE_SHARE = 0.25;
+export const isSled = (id: StationId): boolean => id === 'sled_push' || id === 'sled_pull';
+
+/** The loaded stations that only a gym day can practise. The sled has a block of its own. */
+export function gymStationBlocks(stations: readonly StationId[], week: ThreadWeek): BlockSpec[] {
+  const items = stations
+    .filter((id) => !isSled(id))
+    .map((id) =>
+      station(id, TASTE_SHARE, { raceLoadShare: raceLoadShareOf(id, week), rpe: PRACTICE_RPE }),
+    );
+  const note =
+    'Your other days have only stand-ins or other weights for these. Smooth, and to race standard.';
+  const layout = { rounds: isLight(week) ? 2 : 3, minRounds: 1, restSec: REST_SEC, note };
+  return items.length > 0 ? [sets('Race kit', layout, items)] : [];
+}
+
+export function raceLoadBlocks(stations: readonly StationId[], week: ThreadWeek): BlockSpec[] {
+  const raceLoadShare = topLoadShareOf(week);
+  const items = stations.map((id) => station(id, TASTE_SHARE, { raceLoadShare, rpe: 7 }));
+  const note = 'Once through, so that no weight surprises you on the day.';
+  return items.length > 0 ? [sets('Race loads', { rounds: 1, note }, items)] : [];
+}
+
+/** A circuit in at most `mostMin`: the week's, unless another `turn` is given. */
+export function circuitBlock(week: ThreadWeek, mostMin: number, turn = week.week): BlockSpec {
+  const block = turnOf(week.threads.circuits, turn);
   const practised = (item: ItemSpec): ItemSpec => ({
     ...item,
     rpe: PRACTICE_RPE,
-    ...(isStation(item.exerciseId) && { raceLoadShare: raceLoadShareOf(week) }),
+    ...(isStation(item.exerciseId) && { raceLoadShare: raceLoadShareOf(item.exerciseId, week) }),
   });
   const { timeCapSec, rounds, items } = block;
   return {

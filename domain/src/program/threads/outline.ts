@@ -4,6 +4,7 @@ import {
   BIGGEST_SIMULATION_DAYS,
   HALF,
   isWithin,
+  LAST_TRIAL_DAYS_OUT,
   MAX_BENCHMARK_GAP_WEEKS,
   maxHardPerWeek,
   PRE_TAPER,
@@ -24,6 +25,8 @@ export interface Outline {
   weeks: OutlineWeek[];
   /** The position at which every thread reaches its last step. */
   lastPosition: number;
+  /** The positions before which a lift's wave may end: those after a lighter week. */
+  waveStarts: number[];
 }
 
 export const BASE_AIM = 'Build a base: easy distance, sound lifting and good station technique.';
@@ -43,7 +46,7 @@ const AIMS = {
 };
 
 /** Three loading weeks, then a lighter one. */
-const WAVE_WEEKS = 4;
+export const WAVE_WEEKS = 4;
 /** A base block stops this many steps short, since the hardest belong near a race. */
 const RACE_ONLY_STEPS = 5;
 /** The weeks from one benchmark to the next, best first. */
@@ -67,7 +70,7 @@ function lighterWeeksUpTo(last: number, rehearsalWeeks: readonly number[]): numb
 /** Week 1, then the least busy week in each stretch, for as long as the race is more than a stretch away. */
 function benchmarkWeeks(count: number, busynessOf: (week: number) => number): number[] {
   const weeks = [1];
-  for (let last = 1; count - last >= MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
+  for (let last = 1; count - last > MAX_BENCHMARK_GAP_WEEKS; weeks.push(last))
     [last = count] = BENCHMARK_GAPS.map((gap) => last + gap).sort(
       (a, b) => busynessOf(a) - busynessOf(b),
     );
@@ -90,6 +93,7 @@ export function outlineOf(
   const count = Math.ceil(days.length / 7);
   const rehearsals = booked.filter(({ role }) => role === 'simulation' || role === 'race');
   const rehearsalWeeks = rehearsals.map(({ day }) => day.week);
+  const tuneUpWeeks = rehearsals.flatMap(({ role, day }) => (role === 'race' ? day.week : []));
   const peakWeek = hasRace ? peakWeekOf(days, booked) : count + 1;
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
   const tested = benchmarkWeeks(count, (week) => {
@@ -98,12 +102,11 @@ export function outlineOf(
     );
     if (week === count || ordinaryDays.length < 2) return 4;
     if (rehearsalWeeks.includes(week)) return 3;
-
+    const isLate = ordinaryDays.some(({ daysOut }) => daysOut <= LAST_TRIAL_DAYS_OUT);
+    if (isLate || tuneUpWeeks.includes(week + 1)) return 2.5;
     if (lighterWeeks.includes(week)) return 2;
-    // The easy days after the biggest simulation leave no room for a trial, and race week none for a station test.
-    return Number(
-      hasTrials ? week === peakWeek + 1 : (days[7 * week - 1]?.daysOut ?? 0) <= TAPER.days,
-    );
+    // The easy days after the biggest simulation leave little room for a trial.
+    return Number(hasTrials && week === peakWeek + 1);
   });
 
   function phaseOf(week: number): Phase {
@@ -124,7 +127,7 @@ export function outlineOf(
   const weeks = Array.from({ length: count }, (_, index): OutlineWeek => {
     const week = index + 1;
     const [phase, lighter] = [phaseOf(week), lighterWeeks.includes(week)];
-    if (!lighter && week <= peakWeek + 1) position++;
+    if (!lighter && phase !== 'taper') position++;
     return {
       week,
       phase,
@@ -134,5 +137,13 @@ export function outlineOf(
       tests: tested.includes(week),
     };
   });
-  return { weeks, lastPosition: position + (hasRace ? 0 : RACE_ONLY_STEPS) };
+  const waveStarts = weeks.flatMap((each) => (each.lighter ? each.position + 1 : []));
+  const unreached = hasRace
+    ? []
+    : Array.from({ length: RACE_ONLY_STEPS }, (_, step) => position + step + 1);
+  return {
+    weeks,
+    lastPosition: position + unreached.length,
+    waveStarts: [...waveStarts, ...unreached],
+  };
 }

@@ -12,6 +12,7 @@ import { type Day, daysOfWeek } from '../seasonDays';
 import { type SimulationWish } from '../course';
 import { type SeasonRequest } from '../seasonTypes';
 import { NEW_RUNNER_RPE } from './benchmarks';
+import { WAVE_WEEKS } from './outline';
 import { runWalkAfter, startingVolume } from './runningVolume';
 
 /** A plan too short for the usual rehearsals has one this many days before the race. */
@@ -32,11 +33,14 @@ export function simulationWishes(
     days.filter(({ daysOut, week }) => week > 1 && isWithin(daysOut, span)).reverse();
   const biggest = within(BIGGEST_SIMULATION_DAYS);
   const windows: SimulationWish['days'][] = [
-    (half) =>
-      isFull && half
-        ? daysOfWeek(days, Math.min(half.week - 1, Math.max(2, half.week - 2))).reverse()
-        : [],
-    (next) => {
+    ([half, peak]) => {
+      if (!isFull || !half || !peak) return [];
+      // It stays out of the lighter week, in which it would leave a small week no room to lift.
+      const week = half.week - 2;
+      const clear = week === peak.week - WAVE_WEEKS - 1 ? week - 1 : week;
+      return daysOfWeek(days, Math.min(half.week - 1, Math.max(2, clear))).reverse();
+    },
+    ([next]) => {
       // The week before the biggest simulation is a lighter one.
       const early = within(HALF_SIMULATION_DAYS).filter(
         ({ week }) => !next || week < next.week - 1,

@@ -8,18 +8,20 @@ import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/wor
 import { blockSec, BLOCK_CHANGE_SEC } from '../../workout/estimate';
 import { TAPER } from '../coachingLimits';
 import { racePaceIn } from '../fitSession';
-import { forTime, isStation, run, seconds } from '../notation';
+import { easyRunning, forTime, isStation, run, seconds } from '../notation';
 import { raceStation, turnsNote } from '../raceWork';
 import { type Occasion, type Slot } from '../course';
 import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
 import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
+import { inFives } from './runningVolume';
 import { anchorBlocks, ROOMY_FROM_MIN } from './strength';
-import { isLight, stepOf, suffixOf, type ThreadWeek } from './week';
+import { isLight, stepOf, suffixOf, type ThreadWeek, topLoadShareOf } from './week';
 
 const LEAST_RUN_M = 400;
 /** A new runner's first two weeks. */
 const FIRST_RUN_M = 200;
+const PICK_UPS_FROM_BOUT_MIN = 4;
 const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
 /** The runs take at most this share of the week's kilometres. */
 const MOST_OF_WEEK = 0.4;
@@ -42,6 +44,7 @@ const HALVES = [STATION_IDS.slice(0, 4), STATION_IDS.slice(4)];
 /** Nothing here leaves the legs sore. */
 const RACE_WEEK_STATIONS: readonly StationId[] = ['ski', 'row', 'farmers_carry', 'wall_ball'];
 const RACE_WEEK_STEP = { runs: 4, runM: 800, stationShare: 0.25 };
+const RACE_WEEK_RUN_MIN = { roomy: 15, short: 5 };
 
 /** The next smaller session: fewer runs, then shorter ones, then less at the stations. */
 function smaller(step: StationRunStep): StationRunStep | undefined {
@@ -52,9 +55,8 @@ function smaller(step: StationRunStep): StationRunStep | undefined {
     return { ...step, runM: shorterM, stationShare: Math.max(0.15, 0.85 * stationShare) };
   if (stationShare > 0.15) return { ...step, stationShare: 0.75 * stationShare };
   if (runs > 2) return { ...step, runs: runs - 1 };
-  return stationShare > 0.1 || step.restSec
-    ? { ...step, stationShare: 0.1, restSec: 0 }
-    : undefined;
+  if (stationShare > 0.1 || step.restSec) return { ...step, stationShare: 0.1, restSec: 0 };
+  return runs > 1 ? { ...step, runs: 1 } : undefined;
 }
 
 function largestThat(
@@ -88,11 +90,14 @@ export function stationRunStepOf(
   return { ...step, runs: isLight(week) ? Math.min(runs, 4) : runs, runM };
 }
 
-function stationsOf(week: ThreadWeek, { day, needsAllStations }: Occasion): readonly StationId[] {
+function stationsOf(week: ThreadWeek, occasion: Occasion): readonly StationId[] {
+  const { day, needsAllStations, raceLoadStations } = occasion;
   const { focusStations, plan } = week;
   if (day.daysOut <= TAPER.days) return RACE_WEEK_STATIONS;
   const half = needsAllStations ? STATION_IDS : (HALVES[(week.week + 1) % 2] ?? []);
-  const stations = STATION_IDS.filter((id) => half.includes(id) || focusStations.includes(id));
+  const stations = STATION_IDS.filter((id) =>
+    [half, focusStations, raceLoadStations].some((ids) => ids.includes(id)),
+  );
   const isFocus = (id: StationId): number => Number(focusStations.includes(id));
   // A relay athlete meets their own legs fresh.
   return plan.division.raceCategory === 'relay'
@@ -115,7 +120,7 @@ function itemsFor(
     const focus = division.raceCategory === 'relay' ? RELAY_LEG_WORK : FOCUS_WORK;
     const own = week.focusStations.includes(id) ? focus : crowding;
     const share = stationShare * own * (division.raceCategory === 'doubles' ? TEAM_WORK : 1);
-    return raceStation(id, Math.min(1, share), { raceLoadShare, rpe: 8 }, division);
+    return raceStation(id, Math.min(1, share), raceLoadShare, division);
   });
   return Array.from({ length: runs }, (_, index) => [
     run(runM, 'race'),
@@ -152,16 +157,21 @@ export interface Extras {
   test: boolean;
   pickUps: boolean;
   spareMin: number;
+  /** The week has no day for a long run. */
+  isOnlyRun: boolean;
 }
 
 /** The blocks that come before the runs. */
 function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): BlockSpec[] {
   const runsFast = week.boutMin === undefined && effort === 'hard';
   if (extras.test) return [stationTest(runsFast, day.minutes)];
-  if (day.daysOut <= TAPER.days) return [];
+  const easyMin = maxMin >= ROOMY_FROM_MIN ? RACE_WEEK_RUN_MIN.roomy : RACE_WEEK_RUN_MIN.short;
+  if (day.daysOut <= TAPER.days) return extras.isOnlyRun ? [easyRunning('Easy run', easyMin)] : [];
   if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
   const rounds = runsFast && maxMin >= ROOMY_FROM_MIN ? 4 : 2;
-  return extras.pickUps && week.boutMin === undefined ? [pickUps(rounds)] : [];
+  return extras.pickUps && (week.boutMin ?? Infinity) >= PICK_UPS_FROM_BOUT_MIN
+    ? [pickUps(rounds)]
+    : [];
 }
 
 function stationRunSpec(
@@ -184,14 +194,17 @@ function stationRunSpec(
     (1000 * MODERATE_RUNNING.sec) / racePaceIn(week.week, week.plan),
   );
   const stations = stationsOf(week, occasion);
+  const secOf = (step: StationRunStep): number =>
+    roughSec(forTime('', {}, itemsFor(step, stations, week)), week);
+  const raceLoadShare = occasion.raceLoadStations[0] ? topLoadShareOf(week) : wished.raceLoadShare;
   const step = largestThat(
-    (each) =>
-      (effort === 'hard' || each.runs * each.runM <= moderateM) &&
-      roughSec(forTime('', {}, itemsFor(each, stations, week)), week) <= roomSec,
+    (each) => (effort === 'hard' || each.runs * each.runM <= moderateM) && secOf(each) <= roomSec,
     isRaceWeek
       ? { ...wished, ...RACE_WEEK_STEP, runM: Math.min(wished.runM, RACE_WEEK_STEP.runM) }
-      : wished,
+      : { ...wished, raceLoadShare },
   );
+  const spareMin = isRaceWeek ? 0 : extras.spareMin;
+  const easyMin = spareMin && Math.min(spareMin, inFives((roomSec - secOf(step)) / 60));
 
   const note =
     (isRaceWeek
@@ -199,7 +212,7 @@ function stationRunSpec(
       : 'Jog straight out of each station, and be back at race pace within 200 m.') +
     turnsNote(week.plan.division);
   const block = forTime('Run into stations', { rounds: 1, note }, itemsFor(step, stations, week));
-  const blocks = [...before, block, ...usualKilometres(isRaceWeek ? 0 : extras.spareMin)];
+  const blocks = [...before, block, ...usualKilometres(easyMin)];
   if (extras.test)
     return {
       ...STATION_TEST,
@@ -227,7 +240,8 @@ export function stationRunSlot(step: StationRunStep, extras: Extras, week: Threa
     efforts: ['hard', 'moderate'],
     needs: [...RUN_NEEDS, ...STATION_IDS],
     wishMin: 70,
-    keyMin: 32,
+    keyMin: 35,
+    leastMin: extras.test ? 30 : 25,
     hasStations: true,
     why: extras.test
       ? 'The same test comes back every few weeks, so that you can see your progress.'

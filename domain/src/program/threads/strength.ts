@@ -5,15 +5,33 @@ import { type Day } from '../seasonDays';
 import { type Occasion, type Slot } from '../course';
 import { STATION_TEST, stationTest } from './benchmarks';
 import { runWalkBlock } from './easySessions';
-import { circuitBlock, wallBallBlocks, weakSpotBlocks } from './mixed';
-import { type RunWalk } from './runningVolume';
+import {
+  circuitBlock,
+  gymStationBlocks,
+  isSled,
+  raceLoadBlocks,
+  wallBallBlocks,
+  weakSpotBlocks,
+} from './mixed';
+import { usualKilometres } from './qualityRun';
+import { inFives, type RunWalk } from './runningVolume';
 import { strengthAfter } from './strengthGain';
-import { isLight, liftStepOf, stepOf, suffixOf, type ThreadWeek, turnOf } from './week';
+import {
+  isLight,
+  liftStepOf,
+  stepOf,
+  suffixOf,
+  type ThreadWeek,
+  topLoadShareOf,
+  turnOf,
+} from './week';
 
 const THREAD = 'strength';
-/** A lighter week keeps the reps, with fewer sets and a little less weight. */
-const LIGHT = { setsLess: 1, shareLess: 0.05 };
+/** A lighter week keeps the reps, with fewer sets and less weight. Where no set can go, the weight falls further. */
+const LIGHT = { setsLess: 1, shareLess: 0.05, shareLessAlone: 0.09 };
 const LEAST_SETS = 2;
+/** When time is short the rest of the session gives way first, down to these. */
+const KEPT_SETS = 3;
 
 const setsOf = (sets: number, week: ThreadWeek): number =>
   week.phase === 'taper'
@@ -37,7 +55,8 @@ function anchorBlock(
 ): BlockSpec {
   const step = liftStepOf(lift.steps, THREAD, week);
   const light = isLight(week);
-  const share = step.oneRepMaxShare - (light ? LIGHT.shareLess : 0);
+  const shareLess = week.lighter && mostSets <= LEAST_SETS ? LIGHT.shareLessAlone : LIGHT.shareLess;
+  const share = step.oneRepMaxShare - (light ? shareLess : 0);
   // A week that holds the step gains nothing either.
   const gainWeeks = week.unshownWeeks + Math.min(0, week.shiftOf(THREAD));
   const oneRepMaxShare = Math.round(1000 * share * strengthAfter(gainWeeks)) / 1000;
@@ -47,7 +66,7 @@ function anchorBlock(
     : 'End each set with about two good reps still in you.';
   return sets(
     title,
-    { rounds, minRounds: Math.min(LEAST_SETS, rounds), restSec: REST_SEC.lift, note },
+    { rounds, minRounds: Math.min(KEPT_SETS, rounds), restSec: REST_SEC.lift, note },
     [reps(lift.exerciseId, step.reps, { anchor: true, oneRepMaxShare, rpe: light ? 7 : 8 })],
   );
 }
@@ -65,14 +84,14 @@ function sledBlock(week: ThreadWeek, hasSled: boolean): BlockSpec {
   const raceLoadShare = isLight(week) ? Math.min(1, step.raceLoadShare) : step.raceLoadShare;
   const note =
     raceLoadShare > 1
-      ? 'Heavier than the race, so that race weight feels light. Keep it moving.'
+      ? 'Heavier than the race, so that race weight feels light. Take it a length at a time, with a breather at each turn.'
       : 'Floors differ. If you cannot finish a length without stopping, take weight off.';
   const rounds = setsOf(step.sets, week);
   const work = hasSled ? { distanceM: step.distanceM } : { durationSec: NO_SLED_SEC };
   const restSec = hasSled ? REST_SEC.sled : NO_SLED_SEC;
   return intervals(
     'Sled',
-    { rounds, minRounds: 1, restSec, note },
+    { rounds, minRounds: hasSled ? 1 : LEAST_SETS, restSec, note },
     ['sled_push', 'sled_pull'].map((exerciseId) => ({
       exerciseId,
       ...work,
@@ -87,9 +106,10 @@ export interface StrengthExtras {
   stations: boolean;
   test: boolean;
   runWalk: RunWalk | undefined;
+  spareMin: number;
 }
 
-/** The opening weeks end in a circuit, while the lifts are still light. */
+/** The opening sessions end in a circuit, while the lifts are still light. */
 export const CIRCUIT_WEEKS = 2;
 const FINISHER_MIN = 8;
 
@@ -103,69 +123,83 @@ function mostSetsOn({ minutes, kit }: Day): number {
   return minutes < ALL_SETS_FROM_MIN ? 3 : Infinity;
 }
 
-function strengthSpec(
-  extras: StrengthExtras,
-  week: ThreadWeek,
-  { day, maxMin }: Occasion,
-): WorkoutSpec {
+function strengthSpec(extras: StrengthExtras, week: ThreadWeek, occasion: Occasion): WorkoutSpec {
+  const { day, maxMin, liftsBefore, raceLoadStations } = occasion;
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
   const lifts = anchorBlocks(week, mostSetsOn(day));
   const sled = sledBlock(week, hasSled);
   const runWalk = extras.runWalk ? [runWalkBlock(extras.runWalk, maxMin / 2)] : [];
   const weakSpots = extras.stations ? weakSpotBlocks(week) : [];
-  const accessory = optional(turnOf(week.threads.accessories, week.week));
+  const keepsSled = hasSled && isRoomy && (!extras.runWalk || maxMin >= ALL_SETS_FROM_MIN);
+  const isSledHeavy = keepsSled && (sled.items[0]?.raceLoadShare ?? 0) >= topLoadShareOf(week);
+  const raceLoads = raceLoadBlocks(
+    raceLoadStations.filter((id) => !(isSledHeavy && isSled(id))),
+    week,
+  );
+  const easyRun = usualKilometres(Math.min(extras.spareMin, inFives(maxMin - ROOMY_FROM_MIN)));
+  const gymStations = raceLoads.length > 0 ? [] : gymStationBlocks(occasion.gymStations, week);
+  const [accessory = turnOf(week.threads.accessories, week.week)] = gymStations;
+  const circuit = (): BlockSpec => circuitBlock(week, FINISHER_MIN, liftsBefore + 1);
   const heading = {
     family: THREAD,
     titleSuffix: suffixOf(week),
     focus: 'strength',
     hard: true,
   } as const;
+  const isOpening = liftsBefore < CIRCUIT_WEEKS;
   if (extras.test)
     return {
-      ...heading,
-      ...STATION_TEST,
       title: 'Test, then squat and deadlift',
       blocks: [
         stationTest(false, day.minutes),
         ...lifts,
+        ...raceLoads,
         ...runWalk,
-        circuitBlock(week, FINISHER_MIN),
+        isOpening ? circuit() : optional(circuit()),
       ],
+      ...heading,
+      ...STATION_TEST,
     };
   if (week.lighter)
     return {
-      ...heading,
       title: isRoomy ? 'Sled and light lifts' : 'Light lifts',
       purpose: 'A few crisp sets keep your strength while you recover.',
       kind: isRoomy ? 'sled' : 'strength',
       blocks: [
         ...(isRoomy ? [sled, ...lifts] : [...lifts, optional(sled)]),
+        ...raceLoads,
         ...runWalk,
         ...weakSpots.map(optional),
-        ...(extras.stations ? [optional(circuitBlock(week, FINISHER_MIN))] : []),
-        accessory,
+        ...(extras.stations ? [isOpening ? circuit() : optional(circuit())] : []),
+        optional(accessory),
+        ...easyRun,
       ],
+      ...heading,
     };
   const isTaper = week.phase === 'taper';
-  const hasCircuit = week.week <= CIRCUIT_WEEKS || isTaper;
+  const hasCircuit = isOpening || isTaper;
+  const hasWallBalls = isRoomy && raceLoads.length + gymStations.length === 0;
   const finisher = hasCircuit
-    ? [circuitBlock(week, FINISHER_MIN)]
-    : wallBallBlocks(week).map(optional);
-  const keepsSled = hasSled && isRoomy && (!extras.runWalk || maxMin >= ALL_SETS_FROM_MIN);
+    ? [circuit()]
+    : hasWallBalls
+      ? wallBallBlocks(week).map(optional)
+      : [];
   return {
-    ...heading,
     title: keepsSled ? 'Squat, deadlift and sled' : 'Squat and deadlift',
     purpose: 'The stronger your legs, the smaller the share of them that each station takes.',
     kind: 'strength',
     blocks: [
       ...lifts,
       keepsSled ? sled : optional(sled),
+      ...raceLoads,
       ...runWalk,
       ...(isRoomy ? weakSpots : weakSpots.map(optional)),
-      ...(extras.stations && (isRoomy || hasCircuit) ? finisher : []),
-      ...(isRoomy && !isTaper ? [accessory] : []),
+      ...(extras.stations ? finisher : []),
+      ...(isRoomy && !isTaper ? [optional(accessory)] : []),
+      ...easyRun,
     ],
+    ...heading,
   };
 }
 
@@ -186,7 +220,8 @@ export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
       ...week.focusStations,
     ],
     wishMin: 65,
-    keyMin: 25,
+    keyMin: 30,
+    leastMin: extras.test ? 30 : 20,
     tiresLegs: true,
     why: isLight(week)
       ? 'A little lifting keeps the strength that you have built.'

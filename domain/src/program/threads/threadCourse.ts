@@ -70,6 +70,9 @@ function resembled(
   return kind === 'run' && minutes >= CLUB_LONG_RUN_MIN && !hasPinnedLongRun ? 'long' : 'easy';
 }
 
+const ownDayCount = ({ trainingDays, trainee }: SeasonRequest): number =>
+  trainingDays.filter((day) => !trainee.commitments?.some(({ weekday }) => weekday === day)).length;
+
 interface Runner {
   start: StartingVolume;
   aims: RunningAims;
@@ -100,6 +103,7 @@ function namesOf(
   const opensWithTrial =
     week.week === 1 &&
     !hasQuality &&
+    !replaced.includes('quality') &&
     start.isKnown &&
     start.weeklyKm >= KM_FOR.quality &&
     setting.freeCount > 2;
@@ -152,6 +156,7 @@ function slotsFor(
             test: week.tests && !has('quality'),
             pickUps: week.lighter && !has('quality'),
             spareMin: has('quality') ? 0 : spareMin,
+            isOnlyRun: ownDayCount(week.plan) < 3 && !runWalk,
           },
           week,
         );
@@ -163,6 +168,7 @@ function slotsFor(
             runWalk:
               has('long') && (has('easy') || week.week <= CIRCUIT_WEEKS) ? undefined : runWalk,
             test: week.tests && !has('quality') && !has('stations'),
+            spareMin: has('quality') || has('stations') ? 0 : spareMin,
           },
           week,
         );
@@ -202,7 +208,7 @@ export function threadCourse(
   request: SeasonRequest,
 ): Course {
   const { trainee, division } = request;
-  const { weeks, lastPosition } = outlineOf(days, booked, request);
+  const { weeks, lastPosition, waveStarts } = outlineOf(days, booked, request);
   const weakParts = weakSpots(trainee, division);
   const focusStations =
     division.raceCategory === 'relay' ? relayLegsOf(division) : weakParts.filter(isStation);
@@ -216,6 +222,7 @@ export function threadCourse(
     const runWalk = runWalkAfter(elapsedWeeks, start.longestRunMin);
     const week: ThreadWeek = {
       lastPosition,
+      waveStarts,
       threads,
       plan: request,
       shiftOf,
@@ -238,10 +245,10 @@ export function threadCourse(
       const [week, runner] = weekOf(setting);
       return slotsFor(namesOf(week, setting, runner, request), week, setting, runner);
     },
-    easySlot: (setting) => {
+    easySlot: (setting, lost) => {
       const [, { aims, runWalk }] = weekOf(setting);
       const runMin = Math.max(RUNNER_FROM_MIN, inFives(STAND_IN_RUN_SHARE * aims.longRunMin));
-      return easyRunSlot('easy', { runMin, runWalk });
+      return easyRunSlot('easy', { runMin, runWalk, hasPickUps: lost.thread === 'quality' });
     },
     takesStepsAfter: (week) => (weeks[week - 1]?.position ?? 0) < (weeks.at(-1)?.position ?? 0),
   };

@@ -1,13 +1,13 @@
 import { clamp } from '../../model/arithmetic';
 import { type Threads } from '../../model/threads';
 import { type StationId } from '../../model/vocabulary';
-import { type PlanSetting } from '../fitSession';
+import { type SeasonRequest } from '../seasonTypes';
 import { type Outline, type OutlineWeek } from './outline';
 
 /** What a week's sessions are built from. */
-export interface ThreadWeek extends OutlineWeek, Pick<Outline, 'lastPosition'> {
+export interface ThreadWeek extends OutlineWeek, Omit<Outline, 'weeks'> {
   threads: Threads;
-  plan: PlanSetting;
+  plan: SeasonRequest;
   shiftOf: (thread: string) => number;
   /** The stations with a thread of their own: the weak spots, or a relay athlete's legs. */
   focusStations: readonly StationId[];
@@ -39,9 +39,29 @@ export function stepOf<Row>(rows: readonly Row[], thread: string, week: ThreadWe
   );
 }
 
-/** A lift takes every step, counted back from the last, so that its waves end at the lighter weeks. */
-export function liftStepOf<Row>(rows: readonly Row[], thread: string, week: ThreadWeek): Row {
-  return rowAt(rows, rows.length - 1 - week.lastPosition + positionOf(thread, week));
+export const topLoadShareOf = ({ threads }: ThreadWeek): number =>
+  Math.max(...threads.stationRun.map(({ raceLoadShare }) => raceLoadShare));
+
+type LiftStep = Threads['squat']['steps'][number];
+
+/** A wave is a run of steps with the same reps: usually this many, each about this much heavier than the last. */
+const WAVE = { steps: 3, rise: 0.025 };
+
+/**
+ * A lift takes every step, counted back from the last. A wave ends only at a lighter week, so one that
+ * has more weeks than steps starts lower. A plan that is longer than the table repeats its first wave.
+ */
+export function liftStepOf(rows: readonly LiftStep[], thread: string, week: ThreadWeek): LiftStep {
+  let index = rows.length - 1;
+  let step = rowAt(rows, index);
+  for (let position = week.lastPosition; position > positionOf(thread, week); position--) {
+    const earlier = index > 0 ? index - 1 : WAVE.steps - 1;
+    const endsWave = index === 0 || rowAt(rows, earlier).reps !== step.reps;
+    if (endsWave && !week.waveStarts.includes(position))
+      step = { ...step, oneRepMaxShare: step.oneRepMaxShare - WAVE.rise };
+    else step = rowAt(rows, (index = earlier));
+  }
+  return step;
 }
 
 /** Rows that take turns, week by week. */
