@@ -1,7 +1,12 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-import { doneBefore, planRecords, startedPlan } from '../../domain/test/support/livedPlan';
+import { changeTrainingDays } from '@hyrox/domain/plan/planActs';
+import { tickSession } from '@hyrox/domain/plan/sessionActs';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { actOnPlan } from '@/store/plan';
+import { editProfile } from '@/store/profile';
+import { after, doneBefore, planRecords, startedPlan } from '../../domain/test/support/livedPlan';
 import { press } from './support/athlete';
 import { FakeApi } from './support/fakeApi';
+import { choose, type } from './support/forms';
 import { pickDay } from './support/phoneControls';
 import { resetSignals, signals } from './support/phoneSignals';
 import { passTime, renderApp } from './support/renderApp';
@@ -30,11 +35,6 @@ const sessionOn = (app, day: string) =>
 
 async function pickDate(label: string, day: string) {
   pickDay(new RegExp(`^${label}`), day);
-  await passTime();
-}
-
-async function choose(role: string, name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
   await passTime();
 }
 
@@ -114,6 +114,57 @@ describe('week by week', () => {
   });
 });
 
+describe('the past', () => {
+  const missedRows = () =>
+    screen.getAllByRole('button', { name: /Missed$/ }).map(({ props }) => props.accessibilityLabel);
+
+  test('stays as it was shown when a log outside the plan changes her paces', async () => {
+    const app = await withPlan(aPlan(), { now: '2027-03-05T18:00:00' });
+    const before = missedRows();
+    await app.relaunch('/log-training');
+    type('Duration', '19:00');
+    type('Distance (km)', '5');
+    await press('Save');
+    expect(screen.getByText(/Your paces now follow a 19:00 5 km/)).toBeOnTheScreen();
+    await app.relaunch('/plan');
+    expect(missedRows()).toEqual(before);
+    expect(before[0]).toMatch(/\d+ min/);
+  });
+
+  test('does not take in the weeks that a clock running ahead skipped', async () => {
+    const app = await withPlan(aPlan());
+    await app.setOnline(false);
+    jest.setSystemTime(new Date('2027-03-29T06:00:00'));
+    await app.relaunch('/plan');
+    await press(/^Options for .*Today/);
+    await press('Skip');
+
+    jest.setSystemTime(new Date(MONDAY));
+    await app.relaunch('/plan');
+    await app.setOnline(true);
+    await act(() => actOnPlan(changeTrainingDays([3, 5, 7])));
+    jest.setSystemTime(new Date('2027-03-05T06:00:00'));
+    await app.relaunch('/plan');
+    expect(missedRows().filter((row) => !row.startsWith('Week'))).toEqual([
+      expect.stringContaining('Wed 3 Mar'),
+    ]);
+  });
+
+  test('is not brought back by Undo once running is ruled out', async () => {
+    const plan = aPlan();
+    const { id } = plan.sessions.find(({ kind }) => kind === 'run_intervals');
+    await withPlan(plan, { path: `/session/${id}` });
+    const runs = () => screen.queryAllByRole('button', { name: /^(Run|Treadmill run), / });
+    expect(runs()).not.toEqual([]);
+    await press('Skip');
+    const limits = { sparedJoints: ['knees'], excludedExerciseIds: ['run', 'treadmill_run'] };
+    await act(() => editProfile((profile) => ({ ...profile, ...limits })));
+    await press('Undo');
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+    expect(runs()).toEqual([]);
+  });
+});
+
 describe('finishing', () => {
   const RACE_DAY = { now: '2027-04-24T15:00:00' };
 
@@ -132,6 +183,19 @@ describe('finishing', () => {
     expect(screen).toHavePathname('/plans');
     expect(screen.getByRole('radio', { name: 'Open' })).toBeChecked();
     expect(screen.getByRole('button', { name: /^Recommended/ })).toBeOnTheScreen();
+  });
+
+  test('a race that is weeks away cannot be marked done, even as the only thing left', async () => {
+    const plan = aPlan();
+    const training = plan.sessions.slice(0, -1).map(({ id }) => tickSession(id));
+    const app = await withPlan(after(plan, ...training), {
+      path: `/session/${plan.sessions.at(-1).id}`,
+    });
+    expect(screen.queryByRole('button', { name: /^(Mark done|Skip)$/ })).toBeNull();
+    await press('Finish the plan now');
+    await press('Skip and finish');
+    expect(screen.getByText('Plan complete')).toBeOnTheScreen();
+    expect(app.stored('workoutLog').filter(({ kind }) => kind === 'race')).toEqual([]);
   });
 
   test('skipping the race offers to finish, and Undo puts the plan back', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { changeRace } from '@hyrox/domain/plan/changeRace';
+import { targetsFor } from '@hyrox/domain/race/forecast';
 import { router } from 'expo-router';
 import { actOnPlan } from '@/store/plan';
 import { planRecords, startedPlan } from '../../domain/test/support/livedPlan';
@@ -8,6 +9,7 @@ import { FakeApi } from './support/fakeApi';
 import { choose } from './support/forms';
 import { pickDay } from './support/phoneControls';
 import { resetSignals } from './support/phoneSignals';
+import { SEEDED_AT } from './support/records';
 import { passTime, renderApp } from './support/renderApp';
 
 const MONDAY = '2027-03-01T06:00:00';
@@ -104,6 +106,31 @@ describe('choosing', () => {
       '2027-03-01',
       '2027-03-02',
     ]);
+  });
+
+  test('a first-release pace plan follows its race through two programs and a move', async () => {
+    const first = aPlan();
+    const segments = targetsFor(first.inputs.trainee, first.enrollment.division, 4860);
+    const paced = { id: 'paced', enrollmentId: first.enrollment.id, targetSec: 4860, segments };
+    const app = await startPlan('2027-04-24', {
+      records: [
+        ...planRecords(first),
+        { type: 'pacePlan', record: { ...paced, updatedAt: SEEDED_AT } },
+      ],
+    });
+    async function switchProgram() {
+      await press('Start this plan');
+      await press('Abandon and start');
+    }
+    await switchProgram();
+    await press('Race');
+    await pickDate('Race date', '2027-05-01');
+    await press('Rebuild plan');
+    await app.relaunch(`/start-plan?templateId=${PROGRAM}&raceDate=2027-05-01`);
+    await switchProgram();
+    await app.relaunch('/pacing');
+    expect(screen.getByLabelText('Target finish time')).toHaveDisplayValue('1:21:00');
+    expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
   });
 
   test('a relay plan needs the athlete’s two stations', async () => {

@@ -153,7 +153,7 @@ export function moveWarnings(
             hardDaysWarning(after, session),
             raceWarning(after, session),
             standInCount(after, session) > standInCount(plan, sessionOf(plan, session.id))
-              ? `${titleOf(after, session)} would need stand-ins with that day’s kit.`
+              ? `${titleOf(plan, session)} would need stand-ins with that day’s kit.`
               : undefined,
           ],
     );

@@ -27,6 +27,9 @@ interface DayWork {
 
 const LANDMARKS: readonly SessionKind[] = ['race', 'simulation', 'benchmark'];
 
+/** A smaller difference is within an estimate's error, and would bury the changes that matter. */
+const NOTABLE_MIN = 3;
+
 export const exercisesIn = ({ blocks }: Pick<WorkoutBody, 'blocks'>): string =>
   itemsOf(mainBlocksOf({ blocks }))
     .map(({ exerciseId }) => exerciseId)
@@ -54,7 +57,7 @@ function differenceOf(
   const work = is.minutes ? `${is.title} (${is.minutes} min)` : is.title;
   if (!was) return { how: 'added', text: `${work} is added` };
   if (was.title !== is.title) return { how: 'changed', text: `${work} in place of ${was.title}` };
-  if (was.minutes !== is.minutes)
+  if (Math.abs((was.minutes ?? 0) - (is.minutes ?? 0)) >= NOTABLE_MIN)
     return { how: 'changed', text: `${is.title} goes from ${was.minutes} to ${is.minutes} min` };
   const isSame = was.exercises === is.exercises;
   return isSame ? undefined : { how: 'changed', text: `${is.title} gets other exercises` };

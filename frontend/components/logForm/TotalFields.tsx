@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateField';
 import { NumberField } from '@/components/ui/NumberField';
 import { View } from '@/components/ui/View';
+import { Text } from '@/components/ui/Text';
 import type { LogEditing } from '@/hooks/progress/useLogForm';
 import { DistanceField } from './DistanceField';
 
@@ -25,7 +26,6 @@ export function TotalFields({ editing }: { editing: LogEditing }): ReactElement 
           kind="clock"
           label="Duration"
           placeholder="45:00"
-          hint={keepsLaps ? 'Lapped times stay. Tap a split to change one.' : undefined}
           className="grow basis-[7.5rem]"
           usualSec={original.activeSec || USUAL_SEC}
           value={form.activeSec ?? (log.activeSec || undefined)}
@@ -47,6 +47,7 @@ export function TotalFields({ editing }: { editing: LogEditing }): ReactElement 
           />
         )}
       </View>
+      {keepsLaps && <Text variant="small">Lapped times stay. Tap a split to change one.</Text>}
       <DateField
         label="Day"
         max={today}

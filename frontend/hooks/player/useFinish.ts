@@ -14,7 +14,7 @@ import { toBeShared } from '@hyrox/domain/timer/shareStatus';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTrainee } from '@/hooks/profile/useTrainee';
-import { leadOnFrom, onTrueDay, storeNewLog } from '@/hooks/progress/saveLog';
+import { leadOnFrom, onTrueDay, paceNewsOf, storeNewLog } from '@/hooks/progress/saveLog';
 import { type LogEditing, useLogForm } from '@/hooks/progress/useLogForm';
 import { currentOrigin } from '@/store/account';
 import { changeLiveWorkout, pressTimer, setLiveWorkout, usePlayer } from '@/store/player';
@@ -87,8 +87,7 @@ async function save(log: WorkoutLog, isDayChosen: boolean): Promise<void> {
   if (usePlayer.getState().live?.logFields.id !== log.id) return goToToday();
   const dated = isDayChosen ? log : await onTrueDay(log);
   if (!dated) return;
-  await storeNewLog(dated);
-  leadOnFrom(dated, goToToday);
+  leadOnFrom(dated, await paceNewsOf(() => storeNewLog(dated)), goToToday);
   await setLiveWorkout(undefined);
 }
 

@@ -1,7 +1,9 @@
+import { runningOf } from '@hyrox/domain/athlete/running';
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { shiftDay } from '@hyrox/domain/calendar/days';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import type { WorkoutLog } from '@hyrox/domain/model/log';
+import { clockText } from '@hyrox/domain/text/time';
 import { hasDebrief } from '@hyrox/domain/timer/againstTarget';
 import { correctedLog, MS_PER_DAY } from '@hyrox/domain/timer/correctedLog';
 import { router } from 'expo-router';
@@ -10,8 +12,19 @@ import { keepSession, saveBesidePlan } from '@/store/plan';
 import { loadLogs, useRecords } from '@/store/records';
 import { queueShare, sendQueuedShares } from '@/store/sharing';
 import { serverNowMs } from '@/store/sync';
+import { currentTrainee } from '@/store/trainee';
 import { currentDay } from '@/utils/currentDay';
 import { ask, toast } from '@/utils/feedback';
+
+const fiveKmText = (): string => clockText(runningOf(currentTrainee()).fiveKmSec);
+
+/** Runs a save, and resolves with a sentence for its message if that moved the athlete's paces. */
+export async function paceNewsOf(save: () => Promise<unknown>): Promise<string> {
+  const before = fiveKmText();
+  await save();
+  const after = fiveKmText();
+  return after === before ? '' : ` Your paces now follow a ${after} 5 km, from ${before}.`;
+}
 
 export async function storeLog(log: WorkoutLog, replaced: WorkoutLog[] = []): Promise<void> {
   if (log.shareStatus === 'pending') await queueShare(log.id);
@@ -50,11 +63,11 @@ export async function onTrueDay(log: WorkoutLog): Promise<WorkoutLog | undefined
 }
 
 /** Leaves the form of a new log: for the wrap-up after a plan's last session, and the debrief after a simulation. */
-export function leadOnFrom(log: WorkoutLog, leave: () => void): void {
+export function leadOnFrom(log: WorkoutLog, paceNews: string, leave: () => void): void {
   const endedPlan = log.sessionId !== undefined && afterSessionLogged(log.sessionId);
   if (!endedPlan) leave();
   if (hasDebrief(log)) return router.push(`/debrief/${log.id}`);
-  toast('Workout saved.', {
+  toast(`Workout saved.${paceNews}`, {
     action: { label: 'View', onPress: () => router.push(`/log/${log.id}`) },
   });
 }

@@ -5,7 +5,7 @@ import { toBeShared } from '@hyrox/domain/timer/shareStatus';
 import { useState } from 'react';
 import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import { toast } from '@/utils/feedback';
-import { storeLog } from './saveLog';
+import { paceNewsOf, storeLog } from './saveLog';
 import { storedLog } from './useLogActions';
 import { type LogEditing, useLogForm } from './useLogForm';
 
@@ -13,8 +13,8 @@ async function saveCorrection(logId: string, form: LogForm): Promise<void> {
   const stored = await storedLog(logId);
   const log = correctedLog(stored, form);
   if (JSON.stringify(log) === JSON.stringify(stored)) return;
-  await storeLog(toBeShared(log));
-  toast('Log saved');
+  const paceNews = await paceNewsOf(() => storeLog(toBeShared(log)));
+  toast(`Log saved.${paceNews}`);
 }
 
 export function useLogEdit(original: WorkoutLog): LogEditing {

@@ -14,7 +14,7 @@ import { useLeaveGuard } from '@/hooks/shell/useLeaveGuard';
 import { currentOrigin } from '@/store/account';
 import { currentTrainee } from '@/store/trainee';
 import { currentDay } from '@/utils/currentDay';
-import { leadOnFrom, onTrueDay, storeNewLog } from './saveLog';
+import { leadOnFrom, onTrueDay, paceNewsOf, storeNewLog } from './saveLog';
 import { type LogEditing, useLogForm } from './useLogForm';
 
 /** What is being logged: a plan's session, a saved workout, or with neither, any other training. */
@@ -55,9 +55,9 @@ export function useLogTraining(logged: Logged): { editing: LogEditing; sharing: 
     const chosen = { health: isReal && sharing.health.on, activity: isReal && sharing.activity.on };
     const log = checked.day ? entered : await onTrueDay(entered);
     if (!log) return;
-    await storeNewLog(toBeShared(log, chosen));
+    const paceNews = await paceNewsOf(() => storeNewLog(toBeShared(log, chosen)));
     setSaved(true);
-    leadOnFrom(log, leave);
+    leadOnFrom(log, paceNews, leave);
   }
 
   const onChange = (fields: LogForm): void => setForm((before) => ({ ...before, ...fields }));
