@@ -30,14 +30,18 @@ export async function createAccount(server: AppServer, profileFields: Partial<Pr
   const email = freshEmail();
   let token = '';
 
-  async function call(path: string, body?: unknown) {
-    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
-    const response = await fetch(
-      server.url + path,
-      body ? { method: 'POST', headers, body: JSON.stringify(body) } : { headers },
-    );
+  async function call(path: string, body?: unknown, method = body ? 'POST' : 'GET') {
+    const headers = {
+      authorization: `Bearer ${token}`,
+      ...(body && { 'content-type': 'application/json' }),
+    };
+    const response = await fetch(server.url + path, {
+      method,
+      headers,
+      body: JSON.stringify(body),
+    });
     if (!response.ok) throw new Error(`${path}: ${await response.text()}`);
-    return response.json();
+    return response.status === 204 ? undefined : response.json();
   }
 
   async function push(changes: Change[]) {

@@ -33,7 +33,7 @@ const RESULT = [
 
 type Name = string | RegExp;
 /** A path opens it; anything else is the name of a button to press, or a step of its own. */
-type Step = Name | (() => Promise<unknown>);
+export type Step = Name | (() => Promise<unknown>);
 /** A view: its name, its file under `frontend/app`, the steps from the view before, and a text that it shows once loaded. */
 type Stop = [name: string, route: string, steps: Step[], shows: Name];
 
@@ -151,7 +151,7 @@ const lifts = ({ page, liftSessionId, stationSessionId }: World): Stop[] => [
   ['draft over a live workout', '(tabs)/generate', ['Generate'], 'Regenerate'],
 ];
 
-function pick(page: Page, name: Name): Step {
+export function pick(page: Page, name: Name): Step {
   return () => page.getByRole('radio', { name }).click();
 }
 
@@ -206,7 +206,7 @@ export const TOURS: Record<string, Tour> = {
   'results and races': { day: TODAY, stops: results },
 };
 
-function take(page: Page, step: Step) {
+export function take(page: Page, step: Step) {
   if (typeof step === 'function') return step();
   if (typeof step === 'string' && step.startsWith('/')) return page.goto(step);
   return button(page, step).first().click();
