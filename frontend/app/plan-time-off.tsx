@@ -68,6 +68,11 @@ function Form({ plan }: { plan: DerivedPlan }): ReactElement {
     >
       <Header back label={title} title="Time off or a trip" />
       <Booked {...state} />
+      {state.booked.length > 0 && (
+        <Text variant="label" level={2} className="px-1 pt-2">
+          {form.id ? 'Change it' : 'Add more'}
+        </Text>
+      )}
       <Segments
         label="Reason"
         options={choices.map(({ label }, value) => ({ label, value }))}
