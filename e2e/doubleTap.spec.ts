@@ -7,6 +7,7 @@ import { DIALOGS, DOCKS, type Row, tapWorld } from './support/docksAndDialogs';
 import { expect, test } from './support/fixtures';
 import { take } from './support/tours';
 import { button, pushWorkout, startWorkout, THREE_RUNS } from './support/training';
+import { HOME_AND_GYM } from './support/trainingDay';
 
 const GAP_MS = 150;
 
@@ -155,4 +156,14 @@ test('quick taps on a stepper all count', async ({ page, newAccount }) => {
   await startWorkout(page, await newAccount(), { format: 'straight', rounds: 3, items });
   await tapQuickly(button(page, 'More: Reps'), 4);
   await expect(page.getByRole('group', { name: 'Reps', exact: true })).toContainText('12');
+});
+
+test('two quick taps on a weight make it a pair, as its hint says', async ({
+  page,
+  newAccount,
+}) => {
+  await (await newAccount(HOME_AND_GYM)).open(page, '/settings/kit?id=home');
+  await button(page, /^Your weights/).click();
+  await tapQuickly(page.getByRole('checkbox', { name: '8 kg', exact: true }), 2);
+  await expect(page.getByRole('checkbox', { name: '2 × 8 kg' })).toBeChecked();
 });

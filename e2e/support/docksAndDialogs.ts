@@ -225,7 +225,7 @@ function workoutDialogs(world: World): DialogRow[] {
     ['useLogActions', 'Delete this log?', `/log/${logId}`, 'Delete log'],
     ['useLiveWorkoutDuties', 'Discard this workout?', '/benchmark/one-bell', start, ...played, 'Discard workout'],
     ['usePlayerScreen', 'End this workout?', '/workout/workout', start, 'End'],
-    ['useStartWorkout', 'Your last workout is not saved', '/workout/workout', start, 'End', 'End workout', '/benchmark/one-bell', 'Start'],
+    ['useStartWorkout', 'A workout is in progress', '/benchmark/one-bell', start, '/workout/workout', 'Start'],
     ['useLiveWorkoutDuties', 'Keep this workout?', '/workout/workout', start, pass(7 * 3600), '/'],
     ['useEditor', 'This workout has changed', EDITOR, ownName, editElsewhere, EDITOR, 'Save'],
     ['useEditor', 'Remove this block?', EDITOR, 'Remove block 1'],

@@ -14,6 +14,9 @@ export interface Ability {
   /** By exercise id. */
   lifts: Record<string, LearnedLift>;
   form: RaceForm;
+  /** The day of each log that it rests on, up to `asOf`. */
+  trainedOn: string[];
+  asOf: string;
 }
 
 /** What is older than this, counted from the latest log, no longer describes the athlete. */
@@ -44,5 +47,7 @@ export function ability(answers: Answers, logs: readonly LogSummary[], today: st
     volume: learnRunVolume(answers, history, today),
     lifts: learnLifts(answers, history, today),
     form: learnRaceForm(answers, history, lastRace, speeds),
+    trainedOn: history.map(({ localDate }) => localDate),
+    asOf: today,
   };
 }

@@ -1,8 +1,8 @@
 import { fromKg, loadText, paceText, targetDistanceText, weightUnitOf } from '../athlete/units';
 import { earliestFirst } from '../calendar/days';
-import { findExercise } from '../catalog/exercises';
+import { exerciseOf } from '../catalog/exercises';
 import { STATION_STANDARDS } from '../catalog/raceStandards';
-import { oneRepMaxOf } from '../log/liftOutings';
+import { oneRepMaxOf, repsPerSide } from '../log/liftOutings';
 import { finishSecOf, type LogSummary } from '../log/logSummary';
 import type { Units } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
@@ -51,8 +51,9 @@ export function threadsOf(logs: readonly LogSummary[]): Thread[] {
       threads.get(key)?.outings.push({ logId: log.id, day: log.localDate, ...figures });
     };
     const { lifts = [], run, laps, stations = [] } = log.evidence ?? {};
-    for (const { exerciseId, loadKg, reps } of lifts) {
-      const name = (): string => findExercise(exerciseId)?.name ?? 'Lift';
+    for (const { exerciseId, loadKg, reps: bothSides } of lifts) {
+      const exercise = exerciseOf(exerciseId);
+      const [name, reps] = [(): string => exercise.name, repsPerSide(exercise, bothSides)];
       if (reps > 0)
         add(exerciseId, 'lift', name, { value: oneRepMaxOf(loadKg, reps), loadKg, reps });
     }

@@ -135,6 +135,24 @@ describe('a full simulation', () => {
   });
 });
 
+it('counts on no gain from the weeks that passed without training', () => {
+  const plan = { startDate: '2027-01-04', raceDate: '2027-02-27' };
+  const weeksOn = (today, days) =>
+    trainingWeeks(
+      traineeOf(
+        { level: 'intermediate', sex: 'men' },
+        days.map((day) => summaryOn(day, [])),
+        today,
+      ),
+      plan,
+    );
+  expect([
+    weeksOn('2027-01-10', []),
+    weeksOn('2027-01-26', ['2027-01-05', '2027-01-17', '2027-01-18']),
+    weeksOn('2027-02-24', ['2027-01-05', '2027-01-06']),
+  ]).toEqual([8, 8, 2]);
+});
+
 it('ends a goal that a race met, and keeps one that it missed', () => {
   const race = (timeSec) => [
     summaryOn('2027-01-25', [], {

@@ -1,3 +1,4 @@
+import { type Ability } from '../athlete/ability';
 import { zonesOf } from '../athlete/paces';
 import { type Trainee } from '../athlete/trainee';
 import { daysBetween } from '../calendar/days';
@@ -125,9 +126,17 @@ export function forecast(trainee: Trainee, division: Division, weeks: number): F
   };
 }
 
+/** The whole weeks from a day on that have passed with no training. */
+function idleWeeksSince(from: string, { trainedOn, asOf }: Ability): number {
+  const weekOf = (day: string): number => Math.floor(daysBetween(from, day) / 7);
+  const passed = Math.max(0, weekOf(asOf));
+  const trained = new Set(trainedOn.filter((day) => day >= from).map(weekOf));
+  return passed - [...trained].filter((week) => week < passed).length;
+}
+
 /**
  * The weeks of a plan whose effect no test has shown yet. They do not count down by the day, or the
- * forecast of an athlete who trains and only ticks would get worse.
+ * forecast of an athlete who trains and only ticks would get worse. A week with no training gains nothing.
  */
 export function trainingWeeks(
   trainee: Trainee,
@@ -139,7 +148,8 @@ export function trainingWeeks(
     form.simulation && form.simulation.raceShare >= 0.5 ? form.simulation.day : undefined,
     speed?.change?.by === 'run' ? speed.day : undefined,
   ].reduce<string>((latest, day = '') => (day > latest ? day : latest), startDate);
-  return Math.max(0, Math.round(daysBetween(measuredOn, raceDate) / 7));
+  const weeks = Math.round(daysBetween(measuredOn, raceDate) / 7);
+  return Math.max(0, weeks - idleWeeksSince(measuredOn, trainee.ability));
 }
 
 /**

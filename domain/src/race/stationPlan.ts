@@ -106,8 +106,11 @@ function howText(station: StationId, sets: readonly number[], secPerUnit: number
       return sets.length > 1 ? `${list} m. Set down for three breaths between.` : 'No set-downs.';
     case 'sandbag_lunge':
       return sets.length > 1 ? `${list} m. Stand for three breaths between, bag on.` : 'No stops.';
-    case 'wall_ball':
-      return sets.length > 1 ? `Sets of ${list}, with five breaths between.` : 'One set.';
+    case 'wall_ball': {
+      const setsText =
+        new Set(sets).size > 1 ? `Sets of ${list}` : `${sets.length} sets of ${sets[0]}`;
+      return sets.length > 1 ? `${setsText}, with five breaths between.` : 'One set.';
+    }
   }
 }
 

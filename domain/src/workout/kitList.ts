@@ -23,3 +23,7 @@ export function kitToGather(blocks: readonly Block[], units: Units): string[] {
     return `${EQUIPMENT_LABELS[equipment]} ${weights.join(', ')}`.trim();
   });
 }
+
+/** The list as one text, in which no line breaks between a weight and its unit. */
+export const kitLine = (kit: readonly string[]): string =>
+  kit.join(' · ').replace(/(\d|×) (?!·)/g, '$1\u00a0');

@@ -1,6 +1,6 @@
 import { type Trainee } from '@hyrox/domain/athlete/trainee';
 import type { WorkoutBody } from '@hyrox/domain/model/workout';
-import { kitToGather } from '@hyrox/domain/workout/kitList';
+import { kitLine, kitToGather } from '@hyrox/domain/workout/kitList';
 import { type ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +22,7 @@ export function WorkoutOverview({
         <TimelineBar blocks={workout.blocks} trainee={trainee} />
         {workout.purpose ? <Text>{workout.purpose}</Text> : null}
         <Text variant="small">
-          {kit.length > 0 ? `You need: ${kit.join(' · ')}` : 'No kit needed'}
+          {kit.length > 0 ? `You need: ${kitLine(kit)}` : 'No kit needed'}
         </Text>
       </View>
       {workout.notices?.map((notice) => (

@@ -82,6 +82,7 @@ export function OwnedWeights(props: Props): ReactElement {
         {offered.map((kg) => (
           <Chip
             key={kg}
+            repeats={equipment in TAP_HINTS}
             label={weightText(props, kg)}
             selected={owned.includes(kg)}
             onPress={() => onChange(withWeightStepped(kit, equipment, kg))}

@@ -2,7 +2,7 @@ import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { sessionKit } from '@hyrox/domain/program/fitSession';
 import { KIND_LABELS } from '@hyrox/domain/text/labels';
 import { runMetres } from '@hyrox/domain/workout/estimate';
-import { kitToGather } from '@hyrox/domain/workout/kitList';
+import { kitLine, kitToGather } from '@hyrox/domain/workout/kitList';
 import { type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -10,9 +10,6 @@ import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { TimelineBar } from '@/components/workout/TimelineBar';
 import { type SessionView } from '@/hooks/session/useSession';
-
-/** Keeps a weight on one line with its unit. */
-const unbroken = (text: string): string => text.replace(/(\d|×) /g, '$1\u00a0');
 
 export function SessionBadges({ session, restorePlanned }: SessionView): ReactElement {
   return (
@@ -52,7 +49,7 @@ export function SessionSummary({
         <Icon name="barbell-outline" />
         <Text variant="small" className="flex-1">
           {place ? <Text variant="smallStrong">{`${place}: `}</Text> : null}
-          {kit.map(unbroken).join(' · ') || 'No kit needed'}
+          {kitLine(kit) || 'No kit needed'}
         </Text>
       </View>
     </>

@@ -13,6 +13,8 @@ interface Props {
   exclusive?: boolean;
   icon?: IconName;
   disabled?: boolean;
+  /** A second tap means something, however quick. */
+  repeats?: boolean;
 }
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   exclusive = false,
   icon,
   disabled = false,
+  repeats,
 }: Props): ReactElement {
   const choiceRole = exclusive ? 'radio' : 'checkbox';
   // A screenful of ticked chips in lime would drown the main action.
@@ -35,6 +38,7 @@ export function Chip({
       aria-checked={selected}
       face={face}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       className="max-w-full"
       faceClassName="flex-row gap-1 px-2.5 py-1"
