@@ -1,7 +1,7 @@
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { SplashScreen, Stack } from 'expo-router';
 import { type ReactElement } from 'react';
-import { Backstage, Gated } from '@/components/shell/Gated';
+import { BackgroundWork, Gated } from '@/components/shell/Gated';
 import { Themed } from '@/components/shell/Themed';
 import { Dialogs } from '@/components/ui/Dialogs';
 import { Surfaces } from '@/components/ui/Surfaces';
@@ -36,7 +36,7 @@ export default function RootLayout(): ReactElement {
         {canDrawText && (
           <Surfaces>
             <Screens />
-            <Backstage />
+            <BackgroundWork />
           </Surfaces>
         )}
         <Toasts />

@@ -37,16 +37,16 @@ export default function ForecastScreen(): ReactElement {
         insist={goal.refused}
         onChange={acts.typeGoal}
       />
+      <Section title="What it rests on">
+        <Card dense>
+          {basis.map((line) => (
+            <Text key={line} variant="small" tone="ink">
+              {line}
+            </Text>
+          ))}
+        </Card>
+      </Section>
       <BelowFold>
-        <Section title="What it rests on">
-          <Card dense>
-            {basis.map((line) => (
-              <Text key={line} variant="small" tone="ink">
-                {line}
-              </Text>
-            ))}
-          </Card>
-        </Section>
         <ListCard
           icon="flag"
           title="Race card"

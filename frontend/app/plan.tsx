@@ -111,10 +111,10 @@ function Progress({ plan }: { plan: DerivedPlan }): ReactElement {
           onOptions={active ? choose : undefined}
         />
       )}
+      <Card>
+        <WeeksChart done={doneCount > 0} weeks={weeks} />
+      </Card>
       <BelowFold>
-        <Card>
-          <WeeksChart done={doneCount > 0} weeks={weeks} />
-        </Card>
         <Section title={`${countOf(weeks.length, 'week')} · ${doneCount} of ${sessionCount} done`}>
           <PlanGrid {...{ plan, weeks }} selectedWeek={shownWeek} onSelect={showFromGrid} />
         </Section>

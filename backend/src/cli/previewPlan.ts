@@ -2,7 +2,7 @@ import { earliestFirst } from '@hyrox/domain/calendar/days';
 import { logDay, summariseLog } from '@hyrox/domain/log/logSummary';
 import { type WorkoutLog } from '@hyrox/domain/model/log';
 import { type Origin, Refusal } from '@hyrox/domain/model/origin';
-import { MAX_TUNE_UPS } from '@hyrox/domain/model/plan';
+import { MAX_TUNE_UPS } from '@hyrox/domain/model/limits';
 import { type ProgramTemplate, programTemplateSchema } from '@hyrox/domain/model/program';
 import { RACE_CATEGORIES } from '@hyrox/domain/model/vocabulary';
 import { type DerivedPlan, derivePlan } from '@hyrox/domain/plan/derivePlan';

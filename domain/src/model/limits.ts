@@ -8,6 +8,8 @@ export const DURATION_MIN = { min: 10, max: 90, step: 5 } as const;
 // The limits below are set well above real use. They bound what one record can cost to store.
 export const MAX_KITS = 20;
 export const MAX_OWN_EXERCISES = 200;
+export const MAX_TIME_OFF = 100;
+export const MAX_TUNE_UPS = 6;
 export const MAX_STATION_SETS = 40;
 export const MAX_BLOCKS = 30;
 export const MAX_ITEMS_PER_BLOCK = 30;

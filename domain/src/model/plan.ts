@@ -10,6 +10,7 @@ import {
   weekdaySchema,
 } from './fields';
 import { programTemplateSchema } from './program';
+import { MAX_TIME_OFF, MAX_TUNE_UPS } from './limits';
 import { PHASES, RACE_CATEGORIES, SESSION_KINDS, STATION_IDS, TEAM_SEXES } from './vocabulary';
 import { type Workout } from './workout';
 import { tweaksSchema, workoutSpecSchema } from './workoutSpec';
@@ -34,9 +35,6 @@ const planWeekSchema = z.object({
   aim: lineSchema,
 });
 export type PlanWeek = z.infer<typeof planWeekSchema>;
-
-export const MAX_TIME_OFF = 100;
-export const MAX_TUNE_UPS = 6;
 
 /** Both ends included. */
 const timeOffSchema = z.object({

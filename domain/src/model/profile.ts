@@ -10,6 +10,7 @@ import {
 } from './fields';
 import { LOAD_KG, MAX_KITS, MAX_OWN_EXERCISES, MAX_REPS, MAX_STATION_SETS } from './limits';
 import {
+  COMMITMENT_KINDS,
   EQUIPMENT_IDS,
   JOINTS,
   LEVELS,
@@ -42,7 +43,7 @@ export const commitmentSchema = z.object({
   id: idSchema,
   weekday: weekdaySchema,
   title: titleSchema,
-  kind: z.enum(['sport', 'class', 'run']),
+  kind: z.enum(COMMITMENT_KINDS),
   minutes: z.int().min(10).max(600),
   hard: z.boolean(),
 });

@@ -126,3 +126,5 @@ export const RECORD_TYPES = [
   'supportMessage',
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
+
+export const COMMITMENT_KINDS = ['sport', 'class', 'run'] as const;

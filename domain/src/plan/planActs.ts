@@ -1,13 +1,8 @@
 import { fullDay } from '../calendar/dayLabels';
 import { daysBetween, shiftDay } from '../calendar/days';
 import { Refusal } from '../model/origin';
-import {
-  MAX_TIME_OFF,
-  MAX_TUNE_UPS,
-  type PlanEnrollment,
-  type TimeOff,
-  type TuneUp,
-} from '../model/plan';
+import { MAX_TIME_OFF, MAX_TUNE_UPS } from '../model/limits';
+import { type PlanEnrollment, type TimeOff, type TuneUp } from '../model/plan';
 import { type Profile } from '../model/profile';
 import { type Change } from '../model/records';
 import { type DerivedPlan, isActive, replacedPlans } from './derivePlan';

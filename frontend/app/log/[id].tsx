@@ -58,12 +58,12 @@ export default function LogDetail(): ReactElement {
           onPress={() => router.push(`/debrief/${id}`)}
         />
       )}
+      {series.length > 0 && (
+        <Section title="Across repeats">
+          <SeriesCard series={series} units={units} />
+        </Section>
+      )}
       <BelowFold>
-        {series.length > 0 && (
-          <Section title="Across repeats">
-            <SeriesCard series={series} units={units} />
-          </Section>
-        )}
         {log.splits.length > 0 && (
           <Section title="Splits">
             <SplitTable splits={log.splits} units={units} />

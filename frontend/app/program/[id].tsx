@@ -4,7 +4,6 @@ import { WeeksChart } from '@/components/plan/WeeksChart';
 import { CatalogueState } from '@/components/programs/CatalogueState';
 import { ProgramNeeds } from '@/components/programs/ProgramNeeds';
 import { ProgramWeeks } from '@/components/programs/ProgramWeeks';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FigureStrip } from '@/components/ui/Figures';
@@ -47,10 +46,8 @@ export default function ProgramScreen(): ReactElement {
             />
             <WeeksChart weeks={outline.value.weeks} />
           </Card>
-          <BelowFold>
-            <ProgramNeeds outline={outline.value} owned={owned} units={profile.units} />
-            <ProgramWeeks outline={outline.value} trainee={outline.value.plan.inputs.trainee} />
-          </BelowFold>
+          <ProgramNeeds outline={outline.value} owned={owned} units={profile.units} />
+          <ProgramWeeks outline={outline.value} trainee={outline.value.plan.inputs.trainee} />
         </>
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import Svg, { G, Rect } from 'react-native-svg';
+import { G, Rect, Svg } from '@/components/ui/svg';
 import { View } from '@/components/ui/View';
 import { type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';

@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { Text } from 'react-native-svg';
+import { Text } from '@/components/ui/svg';
 import { type ColorName, FONTS } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';
 

@@ -1,6 +1,6 @@
 import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type ReactElement } from 'react';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from '@/components/ui/svg';
 import { View } from '@/components/ui/View';
 import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';

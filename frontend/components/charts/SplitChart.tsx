@@ -2,7 +2,7 @@ import { dayAndMonth } from '@hyrox/domain/calendar/dayLabels';
 import { type SeriesRepeat } from '@hyrox/domain/progress/splitSeries';
 import { clockText } from '@hyrox/domain/text/time';
 import { Fragment, type ReactElement } from 'react';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from '@/components/ui/svg';
 import { View } from '@/components/ui/View';
 import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';

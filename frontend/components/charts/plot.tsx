@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { Line } from 'react-native-svg';
+import { Line } from '@/components/ui/svg';
 import { useColors } from '@/hooks/shell/useTheme';
 import { ChartText } from './ChartText';
 

@@ -5,7 +5,6 @@ import { type Movement } from '@hyrox/domain/figures/movement';
 import { memo, type ReactElement, useMemo } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { View } from '@/components/ui/View';
-import { usePainted } from '@/hooks/shell/usePainted';
 import { Frame } from './Frame';
 import { MovingFigure } from './MovingFigure';
 
@@ -28,9 +27,7 @@ function Figure({ exerciseId, size, moving }: Props): ReactElement {
   return <MovingFigure key={exerciseId} movement={movement} size={size} />;
 }
 
-/** The tile is drawn at once and its figure a frame later, so that no start-up or tap waits for the poses. */
 export const ExerciseFigure = memo(function ExerciseFigure(props: Props): ReactElement {
-  const painted = usePainted();
   const what = findExercise(props.exerciseId) ? 'Drawing' : 'No drawing';
   return (
     <View
@@ -40,7 +37,7 @@ export const ExerciseFigure = memo(function ExerciseFigure(props: Props): ReactE
       className="flex-row items-center justify-center overflow-hidden rounded bg-raised"
       style={{ minWidth: props.size, height: props.size }}
     >
-      {painted && <Figure {...props} />}
+      <Figure {...props} />
     </View>
   );
 });

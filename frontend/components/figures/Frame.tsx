@@ -1,7 +1,7 @@
 import { type Drawing } from '@hyrox/domain/figures/drawing';
 import { type Layer } from '@hyrox/domain/figures/marks';
 import { type ReactElement } from 'react';
-import Svg, { Path, type PathProps } from 'react-native-svg';
+import { Path, type PathProps, Svg } from '@/components/ui/svg';
 import { type ColorName, type Colors } from '@/constants/theme';
 import { useColors } from '@/hooks/shell/useTheme';
 

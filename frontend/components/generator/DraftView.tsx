@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/Section';
 import { View } from '@/components/ui/View';
 import { BlockList, type ItemPlace } from '@/components/workout/BlockList';
 import type { DraftActions } from '@/hooks/generator/useDraftActions';
-import { usePainted } from '@/hooks/shell/usePainted';
 import { SwapSheet } from './SwapSheet';
 import { WorkoutOverview } from './WorkoutOverview';
 
@@ -22,19 +21,11 @@ interface Props {
   onBack: () => void;
 }
 
-/** The warm-up and the first main block. */
-const BLOCKS_IN_VIEW = 2;
-const ROWS_IN_VIEW = 3;
-
 export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
   const { workout, request, lockedOrders, isSaved, isTodaysSession, goBackOne, replaceToday } =
     draft;
   const [swapping, setSwapping] = useState<ItemPlace>();
   const main = mainBlocksOf(workout);
-
-  // The first frame needs only what is above the fold.
-  const isSettled = usePainted();
-  const blocks = isSettled ? workout.blocks : workout.blocks.slice(0, BLOCKS_IN_VIEW);
 
   const lockButton = (block: Block): ReactElement | undefined => {
     if (main.length < 2) return undefined;
@@ -93,14 +84,13 @@ export function DraftView({ draft, setExcluded, onBack }: Props): ReactElement {
         hint={main.length > 1 ? 'Lock a block to keep it when you regenerate.' : undefined}
       >
         <BlockList
-          blocks={blocks}
-          rowsAtMost={isSettled ? undefined : ROWS_IN_VIEW}
+          blocks={workout.blocks}
           trainee={request.trainee}
           blockAction={lockButton}
           onSwap={setSwapping}
         />
       </Section>
-      {isSettled && replaceToday && (
+      {replaceToday && (
         <Button
           label={isTodaysSession ? 'This is today’s session' : 'Use as today’s session'}
           disabled={isTodaysSession}

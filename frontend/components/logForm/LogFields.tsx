@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { BelowFold } from '@/components/ui/BelowFold';
 import type { LogEditing } from '@/hooks/progress/useLogForm';
 import { ActivityFields } from './ActivityFields';
 import { FeelFields } from './FeelFields';
@@ -14,10 +13,8 @@ export function LogFields({ editing }: { editing: LogEditing }): ReactElement {
       {editing.log.activity && <ActivityFields editing={editing} />}
       <TotalFields editing={editing} />
       <ScoreFields editing={editing} />
-      <BelowFold>
-        <SplitFields editing={editing} />
-        <FeelFields editing={editing} />
-      </BelowFold>
+      <SplitFields editing={editing} />
+      <FeelFields editing={editing} />
     </>
   );
 }

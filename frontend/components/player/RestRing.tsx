@@ -2,7 +2,7 @@ import { clockText } from '@hyrox/domain/text/time';
 import type { Step } from '@hyrox/domain/timer/steps';
 import { stepName } from '@hyrox/domain/timer/stepText';
 import type { ReactElement } from 'react';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle, Svg } from '@/components/ui/svg';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useClock } from '@/hooks/player/useClock';
@@ -19,12 +19,13 @@ function Ring({ lengthSec }: { lengthSec: number }): ReactElement {
   const share = Math.min(1, useClock('stepSec') / lengthSec);
   const circle = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
   return (
-    <Svg width={SIZE} height={SIZE} aria-hidden style={{ transform: [{ rotate: '-90deg' }] }}>
+    <Svg width={SIZE} height={SIZE} aria-hidden>
       <Circle {...circle} stroke={colors.line} />
       <Circle
         {...circle}
         stroke={colors.data}
-        strokeDasharray={[share * CIRCUMFERENCE, CIRCUMFERENCE]}
+        strokeDasharray={`${share * CIRCUMFERENCE} ${CIRCUMFERENCE}`}
+        transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
       />
     </Svg>
   );

@@ -9,6 +9,7 @@ import { countOf } from '@hyrox/domain/text/words';
 import { type ReactElement, useState } from 'react';
 import { PhaseMark } from '@/components/plan/PhaseMark';
 import { PHASE_LOOKS, weekKind, workText } from '@/components/plan/planText';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
@@ -34,40 +35,42 @@ export function ProgramWeeks({
             <Text variant="small">{countOf(own.length, 'week')}</Text>
           </View>
           <Text variant="small">{PHASE_LOOKS[phase].purpose}</Text>
-          {own.map((week) => (
-            <Disclosure
-              key={week.week}
-              title={`Week ${week.week}`}
-              summary={`${weekKind(week)} · ${minutesText(week.plannedMin)}`}
-              initiallyOpen={week.week === 1}
-            >
-              {week.aim ? <Text>{week.aim}</Text> : null}
-              <View className="gap-1.5">
-                {week.sessions.map((session) => {
-                  const title = titleOf(plan, session);
-                  const detail = [KIND_LABELS[session.kind], ...workText(plan, session)].join(
-                    ' · ',
-                  );
-                  return (
-                    <Card
-                      key={session.id}
-                      dense
-                      surface="inset"
-                      label={`${title}, ${detail}`}
-                      onPress={() => show(plan.workouts[session.workoutId])}
-                      className="flex-row items-center"
-                    >
-                      <View className="flex-1">
-                        <Text variant="strong">{title}</Text>
-                        <Text variant="small">{detail}</Text>
-                      </View>
-                      <Icon name="chevron-forward" size={18} color="outline" />
-                    </Card>
-                  );
-                })}
-              </View>
-            </Disclosure>
-          ))}
+          <BelowFold>
+            {own.map((week) => (
+              <Disclosure
+                key={week.week}
+                title={`Week ${week.week}`}
+                summary={`${weekKind(week)} · ${minutesText(week.plannedMin)}`}
+                initiallyOpen={week.week === 1}
+              >
+                {week.aim ? <Text>{week.aim}</Text> : null}
+                <View className="gap-1.5">
+                  {week.sessions.map((session) => {
+                    const title = titleOf(plan, session);
+                    const detail = [KIND_LABELS[session.kind], ...workText(plan, session)].join(
+                      ' · ',
+                    );
+                    return (
+                      <Card
+                        key={session.id}
+                        dense
+                        surface="inset"
+                        label={`${title}, ${detail}`}
+                        onPress={() => show(plan.workouts[session.workoutId])}
+                        className="flex-row items-center"
+                      >
+                        <View className="flex-1">
+                          <Text variant="strong">{title}</Text>
+                          <Text variant="small">{detail}</Text>
+                        </View>
+                        <Icon name="chevron-forward" size={18} color="outline" />
+                      </Card>
+                    );
+                  })}
+                </View>
+              </Disclosure>
+            ))}
+          </BelowFold>
         </View>
       ))}
       {shown && (

@@ -4,6 +4,7 @@ import { type Block, type Item } from '@hyrox/domain/model/workout';
 import { asPlayed, mainBlocksOf } from '@hyrox/domain/workout/items';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from '@/components/ui/View';
+import { usePainted } from '@/hooks/shell/usePainted';
 import { BlockCard } from './BlockCard';
 import { ExerciseSheet } from './ExerciseSheet';
 import { ItemRow } from './ItemRow';
@@ -19,8 +20,6 @@ interface Props {
   trainee: Trainee;
   /** Sets the race standard that the exercise sheet shows; Open without it. */
   division?: Division;
-  /** Shows only so many rows of each block, for a first frame. */
-  rowsAtMost?: number;
   /** A control for a main block's heading. */
   blockAction?: (block: Block, blockIndex: number) => ReactNode;
   /** Puts a swap button on each exercise of the main work. */
@@ -29,12 +28,27 @@ interface Props {
   sheetExtra?: (place: ItemPlace, close: () => void) => ReactNode;
 }
 
+/** The main work's rows that fit under a heading on a phone. */
+const ROWS_IN_VIEW = 5;
+
+/** The start of a workout, for a first frame. A warm-up is folded away, so it takes no rows. */
+function inView(blocks: readonly Block[]): Block[] {
+  let rowsLeft = ROWS_IN_VIEW;
+  return blocks.flatMap((block) => {
+    if (rowsLeft <= 0) return [];
+    if (block.role !== 'main') return [block];
+    const items = block.items.slice(0, rowsLeft);
+    // A block's heading is as tall as a row.
+    rowsLeft -= items.length + 1;
+    return [{ ...block, items }];
+  });
+}
+
 /** A workout, block by block. Tapping an exercise shows how to do it. */
 export function BlockList({
   blocks,
   trainee,
   division,
-  rowsAtMost,
   blockAction,
   onSwap,
   sheetExtra,
@@ -42,9 +56,10 @@ export function BlockList({
   const [open, setOpen] = useState<ItemPlace>();
   const close = (): void => setOpen(undefined);
   const mainBlocks = mainBlocksOf({ blocks });
+  const shown = usePainted() ? blocks : inView(blocks);
   return (
     <View className="gap-2">
-      {blocks.map((block, blockIndex) => (
+      {blocks.slice(0, shown.length).map((block, blockIndex) => (
         <BlockCard
           key={blockIndex}
           block={block}
@@ -52,7 +67,7 @@ export function BlockList({
           number={mainBlocks.indexOf(block) + 1}
           action={blockAction?.(block, blockIndex)}
         >
-          {block.items.slice(0, rowsAtMost).map((written, itemIndex) => {
+          {shown[blockIndex]?.items.map((written, itemIndex) => {
             const item = asPlayed(written, block);
             const place = { item, blockIndex, itemIndex };
             const plain = block.role !== 'main';

@@ -1,6 +1,6 @@
 import type { WorkoutLog } from '@hyrox/domain/model/log';
 import type { PlanSession } from '@hyrox/domain/model/plan';
-import { commitmentSchema } from '@hyrox/domain/model/profile';
+import { COMMITMENT_KINDS } from '@hyrox/domain/model/vocabulary';
 import type { Workout } from '@hyrox/domain/model/workout';
 import { correctedLog } from '@hyrox/domain/timer/correctedLog';
 import type { LogForm } from '@hyrox/domain/timer/logForm';
@@ -22,8 +22,6 @@ export interface Logged {
   session?: PlanSession;
   workout?: Workout;
 }
-
-const COMMITMENT_KINDS = commitmentSchema.shape.kind.options;
 
 function firstLog({ session, workout }: Logged): WorkoutLog {
   const [origin, trainee, today] = [currentOrigin(), currentTrainee(), currentDay()];

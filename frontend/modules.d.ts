@@ -7,3 +7,5 @@ declare module '*.wav' {
   const asset: number;
   export default asset;
 }
+
+declare module 'expo-router/entry';

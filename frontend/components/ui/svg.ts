@@ -1,0 +1,1 @@
+export { Circle, G, Line, Path, type PathProps, Rect, Svg, Text } from 'react-native-svg';
