@@ -84,9 +84,10 @@ export function summariseLog(log: WorkoutLog): LogSummary {
     secByCategory[key] = (secByCategory[key] ?? 0) + Math.round(elapsedSec);
   }
   return {
+    // With a spread first, V8 gives each summary its own hidden class, which slows every pass over them.
+    localDate: logDay(log),
     ...(Object.fromEntries(KEPT_FIELDS.map((field) => [field, log[field]])) as KeptFields),
     ...runningIn(log),
-    localDate: logDay(log),
     secByCategory,
     lapped: (!log.asPlanned && log.splits.some(isTimedWork)) || undefined,
     evidence: evidenceOf(log),
