@@ -41,8 +41,8 @@ async function launch(url: string) {
   renderRouter(path.join(__dirname, '../../app'), { initialUrl: url });
   // renderRouter installs a new fake clock.
   jest.setSystemTime(now);
-  await passTime(0);
-  await passTime();
+  // React runs the effects of the first paint, which start the rest, only between these.
+  for (const ms of [0, 100, 400]) await passTime(ms);
 }
 
 /** Starts the whole app against the fake API, on jest's fake timers, and waits until it has settled. */
