@@ -5,6 +5,7 @@ import { LEVELS } from '../model/vocabulary';
 import { remembered } from '../workout/remember';
 import { isWithinReach, type Setting } from '../workout/setting';
 import { type BlockDesign, type Move, whoIs } from './designs/design';
+import { SPARE_LIFT } from './designs/lifts';
 import { ENGINE, SPARE } from './designs/moves';
 import { isEngine, type Use, type Work, workFor } from './intent';
 import { type Making } from './making';
@@ -75,16 +76,12 @@ function firstOf(
   return light;
 }
 
-/** The kit and level allow one of its exercises, and only the athlete's or today's limits do not. */
-function isLimited({ options }: Move, { setting }: Making): boolean {
-  const { kit, trainee } = setting;
+/** The kit and the level allow one of its exercises, whatever else rules them out. */
+function isAtHand({ options }: Move, { kit, trainee }: Setting): boolean {
   return Object.keys(options)
     .map(exerciseOf)
     .some(
-      (exercise) =>
-        canDo(exercise, kit) &&
-        LEVELS.indexOf(exercise.minLevel) <= LEVELS.indexOf(trainee.level) &&
-        !isWithinReach(exercise, setting),
+      (each) => canDo(each, kit) && LEVELS.indexOf(each.minLevel) <= LEVELS.indexOf(trainee.level),
     );
 }
 
@@ -96,28 +93,27 @@ export function chooseFor(
   use: Use,
   making: Making,
 ): Chosen | undefined {
-  const { setting, partner } = making;
+  const { setting, partner, takesSpares } = making;
   // The same move twice in a block is the same run again, but each machine of a list is another.
-  const again = beside.find((other) => other.move === move);
-  if (again && move.piece) return again;
+  const again = move.piece && beside.find((other) => other.move === move);
+  if (again) return again;
   const hasBar = beside.some(({ exercise }) => exercise.equipment === 'barbell');
   const isNew = (exercise: Exercise): boolean =>
     move.piece && (isEngine(exercise) || move.part)
       ? !beside.some((other) => other.exercise === exercise)
       : !taken.has(movementOf(exercise)) && !(hasBar && exercise.equipment === 'barbell');
-  const takesGentle = [setting, partner].some((person) => person?.trainee.level === 'beginner');
-  const usual = firstOf(
-    move,
-    move,
-    (each) => isNew(each) && (takesGentle || !each.gentle),
-    use,
-    making,
-  );
-  if (usual || !isLimited(move, making)) return usual;
-  return (
-    firstOf(move, move, isNew, use, making) ??
-    (move.piece ? undefined : firstOf(move, SPARE, isNew, use, making))
-  );
+  const first = (from: Move, isFree: typeof isNew): Chosen | undefined =>
+    firstOf(move, from, isFree, use, making);
+  const takesGentle = setting.trainee.level === 'beginner' || partner?.trainee.level === 'beginner';
+  const isUsual = (each: Exercise): boolean => isNew(each) && (takesGentle || !each.gentle);
+  const usual = first(move, isUsual);
+  if (usual || !takesSpares) return usual;
+  const gentle = first(move, isNew);
+  if (gentle || move.piece || !isAtHand(move, setting)) return gentle;
+  const spare = use.format === 'straight' ? SPARE_LIFT : SPARE;
+  const isOtherPattern = ({ pattern }: Exercise): boolean =>
+    !beside.some(({ exercise }) => exercise.pattern === pattern);
+  return first(spare, (each) => isUsual(each) && isOtherPattern(each)) ?? first(spare, isNew);
 }
 
 function filled(
@@ -126,15 +122,20 @@ function filled(
   elsewhere: readonly Exercise[],
   making: Making,
 ): Chosen[] | undefined {
+  const { setting, takesSpares } = making;
   const taken = new Set(elsewhere.map(movementOf));
   const chosen: Chosen[] = [];
   for (const [place, move] of menu.entries()) {
-    if (move.who && move.who !== whoIs(making.setting.trainee)) continue;
+    if (move.who && move.who !== whoIs(setting.trainee)) continue;
     const next = chooseFor(move, chosen, taken, block, making);
     if (next) {
       chosen.push(next);
       taken.add(movementOf(next.exercise));
-    } else if (place < (block.fewest ?? menu.length)) return undefined;
+      continue;
+    }
+    const isOutOfSpares =
+      takesSpares && place > 0 && !move.piece && !move.part && isAtHand(move, setting);
+    if (place < (block.fewest ?? menu.length) && !isOutOfSpares) return undefined;
   }
   return chosen;
 }

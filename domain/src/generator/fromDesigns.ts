@@ -13,7 +13,7 @@ import { STAMINA } from './designs/stamina';
 import { STRENGTH } from './designs/strength';
 import { type Making } from './making';
 import { rotated, shuffled } from './random';
-import { waysOf } from './sizing';
+import { STRETCHES, waysOf } from './sizing';
 import { bestTimed } from './timing';
 import { type Idea } from './whole';
 
@@ -66,7 +66,7 @@ function menusOf({ blocks }: Design, making: Making): [BlockDesign, Chosen[]][] 
 }
 
 /** The design with exercises and amounts that fill the time, once for each try that does. */
-function* ideasOf(design: Design, making: Making, stretched: boolean): Generator<Idea> {
+function* ideasOf(design: Design, making: Making, mostStretch: number): Generator<Idea> {
   const { title, purpose, blocks } = design;
   const tries = Math.min(TRIES_EACH, Math.max(...blocks.map(({ menus }) => menus.length)));
   for (let tried = 0; tried < tries; tried++) {
@@ -74,7 +74,7 @@ function* ideasOf(design: Design, making: Making, stretched: boolean): Generator
     if (menus.length === 0) return;
     if (menus.length < blocks.length) continue;
     const timed = bestTimed(
-      menus.map(([block, menu]) => waysOf(block, menu, making, stretched)),
+      menus.map(([block, menu]) => waysOf(block, menu, making, mostStretch)),
       making,
     );
     if (timed)
@@ -82,7 +82,7 @@ function* ideasOf(design: Design, making: Making, stretched: boolean): Generator
         title,
         purpose,
         main: timed.main,
-        strain: timed.strain * (stretched ? STRETCHED_STRAIN : 1),
+        strain: timed.strain * (mostStretch > 1 ? STRETCHED_STRAIN : 1),
       };
   }
 }
@@ -106,7 +106,8 @@ export function* ideasFrom(designs: readonly Design[], making: Making): Generato
   const { durationMin, seed } = making.request;
   const suited = designs.filter(({ minutes }) => isWithin(durationMin, minutes));
   const inOrder = new Set(rotated(inTurns(suited), seed));
-  for (const design of inOrder) yield* ideasOf(design, making, false);
-  for (const design of new Set([...inOrder, ...shuffled(designs, making.random)]))
-    yield* ideasOf(design, making, true);
+  for (const design of inOrder) yield* ideasOf(design, making, 1);
+  const any = new Set([...inOrder, ...shuffled(designs, making.random)]);
+  for (const mostStretch of STRETCHES)
+    for (const design of any) yield* ideasOf(design, making, mostStretch);
 }

@@ -9,11 +9,19 @@ export interface Making {
   setting: Setting;
   partner?: Setting;
   random: Random;
+  /** The athlete's limits, or today's, rule out some moves, so another exercise may take a move's place. */
+  takesSpares: boolean;
 }
 
 export function makingOf(request: GeneratorRequest): Making {
-  const { trainee, style, seed } = request;
-  const making = { request, setting: settingOf(request), random: seededRandom(seed) };
+  const { trainee, style, seed, quiet, ease } = request;
+  const takesSpares = !!(
+    quiet ||
+    ease ||
+    trainee.sparedJoints?.length ||
+    trainee.excludedExerciseIds?.length
+  );
+  const making = { request, setting: settingOf(request), random: seededRandom(seed), takesSpares };
   if (style !== 'partner') return making;
   const { level, sex, units } = trainee;
   // With no logs, the day changes nothing.

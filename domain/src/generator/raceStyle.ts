@@ -138,9 +138,11 @@ function shapesFor(race: Race, durationMin: number): Shape[] {
 function* stationRepeats(making: Making): Generator<Idea> {
   const { stations = [], durationMin, ease } = making.request;
   const named = STATION_IDS.filter((station) => stations.includes(station));
-  const focus = stations.includes('run') ? 'endurance' : making.request.focus;
+  // Nothing is heavy on an eased day.
+  const asked = ease && making.request.focus === 'strength' ? 'stamina' : making.request.focus;
+  const focus = stations.includes('run') ? 'endurance' : asked;
   const liftsFirst =
-    focus === 'strength' && named.length === 0 && !ease && durationMin >= LIFT_FIRST.fromMin;
+    focus === 'strength' && named.length === 0 && durationMin >= LIFT_FIRST.fromMin;
   // The row's heavy stand-in is the deadlift, which is also the lift.
   const usual = STATION_ORDER[focus].filter((id) => !liftsFirst || id !== 'row');
   const moves = stationMoves(named.length > 0 ? named : usual, named.length > 0, focus, making);
@@ -166,7 +168,7 @@ function* stationRepeats(making: Making): Generator<Idea> {
       );
       isFound = true;
       yield left
-        ? { ...idea, notice: `No time for everything you chose. Left out: ${left}.` }
+        ? { ...idea, notice: `No room for everything you chose. Left out: ${left}.` }
         : idea;
     }
 }

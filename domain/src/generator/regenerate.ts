@@ -9,7 +9,7 @@ import { designsFor } from './fromDesigns';
 import { type Making, makingOf } from './making';
 import { shuffled } from './random';
 import { type GeneratorRequest } from './request';
-import { blockOf, waysOf } from './sizing';
+import { blockOf, STRETCHES, waysOf } from './sizing';
 
 /** What the athlete wants kept in a draft. */
 export interface Kept {
@@ -20,7 +20,7 @@ export interface Kept {
 }
 
 /** A new block may miss its time by this share of the whole workout's. */
-const MOST_MISS = 0.05;
+const MOST_MISS = 0.04;
 /** No design makes a shorter block, so it is the athlete's own. */
 const SHORTEST_SEC = 3 * 60;
 
@@ -44,11 +44,11 @@ function inPlaceOfBlock(
     random,
   ).sort((a, b) => Number(b.format === old.format) - Number(a.format === old.format));
   let best: Block | undefined;
-  for (const stretched of [false, true]) {
+  for (const mostStretch of [1, ...STRETCHES]) {
     for (const design of designs) {
       if (best && (opensAlike(best, old) || design.format !== old.format)) break;
       const menu = chooseMenu(design, elsewhere, making);
-      const [way] = (menu ? waysOf(design, menu, making, stretched) : [])
+      const [way] = (menu ? waysOf(design, menu, making, mostStretch) : [])
         .filter(
           (each) => Math.abs(each.sec - sec) <= mostMissSec && workOf(each.written) !== workOf(old),
         )

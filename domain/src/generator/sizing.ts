@@ -31,13 +31,14 @@ export function blockOf({ written, count, restSec }: Omit<Way, 'sec' | 'stretch'
   return { ...written, rounds: count, restSec: hasRest ? restSec : undefined };
 }
 
+/** Where no design fills the time as it is written, its counts may go this far past their range, a step at a time. */
+export const STRETCHES = [1.5, 3, 20];
+
 /** Fewer rounds are no test of pace, and more are tedious. */
 const AMRAP_ROUNDS: Range = [2.5, 6.5];
 const ROUND_MINUTES = [6, 7, 8, 9, 10, 12, 14, 15, 16, 18, 20, 22, 24, 25, 30];
 /** Partners who swap places should each take about as long. */
 const SWAP_SHARE: Range = [0.4, 0.58];
-/** Where a design's own counts cannot fill the time, they may go this far past them. */
-const STRETCH = 3;
 
 /** The rests that a set earns. A beginner's sets are short and light, and need less. */
 const SET_RESTS_SEC = {
@@ -119,9 +120,10 @@ function waysWith(
   chosen: readonly Chosen[],
   variant: Variant,
   making: Making,
-  stretched: boolean,
+  mostStretch: number,
 ): Way[] {
   const { request, partner } = making;
+  const stretched = mostStretch > 1;
   const { trainee, kit } = making.setting;
   const sharing = partner && sharingOf(design, chosen, variant, kit);
   if (partner && !sharing) return [];
@@ -134,7 +136,10 @@ function waysWith(
     return [];
 
   const range = countRange(design, trainee);
-  const [from, to] = stretched ? [1, Math.min(ROUNDS.max, range[1] * STRETCH)] : range;
+  const [from, to] = [
+    Math.ceil(range[0] / mostStretch),
+    Math.min(ROUNDS.max, range[1] * mostStretch),
+  ];
   const isAmrap = design.format === 'amrap';
   const roundsAMinute = isAmrap && expectedRounds(blockOf({ written, count: 1 }), trainee);
   const ways: Way[] = [];
@@ -149,30 +154,30 @@ function waysWith(
         pastRange(count, range),
         roundsAMinute ? pastRange(count * roundsAMinute, AMRAP_ROUNDS) : 0,
       );
-      if (stretched || (stretch <= 1 && (!isAmrap || ROUND_MINUTES.includes(count))))
+      if (stretch <= mostStretch && (stretched || !isAmrap || ROUND_MINUTES.includes(count)))
         ways.push({ written, count, restSec, sec, stretch });
     }
   }
   return ways;
 }
 
-/** Every way to set a block with these exercises. `stretched` also gives those that a coach would not choose. */
+/** Every way to set a block with these exercises. A `mostStretch` over 1 also gives those that a coach would not choose. */
 export function waysOf(
   design: BlockDesign,
   menu: readonly Chosen[],
   making: Making,
-  stretched: boolean,
+  mostStretch: number,
 ): Way[] {
   const { trainee, durationMin } = making.request;
   const variants = (design.variants ?? [{}]).filter(
     ({ who, minutes, forPartners }) =>
       (!forPartners || making.partner) &&
       (!who || who === whoIs(trainee)) &&
-      (!minutes || isWithin(durationMin, minutes)),
+      (!minutes || mostStretch > 1 || isWithin(durationMin, minutes)),
   );
   const ways: Way[] = [];
   for (let take = Math.min(design.fewest ?? Infinity, menu.length); take <= menu.length; take++)
     for (const variant of variants)
-      ways.push(...waysWith(design, menu.slice(0, take), variant, making, stretched));
+      ways.push(...waysWith(design, menu.slice(0, take), variant, making, mostStretch));
   return ways;
 }

@@ -1,4 +1,5 @@
 import { move } from './design';
+import { CARRY } from './moves';
 
 // The moves of strength work, from the form that takes most weight to the one that needs none.
 // Reps count both sides.
@@ -48,3 +49,12 @@ export const HIPS = move({
   single_leg_deadlift: 20,
 });
 export const CALVES = move({ single_leg_calf_raise: 30, calf_raise: 30 });
+
+/** What a coach turns to when a sore joint or tired legs rule out a lift. */
+// prettier-ignore
+export const SPARE_LIFT = move(
+  { barbell_bridge: 10, db_bridge: 15, kb_bridge: 15, box_hip_thrust: 16, single_leg_bridge: 24, hamstring_walkout: 8, single_leg_deadlift: 20 },
+  CALVES, CARRY, TRUNK, SIDE_PLANK,
+  move({ band_side_step: 24, side_leg_raise: 24, prone_y_raise: 12, back_extension: 12, bird_dog: 16, heel_tap: 24 }),
+  HINGE, ROW, OVERHEAD,
+);

@@ -11,7 +11,7 @@ export const WALK = piece(move({ brisk_walk: 120, treadmill_incline_walk: 120 })
 // prettier-ignore
 const ANY_CARDIO = move({
   jumping_jack: 45, jog_on_spot: 45, skater_step: 30, shadow_boxing: 45, knee_to_elbow: 45,
-  high_knees: 35, skater_hop: 24, shuffle_touch: 16, line_hop: 35, mountain_climber: 35, scissor_jump: 50, kick_through: 16,
+  high_knees: 35, skater_hop: 24, shuffle_touch: 16, line_hop: 35, mountain_climber: 35, scissor_jump: 50,
   shadow_skipping: 45, fast_march: 45, side_step: 45,
 });
 export const SKIPPING = move(
