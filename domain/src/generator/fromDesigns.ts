@@ -1,12 +1,7 @@
 import { type Exercise } from '../model/exercise';
+import { type TrainingFocus } from '../model/vocabulary';
 import { type Chosen, chooseMenu, hasEngine } from './choose';
-import {
-  type BlockDesign,
-  type Design,
-  type DesignsByFocus,
-  isWithin,
-  whoIs,
-} from './designs/design';
+import { type BlockDesign, type Design, isWithin, whoIs } from './designs/design';
 import { ENDURANCE } from './designs/endurance';
 import { FLOOR_ENDURANCE } from './designs/floor';
 import { STAMINA } from './designs/stamina';
@@ -17,11 +12,10 @@ import { STRETCHES, waysOf } from './sizing';
 import { bestTimed } from './timing';
 import { type Idea } from './whole';
 
-const DESIGNS: DesignsByFocus = {
-  endurance: [...ENDURANCE, ...FLOOR_ENDURANCE],
-  stamina: STAMINA,
-  strength: STRENGTH,
-};
+function designsOf(focus: TrainingFocus): readonly Design[] {
+  if (focus === 'endurance') return [...ENDURANCE, ...FLOOR_ENDURANCE];
+  return focus === 'stamina' ? STAMINA : STRENGTH;
+}
 
 /** Other menus may fit the time and the caps where the first did not. */
 const TRIES_EACH = 3;
@@ -37,7 +31,7 @@ export function designsFor({ request, setting }: Making): Design[] {
     no_engine: !hasEngine(setting),
     eased_day: !!ease,
   };
-  return DESIGNS[focus].filter(
+  return designsOf(focus).filter(
     ({ onlyFor, who, hard }) =>
       (!onlyFor || isFor[onlyFor]) &&
       (!who || who === whoIs(trainee)) &&

@@ -1,10 +1,4 @@
-import {
-  type Format,
-  type Level,
-  type PaceZone,
-  type RacePart,
-  type TrainingFocus,
-} from '../../model/vocabulary';
+import { type Format, type Level, type PaceZone, type RacePart } from '../../model/vocabulary';
 
 export type Range = readonly [least: number, most: number];
 
@@ -83,8 +77,6 @@ export interface Design {
   hard?: boolean;
   onlyFor?: 'solo' | 'partners' | 'no_engine' | 'eased_day';
 }
-
-export type DesignsByFocus = Record<TrainingFocus, readonly Design[]>;
 
 /** These exercises, and after them those of the other moves. */
 export function move(options: Move['options'], ...others: Move[]): Move {
