@@ -21,12 +21,11 @@ it('swiping deletes a log from History, and copies a workout in My Workouts', as
   expect([app.stored('workoutLog').length, app.stored('workout').length]).toEqual([0, 2]);
 });
 
-it('Android’s Back leads from a draft to its form, and iOS is not listened to', async () => {
+it('Android’s Back, or on iOS the arrow, leads from a draft to its form', async () => {
   const back = backButton();
   await renderApp({ path: '/generate' });
   await press('Generate');
-  back();
-  await passTime();
-  const shown = Platform.OS === 'android' ? /^Back to your draft/ : 'Regenerate';
-  expect(screen.getByRole('button', { name: shown })).toBeOnTheScreen();
+  if (Platform.OS === 'android') back();
+  else await press('Back');
+  expect(screen.getByRole('button', { name: /^Back to your draft/ })).toBeOnTheScreen();
 });
