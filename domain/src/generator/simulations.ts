@@ -3,6 +3,7 @@ import { RACE_RUN_M, STATION_STANDARDS } from '../catalog/raceStandards';
 import { sumOf } from '../model/arithmetic';
 import { STATION_IDS, type StationId } from '../model/vocabulary';
 import { type BlockSpec, type ItemSpec } from '../model/workoutSpec';
+import { mainSecOf } from '../workout/bookendTime';
 import { blockSec, itemSec } from '../workout/estimate';
 import { fitBlock } from '../workout/fitBlock';
 import { isWithinReach } from '../workout/setting';
@@ -12,7 +13,7 @@ import { WAYS } from './designs/race';
 import { stationShare } from './intent';
 import { type Making } from './making';
 import { RPE } from './request';
-import { type Idea, mainSecOf, timeAllowed } from './whole';
+import { type Idea, timeAllowed } from './whole';
 
 // prettier-ignore
 const SIMULATIONS = [

@@ -1,11 +1,12 @@
 import { sumOf } from '../model/arithmetic';
 import { type Block } from '../model/workout';
+import { mainSecOf } from '../workout/bookendTime';
 import { BLOCK_CHANGE_SEC } from '../workout/estimate';
 import { type Making } from './making';
 import { oneOf, type Random } from './random';
 import { blockOf, type Way } from './sizing';
 import { volumeShare } from './volume';
-import { type Idea, mainSecOf, missMin, timeAllowed } from './whole';
+import { type Idea, missMin, timeAllowed } from './whole';
 
 /** From each length, the rest between two blocks. */
 const BLOCK_RESTS = [

@@ -2,7 +2,7 @@ import { exerciseOf } from '../catalog/exercises';
 import { clamp } from '../model/arithmetic';
 import { type Block, type WorkoutBody } from '../model/workout';
 import { withBookends } from '../workout/bookends';
-import { type BookendMin, bookendSec, leanBookends } from '../workout/bookendTime';
+import { type BookendMin, leanBookends, mainSecOf } from '../workout/bookendTime';
 import { estimateMin, estimateSec } from '../workout/estimate';
 import { itemsOf } from '../workout/items';
 import { standInNotices } from '../workout/notices';
@@ -23,9 +23,6 @@ export interface Idea {
 const TIME_TOLERANCE = { under: 0.08, over: 0.03, leastSec: 50 };
 /** To suit the main work, the warm-up and cool-down together may lose, or gain, a minute for each this many. */
 const MINUTES_FOR_ONE = { less: 30, more: 18 };
-
-export const mainSecOf = (durationMin: number): number =>
-  durationMin * 60 - bookendSec(leanBookends(durationMin * 60));
 
 const bookendGiveMin = (durationMin: number): [less: number, more: number] => [
   Math.floor(durationMin / MINUTES_FOR_ONE.less),

@@ -100,3 +100,7 @@ export function shareTime(
     ends: full && lean && toppedUp(lean, full, mainSec - estimateSec(main, trainee)),
   };
 }
+
+/** What a session leaves for its main work, once the warm-up and cool-down have their least. */
+export const mainSecOf = (durationMin: number): number =>
+  durationMin * 60 - bookendSec(leanBookends(durationMin * 60));

@@ -4,6 +4,7 @@ import { raceLoadKg } from '../../catalog/raceStandards';
 import { type StationRunStep } from '../../model/threads';
 import { STATION_IDS, type StationId } from '../../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
+import { mainSecOf } from '../../workout/bookendTime';
 
 import { blockSec, BLOCK_CHANGE_SEC } from '../../workout/estimate';
 import { TAPER } from '../coachingLimits';
@@ -11,7 +12,7 @@ import { racePaceIn } from '../fitSession';
 import { easyRunning, forTime, isStation, run, seconds } from '../notation';
 import { raceStation, turnsNote } from '../raceWork';
 import { type Occasion, type Slot } from '../course';
-import { mainSecOf, STATION_TEST, stationTest } from './benchmarks';
+import { STATION_TEST, stationTest } from './benchmarks';
 import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
 import { inFives } from './runningVolume';
