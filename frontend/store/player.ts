@@ -1,10 +1,10 @@
+import { withoutNulls } from '@hyrox/domain/model/json';
 import type { LiveWorkout } from '@hyrox/domain/timer/liveWorkout';
 import { isSamePosition, type Moment, momentOf } from '@hyrox/domain/timer/moment';
 import { upgradedWorkout } from '@hyrox/domain/timer/storedWorkout';
 import { act, tick, type TimerAction } from '@hyrox/domain/timer/timer';
 import { create } from 'zustand';
 import { readSlot, writeSlot } from '@/services/storage/accountSlots';
-import { withoutNulls } from '@/utils/withoutNulls';
 import { useAccount } from './account';
 import { useRecords } from './records';
 import { currentTrainee } from './trainee';

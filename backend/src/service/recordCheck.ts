@@ -1,3 +1,4 @@
+import { isNested } from '@hyrox/domain/model/json';
 import { z } from 'zod';
 import { firstIssue } from './input';
 
@@ -7,10 +8,6 @@ import { firstIssue } from './input';
 const MAX_VALUES = 120_000;
 const MAX_FIELDS = 5000;
 const MAX_DEPTH = 16;
-
-type Fields = Record<string, unknown>;
-
-const isNested = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
 
 /**
  * Removes the nulls that scripts and spreadsheets write for "no value". Gives the limit that the

@@ -1,3 +1,4 @@
+import { withoutNulls } from '@hyrox/domain/model/json';
 import {
   type ProgramTemplate,
   programTemplateSchema,
@@ -15,7 +16,7 @@ import {
 } from '../repository/templateRepository';
 import { type Context } from './context';
 import { found } from './failure';
-import { firstIssue, withoutNulls } from './input';
+import { firstIssue } from './input';
 
 type Source = Pick<Context, 'db'> & { log: Pick<Context['log'], 'warn'> };
 

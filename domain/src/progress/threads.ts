@@ -7,8 +7,7 @@ import { finishSecOf, type LogSummary } from '../log/logSummary';
 import type { Units } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { clockText } from '../text/time';
-import { capitalised, countOf } from '../text/words';
-import { signedText } from '../timer/againstTarget';
+import { capitalised, countOf, signedText } from '../text/words';
 
 /** What a log showed of one thread. */
 export interface Outing {

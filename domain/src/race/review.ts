@@ -10,7 +10,7 @@ import { type Segment } from '../model/pacePlan';
 import { type Division } from '../model/plan';
 import { type RacePart } from '../model/vocabulary';
 import { clockText } from '../text/time';
-import { listOf } from '../text/words';
+import { listOf, signedText } from '../text/words';
 import { type Debrief, debrief } from './debrief';
 import { FINISH_SEC } from './finishTime';
 import { partLabel } from './forecastText';
@@ -85,8 +85,7 @@ export function reviewOf(log: WorkoutLog, targets: readonly Segment[], last?: Wo
   };
 }
 
-export const signedText = (sec: number): string =>
-  `${sec < 0 ? '−' : '+'}${clockText(Math.abs(sec))}`;
+export const gapText = (sec: number): string => signedText(sec, clockText);
 
 export function fadeText({ faded, runFadePct }: Debrief): string {
   if (faded)

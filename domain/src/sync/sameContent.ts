@@ -1,11 +1,9 @@
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
+import { isNested } from '../model/json';
 
 /** The store sets `updatedAt` and `stamps` itself, and JSON keeps neither key order nor undefined fields. */
 export function sameContent(a: unknown, b: unknown): boolean {
   if (a === b) return true;
-  if (!isObject(a) || !isObject(b)) return false;
+  if (!isNested(a) || !isNested(b)) return false;
   return Object.keys({ ...a, ...b }).every(
     (key) => key === 'updatedAt' || key === 'stamps' || sameContent(a[key], b[key]),
   );

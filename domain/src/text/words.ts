@@ -20,3 +20,8 @@ export function searchForm(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** "+0:12" or "−2.5 kg": a difference, with its size in the given words. */
+export function signedText(amount: number, sizeText: (size: number) => string): string {
+  return `${amount === 0 ? '±' : amount > 0 ? '+' : '−'}${sizeText(Math.abs(amount))}`;
+}

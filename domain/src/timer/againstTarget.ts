@@ -11,8 +11,3 @@ export function secBehind(splits: readonly Split[]): number | undefined {
 /** A ticked simulation has no times to learn from. */
 export const hasDebrief = ({ kind, splits }: WorkoutLog): boolean =>
   kind === 'race' || (kind === 'simulation' && splits.some(isTimedWork));
-
-/** "+0:12" or "−2.5 kg": a difference, with its size in the given words. */
-export function signedText(amount: number, sizeText: (size: number) => string): string {
-  return `${amount === 0 ? '±' : amount > 0 ? '+' : '−'}${sizeText(Math.abs(amount))}`;
-}

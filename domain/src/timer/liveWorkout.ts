@@ -47,14 +47,20 @@ export const setKey = (blockOrder: number, round: number, itemIndex: number): st
 const inOrder = (blocks: readonly Block[]): Block[] =>
   [...blocks].sort((a, b) => a.order - b.order).map((block, order) => ({ ...block, order }));
 
-function workAsText(blocks: readonly Block[]): string {
-  return JSON.stringify(
-    inOrder(blocks).map(({ format, rounds, timeCapSec, workSec, restSec, items }) => [
-      [format, rounds, timeCapSec, workSec, restSec],
-      items.map(askedOf),
-    ]),
-  );
+/** All that a block asks for, in an order that JSON keeps. */
+export function askedOfBlock({
+  format,
+  rounds,
+  timeCapSec,
+  workSec,
+  restSec,
+  items,
+}: Block): unknown[] {
+  return [[format, rounds, timeCapSec, workSec, restSec], items.map(askedOf)];
 }
+
+const workAsText = (blocks: readonly Block[]): string =>
+  JSON.stringify(inOrder(blocks).map(askedOfBlock));
 
 export const isSameWork = (a: readonly Block[], b: readonly Block[]): boolean =>
   workAsText(a) === workAsText(b);

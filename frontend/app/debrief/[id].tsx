@@ -1,7 +1,7 @@
 import { fullDay } from '@hyrox/domain/calendar/dayLabels';
 import { logDay } from '@hyrox/domain/log/logSummary';
 import { partLabel } from '@hyrox/domain/race/forecastText';
-import { fadeText, signedText } from '@hyrox/domain/race/review';
+import { fadeText, gapText } from '@hyrox/domain/race/review';
 import { clockText } from '@hyrox/domain/text/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement } from 'react';
@@ -36,7 +36,7 @@ export default function DebriefScreen(): ReactElement {
   const isRace = log.kind === 'race';
   const losses = review.losses.slice(0, LOSSES_SHOWN).map(({ part, sec }) => ({
     label: partLabel(part),
-    figure: signedText(sec),
+    figure: gapText(sec),
     size: sec,
     tone: 'warning' as const,
   }));

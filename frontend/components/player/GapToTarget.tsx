@@ -1,6 +1,7 @@
 import type { Split } from '@hyrox/domain/model/log';
 import { clockText } from '@hyrox/domain/text/time';
-import { secBehind, signedText } from '@hyrox/domain/timer/againstTarget';
+import { signedText } from '@hyrox/domain/text/words';
+import { secBehind } from '@hyrox/domain/timer/againstTarget';
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';

@@ -1,8 +1,7 @@
 import { totalDistanceText } from '@hyrox/domain/athlete/units';
 import { type Units } from '@hyrox/domain/model/vocabulary';
 import { type Totals } from '@hyrox/domain/progress/totals';
-import { signedText } from '@hyrox/domain/timer/againstTarget';
-import { countOf } from '@hyrox/domain/text/words';
+import { countOf, signedText } from '@hyrox/domain/text/words';
 import { type ReactElement } from 'react';
 import { type Figure, FigureTiles } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';

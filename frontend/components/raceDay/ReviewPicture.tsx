@@ -1,4 +1,4 @@
-import { type ReviewRow, signedText } from '@hyrox/domain/race/review';
+import { gapText, type ReviewRow } from '@hyrox/domain/race/review';
 import { clockText } from '@hyrox/domain/text/time';
 import { type ReactElement } from 'react';
 import { type DimensionValue } from 'react-native';
@@ -34,7 +34,7 @@ export function ReviewPicture({ rows }: { rows: readonly ReviewRow[] }): ReactEl
               </Text>
               <Text variant="mono">{clockText(actualSec)}</Text>
               <Text variant="mono" tone={gapSec > 0 ? 'warning' : 'accent'}>
-                {signedText(gapSec)}
+                {gapText(gapSec)}
               </Text>
             </View>
             <View className="flex-row flex-wrap items-center gap-x-2">

@@ -1,7 +1,7 @@
 import type { Workout, WorkoutBody } from '@hyrox/domain/model/workout';
 import { editSession } from '@hyrox/domain/plan/sessionActs';
+import { askedOfBlock } from '@hyrox/domain/timer/liveWorkout';
 import { newBlock } from '@hyrox/domain/workout/edits';
-import { askedOf } from '@hyrox/domain/workout/items';
 import { savedWorkout } from '@hyrox/domain/workout/myWorkouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -30,13 +30,7 @@ export interface EditorSubject {
 
 /** Tells one state of a workout from another, whichever device wrote it. */
 export const versionOf = ({ title, blocks }: WorkoutBody): string =>
-  JSON.stringify([
-    title,
-    blocks.map(({ format, rounds, timeCapSec, workSec, restSec, items }) => [
-      [format, rounds, timeCapSec, workSec, restSec],
-      items.map(askedOf),
-    ]),
-  ]);
+  JSON.stringify([title, blocks.map(askedOfBlock)]);
 
 const differs = (now: WorkoutBody | undefined, version: string): boolean =>
   now !== undefined && versionOf(now) !== version;
