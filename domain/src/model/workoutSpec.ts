@@ -24,6 +24,8 @@ const itemSpecSchema = itemSchema
     baseLoadShare: z.number().positive().max(2).optional(),
     /** A lift at this share of the athlete's one-rep maximum. It wins over `baseLoadShare`. */
     oneRepMaxShare: z.number().positive().max(1).optional(),
+    /** For a main lift whose kit is too light for that share: the reps that the plan has added by now. */
+    repSteps: z.int().min(0).max(100).optional(),
     /** A timed run, alone in its block, done as bouts of running with walks between. */
     runWalk: z.object({ runSec: z.int().min(15), walkSec: z.int().min(15) }).optional(),
   });

@@ -41,6 +41,9 @@ export const MAX_BENCHMARK_GAP_WEEKS = 6;
 /** From this near the race, a time trial costs more freshness than its result is worth. */
 export const LAST_TRIAL_DAYS_OUT = 12;
 
+/** Work at this effort or below leaves the legs fit for a hard day. */
+export const MODERATE_RPE = 6;
+
 export const maxHardPerWeek = (level: Level): number => (level === 'beginner' ? 2 : 3);
 
 /** A guide, not a rule: it yields to the athlete's usual session length. */
@@ -68,7 +71,13 @@ export const isWithin = (
 ): boolean => least <= value && value <= most;
 
 /** Nothing is hard from `daysBefore` to `daysAfter`. The week before holds `most` of the two before it. */
-export const TUNE_UP = { daysBefore: 3, daysAfter: 4, most: 0.8, replacesWithinDays: 14 } as const;
+export const TUNE_UP = {
+  daysBefore: 3,
+  daysAfter: 4,
+  easyDaysAfter: 2,
+  most: 0.8,
+  replacesWithinDays: 14,
+} as const;
 
 /** Anyone can run and walk for this long, so the long-run rule starts from it. */
 export const RUN_WALK_MIN = 20;

@@ -14,8 +14,8 @@ export interface Occasion {
   maxMin: number;
   /** The stations that it leaves out would go untrained for too long. */
   needsAllStations: boolean;
-  /** For a strength session, how many the plan has before it. */
-  liftsBefore: number;
+  /** How many sessions of its thread come before it. */
+  outing: number;
   /** The loaded stations that today has the kit for, and the week's run into stations has not. */
   gymStations: readonly StationId[];
   /** The stations for which today is the last chance to meet race load. */
@@ -35,6 +35,8 @@ export interface Slot {
   keyMin?: number;
   /** With less, it is no longer this session. */
   leastMin?: number;
+  /** How much worse it is to ease or lose than another session, where that is 1. */
+  weight?: number;
   isLongRun?: boolean;
   /** The long-run rule limits it. */
   isEndurance?: boolean;
@@ -59,6 +61,8 @@ export interface WeekSetting {
   /** The week's training days, and how many of them no commitment or race has taken. */
   dayCount: number;
   freeCount: number;
+  /** Of those, the days that may be more than easy on the legs. */
+  freshCount: number;
   commitments: readonly Commitment[];
   /** A simulation or a tune-up race is its race-specific session. */
   rehearses: boolean;

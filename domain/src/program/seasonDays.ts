@@ -68,7 +68,7 @@ function restrictBefore(days: readonly Day[], race: number, freshDays: number): 
   });
 }
 
-const EASY_DAYS_AFTER = { tuneUp: 2, race: 7 };
+const EASY_DAYS_AFTER_RACE = 7;
 const AFTER_RACE = { reason: 'You are recovering from your race.' };
 
 function restrictAroundRaces(days: readonly Day[], request: SeasonRequest): void {
@@ -78,12 +78,12 @@ function restrictAroundRaces(days: readonly Day[], request: SeasonRequest): void
     const race = daysBetween(startDate, date);
     restrictBefore(days, race, TUNE_UP.daysBefore);
     restrict(days, race + 1, race + TUNE_UP.daysAfter, { ...AFTER_RACE, ceiling: 'moderate' });
-    restrict(days, race + 1, race + EASY_DAYS_AFTER.tuneUp, { ...AFTER_RACE, ceiling: 'easy' });
+    restrict(days, race + 1, race + TUNE_UP.easyDaysAfter, { ...AFTER_RACE, ceiling: 'easy' });
   }
   for (const { kind, localDate } of logs) {
     if (kind !== 'race' || tuneUps.some(({ date }) => date === localDate)) continue;
     const race = daysBetween(startDate, localDate);
-    restrict(days, race + 1, race + EASY_DAYS_AFTER.race, {
+    restrict(days, race + 1, race + EASY_DAYS_AFTER_RACE, {
       ...AFTER_RACE,
       ceiling: 'easy',
       share: 0.8,

@@ -15,6 +15,7 @@ export interface AnchorStep {
   exerciseId: string;
   oneRepMaxShare: number;
   reps: number;
+  repSteps?: number;
 }
 
 const SPLIT_SQUATS = [
@@ -59,7 +60,7 @@ const NEAR = 1.005;
 const NEXT_WEIGHT = { afterReps: 14, leastReps: 5 };
 const REPS = { least: 3, most: 25, mostASide: 20 };
 
-/** Where no weight is heavy enough, each 2.5% that the step rises above 60% adds a rep to these. */
+/** Where no weight is heavy enough, the step's `repSteps` add to these, or else a rep for each 2.5% above 60%. */
 const LIGHT_REPS: Record<Level, { both: number; aSide: number }> = {
   beginner: { both: 7, aSide: 3 },
   intermediate: { both: 10, aSide: 4 },
@@ -130,10 +131,12 @@ interface WorkingSet {
   note?: string;
 }
 
-function lightSet({ weightsKg, lift }: Form, share: number, startReps: number): WorkingSet {
+function lightSet({ weightsKg, lift }: Form, step: AnchorStep, startReps: number): WorkingSet {
+  const share = step.oneRepMaxShare;
+  const added = step.repSteps ?? Math.max(2, Math.round((share - HARD_SHARE) / SHARE_PER_REP));
   return {
     ...(lift && { loadKg: Math.max(...weightsKg) }),
-    reps: Math.max(startReps + 2, startReps + Math.round((share - HARD_SHARE) / SHARE_PER_REP)),
+    reps: startReps + added,
     note: share >= PAUSE_FROM_SHARE ? PAUSE_NOTE : TEMPO_NOTE,
   };
 }
@@ -178,7 +181,7 @@ function workingSet(form: Form, step: AnchorStep, setting: Setting, keepLast: bo
   }
   if (lift && topShare >= HARD_SHARE) return weightedSet(form, lift, step.oneRepMaxShare, stepReps);
   const { both, aSide } = LIGHT_REPS[setting.trainee.level];
-  return lightSet(form, step.oneRepMaxShare, exercise.perSide ? aSide : both);
+  return lightSet(form, step, exercise.perSide ? aSide : both);
 }
 
 const formFor = (exerciseId: string, setting: Setting): Form | undefined =>

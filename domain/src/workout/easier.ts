@@ -42,7 +42,7 @@ function easedItem(item: ItemSpec, defaultRpe: number): ItemSpec {
     ...item,
     raceLoadShare: raceLoadShare * EASIER_LOAD,
     baseLoadShare: baseLoadShare * EASIER_LOAD,
-    ...(oneRepMaxShare && { oneRepMaxShare: oneRepMaxShare * EASIER_LOAD }),
+    ...(oneRepMaxShare && { oneRepMaxShare: oneRepMaxShare * EASIER_LOAD, repSteps: undefined }),
     rpe: Math.max(MIN_RPE, rpe - 1),
   };
 }

@@ -58,9 +58,9 @@ function asAnchor(
   planned: Item,
   setting: BlockSetting,
 ): Item | undefined {
-  const { anchor, oneRepMaxShare, reps } = spec ?? {};
+  const { anchor, oneRepMaxShare, reps, repSteps } = spec ?? {};
   if (!anchor || !oneRepMaxShare || !reps) return undefined;
-  const step = { exerciseId: planned.exerciseId, oneRepMaxShare, reps };
+  const step = { exerciseId: planned.exerciseId, oneRepMaxShare, reps, repSteps };
   const item = fitAnchor(step, setting, setting.tweaks?.keepLast);
   const note = item?.note ?? (item?.replaces ? undefined : planned.note);
   return item && { ...item, anchor, rpe: planned.rpe, ...(note && { note }) };

@@ -3,7 +3,7 @@ import { isPacedRun } from '../log/splits';
 import { type SessionKind } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { type WorkoutSpec } from '../model/workoutSpec';
-import { listOf } from '../text/words';
+import { capitalised, listOf } from '../text/words';
 import { itemsOf } from './items';
 import { isEasy } from './targets';
 
@@ -59,7 +59,14 @@ function leadNames(blocks: readonly Block[]): string {
   return listOf([first, ...others.slice(0, 1).map(inSentence)]);
 }
 
-function titleOfWork({ kind, long, title }: WorkoutSpec, main: readonly Block[]): string {
+/** A plan's title has its week too, so it names the movements only. */
+const withoutKit = (names: string): string =>
+  capitalised(names.replace(/(double )?(kettlebell|dumbbell) /gi, ''));
+
+function titleOfWork(
+  { kind, long, title, titleSuffix }: WorkoutSpec,
+  main: readonly Block[],
+): string {
   const items = itemsOf(main);
   const titles: Partial<Record<SessionKind, string>> = {
     endurance: `${long ? 'Long' : 'Easy'} ${cardioNoun(items)}`,
@@ -69,7 +76,7 @@ function titleOfWork({ kind, long, title }: WorkoutSpec, main: readonly Block[])
     sled: items.some(({ exerciseId }) => exerciseOf(exerciseId).equipment === 'sled')
       ? leadNames(main)
       : 'Push and pull, no sled',
-    strength: leadNames(main),
+    strength: titleSuffix ? withoutKit(leadNames(main)) : leadNames(main),
     functional: 'Station conditioning',
     benchmark: 'Test with stand-ins',
   };

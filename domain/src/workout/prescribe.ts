@@ -37,7 +37,14 @@ export function cappedForFormat(
 /** The item as it is meant, in amounts that a coach would write, but with a load that may exist in no gym. */
 export function idealItem(spec: ItemSpec, format: Format, setting: Setting): Item {
   const { trainee, division } = setting;
-  const { baseLoadShare = 1, oneRepMaxShare, raceLoadShare = 1, runWalk: _runWalk, ...rest } = spec;
+  const {
+    baseLoadShare = 1,
+    oneRepMaxShare,
+    raceLoadShare = 1,
+    runWalk: _runWalk,
+    repSteps: _repSteps,
+    ...rest
+  } = spec;
   const item: Item = rest;
   const exercise = exerciseOf(spec.exerciseId);
   // A sled that is not there has no lane to round to, and its stand-in should take only the time that was meant.

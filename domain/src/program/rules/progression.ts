@@ -2,7 +2,7 @@ import { runningOf } from '../../athlete/running';
 import { exerciseOf } from '../../catalog/exercises';
 import { type Pattern } from '../../model/vocabulary';
 import { type Item } from '../../model/workout';
-import { LIGHTER_WEEK } from '../coachingLimits';
+import { LIGHTER_WEEK, MODERATE_RPE, TUNE_UP } from '../coachingLimits';
 import { isStation } from '../notation';
 import {
   isRun,
@@ -22,17 +22,22 @@ const ANCHOR_PATTERNS: Record<string, Pattern[]> = { squat: ['squat', 'lunge'], 
 
 interface Outing extends Item {
   week: number;
-  hard: boolean;
+  isModerate: boolean;
   totalReps: number;
 }
 
 function outingsOf(training: readonly Judged[], patterns: readonly Pattern[]): Outing[] {
-  return training.flatMap(({ week, main, phase, hard }) =>
+  return training.flatMap(({ week, main, phase }) =>
     main.flatMap(({ items: [item], rounds = 1 }) =>
       item?.anchor &&
       phase !== 'taper' &&
       patterns.includes(exerciseOf(item.replaces ?? item.exerciseId).pattern)
-        ? { ...item, week, hard, totalReps: rounds * (item.reps ?? 0) }
+        ? {
+            ...item,
+            week,
+            isModerate: (item.rpe ?? Infinity) <= MODERATE_RPE,
+            totalReps: rounds * (item.reps ?? 0),
+          }
         : [],
     ),
   );
@@ -43,7 +48,10 @@ function stepUpShare(outings: readonly Outing[], weeks: PlanView['weeks']): numb
   const steps = outings.flatMap((outing, index) => {
     const last = outings
       .slice(0, index)
-      .filter(({ exerciseId, hard }) => exerciseId === outing.exerciseId && hard === outing.hard)
+      .filter(
+        ({ exerciseId, isModerate }) =>
+          exerciseId === outing.exerciseId && isModerate === outing.isModerate,
+      )
       .at(-1);
     const [before = [], own = []] = weeks.slice(outing.week - 2);
     if (!last || totalMin(own) <= LIGHTER_WEEK.most * totalMin(before)) return [];
@@ -52,16 +60,23 @@ function stepUpShare(outings: readonly Outing[], weeks: PlanView['weeks']): numb
   return steps.length < ANCHOR.weeksOf ? 1 : steps.filter(Boolean).length / steps.length;
 }
 
+/** A tune-up's week has no key session, and nor has the next if all its days are the easy ones after it. */
+const tuneUpWeeks = ({ tuneUps, weeks }: PlanView): number[] =>
+  tuneUps.flatMap(({ week, offset }) =>
+    weeks[week]?.every((session) => session.offset - offset <= TUNE_UP.easyDaysAfter)
+      ? [week, week + 1]
+      : week,
+  );
+
 const anchorLifts: Rule = (plan) => {
-  const { training, tuneUps } = plan;
+  const { training } = plan;
   const lastWeek = Math.max(
     0,
     ...training.map(({ week, phase }) => (phase === 'taper' ? 0 : week)),
   );
   return Object.entries(ANCHOR_PATTERNS).flatMap(([name, patterns]) => {
     const outings = outingsOf(training, patterns);
-    // The days around a tune-up have no lifting.
-    const weeks = new Set([...outings, ...tuneUps].map(({ week }) => week));
+    const weeks = new Set([...outings.map(({ week }) => week), ...tuneUpWeeks(plan)]);
     const firstWeeks = Array.from(
       { length: lastWeek - ANCHOR.weeksOf + 1 },
       (_, index) => index + 1,
@@ -103,14 +118,14 @@ function runsIntoStations({ kind, main }: Judged): boolean {
   );
 }
 
-const runIntoStations: Rule = ({ weeks, tuneUps }) =>
-  weeks
+const runIntoStations: Rule = (plan) =>
+  plan.weeks
     .slice(0, -1)
     .map(
       (week, index) =>
         index + 1 >= RUN_INTO_STATION.fromWeek &&
         !week.some(runsIntoStations) &&
-        !tuneUps.some((race) => race.week === index + 1) &&
+        !tuneUpWeeks(plan).includes(index + 1) &&
         `Week ${index + 1} has no runs into stations.`,
     );
 

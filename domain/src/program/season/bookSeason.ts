@@ -48,6 +48,9 @@ const THREAD_OF_KIND: Partial<Record<SessionKind, string>> = {
   functional: 'mixed',
 };
 
+const isLongRun = ({ kept, slot }: Booking): boolean =>
+  !!(kept ? kept.spec?.long : slot?.isLongRun);
+
 function bookWeek(week: readonly Day[], number: number, context: Context): Booking[] {
   const { request, course, booked, lessons } = context;
   const commitments = commitmentBookings(week, booked, request);
@@ -57,10 +60,12 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
   const trainingDays = week.filter(({ weekday }) => request.trainingDays.includes(weekday));
   const freeOf = (taken: readonly Booking[]): Day[] =>
     trainingDays.filter((day) => !taken.some((booking) => booking.day === day));
+  const free = freeOf([...commitments, ...rehearsals]);
   const setting: WeekSetting = {
     week: number,
     dayCount: trainingDays.length,
-    freeCount: freeOf([...commitments, ...rehearsals]).length,
+    freeCount: free.length,
+    freshCount: free.filter(({ ceiling, sparesLegs }) => ceiling !== 'easy' && !sparesLegs).length,
     commitments: commitments.map(({ commitment }) => commitment),
     rehearses: rehearsals.length > 0,
     shiftOf: (thread) =>
@@ -100,6 +105,11 @@ function bookWeek(week: readonly Day[], number: number, context: Context): Booki
       role === 'session' && effort === 'hard' ? day.offset : [],
     ),
     hardLeft: maxHardPerWeek(request.template.level) - hardCount,
+    lastLongRun: Math.max(
+      ...booked
+        .filter((each) => each.day.week === number - 1 && isLongRun(each))
+        .map(({ day }) => day.offset),
+    ),
     longRunDay: request.trainee.longRunDay,
   });
   const sessions = placings.map(({ slot, day, effort }): Booking => ({

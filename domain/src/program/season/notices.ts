@@ -3,7 +3,7 @@ import { runningOf } from '../../athlete/running';
 import { type Trainee } from '../../athlete/trainee';
 import { loadText } from '../../athlete/units';
 import { weekdayName } from '../../calendar/dayLabels';
-import { shiftDay } from '../../calendar/days';
+import { shiftDay, weekdayOf } from '../../calendar/days';
 import { raceLoadKg } from '../../catalog/raceStandards';
 import { sumOf } from '../../model/arithmetic';
 import { type PlanWeek } from '../../model/plan';
@@ -96,6 +96,23 @@ function simulationWeekNotice(
     : undefined;
 }
 
+/** A pinned long run keeps its day, at a price that the athlete should know. */
+function pinnedDayNotice(
+  sessions: readonly AnySession[],
+  { trainee, today }: SeasonRequest,
+): string | undefined {
+  const { longRunDay } = trainee;
+  const weeks = sessions
+    .filter(
+      ({ kind, scheduledDate }) =>
+        kind === 'simulation' && scheduledDate >= today && weekdayOf(scheduledDate) === longRunDay,
+    )
+    .map(({ week }) => String(week));
+  return longRunDay && weeks.length > 0
+    ? `${weekdayName(longRunDay)} is your best day for a simulation, so one takes the long run’s place in ${weeks.length > 1 ? 'weeks' : 'week'} ${listOf(weeks)}.`
+    : undefined;
+}
+
 /** With less than this on the longest day, neither a long run nor a rehearsal fits. */
 const LONG_DAY_MIN = 60;
 const LONGER_BY_MIN = 15;
@@ -146,6 +163,7 @@ export function noticesOf(
     planLimitsNotice(trainee),
     loadGapNotice(sessions, request),
     raceLoadNotice(sessions, request),
+    pinnedDayNotice(sessions, request),
     simulationWeekNotice(sessions, weeks, request),
     hasRace ? smallWeekNotice(trainee, trainingDays, template.level) : undefined,
   ].filter((notice) => notice !== undefined);

@@ -2,7 +2,7 @@ import { type StationId } from '../../model/vocabulary';
 import { type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { risesByWeight } from '../../workout/anchors';
 import { type Setting } from '../../workout/setting';
-import { HALF, RACE_LOAD_WEEKS, STATION_GAP_DAYS } from '../coachingLimits';
+import { HALF, MODERATE_RPE, RACE_LOAD_WEEKS, STATION_GAP_DAYS } from '../coachingLimits';
 import { type Booking, type Occasion, shareOf, type Slot } from '../course';
 import { withItems } from '../notation';
 import { stationsLoadedBy } from '../raceLoads';
@@ -11,7 +11,7 @@ import { type Bookings } from './bookSeason';
 
 // What a session has to know of the season's other sessions, before it is written for its day.
 
-const MODERATE = { rpe: 6, liftShareLess: 0.08, mostRaceLoadShare: 1 };
+const MODERATE = { rpe: MODERATE_RPE, liftShareLess: 0.08, mostRaceLoadShare: 1 };
 
 /** The same work with more left in reserve, for a day that cannot be hard. */
 function moderateItem(item: ItemSpec, setting: Setting): ItemSpec {
@@ -68,7 +68,13 @@ export function specWriter(
   const loadedOn: LoadedOn = ({ day: { kit } }) =>
     (loadedByKit[kit.id] ??= stationsLoadedBy(kit, request));
   const withStations = season.bookings.filter(carriesStations);
-  const lifting = season.bookings.filter((booking) => threadOf(booking) === 'strength');
+  const outings = new Map<Booking, number>();
+  const counts = new Map<string | undefined, number>();
+  for (const booking of season.bookings) {
+    const count = counts.get(threadOf(booking)) ?? 0;
+    outings.set(booking, count);
+    counts.set(threadOf(booking), count + 1);
+  }
   const raceLoads = [...raceLoadSessions(season, loadedOn)];
 
   function occasionOf(booking: Booking, maxMin: number): Occasion {
@@ -83,7 +89,7 @@ export function specWriter(
       maxMin,
       needsAllStations:
         !after || after.week - before.week > 2 || after.offset - before.offset > STATION_GAP_DAYS,
-      liftsBefore: lifting.indexOf(booking),
+      outing: outings.get(booking) ?? 0,
       gymStations: loadedOn(booking).filter(
         (id) => stationRun && !loadedOn(stationRun).includes(id),
       ),

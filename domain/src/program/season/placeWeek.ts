@@ -22,8 +22,8 @@ const COST = {
   longRunMidweek: 20,
 };
 
-/** The run into stations keeps its day and its effort when one of two key sessions must give way. */
-const STATIONS_WEIGHT = 1.5;
+/** A long run this soon after the last is one too many. */
+const LONG_RUN_GAP_DAYS = 4;
 
 /** Race week's sharpest session leaves time to recover, and is still remembered. */
 const SHARPENER_DAYS_OUT = 4;
@@ -65,14 +65,14 @@ function dayCost(slot: Slot, day: Day, longestMin: number, { longRunDay }: WeekR
   );
 }
 
-function lostCostOf({ keyMin, isLongRun, hasStations }: Slot, { longRunDay }: WeekRoom): number {
+function lostCostOf({ keyMin, isLongRun, weight = 1 }: Slot, { longRunDay }: WeekRoom): number {
   if (isLongRun) return longRunDay ? COST.pinnedLongRunLost : COST.longRunLost;
-  return keyMin ? COST.keySessionLost * (hasStations ? STATIONS_WEIGHT : 1) : COST.sessionLost;
+  return keyMin ? COST.keySessionLost * weight : COST.sessionLost;
 }
 
 function optionsOf(slot: Slot, room: WeekRoom): Option[] {
   const longestMin = Math.max(...room.days.map(({ minutes }) => minutes));
-  const easedCost = COST.moderate * (slot.hasStations ? STATIONS_WEIGHT : 1);
+  const easedCost = COST.moderate * (slot.weight ?? 1);
   const kitCosts = new Map<Kit, number>();
   const options: Option[] = [];
   for (const day of room.days) {
@@ -80,7 +80,8 @@ function optionsOf(slot: Slot, room: WeekRoom): Option[] {
     kitCosts.set(day.kit, kitCost);
     const isBarred =
       (slot.tiresLegs && (day.sparesLegs || day.ceiling === 'easy')) ||
-      (slot.isLongRun && day.nearsSimulation);
+      (slot.isLongRun &&
+        (day.nearsSimulation || day.offset - room.lastLongRun < LONG_RUN_GAP_DAYS));
     const allowed = isBarred ? [] : slot.efforts.filter((effort) => allows(day, effort));
     const cost = kitCost + dayCost(slot, day, longestMin, room);
     for (const effort of allowed)
@@ -103,6 +104,8 @@ interface WeekRoom {
   /** Of those, the days of this week's kept sessions. */
   keptHardDays: readonly number[];
   hardLeft: number;
+  /** The offset of the long run before this week. */
+  lastLongRun: number;
   longRunDay: number | undefined;
 }
 

@@ -5,7 +5,7 @@ import { loadText, paceText, targetDistanceText, totalDistanceText } from '../..
 import { exerciseOf } from '../../catalog/exercises';
 import { oneRepMaxOf } from '../../log/liftOutings';
 import { type RacePart, type Units } from '../../model/vocabulary';
-import { type Block, type Item } from '../../model/workout';
+import { type Block } from '../../model/workout';
 import { weakSpots } from '../../race/forecast';
 import { RACE_PART_LABELS } from '../../text/labels';
 import { clockText } from '../../text/time';
@@ -13,6 +13,7 @@ import { itemSec } from '../../workout/estimate';
 import { itemsOf, mainBlocksOf } from '../../workout/items';
 import { isStation } from '../notation';
 import { relayLegsOf } from '../raceWork';
+import { partOf } from '../rules/planView';
 import { startingVolume } from '../threads/runningVolume';
 import { type AnySession, type SeasonRequest, type ThreadLine } from '../seasonTypes';
 
@@ -24,8 +25,6 @@ const LEAST_STEPS = 2;
 /** `rank` picks the top step, where `value` would not. */
 type Step = Omit<ThreadLine['steps'][number], 'week'> & { rank?: number };
 type Reading = (main: readonly Block[], session: AnySession) => Step | undefined;
-
-const partOf = ({ exerciseId, standsInFor }: Item): string => standsInFor ?? exerciseId;
 
 const anchorOf = (main: readonly Block[], index: number): Block | undefined =>
   main.filter(({ items }) => items[0]?.anchor)[index];

@@ -4,7 +4,7 @@ import { type ProgramTemplate, type TemplateSession } from '../../model/program'
 import { type SessionKind } from '../../model/vocabulary';
 import { type BlockSpec, type ItemSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { itemsOf } from '../../workout/items';
-import { isEasyKind, tiresLegs } from '../coachingLimits';
+import { isEasyKind, MODERATE_RPE, tiresLegs } from '../coachingLimits';
 import { isStation, station, withItems } from '../notation';
 import { lastWeekOf } from '../planDates';
 import { relayLegsOf, simulationSpec } from '../raceWork';
@@ -99,7 +99,6 @@ const KINDS_BY_WORTH: readonly SessionKind[] = [
 ];
 
 const KEY_MIN = 25;
-const MODERATE_RPE = 6;
 
 function effortsOf({ kind, hard, blocks }: WorkoutSpec): Slot['efforts'] {
   if (!hard && isEasyKind({ kind })) return ['easy'];

@@ -1,7 +1,6 @@
 import { canDo } from '../../athlete/loads';
 import { isRuledOut } from '../../athlete/ruledOut';
 import { exerciseOf } from '../../catalog/exercises';
-import { clamp } from '../../model/arithmetic';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { TAPER } from '../coachingLimits';
 import { easyRunning, intervals, run, seconds, sets } from '../notation';
@@ -81,7 +80,9 @@ export function longRunSlot(long: EasyRun, titleSuffix: string): Slot {
 export const RUN_NEEDS = ['run', 'run', 'run', 'run'];
 
 const PICK_UP_M = 200;
-const PICK_UPS_MIN = 9;
+/** With their warm-up and cool-down, and the least easy running that is worth adding them to. */
+const PICK_UPS_MIN = 16;
+const PICK_UPS_FROM_MIN = PICK_UPS_MIN + 10;
 const RACE_WEEK_RUN_MIN = 35;
 const RECOVERY_MIN = { dayBefore: 20, other: 30 };
 
@@ -93,7 +94,7 @@ export const pickUps = (rounds: number): BlockSpec =>
   );
 
 function runWithPickUps(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
-  const easyMin = clamp(maxMin - PICK_UPS_MIN - 7, 5, RACE_WEEK_RUN_MIN);
+  const easyMin = inFives(Math.min(maxMin - PICK_UPS_MIN, RACE_WEEK_RUN_MIN));
   return {
     ...EASY,
     family: 'race-week-run',
@@ -107,7 +108,8 @@ function runWithPickUps(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
 function easyRun(easy: EasyRun, occasion: Occasion): WorkoutSpec {
   const { day, maxMin } = occasion;
   const keepsSpeed = easy.hasPickUps || day.daysOut <= TAPER.days;
-  if (keepsSpeed && day.ceiling !== 'easy') return runWithPickUps(easy, occasion);
+  if (keepsSpeed && day.ceiling !== 'easy' && maxMin >= PICK_UPS_FROM_MIN)
+    return runWithPickUps(easy, occasion);
   const isShakeOut = day.sparesLegs && day.ceiling === 'easy';
   const mostMin =
     day.ceiling === 'easy' ? RECOVERY_MIN[isShakeOut ? 'dayBefore' : 'other'] : Infinity;

@@ -22,7 +22,8 @@ import { isLight, stepOf, suffixOf, type ThreadWeek, topLoadShareOf } from './we
 const LEAST_RUN_M = 400;
 /** A new runner's first two weeks. */
 const FIRST_RUN_M = 200;
-const PICK_UPS_FROM_BOUT_MIN = 4;
+/** With no quality run, race pace is learned on its own in these early sessions, and again in light weeks. */
+const PICK_UPS = { outings: [1, 2], fromBoutMin: 4 };
 const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
 /** The runs take at most this share of the week's kilometres. */
 const MOST_OF_WEEK = 0.4;
@@ -163,16 +164,17 @@ export interface Extras {
 }
 
 /** The blocks that come before the runs. */
-function extraOf(extras: Extras, week: ThreadWeek, { day, effort, maxMin }: Occasion): BlockSpec[] {
+function extraOf(extras: Extras, week: ThreadWeek, occasion: Occasion): BlockSpec[] {
+  const { day, effort, maxMin, outing } = occasion;
   const runsFast = week.boutMin === undefined && effort === 'hard';
-  if (extras.test) return [stationTest(runsFast, day.minutes)];
+  if (extras.test) return [stationTest(runsFast, day)];
   const easyMin = maxMin >= ROOMY_FROM_MIN ? RACE_WEEK_RUN_MIN.roomy : RACE_WEEK_RUN_MIN.short;
   if (day.daysOut <= TAPER.days) return extras.isOnlyRun ? [easyRunning('Easy run', easyMin)] : [];
   if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
   const rounds = runsFast && maxMin >= ROOMY_FROM_MIN ? 4 : 2;
-  return extras.pickUps && (week.boutMin ?? Infinity) >= PICK_UPS_FROM_BOUT_MIN
-    ? [pickUps(rounds)]
-    : [];
+  const isDue = isLight(week) || PICK_UPS.outings.includes(outing);
+  const canRun = (week.boutMin ?? Infinity) >= PICK_UPS.fromBoutMin;
+  return extras.pickUps && isDue && canRun ? [pickUps(rounds)] : [];
 }
 
 function stationRunSpec(
@@ -235,6 +237,9 @@ function stationRunSpec(
   };
 }
 
+/** It keeps its day and its effort when one of two key sessions must give way. */
+const WEIGHT = 1.5;
+
 export function stationRunSlot(step: StationRunStep, extras: Extras, week: ThreadWeek): Slot {
   return {
     thread: 'stations',
@@ -242,8 +247,9 @@ export function stationRunSlot(step: StationRunStep, extras: Extras, week: Threa
     needs: [...RUN_NEEDS, ...STATION_IDS],
     wishMin: 70,
     keyMin: 35,
-    leastMin: extras.test ? 30 : 25,
+    leastMin: extras.test || week.plan.division.raceCategory === 'doubles' ? 30 : 25,
     hasStations: true,
+    weight: WEIGHT,
     why: extras.test
       ? 'The same test comes back every few weeks, so that you can see your progress.'
       : 'The week’s key session: it is the race’s own demand.',

@@ -19,6 +19,7 @@ import { strengthAfter } from './strengthGain';
 import {
   isLight,
   liftStepOf,
+  repStepsOf,
   stepOf,
   suffixOf,
   type ThreadWeek,
@@ -28,7 +29,7 @@ import {
 
 const THREAD = 'strength';
 /** A lighter week keeps the reps, with fewer sets and less weight. Where no set can go, the weight falls further. */
-const LIGHT = { setsLess: 1, shareLess: 0.05, shareLessAlone: 0.09 };
+const LIGHT = { setsLess: 1, shareLess: 0.05, shareLessAlone: 0.09, repsLess: 2 };
 const LEAST_SETS = 2;
 /** When time is short the rest of the session gives way first, down to these. */
 const KEPT_SETS = 3;
@@ -60,6 +61,7 @@ function anchorBlock(
   // A week that holds the step gains nothing either.
   const gainWeeks = week.unshownWeeks + Math.min(0, week.shiftOf(THREAD));
   const oneRepMaxShare = Math.round(1000 * share * strengthAfter(gainWeeks)) / 1000;
+  const repSteps = repStepsOf(THREAD, week) - (light ? LIGHT.repsLess : 0);
   const rounds = setsOf(Math.min(step.sets, mostSets), week);
   const note = light
     ? 'Crisp reps, well short of failure.'
@@ -67,7 +69,14 @@ function anchorBlock(
   return sets(
     title,
     { rounds, minRounds: Math.min(KEPT_SETS, rounds), restSec: REST_SEC.lift, note },
-    [reps(lift.exerciseId, step.reps, { anchor: true, oneRepMaxShare, rpe: light ? 7 : 8 })],
+    [
+      reps(lift.exerciseId, step.reps, {
+        anchor: true,
+        oneRepMaxShare,
+        repSteps,
+        rpe: light ? 7 : 8,
+      }),
+    ],
   );
 }
 
@@ -124,7 +133,7 @@ function mostSetsOn({ minutes, kit }: Day): number {
 }
 
 function strengthSpec(extras: StrengthExtras, week: ThreadWeek, occasion: Occasion): WorkoutSpec {
-  const { day, maxMin, liftsBefore, raceLoadStations } = occasion;
+  const { day, maxMin, outing, raceLoadStations } = occasion;
   const isRoomy = maxMin >= ROOMY_FROM_MIN;
   const hasSled = day.kit.equipment.includes('sled');
   const lifts = anchorBlocks(week, mostSetsOn(day));
@@ -140,19 +149,19 @@ function strengthSpec(extras: StrengthExtras, week: ThreadWeek, occasion: Occasi
   const easyRun = usualKilometres(Math.min(extras.spareMin, inFives(maxMin - ROOMY_FROM_MIN)));
   const gymStations = raceLoads.length > 0 ? [] : gymStationBlocks(occasion.gymStations, week);
   const [accessory = turnOf(week.threads.accessories, week.week)] = gymStations;
-  const circuit = (): BlockSpec => circuitBlock(week, FINISHER_MIN, liftsBefore + 1);
+  const circuit = (): BlockSpec => circuitBlock(week, FINISHER_MIN, outing + 1);
   const heading = {
     family: THREAD,
     titleSuffix: suffixOf(week),
     focus: 'strength',
     hard: true,
   } as const;
-  const isOpening = liftsBefore < CIRCUIT_WEEKS;
+  const isOpening = outing < CIRCUIT_WEEKS;
   if (extras.test)
     return {
       title: 'Test, then squat and deadlift',
       blocks: [
-        stationTest(false, day.minutes),
+        stationTest(false, day),
         ...lifts,
         ...raceLoads,
         ...runWalk,
@@ -203,6 +212,8 @@ function strengthSpec(extras: StrengthExtras, week: ThreadWeek, occasion: Occasi
   };
 }
 
+const TAPER_WEIGHT = 0.4;
+
 export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
   const { squat, hinge } = week.threads;
   const lifts = [squat.exerciseId, hinge.exerciseId];
@@ -220,6 +231,8 @@ export function strengthSlot(extras: StrengthExtras, week: ThreadWeek): Slot {
       ...week.focusStations,
     ],
     wishMin: 65,
+    // By the taper the strength is built, so a pinned long run comes first.
+    weight: week.phase === 'taper' ? TAPER_WEIGHT : 1,
     keyMin: 30,
     leastMin: extras.test ? 30 : 20,
     tiresLegs: true,

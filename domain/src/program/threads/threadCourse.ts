@@ -1,3 +1,4 @@
+import { minutesOn } from '../../athlete/kits';
 import { zonesOf } from '../../athlete/paces';
 import { sumOf } from '../../model/arithmetic';
 import { type Commitment } from '../../model/profile';
@@ -11,7 +12,7 @@ import { type Day } from '../seasonDays';
 import { type Booking, type Course, type Slot, type WeekSetting } from '../course';
 import { type SeasonRequest } from '../seasonTypes';
 import { unshownWeeksOf } from './strengthGain';
-import { NEW_RUNNER_RPE, TRIAL_M, trialSlot } from './benchmarks';
+import { NEW_RUNNER_RPE, TRIAL_M, trialSlot, WHOLE_TEST_FROM_MIN } from './benchmarks';
 import { easyRunSlot, longRunSlot, offFeetSlot } from './easySessions';
 import { mixedSlot } from './mixed';
 import { outlineOf, type OutlineWeek } from './outline';
@@ -92,7 +93,9 @@ function namesOf(
     runWalk !== undefined ||
     start.weeklyKm >= KM_FOR.fourthRun ||
     // A weak runner's extra run takes turns with station practice, or replaces it if there is no quality run.
-    (week.isWeakRunner && aims.km >= KM_FOR.thirdRun && (!hasQuality || week.week % 2 === 0));
+    (week.isWeakRunner &&
+      aims.km >= KM_FOR.thirdRun &&
+      (!hasQuality || (week.week % 2 === 0 && !week.lighter)));
   const hasWeakStation = week.focusStations.length > 0 && !week.isWeakRunner;
   const leaning = needsRunDays ? 'distance' : hasWeakStation ? 'stations' : 'running';
   const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
@@ -106,9 +109,11 @@ function namesOf(
     !replaced.includes('quality') &&
     start.isKnown &&
     start.weeklyKm >= KM_FOR.quality &&
-    setting.freeCount > 2;
+    setting.freshCount > 2;
+  // A trial needs a fresh day beside those of the lifts and the stations.
+  const hasTrialDay = !week.tests || setting.freshCount >= (setting.rehearses ? 2 : 3);
   return usual
-    .filter((name) => name !== 'quality' || hasQuality)
+    .filter((name) => name !== 'quality' || (hasQuality && hasTrialDay))
     .map((name) =>
       name === 'stations' && opensWithTrial && !runWalk && !setting.rehearses ? 'quality' : name,
     )
@@ -126,6 +131,12 @@ function slotsFor(
   const { start, aims, runWalk } = runner;
   const { trainee } = week.plan;
   const has = (name: Name): boolean => names.includes(name);
+  // On short days a test would leave the run into stations no time.
+  const hasShortDays = week.plan.trainingDays.every(
+    (day) => minutesOn(trainee, day) < WHOLE_TEST_FROM_MIN,
+  );
+  const hosts: Name[] = ['quality', hasShortDays ? 'strength' : 'stations', 'stations', 'strength'];
+  const testedIn = week.tests && hosts.find(has);
   const stationStep = stationRunStepOf(week, aims.km, has('quality'));
   const qualityStep = qualityStepOf(week, aims.km);
   const committedMin = sumOf(
@@ -153,8 +164,8 @@ function slotsFor(
           stationStep,
           {
             lifts: !has('strength') && week.phase !== 'taper',
-            test: week.tests && !has('quality'),
-            pickUps: week.lighter && !has('quality'),
+            test: testedIn === 'stations',
+            pickUps: !has('quality'),
             spareMin: has('quality') ? 0 : spareMin,
             isOnlyRun: ownDayCount(week.plan) < 3 && !runWalk,
           },
@@ -167,7 +178,7 @@ function slotsFor(
             // A new runner needs two outings a week.
             runWalk:
               has('long') && (has('easy') || week.week <= CIRCUIT_WEEKS) ? undefined : runWalk,
-            test: week.tests && !has('quality') && !has('stations'),
+            test: testedIn === 'strength',
             spareMin: has('quality') || has('stations') ? 0 : spareMin,
           },
           week,

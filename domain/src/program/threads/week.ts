@@ -64,6 +64,16 @@ export function liftStepOf(rows: readonly LiftStep[], thread: string, week: Thre
   return step;
 }
 
+/** A light lift starts a few reps up, which leaves a lighter week room to go down. */
+const REP_STEPS = { first: 3, usualGain: 10 };
+
+/** A lift that cannot gain weight gains a rep each loading week. A long plan repeats a count after each lighter week. */
+export function repStepsOf(thread: string, week: ThreadWeek): number {
+  const position = positionOf(thread, week);
+  const waves = week.waveStarts.filter((start) => start <= position).length;
+  return REP_STEPS.first + position - clamp(week.lastPosition - REP_STEPS.usualGain, 0, waves);
+}
+
 /** Rows that take turns, week by week. */
 export const turnOf = <Row>(rows: readonly Row[], week: number): Row =>
   rowAt(rows, (week - 1) % rows.length);
