@@ -1,4 +1,5 @@
 import { FULL_GYM } from '@hyrox/domain/athlete/kits';
+import { daysBetween, shiftDay } from '@hyrox/domain/calendar/days';
 import { programTemplateSchema } from '@hyrox/domain/model/program';
 import { checkDraft } from '@hyrox/domain/program/checkDraft';
 import { checkSeason } from '@hyrox/domain/program/checkPlan';
@@ -6,7 +7,13 @@ import { layOutSeason } from '@hyrox/domain/program/season/layOutSeason';
 import { templateFaults } from '@hyrox/domain/program/templateFaults';
 import { runMetres } from '@hyrox/domain/workout/estimate';
 import { describe, expect, test } from 'vitest';
-import { dumbbellKit, everyProgram, program, requestFor } from '../../test/support/seasonCases';
+import {
+  dumbbellKit,
+  everyProgram,
+  MONDAY,
+  program,
+  requestFor,
+} from '../../test/support/seasonCases';
 import { itemsIn, mainOf, stepUpShares, workoutFaults } from '../../test/support/seasonFaults';
 import { builtInPrograms } from './catalogue';
 
@@ -87,6 +94,36 @@ describe('where the athlete starts', () => {
     expect(loads[0] / oneRepMaxKg).toBeGreaterThan(0.58);
     expect(loads[0] / oneRepMaxKg).toBeLessThan(0.82);
     expect(Math.max(...loads)).toBeGreaterThan(1.1 * loads[0]);
+  });
+});
+
+describe('along the plan', () => {
+  test('a lift with no weight gains reps in every loading week of sixteen', () => {
+    const request = requestFor('open-intermediate-16w-4d', {
+      kits: [{ ...dumbbellKit(0), equipment: ['running_space'] }],
+    });
+    const { sessions, weeks } = layOutSeason(request);
+    const reps = weeks
+      .filter(({ lighter, phase }) => !lighter && phase !== 'taper')
+      .map(({ week }) => itemsIn(inWeek(sessions, week)).find(({ anchor }) => anchor).reps);
+    expect(reps).toEqual([...new Set(reps)].sort((a, b) => a - b));
+  });
+
+  test('no time trial falls in the last twelve days, whatever the race’s date', () => {
+    for (let days = 54; days < 90; days++) {
+      const raceDate = shiftDay(MONDAY, days);
+      const trials = sessionsOf('open-intermediate-12w-5d', {}, { raceDate }).filter(({ spec }) =>
+        spec.family.startsWith('trial'),
+      );
+      expect(daysBetween(trials.at(-1).scheduledDate, raceDate)).toBeGreaterThan(12);
+    }
+  });
+
+  test('a beginner’s ball and bag are never lighter than the lightest that are raced with', () => {
+    const items = itemsIn(sessionsOf('open-beginner-12w-3d'));
+    const lightestKg = (id) =>
+      Math.min(...items.flatMap(({ exerciseId, loadKg }) => (exerciseId === id ? loadKg : [])));
+    expect(['wall_ball', 'sandbag_lunge'].map(lightestKg)).toEqual([4, 10]);
   });
 });
 

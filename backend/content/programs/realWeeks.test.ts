@@ -1,10 +1,10 @@
 import { FULL_GYM } from '@hyrox/domain/athlete/kits';
 import { daysBetween, shiftDay, weekdayOf } from '@hyrox/domain/calendar/days';
-import { checkSeason, checkUpperLimits } from '@hyrox/domain/program/checkPlan';
+import { checkSeason } from '@hyrox/domain/program/checkPlan';
 import { layOutSeason } from '@hyrox/domain/program/season/layOutSeason';
 import { describe, expect, test } from 'vitest';
 import { dumbbellKit, MONDAY, requestFor, seededRequest } from '../../test/support/seasonCases';
-import { itemsIn, keptAs, lifeFaults } from '../../test/support/seasonFaults';
+import { itemsIn, keptAs, lifeFaults, mainOf } from '../../test/support/seasonFaults';
 
 const ID = 'open-intermediate-12w-4d';
 const season = (answers = {}, changes = {}, id = ID) =>
@@ -35,11 +35,13 @@ const log = (localDate, more = {}) => ({
 });
 
 describe('random weeks', () => {
-  test('keep every upper limit, and only a simulation runs over its day, saying so', () => {
-    for (let seed = 0; seed < 80; seed++) {
+  test('keep every rule, and only a simulation runs over its day, saying so', () => {
+    // These have mixed kits, a gym day that is taken, or two short days.
+    const awkward = [282, 492, 708, 714, 1068, 1140, 1398, 1860, 2046, 2190, 2298, 3360];
+    for (const seed of [...Array(50).keys(), ...awkward]) {
       const request = seededRequest(seed);
       const { sessions } = layOutSeason(request);
-      expect(checkUpperLimits(sessions, request), `seed ${seed}`).toEqual([]);
+      expect(checkSeason(sessions, request), `seed ${seed}`).toEqual([]);
     }
     const [, , full] = season({
       defaultDurationMin: 45,
@@ -50,7 +52,7 @@ describe('random weeks', () => {
   }, 60_000);
 
   test('keep them through illness, a moved race and new days', () => {
-    for (let seed = 0; seed < 20; seed++)
+    for (const seed of [...Array(20).keys(), 54])
       expect(lifeFaults(seed, seededRequest(seed)), `seed ${seed}`).toEqual([]);
   }, 60_000);
 });
@@ -97,6 +99,64 @@ describe('the week', () => {
     );
     expect(outline(laid, 3).slice(2).sort()).toEqual(['6 strength', '7 stations!']);
     expect(itemsIn(inWeek(laid, 3)).filter(({ standsInFor }) => standsInFor)).toEqual([]);
+  });
+
+  describe('one gym day', () => {
+    const garage = {
+      kits: [dumbbellKit(10), FULL_GYM],
+      weekdayKits: [{ weekday: 6, kitId: FULL_GYM.id }],
+    };
+    const days = { trainingDays: [2, 4, 6] };
+
+    test('has the real ball and bag beside the barbell', () => {
+      const [saturday] = inWeek(season(garage, days), 3).slice(-1);
+      expect(itemsIn([saturday]).map(({ exerciseId }) => exerciseId)).toEqual(
+        expect.arrayContaining(['back_squat', 'sled_push', 'sandbag_lunge', 'wall_ball']),
+      );
+    });
+
+    test('meets race loads in training when a tune-up takes the big simulation', () => {
+      const tuneUps = [{ id: 't', date: day(9, 6), raceCategory: 'open' }];
+      const answers = { ...garage, sex: 'men', defaultDurationMin: 45 };
+      const request = requestFor('open-beginner-12w-3d', answers, { ...days, tuneUps });
+      const { sessions, notices } = layOutSeason(request);
+      const training = sessions.filter(({ kind, phase }) => kind !== 'race' && phase !== 'taper');
+      const carries = itemsIn(training).filter(({ exerciseId }) => exerciseId === 'farmers_carry');
+      expect(Math.max(...carries.map(({ loadKg }) => loadKg))).toBe(24);
+      expect(notices.join()).not.toContain('race weight');
+      const atHalfWeight = JSON.parse(JSON.stringify(training), (key, value) =>
+        key === 'loadKg' ? value / 2 : value,
+      );
+      expect(checkSeason(atHalfWeight, request).map(({ rule }) => rule)).toContain('race_loads');
+    });
+
+    test('that a class takes leaves no day for race loads, and the plan says so', () => {
+      const commitments = [
+        { id: 'c', weekday: 6, title: 'Class', kind: 'class', minutes: 60, hard: true },
+      ];
+      expect(season({ ...garage, commitments }, days).notices).toContainEqual(
+        expect.stringMatching(/^Your week leaves no free day .* race weight in the sled push/),
+      );
+    });
+
+    test('keeps a pinned long run, except for the simulations, and the plan says which', () => {
+      const laid = season({ ...garage, longRunDay: 6 }, days);
+      const saturdays = laid.sessions.filter(
+        ({ scheduledDate, week }) => weekdayOf(scheduledDate) === 6 && week <= 10,
+      );
+      expect(saturdays.filter(({ spec }) => !spec.long).map(({ week }) => week)).toEqual([5, 7, 9]);
+      expect(laid.notices).toContainEqual(expect.stringContaining('place in weeks 5, 7 and 9'));
+    });
+  });
+
+  test('a test at home counts its work, so that its time can improve', () => {
+    const { sessions } = season({ kits: [dumbbellKit(10)] }, { trainingDays: [2, 6] });
+    const tests = sessions
+      .filter(({ kind }) => kind === 'benchmark')
+      .map((each) => mainOf(each)[0]);
+    expect(tests).toHaveLength(2);
+    expect(tests[1].items).toEqual(tests[0].items);
+    expect(tests[0].items.filter(({ durationSec }) => durationSec)).toEqual([]);
   });
 
   test('a hard club run replaces the quality run, and a class replaces nothing but counts as a hard day', () => {

@@ -63,6 +63,15 @@ describe('an anchor lift', () => {
     ]);
   });
 
+  it('with bells of 8 and 24 kg, and the 24 out of reach, takes a form that the 8 can build', () => {
+    const options = { kit: kitOf(['kettlebell'], { kettlebell: [8, 24] }) };
+    const sets = [0.68, 0.73, 0.78].map((share) => anchor('back_squat', share, 8, options));
+    expect(sets.map(({ exerciseId, loadKg }) => [exerciseId, loadKg])).toEqual(
+      Array(3).fill(['kb_split_squat', 8]),
+    );
+    expect(sets[2].reps).toBeGreaterThan(sets[0].reps);
+  });
+
   const KITS = {
     'a gym': FULL_GYM,
     'light dumbbells': kitOf(['dumbbell'], { dumbbell: [5, 5] }),

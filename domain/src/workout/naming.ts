@@ -59,9 +59,13 @@ function leadNames(blocks: readonly Block[]): string {
   return listOf([first, ...others.slice(0, 1).map(inSentence)]);
 }
 
-/** A plan's title has its week too, so it names the movements only. */
+const MOST_TITLE_LETTERS = 28;
+
+/** A plan's title has its week too, so a long one names the movements only. */
 const withoutKit = (names: string): string =>
-  capitalised(names.replace(/(double )?(kettlebell|dumbbell) /gi, ''));
+  names.length <= MOST_TITLE_LETTERS
+    ? names
+    : capitalised(names.replace(/(double )?(kettlebell|dumbbell) /gi, ''));
 
 function titleOfWork(
   { kind, long, title, titleSuffix }: WorkoutSpec,

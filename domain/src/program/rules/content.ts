@@ -82,6 +82,7 @@ const raceLoads: Rule = (plan) => {
   const lastWeek = beforeTaper.at(-1)?.week ?? 0;
   const kits = beforeTaper
     .filter((session) => session.week > lastWeek - RACE_LOAD_WEEKS && !isRestful(session, plan))
+    .filter(({ spec }) => !(spec?.long && trainee.longRunDay))
     .map(({ scheduledDate }) => kitOn(trainee, scheduledDate));
   const atHand = [...new Set(kits)].flatMap((kit) => stationsLoadedBy(kit, plan));
   return STATION_IDS.flatMap((station) => {
@@ -89,7 +90,7 @@ const raceLoads: Rule = (plan) => {
     const mostKg = (raceLoadKg(station, division) ?? Infinity) * MAX_RACE_LOAD_SHARE;
     return [
       atHand.includes(station) &&
-        !reachesLoad(station, itemsOf(beforeTaper), plan) &&
+        !reachesLoad(station, itemsOf([...beforeTaper, ...plan.tuneUps]), plan) &&
         `${name} does not reach ${loadText(loadToReachKg(station, plan) ?? 0, trainee.units)} before the taper.`,
       itemsOf(training).some(
         ({ exerciseId, loadKg = 0 }) => exerciseId === station && loadKg > mostKg,

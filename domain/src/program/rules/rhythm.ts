@@ -21,6 +21,8 @@ import { type Judged, labelOf, percent, type PlanView, type Rule, totalMin } fro
 
 // The rules on when things happen.
 
+const shareOf = (session: Judged | undefined): number => session?.raceShare ?? 0;
+
 const dayOf = ({ scheduledDate }: Judged): number => weekdayOf(scheduledDate);
 
 /** Only a simulation runs over its day. No other week can match those minutes, so no floor counts them. */
@@ -48,16 +50,27 @@ const taperFloor: Rule = (plan) => {
 const isNearTuneUp = (week: number, { tuneUps }: PlanView): boolean =>
   tuneUps.some((race) => Math.abs(race.week - week) <= 1);
 
-/** The minutes of a simulation's week that the next cannot match: its overrun, and the days that commitments gave up for it. */
+/**
+ * The minutes of a simulation's week that the next cannot match: its overrun, the days that commitments
+ * gave up for it, and those that are now the easy days after it.
+ */
 function unmatchedMin(week: number, plan: PlanView): number {
   const own = plan.weeks[week - 1] ?? [];
-  if (!own.some(({ kind }) => kind === 'simulation')) return 0;
+  const simulation = own.find(({ kind }) => kind === 'simulation');
+  if (!simulation) return 0;
+  const restsUntil =
+    simulation.offset + (shareOf(simulation) > HALF ? EASY_DAYS_AFTER_SIMULATION : 0);
   const daysIn = (number: number): number[] =>
     plan.commitments.filter((each) => each.week === number).map(dayOf);
   const givenUp = daysIn(week + 1).filter((day) => !daysIn(week).includes(day));
   return (
     overrunMin(own, plan) +
-    totalMin(own.filter((each) => each.kind !== 'simulation' && givenUp.includes(dayOf(each))))
+    totalMin(
+      own.filter(
+        (each) =>
+          each !== simulation && (givenUp.includes(dayOf(each)) || each.offset + 7 <= restsUntil),
+      ),
+    )
   );
 }
 
@@ -78,8 +91,6 @@ const lighterWeeks: Rule = (plan) => {
     );
   });
 };
-
-const shareOf = (session: Judged | undefined): number => session?.raceShare ?? 0;
 
 const restAfterSimulation: Rule = ({ training }) =>
   training

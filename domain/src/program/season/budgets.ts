@@ -1,6 +1,13 @@
 import { daysBetween } from '../../calendar/days';
 import { clamp, sumOf } from '../../model/arithmetic';
-import { LIGHTER_WEEK, MAX_GROWTH, PRE_TAPER, TAPER, TUNE_UP } from '../coachingLimits';
+import {
+  FULL_PLAN_WEEKS,
+  LIGHTER_WEEK,
+  MAX_GROWTH,
+  PRE_TAPER,
+  TAPER,
+  TUNE_UP,
+} from '../coachingLimits';
 import { type Bookings } from './bookSeason';
 import { type Room } from './shareMinutes';
 import { daysOfWeek } from '../seasonDays';
@@ -124,7 +131,11 @@ export function budgetsOf(
   const [preTaper, taper] = [days.length - PRE_TAPER.days, days.length - TAPER.days];
   const allWeeks = course.weeks.map(({ week }) => 7 * (week - 1));
   const tapers = [
-    weekAt(preTaper, 'preTaper', () => biggestBefore(preTaper, allWeeks)),
+    // A short plan's only simulation falls in these days, and must not cost them their training.
+    {
+      ...weekAt(preTaper, 'preTaper', () => biggestBefore(preTaper, allWeeks)),
+      sparesTests: allWeeks.length < FULL_PLAN_WEEKS,
+    },
     weekAt(taper, 'taper', () => biggestBefore(taper, allWeeks)),
   ];
   return [...weekly, ...beforeTuneUps, ...(request.hasRace ? tapers : [])];

@@ -23,7 +23,7 @@ const COST = {
 };
 
 /** A long run this soon after the last is one too many. */
-const LONG_RUN_GAP_DAYS = 4;
+const LONG_RUN_GAP_DAYS = 3;
 
 /** Race week's sharpest session leaves time to recover, and is still remembered. */
 const SHARPENER_DAYS_OUT = 4;

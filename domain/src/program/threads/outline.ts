@@ -98,7 +98,7 @@ export function outlineOf(
   const lighterWeeks = lighterWeeksUpTo(peakWeek - 1, rehearsalWeeks);
   const tested = benchmarkWeeks(count, (week) => {
     const ordinaryDays = daysOfWeek(days, week).filter(
-      ({ trains, daysOut }) => trains && daysOut > TAPER.days,
+      ({ trains, daysOut, ceiling }) => trains && daysOut > TAPER.days && ceiling !== 'easy',
     );
     if (week === count || ordinaryDays.length < 2) return 4;
     if (rehearsalWeeks.includes(week)) return 3;

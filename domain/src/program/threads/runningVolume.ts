@@ -59,6 +59,7 @@ export const runWalkAfter = (weeks: number, longestRunMin: number): RunWalk | un
 
 /** A loading week adds this share of the kilometres, or this many for someone who runs little. */
 const GROWTH = { share: 0.07, km: 2 };
+const WEAK_RUNNER_GROWTH = { share: 0.1, km: 2.5 };
 const LONG_RUN_STEP_MIN = 5;
 /** A longer run than this costs a racer more than it gives. */
 const LONGEST_USEFUL_MIN = 120;
@@ -79,9 +80,10 @@ export function runningAimsOf(
 ): RunningAims {
   const steps = Math.max(0, elapsed.steps);
   const reach = week.isWeakRunner ? WEAK_RUNNER_PEAK : 1;
+  const growth = week.isWeakRunner ? WEAK_RUNNER_GROWTH : GROWTH;
   const grownKm = Math.max(
-    start.weeklyKm * (1 + GROWTH.share) ** steps,
-    start.weeklyKm + GROWTH.km * steps,
+    start.weeklyKm * (1 + growth.share) ** steps,
+    start.weeklyKm + growth.km * steps,
   );
   const ownMin = clamp(start.longestRunMin, RUNNER_FROM_MIN, LONGEST_USEFUL_MIN);
   const peakMin = clamp(reach * week.threads.peakLongRunMin, ownMin, LONGEST_USEFUL_MIN);

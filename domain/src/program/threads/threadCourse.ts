@@ -187,7 +187,7 @@ function slotsFor(
         return longRunSlot({ runMin: longRunMin, runWalk }, suffixOf(week));
       case 'quality':
         return week.tests
-          ? trialSlot(trainee, spareMin)
+          ? trialSlot(week, spareMin)
           : qualitySlot(qualityStep, isLight(week) ? inFives(leadInMin / 2) : leadInMin, week);
       case 'mixed':
         return mixedSlot(week);
