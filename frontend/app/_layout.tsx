@@ -1,6 +1,6 @@
 import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { SplashScreen, Stack } from 'expo-router';
-import { type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { BackgroundWork, Gated } from '@/components/shell/Gated';
 import { Themed } from '@/components/shell/Themed';
 import { Dialogs } from '@/components/ui/Dialogs';
@@ -30,10 +30,13 @@ function Screens(): ReactElement {
 
 export default function RootLayout(): ReactElement {
   const canDrawText = useTypefaces();
+  // In its first render the router can neither navigate, nor note which tab a link opened.
+  const [isRouterReady, setRouterReady] = useState(false);
+  useEffect(() => setRouterReady(true), []);
   return (
     <AppProviders>
       <Themed>
-        {canDrawText && (
+        {canDrawText && isRouterReady && (
           <Surfaces>
             <Screens />
             <BackgroundWork />

@@ -1,5 +1,5 @@
 import { router, SplashScreen, useSegments, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { setWantedLink, wantedLink } from '@/services/storage/wantedLink';
 import { type Gate } from './useGate';
 
@@ -25,12 +25,9 @@ export function useGateRedirect(gate: Gate): void {
   const href = useUnstableGlobalHref();
   // The screen that one athlete signed out from is no link for the next to follow.
   const inApp = useRef(false);
-  // The router refuses to navigate in the effects of its first render.
-  const [canNavigate, setCanNavigate] = useState(false);
-  useEffect(() => setCanNavigate(true), []);
 
   useEffect(() => {
-    if (gate === 'loading' || !canNavigate) return;
+    if (gate === 'loading') return;
     if (gateAllows(gate, routeName)) {
       SplashScreen.hide();
       inApp.current = gate === 'ready';
@@ -40,5 +37,5 @@ export function useGateRedirect(gate: Gate): void {
     if (!isEntrance(routeName) && !inApp.current) setWantedLink(href);
     if (router.canDismiss()) router.dismissAll();
     router.replace(ENTRANCES[gate]?.href ?? wantedLink());
-  }, [gate, routeName, href, canNavigate]);
+  }, [gate, routeName, href]);
 }
