@@ -29,7 +29,7 @@ export const movementOf = ({ id, movement, equipment }: Exercise): string =>
 
 /** It takes the variant's distance or time. */
 export const isPiece = ({ move, exercise }: Chosen): boolean =>
-  !!move.piece && (isEngine(exercise) || !!move.part || exercise.movement === 'walk');
+  !!move.piece && (isEngine(exercise) || !!move.part);
 
 /** Whether there is a run or a machine to build a workout round. */
 export const hasEngine = (setting: Setting): boolean =>

@@ -26,6 +26,8 @@ const EASED_LOAD_SHARE = 0.8;
 /** The base of a lift that also serves in circuits is a load for tired reps. Rested sets take more. */
 const OVER_CIRCUIT_LOAD = { push: 1.1, other: 1.25 };
 const HEAVY_CARRY_SHARE = { pair: 1.15, single: 1.35 };
+/** Fewer reps are for heavy loads, which a beginner has not got to. */
+const BEGINNER_LEAST_REPS = 5;
 const REPS_LEFT = { strength: 2, usual: 3 };
 /** From 12 to 16 kg, or from the 4 kg ball to the 6. */
 const NEXT_WEIGHT_UP = 4 / 3;
@@ -97,7 +99,9 @@ export function workFor(
   const isKnown = !!baseKg && !!liftOf(exercise, trainee)?.known;
   const isSet = isLift(exercise, use);
   const isScaled = scalesByLevel(exercise) && !(isKnown && isSet);
-  const amount = base * (isScaled ? LEVEL_SCALE[trainee.level] : 1);
+  const scaled = base * (isScaled ? LEVEL_SCALE[trainee.level] : 1);
+  const amount =
+    trainee.level === 'beginner' && isSet ? Math.max(BEGINNER_LEAST_REPS, scaled) : scaled;
   const spec: ItemSpec = { exerciseId, [measure]: roundDose(exercise, measure, amount, trainee) };
   if (!baseKg) return { item: spec, amount, loadShare: 1 };
 

@@ -1,4 +1,5 @@
 import { sumOf } from '../model/arithmetic';
+import { DURATION_MIN } from '../model/limits';
 import { STATION_IDS, type StationId, type TrainingFocus } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
@@ -156,7 +157,13 @@ function* stationRepeats(making: Making): Generator<Idea> {
       making,
     );
   if (named.length === 0) {
-    yield* ideasIn(shapes.filter(({ minutes }) => isWithin(durationMin, minutes)));
+    // On a floor, one station and its cardio are too little for any but the shortest workout.
+    const fewest = race.onFloor && durationMin > DURATION_MIN.min ? 2 : 1;
+    yield* ideasIn(
+      shapes.filter(
+        (shape) => isWithin(durationMin, shape.minutes) && sumOf(shape.stations) >= fewest,
+      ),
+    );
     return yield* ideasIn(shapes);
   }
   // As many of the named stations as there is time for.

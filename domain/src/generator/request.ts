@@ -49,10 +49,14 @@ export function nearestDurationMin(minutes: number): number {
 
 export const RPE = { hard: 8, steady: 7, easy: 6, raceWeek: 5 };
 
-/** The hardest effort that the level and today allow. A beginner is still learning the movements. */
-export function mostRpe({ ease, trainee }: GeneratorRequest): number {
+/** From this length, a beginner's conditioning is kept easy. */
+const BEGINNER_LONG_MIN = 60;
+
+/** The hardest effort that the level, the length and today allow. A beginner is still learning the movements. */
+export function mostRpe({ ease, trainee, durationMin }: GeneratorRequest, isSets: boolean): number {
   if (ease) return ease === 'race_week' ? RPE.raceWeek : RPE.easy;
-  return trainee.level === 'beginner' ? RPE.steady : RPE.hard;
+  if (trainee.level !== 'beginner') return RPE.hard;
+  return isSets || durationMin < BEGINNER_LONG_MIN ? RPE.steady : RPE.easy;
 }
 
 function tiresLegs(exercise: Exercise, ease: Ease): boolean {

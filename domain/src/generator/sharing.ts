@@ -40,7 +40,8 @@ export function sharingOf(
   const { format } = design;
   const pieces = chosen.filter(isPiece);
   if (ladder) return undefined;
-  if (format === 'straight') return chosen.length > MOST_LIFTS_IN_TURN ? 'follow' : 'sets';
+  if (format === 'straight' && chosen.length <= MOST_LIFTS_IN_TURN) return 'sets';
+  if (format === 'straight') return clashes(chosen, 1, kit) ? 'turns' : 'follow';
   if (chosen.length === 1)
     return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'sets' : undefined;
   if (format === 'emom' || workSec || pieces.length === chosen.length) {

@@ -11,12 +11,13 @@ import { type BlockDesign, isWithin, type Range, type Variant, whoIs } from './d
 import { isEngine } from './intent';
 import { type Making } from './making';
 import { type GeneratorRequest, isRunItem } from './request';
-import { sharingOf } from './sharing';
+import { type Sharing, sharingOf } from './sharing';
 import { writeBlock } from './writeBlock';
 
 /** One way to set a block. */
 export interface Way {
   written: Block;
+  variant: Variant;
   /** Rounds, or an AMRAP's minutes. */
   count: number;
   restSec?: number;
@@ -25,7 +26,11 @@ export interface Way {
   stretch: number;
 }
 
-export function blockOf({ written, count, restSec }: Omit<Way, 'sec' | 'stretch'>): Block {
+export function blockOf({
+  written,
+  count,
+  restSec,
+}: Pick<Way, 'written' | 'count' | 'restSec'>): Block {
   if (written.format === 'amrap') return { ...written, timeCapSec: count * 60 };
   const hasRest = count > 1 || written.format === 'interval';
   return { ...written, rounds: count, restSec: hasRest ? restSec : undefined };
@@ -49,6 +54,7 @@ const SET_RESTS_SEC = {
 /** A workout shorter than this has time for only the shortest rests. */
 const SHORT = { underMin: 25, restsSec: [60, 90] };
 const SHORTEST = { underMin: 15, restsSec: [45, 60] };
+const CHANGE_OVER_REST_SEC = 30;
 const BEGINNER_MOST_SETS = 4;
 /** Two lifts do not earn the longer rest. */
 const LONGER_REST_FROM_LIFTS = 3;
@@ -71,13 +77,15 @@ function setRestsSec({ items }: Block, { trainee, durationMin }: GeneratorReques
 
 function restsOf(
   block: Block,
-  inTurns: boolean,
+  sharing: Sharing | undefined,
   request: GeneratorRequest,
 ): (number | undefined)[] {
   const { format, items, restSec } = block;
   const { trainee } = request;
   const rests = format === 'straight' ? setRestsSec(block, request) : [restSec];
-  if (!inTurns) return rests;
+  // Partners who take turns at each lift have rested already.
+  if (format === 'straight' && sharing === 'turns') return [CHANGE_OVER_REST_SEC];
+  if (sharing !== 'sets') return rests;
   // One's rest lasts as long as the other's set.
   const setSec = roundSec(sumOf(items.map((item) => itemSec(item, trainee))), Math.ceil);
   return [...new Set(rests.map((sec = 0) => Math.max(sec, setSec)))];
@@ -143,7 +151,7 @@ function waysWith(
   const isAmrap = design.format === 'amrap';
   const roundsAMinute = isAmrap && expectedRounds(blockOf({ written, count: 1 }), trainee);
   const ways: Way[] = [];
-  for (const restSec of restsOf(written, sharing === 'sets', request)) {
+  for (const restSec of restsOf(written, sharing, request)) {
     // Each round adds the same time, so two estimates give them all.
     const firstSec = blockSec(blockOf({ written, count: 1, restSec }), trainee);
     const eachSec = blockSec(blockOf({ written, count: 2, restSec }), trainee) - firstSec;
@@ -155,7 +163,7 @@ function waysWith(
         roundsAMinute ? pastRange(count * roundsAMinute, AMRAP_ROUNDS) : 0,
       );
       if (stretch <= mostStretch && (stretched || !isAmrap || ROUND_MINUTES.includes(count)))
-        ways.push({ written, count, restSec, sec, stretch });
+        ways.push({ written, variant, count, restSec, sec, stretch });
     }
   }
   return ways;

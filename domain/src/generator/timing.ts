@@ -34,7 +34,13 @@ function drawn(
     ways.filter(({ sec }) => sec >= from && sec <= to),
     random,
   );
-  const others = way && drawn(later, [leastSec - way.sec, mostSec - way.sec], random);
+  if (!way) return undefined;
+  // Blocks that have a variant in common are set alike.
+  const alike = later.map((each) => {
+    const same = each.filter(({ variant }) => variant === way.variant);
+    return same.length > 0 ? same : each;
+  });
+  const others = drawn(alike, [leastSec - way.sec, mostSec - way.sec], random);
   return others && [way, ...others];
 }
 

@@ -69,7 +69,10 @@ function effortOf(
 ): number {
   if (movement === 'walk') return equipment ? WALK_RPE.brisk : WALK_RPE.rest;
   const isLifting = design.format === 'straight' && pattern !== 'core' && pattern !== 'cardio';
-  return Math.min(mostRpe(request), design.rpe ?? (isLifting ? RPE.hard : RPE.steady));
+  return Math.min(
+    mostRpe(request, design.format === 'straight'),
+    design.rpe ?? (isLifting ? RPE.hard : RPE.steady),
+  );
 }
 
 /** Legs soon outgrow hand weights, and a slow descent keeps them hard. */

@@ -35,7 +35,8 @@ export const HEAVY_SQUAT = move({ back_squat: 5 });
 export const HEAVY_FRONT_SQUAT = move({ front_squat: 5 });
 export const HEAVY_DEADLIFT = move({ deadlift: 4 });
 export const BAR_SQUAT = move({ back_squat: 8 }, SQUAT);
-export const BAR_DEADLIFT = move({ deadlift: 8 }, HINGE);
+export const BAR_DEADLIFT = move({ deadlift: 7 }, HINGE);
+export const BAR_FRONT_SQUAT = move({ front_squat: 6 }, SQUAT);
 export const BAR_HINGE = move({ romanian_deadlift: 8 }, HINGE);
 
 export const PLANK = move({ plank: 50 });

@@ -6,7 +6,7 @@ import { move, piece } from './design';
 export const RUN = piece(move({ run: 400, treadmill_run: 400 }));
 export const MACHINE = move({ row: 250, ski: 250, bike: 60 });
 export const ENGINE = piece(move(RUN.options, MACHINE));
-export const WALK = piece(move({ brisk_walk: 120, treadmill_incline_walk: 120 }));
+export const WALK = move({ brisk_walk: 120, treadmill_incline_walk: 120 });
 
 // prettier-ignore
 const ANY_CARDIO = move({

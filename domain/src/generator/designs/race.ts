@@ -59,7 +59,7 @@ export interface Shape {
 
 // prettier-ignore
 export const SHAPES: readonly Shape[] = [
-  { stations: [1],       minutes: [10, 20], rounds: [2, 5] },
+  { stations: [1],       minutes: [10, 25], rounds: [2, 5] },
   { stations: [2],       minutes: [10, 35], rounds: [2, 4] },
   { stations: [3],       minutes: [15, 45], rounds: [1, 4] },
   { stations: [4],       minutes: [20, 65], rounds: [1, 3] },
@@ -95,7 +95,8 @@ export const WAYS: Record<TrainingFocus, Way> = {
     format: 'for_time', zone: 'race', note: RACE_PACE, pieceShare: [0.35, 0.6],
     variants: [
       ...each({ size: 0.6, minutes: [10, 15] }, metres(200, 250)),
-      ...each({ restSec: 90 }, [...metres(200, 250, 300, 400), ...each({ size: 2 }, metres(400, 500, 600)), { distanceM: 800, size: 3 }]),
+      ...each({ restSec: 60, minutes: [10, 30] }, metres(200, 300, 400)),
+      ...each({ restSec: 90, minutes: [30, 90] }, [...metres(200, 250, 300, 400), ...each({ size: 2 }, metres(400, 500, 600)), { distanceM: 800, size: 3 }]),
     ],
   },
   strength: {
@@ -127,7 +128,7 @@ export const FLOOR_WAYS: Record<TrainingFocus, Partial<Way>> = {
   stamina: {
     purpose: 'The race’s rhythm in a small space: cardio, a station, and straight back to cardio.',
     variants: [
-      { durationSec: 45, restSec: 90, who: 'trained' }, { durationSec: 30, restSec: 90, who: 'beginner' },
+      { durationSec: 45, restSec: 60, who: 'trained' }, { durationSec: 30, restSec: 90, who: 'beginner' },
       { durationSec: 30, restSec: 30, size: 0.6, minutes: [10, 20] },
     ],
   },

@@ -127,18 +127,18 @@ export const STAMINA: readonly Design[] = [
   { title: 'Odd and even minutes', minutes: [10, 15], purpose: BY_THE_CLOCK, blocks: [emom(undefined, COUPLETS, [3, 5])] },
   { title: 'Every minute on the minute', minutes: [10, 20], purpose: BY_THE_CLOCK, blocks: [emom(undefined, TRIPLETS, [2, 5])] },
   { title: 'Every minute on the minute', minutes: [20, 30], turns: 2, purpose: BY_THE_CLOCK, blocks: [emom(undefined, inMinutes(ANY), [3, 6])] },
-  { title: 'Four on, one off', minutes: [30, 45], turns: 2, purpose: BY_THE_CLOCK, blocks: [emom(undefined, withRest(inMinutes(ANY)), [4, 6])] },
+  { title: 'Four on, one off', minutes: [30, 45], turns: 2, purpose: BY_THE_CLOCK, blocks: [{ ...emom(undefined, withRest(inMinutes(ANY)), [4, 6]), rpe: 8 }] },
   {
     title: 'Rounds for time', minutes: [25, 45], onlyFor: 'solo',
     purpose: 'Hard rounds on a short rest, to practise holding your pace as you tire.',
     blocks: [forTime(undefined, ANY)],
   },
   {
-    title: 'Descending ladder', minutes: [10, 20], hard: true,
+    title: 'Descending ladder', minutes: [10, 15], hard: true,
     purpose: 'The sets shrink as you tire, so you can keep the pace to the end.',
     blocks: [{
       format: 'for_time', rpe: 8, count: [1, 1], menus: [[WALL_BALLS, SWINGS, BURPEES], [SWINGS, SQUATS, PUSH_UPS], [SQUATS, BURPEES, SIT_UPS]],
-      variants: [{ ladder: [20, 15, 10] }, { ladder: [20, 15, 10, 5] }, { ladder: [25, 20, 15, 10, 5] }],
+      variants: [{ ladder: [20, 15, 10] }, { ladder: [20, 15, 10, 5] }],
       note: 'Steady on the first rung, and quicker on each one after it.',
     }],
   },

@@ -11,7 +11,7 @@ import {
 import { EASY_CIRCUIT } from './floor';
 // prettier-ignore
 import {
-  BAR_DEADLIFT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
+  BAR_DEADLIFT, BAR_FRONT_SQUAT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
   PLANK, PULL, PUSH, ROW, SIDE_PLANK, SQUAT, TRUNK,
 } from './lifts';
 import {
@@ -75,7 +75,12 @@ export const DEADLIFT_AND_PUSH = opening(
   [BAR_DEADLIFT, PUSH, TRUNK],
   [BAR_DEADLIFT, OVERHEAD, PLANK],
 );
-const SQUAT_SECOND = sets(2, [SQUAT, PULL, SIDE_PLANK], [SQUAT, ROW, CARRY], [SQUAT, ROW, TRUNK]);
+const SQUAT_SECOND = sets(
+  2,
+  [BAR_FRONT_SQUAT, PULL, SIDE_PLANK],
+  [BAR_FRONT_SQUAT, ROW, CARRY],
+  [BAR_FRONT_SQUAT, ROW, TRUNK],
+);
 const ONE_LEG = sets(
   3,
   [LUNGE, CARRY, TRUNK, CALVES],
@@ -86,7 +91,7 @@ const ONE_LEG = sets(
 // prettier-ignore
 const LONG_PAIRS: readonly (readonly BlockDesign[])[] = [
   [opening(3, [BAR_SQUAT, PULL, PLANK, CALVES]), sets(3, [BAR_HINGE, PUSH, LUNGE, TRUNK], [BAR_HINGE, OVERHEAD, LUNGE, TRUNK])],
-  [opening(3, [BAR_DEADLIFT, PUSH, TRUNK, CALVES], [BAR_DEADLIFT, OVERHEAD, TRUNK, CALVES]), sets(3, [SQUAT, ROW, LUNGE, SIDE_PLANK])],
+  [opening(3, [BAR_DEADLIFT, PUSH, TRUNK, CALVES], [BAR_DEADLIFT, OVERHEAD, TRUNK, CALVES]), sets(3, [BAR_FRONT_SQUAT, ROW, LUNGE, SIDE_PLANK])],
 ].map((blocks) => blocks.map((block, place) => ({ ...block, count: [4, place === 0 ? 5 : 4] })));
 
 const LEGS =
