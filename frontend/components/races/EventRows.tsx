@@ -27,7 +27,7 @@ function RacerRow({ name, detail, figure, faint, onPress }: Props): ReactElement
         <Text variant="strong">{name}</Text>
         <Text variant="small">{detail}</Text>
       </View>
-      <Text variant="strong" tone={faint ? 'muted' : 'accent'}>
+      <Text variant="mono" tone={faint ? 'muted' : 'accent'}>
         {figure}
       </Text>
     </Card>

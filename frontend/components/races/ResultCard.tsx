@@ -28,10 +28,11 @@ export function ResultCard({ result, open }: { result: RaceResult; open: boolean
         <FactRow
           key={index}
           name={whole ? segmentLabel(index) : `Split ${index + 1}`}
+          isTime
           value={clockText(sec)}
         />
       ))}
-      {roxzoneSec > 0 && <FactRow name="Roxzone" value={clockText(roxzoneSec)} />}
+      {roxzoneSec > 0 && <FactRow name="Roxzone" isTime value={clockText(roxzoneSec)} />}
       {splits.length === 0 && <Text variant="small">No splits were published.</Text>}
       <Button variant="secondary" label="This is my result" onPress={() => claim(result)} />
     </Disclosure>

@@ -1,7 +1,6 @@
 import { type ReactElement } from 'react';
-import { Key } from './Key';
 import { type ChoiceProps } from './options';
-import { Text } from './Text';
+import { RadioKey } from './RadioKey';
 import { View } from './View';
 
 /** Five keys of 44 px fill a card on the narrowest phone. */
@@ -20,24 +19,14 @@ export function KeyRow<T extends string | number>({
     <View role="radiogroup" aria-label={label} className="gap-1.5">
       {Array.from({ length: rowCount }, (_, row) => (
         <View key={row} className="flex-row gap-1.5">
-          {options.slice(row * abreast, (row + 1) * abreast).map((option) => {
-            const chosen = option.value === value;
-            return (
-              <Key
-                key={option.value}
-                role="radio"
-                label={option.spokenLabel ?? option.label}
-                aria-checked={chosen}
-                face={chosen ? 'lime' : 'raised'}
-                onPress={() => onChange(option.value)}
-                className="min-h-12 flex-1"
-              >
-                <Text variant="mono" tone={chosen ? 'on-lime' : 'ink'}>
-                  {option.label}
-                </Text>
-              </Key>
-            );
-          })}
+          {options.slice(row * abreast, (row + 1) * abreast).map((option) => (
+            <RadioKey
+              key={option.value}
+              isFigure
+              {...{ option, value, onChange }}
+              className="min-h-12 flex-1"
+            />
+          ))}
         </View>
       ))}
     </View>

@@ -18,7 +18,7 @@ export function SheetHeading({
 }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   return (
     <View className="flex-row items-center justify-between py-2 pl-4 pr-2">
-      <Text variant="heading" level={2} className="shrink">
+      <Text variant="heading" level={2} className="shrink py-2">
         {title}
       </Text>
       <IconButton label="Close" icon="close" onPress={onClose} />
