@@ -21,10 +21,11 @@ const HEAVY_STATION_SHARE = 0.8;
 const STATION_SETS_SHARE = { base: 1.1, most: 1.3 };
 /** A beginner woman's share would round down to a 2 kg ball, which is no load. */
 const LEAST_BALL_SHARE = 0.67;
+const PRO_BALL_SHARE = 1.5;
 const EASED_LOAD_SHARE = 0.8;
 
 /** The base of a lift that also serves in circuits is a load for tired reps. Rested sets take more. */
-const OVER_CIRCUIT_LOAD = { push: 1.1, other: 1.25 };
+const OVER_CIRCUIT_LOAD = { push: 1.1, gobletSquat: 1.4, other: 1.25 };
 const HEAVY_CARRY_SHARE = { pair: 1.15, single: 1.35 };
 /** Fewer reps are for heavy loads, which a beginner has not got to. */
 const BEGINNER_LEAST_REPS = 5;
@@ -52,6 +53,7 @@ export function stationShare(
   );
   // The race's ball is light enough for any day.
   if (ease) return Math.min(1, scale) * (station === 'wall_ball' ? 1 : EASED_LOAD_SHARE);
+  if (format === 'straight' && station === 'wall_ball') return PRO_BALL_SHARE * Math.min(1, scale);
   if (format === 'straight')
     return Math.min(STATION_SETS_SHARE.most, STATION_SETS_SHARE.base * scale);
   if (style === 'race') return Math.min(1, scale);
@@ -66,7 +68,11 @@ function liftShare(exercise: Exercise, reps: number, isKnown: boolean): number {
     loadForReps(1, reps / sides, REPS_LEFT.strength) /
     loadForReps(1, dose / sides, REPS_LEFT.usual);
   if (isKnown || equipment === 'barbell' || !uses.includes('circuit')) return share;
-  return Math.max(share, OVER_CIRCUIT_LOAD[pattern === 'push' ? 'push' : 'other']);
+  const isGoblet = pattern === 'squat' && exercise.grip !== 'pair' && equipment !== 'sandbag';
+  return Math.max(
+    share,
+    OVER_CIRCUIT_LOAD[pattern === 'push' ? 'push' : isGoblet ? 'gobletSquat' : 'other'],
+  );
 }
 
 /** A beginner goes as far as anyone with a lighter load, or at a slower pace. */

@@ -1,25 +1,25 @@
 import { sumOf } from '../model/arithmetic';
-import { DURATION_MIN } from '../model/limits';
 import { STATION_IDS, type StationId, type TrainingFocus } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
 import { listOf } from '../text/words';
 import { itemsOf } from '../workout/items';
-import { asRehearsal } from '../workout/rehearsal';
 import { type Chosen, chooseFor, hasEngine, movementOf } from './choose';
 import { type Design, isWithin, type Move } from './designs/design';
 import { ENGINE } from './designs/moves';
 // prettier-ignore
-import { FLOOR_RUNS, FLOOR_WAYS, lastResort, LIFT_FIRST, type Shape, SHAPES, STATION_ORDER, stationsFor, WAYS } from './designs/race';
+import { FLOOR_RUNS, FLOOR_WAYS, lastResort, LIFT_FIRST, MINUTES_A_STATION, type Shape, SHAPES, STATION_ORDER, stationsFor, WAYS } from './designs/race';
 import { ideasFrom } from './fromDesigns';
 import { type Making } from './making';
 import { isAtHand, simulations } from './simulations';
 import { type Idea } from './whole';
 
 const SIMULATION_EVERY = 3;
-/** How far being at hand moves a station up its order, and how far chance does on each try. */
-const PLACES = { atHand: 3, chances: [3, 5, 8] };
+/** The places of the stations that go before their order, and how far chance moves a station on each try. */
+const PLACES = { strengthSledPush: -6, sled: -2, atHand: -1, chances: [3, 5, 8] };
 const LEG_STATIONS: readonly StationId[] = ['sled_push', 'sandbag_lunge', 'wall_ball'];
-const THREE_SETS_FROM_MIN = 20;
+/** Three sets of a strength station need about this much of a workout. */
+const THREE_SETS_MIN = 15;
+const ENOUGH_STATIONS = 6;
 const PART_NAMES = ['Part A', 'Part B', 'Part C'];
 
 /** What a race-style workout is made from. */
@@ -61,12 +61,18 @@ function stationMoves(
   return new Map([...moves].sort(([a], [b]) => wanted.indexOf(a) - wanted.indexOf(b)));
 }
 
+function placeOf(station: StationId, inOrder: number, { focus }: Race, making: Making): number {
+  if (focus === 'strength' && station === 'sled_push') return PLACES.strengthSledPush;
+  if (!isAtHand(station, making)) return inOrder;
+  return station === 'sled_push' || station === 'sled_pull' ? PLACES.sled : PLACES.atHand;
+}
+
 /** `count` stations in race order. Leg stations are passed over once they are half of them. */
-function drawStations(count: number, chance: number, { moves }: Race, making: Making): StationId[] {
-  const ranked = [...moves.keys()]
-    .map((station, place) => ({
+function drawStations(count: number, chance: number, race: Race, making: Making): StationId[] {
+  const ranked = [...race.moves.keys()]
+    .map((station, inOrder) => ({
       station,
-      place: place - making.random() * chance - (isAtHand(station, making) ? PLACES.atHand : 0),
+      place: placeOf(station, inOrder, race, making) - making.random() * chance,
     }))
     .sort((a, b) => a.place - b.place)
     .map(({ station }) => station);
@@ -78,19 +84,18 @@ function drawStations(count: number, chance: number, { moves }: Race, making: Ma
 function titleOf(stations: readonly StationId[], { focus }: Race, making: Making): string {
   if (stations.length <= 2 && stations.every((station) => isAtHand(station, making)))
     return `{lead} into ${listOf(stations.map(nameOf))}`;
-  return `{lead} into ${focus === 'strength' ? 'heavy stations' : 'stations'}`;
+  return `{lead} into ${focus === 'strength' ? 'strength stations' : 'stations'}`;
 }
 
 function designOf(shape: Shape, chance: number, race: Race, making: Making): Design {
   const { focus, moves, onFloor, liftsFirst } = race;
   const stations = drawStations(sumOf(shape.stations), chance, race, making);
   const { purpose, ...way } = { ...WAYS[focus], ...(onFloor && FLOOR_WAYS[focus]) };
-  const runs = (onFloor ? FLOOR_RUNS : [ENGINE]).map((run): Move => ({
-    ...run,
-    part: 'run',
-  }));
   const left = [...stations];
   const blocks = shape.stations.map((count, part) => {
+    const runs = ((onFloor && FLOOR_RUNS[part % FLOOR_RUNS.length]) || [ENGINE]).map(
+      (run): Move => ({ ...run, part: 'run' }),
+    );
     const menu = left
       .splice(0, count)
       .flatMap((id, place) => [runs[place % runs.length], moves.get(id)]);
@@ -115,7 +120,7 @@ function designOf(shape: Shape, chance: number, race: Race, making: Making): Des
 /** Heavy stations and floor cardio only add up to something when they are repeated. */
 function leastRounds(stations: number, { focus, onFloor }: Race, durationMin: number): number {
   if (focus !== 'strength') return onFloor ? (stations === 1 ? 3 : 2) : 1;
-  return stations <= 2 && durationMin >= THREE_SETS_FROM_MIN ? 3 : 2;
+  return stations <= 2 && durationMin >= stations * THREE_SETS_MIN ? 3 : 2;
 }
 
 /** The shapes that there are stations for, with the rounds and minutes that they have in this race. */
@@ -157,8 +162,11 @@ function* stationRepeats(making: Making): Generator<Idea> {
       making,
     );
   if (named.length === 0) {
-    // On a floor, one station and its cardio are too little for any but the shortest workout.
-    const fewest = race.onFloor && durationMin > DURATION_MIN.min ? 2 : 1;
+    const fewest = Math.min(
+      moves.size,
+      ENOUGH_STATIONS,
+      Math.ceil((durationMin - (liftsFirst ? LIFT_FIRST.takesMin : 0)) / MINUTES_A_STATION[focus]),
+    );
     yield* ideasIn(
       shapes.filter(
         (shape) => isWithin(durationMin, shape.minutes) && sumOf(shape.stations) >= fewest,
@@ -182,13 +190,9 @@ function* stationRepeats(making: Making): Generator<Idea> {
 
 /** Runs, or their stand-in, alternating with stations in race order. */
 export function* raceIdeas(making: Making): Generator<Idea> {
-  const { request, setting } = making;
-  const { stations = [], focus, ease, seed } = request;
+  const { stations = [], focus, ease, seed } = making.request;
   const isWholeRace = stations.length === 0 || STATION_IDS.every((id) => stations.includes(id));
   const simulates = isWholeRace && focus !== 'strength' && !ease && seed % SIMULATION_EVERY === 0;
-  for (const ideas of [simulates ? simulations(making) : [], stationRepeats(making)])
-    for (const idea of ideas)
-      yield focus === 'strength'
-        ? idea
-        : { ...idea, main: idea.main.map((block) => asRehearsal(block, setting)) };
+  if (simulates) yield* simulations(making);
+  yield* stationRepeats(making);
 }

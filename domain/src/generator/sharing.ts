@@ -7,6 +7,7 @@ import { isEngine } from './intent';
 // prettier-ignore
 export const SHARING_NOTES = {
   sets: 'You go, I go: one does the set while the other rests.',
+  relay: 'You go, I go: one works while the other rests. Outdoors, run out and back.',
   follow: 'You go, I go: one leads, and the other follows one exercise behind. Rest at the end of the list.',
   oneApart: 'Start one exercise apart, and move on at the same time.',
   twoApart: 'Start two exercises apart, and move on at the same time.',
@@ -43,7 +44,7 @@ export function sharingOf(
   if (format === 'straight' && chosen.length <= MOST_LIFTS_IN_TURN) return 'sets';
   if (format === 'straight') return clashes(chosen, 1, kit) ? 'turns' : 'follow';
   if (chosen.length === 1)
-    return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'sets' : undefined;
+    return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'relay' : undefined;
   if (format === 'emom' || workSec || pieces.length === chosen.length) {
     if (!clashes(chosen, 1, kit)) return 'oneApart';
     return clashes(chosen, 2, kit) ? undefined : 'twoApart';

@@ -6,6 +6,7 @@ import { type BlockSpec, type ItemSpec } from '../model/workoutSpec';
 import { mainSecOf } from '../workout/bookendTime';
 import { blockSec, itemSec } from '../workout/estimate';
 import { fitBlock } from '../workout/fitBlock';
+import { asRehearsal } from '../workout/rehearsal';
 import { isWithinReach } from '../workout/setting';
 import { hasEngine } from './choose';
 import { isWithin } from './designs/design';
@@ -52,6 +53,11 @@ export function* simulations(making: Making): Generator<Idea> {
     const [under, over] = timeAllowed(request.durationMin);
     const overSec = blockSec(block, setting.trainee) - mainSecOf(request.durationMin);
     if (isWithin(overSec, [-under, over]))
-      yield { title: `${name} simulation`, purpose, main: [block], strain: 0 };
+      yield {
+        title: `${name} simulation`,
+        purpose,
+        main: [asRehearsal(block, setting)],
+        strain: 0,
+      };
   }
 }

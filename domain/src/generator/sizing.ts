@@ -1,6 +1,7 @@
 import { type Trainee } from '../athlete/trainee';
 import { sumOf } from '../model/arithmetic';
 import { ROUNDS } from '../model/limits';
+import { type Format } from '../model/vocabulary';
 import { type Block } from '../model/workout';
 import { roundSec } from '../workout/doses';
 import { blockSec, expectedRounds, itemSec } from '../workout/estimate';
@@ -54,11 +55,13 @@ const SET_RESTS_SEC = {
 /** A workout shorter than this has time for only the shortest rests. */
 const SHORT = { underMin: 25, restsSec: [60, 90] };
 const SHORTEST = { underMin: 15, restsSec: [45, 60] };
-const CHANGE_OVER_REST_SEC = 30;
-const BEGINNER_MOST_SETS = 4;
+const AFTER_TURNS_RESTS_SEC = [30, 60];
+const ANY_RESTS_SEC = [60, 90, 120, 150, 180];
+/** A beginner's most sets, and most minutes of an AMRAP. */
+const BEGINNER_MOST: Partial<Record<Format, number>> = { straight: 4, amrap: 20 };
 /** Two lifts do not earn the longer rest. */
 const LONGER_REST_FROM_LIFTS = 3;
-/** Shorter runs on a treadmill are all starting and stopping. Only a short workout may have them by distance. */
+/** Shorter runs on a treadmill are all starting and stopping. Only a short workout, or sets with rest, may have them by distance. */
 const TREADMILL = { leastSec: 60, leastM: 300, fromMin: 35 };
 
 /** Over 1 outside the range. */
@@ -79,21 +82,23 @@ function restsOf(
   block: Block,
   sharing: Sharing | undefined,
   request: GeneratorRequest,
+  mostStretch: number,
 ): (number | undefined)[] {
   const { format, items, restSec } = block;
   const { trainee } = request;
+  if (format === 'straight' && mostStretch === STRETCHES.at(-1)) return ANY_RESTS_SEC;
   const rests = format === 'straight' ? setRestsSec(block, request) : [restSec];
   // Partners who take turns at each lift have rested already.
-  if (format === 'straight' && sharing === 'turns') return [CHANGE_OVER_REST_SEC];
-  if (sharing !== 'sets') return rests;
+  if (format === 'straight' && sharing === 'turns') return AFTER_TURNS_RESTS_SEC;
+  if (sharing !== 'sets' && sharing !== 'relay') return rests;
   // One's rest lasts as long as the other's set.
   const setSec = roundSec(sumOf(items.map((item) => itemSec(item, trainee))), Math.ceil);
   return [...new Set(rests.map((sec = 0) => Math.max(sec, setSec)))];
 }
 
 function countRange({ format, count }: BlockDesign, { level }: Trainee): Range {
-  const isCapped = format === 'straight' && level === 'beginner';
-  return isCapped ? [count[0], Math.min(count[1], BEGINNER_MOST_SETS)] : count;
+  const most = level === 'beginner' ? BEGINNER_MOST[format] : undefined;
+  return most ? [count[0], Math.min(count[1], most)] : count;
 }
 
 /** Whether the runs or machines take their due part of a round, beside the other moves. */
@@ -113,12 +118,12 @@ function isBalanced(
 }
 
 /** The athlete can do each run without a break, and a treadmill has time to get up to speed. */
-function areRunsFit({ items }: Block, { trainee, durationMin }: GeneratorRequest): boolean {
+function areRunsFit({ items, format }: Block, { trainee, durationMin }: GeneratorRequest): boolean {
   return items.filter(isRunItem).every((run) => {
     const { exerciseId, distanceM = Infinity, durationSec = Infinity } = run;
     const isBrief =
       durationSec < TREADMILL.leastSec ||
-      (distanceM < TREADMILL.leastM && durationMin >= TREADMILL.fromMin);
+      (distanceM < TREADMILL.leastM && durationMin >= TREADMILL.fromMin && format !== 'straight');
     return itemSec(run, trainee) <= unbrokenRunSec(trainee) && (exerciseId === 'run' || !isBrief);
   });
 }
@@ -151,7 +156,7 @@ function waysWith(
   const isAmrap = design.format === 'amrap';
   const roundsAMinute = isAmrap && expectedRounds(blockOf({ written, count: 1 }), trainee);
   const ways: Way[] = [];
-  for (const restSec of restsOf(written, sharing, request)) {
+  for (const restSec of restsOf(written, sharing, request, mostStretch)) {
     // Each round adds the same time, so two estimates give them all.
     const firstSec = blockSec(blockOf({ written, count: 1, restSec }), trainee);
     const eachSec = blockSec(blockOf({ written, count: 2, restSec }), trainee) - firstSec;

@@ -1,10 +1,10 @@
 import { LEVEL_SCALE } from '../athlete/levels';
 import { LIGHT_SHARE } from '../athlete/loads';
-import { zonesOf } from '../athlete/paces';
 import { type Exercise } from '../model/exercise';
 import { type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { capitalised, listOf } from '../text/words';
+import { pacePart } from '../workout/describe';
 import { roundDose, roundSec } from '../workout/doses';
 import { suitedToFormat } from '../workout/fitBlock';
 import { sidesOf } from '../workout/lifting';
@@ -24,8 +24,14 @@ const TURNS_SEC = [30, 45, 60, 75, 90];
 const TURN_ROUNDS_DOWN_SEC = 7;
 /** A rep that takes this long already has its tempo. */
 const SLOW_FORM_SEC = 4;
-const TEMPO_NOTE = 'Take 3 s to lower each rep.';
-const PAUSE_NOTE = 'Your weight is light for this, so take 3 s to lower it and pause for 2 s.';
+const TEMPOS = {
+  slow: { note: 'Take 3 s to lower each rep.', slowSec: 1.5 },
+  light: {
+    note: 'Your weight is light for this, so take 3 s to lower it and pause for 1 s.',
+    slowSec: 2.5,
+  },
+};
+const SIDES_NOTE = 'Half the time on each side.';
 const LEG_PATTERNS: readonly Pattern[] = ['squat', 'hinge', 'lunge'];
 
 function amountOf(
@@ -63,25 +69,39 @@ function amountOf(
 }
 
 function effortOf(
-  { movement, pattern, equipment }: Exercise,
+  { exercise, loadShare }: Chosen,
   design: BlockDesign,
   { request }: Making,
 ): number {
+  const { movement, pattern, equipment } = exercise;
   if (movement === 'walk') return equipment ? WALK_RPE.brisk : WALK_RPE.rest;
-  const isLifting = design.format === 'straight' && pattern !== 'core' && pattern !== 'cardio';
-  return Math.min(
-    mostRpe(request, design.format === 'straight'),
-    design.rpe ?? (isLifting ? RPE.hard : RPE.steady),
-  );
+  const isSets = design.format === 'straight';
+  const isHard = isSets && pattern !== 'core' && pattern !== 'cardio' && loadShare >= LIGHT_SHARE;
+  return Math.min(mostRpe(request, isSets), design.rpe ?? (isHard ? RPE.hard : RPE.steady));
 }
 
-/** Legs soon outgrow hand weights, and a slow descent keeps them hard. */
-const wantsTempo = ({ pattern, equipment, uses, secPerUnit, station }: Exercise): boolean =>
-  LEG_PATTERNS.includes(pattern) &&
-  uses.includes('lift') &&
-  equipment !== 'barbell' &&
-  !station &&
-  secPerUnit < SLOW_FORM_SEC;
+/** A slow descent keeps a set hard when the weight is light, as hand weights soon are for the legs. */
+function tempoOf({ exercise, loadShare }: Chosen): Partial<Item> | undefined {
+  const { pattern, equipment, uses, secPerUnit, station } = exercise;
+  if (!uses.includes('lift') || station || secPerUnit >= SLOW_FORM_SEC) return undefined;
+  if (loadShare < LIGHT_SHARE) return TEMPOS.light;
+  return LEG_PATTERNS.includes(pattern) && equipment !== 'barbell' ? TEMPOS.slow : undefined;
+}
+
+/** Timed work that is done one side after the other, and not by turns. */
+const changesSides = ({ perSide, measure, grip }: Exercise): boolean =>
+  !!perSide && (measure === 'durationSec' || grip === 'one_hand');
+
+/** A run or machine at the athlete's pace, with a partner's beside it. Those who run together go at the slower one. */
+function paced(item: Item, sharing: Sharing | undefined, { setting, partner }: Making): Item {
+  const own = withPace(item, setting.trainee);
+  if (!partner) return own;
+  const theirs = withPace(item, partner.trainee);
+  if (sharing === 'together' && own.paceSecPerKm)
+    return (theirs.paceSecPerKm ?? 0) > own.paceSecPerKm ? theirs : own;
+  const [ownPace, theirPace] = [own, theirs].map((each) => pacePart(each, setting.trainee.units));
+  return ownPace === theirPace ? own : { ...own, note: `Partner: ${theirPace}` };
+}
 
 function itemOf(
   chosen: Chosen,
@@ -92,8 +112,8 @@ function itemOf(
   making: Making,
 ): Item {
   const { move, exercise, partnerLoadKg } = chosen;
-  const { request, setting, partner } = making;
-  const { loadKg, raceLoadShare, note } = chosen.item;
+  const { request } = making;
+  const { loadKg, raceLoadShare } = chosen.item;
   const item: Item = { exerciseId: exercise.id, ...amount };
   if (move.part && move.part !== exercise.id)
     Object.assign(item, { replaces: move.part, standsInFor: move.part });
@@ -103,19 +123,17 @@ function itemOf(
     // A short turn on a machine between other moves is quicker than a long piece.
     const zone = move.piece || move.part ? pieceZone : 'threshold';
     item.paceZone = request.ease ? 'easy' : zone;
-    const isSlower = partner && zonesOf(partner.trainee).fiveKm > zonesOf(setting.trainee).fiveKm;
-    const runsTogether = sharing === 'together';
-    return withPace(item, (isSlower && runsTogether ? partner : setting).trainee);
+    return paced(item, sharing, making);
   }
-  item.rpe = effortOf(exercise, design, making);
+  item.rpe = effortOf(chosen, design, making);
   if (loadKg) item.loadKg = loadKg;
   if (raceLoadShare) item.raceLoadShare = raceLoadShare;
   if (partnerLoadKg) item.partnerLoadKg = partnerLoadKg;
   if (move.anchor && loadKg) item.anchor = true;
-  if (design.format === 'straight' && !request.ease && wantsTempo(exercise))
-    item.note = chosen.loadShare < LIGHT_SHARE ? PAUSE_NOTE : TEMPO_NOTE;
-  else if (note) item.note = note;
-  return item;
+  if (item.durationSec && changesSides(exercise)) item.note = SIDES_NOTE;
+  return design.format === 'straight' && !request.ease
+    ? Object.assign(item, tempoOf(chosen))
+    : item;
 }
 
 /** "Squat, pull and core". */

@@ -118,7 +118,8 @@ function floorWarmUp(work: readonly Item[], minutes: number, setting: Setting): 
 
 /** Raises the pulse, moves the joints that the work will use, and rehearses any fast running. Lifts have their own ramp sets. */
 function warmUp(work: readonly Item[], minutes: number, setting: Setting): Routine {
-  const jogs = runningOf(setting.trainee).longestRunMin >= JOGS_FROM_LONGEST_MIN;
+  const isRunWalk = work.some(({ exerciseId }) => WALKS.includes(exerciseId));
+  const jogs = !isRunWalk && runningOf(setting.trainee).longestRunMin >= JOGS_FROM_LONGEST_MIN;
   const run = work.find(({ exerciseId }) => isPacedRun(exerciseOf(exerciseId)));
   const onFoot = run ? (jogs ? [run.exerciseId] : WALKS) : [];
   const inWork = work.map(({ exerciseId }) => exerciseId).filter((id) => MACHINES.includes(id));

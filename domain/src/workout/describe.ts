@@ -44,7 +44,7 @@ function loadPart({ exerciseId, loadKg, raceLoadShare }: Item, units: Units): st
   return `${load} (${Math.abs(percent - 100) <= SAME_LOAD_PERCENT ? 'race load' : `${percent}% of race load`})`;
 }
 
-function pacePart(item: Item, units: Units): string | undefined {
+export function pacePart(item: Item, units: Units): string | undefined {
   if (item.splitSecPer500M) return `about ${clockText(item.splitSecPer500M)}/500 m`;
   if (item.paceRangeSecPerKm) {
     const [fastest, slowest] = item.paceRangeSecPerKm.map((sec) => paceText(sec, units));

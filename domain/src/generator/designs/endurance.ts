@@ -103,7 +103,7 @@ export const ENDURANCE: readonly Design[] = [
       zone: 'interval', count: [3, 10],
       variants: [
         clock(40, 20, 'trained'), clock(60, 30, 'trained'),
-        ...each({ zone: 'threshold' }, [clock(45, 30, 'beginner'), clock(60, 30, 'beginner'), clock(75, 45), clock(90, 30), clock(120, 60)]),
+        ...each({ zone: 'threshold' }, [...each({ minutes: [10, 15] }, [clock(45, 30, 'beginner'), clock(60, 30, 'beginner'), clock(75, 45)]), clock(90, 30), clock(120, 60)]),
       ],
       note: 'Build into the first, and never sprint. Keep moving gently in each rest.',
     })],

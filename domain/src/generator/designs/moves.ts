@@ -36,7 +36,7 @@ export const WALL_BALLS = move({ wall_ball: 15, db_thruster: 12, kb_thruster: 12
 // prettier-ignore
 export const LUNGES = move({
   sandbag_lunge: 20, kb_walking_lunge: 16, db_lunge: 16, db_goblet_lunge: 16, kb_goblet_lunge: 16,
-  sandbag_reverse_lunge: 16, ball_lunge: 16, reverse_lunge: 20,
+  sandbag_reverse_lunge: 16, reverse_lunge: 20,
 });
 // prettier-ignore
 export const SWINGS = move({ kb_swing: 20, db_snatch: 16, sandbag_clean: 10, db_deadlift: 15, kb_deadlift: 15, sandbag_deadlift: 15, ball_clean: 12 });

@@ -1,19 +1,19 @@
 import { type StationId, type TrainingFocus } from '../../model/vocabulary';
 import { type BlockDesign, each, metres, type Move, move, piece, type Range } from './design';
 import { LUNGE, ROW, SQUAT } from './lifts';
-import { SHUFFLES, SKIPPING } from './moves';
+import { CLIMBERS, SHUFFLES, SKATERS, SKIPPING } from './moves';
 import { DEADLIFT_AND_PUSH } from './strength';
 
 /** Each station and the stand-ins that feel like it, with about a quarter of the race's work. */
 // prettier-ignore
 const STATIONS: Record<StationId, Move> = {
   ski: move({ ski: 250, kb_swing: 25, db_snatch: 20, sandbag_clean: 15, band_ski_pull: 40 }),
-  sled_push: move({ sled_push: 25, kb_double_front_squat: 12, db_front_squat: 15, kb_goblet_squat: 20, sandbag_squat: 20, wall_drive: 45 }),
+  sled_push: move({ sled_push: 25, kb_double_front_squat: 12, db_front_squat: 15, kb_goblet_squat: 20, sandbag_squat: 20, bear_crawl: 40 }),
   sled_pull: move({ sled_pull: 25, kb_gorilla_row: 24, kb_two_hand_row: 20, sandbag_row: 20, db_row: 30, band_row: 30, doorway_row: 20 }),
-  burpee_broad_jump: move({ burpee_broad_jump: 20, step_back_burpee: 12 }),
+  burpee_broad_jump: move({ burpee_broad_jump: 22, step_back_burpee: 12 }),
   row: move({ row: 250, bike: 90, db_deadlift: 20, kb_deadlift: 20, sandbag_deadlift: 20 }),
   farmers_carry: move({ farmers_carry: 100, db_farmers_carry: 100, kb_suitcase_carry: 100, sandbag_carry: 100 }),
-  sandbag_lunge: move({ sandbag_lunge: 25, kb_walking_lunge: 24, db_lunge: 24, db_goblet_lunge: 24, kb_goblet_lunge: 24, ball_lunge: 24, walking_lunge: 30, reverse_lunge: 30 }),
+  sandbag_lunge: move({ sandbag_lunge: 25, kb_walking_lunge: 24, db_lunge: 24, db_goblet_lunge: 24, kb_goblet_lunge: 24, walking_lunge: 30, reverse_lunge: 30 }),
   wall_ball: move({ wall_ball: 25, db_thruster: 20, kb_thruster: 20, kb_goblet_squat: 20, db_goblet_squat: 20, sandbag_squat: 20, air_squat: 30 }),
 };
 
@@ -25,7 +25,7 @@ const HEAVY_STATIONS: Partial<Record<StationId, Move>> = {
   row: move({ romanian_deadlift: 8, db_deadlift: 12, kb_double_deadlift: 10, kb_deadlift: 12, sandbag_deadlift: 12, sandbag_clean: 10 }),
   farmers_carry: move({ farmers_carry: 50, db_farmers_carry: 50, kb_suitcase_carry: 50, sandbag_carry: 50 }),
   sandbag_lunge: move({ sandbag_lunge: 20 }, LUNGE),
-  wall_ball: move({ wall_ball: 20, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10 }),
+  wall_ball: move({ wall_ball: 15, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10 }),
 };
 
 export const stationsFor = (focus: TrainingFocus): Partial<Record<StationId, Move>> =>
@@ -47,8 +47,18 @@ const POOR_MACHINES = move({ fast_hinge: 40, mountain_climber: 45 });
 export const lastResort = (station: StationId): Move =>
   move(STATIONS[station].options, station === 'farmers_carry' ? POOR_CARRIES : POOR_MACHINES);
 
-/** With nowhere to run and no machine, these take the runs' place in turn. */
-export const FLOOR_RUNS = [SKIPPING, SHUFFLES].map(piece);
+/** With nowhere to run and no machine, these take the runs' place: a pair for each block, in turn. */
+export const FLOOR_RUNS = [
+  [SKIPPING, SHUFFLES],
+  [SKATERS, CLIMBERS],
+].map((pair) => pair.map(piece));
+
+/** A workout has a station for each this many minutes, if the kit has that many. */
+export const MINUTES_A_STATION: Record<TrainingFocus, number> = {
+  endurance: 13,
+  stamina: 11,
+  strength: 18,
+};
 
 /** How many stations each block has, and how often it is gone through. */
 export interface Shape {
@@ -68,7 +78,7 @@ export const SHAPES: readonly Shape[] = [
   { stations: [7],       minutes: [35, 90], rounds: [1, 1] },
   { stations: [8],       minutes: [35, 90], rounds: [1, 1] },
   { stations: [2, 2],    minutes: [35, 65], rounds: [2, 4] },
-  { stations: [3, 2],    minutes: [50, 90], rounds: [2, 4] },
+  { stations: [3, 2],    minutes: [40, 90], rounds: [2, 4] },
   { stations: [3, 3],    minutes: [50, 90], rounds: [2, 4] },
   { stations: [4, 4],    minutes: [60, 90], rounds: [2, 3] },
   { stations: [2, 2, 2], minutes: [60, 90], rounds: [2, 4] },
@@ -100,8 +110,8 @@ export const WAYS: Record<TrainingFocus, Way> = {
     ],
   },
   strength: {
-    purpose: 'Heavy stations straight off a short run, with rest to keep every round strong.',
-    format: 'straight', zone: 'race', variants: [{ distanceM: 200 }, { distanceM: 300, minutes: [35, 90] }],
+    purpose: 'Stations as strength sets, straight off a short run, with rest to keep every round strong.',
+    format: 'straight', zone: 'race', variants: metres(200),
     note: 'Go straight from the run to the station, and rest only at the end of the round.',
   },
 };
@@ -109,31 +119,36 @@ export const WAYS: Record<TrainingFocus, Way> = {
 /** From this length, heavy stations alone would be too many runs, so a lift comes first. */
 export const LIFT_FIRST = {
   fromMin: 40,
-  takesMin: 15,
-  title: 'Lift, then heavy stations',
-  purpose: 'Strength while you are fresh, then the heavy stations with your heart rate up.',
+  takesMin: 18,
+  title: 'Lift, then stations',
+  purpose: 'Strength while you are fresh, then the loaded stations with your heart rate up.',
   block: DEADLIFT_AND_PUSH,
+};
+
+const SMALL_SPACE = {
+  purpose: 'The race’s rhythm in a small space: cardio, a station, and straight back to cardio.',
+  note: 'Keep one steady effort, and rest only at the end of the round.',
 };
 
 /** Floor cardio cannot be kept up as a run can. */
 // prettier-ignore
 export const FLOOR_WAYS: Record<TrainingFocus, Partial<Way>> = {
   endurance: {
-    purpose: 'The race’s rhythm in a small space: cardio, a station, and straight back to cardio.',
+    ...SMALL_SPACE,
     variants: [
       { durationSec: 60, restSec: 60, size: 0.8, who: 'trained' }, { durationSec: 45, restSec: 90, size: 0.8, who: 'beginner' },
       { durationSec: 45, restSec: 30, size: 0.6, minutes: [10, 20] },
     ],
   },
   stamina: {
-    purpose: 'The race’s rhythm in a small space: cardio, a station, and straight back to cardio.',
+    ...SMALL_SPACE,
     variants: [
       { durationSec: 45, restSec: 60, who: 'trained' }, { durationSec: 30, restSec: 90, who: 'beginner' },
       { durationSec: 30, restSec: 30, size: 0.6, minutes: [10, 20] },
     ],
   },
   strength: {
-    purpose: 'Heavy stations with your heart rate up, and rest to keep every round strong.',
+    purpose: 'Stations as strength sets, with your heart rate up and rest to keep every round strong.',
     variants: [{ durationSec: 30 }, { durationSec: 45, minutes: [10, 20] }],
     note: 'Go straight from the cardio to the station, and rest only at the end of the round.',
   },

@@ -63,7 +63,7 @@ const amrap = (title: string | undefined, menus: Menus, count: Range, ...runsM: 
 
 // prettier-ignore
 const emom = (title: string | undefined, menus: Menus, count: Range): BlockDesign => ({
-  title, format: 'emom', menus, count, note: 'One exercise each minute, in turn. Aim to have 15 s or more left to rest.',
+  title, format: 'emom', menus, count, note: 'One exercise each minute, in turn. Aim to have 10 s or more left to rest.',
 });
 
 const withRest = (menus: Menus, who?: Who): Menus =>
@@ -96,6 +96,12 @@ const THREE_PARTS = {
     'About as long as the race: stations on fresh legs, upper body and hips on the clock, then stations on tired legs.',
   minutes: [65, 90],
 } as const;
+// prettier-ignore
+const SIMPLE_PARTS = [
+  amrap('Fresh legs', after(ENGINE_OR_FLOOR, [[WALL_BALLS, SIT_UPS, PUSH_UPS], [SQUATS, PUSH_UPS, SIT_UPS]]), [14, 22], 300, 400),
+  emom('On the clock', withRest(WITH_NEITHER, 'beginner'), [3, 6]),
+  forTime('Tired legs', WITH_LUNGES),
+];
 const STATIONS = 'Trains you to keep moving between stations when your legs want to stop.';
 const BY_THE_CLOCK = 'Repeatable work: the same output every round, on short rest.';
 
@@ -143,7 +149,7 @@ export const STAMINA: readonly Design[] = [
     }],
   },
   {
-    title: 'Chipper', minutes: [25, 45], hard: true, who: 'trained',
+    title: 'Chipper', minutes: [25, 45], hard: true, who: 'trained', onlyFor: 'solo',
     purpose: 'One long list, done once: practice for breaking up big sets as in the race.',
     blocks: [{
       format: 'for_time', zone: 'race', count: [1, 1], pieceShare: [0.25, 0.55],
@@ -168,10 +174,10 @@ export const STAMINA: readonly Design[] = [
     ],
   },
   {
-    title: '{lead} and stations, three ways', minutes: [65, 90], turns: 3,
+    title: '{lead} and stations, three ways', minutes: [65, 90], turns: 3, who: 'trained',
     purpose: 'About as long as the race: three pairs of stations, with the efforts between them getting shorter as you tire.',
     blocks: [
-      pairs('Long', THREE_PAIRS[0], 2, 600, 800), pairs('Middle', THREE_PAIRS[1], 1.6, 400, 500), pairs('Short', THREE_PAIRS[2], 1.3, 200, 300),
+      pairs('Part A', THREE_PAIRS[0], 2, 600, 800), pairs('Part B', THREE_PAIRS[1], 1.6, 400, 500), pairs('Part C', THREE_PAIRS[2], 1.3, 200, 300),
     ],
   },
   {
@@ -182,12 +188,6 @@ export const STAMINA: readonly Design[] = [
       forTime('Tired legs', [[LUNGES, BURPEES], [BROAD_JUMPS, LUNGES], [SLED_PUSH, BROAD_JUMPS]]),
     ],
   },
-  {
-    ...THREE_PARTS, onlyFor: 'no_engine',
-    blocks: [
-      amrap('Fresh legs', after(SKIPPING, [[WALL_BALLS, SIT_UPS, PUSH_UPS], [SQUATS, PUSH_UPS, SIT_UPS]]), [14, 22]),
-      emom('On the clock', withRest(WITH_NEITHER, 'beginner'), [4, 6]),
-      forTime('Tired legs', WITH_LUNGES),
-    ],
-  },
+  { ...THREE_PARTS, onlyFor: 'no_engine', who: 'trained', blocks: SIMPLE_PARTS },
+  { ...THREE_PARTS, minutes: [60, 90], who: 'beginner', blocks: SIMPLE_PARTS },
 ];

@@ -38,6 +38,8 @@ const heavy = (lift: Move): BlockDesign =>
 const sets = (fewest: number, ...menus: Move[][]): BlockDesign =>
   ({ format: 'straight', count: [3, 4], fewest, menus, note: `Go through the list, then rest. ${TWO_LEFT}` });
 
+const pair = (...menus: Move[][]): BlockDesign => ({ ...sets(2, ...menus), count: [2, 4] });
+
 const opening = (fewest: number, ...menus: Move[][]): BlockDesign =>
   sets(
     fewest,
@@ -124,7 +126,7 @@ const LIFT_DAYS = [
 // prettier-ignore
 export const STRENGTH: readonly Design[] = [
   ...LIFT_DAYS.flatMap(({ lift, purpose, second, third }): Design[] => [
-    { title: '{lead} and done', minutes: [20, 25], who: 'trained', purpose: 'One lift, done well: the most strength for the least time.', blocks: [heavy(lift)] },
+    { title: '{lead} and done', minutes: [15, 25], who: 'trained', purpose: 'One lift, done well: the most strength for the least time.', blocks: [heavy(lift)] },
     { title: '{lead} day', minutes: [35, 50], who: 'trained', purpose, blocks: [heavy(lift), sets(3, second)] },
     { title: '{lead} day', minutes: [55, 75], who: 'trained', purpose, blocks: [heavy(lift), sets(3, second), sets(3, third)] },
     {
@@ -140,9 +142,11 @@ export const STRENGTH: readonly Design[] = [
   { ...SHORT, who: 'beginner', blocks: [{ ...sets(3, ...SHORT_LISTS), count: [2, 4] }] },
   { ...SHORT, who: 'trained', blocks: [{ ...sets(2, ...SHORT_LISTS), count: [2, 5] }] },
   {
-    ...FULL_BODY, minutes: [15, 25], turns: 3,
+    ...FULL_BODY, minutes: [15, 25], turns: 3, who: 'beginner',
     blocks: [{ ...sets(4, [SQUAT, PUSH, HINGE, ROW], [HINGE, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
   },
+  { ...FULL_BODY, minutes: [20, 30], turns: 2, blocks: [pair([SQUAT, ROW], [SQUAT, PULL], [LUNGE, ROW]), pair([HINGE, PUSH], [HINGE, OVERHEAD])] },
+  { ...FULL_BODY, minutes: [20, 30], blocks: [pair([HINGE, OVERHEAD], [HINGE, PUSH]), pair([LUNGE, ROW], [SQUAT, ROW])] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
   { ...FULL_BODY, minutes: [45, 90], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH, ONE_LEG] },
