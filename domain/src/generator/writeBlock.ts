@@ -4,7 +4,7 @@ import { type Exercise } from '../model/exercise';
 import { type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { capitalised, listOf } from '../text/words';
-import { pacePart } from '../workout/describe';
+import { doseText, pacePart } from '../workout/describe';
 import { roundDose, roundSec } from '../workout/doses';
 import { suitedToFormat } from '../workout/fitBlock';
 import { sidesOf } from '../workout/lifting';
@@ -31,6 +31,8 @@ const TEMPOS = {
     slowSec: 2.5,
   },
 };
+/** From this many usual sets in a row, breaks add a share of the time. A station's time from races has them already. */
+const LONG_SET = { sets: 1.9, breaksShare: 0.35 };
 const SIDES_NOTE = 'Half the time on each side.';
 const LEG_PATTERNS: readonly Pattern[] = ['squat', 'hinge', 'lunge'];
 
@@ -88,6 +90,13 @@ function tempoOf({ exercise, loadShare }: Chosen): Partial<Item> | undefined {
   return LEG_PATTERNS.includes(pattern) && equipment !== 'barbell' ? TEMPOS.slow : undefined;
 }
 
+function inSets({ exercise, item }: Chosen): Partial<Item> {
+  const note = `In sets of ${doseText(item)}, with a few breaths between.`;
+  return exercise.station
+    ? { note }
+    : { note, slowSec: exercise.secPerUnit * LONG_SET.breaksShare };
+}
+
 /** Timed work that is done one side after the other, and not by turns. */
 const changesSides = ({ perSide, measure, grip }: Exercise): boolean =>
   !!perSide && (measure === 'durationSec' || grip === 'one_hand');
@@ -106,7 +115,7 @@ function paced(item: Item, sharing: Sharing | undefined, { setting, partner }: M
 function itemOf(
   chosen: Chosen,
   design: BlockDesign,
-  { zone: pieceZone = design.zone ?? 'race' }: Variant,
+  variant: Variant,
   amount: Partial<Item>,
   sharing: Sharing | undefined,
   making: Making,
@@ -121,7 +130,7 @@ function itemOf(
   if (takesTurns && !isPiece(chosen) && !item.durationSec) item.inTurns = true;
   if (isEngine(exercise)) {
     // A short turn on a machine between other moves is quicker than a long piece.
-    const zone = move.piece || move.part ? pieceZone : 'threshold';
+    const zone = move.piece || move.part ? (variant.zone ?? design.zone ?? 'race') : 'threshold';
     item.paceZone = request.ease ? 'easy' : zone;
     return paced(item, sharing, making);
   }
@@ -130,6 +139,8 @@ function itemOf(
   if (raceLoadShare) item.raceLoadShare = raceLoadShare;
   if (partnerLoadKg) item.partnerLoadKg = partnerLoadKg;
   if (move.anchor && loadKg) item.anchor = true;
+  if (item.reps && item.reps >= LONG_SET.sets * chosen.amount && !variant.ladder)
+    Object.assign(item, inSets(chosen));
   if (item.durationSec && changesSides(exercise)) item.note = SIDES_NOTE;
   return design.format === 'straight' && !request.ease
     ? Object.assign(item, tempoOf(chosen))

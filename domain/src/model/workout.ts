@@ -52,7 +52,7 @@ export const itemSchema = z.object({
   paceRangeSecPerKm: z.tuple([z.number().positive(), z.number().positive()]).optional(),
   /** A station's reps or metres between rests, in order. */
   breaks: z.array(z.int().min(1).max(MAX_REPS)).max(40).optional(),
-  /** The seconds that a slow tempo adds to each rep. `note` says how. */
+  /** The seconds that a slow tempo, or the breaks in a long set, add to each rep. `note` says how. */
   slowSec: z.number().positive().max(60).optional(),
   /** A short instruction, such as a tempo. */
   note: lineSchema.optional(),
