@@ -57,6 +57,7 @@ test('a season: base block, race booked, tune-up, illness, race, easy week and t
     await page.getByRole('switch', { name: 'I have a race booked' }).click();
     await page.getByLabel('Race date').fill(RACE);
     await field(page, 'Race name').fill('Spring Open');
+    await expect(page.getByText('Spring Open', { exact: true })).toBeVisible();
     const preview = await page
       .getByText(/^\d+ sessions? (dropped|added|changed).*\.$/)
       .textContent();

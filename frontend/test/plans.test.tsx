@@ -1,6 +1,6 @@
 import { changeTrainingDays } from '@hyrox/domain/plan/planActs';
 import { tickSession } from '@hyrox/domain/plan/sessionActs';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { actOnPlan } from '@/store/plan';
 import { editProfile } from '@/store/profile';
 import { after, doneBefore, planRecords, startedPlan } from '../../domain/test/support/livedPlan';

@@ -87,7 +87,11 @@ it('logs the same distance with or without splits, and learns only from those gi
 });
 
 it('keeps a pace plan with its race, through a new program or a move off the event', () => {
-  const saved = (link) => ({ ...link, id: pacePlanId(link, [], () => 'new'), updatedAt: '2027-01-10T10:00:00Z' });
+  const saved = (link) => ({
+    ...link,
+    id: pacePlanId(link, [], () => 'new'),
+    updatedAt: '2027-01-10T10:00:00Z',
+  });
   const atEvent = { raceEventId: 'leeds', raceDate: '2027-04-03', enrollmentId: 'first' };
   const ownDate = { raceDate: '2027-04-10', enrollmentId: 'first' };
   const plans = [saved(atEvent), saved(ownDate)];
