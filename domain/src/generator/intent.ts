@@ -28,7 +28,7 @@ const EASED_LOAD_SHARE = 0.8;
 const OVER_CIRCUIT_LOAD = { push: 1.1, gobletSquat: 1.4, other: 1.25 };
 const HEAVY_CARRY_SHARE = { pair: 1.15, single: 1.35 };
 /** Fewer reps are for heavy loads, which a beginner has not got to. */
-const BEGINNER_LEAST_REPS = 5;
+const BEGINNER_LEAST_REPS = { both: 5, lunges: 12 };
 const REPS_LEFT = { strength: 2, usual: 3 };
 /** From 12 to 16 kg, or from the 4 kg ball to the 6. */
 const NEXT_WEIGHT_UP = 4 / 3;
@@ -107,7 +107,12 @@ export function workFor(
   const isScaled = scalesByLevel(exercise) && !(isKnown && isSet);
   const scaled = base * (isScaled ? LEVEL_SCALE[trainee.level] : 1);
   const amount =
-    trainee.level === 'beginner' && isSet ? Math.max(BEGINNER_LEAST_REPS, scaled) : scaled;
+    trainee.level === 'beginner' && isSet
+      ? Math.max(
+          BEGINNER_LEAST_REPS[pattern === 'lunge' && exercise.perSide ? 'lunges' : 'both'],
+          scaled,
+        )
+      : scaled;
   const spec: ItemSpec = { exerciseId, [measure]: roundDose(exercise, measure, amount, trainee) };
   if (!baseKg) return { item: spec, amount, loadShare: 1 };
 

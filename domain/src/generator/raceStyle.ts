@@ -15,7 +15,13 @@ import { type Idea } from './whole';
 
 const SIMULATION_EVERY = 3;
 /** The places of the stations that go before their order, and how far chance moves a station on each try. */
-const PLACES = { strengthSledPush: -6, sled: -2, atHand: -1, chances: [3, 5, 8] };
+const PLACES = {
+  strengthSledPush: -6,
+  sled: -2,
+  atHand: -1,
+  chances: [3, 5, 8],
+  wildChances: [40, 40, 40],
+};
 const LEG_STATIONS: readonly StationId[] = ['sled_push', 'sandbag_lunge', 'wall_ball'];
 /** Three sets of a strength station need about this much of a workout. */
 const THREE_SETS_MIN = 15;
@@ -154,11 +160,9 @@ function* stationRepeats(making: Making): Generator<Idea> {
   const moves = stationMoves(named.length > 0 ? named : usual, named.length > 0, focus, making);
   const race = { focus, moves, liftsFirst, onFloor: !hasEngine(making.setting) };
   const shapes = shapesFor(race, durationMin);
-  const ideasIn = (some: readonly Shape[]): Generator<Idea> =>
+  const ideasIn = (some: readonly Shape[], chances = PLACES.chances): Generator<Idea> =>
     ideasFrom(
-      PLACES.chances.flatMap((chance) =>
-        some.map((shape) => designOf(shape, chance, race, making)),
-      ),
+      chances.flatMap((chance) => some.map((shape) => designOf(shape, chance, race, making))),
       making,
     );
   if (named.length === 0) {
@@ -172,7 +176,8 @@ function* stationRepeats(making: Making): Generator<Idea> {
         (shape) => isWithin(durationMin, shape.minutes) && sumOf(shape.stations) >= fewest,
       ),
     );
-    return yield* ideasIn(shapes);
+    // Where those are used up by regenerating, any shape and any stations will do.
+    return yield* ideasIn(shapes, PLACES.wildChances);
   }
   // As many of the named stations as there is time for.
   for (let count = moves.size, isFound = false; count > 0 && !isFound; count--)

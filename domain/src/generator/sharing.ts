@@ -17,8 +17,6 @@ export const SHARING_NOTES = {
 };
 export type Sharing = keyof typeof SHARING_NOTES;
 
-/** A longer list would leave the other standing for minutes. */
-const MOST_LIFTS_IN_TURN = 2;
 /** A longer effort does not earn a rest as long as itself, unless it is fast. */
 const MOST_RELAY_SEC = 120;
 
@@ -41,7 +39,7 @@ export function sharingOf(
   const { format } = design;
   const pieces = chosen.filter(isPiece);
   if (ladder) return undefined;
-  if (format === 'straight' && chosen.length <= MOST_LIFTS_IN_TURN) return 'sets';
+  if (format === 'straight' && chosen.length === 1) return 'sets';
   if (format === 'straight') return clashes(chosen, 1, kit) ? 'turns' : 'follow';
   if (chosen.length === 1)
     return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'relay' : undefined;

@@ -53,7 +53,7 @@ const SET_RESTS_SEC = {
   light: { beginner: [60, 90], trained: [60, 90] },
 };
 /** A workout shorter than this has time for only the shortest rests. */
-const SHORT = { underMin: 25, restsSec: [60, 90] };
+const SHORT = { underMin: 30, restsSec: [60, 90] };
 const SHORTEST = { underMin: 15, restsSec: [45, 60] };
 const AFTER_TURNS_RESTS_SEC = [30, 60];
 const ANY_RESTS_SEC = [60, 90, 120, 150, 180];
@@ -189,7 +189,10 @@ export function waysOf(
       (!minutes || mostStretch > 1 || isWithin(durationMin, minutes)),
   );
   const ways: Way[] = [];
-  for (let take = Math.min(design.fewest ?? Infinity, menu.length); take <= menu.length; take++)
+  const isLastResort =
+    design.format === 'straight' && !menu.some(isPiece) && mostStretch === STRETCHES.at(-1);
+  const fewest = isLastResort ? 1 : Math.min(design.fewest ?? Infinity, menu.length);
+  for (let take = fewest; take <= menu.length; take++)
     for (const variant of variants)
       ways.push(...waysWith(design, menu.slice(0, take), variant, making, mostStretch));
   return ways;

@@ -55,11 +55,11 @@ export function leanBookends(sec: number, full: BookendMin = BOOKEND_MIN.hard): 
   return { warmUp: lean('warmUp'), coolDown: lean('coolDown') };
 }
 
-export const bookendSec = ({ warmUp, coolDown }: BookendMin): number =>
+const bookendSec = ({ warmUp, coolDown }: BookendMin): number =>
   (warmUp + coolDown) * 60 + 2 * BLOCK_CHANGE_SEC;
 
 /** Whole minutes that the main work left over are shared between the two ends. */
-export function toppedUp(lean: BookendMin, full: BookendMin, spareSec: number): BookendMin {
+function toppedUp(lean: BookendMin, full: BookendMin, spareSec: number): BookendMin {
   const spareMin = Math.max(0, Math.floor(spareSec / 60));
   const warmer = Math.min(full.warmUp - lean.warmUp, Math.ceil(spareMin / 2));
   const cooler = Math.min(full.coolDown - lean.coolDown, spareMin - warmer);

@@ -29,7 +29,7 @@ const FOCUS_HINTS: Record<TrainingFocus, string> = {
 const RACE_FOCUS_HINTS: Record<TrainingFocus, string> = {
   endurance: 'Longer runs, and shorter stations.',
   stamina: 'Runs and stations in the race’s own balance.',
-  strength: 'Shorter runs, and more of each station.',
+  strength: 'Short runs into heavy stations, with rest. A long one opens with a lift.',
 };
 
 export function GeneratorFormView({

@@ -37,7 +37,7 @@ const EVEN_TURNS = [clock(30, 30, 'beginner'), clock(40, 20, 'trained')];
 const QUICK_TURNS = [clock(30, 15)];
 
 // prettier-ignore
-export const circuit = (title: string, menus: readonly (readonly Move[])[], variants: BlockDesign['variants'], rpe: number): BlockDesign => ({
+const circuit = (title: string, menus: readonly (readonly Move[])[], variants: BlockDesign['variants'], rpe: number): BlockDesign => ({
   title, menus, variants, rpe, format: 'interval', fewest: 4, count: [3, 5],
   note: 'Find a rhythm that you can keep for the whole of each interval.',
 });

@@ -7,7 +7,7 @@ import { CARRY } from './moves';
 // prettier-ignore
 const TWO_LEG_SQUATS = move({ kb_double_front_squat: 8, db_front_squat: 10, kb_goblet_squat: 10, db_goblet_squat: 10, sandbag_squat: 10 });
 // prettier-ignore
-const LOADED_LUNGES = move({ db_lunge: 20, kb_split_squat: 20, db_split_squat: 20, sandbag_reverse_lunge: 20 });
+const LOADED_LUNGES = move({ db_lunge: 16, kb_split_squat: 16, db_split_squat: 16, sandbag_reverse_lunge: 16 });
 
 // prettier-ignore
 export const SQUAT = move(TWO_LEG_SQUATS.options, LOADED_LUNGES, move({ pistol_squat: 10, wall_split_squat: 20, tempo_squat: 16 }));

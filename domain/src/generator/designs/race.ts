@@ -106,12 +106,12 @@ export const WAYS: Record<TrainingFocus, Way> = {
     variants: [
       ...each({ size: 0.6, minutes: [10, 15] }, metres(200, 250)),
       ...each({ restSec: 60, minutes: [10, 30] }, metres(200, 300, 400)),
-      ...each({ restSec: 90, minutes: [30, 90] }, [...metres(200, 250, 300, 400), ...each({ size: 2 }, metres(400, 500, 600)), { distanceM: 800, size: 3 }]),
+      ...each({ restSec: 90, minutes: [30, 90] }, [...metres(200, 250, 300, 400), ...each({ size: 2 }, metres(400, 500, 600))]),
     ],
   },
   strength: {
     purpose: 'Stations as strength sets, straight off a short run, with rest to keep every round strong.',
-    format: 'straight', zone: 'race', variants: metres(200),
+    format: 'straight', zone: 'race', variants: [{ distanceM: 200 }, { distanceM: 100, minutes: [10, 10] }],
     note: 'Go straight from the run to the station, and rest only at the end of the round.',
   },
 };

@@ -38,8 +38,6 @@ const heavy = (lift: Move): BlockDesign =>
 const sets = (fewest: number, ...menus: Move[][]): BlockDesign =>
   ({ format: 'straight', count: [3, 4], fewest, menus, note: `Go through the list, then rest. ${TWO_LEFT}` });
 
-const pair = (...menus: Move[][]): BlockDesign => ({ ...sets(2, ...menus), count: [2, 4] });
-
 const opening = (fewest: number, ...menus: Move[][]): BlockDesign =>
   sets(
     fewest,
@@ -110,6 +108,8 @@ const SHORT = {
 } as const;
 // prettier-ignore
 const SHORT_LISTS = [[SQUAT, PUSH, ROW], [SQUAT, ROW, OVERHEAD], [HINGE, PUSH, LUNGE], [LUNGE, PUSH, ROW], [SQUAT, OVERHEAD, HINGE], [HINGE, OVERHEAD, SQUAT]];
+// prettier-ignore
+const BAR_LISTS = [[BAR_SQUAT, PUSH, ROW], [BAR_SQUAT, PULL, OVERHEAD], [BAR_SQUAT, PUSH, HINGE], [BAR_DEADLIFT, PUSH, LUNGE], [BAR_DEADLIFT, OVERHEAD, SQUAT]];
 const AND_CONDITIONING = {
   title: 'Strength, then conditioning',
   purpose: 'The lifts while you are fresh, then steady work on tired muscles, as in the race.',
@@ -140,13 +140,15 @@ export const STRENGTH: readonly Design[] = [
     blocks: [SQUAT_AND_PULL, SLEDS, sets(3, [HINGE, PUSH, CARRY, SIDE_PLANK], [HINGE, OVERHEAD, CARRY, TRUNK])],
   },
   { ...SHORT, who: 'beginner', blocks: [{ ...sets(3, ...SHORT_LISTS), count: [2, 4] }] },
-  { ...SHORT, who: 'trained', blocks: [{ ...sets(2, ...SHORT_LISTS), count: [2, 5] }] },
+  { ...SHORT, minutes: [10, 10], who: 'trained', blocks: [{ ...sets(2, ...SHORT_LISTS), count: [2, 4] }] },
+  { ...SHORT, minutes: [15, 15], who: 'trained', blocks: [{ ...opening(2, ...BAR_LISTS), count: [2, 4] }] },
+  { ...SHORT, minutes: [20, 25], turns: 2, who: 'trained', blocks: [opening(3, ...BAR_LISTS)] },
   {
     ...FULL_BODY, minutes: [15, 25], turns: 3, who: 'beginner',
     blocks: [{ ...sets(4, [SQUAT, PUSH, HINGE, ROW], [HINGE, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
   },
-  { ...FULL_BODY, minutes: [20, 30], turns: 2, blocks: [pair([SQUAT, ROW], [SQUAT, PULL], [LUNGE, ROW]), pair([HINGE, PUSH], [HINGE, OVERHEAD])] },
-  { ...FULL_BODY, minutes: [20, 30], blocks: [pair([HINGE, OVERHEAD], [HINGE, PUSH]), pair([LUNGE, ROW], [SQUAT, ROW])] },
+  { ...FULL_BODY, minutes: [25, 30], turns: 2, blocks: [sets(2, [main(BAR_SQUAT), ROW], [main(BAR_SQUAT), PULL]), sets(2, [HINGE, PUSH], [HINGE, OVERHEAD])] },
+  { ...FULL_BODY, minutes: [25, 30], blocks: [sets(2, [main(BAR_DEADLIFT), OVERHEAD], [main(BAR_DEADLIFT), PUSH]), sets(2, [LUNGE, ROW])] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
   { ...FULL_BODY, minutes: [45, 90], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH, ONE_LEG] },
