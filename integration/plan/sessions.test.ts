@@ -240,6 +240,12 @@ describe('after missed days', () => {
     expect(missedText(state)).toMatch(/^You missed \d\d sessions\. Don’t make them up/);
     expect(trackText(back)).toMatch(/^Behind the plan: 0 of \d\d sessions done/);
   });
+
+  test('a week without training is not called on course, however good the weeks before', () => {
+    const faithful = doneBefore(fresh, '2027-04-26');
+    expect(trackText(faithful)).toMatch(/^On course/);
+    expect(trackText(on(faithful, '2027-05-03'))).toMatch(/^Behind the plan: 32 of 36/);
+  });
 });
 
 describe('learning', () => {

@@ -6,7 +6,7 @@ import { askedOf } from './weekSummary';
 
 /** The forecast takes the training as done, which no longer holds below this share of it. */
 const KEEPING_UP_SHARE = 0.7;
-/** One miss in the first days is no trend. */
+/** Fewer misses than this, in the first days or in a row, are no trend. */
 const FEWEST_DUE = 3;
 
 const ON_GOAL: Record<Verdict, string> = {
@@ -24,7 +24,8 @@ export function trackText(plan: DerivedPlan): string {
   const weeks = trainingWeeks(trainee, enrollment);
   const { todaySec, raceDaySec, verdict } = forecast(trainee, enrollment.division, weeks);
   const asOfToday = `Today you would race about ${clockText(todaySec)}.`;
-  if (due.length >= FEWEST_DUE && doneCount < due.length * KEEPING_UP_SHARE)
+  const hasStopped = !due.slice(-FEWEST_DUE).some(isDone);
+  if (due.length >= FEWEST_DUE && (hasStopped || doneCount < due.length * KEEPING_UP_SHARE))
     return `Behind the plan: ${doneCount} of ${due.length} sessions done. ${asOfToday}`;
   if (enrollment.noRace) return asOfToday;
   const ahead = `On course for about ${clockText(raceDaySec)}.`;
