@@ -51,8 +51,8 @@ const isNearTuneUp = (week: number, { tuneUps }: PlanView): boolean =>
   tuneUps.some((race) => Math.abs(race.week - week) <= 1);
 
 /**
- * The minutes of a simulation's week that the next cannot match: its overrun, the days that commitments
- * gave up for it, and those that are now the easy days after it.
+ * The minutes of a simulation's week that the next cannot match: its overrun, the commitments that
+ * gave way to it, and the days that are now the easy days after it.
  */
 function unmatchedMin(week: number, plan: PlanView): number {
   const own = plan.weeks[week - 1] ?? [];
@@ -60,17 +60,11 @@ function unmatchedMin(week: number, plan: PlanView): number {
   if (!simulation) return 0;
   const restsUntil =
     simulation.offset + (shareOf(simulation) > HALF ? EASY_DAYS_AFTER_SIMULATION : 0);
-  const daysIn = (number: number): number[] =>
-    plan.commitments.filter((each) => each.week === number).map(dayOf);
-  const givenUp = daysIn(week + 1).filter((day) => !daysIn(week).includes(day));
+  const committedMin = (number: number): number =>
+    totalMin(plan.commitments.filter((each) => each.week === number));
+  const nowEasyMin = totalMin(own.filter(({ offset }) => offset + 7 <= restsUntil));
   return (
-    overrunMin(own, plan) +
-    totalMin(
-      own.filter(
-        (each) =>
-          each !== simulation && (givenUp.includes(dayOf(each)) || each.offset + 7 <= restsUntil),
-      ),
-    )
+    overrunMin(own, plan) + Math.max(0, committedMin(week + 1) - committedMin(week)) + nowEasyMin
   );
 }
 

@@ -121,6 +121,8 @@ export interface StrengthExtras {
 /** The opening sessions end in a circuit, while the lifts are still light. */
 export const CIRCUIT_WEEKS = 2;
 const FINISHER_MIN = 8;
+/** After lifting, a longer run would be a second session. */
+const MOST_EASY_RUN_MIN = 20;
 
 const optional = (block: BlockSpec): BlockSpec => ({ ...block, optional: true });
 
@@ -146,7 +148,9 @@ function strengthSpec(extras: StrengthExtras, week: ThreadWeek, occasion: Occasi
     raceLoadStations.filter((id) => !(isSledHeavy && isSled(id))),
     week,
   );
-  const easyRun = usualKilometres(Math.min(extras.spareMin, inFives(maxMin - ROOMY_FROM_MIN)));
+  const easyRun = usualKilometres(
+    Math.min(extras.spareMin, MOST_EASY_RUN_MIN, inFives(maxMin - ROOMY_FROM_MIN)),
+  );
   const gymStations = raceLoads.length > 0 ? [] : gymStationBlocks(occasion.gymStations, week);
   const [accessory = turnOf(week.threads.accessories, week.week)] = gymStations;
   const circuit = (): BlockSpec => circuitBlock(week, FINISHER_MIN, outing + 1);
