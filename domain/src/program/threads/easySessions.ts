@@ -1,6 +1,7 @@
 import { canDo } from '../../athlete/loads';
 import { isRuledOut } from '../../athlete/ruledOut';
 import { exerciseOf } from '../../catalog/exercises';
+import { clamp } from '../../model/arithmetic';
 import { type BlockSpec, type WorkoutSpec } from '../../model/workoutSpec';
 import { TAPER } from '../coachingLimits';
 import { easyRunning, intervals, run, seconds, sets } from '../notation';
@@ -23,7 +24,7 @@ export function runWalkBlock({ bouts, runMin, walkMin }: RunWalk, maxMin: number
 export interface EasyRun {
   runMin: number;
   runWalk?: RunWalk;
-  /** It stands in for a quality run, so it keeps a little speed. */
+  /** It stands in for a faster session, so it keeps a little speed. */
   hasPickUps?: boolean;
 }
 
@@ -94,7 +95,7 @@ export const pickUps = (rounds: number): BlockSpec =>
   );
 
 function runWithPickUps(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
-  const easyMin = inFives(Math.min(maxMin - PICK_UPS_MIN, RACE_WEEK_RUN_MIN));
+  const easyMin = inFives(clamp(maxMin - PICK_UPS_MIN, 5, RACE_WEEK_RUN_MIN));
   return {
     ...EASY,
     family: 'race-week-run',
@@ -107,9 +108,8 @@ function runWithPickUps(easy: EasyRun, { maxMin }: Occasion): WorkoutSpec {
 
 function easyRun(easy: EasyRun, occasion: Occasion): WorkoutSpec {
   const { day, maxMin } = occasion;
-  const keepsSpeed = easy.hasPickUps || day.daysOut <= TAPER.days;
-  if (keepsSpeed && day.ceiling !== 'easy' && maxMin >= PICK_UPS_FROM_MIN)
-    return runWithPickUps(easy, occasion);
+  const keepsSpeed = easy.hasPickUps || (day.daysOut <= TAPER.days && maxMin >= PICK_UPS_FROM_MIN);
+  if (keepsSpeed && day.ceiling !== 'easy') return runWithPickUps(easy, occasion);
   const isShakeOut = day.sparesLegs && day.ceiling === 'easy';
   const mostMin =
     day.ceiling === 'easy' ? RECOVERY_MIN[isShakeOut ? 'dayBefore' : 'other'] : Infinity;

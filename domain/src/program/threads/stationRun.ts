@@ -16,21 +16,14 @@ import { STATION_TEST, stationTest } from './benchmarks';
 import { pickUps, RUN_NEEDS } from './easySessions';
 import { usualKilometres } from './qualityRun';
 import { inFives } from './runningVolume';
+import { FOCUS_WORK, largestThat } from './stationRunStep';
 import { anchorBlocks, ROOMY_FROM_MIN } from './strength';
-import { isLight, stepOf, suffixOf, type ThreadWeek, topLoadShareOf } from './week';
+import { isLight, suffixOf, type ThreadWeek, topLoadShareOf } from './week';
 
-const LEAST_RUN_M = 400;
-/** A new runner's first two weeks. */
-const FIRST_RUN_M = 200;
 /** With no quality run, race pace is learned on its own in these early sessions, and again in light weeks. */
 const PICK_UPS = { outings: [1, 2], fromBoutMin: 4 };
-const RUN_STEPS_M = [1000, 800, 600, 500, LEAST_RUN_M];
-/** The runs take at most this share of the week's kilometres. */
-const MOST_OF_WEEK = 0.4;
 /** More race-pace running than this makes a day hard. */
 const MODERATE_RUNNING = { sec: 14 * 60, metres: 2000 };
-/** A station with its own thread comes every week, at this many times the work. */
-const FOCUS_WORK = 1.5;
 const RELAY_LEG_WORK = 2;
 /** Partners rest in each other's turns, so a team covers this many times one athlete's work. */
 const TEAM_WORK = 1.5;
@@ -47,50 +40,6 @@ const HALVES = [STATION_IDS.slice(0, 4), STATION_IDS.slice(4)];
 const RACE_WEEK_STATIONS: readonly StationId[] = ['ski', 'row', 'farmers_carry', 'wall_ball'];
 const RACE_WEEK_STEP = { runs: 4, runM: 800, stationShare: 0.25 };
 const RACE_WEEK_RUN_MIN = { roomy: 15, short: 5 };
-
-/** The next smaller session: fewer runs, then shorter ones, then less at the stations. */
-function smaller(step: StationRunStep): StationRunStep | undefined {
-  const { runs, runM, stationShare } = step;
-  const shorterM = RUN_STEPS_M.find((metres) => metres < runM);
-  if (runs > 4) return { ...step, runs: runs - 1 };
-  if (shorterM)
-    return { ...step, runM: shorterM, stationShare: Math.max(0.15, 0.85 * stationShare) };
-  if (stationShare > 0.15) return { ...step, stationShare: 0.75 * stationShare };
-  if (runs > 2) return { ...step, runs: runs - 1 };
-  if (stationShare > 0.1 || step.restSec) return { ...step, stationShare: 0.1, restSec: 0 };
-  return runs > 1 ? { ...step, runs: 1 } : undefined;
-}
-
-function largestThat(
-  fits: (step: StationRunStep) => boolean,
-  step: StationRunStep,
-): StationRunStep {
-  const next = fits(step) ? undefined : smaller(step);
-  return next ? largestThat(fits, next) : step;
-}
-
-/** The week's step, within what the athlete can run. With no quality run, a weak runner's extra work goes here. */
-export function stationRunStepOf(
-  week: ThreadWeek,
-  weeklyKm: number,
-  hasQuality: boolean,
-): StationRunStep {
-  const usual = stepOf(week.threads.stationRun, 'stations', week);
-  const runsMore = week.isWeakRunner && !hasQuality && week.boutMin === undefined && week.week > 1;
-  const step = runsMore
-    ? { ...usual, runs: Math.min(STATION_IDS.length, Math.round(usual.runs * FOCUS_WORK)) }
-    : usual;
-  const { boutMin = Infinity } = week;
-  const boutM = (60_000 * boutMin) / racePaceIn(week.week, week.plan);
-  if (boutM < LEAST_RUN_M && week.week < 3)
-    return { ...step, runs: 4, runM: FIRST_RUN_M, restSec: 60 };
-  const mostM = Math.max(4 * LEAST_RUN_M, MOST_OF_WEEK * 1000 * weeklyKm);
-  const { runs, runM } = largestThat(
-    (each) => each.runs * each.runM <= mostM && each.runM <= Math.max(LEAST_RUN_M, boutM),
-    step,
-  );
-  return { ...step, runs: isLight(week) ? Math.min(runs, 4) : runs, runM };
-}
 
 function stationsOf(week: ThreadWeek, occasion: Occasion): readonly StationId[] {
   const { day, needsAllStations, raceLoadStations } = occasion;
@@ -159,8 +108,8 @@ export interface Extras {
   test: boolean;
   pickUps: boolean;
   spareMin: number;
-  /** The week has no day for a long run. */
-  isOnlyRun: boolean;
+  /** Race week has no day for an easy run of any length. */
+  hasFewDays: boolean;
 }
 
 /** The blocks that come before the runs. */
@@ -169,7 +118,7 @@ function extraOf(extras: Extras, week: ThreadWeek, occasion: Occasion): BlockSpe
   const runsFast = week.boutMin === undefined && effort === 'hard';
   if (extras.test) return [stationTest(runsFast, day)];
   const easyMin = maxMin >= ROOMY_FROM_MIN ? RACE_WEEK_RUN_MIN.roomy : RACE_WEEK_RUN_MIN.short;
-  if (day.daysOut <= TAPER.days) return extras.isOnlyRun ? [easyRunning('Easy run', easyMin)] : [];
+  if (day.daysOut <= TAPER.days) return extras.hasFewDays ? [easyRunning('Easy run', easyMin)] : [];
   if (extras.lifts && !day.sparesLegs) return anchorBlocks(week, 2);
   const rounds = runsFast && maxMin >= ROOMY_FROM_MIN ? 4 : 2;
   const isDue = isLight(week) || PICK_UPS.outings.includes(outing);

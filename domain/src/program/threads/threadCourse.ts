@@ -1,10 +1,8 @@
 import { minutesOn } from '../../athlete/kits';
 import { zonesOf } from '../../athlete/paces';
 import { sumOf } from '../../model/arithmetic';
-import { type Commitment } from '../../model/profile';
 import { type Threads } from '../../model/threads';
 import { weakSpots } from '../../race/forecast';
-import { maxHardPerWeek } from '../coachingLimits';
 import { isStation, withEffortAtMost } from '../notation';
 import { weekOn } from '../planDates';
 import { relayLegsOf } from '../raceWork';
@@ -20,107 +18,24 @@ import { qualitySlot, qualityStepOf } from './qualityRun';
 import {
   inFives,
   RUNNER_FROM_MIN,
-  type RunWalk,
   runningAimsOf,
-  type RunningAims,
   runWalkAfter,
   shareEasyRunning,
   startingVolume,
-  type StartingVolume,
 } from './runningVolume';
-import { stationRunSlot, stationRunStepOf } from './stationRun';
+import { stationRunSlot } from './stationRun';
+import { stationRunStepOf } from './stationRunStep';
 import { CIRCUIT_WEEKS, strengthSlot } from './strength';
 import { isLight, positionOf, suffixOf, type ThreadWeek } from './week';
+import { type Name, namesOf, type Runner } from './weekThreads';
 
-type Name =
-  | 'stations'
-  | 'strength'
-  | 'long'
-  | 'quality'
-  | 'mixed'
-  | 'easy'
-  | 'easy-2'
-  | 'easy-3'
-  | 'easy-4'
-  | 'rest';
-
-/** What a short week keeps first. */
-const BY_WORTH = {
-  running: ['stations', 'strength', 'long', 'quality', 'mixed', 'easy', 'easy-2', 'easy-3'],
-  stations: ['stations', 'strength', 'long', 'mixed', 'quality', 'easy', 'easy-2', 'easy-3'],
-  /** For an athlete whose kilometres, or whose first weeks of running, need the days. */
-  distance: ['stations', 'strength', 'long', 'quality', 'easy', 'mixed', 'easy-2', 'easy-3'],
-  raceWeek: ['stations', 'easy', 'mixed', 'easy-2', 'rest', 'easy-3', 'easy-4'],
-} satisfies Record<string, Name[]>;
-
-/** The weekly kilometres that call for another run, and that allow a second fast one. */
-const KM_FOR = { thirdRun: 12, fourthRun: 40, quality: 15 };
 /** The running in a session's warm-up. */
 const WARM_UP_KM = 0.5;
 /** A known runner's week keeps at least this share of their kilometres, however few its days. */
 const KEPT_KM_SHARE = 0.75;
-const CLUB_LONG_RUN_MIN = 60;
-
-/** A class varies, so it replaces nothing. */
-function resembled(
-  { kind, hard, minutes }: Commitment,
-  hasPinnedLongRun: boolean,
-): Name | undefined {
-  if (kind === 'class') return undefined;
-  if (hard) return 'quality';
-  return kind === 'run' && minutes >= CLUB_LONG_RUN_MIN && !hasPinnedLongRun ? 'long' : 'easy';
-}
 
 const ownDayCount = ({ trainingDays, trainee }: SeasonRequest): number =>
   trainingDays.filter((day) => !trainee.commitments?.some(({ weekday }) => weekday === day)).length;
-
-interface Runner {
-  start: StartingVolume;
-  aims: RunningAims;
-  runWalk: RunWalk | undefined;
-}
-
-function namesOf(
-  week: ThreadWeek,
-  setting: WeekSetting,
-  { start, aims, runWalk }: Runner,
-  request: SeasonRequest,
-): Name[] {
-  const isRaceWeek = request.hasRace && setting.week === weekOn(request, request.raceDate);
-  const hasQuality =
-    maxHardPerWeek(request.template.level) > 2 && !runWalk && aims.km >= KM_FOR.quality;
-  const needsRunDays =
-    runWalk !== undefined ||
-    start.weeklyKm >= KM_FOR.fourthRun ||
-    // A weak runner's extra run takes turns with station practice, or replaces it if there is no quality run.
-    (week.isWeakRunner &&
-      aims.km >= KM_FOR.thirdRun &&
-      (!hasQuality || (week.week % 2 === 0 && !week.lighter)));
-  const hasWeakStation = week.focusStations.length > 0 && !week.isWeakRunner;
-  const leaning = needsRunDays ? 'distance' : hasWeakStation ? 'stations' : 'running';
-  const replaced = setting.commitments.map((each) => resembled(each, !!request.trainee.longRunDay));
-  const usual: readonly Name[] = isRaceWeek
-    ? BY_WORTH.raceWeek.slice(setting.dayCount === 1 ? 1 : 0)
-    : BY_WORTH[leaning];
-  // Runs into stations can wait a week for a runner whose usual kilometres need the day.
-  const opensWithTrial =
-    week.week === 1 &&
-    !hasQuality &&
-    !replaced.includes('quality') &&
-    start.isKnown &&
-    start.weeklyKm >= KM_FOR.quality &&
-    setting.freshCount > 2;
-  // A trial needs a fresh day beside those of the lifts and the stations.
-  const hasTrialDay = !week.tests || setting.freshCount >= (setting.rehearses ? 2 : 3);
-  return usual
-    .filter((name) => name !== 'quality' || (hasQuality && hasTrialDay))
-    .map((name) =>
-      name === 'stations' && opensWithTrial && !runWalk && !setting.rehearses ? 'quality' : name,
-    )
-    .slice(0, setting.dayCount)
-    .filter((name) => !replaced.includes(name) && !(name === 'stations' && setting.rehearses))
-    .slice(0, setting.freeCount);
-}
 
 function slotsFor(
   names: readonly Name[],
@@ -135,7 +50,13 @@ function slotsFor(
   const hasShortDays = week.plan.trainingDays.every(
     (day) => minutesOn(trainee, day) < WHOLE_TEST_FROM_MIN,
   );
-  const hosts: Name[] = ['quality', hasShortDays ? 'strength' : 'stations', 'stations', 'strength'];
+  const testsWithLifts = hasShortDays && setting.freshCount > 1;
+  const hosts: Name[] = [
+    'quality',
+    testsWithLifts ? 'strength' : 'stations',
+    'stations',
+    'strength',
+  ];
   const testedIn = week.tests && hosts.find(has);
   const stationStep = stationRunStepOf(week, aims.km, has('quality'));
   const qualityStep = qualityStepOf(week, aims.km);
@@ -167,7 +88,7 @@ function slotsFor(
             test: testedIn === 'stations',
             pickUps: !has('quality'),
             spareMin: has('quality') ? 0 : spareMin,
-            isOnlyRun: ownDayCount(week.plan) < 3 && !runWalk,
+            hasFewDays: ownDayCount(week.plan) <= 3 && !runWalk,
           },
           week,
         );
@@ -195,7 +116,10 @@ function slotsFor(
         const index = easyNames.indexOf(name);
         const runMin =
           runWalk && index === 0 ? RUNNER_FROM_MIN : runWalk ? undefined : easyRunMins[index];
-        return runMin ? easyRunSlot(name, { runMin, runWalk }) : offFeetSlot(name, trainee);
+        const hasPickUps = week.phase === 'taper' && names.length === 1;
+        return runMin
+          ? easyRunSlot(name, { runMin, runWalk, hasPickUps })
+          : offFeetSlot(name, trainee);
       }
     }
   }
