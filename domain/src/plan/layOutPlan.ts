@@ -5,6 +5,7 @@ import { type Tweaks } from '../model/workoutSpec';
 import { fitSession, type PlanSetting } from '../program/fitSession';
 import { layOutSeason } from '../program/season/layOutSeason';
 import { type LaidSession, type Season } from '../program/seasonTypes';
+import { bodyOf } from '../workout/myWorkouts';
 import { type PlanInputs } from './inputs';
 import { isHandEdited, isOpen } from './sessionStatus';
 import { hasRoomFor, type LogsBySession, withStatus } from './storedSessions';
@@ -16,22 +17,9 @@ export interface Scheduled {
 }
 
 export function planWorkout(id: string, body: WorkoutBody, enrollment: PlanEnrollment): Workout {
-  const { title, purpose, notices, focus, level, estDurationMin, blocks } = body;
   const { userId: ownerId, updatedAt } = enrollment;
-  return {
-    id,
-    ownerId,
-    source: 'plan',
-    updatedAt,
-    deleted: false,
-    title,
-    purpose,
-    notices,
-    focus,
-    level,
-    estDurationMin,
-    blocks,
-  };
+  // The spread comes last, since Node 20 is far slower to add fields after one.
+  return { id, ownerId, source: 'plan', updatedAt, deleted: false, ...bodyOf(body) };
 }
 
 /** One for a whole plan, so that its forecast is worked out once. */
