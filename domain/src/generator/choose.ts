@@ -7,7 +7,7 @@ import { isWithinReach, type Setting } from '../workout/setting';
 import { type BlockDesign, type Move, whoIs } from './designs/design';
 import { SPARE_LIFT } from './designs/lifts';
 import { ENGINE, SPARE } from './designs/moves';
-import { isEngine, type Use, type Work, workFor } from './intent';
+import { isEngine, isOnOneWeight, type Use, type Work, workFor } from './intent';
 import { type Making } from './making';
 import { shuffled } from './random';
 
@@ -21,7 +21,7 @@ export interface Chosen extends Work {
 }
 
 /** Under the first share of the load wanted, a later exercise may suit the weight better. Under the second, none is better. */
-const LOAD_SHARE = { right: { beginner: 0.6, trained: 0.75 }, least: 0.4 };
+const LOAD_SHARE = { right: { beginner: 0.6, trained: 0.75, trainedLegs: 0.85 }, least: 0.4 };
 
 /** Versions of one movement tire the same muscles, so a workout has one of them. The two sleds are not versions. */
 export const movementOf = ({ id, movement, equipment }: Exercise): string =>
@@ -70,7 +70,9 @@ function firstOf(
     const chosen = isFree(exercise) && asChosen(move, exercise, base, use, making);
     if (!chosen) continue;
     if (!exercise.baseKg) return exercise.pattern === 'push' ? chosen : (light ?? chosen);
-    if (chosen.loadShare >= LOAD_SHARE.right[whoIs(making.setting.trainee)]) return chosen;
+    const who = whoIs(making.setting.trainee);
+    const isLegSet = who === 'trained' && use.format === 'straight' && isOnOneWeight(exercise);
+    if (chosen.loadShare >= LOAD_SHARE.right[isLegSet ? 'trainedLegs' : who]) return chosen;
     if (chosen.loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
   }
   return light;

@@ -40,7 +40,7 @@ export function designsFor({ request, setting }: Making): Design[] {
 }
 
 const isPlainCardio = ({ pattern, movement }: Exercise): boolean =>
-  pattern === 'cardio' && movement !== 'burpee' && movement !== 'crawl';
+  pattern === 'cardio' && movement !== 'burpee' && movement !== 'ski_pull';
 
 /** Each block's exercises, as far as the first block that cannot be filled. */
 function menusOf({ blocks }: Design, making: Making): [BlockDesign, Chosen[]][] {

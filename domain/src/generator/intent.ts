@@ -17,15 +17,15 @@ export type Use = Pick<BlockDesign, 'format'>;
 
 /** The intermediate base of a sled or sandbag, as a share of the Open load. The ball and the bells are the race's. */
 const HEAVY_STATION_SHARE = 0.8;
-/** In rested sets, an intermediate's stations go a little over race load, and nobody's go past the second. */
-const STATION_SETS_SHARE = { base: 1.1, most: 1.3 };
+/** In rested sets, an intermediate's stations go a little over race load, and nobody's go past `most`. A shorter workout has no time to warm up for that. */
+const STATION_SETS_SHARE = { base: 1.1, most: 1.3, fromMin: 20 };
 /** A beginner woman's share would round down to a 2 kg ball, which is no load. */
 const LEAST_BALL_SHARE = 0.67;
 const PRO_BALL_SHARE = 1.5;
 const EASED_LOAD_SHARE = 0.8;
 
-/** The base of a lift that also serves in circuits is a load for tired reps. Rested sets take more. */
-const OVER_CIRCUIT_LOAD = { push: 1.1, gobletSquat: 1.4, other: 1.25 };
+/** The base of a hand weight is a load for tired reps. Rested sets take more, and most where two legs lift one weight. */
+const OVER_BASE_LOAD = { least: 1.1, circuit: 1.25, oneWeight: 1.4 };
 const HEAVY_CARRY_SHARE = { pair: 1.15, single: 1.35 };
 /** Fewer reps are for heavy loads, which a beginner has not got to. */
 const BEGINNER_LEAST_REPS = { both: 5, lunges: 12 };
@@ -33,19 +33,26 @@ const REPS_LEFT = { strength: 2, usual: 3 };
 /** From 12 to 16 kg, or from the 4 kg ball to the 6. */
 const NEXT_WEIGHT_UP = 4 / 3;
 const NEXT_WEIGHT_AMOUNT = 0.75;
-const LIGHT_AMOUNT = { reps: 1.25, carry: 1.5 };
+const LIGHT_AMOUNT = { reps: 1.25, carry: 2 };
 
 export const isEngine = ({ uses }: Exercise): boolean => uses.includes('engine');
 
 const isLift = ({ station, measure }: Exercise, { format }: Use): boolean =>
   format === 'straight' && !station && measure === 'reps';
 
+/** A squat or hinge on two legs with one bell or dumbbell, which legs soon outgrow. */
+export const isOnOneWeight = ({ pattern, grip, perSide, equipment, movement }: Exercise): boolean =>
+  (pattern === 'squat' || movement === 'deadlift') &&
+  grip === 'two_hands' &&
+  !perSide &&
+  (equipment === 'kettlebell' || equipment === 'dumbbell');
+
 /** A station's load as a share of the race's. */
 export function stationShare(
   { station, equipment }: Exercise,
   { format }: Use,
   { trainee }: Setting,
-  { style, ease }: GeneratorRequest,
+  { style, ease, durationMin }: GeneratorRequest,
 ): number {
   const scale = Math.max(
     LEVEL_SCALE[trainee.level],
@@ -53,10 +60,10 @@ export function stationShare(
   );
   // The race's ball is light enough for any day.
   if (ease) return Math.min(1, scale) * (station === 'wall_ball' ? 1 : EASED_LOAD_SHARE);
-  if (format === 'straight' && station === 'wall_ball') return PRO_BALL_SHARE * Math.min(1, scale);
-  if (format === 'straight')
-    return Math.min(STATION_SETS_SHARE.most, STATION_SETS_SHARE.base * scale);
-  if (style === 'race') return Math.min(1, scale);
+  const isHeavy = format === 'straight' && durationMin >= STATION_SETS_SHARE.fromMin;
+  if (isHeavy && station === 'wall_ball') return PRO_BALL_SHARE * Math.min(1, scale);
+  if (isHeavy) return Math.min(STATION_SETS_SHARE.most, STATION_SETS_SHARE.base * scale);
+  if (style === 'race' && format !== 'straight') return Math.min(1, scale);
   return scale * (equipment === 'sled' || equipment === 'sandbag' ? HEAVY_STATION_SHARE : 1);
 }
 
@@ -67,12 +74,10 @@ function liftShare(exercise: Exercise, reps: number, isKnown: boolean): number {
   const share =
     loadForReps(1, reps / sides, REPS_LEFT.strength) /
     loadForReps(1, dose / sides, REPS_LEFT.usual);
-  if (isKnown || equipment === 'barbell' || !uses.includes('circuit')) return share;
-  const isGoblet = pattern === 'squat' && exercise.grip !== 'pair' && equipment !== 'sandbag';
-  return Math.max(
-    share,
-    OVER_CIRCUIT_LOAD[pattern === 'push' ? 'push' : isGoblet ? 'gobletSquat' : 'other'],
-  );
+  if (isKnown || equipment === 'barbell') return share;
+  if (isOnOneWeight(exercise)) return Math.max(share, OVER_BASE_LOAD.oneWeight);
+  const isTiredBase = uses.includes('circuit') && pattern !== 'push';
+  return Math.max(share, OVER_BASE_LOAD[isTiredBase ? 'circuit' : 'least']);
 }
 
 /** A beginner goes as far as anyone with a lighter load, or at a slower pace. */

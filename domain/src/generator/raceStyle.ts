@@ -23,8 +23,7 @@ const PLACES = {
   wildChances: [40, 40, 40],
 };
 const LEG_STATIONS: readonly StationId[] = ['sled_push', 'sandbag_lunge', 'wall_ball'];
-/** Three sets of a strength station need about this much of a workout. */
-const THREE_SETS_MIN = 15;
+const THREE_SETS_FROM_MIN = 20;
 const ENOUGH_STATIONS = 6;
 const PART_NAMES = ['Part A', 'Part B', 'Part C'];
 
@@ -34,6 +33,7 @@ interface Race {
   /** The stations that can be done or stood in for, the most wanted first. */
   moves: ReadonlyMap<StationId, Move>;
   onFloor: boolean;
+  hasSled: boolean;
   liftsFirst: boolean;
 }
 
@@ -124,9 +124,14 @@ function designOf(shape: Shape, chance: number, race: Race, making: Making): Des
 }
 
 /** Heavy stations and floor cardio only add up to something when they are repeated. */
-function leastRounds(stations: number, { focus, onFloor }: Race, durationMin: number): number {
+function leastRounds(
+  stations: number,
+  { focus, onFloor, hasSled }: Race,
+  durationMin: number,
+): number {
   if (focus !== 'strength') return onFloor ? (stations === 1 ? 3 : 2) : 1;
-  return stations <= 2 && durationMin >= stations * THREE_SETS_MIN ? 3 : 2;
+  const isTight = durationMin < THREE_SETS_FROM_MIN || (hasSled && stations > 1);
+  return isTight ? 2 : 3;
 }
 
 /** The shapes that there are stations for, with the rounds and minutes that they have in this race. */
@@ -147,6 +152,17 @@ function shapesFor(race: Race, durationMin: number): Shape[] {
   });
 }
 
+function fewestStations({ focus, moves, liftsFirst, hasSled }: Race, durationMin: number): number {
+  const minutes = durationMin - (liftsFirst ? LIFT_FIRST.takesMin : 0);
+  // A heavy sled takes the time of two other stations.
+  const sleds = focus === 'strength' && hasSled ? 1 : 0;
+  return Math.min(
+    moves.size,
+    ENOUGH_STATIONS,
+    Math.ceil(minutes / MINUTES_A_STATION[focus]) - sleds,
+  );
+}
+
 function* stationRepeats(making: Making): Generator<Idea> {
   const { stations = [], durationMin, ease } = making.request;
   const named = STATION_IDS.filter((station) => stations.includes(station));
@@ -158,7 +174,13 @@ function* stationRepeats(making: Making): Generator<Idea> {
   // The row's heavy stand-in is the deadlift, which is also the lift.
   const usual = STATION_ORDER[focus].filter((id) => !liftsFirst || id !== 'row');
   const moves = stationMoves(named.length > 0 ? named : usual, named.length > 0, focus, making);
-  const race = { focus, moves, liftsFirst, onFloor: !hasEngine(making.setting) };
+  const race = {
+    focus,
+    moves,
+    liftsFirst,
+    onFloor: !hasEngine(making.setting),
+    hasSled: isAtHand('sled_push', making),
+  };
   const shapes = shapesFor(race, durationMin);
   const ideasIn = (some: readonly Shape[], chances = PLACES.chances): Generator<Idea> =>
     ideasFrom(
@@ -166,11 +188,7 @@ function* stationRepeats(making: Making): Generator<Idea> {
       making,
     );
   if (named.length === 0) {
-    const fewest = Math.min(
-      moves.size,
-      ENOUGH_STATIONS,
-      Math.ceil((durationMin - (liftsFirst ? LIFT_FIRST.takesMin : 0)) / MINUTES_A_STATION[focus]),
-    );
+    const fewest = fewestStations(race, durationMin);
     yield* ideasIn(
       shapes.filter(
         (shape) => isWithin(durationMin, shape.minutes) && sumOf(shape.stations) >= fewest,

@@ -1,4 +1,5 @@
 import { type Kit } from '../model/profile';
+import { type Setting } from '../workout/setting';
 import { type Chosen, isPiece } from './choose';
 import { type BlockDesign, type Variant } from './designs/design';
 import { isEngine } from './intent';
@@ -11,8 +12,9 @@ export const SHARING_NOTES = {
   follow: 'You go, I go: one leads, and the other follows one exercise behind. Rest at the end of the list.',
   oneApart: 'Start one exercise apart, and move on at the same time.',
   twoApart: 'Start two exercises apart, and move on at the same time.',
-  turns: 'You go, I go: each does the amount shown while the other rests. Do timed work side by side.',
+  turns: 'You go, I go: each does the amount shown while the other rests. Do timed floor work side by side.',
   together: 'Run together, at the slower one’s pace. At the stations it is you go, I go: each does the amount shown.',
+  alongside: 'Go together, at the slower one’s pace. Walk in any rest.',
   swap: 'One starts on the machine and the other on the floor work. Swap when you have both finished.',
 };
 export type Sharing = keyof typeof SHARING_NOTES;
@@ -34,13 +36,19 @@ export function sharingOf(
   design: BlockDesign,
   chosen: readonly Chosen[],
   { workSec, zone = design.zone, ladder }: Variant,
-  kit: Kit,
+  { kit, trainee }: Setting,
 ): Sharing | undefined {
   const { format } = design;
   const pieces = chosen.filter(isPiece);
   if (ladder) return undefined;
   if (format === 'straight' && chosen.length === 1) return 'sets';
   if (format === 'straight') return clashes(chosen, 1, kit) ? 'turns' : 'follow';
+  // A beginner gains more from running on than from standing by.
+  if (
+    trainee.level === 'beginner' &&
+    chosen.every(({ exercise }) => exercise.equipment === 'running_space')
+  )
+    return 'alongside';
   if (chosen.length === 1)
     return zone === 'interval' || (workSec ?? Infinity) <= MOST_RELAY_SEC ? 'relay' : undefined;
   if (format === 'emom' || workSec || pieces.length === chosen.length) {
@@ -49,5 +57,8 @@ export function sharingOf(
   }
   if (pieces.length === 0) return 'turns';
   if (pieces[0]?.exercise.equipment === 'running_space') return 'together';
-  return pieces.length === 1 ? 'swap' : undefined;
+  const onMachine = chosen.filter(
+    ({ exercise }) => exercise.equipment === pieces[0]?.exercise.equipment,
+  );
+  return onMachine.length === 1 ? 'swap' : undefined;
 }

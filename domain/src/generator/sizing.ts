@@ -137,8 +137,8 @@ function waysWith(
 ): Way[] {
   const { request, partner } = making;
   const stretched = mostStretch > 1;
-  const { trainee, kit } = making.setting;
-  const sharing = partner && sharingOf(design, chosen, variant, kit);
+  const { trainee } = making.setting;
+  const sharing = partner && sharingOf(design, chosen, variant, making.setting);
   if (partner && !sharing) return [];
   const written = writeBlock(design, chosen, variant, sharing, making);
   const pieceShare = sharing === 'swap' ? SWAP_SHARE : design.pieceShare;

@@ -12,6 +12,7 @@ import { type Idea, missMin, timeAllowed } from './whole';
 const BLOCK_RESTS = [
   { fromMin: 60, sec: 180 },
   { fromMin: 40, sec: 120 },
+  { fromMin: 30, sec: 60 },
 ];
 /** So many ways to fill the time are drawn, unless one is faultless. */
 const MOST_DRAWS = 16;

@@ -33,7 +33,12 @@ const TEMPOS = {
 };
 /** From this many usual sets in a row, breaks add a share of the time. A station's time from races has them already. */
 const LONG_SET = { sets: 1.9, breaksShare: 0.35 };
-const SIDES_NOTE = 'Half the time on each side.';
+const FULL_LOAD_SHARE = 0.9;
+const NOTES = {
+  sides: 'Half the time on each side.',
+  hands: 'Change hands halfway.',
+  sled: 'Warm up with a length at half this load.',
+};
 const LEG_PATTERNS: readonly Pattern[] = ['squat', 'hinge', 'lunge'];
 
 function amountOf(
@@ -84,14 +89,19 @@ function effortOf(
 
 /** A slow descent keeps a set hard when the weight is light, as hand weights soon are for the legs. */
 function tempoOf({ exercise, loadShare }: Chosen): Partial<Item> | undefined {
-  const { pattern, equipment, uses, secPerUnit, station } = exercise;
+  const { pattern, equipment, uses, secPerUnit, station, perSide } = exercise;
   if (!uses.includes('lift') || station || secPerUnit >= SLOW_FORM_SEC) return undefined;
   if (loadShare < LIGHT_SHARE) return TEMPOS.light;
-  return LEG_PATTERNS.includes(pattern) && equipment !== 'barbell' ? TEMPOS.slow : undefined;
+  // Work on one leg is hard enough with the right weight.
+  const isEasyForLegs =
+    LEG_PATTERNS.includes(pattern) &&
+    equipment !== 'barbell' &&
+    !(perSide && loadShare >= FULL_LOAD_SHARE && equipment);
+  return isEasyForLegs ? TEMPOS.slow : undefined;
 }
 
 function inSets({ exercise, item }: Chosen): Partial<Item> {
-  const note = `In sets of ${doseText(item)}, with a few breaths between.`;
+  const note = `In sets of about ${doseText(item)}, with a few breaths between.`;
   return exercise.station
     ? { note }
     : { note, slowSec: exercise.secPerUnit * LONG_SET.breaksShare };
@@ -106,7 +116,7 @@ function paced(item: Item, sharing: Sharing | undefined, { setting, partner }: M
   const own = withPace(item, setting.trainee);
   if (!partner) return own;
   const theirs = withPace(item, partner.trainee);
-  if (sharing === 'together' && own.paceSecPerKm)
+  if ((sharing === 'together' || sharing === 'alongside') && own.paceSecPerKm)
     return (theirs.paceSecPerKm ?? 0) > own.paceSecPerKm ? theirs : own;
   const [ownPace, theirPace] = [own, theirs].map((each) => pacePart(each, setting.trainee.units));
   return ownPace === theirPace ? own : { ...own, note: `Partner: ${theirPace}` };
@@ -127,7 +137,8 @@ function itemOf(
   if (move.part && move.part !== exercise.id)
     Object.assign(item, { replaces: move.part, standsInFor: move.part });
   const takesTurns = sharing === 'turns' || sharing === 'together';
-  if (takesTurns && !isPiece(chosen) && !item.durationSec) item.inTurns = true;
+  if (takesTurns && !isPiece(chosen) && (!item.durationSec || exercise.equipment))
+    item.inTurns = true;
   if (isEngine(exercise)) {
     // A short turn on a machine between other moves is quicker than a long piece.
     const zone = move.piece || move.part ? (variant.zone ?? design.zone ?? 'race') : 'threshold';
@@ -141,7 +152,9 @@ function itemOf(
   if (move.anchor && loadKg) item.anchor = true;
   if (item.reps && item.reps >= LONG_SET.sets * chosen.amount && !variant.ladder)
     Object.assign(item, inSets(chosen));
-  if (item.durationSec && changesSides(exercise)) item.note = SIDES_NOTE;
+  if (item.durationSec && changesSides(exercise)) item.note = NOTES.sides;
+  else if (exercise.pattern === 'carry' && exercise.grip === 'one_hand') item.note = NOTES.hands;
+  else if (exercise.equipment === 'sled' && design.format === 'straight') item.note = NOTES.sled;
   return design.format === 'straight' && !request.ease
     ? Object.assign(item, tempoOf(chosen))
     : item;

@@ -89,11 +89,11 @@ export const ENDURANCE: readonly Design[] = [
   { ...TOGETHER, minutes: [20, 45], turns: 2, blocks: [besideFloorWork('Rounds', [...WITH_SQUATS, ...WITH_LUNGES])] },
   { ...TOGETHER, minutes: [50, 90], turns: 2, blocks: [besideFloorWork('Part A', WITH_SQUATS), besideFloorWork('Part B', WITH_LUNGES)] },
   {
-    title: '{lead} repeats', minutes: [15, 55], hard: true,
+    title: '{lead} repeats', minutes: [20, 55], hard: true,
     purpose: 'Raises your top speed, so that race pace feels easier.',
     blocks: [repeats('Repeats', {
       zone: 'interval', count: [4, 10], note: 'Even splits: the last should be as quick as the first.',
-      variants: [{ distanceM: 200, restSec: 60 }, ...each({ restSec: 90 }, metres(400, 500)), ...each({ restSec: 120, who: 'trained' }, metres(600, 800, 1000))],
+      variants: [{ distanceM: 200, restSec: 60, minutes: [25, 30] }, ...each({ restSec: 90 }, metres(400, 500)), ...each({ restSec: 120, who: 'trained' }, metres(600, 800, 1000))],
     })],
   },
   {
@@ -133,7 +133,11 @@ export const ENDURANCE: readonly Design[] = [
     purpose: 'Builds your engine with no impact on the legs.',
     blocks: [{
       format: 'interval', zone: 'race', count: [2, 5], fewest: 1, menus: [[piece(MACHINE), piece(MACHINE), piece(MACHINE)]],
-      variants: [...each({ restSec: 60 }, minutes(3, 4, 5, 6, 8)), ...each({ restSec: 120, who: 'trained' }, minutes(10, 12)), ...each(LONG_FOR_BEGINNERS, minutes(6, 8, 10))],
+      variants: [
+        ...each({ restSec: 60, who: 'trained', zone: 'threshold', minutes: [15, 45] }, minutes(2.5, 3, 4, 5, 6)),
+        ...each({ restSec: 60, who: 'trained', minutes: [50, 90] }, minutes(5, 6, 8, 10, 12)),
+        ...each({ restSec: 60, who: 'beginner' }, minutes(3, 4, 5, 6, 8)), ...each(LONG_FOR_BEGINNERS, minutes(6, 8, 10)),
+      ],
       note: 'Settle on one pace in the first piece, and match it every time.',
     }],
   },
@@ -142,7 +146,8 @@ export const ENDURANCE: readonly Design[] = [
     purpose: 'Practises running off a machine, as the race asks twice.',
     blocks: [{
       format: 'interval', zone: 'race', count: [2, 6], menus: [[RUN, piece(MACHINE)]], 
-      variants: [...each({ restSec: 30 }, minutes(3, 4, 5, 6, 8)), ...each(LONG_FOR_BEGINNERS, minutes(5, 6, 8))],
+      variants: [...each({ restSec: 30, who: 'beginner' }, minutes(3, 4, 5, 6, 8)), ...each({ restSec: 30, who: 'trained', minutes: [40, 90] }, minutes(4, 5, 6, 8)),
+        ...each({ restSec: 60, who: 'trained', zone: 'threshold', minutes: [25, 35] }, minutes(2, 3, 4)), ...each(LONG_FOR_BEGINNERS, minutes(5, 6, 8))],
       note: 'One steady effort on both, from the first round to the last.',
     }],
   },
@@ -157,7 +162,7 @@ export const ENDURANCE: readonly Design[] = [
     blocks: [easy(20, 25, 30, 35, 40, 45), { ...THRESHOLD, count: [3, 5], variants: each({ restSec: 60 }, minutes(3, 4, 5)) }],
   },
   {
-    title: 'Run and walk', minutes: [10, 90], turns: 2, who: 'beginner', onlyFor: 'solo',
+    title: 'Run and walk', minutes: [10, 90], turns: 2, who: 'beginner',
     purpose: 'Builds your aerobic base, with walks to keep the running easy on your legs.',
     blocks: [{
       title: 'Run and walk', format: 'interval', zone: 'easy', count: [2, 10], menus: [[RUN, WALK]],

@@ -7,7 +7,7 @@ import { CARRY } from './moves';
 // prettier-ignore
 const TWO_LEG_SQUATS = move({ kb_double_front_squat: 8, db_front_squat: 10, kb_goblet_squat: 10, db_goblet_squat: 10, sandbag_squat: 10 });
 // prettier-ignore
-const LOADED_LUNGES = move({ db_lunge: 16, kb_split_squat: 16, db_split_squat: 16, sandbag_reverse_lunge: 16 });
+export const LOADED_LUNGES = move({ db_lunge: 16, kb_split_squat: 16, db_split_squat: 16, sandbag_reverse_lunge: 16 });
 
 // prettier-ignore
 export const SQUAT = move(TWO_LEG_SQUATS.options, LOADED_LUNGES, move({ pistol_squat: 10, wall_split_squat: 20, tempo_squat: 16 }));
@@ -26,7 +26,7 @@ export const ROW = move({
 });
 export const PULL = move({ pull_up: 5 }, ROW);
 // prettier-ignore
-export const PUSH = move({ db_floor_press: 10, wall_feet_push_up: 8, tempo_push_up: 8, incline_push_up: 15, knee_push_up: 15 });
+export const PUSH = move({ db_floor_press: 10, archer_push_up: 10, tempo_push_up: 8, incline_push_up: 15, knee_push_up: 15 });
 // prettier-ignore
 export const OVERHEAD = move({ db_push_press: 10, kb_press: 16, db_press: 16, sandbag_push_press: 10 }, PUSH, move({ pike_push_up: 8 }));
 
@@ -36,13 +36,13 @@ export const HEAVY_FRONT_SQUAT = move({ front_squat: 5 });
 export const HEAVY_DEADLIFT = move({ deadlift: 4 });
 export const BAR_SQUAT = move({ back_squat: 8 }, SQUAT);
 export const BAR_DEADLIFT = move({ deadlift: 7 }, HINGE);
-export const BAR_FRONT_SQUAT = move({ front_squat: 6 }, SQUAT);
+export const SECOND_BAR_SQUAT = move({ front_squat: 6 }, BAR_SQUAT);
 export const BAR_HINGE = move({ romanian_deadlift: 8 }, HINGE);
 
 export const PLANK = move({ plank: 50 });
 export const SIDE_PLANK = move({ side_plank: 60 });
 // prettier-ignore
-export const TRUNK = move({ hanging_knee_raise: 12, band_pallof_press: 20, hollow_hold: 30, dead_bug: 24 });
+export const TRUNK = move({ hollow_hold: 35, band_pallof_press: 20, dead_bug: 24, hanging_knee_raise: 12 });
 export const HIPS = move({
   kb_swing: 15,
   db_bridge: 15,

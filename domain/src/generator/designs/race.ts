@@ -1,6 +1,6 @@
 import { type StationId, type TrainingFocus } from '../../model/vocabulary';
 import { type BlockDesign, each, metres, type Move, move, piece, type Range } from './design';
-import { LUNGE, ROW, SQUAT } from './lifts';
+import { LOADED_LUNGES, ROW, SQUAT } from './lifts';
 import { CLIMBERS, SHUFFLES, SKATERS, SKIPPING } from './moves';
 import { DEADLIFT_AND_PUSH } from './strength';
 
@@ -24,8 +24,8 @@ const HEAVY_STATIONS: Partial<Record<StationId, Move>> = {
   sled_pull: move({ sled_pull: 25, barbell_row: 10 }, ROW),
   row: move({ romanian_deadlift: 8, db_deadlift: 12, kb_double_deadlift: 10, kb_deadlift: 12, sandbag_deadlift: 12, sandbag_clean: 10 }),
   farmers_carry: move({ farmers_carry: 50, db_farmers_carry: 50, kb_suitcase_carry: 50, sandbag_carry: 50 }),
-  sandbag_lunge: move({ sandbag_lunge: 20 }, LUNGE),
-  wall_ball: move({ wall_ball: 15, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10 }),
+  sandbag_lunge: move({ sandbag_lunge: 20 }, LOADED_LUNGES, move({ wall_split_squat: 20, split_squat: 24 })),
+  wall_ball: move({ wall_ball: 15, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10, one_and_half_squat: 15 }),
 };
 
 export const stationsFor = (focus: TrainingFocus): Partial<Record<StationId, Move>> =>
@@ -57,7 +57,7 @@ export const FLOOR_RUNS = [
 export const MINUTES_A_STATION: Record<TrainingFocus, number> = {
   endurance: 13,
   stamina: 11,
-  strength: 18,
+  strength: 14,
 };
 
 /** How many stations each block has, and how often it is gone through. */
@@ -72,16 +72,16 @@ export const SHAPES: readonly Shape[] = [
   { stations: [1],       minutes: [10, 25], rounds: [2, 5] },
   { stations: [2],       minutes: [10, 35], rounds: [2, 4] },
   { stations: [3],       minutes: [15, 45], rounds: [1, 4] },
-  { stations: [4],       minutes: [20, 65], rounds: [1, 3] },
+  { stations: [4],       minutes: [20, 70], rounds: [1, 3] },
   { stations: [5],       minutes: [25, 90], rounds: [1, 2] },
   { stations: [6],       minutes: [30, 90], rounds: [1, 2] },
   { stations: [7],       minutes: [35, 90], rounds: [1, 1] },
   { stations: [8],       minutes: [35, 90], rounds: [1, 1] },
-  { stations: [2, 2],    minutes: [35, 65], rounds: [2, 4] },
+  { stations: [2, 2],    minutes: [35, 75], rounds: [3, 4] },
   { stations: [3, 2],    minutes: [40, 90], rounds: [2, 4] },
   { stations: [3, 3],    minutes: [50, 90], rounds: [2, 4] },
   { stations: [4, 4],    minutes: [60, 90], rounds: [2, 3] },
-  { stations: [2, 2, 2], minutes: [60, 90], rounds: [2, 4] },
+  { stations: [2, 2, 2], minutes: [60, 90], rounds: [3, 4] },
   { stations: [3, 3, 2], minutes: [70, 90], rounds: [2, 4] },
 ];
 

@@ -122,7 +122,7 @@ export const STAMINA: readonly Design[] = [
   },
   {
     title: 'Full-body AMRAP', minutes: [20, 35], turns: 3, onlyFor: 'no_engine',
-    purpose: 'Spreads the work over the whole body, so that you can keep going for longer.',
+    purpose: 'Changes the movement before it tires, so that you can keep going for longer.',
     blocks: [amrap(undefined, after(SKIPPING, ANY), [12, 24])],
   },
   {
@@ -136,7 +136,7 @@ export const STAMINA: readonly Design[] = [
   { title: 'Four on, one off', minutes: [30, 45], turns: 2, purpose: BY_THE_CLOCK, blocks: [{ ...emom(undefined, withRest(inMinutes(ANY)), [4, 6]), rpe: 8 }] },
   {
     title: 'Rounds for time', minutes: [25, 45], onlyFor: 'solo',
-    purpose: 'Hard rounds on a short rest, to practise holding your pace as you tire.',
+    purpose: 'Even rounds on a short rest, to practise holding your pace as you tire.',
     blocks: [forTime(undefined, ANY)],
   },
   {
@@ -175,7 +175,7 @@ export const STAMINA: readonly Design[] = [
   },
   {
     title: '{lead} and stations, three ways', minutes: [65, 90], turns: 3, who: 'trained',
-    purpose: 'About as long as the race: three pairs of stations, with the efforts between them getting shorter as you tire.',
+    purpose: 'About as long as the race: three pairs of moves, with the efforts between them getting shorter as you tire.',
     blocks: [
       pairs('Part A', THREE_PAIRS[0], 2, 600, 800), pairs('Part B', THREE_PAIRS[1], 1.6, 400, 500), pairs('Part C', THREE_PAIRS[2], 1.3, 200, 300),
     ],

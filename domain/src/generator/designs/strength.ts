@@ -11,8 +11,8 @@ import {
 import { EASY_CIRCUIT } from './floor';
 // prettier-ignore
 import {
-  BAR_DEADLIFT, BAR_FRONT_SQUAT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
-  PLANK, PULL, PUSH, ROW, SIDE_PLANK, SQUAT, TRUNK,
+  BAR_DEADLIFT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
+  PLANK, PULL, PUSH, ROW, SECOND_BAR_SQUAT, SIDE_PLANK, SQUAT, TRUNK,
 } from './lifts';
 import {
   BURPEES,
@@ -77,9 +77,9 @@ export const DEADLIFT_AND_PUSH = opening(
 );
 const SQUAT_SECOND = sets(
   2,
-  [BAR_FRONT_SQUAT, PULL, SIDE_PLANK],
-  [BAR_FRONT_SQUAT, ROW, CARRY],
-  [BAR_FRONT_SQUAT, ROW, TRUNK],
+  [SECOND_BAR_SQUAT, PULL, SIDE_PLANK],
+  [SECOND_BAR_SQUAT, ROW, CARRY],
+  [SECOND_BAR_SQUAT, ROW, TRUNK],
 );
 const ONE_LEG = sets(
   3,
@@ -91,7 +91,7 @@ const ONE_LEG = sets(
 // prettier-ignore
 const LONG_PAIRS: readonly (readonly BlockDesign[])[] = [
   [opening(3, [BAR_SQUAT, PULL, PLANK, CALVES]), sets(3, [BAR_HINGE, PUSH, LUNGE, TRUNK], [BAR_HINGE, OVERHEAD, LUNGE, TRUNK])],
-  [opening(3, [BAR_DEADLIFT, PUSH, TRUNK, CALVES], [BAR_DEADLIFT, OVERHEAD, TRUNK, CALVES]), sets(3, [BAR_FRONT_SQUAT, ROW, LUNGE, SIDE_PLANK])],
+  [opening(3, [BAR_DEADLIFT, PUSH, TRUNK, CALVES], [BAR_DEADLIFT, OVERHEAD, TRUNK, CALVES]), sets(3, [SECOND_BAR_SQUAT, ROW, LUNGE, SIDE_PLANK])],
 ].map((blocks) => blocks.map((block, place) => ({ ...block, count: [4, place === 0 ? 5 : 4] })));
 
 const LEGS =
@@ -99,7 +99,7 @@ const LEGS =
 const HIPS_AND_BACK = 'Strong hips and back, for the sled pull, the carry and the last runs.';
 const FULL_BODY = {
   title: 'Full-body strength',
-  purpose: 'Squat, hinge, push and pull in turn, so that one muscle rests while another works.',
+  purpose: 'Legs, hips, push and pull in turn, so that one muscle rests while another works.',
 };
 const SHORT = {
   title: 'Short strength circuit',
@@ -147,7 +147,6 @@ export const STRENGTH: readonly Design[] = [
     ...FULL_BODY, minutes: [15, 25], turns: 3, who: 'beginner',
     blocks: [{ ...sets(4, [SQUAT, PUSH, HINGE, ROW], [HINGE, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
   },
-  { ...FULL_BODY, minutes: [25, 30], turns: 2, blocks: [sets(2, [main(BAR_SQUAT), ROW], [main(BAR_SQUAT), PULL]), sets(2, [HINGE, PUSH], [HINGE, OVERHEAD])] },
   { ...FULL_BODY, minutes: [25, 30], blocks: [sets(2, [main(BAR_DEADLIFT), OVERHEAD], [main(BAR_DEADLIFT), PUSH]), sets(2, [LUNGE, ROW])] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
   { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
