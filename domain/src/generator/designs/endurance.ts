@@ -79,7 +79,7 @@ const TOGETHER = {
 /** For a kit with somewhere to run, or a machine. */
 // prettier-ignore
 export const ENDURANCE: readonly Design[] = [
-  { ...INTO_STATIONS, minutes: [15, 30], turns: 2, blocks: [intoStations('Repeats', [[WALL_BALLS], [LUNGES], [BROAD_JUMPS]], [2, 4], 300, 400, 500, 600, 800)] },
+  { ...INTO_STATIONS, minutes: [15, 30], turns: 2, blocks: [intoStations('Repeats', [[WALL_BALLS], [LUNGES], [BROAD_JUMPS]], [2, 4], 200, 300, 400, 500, 600, 800)] },
   { ...INTO_STATIONS, minutes: [25, 55], turns: 4, blocks: [intoStations('Repeats', PAIRS, [2, 4], 400, 500, 600, 800, 1000)] },
   { ...INTO_STATIONS, minutes: [45, 90], turns: 3, blocks: [intoStations('Twice through', FOURS, [2, 2], 500, 600, 800, 1000, 1200)] },
   {
