@@ -10,6 +10,7 @@ import { ENGINE, SPARE } from './designs/moves';
 import { isEngine, isOnOneWeight, type Use, type Work, workFor } from './intent';
 import { type Making } from './making';
 import { shuffled } from './random';
+import { type GeneratorRequest } from './request';
 
 /** A move with its exercise. */
 export interface Chosen extends Work {
@@ -35,45 +36,83 @@ export const isPiece = ({ move, exercise }: Chosen): boolean =>
 export const hasEngine = (setting: Setting): boolean =>
   Object.keys(ENGINE.options).some((id) => isWithinReach(exerciseOf(id), setting));
 
-function asChosen(
-  move: Move,
+function workOf(
   exercise: Exercise,
   base: number,
   use: Use,
-  making: Making,
-): Chosen | undefined {
-  const { setting, partner, request } = making;
-  const workOf = (person: Setting): Work | undefined =>
-    isWithinReach(exercise, person)
-      ? remembered(person, `${exercise.id} ${base} ${use.format === 'straight'}`, () =>
-          workFor(exercise, base, use, person, request),
-        )
-      : undefined;
-  const own = workOf(setting);
-  const other = own && partner && workOf(partner);
-  if (!own || (partner && !other)) return undefined;
-  const { item, amount, loadShare } = own;
-  return { item, amount, loadShare, move, exercise, base, partnerLoadKg: other?.item.loadKg };
+  person: Setting,
+  request: GeneratorRequest,
+): Work | undefined {
+  if (!isWithinReach(exercise, person)) return undefined;
+  return remembered(person, `${exercise.id} ${base} ${use.format === 'straight'}`, () =>
+    workFor(exercise, base, use, person, request),
+  );
+}
+
+/** Where a move is being chosen for. */
+interface Place {
+  move: Move;
+  /** The exercises of its block. */
+  beside: readonly Chosen[];
+  /** The movements of the whole workout. */
+  taken: ReadonlySet<string>;
+  use: Use;
+}
+
+/** What an exercise must be, apart from new to the workout: at the athlete's level, and of a pattern that the block lacks. */
+type Strictness = 'any' | 'level' | 'level_and_pattern';
+
+function suits(
+  exercise: Exercise,
+  { move, beside, taken }: Place,
+  strictness: Strictness,
+  { setting, partner }: Making,
+): boolean {
+  const hasBeginner = setting.trainee.level === 'beginner' || partner?.trainee.level === 'beginner';
+  if (strictness !== 'any' && exercise.gentle && !hasBeginner) return false;
+  if (move.piece && (isEngine(exercise) || move.part))
+    return !beside.some((other) => other.exercise === exercise);
+  return (
+    !taken.has(movementOf(exercise)) &&
+    !beside.some(
+      ({ exercise: other }) =>
+        (other.equipment === 'barbell' && exercise.equipment === 'barbell') ||
+        (strictness === 'level_and_pattern' && other.pattern === exercise.pattern),
+    )
+  );
 }
 
 /** The first exercise whose weight is about right. Failing that, a light weight beats none, except that push-ups beat a light press. */
 function firstOf(
-  move: Move,
   { options }: Move,
-  isFree: (exercise: Exercise) => boolean,
-  use: Use,
+  place: Place,
+  strictness: Strictness,
   making: Making,
 ): Chosen | undefined {
+  const { move, use } = place;
+  const { setting, partner, request } = making;
+  const who = whoIs(setting.trainee);
   let light: Chosen | undefined;
-  for (const [id, base] of Object.entries(options)) {
-    const exercise = exerciseOf(id);
-    const chosen = isFree(exercise) && asChosen(move, exercise, base, use, making);
-    if (!chosen) continue;
+  for (const id in options) {
+    const [exercise, base = 0] = [exerciseOf(id), options[id]];
+    if (!canDo(exercise, setting.kit) || !suits(exercise, place, strictness, making)) continue;
+    const own = workOf(exercise, base, use, setting, request);
+    const other = own && partner && workOf(exercise, base, use, partner, request);
+    if (!own || (partner && !other)) continue;
+    const { item, amount, loadShare } = own;
+    const chosen = {
+      item,
+      amount,
+      loadShare,
+      move,
+      exercise,
+      base,
+      partnerLoadKg: other?.item.loadKg,
+    };
     if (!exercise.baseKg) return exercise.pattern === 'push' ? chosen : (light ?? chosen);
-    const who = whoIs(making.setting.trainee);
     const isLegSet = who === 'trained' && use.format === 'straight' && isOnOneWeight(exercise);
-    if (chosen.loadShare >= LOAD_SHARE.right[isLegSet ? 'trainedLegs' : who]) return chosen;
-    if (chosen.loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
+    if (loadShare >= LOAD_SHARE.right[isLegSet ? 'trainedLegs' : who]) return chosen;
+    if (loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
   }
   return light;
 }
@@ -87,35 +126,18 @@ function isAtHand({ options }: Move, { kit, trainee }: Setting): boolean {
     );
 }
 
-/** The exercise for a move. `beside` are those of its block, and `taken` the movements of the whole workout. */
-export function chooseFor(
-  move: Move,
-  beside: readonly Chosen[],
-  taken: ReadonlySet<string>,
-  use: Use,
-  making: Making,
-): Chosen | undefined {
-  const { setting, partner, takesSpares } = making;
+/** The exercise for a move. */
+export function chooseFor(place: Place, making: Making): Chosen | undefined {
+  const { move, beside, use } = place;
   // The same move twice in a block is the same run again, but each machine of a list is another.
   const again = move.piece && beside.find((other) => other.move === move);
   if (again) return again;
-  const hasBar = beside.some(({ exercise }) => exercise.equipment === 'barbell');
-  const isNew = (exercise: Exercise): boolean =>
-    move.piece && (isEngine(exercise) || move.part)
-      ? !beside.some((other) => other.exercise === exercise)
-      : !taken.has(movementOf(exercise)) && !(hasBar && exercise.equipment === 'barbell');
-  const first = (from: Move, isFree: typeof isNew): Chosen | undefined =>
-    firstOf(move, from, isFree, use, making);
-  const takesGentle = setting.trainee.level === 'beginner' || partner?.trainee.level === 'beginner';
-  const isUsual = (each: Exercise): boolean => isNew(each) && (takesGentle || !each.gentle);
-  const usual = first(move, isUsual);
-  if (usual || !takesSpares) return usual;
-  const gentle = first(move, isNew);
-  if (gentle || move.piece || !isAtHand(move, setting)) return gentle;
+  const usual = firstOf(move, place, 'level', making);
+  if (usual || !making.takesSpares) return usual;
+  const gentle = firstOf(move, place, 'any', making);
+  if (gentle || move.piece || !isAtHand(move, making.setting)) return gentle;
   const spare = use.format === 'straight' ? SPARE_LIFT : SPARE;
-  const isOtherPattern = ({ pattern }: Exercise): boolean =>
-    !beside.some(({ exercise }) => exercise.pattern === pattern);
-  return first(spare, (each) => isUsual(each) && isOtherPattern(each)) ?? first(spare, isNew);
+  return firstOf(spare, place, 'level_and_pattern', making) ?? firstOf(spare, place, 'any', making);
 }
 
 function filled(
@@ -129,7 +151,7 @@ function filled(
   const chosen: Chosen[] = [];
   for (const [place, move] of menu.entries()) {
     if (move.who && move.who !== whoIs(setting.trainee)) continue;
-    const next = chooseFor(move, chosen, taken, block, making);
+    const next = chooseFor({ move, beside: chosen, taken, use: block }, making);
     if (next) {
       chosen.push(next);
       taken.add(movementOf(next.exercise));

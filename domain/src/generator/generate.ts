@@ -8,7 +8,7 @@ import { checkRequest, type GeneratorRequest } from './request';
 import { type Idea, wholeWorkout } from './whole';
 
 /** After this many ideas that are strained, the least strained is taken. */
-const MOST_STRAINED = 7;
+const MOST_STRAINED = 5;
 /** Having an earlier draft's exercises is a slight strain. Having its amounts too is the last resort. */
 const REPEAT_STRAIN = { exercises: 1.05, work: 100 };
 

@@ -48,14 +48,15 @@ function stationMoves(
   making: Making,
 ): Map<StationId, Move> {
   const [moves, beside] = [new Map<StationId, Move>(), [] as Chosen[]];
-  const engine = chooseFor(ENGINE, [], new Set(), WAYS[focus], making);
+  const use = WAYS[focus];
+  const engine = chooseFor({ move: ENGINE, beside, taken: new Set(), use }, making);
   const taken = new Set(engine && [movementOf(engine.exercise)]);
   const realFirst = [...wanted].sort(
     (a, b) => Number(isAtHand(b, making)) - Number(isAtHand(a, making)),
   );
   for (const station of realFirst) {
     const pick = (move?: Move): Chosen | undefined =>
-      move && chooseFor(move, beside, taken, WAYS[focus], making);
+      move && chooseFor({ move, beside, taken, use }, making);
     const chosen =
       pick(stationsFor(focus)[station]) ?? pick(isNamed ? lastResort(station) : undefined);
     if (!chosen) continue;

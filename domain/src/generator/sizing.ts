@@ -27,14 +27,15 @@ export interface Way {
   stretch: number;
 }
 
+// Node 20 is many times slower to add fields to a spread copy.
 export function blockOf({
   written,
   count,
   restSec,
 }: Pick<Way, 'written' | 'count' | 'restSec'>): Block {
-  if (written.format === 'amrap') return { ...written, timeCapSec: count * 60 };
+  if (written.format === 'amrap') return Object.assign({}, written, { timeCapSec: count * 60 });
   const hasRest = count > 1 || written.format === 'interval';
-  return { ...written, rounds: count, restSec: hasRest ? restSec : undefined };
+  return Object.assign({}, written, { rounds: count, restSec: hasRest ? restSec : undefined });
 }
 
 /** Where no design fills the time as it is written, its counts may go this far past their range, a step at a time. */
@@ -96,9 +97,15 @@ function restsOf(
   return [...new Set(rests.map((sec = 0) => Math.max(sec, setSec)))];
 }
 
-function countRange({ format, count }: BlockDesign, { level }: Trainee): Range {
-  const most = level === 'beginner' ? BEGINNER_MOST[format] : undefined;
-  return most ? [count[0], Math.min(count[1], most)] : count;
+function countRange(
+  { format, count: [least, most] }: BlockDesign,
+  { level }: Trainee,
+  sharing?: Sharing,
+): Range {
+  // Sets that partners take in turns last twice as long.
+  const isDoubled = format === 'straight' && sharing === 'turns';
+  const cap = level === 'beginner' ? BEGINNER_MOST[format] : undefined;
+  return [isDoubled ? Math.min(least, 2) : least, Math.min(most, cap ?? most)];
 }
 
 /** Whether the runs or machines take their due part of a round, beside the other moves. */
@@ -113,7 +120,10 @@ function isBalanced(
   const pieceSec = sumOf(
     block.items.map((item, place) => (pieces[place] ? itemSec(item, trainee) : 0)),
   );
-  const roundSec = blockSec({ ...block, format: 'for_time', rounds: 1 }, trainee);
+  const roundSec = blockSec(
+    { order: 0, role: 'main', format: 'for_time', items: block.items },
+    trainee,
+  );
   return isWithin(pieceSec / roundSec, range);
 }
 
@@ -148,7 +158,7 @@ function waysWith(
   )
     return [];
 
-  const range = countRange(design, trainee);
+  const range = countRange(design, trainee, sharing);
   const [from, to] = [
     Math.ceil(range[0] / mostStretch),
     Math.min(ROUNDS.max, range[1] * mostStretch),

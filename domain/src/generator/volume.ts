@@ -25,7 +25,7 @@ const TIMED_PACE = 0.75;
 /** Running in all, against the athlete's longest run, and for someone who does not run yet. */
 const MOST_RUNNING = { ofLongest: 1.4, leastSec: 12 * 60 };
 /** More runs than this are all starting and stopping. */
-const MOST_RUNS = { outdoors: 14, treadmill: 11 };
+const MOST_RUNS = { outdoors: 14, treadmill: 11, inSets: 15 };
 
 const bendsKnees = ({ pattern }: Exercise): boolean => pattern === 'squat' || pattern === 'lunge';
 
@@ -52,10 +52,8 @@ export function volumeShare(blocks: readonly Block[], trainee: Trainee): number 
         add(cap, sec / 60 / ((MOST_MIN[cap] ?? Infinity) * scale));
       if (!isRunItem(item)) continue;
       add('running', sec / mostRunSec);
-      add(
-        'runs',
-        rounds / MOST_RUNS[exercise.equipment === 'treadmill' ? 'treadmill' : 'outdoors'],
-      );
+      const place = exercise.equipment === 'treadmill' ? 'treadmill' : 'outdoors';
+      add('runs', rounds / MOST_RUNS[block.format === 'straight' ? 'inSets' : place]);
     }
   }
   return Math.max(0, ...shares.values());

@@ -165,7 +165,7 @@ export const ENDURANCE: readonly Design[] = [
     title: 'Run and walk', minutes: [10, 90], turns: 2, who: 'beginner',
     purpose: 'Builds your aerobic base, with walks to keep the running easy on your legs.',
     blocks: [{
-      title: 'Run and walk', format: 'interval', zone: 'easy', count: [2, 10], menus: [[RUN, WALK]],
+      title: 'Run and walk', format: 'interval', zone: 'easy', count: [2, 12], menus: [[RUN, WALK]],
       variants: [
         ...each({ size: 0.5, minutes: [10, 35] }, minutes(2, 3, 4)), ...each({ minutes: [30, 75] }, minutes(4, 5, 6, 8)),
         ...each({ size: 1.5, minutes: [70, 90] }, minutes(3, 4)), { durationSec: 240, size: 2, minutes: [80, 90] },
