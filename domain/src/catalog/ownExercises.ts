@@ -1,4 +1,5 @@
-import { type Exercise, exerciseSchema } from '../model/exercise';
+import { type Exercise } from '../model/exercise';
+import { MEASURES } from '../model/vocabulary';
 import { metres, reps, seconds } from './library/entries';
 
 type Measure = Exercise['measure'];
@@ -13,7 +14,7 @@ export const ownExerciseId = (name: string, measure: Measure): string =>
 
 function readOwnId(id: string): { name: string; measure: Measure } | undefined {
   const [, typed, name] = OWN_ID.exec(id) ?? [];
-  const measure = exerciseSchema.shape.measure.options.find((option) => option === typed);
+  const measure = MEASURES.find((option) => option === typed);
   return name && measure ? { name, measure } : undefined;
 }
 

@@ -7,6 +7,7 @@ import {
   PATTERNS,
   RACE_PARTS,
   STATION_IDS,
+  MEASURES,
 } from './vocabulary';
 
 export const exerciseSchema = z.object({
@@ -42,7 +43,7 @@ export const exerciseSchema = z.object({
    */
   stresses: z.array(z.enum(JOINTS)),
   /** What `dose` counts: the Item field that carries its target. */
-  measure: z.enum(['reps', 'distanceM', 'durationSec']),
+  measure: z.enum(MEASURES),
   /** One set for an intermediate athlete. Reps count both sides together. */
   dose: z.number().positive(),
   /** Seconds for one rep or metre at an intermediate's working speed; 1 for timed work. */

@@ -20,6 +20,7 @@ import {
   STATION_IDS,
   TEAM_SEXES,
   UNITS,
+  MEASURES,
 } from './vocabulary';
 
 const equipmentSchema = z.array(z.enum(EQUIPMENT_IDS)).max(EQUIPMENT_IDS.length);
@@ -78,7 +79,7 @@ export type StationChoice = z.infer<typeof stationChoiceSchema>;
 const ownExerciseSchema = z.object({
   id: idSchema,
   name: titleSchema,
-  measure: z.enum(['reps', 'distanceM', 'durationSec']),
+  measure: z.enum(MEASURES),
 });
 export type OwnExercise = z.infer<typeof ownExerciseSchema>;
 

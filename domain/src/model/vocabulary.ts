@@ -127,4 +127,6 @@ export const RECORD_TYPES = [
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 
+export const MEASURES = ['reps', 'distanceM', 'durationSec'] as const;
+
 export const COMMITMENT_KINDS = ['sport', 'class', 'run'] as const;
