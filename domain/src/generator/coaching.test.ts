@@ -107,6 +107,15 @@ describe('a beginner', () => {
     }
   });
 
+  it('does more reps when the only weight is light', () => {
+    const bag = kitOf(['sandbag'], { sandbag: [15] });
+    const squatReps = (sex) =>
+      across({ sex, kits: [bag], levels: ['beginner'], focuses: ['strength'], lengths: [45] })
+        .flatMap(mainItems)
+        .find(({ exerciseId }) => exerciseId === 'sandbag_squat').reps;
+    expect(['women', 'men'].map(squatReps)).toEqual([6, 10]);
+  });
+
   it('does at most 150 squats and lunges in a race-style workout without kit', () => {
     for (const workout of across({
       levels: ['beginner'],
@@ -173,6 +182,13 @@ describe('the race style', () => {
       .filter(({ exerciseId }) => exerciseId === 'sled_push');
     // The Open women's sled is 102 kg.
     expect(Math.min(...sleds.map(({ loadKg }) => loadKg))).toBe(110);
+  });
+});
+
+describe('a race-style workout in a park', () => {
+  it('has no station that needs a door frame', () => {
+    const park = across({ style: 'race', kits: [kitOf(['running_space'])], lengths: [20, 35] });
+    expect([...idsOf(park)].filter((id) => id.includes('doorway'))).toEqual([]);
   });
 });
 

@@ -71,13 +71,11 @@ function* ideasOf(design: Design, making: Making, mostStretch: number): Generato
       menus.map(([block, menu]) => waysOf(block, menu, making, mostStretch)),
       making,
     );
-    if (timed)
-      yield {
-        title,
-        purpose,
-        main: timed.main,
-        strain: timed.strain * (mostStretch > 1 ? STRETCHED_STRAIN : 1),
-      };
+    if (!timed) continue;
+    const strain = timed.strain * (mostStretch > 1 ? STRETCHED_STRAIN : 1);
+    yield { title, purpose, main: timed.main, strain };
+    // Other menus will not make up that much.
+    if (strain > STRETCHED_STRAIN) return;
   }
 }
 

@@ -33,7 +33,8 @@ const REPS_LEFT = { strength: 2, usual: 3 };
 /** From 12 to 16 kg, or from the 4 kg ball to the 6. */
 const NEXT_WEIGHT_UP = 4 / 3;
 const NEXT_WEIGHT_AMOUNT = 0.75;
-const LIGHT_AMOUNT = { reps: 1.25, carry: 2 };
+const NEARLY_RIGHT_SHARE = 0.88;
+const LIGHT_AMOUNT = { reps: 1.25, beginnersSet: 1.65, carry: 2 };
 
 export const isEngine = ({ uses }: Exercise): boolean => uses.includes('engine');
 
@@ -87,6 +88,18 @@ const scalesByLevel = (exercise: Exercise): boolean =>
   exercise.equipment !== 'sled' &&
   exercise.category !== 'run' &&
   exercise.movement !== 'walk';
+
+/** A light weight is made up for with more work. A beginner's sets are short, so they have most room to grow. */
+function moreForLight(
+  { pattern, perSide }: Exercise,
+  loadShare: number,
+  isBeginnersSet: boolean,
+): number {
+  if (pattern === 'carry') return loadShare < LIGHT_SHARE ? LIGHT_AMOUNT.carry : 1;
+  if (isBeginnersSet && loadShare < NEARLY_RIGHT_SHARE)
+    return LIGHT_AMOUNT[perSide ? 'reps' : 'beginnersSet'];
+  return loadShare < LIGHT_SHARE && !perSide && pattern !== 'lunge' ? LIGHT_AMOUNT.reps : 1;
+}
 
 /** One person's set of an exercise. */
 export interface Work {
@@ -143,20 +156,18 @@ export function workFor(
   const mayGoUp =
     pattern !== 'push' && !request.ease && (isNew || !isSet || (pattern === 'lunge' && !isKnown));
   const exact = prescribe(ideal, use.format, setting);
-  const item =
-    exact ??
-    (mayGoUp ? prescribe(idealAt(share * NEXT_WEIGHT_UP), use.format, setting) : undefined);
+  const shareOf = (item?: Item): number => (item?.loadKg ?? 0) / (ideal.loadKg ?? 1);
+  // Hips and grip take a step up more easily than a step down.
+  const wantsMore =
+    isNew && (pattern === 'hinge' || pattern === 'carry') && shareOf(exact) < NEARLY_RIGHT_SHARE;
+  const heavier =
+    mayGoUp &&
+    (!exact || wantsMore) &&
+    prescribe(idealAt(share * NEXT_WEIGHT_UP), use.format, setting);
+  const item = heavier || exact;
   if (!item) return undefined;
-  const loadShare = (item.loadKg ?? 0) / (ideal.loadKg ?? 1);
-  const isLight = loadShare < LIGHT_SHARE && !exercise.perSide && pattern !== 'lunge';
-  const fitted =
-    amount *
-    (isLight
-      ? LIGHT_AMOUNT[pattern === 'carry' ? 'carry' : 'reps']
-      : Math.min(1, (item[measure] ?? 1) / (spec[measure] ?? 1)));
-  return {
-    item,
-    amount: isNew ? Math.max(amount, fitted) : exact ? fitted : amount * NEXT_WEIGHT_AMOUNT,
-    loadShare,
-  };
+  const loadShare = shareOf(item);
+  const cut = exact ? Math.min(1, (item[measure] ?? 1) / (spec[measure] ?? 1)) : NEXT_WEIGHT_AMOUNT;
+  const times = moreForLight(exercise, loadShare, isNew && isSet) * (isNew ? 1 : cut);
+  return { item, amount: amount * times, loadShare };
 }

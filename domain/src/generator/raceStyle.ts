@@ -1,3 +1,4 @@
+import { exerciseOf } from '../catalog/exercises';
 import { sumOf } from '../model/arithmetic';
 import { STATION_IDS, type StationId, type TrainingFocus } from '../model/vocabulary';
 import { RACE_PART_LABELS } from '../text/labels';
@@ -18,11 +19,11 @@ const SIMULATION_EVERY = 3;
 const PLACES = {
   strengthSledPush: -6,
   sled: -2,
+  unloaded: 6,
   atHand: -1,
   chances: [3, 5, 8],
   wildChances: [40, 40, 40],
 };
-const LEG_STATIONS: readonly StationId[] = ['sled_push', 'sandbag_lunge', 'wall_ball'];
 const THREE_SETS_FROM_MIN = 20;
 const ENOUGH_STATIONS = 6;
 const PART_NAMES = ['Part A', 'Part B', 'Part C'];
@@ -44,12 +45,13 @@ const nameOf = (station: StationId): string =>
 function stationMoves(
   wanted: readonly StationId[],
   isNamed: boolean,
-  focus: TrainingFocus,
+  { focus, liftsFirst }: Pick<Race, 'focus' | 'liftsFirst'>,
   making: Making,
 ): Map<StationId, Move> {
   const [moves, beside] = [new Map<StationId, Move>(), [] as Chosen[]];
   const use = WAYS[focus];
   const engine = chooseFor({ move: ENGINE, beside, taken: new Set(), use }, making);
+  const isOutdoors = engine?.exercise.equipment === 'running_space';
   const taken = new Set(engine && [movementOf(engine.exercise)]);
   const realFirst = [...wanted].sort(
     (a, b) => Number(isAtHand(b, making)) - Number(isAtHand(a, making)),
@@ -61,18 +63,29 @@ function stationMoves(
       pick(stationsFor(focus)[station]) ?? pick(isNamed ? lastResort(station) : undefined);
     if (!chosen) continue;
     const { exercise, base } = chosen;
+    // There is no door frame beside a track.
+    if (isOutdoors && !isNamed && exercise.pattern === 'pull' && !exercise.equipment) continue;
     moves.set(station, { options: { [exercise.id]: base }, part: station });
     beside.push(chosen);
     taken.add(movementOf(exercise));
+    // With a pull among the stations, the opening lifts have the push-ups.
+    if (liftsFirst && station === 'sled_pull') taken.add('push_up');
   }
   return new Map([...moves].sort(([a], [b]) => wanted.indexOf(a) - wanted.indexOf(b)));
 }
 
 function placeOf(station: StationId, inOrder: number, { focus }: Race, making: Making): number {
   if (focus === 'strength' && station === 'sled_push') return PLACES.strengthSledPush;
+  const isLight = focus === 'strength' && station === 'burpee_broad_jump';
+  if (isLight) return inOrder + PLACES.unloaded;
   if (!isAtHand(station, making)) return inOrder;
   return station === 'sled_push' || station === 'sled_pull' ? PLACES.sled : PLACES.atHand;
 }
+
+const isLegWork = (move?: Move): boolean =>
+  Object.keys(move?.options ?? {}).some(
+    (id) => id === 'sled_push' || ['squat', 'lunge'].includes(exerciseOf(id).pattern),
+  );
 
 /** `count` stations in race order. Leg stations are passed over once they are half of them. */
 function drawStations(count: number, chance: number, race: Race, making: Making): StationId[] {
@@ -83,7 +96,9 @@ function drawStations(count: number, chance: number, race: Race, making: Making)
     }))
     .sort((a, b) => a.place - b.place)
     .map(({ station }) => station);
-  const extraLegs = ranked.filter((id) => LEG_STATIONS.includes(id)).slice(Math.ceil(count / 2));
+  const extraLegs = ranked
+    .filter((id) => isLegWork(race.moves.get(id)))
+    .slice(Math.ceil(count / 2));
   const first = [...ranked.filter((id) => !extraLegs.includes(id)), ...extraLegs].slice(0, count);
   return STATION_IDS.filter((station) => first.includes(station));
 }
@@ -119,7 +134,7 @@ function designOf(shape: Shape, chance: number, race: Race, making: Making): Des
         title: LIFT_FIRST.title,
         purpose: LIFT_FIRST.purpose,
         minutes,
-        blocks: [LIFT_FIRST.block, ...blocks],
+        blocks: [LIFT_FIRST.blocks[moves.has('sled_pull') ? 'push' : 'pull'], ...blocks],
       }
     : { title: titleOf(stations, race, making), purpose, minutes, blocks };
 }
@@ -155,13 +170,10 @@ function shapesFor(race: Race, durationMin: number): Shape[] {
 
 function fewestStations({ focus, moves, liftsFirst, hasSled }: Race, durationMin: number): number {
   const minutes = durationMin - (liftsFirst ? LIFT_FIRST.takesMin : 0);
-  // A heavy sled takes the time of two other stations.
-  const sleds = focus === 'strength' && hasSled ? 1 : 0;
-  return Math.min(
-    moves.size,
-    ENOUGH_STATIONS,
-    Math.ceil(minutes / MINUTES_A_STATION[focus]) - sleds,
-  );
+  const byTime = Math.ceil(minutes / MINUTES_A_STATION[focus]);
+  // A heavy sled takes the time of two other stations, and one lift alone is no workout.
+  const wanted = focus !== 'strength' ? byTime : hasSled ? byTime - 1 : Math.max(2, byTime);
+  return Math.min(moves.size, ENOUGH_STATIONS, wanted);
 }
 
 function* stationRepeats(making: Making): Generator<Idea> {
@@ -172,9 +184,12 @@ function* stationRepeats(making: Making): Generator<Idea> {
   const focus = stations.includes('run') ? 'endurance' : asked;
   const liftsFirst =
     focus === 'strength' && named.length === 0 && durationMin >= LIFT_FIRST.fromMin;
-  // The row's heavy stand-in is the deadlift, which is also the lift.
-  const usual = STATION_ORDER[focus].filter((id) => !liftsFirst || id !== 'row');
-  const moves = stationMoves(named.length > 0 ? named : usual, named.length > 0, focus, making);
+  const moves = stationMoves(
+    named.length > 0 ? named : STATION_ORDER[focus],
+    named.length > 0,
+    { focus, liftsFirst },
+    making,
+  );
   const race = {
     focus,
     moves,

@@ -55,7 +55,8 @@ const SET_RESTS_SEC = {
 };
 /** A workout shorter than this has time for only the shortest rests. */
 const SHORT = { underMin: 30, restsSec: [60, 90] };
-const SHORTEST = { underMin: 15, restsSec: [45, 60] };
+const SHORTEST = { underMin: 15, restsSec: [30, 45, 60] };
+const TWO_SETS_UP_TO_MIN = 35;
 const AFTER_TURNS_RESTS_SEC = [30, 60];
 const ANY_RESTS_SEC = [60, 90, 120, 150, 180];
 /** A beginner's most sets, and most minutes of an AMRAP. */
@@ -73,7 +74,9 @@ function setRestsSec({ items }: Block, { trainee, durationMin }: GeneratorReques
   const isShort = durationMin < SHORT.underMin;
   if (items.some((item) => isBarOrSled(item) && (item.anchor || (item.raceLoadShare && !isShort))))
     return SET_RESTS_SEC.heavy[whoIs(trainee)];
-  if (isShort) return (durationMin < SHORTEST.underMin ? SHORTEST : SHORT).restsSec;
+  if (durationMin < SHORTEST.underMin) return SHORTEST.restsSec;
+  const isLongList = items.filter(({ loadKg }) => loadKg).length >= LONGER_REST_FROM_LIFTS;
+  if (isShort) return SHORT.restsSec.slice(isLongList && trainee.level !== 'beginner' ? 1 : 0);
   const rests =
     SET_RESTS_SEC[items.some(({ loadKg }) => loadKg) ? 'loaded' : 'light'][whoIs(trainee)];
   return items.length < LONGER_REST_FROM_LIFTS ? rests.slice(0, 1) : rests;
@@ -99,11 +102,12 @@ function restsOf(
 
 function countRange(
   { format, count: [least, most] }: BlockDesign,
-  { level }: Trainee,
+  { trainee: { level }, durationMin }: GeneratorRequest,
   sharing?: Sharing,
 ): Range {
-  // Sets that partners take in turns last twice as long.
-  const isDoubled = format === 'straight' && sharing === 'turns';
+  // Sets that partners take in turns last twice as long, so a short workout has room for only two.
+  const isDoubled =
+    format === 'straight' && sharing === 'turns' && durationMin <= TWO_SETS_UP_TO_MIN;
   const cap = level === 'beginner' ? BEGINNER_MOST[format] : undefined;
   return [isDoubled ? Math.min(least, 2) : least, Math.min(most, cap ?? most)];
 }
@@ -158,7 +162,7 @@ function waysWith(
   )
     return [];
 
-  const range = countRange(design, trainee, sharing);
+  const range = countRange(design, request, sharing);
   const [from, to] = [
     Math.ceil(range[0] / mostStretch),
     Math.min(ROUNDS.max, range[1] * mostStretch),

@@ -1,6 +1,8 @@
 import { LEVEL_SCALE } from '../athlete/levels';
 import { LIGHT_SHARE } from '../athlete/loads';
+import { type Trainee } from '../athlete/trainee';
 import { type Exercise } from '../model/exercise';
+import { DURATION_MIN } from '../model/limits';
 import { type Pattern } from '../model/vocabulary';
 import { type Block, type Item } from '../model/workout';
 import { capitalised, listOf } from '../text/words';
@@ -88,15 +90,16 @@ function effortOf(
 }
 
 /** A slow descent keeps a set hard when the weight is light, as hand weights soon are for the legs. */
-function tempoOf({ exercise, loadShare }: Chosen): Partial<Item> | undefined {
-  const { pattern, equipment, uses, secPerUnit, station, perSide } = exercise;
+function tempoOf({ exercise, loadShare }: Chosen, { level }: Trainee): Partial<Item> | undefined {
+  const { pattern, equipment, uses, secPerUnit, station, perSide, grip } = exercise;
   if (!uses.includes('lift') || station || secPerUnit >= SLOW_FORM_SEC) return undefined;
   if (loadShare < LIGHT_SHARE) return TEMPOS.light;
-  // Work on one leg is hard enough with the right weight.
-  const isEasyForLegs =
-    LEG_PATTERNS.includes(pattern) &&
-    equipment !== 'barbell' &&
-    !(perSide && loadShare >= FULL_LOAD_SHARE && equipment);
+  // One leg, or two weights past a beginner's, make it hard enough once the load is right.
+  const isFullyLoaded =
+    !!equipment &&
+    (perSide || (grip === 'pair' && level !== 'beginner')) &&
+    loadShare >= FULL_LOAD_SHARE;
+  const isEasyForLegs = LEG_PATTERNS.includes(pattern) && equipment !== 'barbell' && !isFullyLoaded;
   return isEasyForLegs ? TEMPOS.slow : undefined;
 }
 
@@ -155,8 +158,10 @@ function itemOf(
   if (item.durationSec && changesSides(exercise)) item.note = NOTES.sides;
   else if (exercise.pattern === 'carry' && exercise.grip === 'one_hand') item.note = NOTES.hands;
   else if (exercise.equipment === 'sled' && design.format === 'straight') item.note = NOTES.sled;
-  return design.format === 'straight' && !request.ease
-    ? Object.assign(item, tempoOf(chosen))
+  return design.format === 'straight' &&
+    !request.ease &&
+    !(move.part && request.durationMin === DURATION_MIN.min)
+    ? Object.assign(item, tempoOf(chosen, request.trainee))
     : item;
 }
 

@@ -143,7 +143,7 @@ export const ENDURANCE: readonly Design[] = [
   },
   {
     title: 'Run and machine', minutes: [25, 90], turns: 2,
-    purpose: 'Practises running off a machine, as the race asks twice.',
+    purpose: 'Practises finding your running pace again after a machine.',
     blocks: [{
       format: 'interval', zone: 'race', count: [2, 6], menus: [[RUN, piece(MACHINE)]], 
       variants: [...each({ restSec: 30, who: 'beginner' }, minutes(3, 4, 5, 6, 8)), ...each({ restSec: 30, who: 'trained', minutes: [40, 90] }, minutes(4, 5, 6, 8)),

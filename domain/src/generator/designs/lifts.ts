@@ -26,7 +26,7 @@ export const ROW = move({
 });
 export const PULL = move({ pull_up: 5 }, ROW);
 // prettier-ignore
-export const PUSH = move({ db_floor_press: 10, archer_push_up: 10, tempo_push_up: 8, incline_push_up: 15, knee_push_up: 15 });
+export const PUSH = move({ db_floor_press: 10, kb_floor_press: 16, tempo_push_up: 8, incline_push_up: 15, knee_push_up: 15 });
 // prettier-ignore
 export const OVERHEAD = move({ db_push_press: 10, kb_press: 16, db_press: 16, sandbag_push_press: 10 }, PUSH, move({ pike_push_up: 8 }));
 

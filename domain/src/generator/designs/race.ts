@@ -2,7 +2,7 @@ import { type StationId, type TrainingFocus } from '../../model/vocabulary';
 import { type BlockDesign, each, metres, type Move, move, piece, type Range } from './design';
 import { LOADED_LUNGES, ROW, SQUAT } from './lifts';
 import { CLIMBERS, SHUFFLES, SKATERS, SKIPPING } from './moves';
-import { DEADLIFT_AND_PUSH } from './strength';
+import { DEADLIFT_AND_PULL, DEADLIFT_AND_PUSH } from './strength';
 
 /** Each station and the stand-ins that feel like it, with about a quarter of the race's work. */
 // prettier-ignore
@@ -22,10 +22,10 @@ const STATIONS: Record<StationId, Move> = {
 const HEAVY_STATIONS: Partial<Record<StationId, Move>> = {
   sled_push: move({ sled_push: 25 }, SQUAT),
   sled_pull: move({ sled_pull: 25, barbell_row: 10 }, ROW),
-  row: move({ romanian_deadlift: 8, db_deadlift: 12, kb_double_deadlift: 10, kb_deadlift: 12, sandbag_deadlift: 12, sandbag_clean: 10 }),
   farmers_carry: move({ farmers_carry: 50, db_farmers_carry: 50, kb_suitcase_carry: 50, sandbag_carry: 50 }),
   sandbag_lunge: move({ sandbag_lunge: 20 }, LOADED_LUNGES, move({ wall_split_squat: 20, split_squat: 24 })),
-  wall_ball: move({ wall_ball: 15, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10, one_and_half_squat: 15 }),
+  burpee_broad_jump: move({ burpee_broad_jump: 15 }),
+  wall_ball: move({ wall_ball: 15, db_thruster: 10, kb_thruster: 12, sandbag_push_press: 10, tempo_push_up: 8, knee_push_up: 15 }),
 };
 
 export const stationsFor = (focus: TrainingFocus): Partial<Record<StationId, Move>> =>
@@ -37,7 +37,14 @@ const BEST_FIRST: readonly StationId[] = ['wall_ball', 'burpee_broad_jump', 'ski
 export const STATION_ORDER: Record<TrainingFocus, readonly StationId[]> = {
   endurance: BEST_FIRST,
   stamina: BEST_FIRST,
-  strength: ['sled_push', 'sled_pull', 'farmers_carry', 'sandbag_lunge', 'row', 'wall_ball'],
+  strength: [
+    'sled_push',
+    'sled_pull',
+    'farmers_carry',
+    'sandbag_lunge',
+    'wall_ball',
+    'burpee_broad_jump',
+  ],
 };
 
 const POOR_CARRIES = move({ kb_suitcase_march: 60, db_suitcase_march: 60, side_plank: 60 });
@@ -122,7 +129,8 @@ export const LIFT_FIRST = {
   takesMin: 18,
   title: 'Lift, then stations',
   purpose: 'Strength while you are fresh, then the loaded stations with your heart rate up.',
-  block: DEADLIFT_AND_PUSH,
+  /** It has whichever of the two the stations lack. */
+  blocks: { push: DEADLIFT_AND_PUSH, pull: DEADLIFT_AND_PULL },
 };
 
 const SMALL_SPACE = {
@@ -149,7 +157,7 @@ export const FLOOR_WAYS: Record<TrainingFocus, Partial<Way>> = {
   },
   strength: {
     purpose: 'Stations as strength sets, with your heart rate up and rest to keep every round strong.',
-    variants: [{ durationSec: 30 }, { durationSec: 45, minutes: [10, 20] }],
+    variants: [{ durationSec: 30 }, { durationSec: 20, minutes: [10, 10] }],
     note: 'Go straight from the cardio to the station, and rest only at the end of the round.',
   },
 };

@@ -29,7 +29,7 @@ export const WITH_LUNGES: Menus = [
 ];
 // prettier-ignore
 const WITH_NEITHER: Menus = [
-  [SWINGS, ROWS, CLIMBERS, PRESS], [SWINGS, CLIMBERS, ROWS, UP_DOWNS], [CLIMBERS, ANY_ROWS, SKATERS, UP_DOWNS],
+  [SWINGS, CLIMBERS, PRESS, SKATERS], [SWINGS, CLIMBERS, ROWS, UP_DOWNS], [CLIMBERS, ANY_ROWS, SKATERS, UP_DOWNS],
 ];
 // prettier-ignore
 const THREE_PAIRS: readonly [Menus, Menus, Menus] = [
@@ -184,7 +184,7 @@ export const STAMINA: readonly Design[] = [
     ...THREE_PARTS,
     blocks: [
       amrap('Fresh legs', after(ENGINE, [[WALL_BALLS, CARRY, SIT_UPS], [WALL_BALLS, SLED_PULL], [WALL_BALLS, CARRY, PUSH_UPS]]), [16, 25], 400, 500, 600),
-      emom('On the clock', withRest([[MACHINE, SWINGS, PRESS, ROWS], [MACHINE, SWINGS, PUSH_UPS, ROWS]], 'beginner'), [4, 6]),
+      emom('On the clock', withRest([[MACHINE, PRESS, SWINGS, SIT_UPS], [MACHINE, PUSH_UPS, SWINGS, SIT_UPS], [MACHINE, PRESS, SWINGS, CLIMBERS]]), [4, 5]),
       forTime('Tired legs', [[LUNGES, BURPEES], [BROAD_JUMPS, LUNGES], [SLED_PUSH, BROAD_JUMPS]]),
     ],
   },

@@ -58,8 +58,8 @@ const FINISHER: BlockDesign = {
 const OFF_THE_LEGS = piece(move(MACHINE.options, RUN));
 // prettier-ignore
 const AEROBIC: BlockDesign = {
-  title: 'Conditioning', format: 'interval', zone: 'race', rpe: 6, count: [3, 5],
-  menus: [[OFF_THE_LEGS, CARRY, BURPEES], [RUN, CARRY, BURPEES], [OFF_THE_LEGS, BURPEES, CRAWL]], variants: each({ restSec: 15 }, minutes(2, 3, 4)),
+  title: 'Conditioning', format: 'interval', zone: 'race', rpe: 6, count: [3, 4],
+  menus: [[OFF_THE_LEGS, CARRY, BURPEES], [RUN, CARRY, BURPEES], [OFF_THE_LEGS, BURPEES, CRAWL]], variants: each({ restSec: 15 }, [...minutes(2, 3, 4), { durationSec: 300, minutes: [85, 90] }]),
   note: 'Steady from the first round to the last: the hard work is done.',
 };
 
@@ -74,6 +74,11 @@ export const DEADLIFT_AND_PUSH = opening(
   2,
   [BAR_DEADLIFT, PUSH, TRUNK],
   [BAR_DEADLIFT, OVERHEAD, PLANK],
+);
+export const DEADLIFT_AND_PULL = opening(
+  2,
+  [BAR_DEADLIFT, PULL, TRUNK],
+  [BAR_DEADLIFT, PULL, PLANK],
 );
 const SQUAT_SECOND = sets(
   2,
@@ -103,13 +108,13 @@ const FULL_BODY = {
 };
 const SHORT = {
   title: 'Short strength circuit',
-  purpose: 'The biggest lifts, with no time lost between them.',
+  purpose: 'A few lifts that work the most muscle in the least time.',
   minutes: [10, 15],
 } as const;
 // prettier-ignore
 const SHORT_LISTS = [[SQUAT, PUSH, ROW], [SQUAT, ROW, OVERHEAD], [HINGE, PUSH, LUNGE], [LUNGE, PUSH, ROW], [SQUAT, OVERHEAD, HINGE], [HINGE, OVERHEAD, SQUAT]];
 // prettier-ignore
-const BAR_LISTS = [[BAR_SQUAT, PUSH, ROW], [BAR_SQUAT, PULL, OVERHEAD], [BAR_SQUAT, PUSH, HINGE], [BAR_DEADLIFT, PUSH, LUNGE], [BAR_DEADLIFT, OVERHEAD, SQUAT]];
+const BAR_LISTS = [[BAR_SQUAT, PUSH, ROW], [BAR_SQUAT, PULL, OVERHEAD], [BAR_SQUAT, PUSH, PULL], [BAR_SQUAT, ROW, TRUNK], [BAR_DEADLIFT, PUSH, PULL], [BAR_DEADLIFT, OVERHEAD, ROW]];
 const AND_CONDITIONING = {
   title: 'Strength, then conditioning',
   purpose: 'The lifts while you are fresh, then steady work on tired muscles, as in the race.',
@@ -145,16 +150,16 @@ export const STRENGTH: readonly Design[] = [
   { ...SHORT, minutes: [20, 25], turns: 2, who: 'trained', blocks: [opening(3, ...BAR_LISTS)] },
   {
     ...FULL_BODY, minutes: [15, 25], turns: 3, who: 'beginner',
-    blocks: [{ ...sets(4, [SQUAT, PUSH, HINGE, ROW], [HINGE, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
+    blocks: [{ ...sets(4, [BAR_SQUAT, PUSH, HINGE, ROW], [BAR_DEADLIFT, OVERHEAD, SQUAT, ROW], [LUNGE, ROW, HINGE, PUSH], [BAR_SQUAT, PULL, HINGE, OVERHEAD], [HINGE, PUSH, LUNGE, PULL], [BAR_SQUAT, ROW, HINGE, PUSH, PLANK]), count: [2, 4] }],
   },
   { ...FULL_BODY, minutes: [25, 30], blocks: [sets(2, [main(BAR_DEADLIFT), OVERHEAD], [main(BAR_DEADLIFT), PUSH]), sets(2, [LUNGE, ROW])] },
-  { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
-  { ...FULL_BODY, minutes: [25, 55], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
+  { ...FULL_BODY, minutes: [25, 65], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH] },
+  { ...FULL_BODY, minutes: [25, 65], turns: 2, blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND] },
   { ...FULL_BODY, minutes: [45, 90], turns: 2, blocks: [SQUAT_AND_PULL, HINGE_AND_PUSH, ONE_LEG] },
   { ...FULL_BODY, minutes: [45, 90], blocks: [DEADLIFT_AND_PUSH, SQUAT_SECOND, ONE_LEG] },
   ...LONG_PAIRS.flatMap((lifts): Design[] => [
     { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, blocks: [...lifts, AEROBIC] },
-    { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, onlyFor: 'no_engine', blocks: [...lifts, { ...EASY_CIRCUIT, count: [3, 6] }] },
+    { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, onlyFor: 'no_engine', blocks: [...lifts, EASY_CIRCUIT] },
   ]),
   ...([[10, 30, 1], [30, 55, 2], [55, 90, 3]] as const).map(([from, to, count]): Design => ({
     title: 'Upper body and core', minutes: [from, to], onlyFor: 'eased_day',
