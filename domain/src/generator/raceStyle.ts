@@ -6,7 +6,7 @@ import { listOf } from '../text/words';
 import { itemsOf } from '../workout/items';
 import { type Chosen, chooseFor, hasEngine, movementOf } from './choose';
 import { type Design, isWithin, type Move } from './designs/design';
-import { ENGINE } from './designs/moves';
+import { ENGINE, ROWS } from './designs/moves';
 // prettier-ignore
 import { FLOOR_RUNS, FLOOR_WAYS, lastResort, LIFT_FIRST, MINUTES_A_STATION, type Shape, SHAPES, STATION_ORDER, stationsFor, WAYS } from './designs/race';
 import { ideasFrom } from './fromDesigns';
@@ -51,8 +51,10 @@ function stationMoves(
   const [moves, beside] = [new Map<StationId, Move>(), [] as Chosen[]];
   const use = WAYS[focus];
   const engine = chooseFor({ move: ENGINE, beside, taken: new Set(), use }, making);
-  const isOutdoors = engine?.exercise.equipment === 'running_space';
   const taken = new Set(engine && [movementOf(engine.exercise)]);
+  // There is no door frame beside a track, so without kit to row with there is no row.
+  const row = chooseFor({ move: ROWS, beside, taken, use }, { ...making, takesSpares: false });
+  if (engine?.exercise.equipment === 'running_space' && !row && !isNamed) taken.add('row');
   const realFirst = [...wanted].sort(
     (a, b) => Number(isAtHand(b, making)) - Number(isAtHand(a, making)),
   );
@@ -63,8 +65,6 @@ function stationMoves(
       pick(stationsFor(focus)[station]) ?? pick(isNamed ? lastResort(station) : undefined);
     if (!chosen) continue;
     const { exercise, base } = chosen;
-    // There is no door frame beside a track.
-    if (isOutdoors && !isNamed && exercise.pattern === 'pull' && !exercise.equipment) continue;
     moves.set(station, { options: { [exercise.id]: base }, part: station });
     beside.push(chosen);
     taken.add(movementOf(exercise));

@@ -145,7 +145,7 @@ export const FLOOR_WAYS: Record<TrainingFocus, Partial<Way>> = {
     ...SMALL_SPACE,
     variants: [
       { durationSec: 60, restSec: 60, size: 0.8, who: 'trained' }, { durationSec: 45, restSec: 90, size: 0.8, who: 'beginner' },
-      { durationSec: 45, restSec: 30, size: 0.6, minutes: [10, 20] },
+      { durationSec: 45, restSec: 30, size: 0.6, minutes: [10, 20] }, { durationSec: 45, restSec: 15, size: 0.5, minutes: [10, 10] },
     ],
   },
   stamina: {
