@@ -12,17 +12,23 @@ import { type Making } from './making';
 import { shuffled } from './random';
 import { type GeneratorRequest } from './request';
 
-/** A move with its exercise. */
-export interface Chosen extends Work {
-  move: Move;
+/** One person's exercise and set. */
+export interface Turn extends Work {
   exercise: Exercise;
+}
+
+/** A move with its exercise. */
+export interface Chosen extends Turn {
+  move: Move;
   /** An intermediate's amount. */
   base: number;
-  partnerLoadKg?: number;
+  partner?: Turn;
 }
 
 /** Under the first share of the load wanted, a later exercise may suit the weight better. Under the second, none is better. */
 const LOAD_SHARE = { right: { beginner: 0.6, trained: 0.75, trainedLegs: 0.85 }, least: 0.4 };
+/** Over this share, another form of the movement may suit the weight better. */
+const HEAVY_LOAD_SHARE = 1.15;
 
 /** Versions of one movement tire the same muscles, so a workout has one of them. The two sleds are not versions. */
 export const movementOf = ({ id, movement, equipment }: Exercise): string =>
@@ -70,7 +76,7 @@ function suits(
 ): boolean {
   const hasBeginner = setting.trainee.level === 'beginner' || partner?.trainee.level === 'beginner';
   if (strictness !== 'any' && exercise.gentle && !hasBeginner) return false;
-  if (move.piece && (isEngine(exercise) || move.part))
+  if (move.piece && (isEngine(exercise) || move.part || exercise.movement === 'walk'))
     return !beside.some((other) => other.exercise === exercise);
   return (
     !taken.has(movementOf(exercise)) &&
@@ -82,7 +88,21 @@ function suits(
   );
 }
 
-/** The first exercise whose weight is about right. Failing that, a light weight beats none, except that push-ups beat a light press. */
+/** The weight at hand is not too light for this person. */
+function isHeavyEnough(
+  { exercise, loadShare }: Turn,
+  { format }: Use,
+  { trainee }: Setting,
+): boolean {
+  const who = whoIs(trainee);
+  const isLegSet = who === 'trained' && format === 'straight' && isOnOneWeight(exercise);
+  return !!exercise.baseKg && loadShare >= LOAD_SHARE.right[isLegSet ? 'trainedLegs' : who];
+}
+
+const isSameLift = (a: Exercise, b: Exercise): boolean =>
+  !!b.baseKg && a.movement === b.movement && a.perSide === b.perSide;
+
+/** The first exercise whose weight is about right. Failing that, a heavy weight beats a light one and that beats none, except that push-ups beat a light press. */
 function firstOf(
   { options }: Move,
   place: Place,
@@ -91,10 +111,11 @@ function firstOf(
 ): Chosen | undefined {
   const { move, use } = place;
   const { setting, partner, request } = making;
-  const who = whoIs(setting.trainee);
+  let heavy: Chosen | undefined;
   let light: Chosen | undefined;
   for (const id in options) {
     const [exercise, base = 0] = [exerciseOf(id), options[id]];
+    if (heavy && !isSameLift(heavy.exercise, exercise)) continue;
     if (!canDo(exercise, setting.kit) || !suits(exercise, place, strictness, making)) continue;
     const own = workOf(exercise, base, use, setting, request);
     const other = own && partner && workOf(exercise, base, use, partner, request);
@@ -107,14 +128,34 @@ function firstOf(
       move,
       exercise,
       base,
-      partnerLoadKg: other?.item.loadKg,
+      partner: other && { exercise, ...other },
     };
     if (!exercise.baseKg) return exercise.pattern === 'push' ? chosen : (light ?? chosen);
-    const isLegSet = who === 'trained' && use.format === 'straight' && isOnOneWeight(exercise);
-    if (loadShare >= LOAD_SHARE.right[isLegSet ? 'trainedLegs' : who]) return chosen;
-    if (loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
+    if (loadShare > HEAVY_LOAD_SHARE && !exercise.station) heavy ??= chosen;
+    else if (isHeavyEnough(chosen, use, setting)) return chosen;
+    else if (loadShare > (light?.loadShare ?? LOAD_SHARE.least)) light = chosen;
   }
-  return light;
+  return heavy ?? light;
+}
+
+/** In sets, a partner for whom the shared exercise is too easy does the form of it that they would do alone. */
+function withOwnForms(shared: Chosen, place: Place, making: Making): Chosen {
+  const { setting, partner } = making;
+  if (!partner || !shared.partner || place.use.format !== 'straight' || place.move.part)
+    return shared;
+  const ownForm = (turn: Turn, person: Setting): Chosen | undefined => {
+    if (isHeavyEnough(turn, place.use, person)) return undefined;
+    const alone = firstOf(place.move, place, 'level', {
+      ...making,
+      setting: person,
+      partner: undefined,
+    });
+    return alone?.exercise.movement === turn.exercise.movement ? alone : undefined;
+  };
+  return {
+    ...(ownForm(shared, setting) ?? shared),
+    partner: ownForm(shared.partner, partner) ?? shared.partner,
+  };
 }
 
 /** The kit and the level allow one of its exercises, whatever else rules them out. */
@@ -133,7 +174,8 @@ export function chooseFor(place: Place, making: Making): Chosen | undefined {
   const again = move.piece && beside.find((other) => other.move === move);
   if (again) return again;
   const usual = firstOf(move, place, 'level', making);
-  if (usual || !making.takesSpares) return usual;
+  if (usual) return withOwnForms(usual, place, making);
+  if (!making.takesSpares) return undefined;
   const gentle = firstOf(move, place, 'any', making);
   if (gentle || move.piece || !isAtHand(move, making.setting)) return gentle;
   const spare = use.format === 'straight' ? SPARE_LIFT : SPARE;

@@ -91,7 +91,28 @@ describe('any workout', () => {
   });
 });
 
+describe('a heavy squat or deadlift', () => {
+  it('is built up to in the shortest workouts, and as a second lift', () => {
+    const lifts = across({
+      kits: [FULL_GYM, kitOf(['kettlebell'])],
+      levels: ['advanced'],
+      focuses: ['strength'],
+      lengths: [10, 15, 55],
+      seeds: 4,
+    })
+      .flatMap(mainItems)
+      .filter(({ exerciseId }) => /front_squat|double_deadlift|db_romanian/.test(exerciseId));
+    expect(lifts.length).toBeGreaterThan(15);
+    expect(lifts.filter(({ rampSets }) => !rampSets)).toEqual([]);
+  });
+});
+
 describe('a beginner', () => {
+  it('ends a long workout with easy aerobic work, not a third circuit', () => {
+    for (const workout of across({ levels: ['beginner'], focuses: ['stamina'], lengths: [70, 90] }))
+      expect(mainOf(workout).at(-1).title).toBe('Easy finish');
+  });
+
   it('squats or lunges, hinges, pushes and pulls in strength work, in at most four sets', () => {
     for (const workout of across({
       levels: ['beginner'],
@@ -140,6 +161,28 @@ describe('the kit at hand', () => {
   it('is used in full: both dumbbells for squats, and a row', () => {
     for (const workout of across({ ...strength, kits: [DUMBBELLS], lengths: [35, 45] }))
       expect([...idsOf([workout])]).toEqual(expect.arrayContaining(['db_front_squat', 'db_row']));
+  });
+
+  it('is held in the form that makes its load right', () => {
+    const itemsFor = (fields) =>
+      across({ ...strength, lengths: [35], kits: [DUMBBELLS], ...fields }).flatMap(mainItems);
+    const squats = itemsFor({ levels: ['beginner'] }).filter(({ exerciseId }) =>
+      exerciseId.includes('squat'),
+    );
+    expect(squats.map(({ exerciseId }) => exerciseId)).toEqual([
+      'db_goblet_squat',
+      'db_goblet_squat',
+    ]);
+    const hinge = itemsFor({ sex: 'men' }).find(({ exerciseId }) =>
+      exerciseId.includes('deadlift'),
+    );
+    expect(hinge.note).toContain('in each hand');
+    const bag = itemsFor({
+      sex: 'men',
+      levels: ['advanced'],
+      kits: [kitOf(['sandbag'], { sandbag: [15] })],
+    });
+    expect(bag.map(({ exerciseId }) => exerciseId)).toContain('hamstring_bridge');
   });
 
   it('is worked on one leg when it is light for the athlete', () => {
@@ -200,6 +243,31 @@ describe('partners', () => {
       .flatMap(mainOf)
       .map(({ note }) => note);
     expect(notes.filter((note) => note.includes('together'))).toEqual([]);
+  });
+
+  it('each get their own lift and reps from one bell', () => {
+    const notes = across({
+      style: 'partner',
+      partner: { sex: 'men', level: 'beginner' },
+      levels: ['beginner'],
+      focuses: ['strength'],
+      kits: [BELL],
+      lengths: [45],
+    })
+      .flatMap(mainItems)
+      .map(({ note }) => note)
+      .join();
+    expect(notes).toContain('Partner: Goblet squat, 6 reps, 16 kg.');
+    expect(notes).toContain('Partner: 12 reps.');
+  });
+
+  it('do not wait for each other’s floor work', () => {
+    const items = across({ ...conditioning, kits: [kitOf(), kitOf(['running_space'])] }).flatMap(
+      mainItems,
+    );
+    expect(
+      items.filter(({ inTurns, exerciseId }) => inTurns && !exerciseOf(exerciseId).station),
+    ).toEqual([]);
   });
 
   it('never need their one bell at the same time', () => {

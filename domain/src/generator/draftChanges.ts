@@ -8,6 +8,7 @@ import { swapOptions } from '../workout/swapOptions';
 import { workFor } from './intent';
 import { makingOf } from './making';
 import { type GeneratorRequest, settingOf } from './request';
+import { withRampSets } from './strengthSets';
 import { leadWord, noticesOf } from './whole';
 
 type Role = Block['role'];
@@ -89,7 +90,8 @@ export function swapsAt(
   const block = workout.blocks[blockIndex];
   const old = block?.items[itemIndex];
   if (!block || !old) return [];
-  const { setting, partner } = makingOf(request);
+  const making = makingOf(request);
+  const { setting, partner } = making;
   // Lifts are not repeated in a workout, but a station may come in another part.
   const beside = block.format === 'straight' ? itemsOf(mainBlocksOf(workout)) : block.items;
   const inUse = new Set(beside.map(({ exerciseId }) => exerciseId));
@@ -104,7 +106,8 @@ export function swapsAt(
       const theirs = partner && workFor(exercise, exercise.dose, block, partner, request);
       return theirs?.item.loadKg ? { ...own, partnerLoadKg: theirs.item.loadKg } : own;
     });
-    const next = suitedToFormat({ ...swapped, items }, setting);
+    const ramped = block.format === 'straight' ? withRampSets(items, making) : items;
+    const next = suitedToFormat({ ...swapped, items: ramped }, setting);
     const item = next.items[itemIndex];
     return item?.exerciseId === id ? { item, block: next } : [];
   });

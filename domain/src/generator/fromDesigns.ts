@@ -95,8 +95,12 @@ function inTurns(designs: readonly Design[]): Design[] {
 
 /** Ideas for a workout, starting with the design whose turn it is. Each is made only when asked for. */
 export function* ideasFrom(designs: readonly Design[], making: Making): Generator<Idea> {
-  const { durationMin, seed } = making.request;
-  const suited = designs.filter(({ minutes }) => isWithin(durationMin, minutes));
+  const { durationMin, seed, trainee } = making.request;
+  const suited = designs.filter(
+    ({ minutes, beginnerMostMin = Infinity }) =>
+      isWithin(durationMin, minutes) &&
+      (trainee.level !== 'beginner' || durationMin <= beginnerMostMin),
+  );
   const inOrder = new Set(rotated(inTurns(suited), seed));
   for (const design of inOrder) yield* ideasOf(design, making, 1);
   const any = new Set([...inOrder, ...shuffled(designs, making.random)]);

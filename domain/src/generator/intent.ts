@@ -23,6 +23,8 @@ const STATION_SETS_SHARE = { base: 1.1, most: 1.3, fromMin: 20 };
 const LEAST_BALL_SHARE = 0.67;
 const PRO_BALL_SHARE = 1.5;
 const EASED_LOAD_SHARE = 0.8;
+/** The shortest workouts have a two-minute warm-up, which is too little for full loads. */
+const BRIEF_WARM_UP = { underMin: 15, loadShare: 0.85 };
 
 /** The base of a hand weight is a load for tired reps. Rested sets take more, and most where two legs lift one weight. */
 const OVER_BASE_LOAD = { least: 1.1, circuit: 1.25, oneWeight: 1.4 };
@@ -139,11 +141,12 @@ export function workFor(
     ? HEAVY_CARRY_SHARE[exercise.grip === 'pair' ? 'pair' : 'single']
     : 1;
   const usualShare = isSet ? liftShare(exercise, base, isKnown) : carryShare;
+  const warmShare = request.durationMin < BRIEF_WARM_UP.underMin ? BRIEF_WARM_UP.loadShare : 1;
   const share = station
     ? stationShare(exercise, use, setting, request)
     : request.ease
       ? EASED_LOAD_SHARE
-      : usualShare;
+      : usualShare * warmShare;
   const idealAt = (part: number): Item =>
     idealItem(
       { ...spec, [station ? 'raceLoadShare' : 'baseLoadShare']: part },

@@ -54,8 +54,8 @@ const SET_RESTS_SEC = {
   light: { beginner: [60, 90], trained: [60, 90] },
 };
 /** A workout shorter than this has time for only the shortest rests. */
-const SHORT = { underMin: 30, restsSec: [60, 90] };
-const SHORTEST = { underMin: 15, restsSec: [30, 45, 60] };
+const SHORT = { underMin: 30, restsSec: [60, 90], mostAfterListSec: 150 };
+const SHORTEST = { underMin: 15, restsSec: [30, 45, 60], heavyRestsSec: [45, 60, 75] };
 const TWO_SETS_UP_TO_MIN = 35;
 const AFTER_TURNS_RESTS_SEC = [30, 60];
 const ANY_RESTS_SEC = [60, 90, 120, 150, 180];
@@ -64,7 +64,7 @@ const BEGINNER_MOST: Partial<Record<Format, number>> = { straight: 4, amrap: 20 
 /** Two lifts do not earn the longer rest. */
 const LONGER_REST_FROM_LIFTS = 3;
 /** Shorter runs on a treadmill are all starting and stopping. Only a short workout, or sets with rest, may have them by distance. */
-const TREADMILL = { leastSec: 60, leastM: 300, fromMin: 35 };
+const TREADMILL = { leastSec: 60, leastM: 300, leastInSetsM: 200, fromMin: 35 };
 
 /** Over 1 outside the range. */
 const pastRange = (value: number, [least, most]: Range): number =>
@@ -73,8 +73,11 @@ const pastRange = (value: number, [least, most]: Range): number =>
 function setRestsSec({ items }: Block, { trainee, durationMin }: GeneratorRequest): number[] {
   const isShort = durationMin < SHORT.underMin;
   if (items.some((item) => isBarOrSled(item) && (item.anchor || (item.raceLoadShare && !isShort))))
-    return SET_RESTS_SEC.heavy[whoIs(trainee)];
-  if (durationMin < SHORTEST.underMin) return SHORTEST.restsSec;
+    return SET_RESTS_SEC.heavy[whoIs(trainee)].filter(
+      (sec) => !isShort || items.length === 1 || sec <= SHORT.mostAfterListSec,
+    );
+  if (durationMin < SHORTEST.underMin)
+    return items.some(({ rampSets }) => rampSets) ? SHORTEST.heavyRestsSec : SHORTEST.restsSec;
   const isLongList = items.filter(({ loadKg }) => loadKg).length >= LONGER_REST_FROM_LIFTS;
   if (isShort) return SHORT.restsSec.slice(isLongList && trainee.level !== 'beginner' ? 1 : 0);
   const rests =
@@ -94,7 +97,7 @@ function restsOf(
   const rests = format === 'straight' ? setRestsSec(block, request) : [restSec];
   // Partners who take turns at each lift have rested already.
   if (format === 'straight' && sharing === 'turns') return AFTER_TURNS_RESTS_SEC;
-  if (sharing !== 'sets' && sharing !== 'relay') return rests;
+  if (sharing !== 'sets' && sharing !== 'relay' && sharing !== 'outAndBack') return rests;
   // One's rest lasts as long as the other's set.
   const setSec = roundSec(sumOf(items.map((item) => itemSec(item, trainee))), Math.ceil);
   return [...new Set(rests.map((sec = 0) => Math.max(sec, setSec)))];
@@ -133,11 +136,11 @@ function isBalanced(
 
 /** The athlete can do each run without a break, and a treadmill has time to get up to speed. */
 function areRunsFit({ items, format }: Block, { trainee, durationMin }: GeneratorRequest): boolean {
+  const leastInRoundsM = durationMin >= TREADMILL.fromMin ? TREADMILL.leastM : 0;
+  const leastM = format === 'straight' ? TREADMILL.leastInSetsM : leastInRoundsM;
   return items.filter(isRunItem).every((run) => {
     const { exerciseId, distanceM = Infinity, durationSec = Infinity } = run;
-    const isBrief =
-      durationSec < TREADMILL.leastSec ||
-      (distanceM < TREADMILL.leastM && durationMin >= TREADMILL.fromMin && format !== 'straight');
+    const isBrief = durationSec < TREADMILL.leastSec || distanceM < leastM;
     return itemSec(run, trainee) <= unbrokenRunSec(trainee) && (exerciseId === 'run' || !isBrief);
   });
 }

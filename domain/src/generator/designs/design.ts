@@ -69,6 +69,8 @@ export interface Design {
   purpose: string;
   /** The lengths that it suits. */
   minutes: Range;
+  /** For a beginner, it suits no longer a workout than this. */
+  beginnerMostMin?: number;
   /** How often it comes up, against the other designs that suit; 1 unless given. */
   turns?: number;
   blocks: readonly BlockDesign[];

@@ -134,7 +134,10 @@ export const ENDURANCE: readonly Design[] = [
     blocks: [{
       format: 'interval', zone: 'race', count: [2, 5], fewest: 1, menus: [[piece(MACHINE), piece(MACHINE), piece(MACHINE)]],
       variants: [
-        ...each({ restSec: 60, who: 'trained', zone: 'threshold', minutes: [15, 45] }, minutes(2.5, 3, 4, 5, 6)),
+        // A piece earns a minute's rest by being long or by being fast.
+        ...each({ restSec: 60, who: 'trained', zone: 'interval', minutes: [15, 25] }, minutes(2, 2.5)),
+        ...each({ restSec: 30, who: 'trained', zone: 'threshold', minutes: [15, 45] }, minutes(3, 4)),
+        ...each({ restSec: 60, who: 'trained', zone: 'threshold', minutes: [15, 45] }, minutes(5, 6)),
         ...each({ restSec: 60, who: 'trained', minutes: [50, 90] }, minutes(5, 6, 8, 10, 12)),
         ...each({ restSec: 60, who: 'beginner' }, minutes(3, 4, 5, 6, 8)), ...each(LONG_FOR_BEGINNERS, minutes(6, 8, 10)),
       ],

@@ -18,7 +18,7 @@ export const LUNGE = move(LOADED_LUNGES.options, TWO_LEG_SQUATS, move({
 // prettier-ignore
 export const HINGE = move({
   db_romanian_deadlift: 10, kb_double_deadlift: 10, kb_deadlift: 12, kb_romanian_deadlift: 12, db_deadlift: 12, sandbag_deadlift: 12,
-  kb_single_leg_deadlift: 16, db_single_leg_deadlift: 16, sandbag_clean: 10, hamstring_bridge: 20, single_leg_bridge: 24,
+  kb_single_leg_deadlift: 16, db_single_leg_deadlift: 16, hamstring_bridge: 20, single_leg_bridge: 24,
 });
 // prettier-ignore
 export const ROW = move({

@@ -8,6 +8,7 @@ import {
   type Range,
   type Who,
 } from './design';
+import { EASY_FINISH } from './floor';
 // prettier-ignore
 import {
   ANY_ROWS, BROAD_JUMPS, BURPEES, CARRY, CLIMBERS, CRAWL, ENGINE, ENGINE_OR_FLOOR, LUNGES, MACHINE, PRESS, PUSH_UPS, REST, ROWS,
@@ -95,11 +96,12 @@ const THREE_PARTS = {
   purpose:
     'About as long as the race: stations on fresh legs, upper body and hips on the clock, then stations on tired legs.',
   minutes: [65, 90],
+  who: 'trained',
 } as const;
 // prettier-ignore
 const SIMPLE_PARTS = [
   amrap('Fresh legs', after(ENGINE_OR_FLOOR, [[WALL_BALLS, SIT_UPS, PUSH_UPS], [SQUATS, PUSH_UPS, SIT_UPS]]), [14, 22], 300, 400),
-  emom('On the clock', withRest(WITH_NEITHER, 'beginner'), [3, 6]),
+  emom('On the clock', WITH_NEITHER, [3, 6]),
   forTime('Tired legs', WITH_LUNGES),
 ];
 const STATIONS = 'Trains you to keep moving between stations when your legs want to stop.';
@@ -159,14 +161,14 @@ export const STAMINA: readonly Design[] = [
     }],
   },
   {
-    title: 'Two AMRAPs', minutes: [40, 70], turns: 3, purpose: STATIONS,
+    title: 'Two AMRAPs', minutes: [40, 70], beginnerMostMin: 60, turns: 3, purpose: STATIONS,
     blocks: [
       amrap('Part A', after(ENGINE_OR_FLOOR, WITH_SQUATS), [14, 25], 400, 500, 600),
       amrap('Part B', after(ENGINE_OR_FLOOR, WITH_LUNGES), [12, 22], 200, 300, 400),
     ],
   },
   {
-    title: 'AMRAP, then EMOM', minutes: [40, 70], turns: 3,
+    title: 'AMRAP, then EMOM', minutes: [40, 70], beginnerMostMin: 60, turns: 3,
     purpose: 'First you set the pace, then the clock does: two ways to keep working when tired.',
     blocks: [
       amrap('Your pace', after(ENGINE_OR_FLOOR, WITH_LUNGES), [14, 25], 300, 400, 500, 600),
@@ -188,6 +190,14 @@ export const STAMINA: readonly Design[] = [
       forTime('Tired legs', [[LUNGES, BURPEES], [BROAD_JUMPS, LUNGES], [SLED_PUSH, BROAD_JUMPS]]),
     ],
   },
-  { ...THREE_PARTS, onlyFor: 'no_engine', who: 'trained', blocks: SIMPLE_PARTS },
-  { ...THREE_PARTS, minutes: [60, 90], who: 'beginner', blocks: SIMPLE_PARTS },
+  { ...THREE_PARTS, onlyFor: 'no_engine', blocks: SIMPLE_PARTS },
+  ...([[WITH_SQUATS, WITH_LUNGES], [WITH_LUNGES, WITH_SQUATS]] as const).map(([first, second]): Design => ({
+    title: 'Stations, then easy cardio', minutes: [60, 90], who: 'beginner',
+    purpose: 'Two blocks of stations while your form is good, then easy aerobic time to get used to the race’s length.',
+    blocks: [
+      amrap('Your pace', after(ENGINE_OR_FLOOR, first), [12, 20], 300, 400, 500),
+      emom('The clock’s pace', withRest(inMinutes(second)), [3, 4]),
+      EASY_FINISH,
+    ],
+  })),
 ];

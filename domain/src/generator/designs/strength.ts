@@ -8,7 +8,7 @@ import {
   piece,
   move,
 } from './design';
-import { EASY_CIRCUIT } from './floor';
+import { EASY_CIRCUIT, EASY_FINISH } from './floor';
 // prettier-ignore
 import {
   BAR_DEADLIFT, BAR_HINGE, BAR_PRESS, BAR_SQUAT, CALVES, HEAVY_DEADLIFT, HEAVY_FRONT_SQUAT, HEAVY_SQUAT, HINGE, HIPS, LUNGE, OVERHEAD,
@@ -108,17 +108,21 @@ const FULL_BODY = {
 };
 const SHORT = {
   title: 'Short strength circuit',
-  purpose: 'A few lifts that work the most muscle in the least time.',
+  purpose: 'The lifts that work the most muscle in the least time.',
   minutes: [10, 15],
 } as const;
 // prettier-ignore
 const SHORT_LISTS = [[SQUAT, PUSH, ROW], [SQUAT, ROW, OVERHEAD], [HINGE, PUSH, LUNGE], [LUNGE, PUSH, ROW], [SQUAT, OVERHEAD, HINGE], [HINGE, OVERHEAD, SQUAT]];
+/** Short rests allow a trained athlete's load on only one lift for the legs. */
+// prettier-ignore
+const ONE_LEG_LIFT_LISTS = [[SQUAT, PUSH, ROW], [SQUAT, ROW, OVERHEAD], [SQUAT, OVERHEAD, TRUNK], [LUNGE, PUSH, ROW], [HINGE, PUSH, TRUNK], [HINGE, OVERHEAD, PLANK]];
 // prettier-ignore
 const BAR_LISTS = [[BAR_SQUAT, PUSH, ROW], [BAR_SQUAT, PULL, OVERHEAD], [BAR_SQUAT, PUSH, PULL], [BAR_SQUAT, ROW, TRUNK], [BAR_DEADLIFT, PUSH, PULL], [BAR_DEADLIFT, OVERHEAD, ROW]];
 const AND_CONDITIONING = {
   title: 'Strength, then conditioning',
   purpose: 'The lifts while you are fresh, then steady work on tired muscles, as in the race.',
-};
+  who: 'trained',
+} as const;
 
 /** A heavy barbell lift, its accessories, and the words for it. */
 // prettier-ignore
@@ -145,7 +149,7 @@ export const STRENGTH: readonly Design[] = [
     blocks: [SQUAT_AND_PULL, SLEDS, sets(3, [HINGE, PUSH, CARRY, SIDE_PLANK], [HINGE, OVERHEAD, CARRY, TRUNK])],
   },
   { ...SHORT, who: 'beginner', blocks: [{ ...sets(3, ...SHORT_LISTS), count: [2, 4] }] },
-  { ...SHORT, minutes: [10, 10], who: 'trained', blocks: [{ ...sets(2, ...SHORT_LISTS), count: [2, 4] }] },
+  { ...SHORT, minutes: [10, 10], who: 'trained', blocks: [{ ...sets(2, ...ONE_LEG_LIFT_LISTS), count: [2, 4] }] },
   { ...SHORT, minutes: [15, 15], who: 'trained', blocks: [{ ...opening(2, ...BAR_LISTS), count: [2, 4] }] },
   { ...SHORT, minutes: [20, 25], turns: 2, who: 'trained', blocks: [opening(3, ...BAR_LISTS)] },
   {
@@ -160,6 +164,10 @@ export const STRENGTH: readonly Design[] = [
   ...LONG_PAIRS.flatMap((lifts): Design[] => [
     { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, blocks: [...lifts, AEROBIC] },
     { ...AND_CONDITIONING, minutes: [65, 90], turns: 2, onlyFor: 'no_engine', blocks: [...lifts, EASY_CIRCUIT] },
+    {
+      title: 'Strength, then easy cardio', minutes: [65, 90], turns: 2, who: 'beginner', blocks: [...lifts, EASY_FINISH],
+      purpose: 'The lifts while you are fresh, then easy aerobic time that adds no soreness.',
+    },
   ]),
   ...([[10, 30, 1], [30, 55, 2], [55, 90, 3]] as const).map(([from, to, count]): Design => ({
     title: 'Upper body and core', minutes: [from, to], onlyFor: 'eased_day',
