@@ -85,14 +85,15 @@ async function share(logId: string): Promise<boolean> {
   const byTarget = { ...log.shareStatusByTarget };
   for (const id of targetsOwed(log))
     byTarget[id] = await request(id, (target) => target.publish(log));
+  await noteSent(log);
   // Read again, so that an edit or a deletion made while a target was answering is not undone.
   const [latest] = await loadLogs([logId]);
-  await noteSent(log);
   if (!latest) return false;
   const record = { ...latest, ...shareFields(byTarget) };
   if (SHARE_TARGET_IDS.some((id) => byTarget[id] !== latest.shareStatusByTarget?.[id]))
     await saveBookkeeping([{ type: 'workoutLog', record }]);
-  return targetsOwed(record).length > 0;
+  // By what is stored: a sync that corrects the log's stamps can overtake this write.
+  return (await loadLogs([logId])).some((stored) => targetsOwed(stored).length > 0);
 }
 
 async function sendWithdrawals(userId: string | undefined): Promise<void> {
@@ -119,10 +120,10 @@ export function sendQueuedShares(): Promise<void> {
   }).catch(console.warn);
 }
 
-/** A target that this device wrote to is out of another device's reach, so its changes are passed on from here. */
+/** After a sync: sends what waits, and another device's changes, since that one cannot reach this one's targets. */
 export async function passOnChanges(): Promise<void> {
   const { corrected, deleted } = await inTurn(outdatedShares);
-  if (corrected.length + deleted.length === 0) return;
+  if (corrected.length + deleted.length + (await inTurn(readQueue)).length === 0) return;
   for (const log of await loadLogs(corrected.map(({ logId }) => logId))) {
     await queueShare(log.id);
     await saveBookkeeping([{ type: 'workoutLog', record: toBeShared(log) }]);
